@@ -1,0 +1,27 @@
+import path from 'node:path';
+import { Command, Option } from 'commander';
+import { openDatabase, type Database } from '../db/database.ts';
+
+export interface DataOptions {
+  data: string;
+}
+
+/** A command that works on a data folder. Its action imports what it needs, so that each starts quickly. */
+export const dataCommand = (name: string, defaultDir = 'swimtrack-data') =>
+  new Command(name).addOption(
+    new Option('--data <dir>', 'the data folder, created on first use').default(
+      path.join(process.env.SWIMTRACK_HOME ?? '', defaultDir),
+    ),
+  );
+
+export function openData({ data }: DataOptions): Promise<Database> {
+  return openDatabase({ dataDir: data, databaseUrl: process.env.DATABASE_URL });
+}
+
+export async function withData<T>(
+  options: DataOptions,
+  work: (database: Database) => Promise<T>,
+): Promise<T> {
+  const database = await openData(options);
+  return work(database).finally(() => database.db.destroy());
+}

@@ -1,0 +1,30 @@
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import type { Address } from '../http/listen.ts';
+import { dataCommand, openData, type DataOptions } from './data-command.ts';
+
+function parsePort(text: string): number {
+  if (!/^\d{1,5}$/.test(text) || Number(text) > 65535) throw new InvalidArgumentError('Use 0 to 65535.');
+  return Number(text);
+}
+
+export const withAddressOptions = (command: Command, defaultPort: number) =>
+  command
+    .addOption(
+      new Option('--port <number>', 'the port; 0 picks a free one')
+        .env('PORT')
+        .default(defaultPort)
+        .argParser(parsePort),
+    )
+    .option('--host <address>', 'the address to listen on', '127.0.0.1');
+
+export const serveCommand = withAddressOptions(dataCommand('serve'), 3000)
+  .description('serve the API and the web app')
+  .action(async (options: DataOptions & Address) => {
+    const [{ listen }, database] = await Promise.all([import('../http/listen.ts'), openData(options)]);
+    const url = await listen(database, { demo: false, localPurchases: false }, options);
+    const command = process.env.npm_lifecycle_event ? 'npm run -s swimtrack --' : 'swimtrack';
+    console.error(`Swimming Standards Tracker is at ${url}
+
+Next: open it, create an account and add a swimmer.
+To load meet results, in another terminal:  ${command} import FILE_OR_FOLDER`);
+  });

@@ -1,0 +1,67 @@
+import type { ColumnDefinitionBuilder } from 'kysely';
+import type { Migration } from '../migration.ts';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const owner = (column: ColumnDefinitionBuilder) => column.notNull().references('user.id').onDelete('cascade');
+
+export const createAccounts: Migration = async (schema, { text, timestamp, boolean }) => {
+  const betterAuthTable = (name: string) =>
+    schema
+      .createTable(name)
+      .addColumn('id', text, (column) => column.primaryKey())
+      .addColumn('createdAt', timestamp, required)
+      .addColumn('updatedAt', timestamp, required);
+
+  await betterAuthTable('user')
+    .addColumn('name', text, required)
+    .addColumn('email', text, (column) => column.notNull().unique())
+    .addColumn('emailVerified', boolean, required)
+    .addColumn('image', text)
+    .execute();
+
+  await betterAuthTable('session')
+    .addColumn('userId', text, owner)
+    .addColumn('token', text, (column) => column.notNull().unique())
+    .addColumn('expiresAt', timestamp, required)
+    .addColumn('ipAddress', text)
+    .addColumn('userAgent', text)
+    .execute();
+
+  await betterAuthTable('account')
+    .addColumn('userId', text, owner)
+    .addColumn('accountId', text, required)
+    .addColumn('providerId', text, required)
+    .addColumn('password', text)
+    .addColumn('accessToken', text)
+    .addColumn('refreshToken', text)
+    .addColumn('idToken', text)
+    .addColumn('accessTokenExpiresAt', timestamp)
+    .addColumn('refreshTokenExpiresAt', timestamp)
+    .addColumn('scope', text)
+    .execute();
+
+  await betterAuthTable('verification')
+    .addColumn('identifier', text, required)
+    .addColumn('value', text, required)
+    .addColumn('expiresAt', timestamp, required)
+    .execute();
+
+  await schema
+    .createTable('secrets')
+    .addColumn('name', text, (column) => column.primaryKey())
+    .addColumn('value', text, required)
+    .execute();
+
+  await schema
+    .createTable('purchases')
+    .addColumn('store', text, required)
+    .addColumn('purchaseId', text, required)
+    .addColumn('userId', text, owner)
+    .addColumn('expiresAt', text, required)
+    .addPrimaryKeyConstraint('purchasesKey', ['store', 'purchaseId'])
+    .execute();
+
+  for (const table of ['session', 'account', 'purchases']) {
+    await schema.createIndex(`${table}ByUser`).on(table).column('userId').execute();
+  }
+};

@@ -1,0 +1,47 @@
+import type { Course } from '@swimtrack/core/event';
+import type { Sex } from '@swimtrack/core/sex';
+import type { Round } from '@swimtrack/core/swim';
+import type { Generated } from 'kysely';
+
+export interface ResultTables {
+  teams: { id: string; name: string; code: string | null; lsc: string | null };
+  swimmers: {
+    id: string;
+    name: string;
+    sex: Sex;
+    birthYear: number | null;
+    birthDate: string | null;
+    memberId: string | null;
+    /** The age group, team, LSC and zone are those of the latest swim. */
+    ageGroup: string | null;
+    teamId: string | null;
+    lsc: string | null;
+    zone: string | null;
+    hidden: Generated<0 | 1>;
+    /** A merged swimmer's row stays, so that old links lead to the one who remains. */
+    mergedInto: string | null;
+    revision: Generated<number>;
+  };
+  /** The search index. Hidden and merged swimmers have no words. */
+  nameWords: { word: string; swimmerId: string };
+  meets: { id: string; name: string; startDate: string; course: Course };
+  swims: {
+    id: string;
+    swimmerId: string;
+    meetId: string;
+    teamId: string | null;
+    lsc: string | null;
+    event: string;
+    course: Course;
+    timeCs: number | null;
+    date: string;
+    dq: 0 | 1;
+    round: Round | null;
+    leadOff: 0 | 1;
+    /** On the meet's first day. */
+    age: number | null;
+    place: number | null;
+    /** JSON. */
+    splits: string | null;
+  };
+}

@@ -1,0 +1,5 @@
+import { getPlan } from '@swimtrack/api/account';
+import { route } from '../../http/route.ts';
+import { readPlan } from './plan.ts';
+
+export const planRoutes = [route(getPlan, (request) => readPlan(request, request.user.id))];

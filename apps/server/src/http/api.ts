@@ -1,0 +1,30 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { API_BASE } from '@swimtrack/api/endpoint';
+import { ApiError } from '@swimtrack/api/errors';
+import { etag } from 'hono/etag';
+import type { ServerContext } from '../context.ts';
+import { errorResponse, invalidInput } from './errors.ts';
+import { mountRoute, type ApiEnv } from './mount-route.ts';
+import { ROUTES } from './routes.ts';
+
+export function createApi(context: ServerContext): OpenAPIHono<ApiEnv> {
+  const api = new OpenAPIHono<ApiEnv>({
+    defaultHook: (result) => {
+      if (!result.success) throw invalidInput(result.error);
+    },
+  });
+  api.get('*', etag());
+  for (const route of ROUTES) mountRoute(api, context, route);
+
+  api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
+  api.doc31('/openapi.json', {
+    openapi: '3.1.0',
+    info: { title: 'Swimming Standards Tracker', version: '1' },
+    servers: [{ url: API_BASE }],
+  });
+  api.all('*', (http) => {
+    throw new ApiError('not_found', `The API has no ${http.req.method} ${http.req.path}`);
+  });
+  api.onError(errorResponse);
+  return api;
+}

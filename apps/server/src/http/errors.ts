@@ -1,0 +1,25 @@
+import { ApiError, STATUS_OF_ERROR } from '@swimtrack/api/errors';
+import type { Context } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { z } from 'zod';
+import { log } from '../log.ts';
+
+export function invalidInput({ issues: [issue] }: z.ZodError): ApiError {
+  return new ApiError('invalid', [issue?.path.join('.'), issue?.message].filter(Boolean).join(': '));
+}
+
+function toApiError(error: Error, http: Context): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof HTTPException && error.status === 400) return new ApiError('invalid', error.message);
+  if (error instanceof HTTPException && error.status === 415) {
+    return new ApiError('unsupported_type', 'Send the body with Content-Type: application/json');
+  }
+  // The stack alone: a driver's error object also carries row values.
+  log.error({ method: http.req.method, path: http.req.path, stack: error.stack }, 'request failed');
+  return new ApiError('internal', 'Something went wrong on the server. Try again.');
+}
+
+export function errorResponse(error: Error, http: Context): Response {
+  const { code, message } = toApiError(error, http);
+  return http.json({ error: { code, message } }, STATUS_OF_ERROR[code]);
+}

@@ -1,0 +1,24 @@
+import type { User } from '@swimtrack/api/account';
+import type { Endpoint, Page, RequestPart, ResponseOf } from '@swimtrack/api/endpoint';
+import type { Context } from 'hono';
+import type { z } from 'zod';
+import type { ServerContext } from '../context.ts';
+
+export type RouteRequest<E extends Endpoint> = ServerContext & {
+  [Part in keyof E & RequestPart]: z.output<E[Part]>;
+} & { user: E['access'] extends 'public' ? undefined : User; http: Context };
+
+export interface Route {
+  endpoint: Endpoint;
+  handle: (request: never) => Promise<unknown>;
+}
+
+/** The handler runs once access and input are checked. It refuses by throwing an `ApiError`. */
+export const route = <E extends Endpoint>(
+  endpoint: E,
+  handle: (request: RouteRequest<E>) => Promise<ResponseOf<E>>,
+): Route => ({ endpoint, handle });
+
+export const DONE = { ok: true } as const;
+
+export const onlyPage = <Item>(items: Item[]): Page<Item> => ({ items, next: null });

@@ -1,0 +1,14 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { serveCommand } from './cli/serve.ts';
+import { OperatorError } from './operator-error.ts';
+
+program.name('swimtrack').description('Swimming Standards Tracker: server and data tools');
+program.addCommand(serveCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? `swimtrack: ${error.message}` : error);
+  process.exit(1);
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import pg from 'pg';
+import { onTestFinished } from 'vitest';
+import { openDatabase } from '../src/db/database.ts';
+
+export const onPostgres = process.env.TEST_ENGINE === 'postgres';
+
+async function administer(statement) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/**
+ * Where an empty database can be opened, on the engine under test. It is removed when the test ends, or
+ * through `cleanUp` (pass `afterAll` to share it in a file).
+ */
+export async function testLocation({ cleanUp = onTestFinished, postgres = onPostgres } = {}) {
+  const dataDir = await mkdtemp(path.join(tmpdir(), 'swimtrack-test-'));
+  cleanUp(() => rm(dataDir, { recursive: true, force: true }));
+  if (!postgres) return { dataDir, databaseUrl: undefined };
+
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await administer(`create database ${name}`);
+  cleanUp(() => administer(`drop database ${name} with (force)`));
+  return { dataDir, databaseUrl: new URL(name, process.env.TEST_DATABASE_URL).href };
+}
+
+/** A migrated database without the bundled standards and records. */
+export async function testDatabase({ cleanUp = onTestFinished } = {}) {
+  const location = await testLocation({ cleanUp });
+  const database = await openDatabase(location);
+  cleanUp(() => database.db.destroy());
+  return { ...database, location };
+}

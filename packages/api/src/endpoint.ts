@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+export const API_BASE = '/api';
+
+/** One call of the API. The server's checks, the OpenAPI document and the app's client all read this. */
+export interface Endpoint {
+  method: 'get' | 'put' | 'post' | 'patch' | 'delete';
+  /** Below the base, with parameters in braces. */
+  path: string;
+  summary: string;
+  access: 'public' | 'user' | 'premium';
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  response: z.ZodType;
+}
+
+export const endpoint = <const E extends Endpoint>(definition: E): E => definition;
+
+export type RequestPart = 'params' | 'query' | 'body';
+
+/** The parts of a request, as a caller writes them. */
+export type InputOf<E extends Endpoint> = { [Part in keyof E & RequestPart]: z.input<E[Part]> };
+
+export type ResponseOf<E extends Endpoint> = z.output<E['response']>;
+
+export interface Page<Item> {
+  items: Item[];
+  /** Pass as `cursor` for the following page. */
+  next: string | null;
+}
+
+export const pageOf = <Item extends z.ZodType>(item: Item) =>
+  z.object({ items: z.array(item), next: z.string().nullable() });
+
+export const cursorQuery = z.object({ cursor: z.string().max(500).optional() });
+
+export const done = z.object({ ok: z.literal(true) });
+
+export function pathOf(
+  { path }: Endpoint,
+  { params = {}, query = {} }: { params?: Record<string, unknown>; query?: Record<string, unknown> },
+): string {
+  const filled = path.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(params[name])));
+  const given = Object.entries(query).filter(([, value]) => value !== undefined);
+  const search = new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)]));
+  return given.length > 0 ? `${filled}?${search}` : filled;
+}

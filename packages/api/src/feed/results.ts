@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import * as field from '../fields.ts';
+
+export const feedTeam = z.object({
+  id: field.id,
+  name: field.name,
+  lsc: field.text(20).nullish(),
+});
+
+export const feedSwimmer = z.object({
+  id: field.id,
+  name: field.name,
+  sex: field.sex,
+  birthYear: z.int().min(1900).max(2100).nullish(),
+  birthDate: field.date.nullish(),
+  memberId: field.text(40).nullish(),
+  ageGroup: field.text(40).nullish(),
+  teamId: field.id.nullish(),
+  lsc: field.text(20).nullish(),
+  zone: field.text(40).nullish(),
+});
+
+export const feedMeet = z.object({
+  id: field.id,
+  name: field.name,
+  startDate: field.date,
+  course: field.course,
+});
+
+export const feedSwim = z
+  .object({
+    id: field.id.nullish(),
+    swimmerId: field.id,
+    meetId: field.id,
+    teamId: field.id.nullish(),
+    event: field.event,
+    course: field.course,
+    timeCs: field.timeCs.nullish(),
+    date: field.date,
+    dq: z.boolean().default(false),
+    round: field.round.nullish(),
+    leadOff: z.boolean().nullish(),
+    age: field.age.nullish(),
+    place: z.int().positive().nullish(),
+    splits: field.splits.nullish(),
+  })
+  .refine((swim) => swim.dq || swim.timeCs != null, {
+    path: ['timeCs'],
+    error: 'Only a DQ may have no time',
+  });

@@ -1,0 +1,39 @@
+import dayjs from 'dayjs';
+
+// Dates are calendar dates written YYYY-MM-DD: they sort as text and are the same in every time zone.
+const ISO_DATE = 'YYYY-MM-DD';
+
+/** The calendar date of a moment, where the device is. */
+export const dateOf = (moment: Date | number): string => dayjs(moment).format(ISO_DATE);
+
+export const yearOf = (date: string): number => Number(date.slice(0, 4));
+
+export const isCalendarDate = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && dayjs(text).format(ISO_DATE) === text;
+
+export const addDays = (date: string, days: number): string => dayjs(date).add(days, 'day').format(ISO_DATE);
+
+/** 29 February becomes the 28th in a year without it. */
+export const addYears = (date: string, years: number): string =>
+  dayjs(date).add(years, 'year').format(ISO_DATE);
+
+export const daysBetween = (from: string, to: string): number => dayjs(to).diff(from, 'day');
+
+/** "Nov 14, 2026", or "Nov 14" when it falls in the year of `today`. Partial dates stay partial. */
+export function formatDate(date: string, today?: string): string {
+  if (date.length === 4) return date;
+  if (date.length === 7) return dayjs(date).format('MMM YYYY');
+  return dayjs(date).format(today && yearOf(today) === yearOf(date) ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** Reads a date typed in US order (3/14/2014, 03142014) or as 2014-03-14. */
+export function parseTypedDate(text: string): string | null {
+  const typed = text.trim();
+  const [, month = '', day = '', year] =
+    /^(\d\d?)[/.\- ](\d\d?)[/.\- ](\d{4})$/.exec(typed) ?? /^(\d\d)(\d\d)(\d{4})$/.exec(typed) ?? [];
+  const date = year ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` : typed;
+  return isCalendarDate(date) ? date : null;
+}
+
+/** The form that `parseTypedDate` reads. */
+export const toTypedDate = (date: string): string => dayjs(date).format('M/D/YYYY');

@@ -1,0 +1,16 @@
+export const PLANS = ['free', 'premium'] as const;
+export type Plan = (typeof PLANS)[number];
+
+const LIMITS = {
+  savedSwimmers: { free: 3, premium: Infinity },
+  activeGoals: { free: 5, premium: Infinity },
+  comparedSwimmers: { free: 2, premium: 5 },
+} satisfies Record<string, Record<Plan, number>>;
+
+export type Limit = keyof typeof LIMITS;
+
+export const limitOf = (limit: Limit, plan: Plan): number => LIMITS[limit][plan];
+
+/** Only adding is ever refused, so a lapsed subscription keeps everything it saved. */
+export const canAdd = (limit: Limit, plan: Plan, held: number, adding = 1): boolean =>
+  held + adding <= limitOf(limit, plan);

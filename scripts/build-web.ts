@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import { copyFileSync, existsSync, globSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { MOBILE_DIR, ROOT, run } from './shell.ts';
+
+const DIST_DIR = path.join(MOBILE_DIR, 'dist');
+const STAMP = path.join(DIST_DIR, '.sources-hash');
+const SOURCES = [
+  'apps/mobile/{src,public,assets}/**/*.*',
+  'apps/mobile/*.{js,json}',
+  'packages/{core,api}/src/**/*.*',
+  'data/points/*.*',
+  'scripts/build-web.ts',
+  'package-lock.json',
+];
+
+function hashSources(): string {
+  const hash = createHash('sha256');
+  for (const file of globSync(SOURCES, { cwd: ROOT, exclude: ['**/*.test.*'] }).sort()) {
+    hash.update(file).update(readFileSync(path.join(ROOT, file)));
+  }
+  return hash.digest('hex');
+}
+
+function copyFonts(): void {
+  mkdirSync(path.join(DIST_DIR, 'fonts'), { recursive: true });
+  for (const subset of ['latin', 'latin-ext']) {
+    const source = import.meta.resolve(`@fontsource-variable/inter/files/inter-${subset}-wght-normal.woff2`);
+    copyFileSync(fileURLToPath(source), path.join(DIST_DIR, `fonts/inter-${subset}.woff2`));
+  }
+}
+
+async function writeServiceWorker(): Promise<void> {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: DIST_DIR,
+    swDest: path.join(DIST_DIR, 'sw.js'),
+    globPatterns: ['**/*.{html,js,css,png,svg,json,woff2}'],
+    // The default would skip Expo's assets, whose paths include node_modules.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 5e6,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+  });
+}
+
+/** Exports the web app, unless the last export was made from the same sources. */
+export async function buildWeb(): Promise<void> {
+  const hash = hashSources();
+  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
+  console.error('Building the web app, which takes about a minute');
+  run('expo', ['export', '--platform', 'web'], { cwd: MOBILE_DIR });
+  copyFonts();
+  await writeServiceWorker();
+  writeFileSync(STAMP, hash);
+}

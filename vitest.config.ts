@@ -1,0 +1,30 @@
+import { defineConfig } from 'vitest/config';
+
+const engines = process.env.TEST_DATABASE_URL ? ['sqlite', 'postgres'] : ['sqlite'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'packages',
+          include: ['packages/**/*.test.ts'],
+          setupFiles: ['test/seed-properties.ts'],
+          testTimeout: 60_000,
+          isolate: false,
+        },
+      },
+      ...engines.map((engine) => ({
+        test: {
+          name: engine,
+          include: ['apps/server/**/*.test.ts'],
+          setupFiles: ['test/seed-properties.ts'],
+          env: { TEST_ENGINE: engine },
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+          isolate: false,
+        },
+      })),
+    ],
+  },
+});
