@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import Papa from 'papaparse';
 
 const SHARED_DIR = path.resolve(import.meta.dirname, '../../shared');
 
@@ -7,3 +8,6 @@ const SHARED_DIR = path.resolve(import.meta.dirname, '../../shared');
 export const hasSharedFiles = existsSync(path.join(SHARED_DIR, 'meets'));
 
 export const sharedPath = (...parts: string[]) => path.join(SHARED_DIR, ...parts);
+
+export const readSharedCsv = (file: string) =>
+  Papa.parse(readFileSync(sharedPath(file), 'utf8'), { header: true, skipEmptyLines: true }).data;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { feedPointsRow } from './points.ts';
 import { feedMeet, feedSwim, feedSwimmer, feedTeam } from './results.ts';
 
 /** One object of the operator's feed. */
@@ -8,6 +9,7 @@ export const feed = z
     swimmers: z.array(feedSwimmer),
     meets: z.array(feedMeet),
     swims: z.array(feedSwim),
+    pointsTables: z.array(feedPointsRow),
   })
   .partial();
 

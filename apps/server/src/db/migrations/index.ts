@@ -2,10 +2,12 @@ import type { Migration } from '../migration.ts';
 import { createResults } from './001-results.ts';
 import { createAccounts } from './002-accounts.ts';
 import { createSavedSwimmers } from './003-saved-swimmers.ts';
+import { createPoints } from './007-points.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-results': createResults,
   '002-accounts': createAccounts,
   '003-saved-swimmers': createSavedSwimmers,
+  '007-points': createPoints,
 };
