@@ -55,3 +55,9 @@ export const ageRangeOn = (window: BirthWindow, date: string): AgeRange => ({
 /** "12", or "12 or 13" while the birthday is unknown. */
 export const formatAgeRange = ({ min, max }: AgeRange): string =>
   min === max ? String(min) : `${min} or ${max}`;
+
+/** The first day on which someone is that age. */
+export function birthdayAt(birthDate: string, age: number): string {
+  const anniversary = addYears(birthDate, age);
+  return ageOn(birthDate, anniversary) < age ? addDays(anniversary, 1) : anniversary;
+}

@@ -1,0 +1,52 @@
+import type { Standing, SwimResult } from '../swim.ts';
+import type { StandardTime } from './publication.ts';
+
+/** The days on which a swim counts, both ends included. */
+export interface QualifyingWindow {
+  /** Null when nobody has said, so a time can be met without being known to count. */
+  from: string | null;
+  to: string | null;
+}
+
+/** For standards that any swim can earn, however old. */
+export const ANY_TIME: QualifyingWindow = { from: '0000-01-01', to: null };
+
+export type CutState =
+  'achieved' | 'window-unknown' | 'too-fast' | 'too-old' | 'too-late' | 'short' | 'no-time';
+
+export interface Verdict<S extends SwimResult> {
+  state: CutState;
+  /** The swim that decides the state. */
+  swim: Standing<S> | null;
+  /** The fastest swim inside the window. */
+  counting: Standing<S> | null;
+  /** The counting swim minus the cut. With no counting swim, the best minus the cut unless that meets it. */
+  gapCs: number | null;
+}
+
+export const meetsCut = (timeCs: number, cutCs: number): boolean => timeCs <= cutCs;
+
+export const isInWindow = (date: string, { from, to }: QualifyingWindow): boolean =>
+  date >= (from ?? date) && date <= (to ?? date);
+
+/** Judges one cut. `swims` are the standing swims of its event and course, fastest first. */
+export function judgeCut<S extends SwimResult>(
+  swims: readonly Standing<S>[],
+  cut: StandardTime,
+  window: QualifyingWindow,
+): Verdict<S> {
+  const best = swims[0];
+  if (!best) return { state: 'no-time', swim: null, counting: null, gapCs: null };
+  const counting = swims.find((swim) => isInWindow(swim.date, window)) ?? null;
+  const gapCs = counting && counting.timeCs - cut.timeCs;
+
+  if (counting && meetsCut(counting.timeCs, cut.timeCs)) {
+    const barred = cut.ceilingCs !== null && meetsCut(counting.timeCs, cut.ceilingCs);
+    const state = barred ? 'too-fast' : window.from === null ? 'window-unknown' : 'achieved';
+    return { state, swim: counting, counting, gapCs };
+  }
+  if (meetsCut(best.timeCs, cut.timeCs)) {
+    return { state: best.date < (window.from ?? '') ? 'too-old' : 'too-late', swim: best, counting, gapCs };
+  }
+  return { state: 'short', swim: counting ?? best, counting, gapCs: gapCs ?? best.timeCs - cut.timeCs };
+}

@@ -1,0 +1,15 @@
+export const MOTIVATIONAL_LEVELS = ['B', 'BB', 'A', 'AA', 'AAA', 'AAAA'] as const;
+
+const SLOWEST_FIRST = [
+  ...['Bonus', 'Provisional'],
+  ...['C', 'B', 'B+', 'BB', 'A', 'AA', 'AAA', 'AAAA'],
+  ...['Silver', 'Gold', 'Qualifying'],
+];
+
+/** Slowest first. Levels that no bundled publisher uses tie, ahead of the rest. */
+export const compareLevels = (a: string, b: string): number =>
+  SLOWEST_FIRST.indexOf(a) - SLOWEST_FIRST.indexOf(b);
+
+/** The levels of some times, slowest first. Unknown levels keep the order in which they came. */
+export const levelsOf = (times: readonly { level: string }[]): string[] =>
+  [...new Set(times.map((time) => time.level))].sort(compareLevels);

@@ -1,0 +1,11 @@
+/** Builds once for each object, so an index over data that never changes lives as long as the data. */
+export function remember<Source extends object, Built>(
+  build: (source: Source) => Built,
+): (source: Source) => Built {
+  const built = new WeakMap<Source, Built>();
+  return (source) => {
+    const result = built.get(source) ?? build(source);
+    built.set(source, result);
+    return result;
+  };
+}
