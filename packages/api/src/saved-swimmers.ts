@@ -1,7 +1,8 @@
+import { yearOf } from '@swimtrack/core/calendar';
 import { z } from 'zod';
 import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
-import { swimmer, swimmerParams } from './swimmers.ts';
+import { swimmer, swimmerParams, type Swimmer } from './swimmers.ts';
 
 export const savedSwimmer = swimmer.extend({
   swimmerId: field.id,
@@ -35,4 +36,61 @@ export const deleteSavedSwimmer = endpoint({
   method: 'delete',
   summary: 'Remove a saved swimmer, with their goals and typed times',
   response: done,
+});
+
+export const setBirthday = endpoint({
+  ...saveSwimmer,
+  path: '/users/me/savedSwimmers/{swimmerId}/birthday',
+  summary: "Enter or clear a saved swimmer's birthday, which this account alone sees",
+  body: z.object({ birthday: field.date.nullable() }),
+});
+
+export const privateSwimmer = z.object({ name: field.name, sex: field.sex, birthday: field.date });
+export type PrivateSwimmer = z.infer<typeof privateSwimmer>;
+
+export const putPrivateSwimmer = endpoint({
+  method: 'put',
+  path: '/users/me/privateSwimmers/{swimmerId}',
+  summary: "Add or edit a swimmer whom this account alone sees, within the plan's limit",
+  access: 'user',
+  params: z.object({ swimmerId: z.uuid() }),
+  body: privateSwimmer,
+  response: savedSwimmer,
+});
+
+export const linkPrivateSwimmer = endpoint({
+  ...putPrivateSwimmer,
+  method: 'post',
+  path: '/users/me/privateSwimmers/{swimmerId}/link',
+  summary: 'Replace a private swimmer with an imported one, keeping the birthday, typed times and goals',
+  body: z.object({ toSwimmerId: field.id }),
+});
+
+export const asSavedSwimmer = (swimmer: Swimmer, addedAt: string): SavedSwimmer => ({
+  ...swimmer,
+  swimmerId: swimmer.id,
+  addedAt,
+  isPrivate: false,
+  enteredBirthday: null,
+});
+
+export const asSavedPrivateSwimmer = (
+  id: string,
+  { name, sex, birthday }: PrivateSwimmer,
+  addedAt: string,
+): SavedSwimmer => ({
+  id,
+  name,
+  sex,
+  birthYear: yearOf(birthday),
+  ageGroup: null,
+  teamId: null,
+  teamName: null,
+  lsc: null,
+  zone: null,
+  revision: 0,
+  swimmerId: id,
+  addedAt,
+  isPrivate: true,
+  enteredBirthday: birthday,
 });

@@ -1,11 +1,12 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
+import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
 import type { ResultTables } from './tables/results.ts';
 import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 
 // Dates and timestamps are ISO text and flags are 0 or 1, so that both engines give the same rows.
-export type Tables = ResultTables & AccountTables & SavedSwimmerTables & PointsRowTables;
+export type Tables = ResultTables & AccountTables & SavedSwimmerTables & OwnTimeTables & PointsRowTables;
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;

@@ -2,6 +2,17 @@ import { accountRoutes } from '../features/accounts/routes.ts';
 import { healthRoutes } from '../features/health/routes.ts';
 import { planRoutes } from '../features/plans/routes.ts';
 import { pointsRoutes } from '../features/points/routes.ts';
+import { ownTimeRoutes } from '../features/own-times/routes.ts';
+import { savedSwimmerRoutes } from '../features/saved-swimmers/routes.ts';
+import { swimmerRoutes } from '../features/swimmers/routes.ts';
 import type { Route } from './route.ts';
 
-export const ROUTES: Route[] = [...healthRoutes, ...accountRoutes, ...planRoutes, ...pointsRoutes];
+export const ROUTES: Route[] = [
+  ...healthRoutes,
+  ...accountRoutes,
+  ...planRoutes,
+  ...swimmerRoutes,
+  ...savedSwimmerRoutes,
+  ...ownTimeRoutes,
+  ...pointsRoutes,
+];

@@ -3,6 +3,7 @@ import { createResults } from './001-results.ts';
 import { createAccounts } from './002-accounts.ts';
 import { createSavedSwimmers } from './003-saved-swimmers.ts';
 import { createPoints } from './007-points.ts';
+import { createOwnTimes } from './009-own-times.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '002-accounts': createAccounts,
   '003-saved-swimmers': createSavedSwimmers,
   '007-points': createPoints,
+  '009-own-times': createOwnTimes,
 };

@@ -1,0 +1,5 @@
+import type { OwnTime } from '@swimtrack/api/own-times';
+
+export interface OwnTimeTables {
+  ownTimes: OwnTime & { userId: string };
+}

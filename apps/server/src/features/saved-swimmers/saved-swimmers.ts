@@ -1,0 +1,60 @@
+import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import type { Db } from '../../db/tables.ts';
+import type { AccountChange } from '../plans/plan.ts';
+import { noSuchSwimmer, remainingId, requireSwimmer, selectSwimmers } from '../swimmers/swimmers.ts';
+
+/** An account's swimmers in the order saved, or just one. A hidden swimmer is left out and takes no place. */
+export async function readSavedSwimmers(db: Db, userId: string, onlyId?: string): Promise<SavedSwimmer[]> {
+  const all = db.selectFrom('savedSwimmers').where('userId', '=', userId);
+  const saved = onlyId === undefined ? all : all.where('swimmerId', '=', onlyId);
+  const rows = await saved.selectAll().orderBy('addedAt').orderBy('swimmerId').execute();
+  const imported = await selectSwimmers(db).where('swimmers.id', 'in', saved.select('swimmerId')).execute();
+  const importedById = new Map(imported.map((swimmer) => [swimmer.id, swimmer]));
+
+  return rows.flatMap(({ swimmerId, addedAt, enteredBirthday, privateName, privateSex }) => {
+    if (privateName && privateSex && enteredBirthday) {
+      const details = { name: privateName, sex: privateSex, birthday: enteredBirthday };
+      return asSavedPrivateSwimmer(swimmerId, details, addedAt);
+    }
+    const swimmer = importedById.get(swimmerId);
+    return swimmer ? { ...asSavedSwimmer(swimmer, addedAt), enteredBirthday } : [];
+  });
+}
+
+/** One of an account's swimmers, private or imported, following any merge. */
+export async function findSavedSwimmer(
+  db: Db,
+  userId: string,
+  swimmerId: string,
+): Promise<SavedSwimmer | undefined> {
+  const [saved] = await readSavedSwimmers(db, userId, await remainingId(db, swimmerId));
+  return saved;
+}
+
+export async function requireSavedSwimmer(db: Db, userId: string, swimmerId: string): Promise<SavedSwimmer> {
+  const saved = await findSavedSwimmer(db, userId, swimmerId);
+  if (!saved) throw noSuchSwimmer();
+  return saved;
+}
+
+export async function requireRoomForSwimmer(account: AccountChange, userId: string): Promise<void> {
+  await account.requireRoom('savedSwimmers', (await readSavedSwimmers(account.db, userId)).length);
+}
+
+/** Saves a swimmer unless they are saved already. Attach rows to the id returned: a merge changes it. */
+export async function ensureSaved(
+  account: AccountChange,
+  userId: string,
+  swimmerId: string,
+  now: Date,
+): Promise<SavedSwimmer> {
+  const { db } = account;
+  const saved = await findSavedSwimmer(db, userId, swimmerId);
+  if (saved) return saved;
+
+  const swimmer = await requireSwimmer(db, swimmerId);
+  await requireRoomForSwimmer(account, userId);
+  const addedAt = now.toISOString();
+  await db.insertInto('savedSwimmers').values({ userId, swimmerId: swimmer.id, addedAt }).execute();
+  return asSavedSwimmer(swimmer, addedAt);
+}

@@ -1,0 +1,42 @@
+import { ApiError } from '@swimtrack/api/errors';
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import type { Db } from '../../db/tables.ts';
+
+/** Swimmers as the API gives them. Leaves out the hidden and the merged. */
+export const selectSwimmers = (db: Db) =>
+  db
+    .selectFrom('swimmers')
+    .leftJoin('teams', 'teams.id', 'swimmers.teamId')
+    .select([
+      'swimmers.id',
+      'swimmers.name',
+      'swimmers.sex',
+      'swimmers.birthYear',
+      'swimmers.ageGroup',
+      'swimmers.teamId',
+      'teams.name as teamName',
+      'swimmers.lsc',
+      'swimmers.zone',
+      'swimmers.revision',
+    ])
+    .where('swimmers.hidden', '=', 0)
+    .where('swimmers.mergedInto', 'is', null);
+
+/** The id of the swimmer who remains after any merges; the id itself where there was none. */
+export async function remainingId(db: Db, swimmerId: string): Promise<string> {
+  const row = await db
+    .selectFrom('swimmers')
+    .select('mergedInto')
+    .where('id', '=', swimmerId)
+    .executeTakeFirst();
+  return row?.mergedInto ? remainingId(db, row.mergedInto) : swimmerId;
+}
+
+export const noSuchSwimmer = () => new ApiError('not_found', 'There is no such swimmer');
+
+/** An imported swimmer, whose id differs from the one asked for after a merge. */
+export async function requireSwimmer(db: Db, swimmerId: string): Promise<Swimmer> {
+  return selectSwimmers(db)
+    .where('swimmers.id', '=', await remainingId(db, swimmerId))
+    .executeTakeFirstOrThrow(noSuchSwimmer);
+}

@@ -1,0 +1,45 @@
+import type { Swim, Swimmer } from '@swimtrack/api/swimmers';
+import type { Split } from '@swimtrack/core/swim';
+import type { Db } from '../../db/tables.ts';
+import { loadScorer } from '../points/scorer.ts';
+
+/** A swimmer's official swims, newest first. */
+export async function readSwims(
+  db: Db,
+  swimmer: Pick<Swimmer, 'id' | 'sex'>,
+  range?: { offset: number; limit: number },
+): Promise<Swim[]> {
+  const query = db
+    .selectFrom('swims')
+    .innerJoin('meets', 'meets.id', 'swims.meetId')
+    .select([
+      'swims.id',
+      'swims.swimmerId',
+      'swims.meetId',
+      'meets.name as meetName',
+      'meets.startDate as meetStartDate',
+      'swims.teamId',
+      'swims.event',
+      'swims.course',
+      'swims.timeCs',
+      'swims.date',
+      'swims.dq',
+      'swims.round',
+      'swims.leadOff',
+      'swims.age',
+      'swims.place',
+      'swims.splits',
+    ])
+    .where('swims.swimmerId', '=', swimmer.id)
+    .orderBy('swims.date', 'desc')
+    .orderBy('swims.id');
+  const rows = await (range ? query.offset(range.offset).limit(range.limit) : query).execute();
+  const score = await loadScorer(db);
+  return rows.map((row) => ({
+    ...row,
+    dq: row.dq === 1,
+    leadOff: row.leadOff === 1,
+    splits: row.splits ? (JSON.parse(row.splits) as Split[]) : null,
+    ...score({ ...row, dq: row.dq === 1 }, swimmer.sex),
+  }));
+}

@@ -1,0 +1,61 @@
+import { ageRangeOn, birthWindow, type BirthWindow } from '@swimtrack/core/age';
+import { stillUnofficial } from '@swimtrack/core/own-times/give-way';
+import type { OwnTime } from './own-times.ts';
+import type { SavedSwimmer } from './saved-swimmers.ts';
+import type { Swim } from './swimmers.ts';
+
+export type AccountSwim = Swim & {
+  /** Typed by this account, whose id it carries. It has no points until the app scores it. */
+  unofficial: boolean;
+};
+
+export interface AccountSwims {
+  /** Newest first. */
+  swims: AccountSwim[];
+  birthWindow: BirthWindow | null;
+}
+
+function certainAge(born: BirthWindow | null, date: string): number | null {
+  const ages = born && ageRangeOn(born, date);
+  return ages && ages.min === ages.max ? ages.min : null;
+}
+
+const asSwim = ({ meetName, ...time }: OwnTime, born: BirthWindow | null): AccountSwim => ({
+  ...time,
+  meetId: `typed:${time.date}:${meetName ?? ''}`,
+  meetName: meetName ?? 'Typed times',
+  meetStartDate: time.date,
+  teamId: null,
+  dq: false,
+  round: null,
+  leadOff: false,
+  age: certainAge(born, time.date),
+  place: null,
+  splits: null,
+  powerPoints: null,
+  finaPoints: null,
+  unofficial: true,
+});
+
+/** A swimmer as one account sees them, the same in the app and on the server: official and typed together. */
+export function accountSwims(
+  swimmer: Pick<SavedSwimmer, 'birthYear'> & Partial<Pick<SavedSwimmer, 'enteredBirthday'>>,
+  official: readonly Swim[],
+  typed: readonly OwnTime[],
+): AccountSwims {
+  const meetAges = new Map(official.map(({ meetStartDate, age }) => [meetStartDate, age]));
+  const born = birthWindow({
+    birthDate: swimmer.enteredBirthday,
+    birthYear: swimmer.birthYear,
+    sightings: [...meetAges].flatMap(([date, age]) => (age === null ? [] : { date, age })),
+  });
+  const swims = [
+    ...official.map((swim) => ({
+      ...swim,
+      age: swim.age ?? certainAge(born, swim.meetStartDate),
+      unofficial: false,
+    })),
+    ...stillUnofficial(typed, official).map((time) => asSwim(time, born)),
+  ];
+  return { swims: swims.sort((a, b) => (a.date < b.date ? 1 : a.date > b.date ? -1 : 0)), birthWindow: born };
+}

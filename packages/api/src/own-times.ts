@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { done, endpoint, pageOf } from './endpoint.ts';
+import * as field from './fields.ts';
+import { swimmerParams } from './swimmers.ts';
+
+export const MAX_TIMES_PER_SAVE = 500;
+export const MAX_OWN_TIMES = 20_000;
+
+export const typedTime = z.object({
+  id: z.uuid(),
+  event: field.event,
+  course: field.course,
+  timeCs: field.timeCs,
+  date: field.date,
+  meetName: field.name.nullable().default(null),
+});
+export type TypedTime = z.infer<typeof typedTime>;
+
+export const ownTime = typedTime.extend({ swimmerId: field.id });
+export type OwnTime = z.infer<typeof ownTime>;
+
+export const listOwnTimes = endpoint({
+  method: 'get',
+  path: '/users/me/ownTimes',
+  summary: 'The unofficial times that this account typed',
+  access: 'user',
+  response: pageOf(ownTime),
+});
+
+export const putOwnTimes = endpoint({
+  method: 'put',
+  path: '/users/me/savedSwimmers/{swimmerId}/ownTimes',
+  summary: 'Add unofficial times for a swimmer, all or none. A known id replaces the earlier time',
+  access: 'user',
+  params: swimmerParams,
+  body: z.object({
+    times: z
+      .array(typedTime)
+      .min(1)
+      .max(MAX_TIMES_PER_SAVE, `Save at most ${MAX_TIMES_PER_SAVE} times at once`)
+      .refine((times) => new Set(times.map(({ id }) => id)).size === times.length, 'An id is used twice'),
+  }),
+  response: done,
+});
+
+export const deleteOwnTime = endpoint({
+  method: 'delete',
+  path: '/users/me/ownTimes/{timeId}',
+  summary: 'Remove an unofficial time',
+  access: 'user',
+  params: z.object({ timeId: z.uuid() }),
+  response: done,
+});
