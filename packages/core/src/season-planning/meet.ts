@@ -35,29 +35,33 @@ const yearEndOf = (publication: PublicationFacts) => {
   return year === null ? null : `${year}-12-31`;
 };
 
-/** The swims that a publication's own dates let count. */
-export function publishedWindow(
-  publication: PublicationFacts,
-  details: Partial<MeetDetails> = {},
-): QualifyingWindow {
-  const isMeet = publication.type !== 'motivational';
-  const from = details.windowFrom ?? (isMeet ? publication.validFrom : null);
+/** An edition's dates say nothing of a later year's meet that borrows its times. */
+function publishedDates(publication: PublicationFacts, { firstDay }: Partial<MeetDetails>) {
+  const yearEnd = yearEndOf(publication);
+  if (publication.type === 'motivational' || (firstDay && yearEnd && firstDay > yearEnd)) {
+    return { validFrom: null, validTo: null, entryDeadline: null };
+  }
+  return publication;
+}
+
+function qualifyingWindow(publication: PublicationFacts, details: Partial<MeetDetails>): QualifyingWindow {
+  const { validFrom, validTo, entryDeadline } = publishedDates(publication, details);
   const firstDay = details.firstDay ?? publication.meetStart;
   const closes = [
     details.windowTo,
     details.entryDeadline,
-    isMeet ? publication.validTo : null,
-    publication.entryDeadline,
+    validTo,
+    entryDeadline,
     firstDay && addDays(firstDay, -1),
     // A window that opened for one year's meet is not still open in the next.
-    from && isMeet ? yearEndOf(publication) : null,
+    !details.windowFrom && validFrom ? yearEndOf(publication) : null,
   ];
-  return { from, to: closes.find(Boolean) ?? null };
+  return { from: details.windowFrom ?? validFrom, to: closes.find(Boolean) ?? null };
 }
 
 /** The window for reading a table on its own: motivational times have none. */
 export const windowOf = (publication: PublicationFacts): QualifyingWindow =>
-  publication.type === 'motivational' ? ANY_TIME : publishedWindow(publication);
+  publication.type === 'motivational' ? ANY_TIME : qualifyingWindow(publication, {});
 
 function possibleStarts(publication: PublicationFacts, today: string) {
   const inAYear = addDays(addYears(today, 1), -1);
@@ -75,8 +79,8 @@ export function targetMeet(
     publication,
     name: details.name ?? publication.name,
     firstDay,
-    entryDeadline: details.entryDeadline ?? publication.entryDeadline,
-    window: publishedWindow(publication, details),
+    entryDeadline: details.entryDeadline ?? publishedDates(publication, details).entryDeadline,
+    window: qualifyingWindow(publication, details),
     courses:
       details.courses ?? COURSES.filter((course) => publication.sets.some((set) => set.course === course)),
     level: details.level ?? null,

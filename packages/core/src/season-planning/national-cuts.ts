@@ -3,7 +3,7 @@ import type { Competitor, CutSwim } from '../standards/competitor.ts';
 import { nationalMeets } from '../standards/editions.ts';
 import type { Publication } from '../standards/publication.ts';
 import { targetMeet, type TargetMeet } from './meet.ts';
-import { qualify, type Qualification } from './qualification.ts';
+import { isMet, qualify, type Qualification } from './qualification.ts';
 
 export interface MeetStanding<S extends CutSwim = CutSwim> extends Qualification<S> {
   meet: TargetMeet;
@@ -32,9 +32,8 @@ export const standingsAt = <S extends CutSwim>(
 
 /** The fastest cut held and the slowest one still to get. */
 export function headline<S extends CutSwim>(standings: readonly MeetStanding<S>[]) {
-  const isHeld = ({ status }: MeetStanding<S>) => status === 'qualified' || status === 'window-unknown';
   return {
-    held: standings.filter(isHeld).at(-1) ?? null,
-    next: standings.find((each) => !isHeld(each)) ?? null,
+    held: standings.filter(isMet).at(-1) ?? null,
+    next: standings.find((each) => !isMet(each)) ?? null,
   };
 }

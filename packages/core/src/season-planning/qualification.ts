@@ -49,7 +49,11 @@ const isBonus = ({ publication, level }: TargetMeet, cut: Cut) =>
   cut.level !== level &&
   (/^(bonus|provisional)$/i.test(cut.level) || (publication.type === 'championship' && cut.level === 'B'));
 
-const shareToDrop = ({ gapCs, cut }: Finding<CutSwim>) => (gapCs === null ? Infinity : gapCs / cut.timeCs);
+/** The qualifying time is met by a swim that counts, as far as anyone knows. */
+export const isMet = ({ status }: Pick<Qualification, 'status'>): boolean =>
+  status === 'qualified' || status === 'window-unknown';
+
+const distanceFrom = ({ gapCs, cut }: Finding<CutSwim>) => (gapCs === null ? Infinity : gapCs / cut.timeCs);
 
 function findAtAge<S extends CutSwim>(
   meet: TargetMeet,
@@ -79,12 +83,11 @@ function findAtAge<S extends CutSwim>(
     const status = bonusCut ? 'bonus' : STATUS_OF[state];
     const rank = STATUSES.indexOf(status);
     const finding = { status, rank, cut, bonusCut, swim: bonusCut ? counting : swim, counting, gapCs };
-    const isMet = gapCs !== null && gapCs <= 0;
     // Of two qualifying times the preferred course's stands; of two misses, the nearer.
     if (
       !found ||
       rank < found.rank ||
-      (rank === found.rank && !isMet && shareToDrop(finding) < shareToDrop(found))
+      (rank === found.rank && !isMet(finding) && distanceFrom(finding) < distanceFrom(found))
     ) {
       found = finding;
     }

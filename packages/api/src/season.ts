@@ -1,0 +1,70 @@
+import type { MeetDetails } from '@swimtrack/core/season-planning/meet';
+import { z } from 'zod';
+import { done, endpoint, pageOf } from './endpoint.ts';
+import * as field from './fields.ts';
+
+export const MAX_MEET_PLANS = 200;
+
+const optionalDate = field.date.nullable().default(null);
+
+const details = z.object({
+  publicationId: field.id,
+  name: field.name.nullable().default(null),
+  firstDay: optionalDate,
+  entryDeadline: optionalDate,
+  windowFrom: optionalDate,
+  windowTo: optionalDate,
+  courses: z
+    .array(field.course)
+    .min(1, 'Choose at least one course')
+    .refine((courses) => new Set(courses).size === courses.length, 'A course is listed twice')
+    .nullable()
+    .default(null),
+  level: field.text(40).min(1).nullable().default(null),
+}) satisfies z.ZodType<MeetDetails>;
+
+const inOrder = (earlier: string | null, later: string | null) => !earlier || !later || earlier <= later;
+
+export const meetPlanInput = details
+  .refine((plan) => inOrder(plan.entryDeadline, plan.firstDay), {
+    path: ['entryDeadline'],
+    error: 'Entries must close by the first day',
+  })
+  .refine((plan) => inOrder(plan.windowTo, plan.firstDay), {
+    path: ['windowTo'],
+    error: 'The window must close by the first day',
+  })
+  .refine((plan) => inOrder(plan.windowFrom, plan.windowTo ?? plan.entryDeadline ?? plan.firstDay), {
+    path: ['windowFrom'],
+    error: 'The window must open before it closes',
+  });
+
+const meetPlan = details.extend({ id: field.id });
+export type MeetPlan = z.infer<typeof meetPlan>;
+
+export const listMeetPlans = endpoint({
+  method: 'get',
+  path: '/users/me/meetPlans',
+  summary: 'The meets to aim for, with the dates and rules that the user set',
+  access: 'user',
+  response: pageOf(meetPlan),
+});
+
+export const saveMeetPlan = endpoint({
+  method: 'put',
+  path: '/users/me/meetPlans/{planId}',
+  summary: 'Aim for a meet, or change its details. A null leaves that detail to the publication',
+  access: 'user',
+  params: z.object({ planId: field.id }),
+  body: meetPlanInput,
+  response: meetPlan,
+});
+
+export const deleteMeetPlan = endpoint({
+  method: 'delete',
+  path: saveMeetPlan.path,
+  summary: 'Stop aiming for a meet',
+  access: 'user',
+  params: saveMeetPlan.params,
+  response: done,
+});
