@@ -7,6 +7,10 @@ export interface AgeBand {
 export const bandIncludes = ({ ageMin, ageMax }: AgeBand, age: number): boolean =>
   age >= (ageMin ?? 0) && age <= (ageMax ?? Infinity);
 
+/** Youngest first, with the open band last. */
+export const compareBands = (a: AgeBand, b: AgeBand): number =>
+  (a.ageMax ?? 999) - (b.ageMax ?? 999) || (b.ageMin ?? 0) - (a.ageMin ?? 0);
+
 /** "10 & under", "11-12", "13", "19 & over" or "Open". */
 export function bandName({ ageMin, ageMax }: AgeBand): string {
   if (ageMin === null) return ageMax === null ? 'Open' : `${ageMax} & under`;

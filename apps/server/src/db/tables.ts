@@ -2,11 +2,19 @@ import type { Kysely } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
+import type { RecordTables } from './tables/records.ts';
 import type { ResultTables } from './tables/results.ts';
+import type { StandardTables } from './tables/standards.ts';
 import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 
 // Dates and timestamps are ISO text and flags are 0 or 1, so that both engines give the same rows.
-export type Tables = ResultTables & AccountTables & SavedSwimmerTables & OwnTimeTables & PointsRowTables;
+export type Tables = ResultTables &
+  AccountTables &
+  SavedSwimmerTables &
+  StandardTables &
+  RecordTables &
+  OwnTimeTables &
+  PointsRowTables;
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;

@@ -3,7 +3,9 @@ import { healthRoutes } from '../features/health/routes.ts';
 import { planRoutes } from '../features/plans/routes.ts';
 import { pointsRoutes } from '../features/points/routes.ts';
 import { ownTimeRoutes } from '../features/own-times/routes.ts';
+import { recordRoutes } from '../features/records/routes.ts';
 import { savedSwimmerRoutes } from '../features/saved-swimmers/routes.ts';
+import { standardRoutes } from '../features/standards/routes.ts';
 import { swimmerRoutes } from '../features/swimmers/routes.ts';
 import type { Route } from './route.ts';
 
@@ -11,6 +13,8 @@ export const ROUTES: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
   ...planRoutes,
+  ...standardRoutes,
+  ...recordRoutes,
   ...swimmerRoutes,
   ...savedSwimmerRoutes,
   ...ownTimeRoutes,

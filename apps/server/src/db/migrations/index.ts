@@ -2,6 +2,8 @@ import type { Migration } from '../migration.ts';
 import { createResults } from './001-results.ts';
 import { createAccounts } from './002-accounts.ts';
 import { createSavedSwimmers } from './003-saved-swimmers.ts';
+import { createStandards } from './005-standards.ts';
+import { createRecords } from './006-records.ts';
 import { createPoints } from './007-points.ts';
 import { createOwnTimes } from './009-own-times.ts';
 
@@ -10,6 +12,8 @@ export const MIGRATIONS: Record<string, Migration> = {
   '001-results': createResults,
   '002-accounts': createAccounts,
   '003-saved-swimmers': createSavedSwimmers,
+  '005-standards': createStandards,
+  '006-records': createRecords,
   '007-points': createPoints,
   '009-own-times': createOwnTimes,
 };

@@ -1,0 +1,19 @@
+import type { PublicationFacts, StandardSet } from '@swimtrack/core/standards/publication';
+
+/** 1 for a row of the bundled data. A row that the operator imported or changed is theirs. */
+export interface Origin {
+  bundled: number;
+}
+
+export interface StandardTables {
+  publications: Omit<PublicationFacts, 'confirmed'> & Origin & { confirmed: number };
+  standardSets: Omit<StandardSet, 'times'> &
+    Origin & {
+      publicationId: string;
+      /** JSON, since a set's times are only ever read together. */
+      times: string;
+      timesDigest: string;
+    };
+  savedStandards: { userId: string; setId: string; addedAt: string };
+  loadedBundle: { digest: string };
+}

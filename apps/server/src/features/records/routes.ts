@@ -1,0 +1,47 @@
+import { ApiError } from '@swimtrack/api/errors';
+import {
+  getRecordList,
+  getTopPerformers,
+  listOrSearchRecords,
+  listTopPerformers,
+  type Performer,
+} from '@swimtrack/api/records';
+import { readPage } from '../../http/paging.ts';
+import { onlyPage, route } from '../../http/route.ts';
+import { readList, readLists } from './queries.ts';
+import { findRecords } from './search.ts';
+
+// Above the count of any one swimmer's records, so that a name is answered whole.
+const PAGE_SIZE = 300;
+
+export const recordRoutes = [
+  route(listOrSearchRecords, async ({ db, query: { q, cursor } }) => {
+    if (q === undefined) return onlyPage(await readLists(db));
+    return readPage(cursor, PAGE_SIZE, async ({ offset, limit }) =>
+      (await findRecords(db, q)).slice(offset, offset + limit),
+    );
+  }),
+
+  route(getRecordList, ({ db, params }) => readList(db, params.listId)),
+
+  route(listTopPerformers, async ({ db }) =>
+    onlyPage(
+      await db
+        .selectFrom('performerLists')
+        .select(['id', 'name', 'season', 'publisher', 'note'])
+        .orderBy('season', 'desc')
+        .orderBy('id')
+        .execute(),
+    ),
+  ),
+
+  route(getTopPerformers, async ({ db, params: { listId } }) => {
+    const list = await db
+      .selectFrom('performerLists')
+      .selectAll()
+      .where('id', '=', listId)
+      .executeTakeFirst();
+    if (!list) throw new ApiError('not_found', 'This list of top performers is not on this server');
+    return { ...list, performers: JSON.parse(list.performers) as Performer[] };
+  }),
+];

@@ -1,0 +1,66 @@
+import {
+  deleteSavedStandard,
+  getPublication,
+  getStandardSet,
+  listPublications,
+  listSavedStandards,
+  listStandardSets,
+  saveStandard,
+} from '@swimtrack/api/standards';
+import type { Db } from '../../db/tables.ts';
+import { readPage } from '../../http/paging.ts';
+import { DONE, onlyPage, route } from '../../http/route.ts';
+import { describeSet, listSummaries, readPublication, readSet, selectSets } from './queries.ts';
+
+const PAGE_SIZE = 200;
+
+const selectSaved = (db: Db, userId: string) =>
+  selectSets(db)
+    .innerJoin('savedStandards', 'setId', 'sets.id')
+    .select(['setId', 'addedAt'])
+    .where('userId', '=', userId);
+
+export const standardRoutes = [
+  route(listPublications, async ({ db }) => onlyPage(await listSummaries(db))),
+
+  route(getPublication, ({ db, params }) => readPublication(db, params.publicationId)),
+
+  route(listStandardSets, ({ db, query: { cursor, age, type, course, sex, season } }) =>
+    readPage(cursor, PAGE_SIZE, async ({ offset, limit }) => {
+      let sets = selectSets(db).where((eb) => eb.and({ type, course, sex, season }));
+      if (age !== undefined) {
+        sets = sets
+          .where((eb) => eb('ageMin', 'is', null).or('ageMin', '<=', age))
+          .where((eb) => eb('ageMax', 'is', null).or('ageMax', '>=', age));
+      }
+      const rows = await sets
+        .orderBy('season', (order) => order.desc().nullsLast())
+        .orderBy('sets.id')
+        .limit(limit)
+        .offset(offset)
+        .execute();
+      return rows.map(describeSet);
+    }),
+  ),
+
+  route(getStandardSet, ({ db, params }) => readSet(db, params.setId)),
+
+  route(listSavedStandards, async ({ db, user }) =>
+    onlyPage(await selectSaved(db, user.id).orderBy('addedAt').orderBy('setId').execute()),
+  ),
+
+  route(saveStandard, async ({ db, user, params: { setId }, now }) => {
+    await readSet(db, setId);
+    await db
+      .insertInto('savedStandards')
+      .values({ userId: user.id, setId, addedAt: now().toISOString() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return selectSaved(db, user.id).where('setId', '=', setId).executeTakeFirstOrThrow();
+  }),
+
+  route(deleteSavedStandard, async ({ db, user, params: { setId } }) => {
+    await db.deleteFrom('savedStandards').where('userId', '=', user.id).where('setId', '=', setId).execute();
+    return DONE;
+  }),
+];
