@@ -1,0 +1,56 @@
+import type { Lineup } from './lineups.ts';
+import type { RelaySwimmer } from './relay.ts';
+import { NOBODY, overlap, sizeOfUnion, union, type SwimmerSet } from './swimmer-set.ts';
+
+/** One of the A, B and C relays. */
+export interface RelayOptions<S extends RelaySwimmer> {
+  /** Fastest first. */
+  lineups: Lineup<S>[];
+  hasLocks: boolean;
+}
+
+function isFaster<S extends RelaySwimmer>(plan: Lineup<S>[], other: Lineup<S>[]) {
+  for (const [index, { totalCs }] of plan.entries()) {
+    const otherCs = other[index]?.totalCs ?? Infinity;
+    if (totalCs !== otherCs) return totalCs < otherCs;
+  }
+  return false;
+}
+
+/** One lineup for each relay: as many as can be at or under the cut, then the fastest A, then B, then C. */
+export function searchRelays<S extends RelaySwimmer>(
+  relays: RelayOptions<S>[],
+  { openLegs, cutCs }: { openLegs: number; cutCs: number },
+): Lineup<S>[] {
+  function fastestPlan([own, ...later]: RelayOptions<S>[], impliedSoFar: SwimmerSet, cutsNeeded: number) {
+    if (!own) return [];
+    let best: Lineup<S>[] | null = null;
+    for (const lineup of own.lineups) {
+      const cutsLeft = cutsNeeded - (lineup.totalCs <= cutCs ? 1 : 0);
+      if (cutsLeft > later.length || lineup.totalCs > (best?.[0]?.totalCs ?? Infinity)) break;
+
+      const implied = union(impliedSoFar, lineup.implied);
+      const slowestCs = cutsLeft === later.length ? cutCs : Infinity;
+      const remaining = later.map(({ lineups, hasLocks }) => {
+        // Two relays without locks could trade all their swimmers, so the later is never the faster.
+        const fastestCs = hasLocks || own.hasLocks ? 0 : lineup.totalCs;
+        const stillOpen = (other: Lineup<S>) =>
+          other.totalCs >= fastestCs &&
+          other.totalCs <= slowestCs &&
+          !overlap(other.swimmers, lineup.swimmers) &&
+          sizeOfUnion(other.implied, implied) <= openLegs;
+        return { lineups: lineups.filter(stillOpen), hasLocks };
+      });
+
+      const rest: Lineup<S>[] | null = fastestPlan(remaining, implied, cutsLeft);
+      if (rest && (!best || isFaster([lineup, ...rest], best))) best = [lineup, ...rest];
+    }
+    return best;
+  }
+
+  for (let cutsNeeded = relays.length; cutsNeeded > 0; cutsNeeded--) {
+    const plan = fastestPlan(relays, NOBODY, cutsNeeded);
+    if (plan) return plan;
+  }
+  return fastestPlan(relays, NOBODY, 0) ?? [];
+}
