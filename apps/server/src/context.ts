@@ -1,7 +1,10 @@
 import type { Database } from './db/database.ts';
-import type { Auth } from './features/accounts/auth.ts';
+import type { Accounts } from './features/accounts/accounts.ts';
+import type { Stores } from './features/purchases/stores.ts';
+import type { LimitRate } from './http/rate-limits.ts';
+import type { OperatorSettings } from './settings.ts';
 
-export interface ServerSettings {
+export interface ServerSettings extends OperatorSettings {
   /** Made-up data, labelled as such in the app. */
   demo: boolean;
   /** Whether the local purchase service grants premium. Only the demo and tests turn this on. */
@@ -10,7 +13,9 @@ export interface ServerSettings {
 
 /** What every route is given. */
 export interface ServerContext extends Database {
-  auth: Auth;
+  accounts: Accounts;
+  stores: Stores;
+  limitRate: LimitRate;
   settings: ServerSettings;
   now: () => Date;
 }

@@ -1,10 +1,12 @@
 #!/usr/bin/env node
 import { program } from 'commander';
+import { accountCommand } from './cli/account.ts';
 import { serveCommand } from './cli/serve.ts';
 import { OperatorError } from './operator-error.ts';
 
 program.name('swimtrack').description('Swimming Standards Tracker: server and data tools');
 program.addCommand(serveCommand);
+program.addCommand(accountCommand);
 
 try {
   await program.parseAsync();

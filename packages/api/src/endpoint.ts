@@ -9,6 +9,8 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: 'public' | 'user' | 'premium';
+  /** Calls that share a name share an allowance, for each account or else each address. */
+  rateLimit?: 'password' | 'search' | 'costly';
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -48,6 +48,7 @@ export const searchSwimmers = endpoint({
   path: '/swimmers',
   summary: 'Find swimmers by the start of their names, in any order',
   access: 'user',
+  rateLimit: 'search',
   query: cursorQuery.extend({
     q: field.text(200).optional(),
     team: field.text(200).optional(),

@@ -14,3 +14,6 @@ export const limitOf = (limit: Limit, plan: Plan): number => LIMITS[limit][plan]
 /** Only adding is ever refused, so a lapsed subscription keeps everything it saved. */
 export const canAdd = (limit: Limit, plan: Plan, held: number, adding = 1): boolean =>
   held + adding <= limitOf(limit, plan);
+
+/** How long the last known plan holds while the store or the server cannot be asked. */
+export const PLAN_KEPT_MS = 3 * 24 * 60 * 60 * 1000;

@@ -4,6 +4,7 @@ import { ApiError } from '@swimtrack/api/errors';
 import { etag } from 'hono/etag';
 import type { ServerContext } from '../context.ts';
 import { errorResponse, invalidInput } from './errors.ts';
+import { limitBody, refuseCrossSite } from './guards.ts';
 import { mountRoute, type ApiEnv } from './mount-route.ts';
 import { ROUTES } from './routes.ts';
 
@@ -14,6 +15,7 @@ export function createApi(context: ServerContext): OpenAPIHono<ApiEnv> {
     },
   });
   api.get('*', etag());
+  api.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', refuseCrossSite(context.settings), limitBody);
   for (const route of ROUTES) mountRoute(api, context, route);
 
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });

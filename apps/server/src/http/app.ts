@@ -3,11 +3,25 @@ import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import type { ServerContext, ServerSettings } from '../context.ts';
 import type { Database } from '../db/database.ts';
-import { createAuth } from '../features/accounts/auth.ts';
+import { openAccounts } from '../features/accounts/accounts.ts';
+import { openStores } from '../features/purchases/stores.ts';
 import { createApi } from './api.ts';
+import { securityHeaders } from './guards.ts';
+import { createRateLimits } from './rate-limits.ts';
 import { createWebApp } from './web-app.ts';
 
 export async function createApp(database: Database, settings: ServerSettings, now = () => new Date()) {
-  const context: ServerContext = { ...database, settings, now, auth: await createAuth(database) };
-  return new Hono().use(compress()).route(API_BASE, createApi(context)).route('/', createWebApp());
+  const context: ServerContext = {
+    ...database,
+    settings,
+    now,
+    accounts: await openAccounts(database),
+    stores: await openStores(settings),
+    limitRate: createRateLimits(),
+  };
+  return new Hono()
+    .use(securityHeaders)
+    .use(compress())
+    .route(API_BASE, createApi(context))
+    .route('/', createWebApp());
 }

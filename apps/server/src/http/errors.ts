@@ -1,6 +1,7 @@
 import { ApiError, STATUS_OF_ERROR } from '@swimtrack/api/errors';
 import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
+import { routePath } from 'hono/route';
 import type { z } from 'zod';
 import { log } from '../log.ts';
 
@@ -14,8 +15,8 @@ function toApiError(error: Error, http: Context): ApiError {
   if (error instanceof HTTPException && error.status === 415) {
     return new ApiError('unsupported_type', 'Send the body with Content-Type: application/json');
   }
-  // The stack alone: a driver's error object also carries row values.
-  log.error({ method: http.req.method, path: http.req.path, stack: error.stack }, 'request failed');
+  // The route's pattern and the stack alone: a path or a driver's error object can hold personal details.
+  log.error({ method: http.req.method, route: routePath(http), stack: error.stack }, 'request failed');
   return new ApiError('internal', 'Something went wrong on the server. Try again.');
 }
 

@@ -3,6 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { serve } from '@hono/node-server';
 import type { ServerSettings } from '../context.ts';
 import type { Database } from '../db/database.ts';
+import { readSettings } from '../settings.ts';
 import { createApp } from './app.ts';
 
 export interface Address {
@@ -12,7 +13,7 @@ export interface Address {
 
 /** Serves the API and the web app until the process is told to stop, and gives the address. */
 export async function listen(database: Database, settings: ServerSettings, { host, port }: Address) {
-  const app = await createApp(database, settings);
+  const app = await createApp(database, { ...readSettings(process.env), ...settings });
   const server = serve({ fetch: app.fetch, hostname: host, port });
   await once(server, 'listening');
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -4,8 +4,9 @@ import { errorBody } from '@swimtrack/api/errors';
 import { createMiddleware } from 'hono/factory';
 import type { z } from 'zod';
 import type { ServerContext } from '../context.ts';
-import { requireUser } from '../features/accounts/auth.ts';
+import { requireUser } from '../features/accounts/session.ts';
 import { requirePremium } from '../features/plans/plan.ts';
+import { clientAddress } from './client-address.ts';
 import type { Route } from './route.ts';
 
 export interface ApiEnv {
@@ -15,14 +16,16 @@ export interface ApiEnv {
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
 export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, { endpoint, handle }: Route) {
-  const { method, path, summary, access, params, query, body, response } = endpoint;
+  const { method, path, summary, access, rateLimit, params, query, body, response } = endpoint;
 
   const checkAccess = createMiddleware<ApiEnv>(async (http, next) => {
     if (access !== 'public') {
-      const user = await requireUser(context.auth, http);
+      const user = await requireUser(context, http);
       if (access === 'premium') await requirePremium(context, user.id);
       http.set('user', user);
     }
+    if (rateLimit)
+      await context.limitRate(rateLimit, http.get('user')?.id ?? clientAddress(http, context.settings), http);
     await next();
   });
 

@@ -7,12 +7,14 @@ import { recordRoutes } from '../features/records/routes.ts';
 import { savedSwimmerRoutes } from '../features/saved-swimmers/routes.ts';
 import { standardRoutes } from '../features/standards/routes.ts';
 import { swimmerRoutes } from '../features/swimmers/routes.ts';
+import { purchaseRoutes } from '../features/purchases/routes.ts';
 import type { Route } from './route.ts';
 
 export const ROUTES: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
   ...planRoutes,
+  ...purchaseRoutes,
   ...standardRoutes,
   ...recordRoutes,
   ...swimmerRoutes,

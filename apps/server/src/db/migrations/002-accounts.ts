@@ -42,7 +42,8 @@ export const createAccounts: Migration = async (schema, { text, timestamp, boole
 
   await betterAuthTable('verification')
     .addColumn('identifier', text, required)
-    .addColumn('value', text, required)
+    // Only password resets are kept here, and their value is the user's id.
+    .addColumn('value', text, owner)
     .addColumn('expiresAt', timestamp, required)
     .execute();
 
@@ -58,9 +59,23 @@ export const createAccounts: Migration = async (schema, { text, timestamp, boole
     .addColumn('purchaseId', text, required)
     .addColumn('userId', text, owner)
     .addColumn('expiresAt', text, required)
+    .addColumn('statedAt', text, required)
+    .addColumn('renews', 'integer', required)
     .addPrimaryKeyConstraint('purchasesKey', ['store', 'purchaseId'])
     .execute();
 
+  await schema
+    .createTable('attempts')
+    .addColumn('id', text, (column) => column.primaryKey())
+    .addColumn('kind', text, required)
+    .addColumn('email', text, required)
+    .addColumn('address', text, required)
+    .addColumn('at', text, required)
+    .execute();
+
+  for (const column of ['email', 'address', 'at']) {
+    await schema.createIndex(`attempts_${column}`).on('attempts').column(column).execute();
+  }
   for (const table of ['session', 'account', 'purchases']) {
     await schema.createIndex(`${table}ByUser`).on(table).column('userId').execute();
   }

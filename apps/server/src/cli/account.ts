@@ -1,0 +1,65 @@
+import { Command } from 'commander';
+import type { Database } from '../db/database.ts';
+import { OperatorError } from '../operator-error.ts';
+import { dataCommand, withData, type DataOptions } from './data-command.ts';
+
+async function openAccount(database: Database, email: string) {
+  const user = await database.db
+    .selectFrom('user')
+    .select(['id', 'email'])
+    .where('email', '=', email.trim().toLowerCase())
+    .executeTakeFirst();
+  if (!user) throw new OperatorError(`No account has the email ${email}. "account list" shows them all.`);
+  const { openAccounts } = await import('../features/accounts/accounts.ts');
+  return { user, accounts: await openAccounts(database) };
+}
+
+const list = dataCommand('list')
+  .description("print each account's email and the day it was made")
+  .action((options: DataOptions) =>
+    withData(options, async ({ db }) => {
+      const users = await db.selectFrom('user').select(['email', 'createdAt']).orderBy('email').execute();
+      for (const { email, createdAt } of users) {
+        console.log(`${email}\t${new Date(createdAt).toISOString().slice(0, 10)}`);
+      }
+    }),
+  );
+
+const resetPassword = dataCommand('reset-password')
+  .description('print a link that sets a new password, to pass on to its owner')
+  .argument('<email>')
+  .action((email: string, options: DataOptions) =>
+    withData(options, async (database) => {
+      const { resetLink } = await import('../features/accounts/reset-link.ts');
+      const { readSettings } = await import('../settings.ts');
+      const { publicUrl = `http://127.0.0.1:${process.env.PORT ?? 3000}` } = readSettings(process.env);
+      const { user, accounts } = await openAccount(database, email);
+      const token = await (await accounts.auth()).createResetToken(user.email);
+      if (!token) throw new OperatorError(`The account of ${email} has just been deleted.`);
+      console.error(`This link works once, within 24 hours. Give it only to ${user.email}:`);
+      console.log(resetLink(publicUrl, token));
+    }),
+  );
+
+const remove = dataCommand('delete')
+  .description('delete an account and everything stored about it')
+  .argument('<email>')
+  .option('--yes', 'confirm, since this cannot be undone')
+  .action((email: string, options: DataOptions & { yes?: true }) =>
+    withData(options, async (database) => {
+      const { eraseAccount } = await import('../features/accounts/account-data.ts');
+      const { user, accounts } = await openAccount(database, email);
+      if (!options.yes)
+        throw new OperatorError(`Deleting ${user.email} cannot be undone. Add --yes to go on.`);
+      await eraseAccount(database.db, accounts, user);
+      console.error(
+        `Deleted ${user.email}. A store subscription goes on billing until its owner cancels it.`,
+      );
+    }),
+  );
+
+export const accountCommand = new Command('account')
+  .description('list accounts, reset a password or delete an account')
+  .addCommand(list)
+  .addCommand(resetPassword)
+  .addCommand(remove);
