@@ -1,0 +1,109 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { COURSES, distanceOf, eventName, individualEvents } from '../event.ts';
+import { formatTime } from '../time.ts';
+import { MAX_PASTED_CHARACTERS, readPastedTimes } from './paste.ts';
+
+const defaults = { course: 'SCY', date: '2027-01-06', meetName: null, today: '2027-01-06', birthday: null };
+
+const read = (text, more = {}) =>
+  readPastedTimes(text, { ...defaults, ...more }).map(
+    ({ time, problem }) =>
+      problem ??
+      [time.event, time.course, formatTime(time.timeCs), time.date, time.meetName].join(' ').trim(),
+  );
+
+test.each([
+  '100 Free 1:05.20',
+  '100free 1:05.2',
+  '100 free: 1.05.20',
+  '100 FR - 1:05:20',
+  '100 yd freestyle 1:05,20',
+  '1:05.20 100 Free',
+  '100 free 10520',
+  '100 Free 65.20',
+  '100\u00a0Free\u00a001:05.20',
+  '• 100 Free – 1:05.20 (-1.20) BB',
+  '1. 100 Free 1:05.20 PB',
+  'Girls 11-12 100 Yard Freestyle\r\n1:05.20',
+  '"100 Free","1:05.20"',
+  '100 Free NT 1:05.20 3rd',
+  '100 Free 1:05.20 -45.10 2.5%',
+])('reads %j', (text) => {
+  expect(read(text)).toEqual(['100 FR SCY 1:05.20 2027-01-06']);
+});
+
+test.each([
+  '100 FR LCM\t1:05.20\t12\t580\tAA\tFall Classic\tPC\tDemo Aquatics\t11/14/2026',
+  '100 L Free\t1:05.20\t\tFall Classic\tNov 14, 2026',
+  '100 L Free\n1:05.20\nFall Classic\nNov 14–16, 2026',
+  '1:05.20L F 100 Free 11/14/26 Fall Classic',
+  'Event,Course,Time,Date,Meet\n100 Free,LCM,1:05.20,2026-11-14,Fall Classic',
+  '100 Free;LCM;1:05,20;14 Nov 2026;Fall Classic',
+  '100 Free (LCM)  1:05.20  14-Nov-26  Fall Classic',
+  'Long Course\nFall Classic - November 14th\n100m free 1:05.20',
+  '100 free long course 1:05.20 11/14 at Fall Classic',
+])('reads the course, date and meet of %j', (text) => {
+  expect(read(text)).toEqual(['100 FR LCM 1:05.20 2026-11-14 Fall Classic']);
+});
+
+test('reads several swims in a line, a history under one event, and headings that carry downwards', () => {
+  const two = ['50 FR SCY 28.31 2027-01-06', '100 BK SCY 1:09.88 2027-01-06'];
+  expect(read('50 free 28.31, 100 back 1:09.88')).toEqual(two);
+  expect(read('28.31 50 free; 1:09.88 100 back')).toEqual(two);
+  expect(read('50 free 28:31\n\n100 back\n1:09.88')).toEqual(two);
+  expect(read('200 IM 2:39')).toEqual(['200 IM SCY 2:39.00 2027-01-06']);
+  expect(read('50 Fly LCM\n35.10 6/2/2026\n34.02 7/9/2026')).toEqual([
+    '50 FL LCM 35.10 2026-06-02',
+    '50 FL LCM 34.02 2026-07-09',
+  ]);
+  expect(
+    read('Fall Classic 11/14\n50 free 28.31\nLCM\nJuly Open 7/9/26\n50 free 32.00\n50 fly 35.00'),
+  ).toEqual([
+    '50 FR SCY 28.31 2026-11-14 Fall Classic',
+    '50 FR LCM 32.00 2026-07-09 July Open',
+    '50 FL LCM 35.00 2026-07-09 July Open',
+  ]);
+});
+
+test.each([
+  ['100 Free 1:07.00 1:05.20', 'Two times, 1:07.00 and 1:05.20'],
+  ['100m Free 1:05.20', 'which pool'],
+  ['100 Free 1:05.20 DQ', 'Marked DQ'],
+  ['100 Free 5.20', '5.20 is too fast for a 100 Free'],
+  ['400 Free 5:05.20', '400 Free is not swum in SCY'],
+  ['100 Free 1:05.20 14/11/2026', '14/11/2026 is not a date'],
+  ['100 Free 1:05.20 3/1/2027', 'in the future'],
+  ['200 Medley Relay 2:05.20', 'Relay'],
+  ['100 Free', 'No time found'],
+  ['100 Free 1:75.20', 'No time found'],
+  ['100 Fere 1:05.20', 'Which event?'],
+])('says what is wrong with %j', (text, cause) => {
+  expect(read(text)).toEqual([expect.stringContaining(cause)]);
+});
+
+test('any swim that the app shows reads back the same', () => {
+  const swim = fc
+    .constantFrom(...COURSES)
+    .chain((course) =>
+      fc.record({
+        course: fc.constant(course),
+        event: fc.constantFrom(...individualEvents(course)),
+        pace: fc.double({ min: 45, max: 200, noNaN: true }),
+      }),
+    )
+    .map(({ pace, ...race }) => ({ ...race, timeCs: Math.round(pace * distanceOf(race.event)) }));
+  fc.assert(
+    fc.property(fc.array(swim), fc.constantFrom(' ', '\t', ',', ' | ', '\n'), (swims, gap) => {
+      const lines = swims.map(({ event, course, timeCs }) =>
+        [eventName(event), course, formatTime(timeCs)].join(gap),
+      );
+      expect(readPastedTimes(lines.join('\n'), defaults).map((row) => row.time)).toMatchObject(swims);
+    }),
+  );
+});
+
+test('refuses more text than anyone has times', () => {
+  expect(read('a'.repeat(MAX_PASTED_CHARACTERS + 1))).toEqual([expect.stringContaining('in parts')]);
+  expect(read('a '.repeat(20_000))).toEqual([expect.stringContaining('too long')]);
+});

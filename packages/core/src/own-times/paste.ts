@@ -1,0 +1,120 @@
+import { eventName, isRelay, type Course } from '../event.ts';
+import type { SpelledEvent } from '../event-spelling.ts';
+import { formatTime } from '../time.ts';
+import { eventProblem, swimDateProblem, timeProblem } from './checks.ts';
+import { readPastedLine, splitAtEvents, type PastedLine } from './pasted-line.ts';
+
+export interface PastedTime {
+  event: string;
+  course: Course;
+  timeCs: number;
+  date: string;
+  meetName: string | null;
+}
+
+/** One swim of the pasted text: what it means, or why it cannot be saved. */
+export type PastedRow = { text: string } & ({ time: PastedTime } | { problem: string });
+
+export interface PasteDefaults extends Pick<PastedTime, 'course' | 'date' | 'meetName'> {
+  today: string;
+  birthday: string | null;
+}
+
+export const MAX_PASTED_CHARACTERS = 60_000;
+const MAX_LINE_LENGTH = 1000;
+
+type Entry = PastedLine & { text: string };
+type Heading = Pick<PastedLine, 'course' | 'date' | 'badDate' | 'meetName'>;
+
+const hasResult = (line: PastedLine) => line.times.length > 0 || line.mark !== undefined;
+
+function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaults): PastedTime | string {
+  const { event, inMetres } = entry.event;
+  const { course = defaults.course, date = defaults.date } = entry;
+  if (isRelay(event)) return 'Relay times are not kept. Enter a lead-off leg as its own event.';
+  if (entry.mark && (entry.mark !== 'NT' || entry.times.length === 0))
+    return `Marked ${entry.mark}, so it does not count`;
+  if (entry.badDate) return `${entry.badDate} is not a date. Write the month first, as in 11/14/2026.`;
+  if (inMetres && course === 'SCY') return 'Meters, but which pool? Add LCM or SCM.';
+
+  const written = [...new Set(entry.times.length > 0 ? entry.times : entry.bareTimes)];
+  const [first] = written;
+  if (first === undefined) return `No time found for the ${eventName(event)}`;
+  const [timeCs = first, other] = written.filter((time) => !timeProblem(event, time));
+  if (other) return `Two times, ${formatTime(timeCs)} and ${formatTime(other)}. Keep the one that was swum.`;
+
+  const problem =
+    eventProblem(event, course) ??
+    timeProblem(event, timeCs) ??
+    swimDateProblem(date, defaults.today, defaults.birthday);
+  return problem ?? { event, course, timeCs, date, meetName: entry.meetName ?? defaults.meetName };
+}
+
+const fillFrom = <Line extends Heading>(line: Line, other: Heading): Line => ({
+  ...line,
+  course: line.course ?? other.course,
+  date: line.date ?? other.date,
+  badDate: line.date ? undefined : (line.badDate ?? other.badDate),
+  meetName: line.meetName ?? other.meetName,
+});
+
+/**
+ * Gathers lines into swims. A table copied from a phone has one cell a line, so an event alone takes the
+ * lines below it. Any other line without a time is a heading, whose course, date and meet carry downwards.
+ */
+function gather(lines: Entry[]): Entry[] {
+  const swims: { entry: Entry; heading: Heading }[] = [];
+  let heading: Heading = {};
+  let open: (typeof swims)[number] | undefined;
+
+  for (const line of lines) {
+    if (line.event) {
+      const swim = { entry: line, heading };
+      swims.push(swim);
+      open = hasResult(line) || line.bareTimes.length > 0 ? undefined : swim;
+    } else if (hasResult(line)) {
+      if (open && !hasResult(open.entry)) {
+        const { entry } = open;
+        open.entry = { ...fillFrom(line, entry), event: entry.event, text: `${entry.text} ${line.text}` };
+      } else if (open && line.date) {
+        // A history: several dated times under one event.
+        const { event, course } = open.entry;
+        swims.push({ entry: { ...line, event, course: line.course ?? course }, heading });
+      } else {
+        swims.push({ entry: line, heading });
+      }
+    } else if (open && addsTo(open, line)) {
+      open.entry = fillFrom(open.entry, line);
+    } else {
+      heading = fillFrom(line, line.meetName && heading.meetName ? { course: heading.course } : heading);
+      if (line.course || line.date) open = undefined;
+    }
+  }
+  return swims.map(({ entry, heading }) => fillFrom(entry, heading));
+}
+
+/** Whether a line without a time is a further cell of a swim, rather than a heading for those below. */
+function addsTo({ entry, heading }: { entry: Entry; heading: Heading }, line: PastedLine): boolean {
+  if (!hasResult(entry)) return true;
+  if (line.date) return !entry.date && !heading.date;
+  return line.meetName ? !entry.meetName && !heading.meetName : !line.course;
+}
+
+/** Reads times as people paste them: a note, a message, or a table from a spreadsheet or results site. */
+export function readPastedTimes(text: string, defaults: PasteDefaults): PastedRow[] {
+  if (text.length > MAX_PASTED_CHARACTERS) {
+    return [{ text: text.slice(0, 40), problem: 'This is too much at once. Paste it in parts.' }];
+  }
+  const pieces = text
+    .normalize('NFKC')
+    .split(/[\r\n]+/)
+    .flatMap(splitAtEvents);
+  const tooLong = pieces.find((piece) => piece.length > MAX_LINE_LENGTH);
+  if (tooLong) return [{ text: tooLong.slice(0, 40), problem: 'This line is too long to be a swim' }];
+
+  const lines = pieces.map((piece) => ({ ...readPastedLine(piece, defaults.today), text: piece.trim() }));
+  return gather(lines.filter((line) => line.text)).map(({ event, ...entry }) => {
+    const read = event ? readEntry({ ...entry, event }, defaults) : 'Which event? Add one, such as 100 Free.';
+    return typeof read === 'string' ? { text: entry.text, problem: read } : { text: entry.text, time: read };
+  });
+}

@@ -1,0 +1,113 @@
+import { isCalendarDate, yearOf } from '../calendar.ts';
+import type { Course } from '../event.ts';
+import { parseCourse, parseEvent, type SpelledEvent } from '../event-spelling.ts';
+import { parseTime, parseTypedTime } from '../time.ts';
+
+/** What one line of pasted text says, before it is known which lines belong together. */
+export interface PastedLine {
+  event?: SpelledEvent;
+  times: number[];
+  /** Bare digits, such as 10520: a time only where the swim has no other. */
+  bareTimes: number[];
+  course?: Course;
+  date?: string;
+  /** A date as written, when it is not one. */
+  badDate?: string;
+  /** "DQ", "NS" and the like. */
+  mark?: string;
+  meetName?: string;
+}
+
+const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+const MONTH =
+  '(?<month>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\.?';
+const DAY = '(?<day>\\d\\d?)(?:st|nd|rd|th)?(?: ?[-–] ?\\d\\d?(?![.:\\d]))?';
+const NOT_IN_TIME = '(?![.:]?\\d|[a-z])';
+const DATES = [
+  '\\b(?<year>\\d{4})[-/](?<month>\\d\\d?)[-/](?<day>\\d\\d?)\\b',
+  '\\b(?<month>\\d\\d?)[-/](?<day>\\d\\d?)[-/](?<year>\\d{4}|\\d\\d)\\b',
+  '\\b(?<month>\\d\\d?)\\.(?<day>\\d\\d?)\\.(?<year>\\d{4})\\b',
+  `(?<![.:\\d])(?<day>\\d\\d?)[- ]${MONTH}[- ,]+(?<year>\\d{4})\\b`,
+  `(?<![.:\\d])(?<day>\\d\\d?)-${MONTH}-(?<year>\\d\\d)\\b`,
+  `\\b${MONTH} ${DAY}(?:,? (?<year>\\d{4}))?${NOT_IN_TIME}`,
+  '\\b(?<month>\\d\\d?)/(?<day>\\d\\d?)\\b',
+].map((pattern) => new RegExp(pattern, 'i'));
+
+const UNIT = '(?:scy|scm|lcm|(?:[ls]c )?(?:met(?:er|re)s?|yards?)|yds?|lc|[ylsm])';
+const STROKE =
+  '(?:free(?:style)?|back(?: ?stroke)?|breast(?: ?stroke)?|(?:butter)?fly|ind(?:ividual|\\.)? medley|medley|i\\.?m|fr|bk|br|fl)';
+const EVENT = `(?<![.:\\d])(?:4 ?[x×] ?)?[1-9]\\d{1,3}[ -]*(?:${UNIT}[ .]+)?${STROKE}(?:[ -]r(?:elay)?)?\\b`;
+const COURSE =
+  /\b(?:scy|scm|lcm|long course(?: met(?:er|re)s)?|short course (?:met(?:er|re)s|yards)|yards)\b/i;
+// A signed number is time dropped or added. Hy-Tek writes the course as a letter after the time.
+const TIME =
+  /(?<![\d.:+−]|(?:^|[\s(,;])-)(?:(?<minutes>\d\d?)[:.'](?=\d\d[.:,"]\d))?(?<seconds>\d{1,3})[.:,"](?<hundredths>\d\d?)(?![\d%]|[.:/]\d)(?: ?(?<course>[YLS])\b|[a-z]\b)?/g;
+const MARK = /\b(?:dq|dsq|dnf|dns|ns|nt|scr|dfs)\b/i;
+const NOT_A_MEET =
+  /^(?:(?:girls?|boys?|wom[ae]n|men|mixed|open|senior|under|over|and|timed|finals?|prelims?|semis?|events?|times?|meet|date|course|age|points?|pts|place|standard|team|lsc|swim|seed|entry|dropped|added|best|personal|pb|sb|slower|than|[ab]+|st|nd|rd|th|[a-z])\b|[^a-z])*$/i;
+
+function dateFrom({ year, month = '', day = '' }: Record<string, string | undefined>, today: string): string {
+  const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
+  const monthDay = `${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  if (year) return `${year.padStart(4, '20')}-${monthDay}`;
+  return `${yearOf(today) - (monthDay > today.slice(5) ? 1 : 0)}-${monthDay}`;
+}
+
+function timeFrom({ minutes, seconds, hundredths }: Record<string, string | undefined>, written: string) {
+  // "1:05" is minutes and seconds, but "28:31" is how some people write 28.31.
+  const isWholeSeconds = !minutes && written.includes(':');
+  return [
+    parseTime(`${minutes ? `${minutes}:` : ''}${seconds}.${hundredths}`),
+    isWholeSeconds ? parseTime(`${seconds}:${hundredths}`) : null,
+  ];
+}
+
+/** Splits "50 free 28.31, 100 back 1:09.88" into one piece for each event. */
+export function splitAtEvents(line: string): string[] {
+  const events = [...line.matchAll(new RegExp(EVENT, 'gi'))];
+  if (events.length < 2) return [line];
+  const timeComesFirst = line.slice(0, events[0]?.index).search(TIME) >= 0;
+  const cuts = timeComesFirst
+    ? events.slice(0, -1).map((event) => event.index + event[0].length)
+    : events.slice(1).map((event) => event.index);
+  return [0, ...cuts].map((from, at) => line.slice(from, cuts[at]));
+}
+
+export function readPastedLine(text: string, today: string): PastedLine {
+  const line: PastedLine = { times: [], bareTimes: [] };
+  // A comma is a decimal sign only in a line that has no decimal point.
+  let rest = /\d\.\d/.test(text) ? text.replace(/,(?! \d{4}\b)/g, '\t') : text;
+  const take = (pattern: RegExp) => {
+    const match = pattern.exec(rest);
+    if (match) rest = rest.replace(pattern, '\t');
+    return match;
+  };
+
+  const eventText = take(new RegExp(EVENT, 'i'))?.[0];
+  line.event = (eventText && parseEvent(eventText)) || undefined;
+
+  const datePattern = DATES.find((pattern) => pattern.test(rest));
+  const written = datePattern && take(datePattern);
+  if (written?.groups) {
+    const date = dateFrom(written.groups, today);
+    if (isCalendarDate(date)) line.date = date;
+    else line.badDate = written[0];
+  }
+
+  for (const { groups = {}, 0: time } of rest.matchAll(TIME)) {
+    line.times.push(...timeFrom(groups, time).filter((timeCs) => timeCs !== null));
+    line.course ??= parseCourse(groups.course ?? '') ?? undefined;
+  }
+  rest = rest.replace(TIME, '\t');
+  line.mark = take(MARK)?.[0].toUpperCase();
+
+  const cells = rest.split(/[\t|;]| {2,}|,/).map((cell) => cell.replace(/^[\s\-–:@"(]+|[\s\-–:")]+$/g, ''));
+  const namedCourse = cells.map(parseCourse).find(Boolean) ?? parseCourse(COURSE.exec(rest)?.[0] ?? '');
+  line.course = line.event?.course ?? line.course ?? namedCourse ?? undefined;
+  line.bareTimes = cells.flatMap((cell) => (/^\d{2,6}$/.test(cell) && parseTypedTime(cell)) || []);
+  line.meetName = cells
+    .find((cell) => cell.length > 3 && !NOT_A_MEET.test(cell.replace(COURSE, '')))
+    ?.replace(/^at /i, '')
+    .slice(0, 200);
+  return line;
+}
