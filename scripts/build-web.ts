@@ -10,7 +10,7 @@ const SOURCES = [
   'apps/mobile/{src,public,assets}/**/*.*',
   'apps/mobile/*.{js,json}',
   'packages/{core,api}/src/**/*.*',
-  'data/points/*.*',
+  'data/**/*.json',
   'scripts/build-web.ts',
   'package-lock.json',
 ];

@@ -39,10 +39,8 @@ export const cursorQuery = z.object({ cursor: z.string().max(500).optional() });
 
 export const done = z.object({ ok: z.literal(true) });
 
-export function pathOf(
-  { path }: Endpoint,
-  { params = {}, query = {} }: { params?: Record<string, unknown>; query?: Record<string, unknown> },
-): string {
+export function pathOf<E extends Endpoint>({ path }: E, input: InputOf<E>): string {
+  const { params = {}, query = {} } = input as Partial<Record<RequestPart, Record<string, unknown>>>;
   const filled = path.replace(/\{(\w+)\}/g, (_, name: string) => encodeURIComponent(String(params[name])));
   const given = Object.entries(query).filter(([, value]) => value !== undefined);
   const search = new URLSearchParams(given.map(([name, value]): [string, string] => [name, String(value)]));

@@ -17,3 +17,12 @@ export const canAdd = (limit: Limit, plan: Plan, held: number, adding = 1): bool
 
 /** How long the last known plan holds while the store or the server cannot be asked. */
 export const PLAN_KEPT_MS = 3 * 24 * 60 * 60 * 1000;
+
+const LIMIT_NAMES: Record<Limit, string> = {
+  savedSwimmers: 'saved swimmers',
+  activeGoals: 'active goals',
+  comparedSwimmers: 'swimmers side by side',
+};
+
+export const limitReason = (limit: Limit, plan: Plan): string =>
+  `The ${plan} plan allows ${limitOf(limit, plan)} ${LIMIT_NAMES[limit]}.`;

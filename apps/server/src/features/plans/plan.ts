@@ -1,6 +1,6 @@
 import type { PlanStatus } from '@swimtrack/api/account';
 import { ApiError } from '@swimtrack/api/errors';
-import { canAdd, limitOf, type Limit } from '@swimtrack/core/plan';
+import { canAdd, limitReason, type Limit } from '@swimtrack/core/plan';
 import type { ServerContext } from '../../context.ts';
 import type { Db } from '../../db/tables.ts';
 
@@ -23,12 +23,6 @@ export async function requirePremium(context: PlanContext, userId: string): Prom
   if (plan !== 'premium') throw new ApiError('premium_only', 'This is part of Premium');
 }
 
-const LIMIT_NAMES: Record<Limit, string> = {
-  savedSwimmers: 'saved swimmers',
-  activeGoals: 'active goals',
-  comparedSwimmers: 'compared swimmers',
-};
-
 export interface AccountChange {
   db: Db;
   /** Refuses with `plan_limit` unless the plan has room for more beside those held. */
@@ -48,10 +42,7 @@ export function changeAccount<T>(
       requireRoom: async (limit, held, adding) => {
         const { plan } = await readPlan({ ...context, db }, userId);
         if (canAdd(limit, plan, held, adding)) return;
-        throw new ApiError(
-          'plan_limit',
-          `The ${plan} plan allows ${limitOf(limit, plan)} ${LIMIT_NAMES[limit]}`,
-        );
+        throw new ApiError('plan_limit', limitReason(limit, plan));
       },
     });
   });

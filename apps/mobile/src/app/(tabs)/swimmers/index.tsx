@@ -1,0 +1,1 @@
+export { SwimmersScreen as default } from '@/features/swimmers/swimmers-screen';

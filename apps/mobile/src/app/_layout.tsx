@@ -1,0 +1,32 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { queryClient } from '@/data/cache';
+import { useSavedProfiles } from '@/data/swimmers';
+import { useSync } from '@/data/sync';
+import { UpgradeSheet } from '@/features/account/upgrade-sheet';
+import { keepAppOffline } from '@/platform/offline-shell';
+import { ScreenStack } from '@/shell/screen-stack';
+import { ConfirmSheet } from '@/ui/confirm';
+import { Toasts } from '@/ui/toast';
+
+/** Loads whatever must be on the device before the signal goes, whether or not it has been opened. */
+function OfflineCopy() {
+  useSync();
+  useSavedProfiles();
+  useEffect(() => keepAppOffline(), []);
+  return null;
+}
+
+export default function RootLayout() {
+  return (
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="auto" />
+      <ScreenStack />
+      <OfflineCopy />
+      <UpgradeSheet />
+      <ConfirmSheet />
+      <Toasts />
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Endpoint, InputOf } from '@swimtrack/api/endpoint';
+import { useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { callOf } from './client';
+import { withData, type Loadable } from './loadable';
+import { applyWrite, outboxAtom, queueWrite, type Row } from './outbox';
+import { useApiList, type ItemOf, type ListEndpoint } from './query';
+
+type RowOf<List extends ListEndpoint> = ItemOf<List> & Row;
+
+/**
+ * One of the account's own lists, kept on the device, with unsent writes laid over it. A refused write
+ * leaves the outbox, and that is the rollback.
+ */
+export function useCollection<List extends ListEndpoint>(list: List, { poll = false } = {}): Loadable<RowOf<List>[]> {
+  const query = useApiList(list, {} as InputOf<List>, { offline: true, poll });
+  const outbox = useAtomValue(outboxAtom);
+  const stored = query.data as RowOf<List>[] | undefined;
+  const rows = useMemo(
+    () => stored && outbox.filter((write) => write.listPath === list.path).reduce(applyWrite<RowOf<List>>, stored),
+    [stored, outbox, list.path],
+  );
+  return withData([query], rows);
+}
+
+interface Change<E extends Endpoint> {
+  endpoint: E;
+  input: InputOf<E>;
+  /** Completes "Couldn't ...", as in "save Maya Chen". */
+  action: string;
+}
+
+/** Shows the row at once and sends the write when it can. The endpoint answers with the stored row. */
+export const putRow = <List extends ListEndpoint, E extends Endpoint>(
+  list: List,
+  row: RowOf<List>,
+  { endpoint, input, action }: Change<E>,
+) => queueWrite({ listPath: list.path, rowId: row.id, row, call: callOf(endpoint, input), action });
+
+export const removeRow = <E extends Endpoint>(list: ListEndpoint, rowId: string, { endpoint, input, action }: Change<E>) =>
+  queueWrite({ listPath: list.path, rowId, row: null, call: callOf(endpoint, input), action });

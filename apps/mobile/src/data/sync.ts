@@ -1,0 +1,39 @@
+import { getHealth } from '@swimtrack/api/server-status';
+import { focusManager } from '@tanstack/react-query';
+import { getDefaultStore } from 'jotai';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { queryClient } from './cache';
+import { isOfflineAtom } from './connectivity';
+import { restoreOutbox, sendOutbox } from './outbox';
+import { useApi } from './query';
+import { useUser } from './session';
+
+export const useIsDemo = (): boolean => useApi(getHealth, {}, { offline: true }).data?.demo ?? false;
+
+export async function refreshEverything(): Promise<void> {
+  await sendOutbox();
+  await queryClient.invalidateQueries();
+}
+
+/** Keeps the device and the server in step for as long as the app runs. */
+export function useSync(): void {
+  const userId = useUser()?.id;
+  // The poll is what notices that the server has gone, and that it is back.
+  const { dataUpdatedAt: lastAnswerAt } = useApi(getHealth, {}, { offline: true, poll: true });
+
+  useEffect(() => void restoreOutbox(userId), [userId]);
+  useEffect(() => void sendOutbox(), [lastAnswerAt]);
+
+  useEffect(() => {
+    const store = getDefaultStore();
+    const foreground = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+    const stopWatching = store.sub(isOfflineAtom, () => {
+      if (!store.get(isOfflineAtom)) void refreshEverything();
+    });
+    return () => {
+      foreground.remove();
+      stopWatching();
+    };
+  }, []);
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/shell/screen';
+
+export function StandardsScreen() {
+  return <Screen title="Standards">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/shell/screen';
+
+export function SwimmersScreen() {
+  return <Screen title="Swimmers">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/shell/screen';
+
+export function ToolsScreen() {
+  return <Screen title="Tools">{null}</Screen>;
+}

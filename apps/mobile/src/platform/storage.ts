@@ -1,0 +1,16 @@
+import store from 'expo-sqlite/kv-store';
+import type { DeviceStorage, PreferenceStorage } from './storage-interface';
+
+// SQLite rather than AsyncStorage, which Android caps at 6 MB: a squad's history is larger.
+export const deviceStorage: DeviceStorage = {
+  getItem: (key) => store.getItem(key),
+  setItem: (key, value) => store.setItem(key, value),
+  removeItem: (key) => store.removeItem(key),
+  keys: () => store.getAllKeys(),
+};
+
+export const preferenceStorage: PreferenceStorage = {
+  getItem: (key) => store.getItemSync(key),
+  setItem: (key, value) => store.setItemSync(key, value),
+  removeItem: (key) => void store.removeItemSync(key),
+};

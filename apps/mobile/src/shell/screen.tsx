@@ -1,0 +1,91 @@
+import { router, type Href } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { refreshEverything } from '@/data/sync';
+import { IconButton } from '@/ui/button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+import { Banners } from './banners';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** Where Back leads when the screen was opened by a link. A tab's first screen has Account instead. */
+  back?: Href;
+  actions?: ReactNode;
+  /** False when the screen holds a list that scrolls itself. */
+  scroll?: boolean;
+  /** Keeps a form or prose to a readable width on a laptop. */
+  narrow?: boolean;
+  children: ReactNode;
+}
+
+export const goBack = (fallback: Href): void =>
+  router.canGoBack() ? router.back() : router.replace(fallback);
+
+/** Pull to refresh, as props for a `RefreshControl` or a list. */
+export function usePullToRefresh() {
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = () => {
+    setRefreshing(true);
+    void refreshEverything().finally(() => setRefreshing(false));
+  };
+  return { refreshing, onRefresh };
+}
+
+export function Screen({ title, subtitle, back, actions, scroll = true, narrow, children }: ScreenProps) {
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const pullToRefresh = usePullToRefresh();
+  const page = [styles.page, narrow && styles.narrow];
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[page, styles.header]}>
+        <Row gap="none" style={[styles.titleRow, back ? styles.withBack : null]}>
+          {back && <IconButton icon={ChevronLeft} label="Back" tone="accent" onPress={() => goBack(back)} />}
+          <Column gap="none" grow>
+            <Text variant={title.length > 18 ? 'figure' : 'title'} role="heading" numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" tone="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Column>
+          {actions}
+          {!back && <IconButton icon={CircleUser} label="Account" onPress={() => router.push('/account')} />}
+        </Row>
+        <Banners />
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={<RefreshControl {...pullToRefresh} />}
+          contentContainerStyle={[page, { paddingBottom: space.xl + bottom }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[page, styles.fill]}>{children}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  page: { width: '100%', maxWidth: 1080, alignSelf: 'center', paddingHorizontal: 14, gap: space.md },
+  narrow: { maxWidth: 600 },
+  fill: { flex: 1 },
+  header: { paddingTop: space.lg, paddingBottom: space.md, gap: space.sm },
+  titleRow: { marginRight: -space.sm, minHeight: 44 },
+  withBack: { marginLeft: -14 },
+}));

@@ -1,0 +1,50 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Flag from 'lucide-react-native/icons/flag';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Trophy from 'lucide-react-native/icons/trophy';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FONT_FAMILY, radius, space, useColors, useIsWide } from '@/ui/theme';
+
+const TABS = [
+  { name: 'standards', title: 'Standards', Icon: ListChecks },
+  { name: 'swimmers', title: 'Swimmers', Icon: UserRound },
+  { name: 'records', title: 'Records', Icon: Trophy },
+  { name: 'goals', title: 'Goals', Icon: Flag },
+  { name: 'tools', title: 'Tools', Icon: Calculator },
+];
+
+export function AppTabs() {
+  const colors = useColors();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { backgroundColor: colors.background },
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarActiveBackgroundColor: isWide ? colors.accentSoft : undefined,
+        tabBarItemStyle: isWide && { borderRadius: radius.md, marginBottom: space.xs },
+        tabBarLabelStyle: { fontFamily: FONT_FAMILY, fontSize: isWide ? 15 : 11, fontWeight: '600' },
+        tabBarStyle: [
+          { backgroundColor: colors.surface, borderColor: colors.border },
+          isWide ? { minWidth: 200, width: 200 } : { height: 60 + bottom, paddingTop: space.xs },
+        ],
+      }}
+    >
+      {TABS.map(({ name, title, Icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title, tabBarIcon: ({ color }) => <Icon size={22} color={color} /> }}
+        />
+      ))}
+    </Tabs>
+  );
+}

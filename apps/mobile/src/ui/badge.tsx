@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { useLevelColors } from './level-colors';
+import { Text } from './text';
+import { radius, space, useColors } from './theme';
+
+export function LevelBadge({ level, compact }: { level: string; compact?: boolean }) {
+  const { fill } = useLevelColors()(level);
+  return (
+    <View style={[styles.badge, compact && styles.compact, { backgroundColor: fill }]}>
+      <Text variant="tiny" center style={styles.level}>
+        {level}
+      </Text>
+    </View>
+  );
+}
+
+export const SOFT_COLOR_OF_TONE = {
+  muted: 'sunken',
+  accent: 'accentSoft',
+  success: 'successSoft',
+  warning: 'warningSoft',
+  danger: 'dangerSoft',
+} as const;
+
+export type StatusTone = keyof typeof SOFT_COLOR_OF_TONE;
+
+/** A word of status, such as "Unofficial" or "DQ". */
+export function Tag({ label, tone = 'muted' }: { label: string; tone?: StatusTone }) {
+  return (
+    <View style={[styles.badge, { backgroundColor: useColors()[SOFT_COLOR_OF_TONE[tone]] }]}>
+      <Text variant="tiny" tone={tone} bold center>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { minWidth: 36, paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.sm },
+  compact: { paddingHorizontal: space.xs },
+  level: { color: '#FFFFFF', fontWeight: '700' },
+});

@@ -1,0 +1,115 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { Card } from './card';
+import { ListRow } from './list-row';
+import { Sheet } from './sheet';
+import { Text } from './text';
+import { radius, space, themedStyles, useColors } from './theme';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip a toggle. */
+  selected?: boolean;
+  icon?: LucideIcon;
+  spokenLabel?: string;
+}
+
+export function Chip({ label, onPress, selected, icon: Icon, spokenLabel }: ChipProps) {
+  const styles = useStyles();
+  const tone = selected ? 'onAccent' : 'text';
+  const color = useColors()[tone];
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={spokenLabel}
+      onPress={onPress}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      <Text variant="small" tone={tone} bold numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {Icon && <Icon size={14} color={color} strokeWidth={2.5} />}
+    </Touchable>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  detail?: string | null;
+}
+
+export interface ChoiceProps<Value> {
+  /** What is being chosen, such as "Course". */
+  label: string;
+  value: Value | undefined;
+  options: readonly Choice<Value>[];
+  onChange: (value: Value) => void;
+}
+
+/** Options that are their own labels. */
+export const plainChoices = <Value extends string | number>(values: readonly Value[]): Choice<Value>[] =>
+  values.map((value) => ({ value, label: String(value) }));
+
+/** A chip that shows a choice and opens a sheet to change it. It reads out as "Course: SCY". */
+export function SelectChip<Value extends string | number>({
+  label,
+  value,
+  options,
+  onChange,
+}: ChoiceProps<Value>) {
+  const [isOpen, setOpen] = useState(false);
+  const { accent } = useColors();
+  const chosen = options.find((option) => option.value === value)?.label;
+  return (
+    <>
+      <Chip
+        label={chosen ?? label}
+        spokenLabel={chosen && `${label}: ${chosen}`}
+        icon={ChevronDown}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          <Card flush>
+            {options.map((option, index) => (
+              <ListRow
+                key={option.value}
+                first={index === 0}
+                title={option.label}
+                subtitle={option.detail}
+                trailing={option.value === value && <Check size={20} color={accent} />}
+                onPress={() => {
+                  setOpen(false);
+                  onChange(option.value);
+                }}
+              />
+            ))}
+          </Card>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  label: { flexShrink: 1 },
+}));

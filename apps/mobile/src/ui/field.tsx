@@ -1,0 +1,71 @@
+import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import type { ComponentRef, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Column } from './layout';
+import { Text } from './text';
+import { FONT_FAMILY, radius, space, themedStyles, useColors } from './theme';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** For a search box, whose placeholder says it all. The label is still read out. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  grow?: boolean;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+export function TextField({ label, hideLabel, hint, error, grow, style, ...input }: FieldProps) {
+  const styles = useStyles();
+  return (
+    <Column gap="xs" grow={grow}>
+      {!hideLabel && (
+        <Text variant="small" bold>
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        placeholderTextColor={useColors().muted}
+        {...input}
+        style={[styles.input, Boolean(error) && styles.invalid, style]}
+      />
+      {(error ?? hint) ? (
+        <Text variant="small" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
+          {error ?? hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export const TIME_HELP = 'Type a time such as 1:05.20, or just 10520';
+
+/** Holds text that `parseTypedTime` reads, and shows how bare digits were understood. */
+export function TimeField({ value = '', hint, ...props }: FieldProps) {
+  const timeCs = parseTypedTime(value);
+  const reading = timeCs && formatTime(timeCs) !== value.trim() ? `Reads as ${formatTime(timeCs)}` : hint;
+  return <TextField inputMode="decimal" placeholder="m:ss.hh" {...props} value={value} hint={reading} />;
+}
+
+/** Holds text that `parseTypedDate` reads. */
+export function DateField(props: FieldProps) {
+  return <TextField keyboardType="numbers-and-punctuation" placeholder="M/D/YYYY" {...props} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  input: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    fontFamily: FONT_FAMILY,
+    fontSize: 16,
+  },
+  invalid: { borderColor: colors.danger },
+}));

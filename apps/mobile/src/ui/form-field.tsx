@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import { TextField, type FieldProps } from './field';
+
+interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps {
+  control: Control<Values, unknown, Output>;
+  name: Path<Values>;
+  as?: ComponentType<FieldProps>;
+}
+
+/** A text, time or date field bound to a form. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  as: Field = TextField,
+  ...props
+}: FormFieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control, name });
+  const { value, onChange, onBlur, ref } = field;
+  return (
+    <Field
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { radius, themedStyles, useColors } from './theme';
+
+interface ProgressBarProps {
+  label: string;
+  percent: number;
+  tone?: 'accent' | 'success' | 'muted';
+}
+
+export function ProgressBar({ label, percent, tone = 'accent' }: ProgressBarProps) {
+  const styles = useStyles();
+  return (
+    <View role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: useColors()[tone] }]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { height: 10, borderRadius: radius.pill, backgroundColor: colors.sunken },
+  fill: { height: 10, borderRadius: radius.pill },
+}));

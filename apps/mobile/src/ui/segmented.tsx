@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import type { ChoiceProps } from './chip';
+import { Text } from './text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './touchable';
+
+export function Segmented<Value extends string | number>({
+  label,
+  value,
+  options,
+  onChange,
+}: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isChosen && styles.chosen]}
+          >
+            <Text tone={isChosen ? 'text' : 'muted'} bold center style={styles.label}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.sunken },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: radius.md,
+    borderWidth: 3,
+    borderColor: colors.sunken,
+  },
+  chosen: { backgroundColor: colors.surface },
+  label: { fontSize: 14 },
+}));

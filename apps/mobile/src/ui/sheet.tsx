@@ -1,0 +1,59 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Row } from './layout';
+import { Text } from './text';
+import { space, themedStyles, useIsWide } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Rises from the bottom of a phone and floats on a wide screen. It is open while it is rendered. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const paddingBottom = space.lg + useSafeAreaInsets().bottom;
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
+        <View style={[styles.sheet, isWide && styles.floating]}>
+          <Row style={styles.header}>
+            <Text variant="figure" role="heading" aria-level={2} grow>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  centered: { justifyContent: 'center' },
+  sheet: {
+    zIndex: 1,
+    width: '100%',
+    maxWidth: 520,
+    maxHeight: '88%',
+    backgroundColor: colors.background,
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
+  floating: { borderRadius: 24 },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
+  body: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },
+}));

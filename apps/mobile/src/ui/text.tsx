@@ -1,0 +1,47 @@
+import { formatGap, formatTime } from '@swimtrack/core/time';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { FONT_FAMILY, useColors } from './theme';
+
+const variants = StyleSheet.create({
+  hero: { fontSize: 40, lineHeight: 48, fontWeight: '700', letterSpacing: -0.8 },
+  title: { fontSize: 28, lineHeight: 34, fontWeight: '700', letterSpacing: -0.6 },
+  figure: { fontSize: 22, lineHeight: 28, fontWeight: '700', letterSpacing: -0.3 },
+  heading: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
+  body: { fontSize: 15, lineHeight: 21 },
+  small: { fontSize: 13, lineHeight: 18 },
+  tiny: { fontSize: 11, lineHeight: 14 },
+});
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONT_FAMILY },
+  bold: { fontWeight: '600' },
+  center: { textAlign: 'center' },
+  grow: { flex: 1 },
+  time: { fontVariant: ['tabular-nums'], textAlign: 'right' },
+});
+
+export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'success' | 'warning' | 'danger';
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+  bold?: boolean;
+  center?: boolean;
+  /** Takes the spare width of a row, and wraps within it. */
+  grow?: boolean;
+}
+
+export function Text({ variant = 'body', tone = 'text', bold, center, grow, style, ...props }: TextProps) {
+  const color = useColors()[tone];
+  const options = [bold && styles.bold, center && styles.center, grow && styles.grow];
+  return <NativeText {...props} style={[styles.text, variants[variant], options, { color }, style]} />;
+}
+
+/** A time, or with `gap` a signed difference, right-aligned in equal-width digits. */
+export function Time({ cs, gap, style, ...props }: TextProps & { cs: number; gap?: boolean }) {
+  return (
+    <Text {...props} style={[styles.time, style]}>
+      {gap ? formatGap(cs) : formatTime(cs)}
+    </Text>
+  );
+}

@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Text } from './text';
+import { radius, space, themedStyles } from './theme';
+
+const ABOVE_TAB_BAR = 76;
+
+export const toast = (message: string): void =>
+  Toast.show({ type: 'plain', text1: message, visibilityTime: 5000 });
+
+function Message({ text }: { text?: string }) {
+  const styles = useStyles();
+  return (
+    <View role="alert" style={styles.toast}>
+      <Text style={styles.text}>{text}</Text>
+    </View>
+  );
+}
+
+const config: ToastConfig = { plain: ({ text1, isVisible }) => isVisible && <Message text={text1} /> };
+
+export function Toasts() {
+  const bottomOffset = ABOVE_TAB_BAR + useSafeAreaInsets().bottom;
+  return <Toast type="plain" config={config} position="bottom" bottomOffset={bottomOffset} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  toast: {
+    maxWidth: 480,
+    marginHorizontal: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.md,
+    backgroundColor: colors.text,
+  },
+  text: { color: colors.background },
+}));

@@ -1,0 +1,21 @@
+import { renderRouter } from 'expo-router/testing-library';
+import { getDefaultStore } from 'jotai';
+import { queryClient } from '@/data/cache';
+import { userAtom } from '@/data/session';
+import { upgradeReasonAtom } from '@/data/upgrade-offer';
+import { mockApi } from './mock-api';
+
+export const USER = { id: 'user-1', email: 'pat@example.com' };
+
+afterEach(() => queryClient.clear());
+
+/** Launches the whole app at a link on 6 January 2027. A second call in a test is a relaunch. */
+export async function renderApp(url, { signedIn = true, premium = false } = {}) {
+  jest.useFakeTimers({ now: new Date('2027-01-06T12:00:00') });
+  if (premium)
+    mockApi('get', '/users/me/plan', { plan: 'premium', premiumExpires: '2028-01-06T12:00:00.000Z' });
+  queryClient.clear();
+  getDefaultStore().set(userAtom, signedIn ? USER : null);
+  getDefaultStore().set(upgradeReasonAtom, null);
+  await renderRouter('./src/app', { initialUrl: url });
+}
