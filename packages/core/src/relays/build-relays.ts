@@ -55,10 +55,12 @@ export function buildRelays<S extends RelaySwimmer>(
   const locks = lockedLegs(eligible, request);
   const unlocked = eligible.filter((swimmer) => !locks.some(({ held }) => held.swimmer === swimmer));
 
-  const limits = { openLegs: count * LEGS - locks.length, mostOfOneSex: sex === 'X' ? LEGS / 2 : LEGS };
-  const bySex = SEXES.map((each) => unlocked.filter((swimmer) => swimmer.sex === each));
-  const choices = rankChoices(bySex, legEvents(event), count * limits.mostOfOneSex);
-  const withoutLocks = { lineups: listLineups(choices, limits), hasLocks: false };
+  const groups =
+    sex === 'X' ? SEXES.map((each) => unlocked.filter((swimmer) => swimmer.sex === each)) : [unlocked];
+  const mostOfOneSex = LEGS / groups.length;
+  const room = { legs: count * LEGS - locks.length, perSex: count * mostOfOneSex };
+  const choices = rankChoices(groups, legEvents(event), room.perSex);
+  const withoutLocks = { lineups: listLineups(choices, room, mostOfOneSex), hasLocks: false };
 
   const relays = Array.from({ length: count }, (_, relay) => {
     const own = locks.filter((lock) => lock.relay === relay);
@@ -67,10 +69,10 @@ export function buildRelays<S extends RelaySwimmer>(
       const lock = own.find((each) => each.leg === leg);
       return lock ? [lockedChoice(lock.held)] : open;
     });
-    return { lineups: listLineups(narrowed, limits), hasLocks: true };
+    return { lineups: listLineups(narrowed, room, mostOfOneSex), hasLocks: true };
   });
 
-  return searchRelays(relays, { ...limits, cutCs }).map(({ legs, totalCs }) => {
+  return searchRelays(relays, room, cutCs).map(({ legs, totalCs }) => {
     if (legs.length === 0) return null;
     return { legs: strokeOf(event) === 'FR-R' ? inFreeRelayOrder(legs) : legs, totalCs };
   });

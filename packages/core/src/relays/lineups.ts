@@ -1,5 +1,15 @@
 import { LEGS, type RelayLeg, type RelaySwimmer } from './relay.ts';
-import { keyOfSet, NOBODY, overlap, setOf, sizeOfUnion, union, type SwimmerSet } from './swimmer-set.ts';
+import {
+  keyOfSet,
+  NOBODY,
+  overlap,
+  setOf,
+  union,
+  unionFits,
+  WORD,
+  type Room,
+  type SwimmerSet,
+} from './swimmer-set.ts';
 
 // What keeps the search small and still exact: nobody need swim a leg while someone faster at it (of the
 // same sex, in a mixed relay) sits out, since swapping them makes no relay slower. So each choice implies
@@ -20,11 +30,10 @@ export interface Lineup<S extends RelaySwimmer> {
   implied: SwimmerSet;
 }
 
-/** For each leg, the fastest `depth` of each group, of whom there are never more than 48. */
-export function rankChoices<S extends RelaySwimmer>(groups: S[][], events: string[], depth: number) {
+/** For each leg, the group's fastest `depth`. Their bits are numbered from `firstBit`. */
+function rankGroup<S extends RelaySwimmer>(group: S[], events: string[], depth: number, firstBit: number) {
   const sets = new Map<S, SwimmerSet>();
-
-  function fastestOf(group: S[], event: string): Choice<S>[] {
+  return events.map((event) => {
     const legs: RelayLeg<S>[] = [];
     for (const swimmer of group) {
       const timeCs = swimmer.times[event];
@@ -32,15 +41,19 @@ export function rankChoices<S extends RelaySwimmer>(groups: S[][], events: strin
     }
     legs.sort((a, b) => a.timeCs - b.timeCs);
     let implied = NOBODY;
-    return legs.slice(0, depth).map((leg, rank) => {
-      const self = sets.get(leg.swimmer) ?? setOf(sets.size);
+    return legs.slice(0, depth).map((leg, rank): Choice<S> => {
+      const self = sets.get(leg.swimmer) ?? setOf(firstBit + sets.size);
       sets.set(leg.swimmer, self);
       implied = union(implied, self);
       return { leg, rank, self, implied };
     });
-  }
+  });
+}
 
-  return events.map((event) => groups.flatMap((group) => fastestOf(group, event)));
+/** The choices for each leg, from one group or from one for each sex. */
+export function rankChoices<S extends RelaySwimmer>(groups: S[][], events: string[], depth: number) {
+  const ranked = groups.map((group, index) => rankGroup(group, events, depth, index * WORD));
+  return events.map((_, leg) => ranked.flatMap((choicesByLeg) => choicesByLeg[leg] ?? []));
 }
 
 export const lockedChoice = <S extends RelaySwimmer>(leg: RelayLeg<S>): Choice<S> => ({
@@ -64,7 +77,8 @@ const fasterFirst = <S extends RelaySwimmer>(a: Lineup<S>, b: Lineup<S>) =>
 /** The best order of each four who are worth trying, fastest first, and last of all no relay. */
 export function listLineups<S extends RelaySwimmer>(
   choicesByLeg: Choice<S>[][],
-  { openLegs, mostOfOneSex }: { openLegs: number; mostOfOneSex: number },
+  room: Room,
+  mostOfOneSex: number,
 ): Lineup<S>[] {
   const bestOrders = new Map<string, Lineup<S>>();
 
@@ -78,7 +92,7 @@ export function listLineups<S extends RelaySwimmer>(
       return;
     }
     for (const { leg, rank, self, implied } of choicesByLeg[legs.length] ?? []) {
-      if (overlap(partial.swimmers, self) || sizeOfUnion(partial.implied, implied) > openLegs) continue;
+      if (overlap(partial.swimmers, self) || !unionFits(partial.implied, implied, room)) continue;
       const longer = {
         legs: [...legs, leg],
         totalCs: partial.totalCs + leg.timeCs,

@@ -1,6 +1,6 @@
 import type { Lineup } from './lineups.ts';
 import type { RelaySwimmer } from './relay.ts';
-import { NOBODY, overlap, sizeOfUnion, union, type SwimmerSet } from './swimmer-set.ts';
+import { NOBODY, overlap, union, unionFits, type Room, type SwimmerSet } from './swimmer-set.ts';
 
 /** One of the A, B and C relays. */
 export interface RelayOptions<S extends RelaySwimmer> {
@@ -20,26 +20,31 @@ function isFaster<S extends RelaySwimmer>(plan: Lineup<S>[], other: Lineup<S>[])
 /** One lineup for each relay: as many as can be at or under the cut, then the fastest A, then B, then C. */
 export function searchRelays<S extends RelaySwimmer>(
   relays: RelayOptions<S>[],
-  { openLegs, cutCs }: { openLegs: number; cutCs: number },
+  room: Room,
+  cutCs: number,
 ): Lineup<S>[] {
   function fastestPlan([own, ...later]: RelayOptions<S>[], impliedSoFar: SwimmerSet, cutsNeeded: number) {
     if (!own) return [];
     let best: Lineup<S>[] | null = null;
     for (const lineup of own.lineups) {
       const cutsLeft = cutsNeeded - (lineup.totalCs <= cutCs ? 1 : 0);
-      if (cutsLeft > later.length || lineup.totalCs > (best?.[0]?.totalCs ?? Infinity)) break;
+      // Two relays without locks could trade all their swimmers, so the later is never the faster.
+      const floorCs = (other: RelayOptions<S>) => (own.hasLocks || other.hasLocks ? 0 : lineup.totalCs);
+      const inReach = later.filter(
+        (other) => Math.max(floorCs(other), other.lineups[0]?.totalCs ?? Infinity) <= cutCs,
+      );
+      if (cutsLeft > inReach.length || lineup.totalCs > (best?.[0]?.totalCs ?? Infinity)) break;
 
       const implied = union(impliedSoFar, lineup.implied);
       const slowestCs = cutsLeft === later.length ? cutCs : Infinity;
-      const remaining = later.map(({ lineups, hasLocks }) => {
-        // Two relays without locks could trade all their swimmers, so the later is never the faster.
-        const fastestCs = hasLocks || own.hasLocks ? 0 : lineup.totalCs;
+      const remaining = later.map((relay) => {
+        const fastestCs = floorCs(relay);
         const stillOpen = (other: Lineup<S>) =>
           other.totalCs >= fastestCs &&
           other.totalCs <= slowestCs &&
           !overlap(other.swimmers, lineup.swimmers) &&
-          sizeOfUnion(other.implied, implied) <= openLegs;
-        return { lineups: lineups.filter(stillOpen), hasLocks };
+          unionFits(other.implied, implied, room);
+        return { ...relay, lineups: relay.lineups.filter(stillOpen) };
       });
 
       const rest: Lineup<S>[] | null = fastestPlan(remaining, implied, cutsLeft);

@@ -1,10 +1,13 @@
-/** Up to 60 swimmers as bits. The search compares millions of sets, and BigInt is too slow for that. */
+/**
+ * Up to 60 swimmers as bits, since the search compares too many sets for BigInt. For a mixed relay each
+ * sex has a word of its own.
+ */
 export interface SwimmerSet {
   low: number;
   high: number;
 }
 
-const WORD = 30;
+export const WORD = 30;
 
 export const NOBODY: SwimmerSet = { low: 0, high: 0 };
 
@@ -24,7 +27,16 @@ function countBits(word: number) {
   return count;
 }
 
-export const sizeOfUnion = (a: SwimmerSet, b: SwimmerSet): number =>
-  countBits(a.low | b.low) + countBits(a.high | b.high);
+/** How many legs are not locked in all the relays together, and how many can go to one sex. */
+export interface Room {
+  legs: number;
+  perSex: number;
+}
+
+export function unionFits(a: SwimmerSet, b: SwimmerSet, room: Room): boolean {
+  const low = countBits(a.low | b.low);
+  const high = countBits(a.high | b.high);
+  return low + high <= room.legs && Math.max(low, high) <= room.perSex;
+}
 
 export const keyOfSet = ({ low, high }: SwimmerSet): string => `${low} ${high}`;
