@@ -9,27 +9,46 @@ export interface Scope {
   lsc?: string;
 }
 
+type Sql = RawBuilder<unknown>;
+
 /** Counting further would cost more than choosing the rarer of two common terms saves. */
-const COUNTED_ROWS = 6000;
+const COUNTED_WORDS = 6000;
+/** Looking one swimmer up costs about as much as reading this many ids from an index. */
+const IDS_PER_LOOKUP = 5;
 const LAST_CHARACTER = '\u{10ffff}';
+
+const all = (conditions: Sql[]) => sql.join(conditions, sql` and `);
 
 const fits = (column: string, term: Term) =>
   'start' in term
     ? sql`${sql.ref(column)} >= ${term.start} and ${sql.ref(column)} < ${term.start + LAST_CHARACTER}`
     : sql`${sql.ref(column)} in (${sql.join(term.spellings)})`;
 
-// Unlike EXISTS, a scalar subquery is never turned into a join, so both engines probe row by row and
-// stop when the page is full.
-const hasRow = (rows: RawBuilder<unknown>) => sql`(select 1 from ${rows} limit 1) is not null`;
+// Neither engine turns a scalar subquery or `(... in ...) is true` into a join, so both walk the index as
+// written here and stop when the page is full.
+const hasRow = (rows: Sql) => sql`(select 1 from ${rows} limit 1) is not null`;
 
-const onTeams = (teamIds: string[]) => sql`"teamId" in (${sql.join(teamIds)})`;
+const hasOtherWord = (condition: Sql) =>
+  hasRow(sql`"nameWords" as other where other."swimmerId" = found."swimmerId" and ${condition}`);
 
-async function countRows(db: Db, rows: RawBuilder<unknown>): Promise<number> {
-  const counted = await sql<{ count: number }>`
-    select count(*) as count from (select 1 from ${rows} limit ${sql.lit(COUNTED_ROWS)}) as counted`.execute(
-    db,
-  );
-  return counted.rows[0]?.count ?? 0;
+async function countUpTo(db: Db, most: number, rows: Sql): Promise<number> {
+  const query = sql<{ count: number }>`
+    select count(*) as count from (select 1 from ${rows} limit ${most}) as counted`;
+  return (await query.execute(db)).rows[0]?.count ?? 0;
+}
+
+/** Reads a scope's swimmers once where that is less work than looking each candidate up. */
+async function scopeConditions(db: Db, { teamIds, lsc }: Scope, candidates: number): Promise<Sql[]> {
+  const filters = [
+    ...(teamIds ? [sql`"teamId" in (${sql.join(teamIds)})`] : []),
+    ...(lsc ? [sql`lsc = ${lsc}`] : []),
+  ];
+  if (filters.length === 0) return [];
+  const members = sql`swimmers where ${all(filters)}`;
+  const most = candidates * IDS_PER_LOOKUP;
+  return (await countUpTo(db, most, members)) < most
+    ? [sql`(found."swimmerId" in (select id from ${members})) is true`]
+    : [hasRow(sql`${members} and id = found."swimmerId"`)];
 }
 
 const lengthOf = (term: Term) => ('start' in term ? term.start.length : Number.MAX_SAFE_INTEGER);
@@ -39,11 +58,10 @@ const lengthOf = (term: Term) => ('start' in term ? term.start.length : Number.M
  * rarest term in order, so a whole word comes before the longer words that start with it.
  */
 export async function matchingIds(db: Db, terms: Term[], scope: Scope, limit: number): Promise<string[]> {
-  const { teamIds, lsc } = scope;
   const counted = await Promise.all(
     terms.map(async (term) => ({
       term,
-      count: await countRows(db, sql`"nameWords" where ${fits('word', term)}`),
+      count: await countUpTo(db, COUNTED_WORDS, sql`"nameWords" where ${fits('word', term)}`),
     })),
   );
   const [rarest, ...others] = counted.sort(
@@ -51,27 +69,15 @@ export async function matchingIds(db: Db, terms: Term[], scope: Scope, limit: nu
   );
   if (!rarest?.count) return [];
 
-  const sameName = (condition: RawBuilder<unknown>) =>
-    hasRow(sql`"nameWords" as other where other."swimmerId" = found."swimmerId" and ${condition}`);
-  const inScope = [...(teamIds ? [onTeams(teamIds)] : []), ...(lsc ? [sql`lsc = ${lsc}`] : [])];
   const conditions = [
-    ...others.map(({ term }) => sameName(sql`${fits('other.word', term)} and other.word <> found.word`)),
-    ...inScope.map((condition) => hasRow(sql`swimmers where id = found."swimmerId" and ${condition}`)),
+    fits('found.word', rarest.term),
+    ...(await scopeConditions(db, scope, rarest.count)),
+    ...others.map(({ term }) => hasOtherWord(sql`${fits('other.word', term)} and other.word <> found.word`)),
     // Mary Martin is found once by "mar".
-    sql`not (${sameName(sql`${fits('other.word', rarest.term)} and other.word < found.word`)})`,
+    sql`not (${hasOtherWord(sql`${fits('other.word', rarest.term)} and other.word < found.word`)})`,
   ];
-  const rosterIsShorter =
-    teamIds && (await countRows(db, sql`swimmers where ${onTeams(teamIds)}`)) < rarest.count;
-  const entries = rosterIsShorter
-    ? sql`(
-        select id as "swimmerId",
-          (select min(word) from "nameWords" where "swimmerId" = id and ${fits('word', rarest.term)}) as word
-        from swimmers where ${onTeams(teamIds)})`
-    : sql`"nameWords"`;
-
   const { rows } = await sql<{ swimmerId: string }>`
-    select "swimmerId" from ${entries} as found
-    where ${sql.join([fits('found.word', rarest.term), ...conditions], sql` and `)}
+    select "swimmerId" from "nameWords" as found where ${all(conditions)}
     order by word, "swimmerId" limit ${limit}`.execute(db);
   return rows.map(({ swimmerId }) => swimmerId);
 }
