@@ -1,4 +1,5 @@
 import type { MeetDetails } from '@swimtrack/core/season-planning/meet';
+import { CUT_STATES } from '@swimtrack/core/standards/judge';
 import { z } from 'zod';
 import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
@@ -67,4 +68,39 @@ export const deleteMeetPlan = endpoint({
   access: 'user',
   params: saveMeetPlan.params,
   response: done,
+});
+
+export const CHECKED_SETS = { min: 2, max: 6 };
+
+const judgedCut = z
+  .object({
+    cut: z.object({
+      setId: field.id,
+      event: field.event,
+      course: field.course,
+      level: z.string(),
+      timeCs: z.int(),
+    }),
+    state: z.enum(CUT_STATES),
+    gapCs: z.int().nullable(),
+  })
+  .nullable();
+
+const howManySets = `Choose ${CHECKED_SETS.min} to ${CHECKED_SETS.max} saved standards`;
+
+export const checkStandards = endpoint({
+  method: 'post',
+  path: '/users/me/standardsCheck',
+  summary: 'A saved swimmer against several saved standard sets. Stores nothing',
+  access: 'premium',
+  body: z.object({
+    swimmerId: field.id,
+    setIds: z.array(field.id).min(CHECKED_SETS.min, howManySets).max(CHECKED_SETS.max, howManySets),
+  }),
+  response: z.object({
+    /** Each row has a cell for each set, in the order asked for. */
+    rows: z.array(
+      z.object({ event: field.event, cells: z.array(z.object({ reached: judgedCut, next: judgedCut })) }),
+    ),
+  }),
 });

@@ -4,6 +4,7 @@ import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
 import type { RecordTables } from './tables/records.ts';
 import type { ResultTables } from './tables/results.ts';
+import type { SeasonTables } from './tables/season.ts';
 import type { StandardTables } from './tables/standards.ts';
 import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 
@@ -12,6 +13,7 @@ export type Tables = ResultTables &
   AccountTables &
   SavedSwimmerTables &
   StandardTables &
+  SeasonTables &
   RecordTables &
   OwnTimeTables &
   PointsRowTables;

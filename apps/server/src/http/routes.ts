@@ -5,6 +5,7 @@ import { pointsRoutes } from '../features/points/routes.ts';
 import { ownTimeRoutes } from '../features/own-times/routes.ts';
 import { recordRoutes } from '../features/records/routes.ts';
 import { savedSwimmerRoutes } from '../features/saved-swimmers/routes.ts';
+import { seasonRoutes } from '../features/season/routes.ts';
 import { standardRoutes } from '../features/standards/routes.ts';
 import { swimmerRoutes } from '../features/swimmers/routes.ts';
 import { purchaseRoutes } from '../features/purchases/routes.ts';
@@ -16,6 +17,7 @@ export const ROUTES: Route[] = [
   ...planRoutes,
   ...purchaseRoutes,
   ...standardRoutes,
+  ...seasonRoutes,
   ...recordRoutes,
   ...swimmerRoutes,
   ...savedSwimmerRoutes,

@@ -11,8 +11,16 @@ export interface QualifyingWindow {
 /** For standards that any swim can earn, however old. */
 export const ANY_TIME: QualifyingWindow = { from: '0000-01-01', to: null };
 
-export type CutState =
-  'achieved' | 'window-unknown' | 'too-fast' | 'too-old' | 'too-late' | 'short' | 'no-time';
+export const CUT_STATES = [
+  'achieved',
+  'window-unknown',
+  'too-fast',
+  'too-old',
+  'too-late',
+  'short',
+  'no-time',
+] as const;
+export type CutState = (typeof CUT_STATES)[number];
 
 export interface Verdict<S extends SwimResult> {
   state: CutState;

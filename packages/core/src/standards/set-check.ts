@@ -1,6 +1,7 @@
 import { ageRangeOn } from '../age.ts';
 import { fastestFirst, type Competitor, type CutSwim } from './competitor.ts';
-import { bandApplies, type Cut } from './cuts.ts';
+import { compareEvents, isRelay, pairedEvent } from '../event.ts';
+import { bandApplies, cutsByEvent, type Cut } from './cuts.ts';
 import { judgeCut, type QualifyingWindow, type Verdict } from './judge.ts';
 import type { StandardSet } from './publication.ts';
 
@@ -33,4 +34,29 @@ export function fitOf(
   if (bandApplies(set, age)) return 'own';
   if (age === null) return 'age-unknown';
   return age < (set.ageMin ?? 0) ? 'ahead' : 'behind';
+}
+
+/** The fastest level met and the slowest one still to meet. A time that bars the event meets none. */
+export function reachedAndNext<S extends CutSwim>(judged: readonly JudgedCut<S>[]) {
+  return {
+    reached: judged.filter(isTimeMet).at(-1) ?? null,
+    next: judged.find((each) => !isTimeMet(each)) ?? null,
+  };
+}
+
+/** A swimmer against several sets: a row for each individual event, named as in the first set's course. */
+export function checkSets<S extends CutSwim>(
+  swims: readonly S[],
+  columns: readonly { set: StandardSet; window: QualifyingWindow }[],
+) {
+  const ownCourse = columns[0]?.set.course ?? 'SCY';
+  const tables = columns.map((column) => ({ ...column, cuts: cutsByEvent([column.set]) }));
+  const listed = tables.flatMap(({ cuts }) => [...cuts.keys()].map((event) => pairedEvent(event, ownCourse)));
+  const events = [...new Set(listed)].filter((event) => !isRelay(event)).sort(compareEvents);
+  return events.map((event) => ({
+    event,
+    cells: tables.map(({ set, window, cuts }) =>
+      reachedAndNext(judgeCuts(swims, cuts.get(pairedEvent(event, set.course)) ?? [], window)),
+    ),
+  }));
 }

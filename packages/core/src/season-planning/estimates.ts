@@ -1,0 +1,45 @@
+import { convertTime } from '../conversion/convert.ts';
+import { COURSES, pairedEvent } from '../event.ts';
+import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
+import type { Cut } from '../standards/cuts.ts';
+import { isTimeMet, judgeCuts } from '../standards/set-check.ts';
+import type { Standing } from '../swim.ts';
+import type { Chase } from './closest-cuts.ts';
+import { isWithinReach, shareToDrop } from './reach.ts';
+
+/** A cut that a time in another course suggests is within reach. It earns nothing until it is swum. */
+export interface EstimatedCut extends Pick<Chase, 'publication' | 'meet'> {
+  cut: Cut;
+  from: Standing<CutSwim>;
+  estimateCs: number;
+}
+
+function bestEstimate({ sex, swims }: Competitor, { event, course }: Cut) {
+  const estimates = COURSES.flatMap((other) => {
+    const [from] = other === course ? [] : fastestFirst(swims, pairedEvent(event, other), other);
+    const converted =
+      from && convertTime(from.timeCs, { event, from: other, to: course, method: 'colorado', sex });
+    return from && converted && 'timeCs' in converted ? { from, estimateCs: converted.timeCs } : [];
+  });
+  return estimates.sort((a, b) => a.estimateCs - b.estimateCs)[0];
+}
+
+/** For each chase, the fastest unmet cut within reach of an estimate that beats the time actually swum. */
+export function estimatedCuts(chases: readonly Chase[], swimmer: Competitor): EstimatedCut[] {
+  const shareOf = ({ estimateCs, cut }: EstimatedCut) => shareToDrop(estimateCs, cut.timeCs);
+  return chases
+    .flatMap(({ publication, meet, cuts, window }) => {
+      const estimate = cuts[0] && bestEstimate(swimmer, cuts[0]);
+      if (!estimate) return [];
+      const { estimateCs } = estimate;
+      const suggested = judgeCuts(swimmer.swims, cuts, window).filter(
+        (judged) =>
+          !isTimeMet(judged) &&
+          estimateCs < (judged.counting?.timeCs ?? Infinity) &&
+          isWithinReach(estimateCs, judged.cut.timeCs),
+      );
+      const fastest = suggested.at(-1);
+      return fastest ? { publication, meet, cut: fastest.cut, ...estimate } : [];
+    })
+    .sort((a, b) => Number(b.meet !== null) - Number(a.meet !== null) || shareOf(a) - shareOf(b));
+}
