@@ -1,5 +1,6 @@
 import path from 'node:path';
 import {
+  CompiledQuery,
   PostgresDialect,
   sql,
   SqliteAdapter,
@@ -7,8 +8,13 @@ import {
   SqliteQueryCompiler,
   type Dialect,
   type Expression,
+  type SqlBool,
 } from 'kysely';
 import type { Db } from './tables.ts';
+
+export type AnyRow = Readonly<Record<string, unknown>>;
+
+export const columnList = (columns: readonly string[]) => columns.map((column) => `"${column}"`).join(', ');
 
 /** Everything that differs between SQLite and PostgreSQL. */
 export interface Engine {
@@ -18,6 +24,14 @@ export interface Engine {
   types: Record<'text' | 'timestamp' | 'boolean', Expression<unknown>>;
   /** Makes transactions that name the same thing take turns, across servers. */
   lock: (transaction: Db, name: string) => Promise<void>;
+  /** Ends a `create table` whose rows are stored in primary key order, where the engine can. */
+  clustered: Expression<unknown>;
+  /** Like `in`, for a list of any length, empty too. */
+  isIn: (column: string, values: Iterable<string | number>) => Expression<SqlBool>;
+  /** Whether a row of the table equals one of `rows` in these columns, none of which is null. */
+  hasKey: (table: string, key: readonly string[], rows: readonly AnyRow[]) => Expression<SqlBool>;
+  /** The statements that insert rows, each ending in `ending`. */
+  inserts: (table: string, columns: string[], rows: readonly AnyRow[], ending: string) => Iterable<CompiledQuery>;
 }
 
 export interface DatabaseLocation {
@@ -36,6 +50,23 @@ class TransactionalSqliteAdapter extends SqliteAdapter {
   }
 }
 
+// Few statement shapes, so that each is prepared once.
+const ROWS_PER_STATEMENT = [64, 8, 1];
+
+const sqliteInserts: Engine['inserts'] = function* (table, columns, rows, ending) {
+  const slots = `(${columns.map(() => '?').join()})`;
+  let next = 0;
+  for (const size of ROWS_PER_STATEMENT) {
+    if (rows.length - next < size) continue;
+    const text = `insert into "${table}" (${columnList(columns)}) values ${Array(size).fill(slots).join()} ${ending}`;
+    for (; rows.length - next >= size; next += size) {
+      const values = [];
+      for (const row of rows.slice(next, next + size)) for (const column of columns) values.push(row[column]);
+      yield { ...CompiledQuery.raw(text), parameters: values };
+    }
+  }
+};
+
 async function sqliteEngine(dataDir: string): Promise<Engine> {
   const { SqliteDriver } = await import('./sqlite-driver.ts');
   return {
@@ -49,6 +80,15 @@ async function sqliteEngine(dataDir: string): Promise<Engine> {
     types: { text: sql`text`, timestamp: sql`text`, boolean: sql`integer` },
     // Write transactions already take turns.
     lock: async () => {},
+    clustered: sql`without rowid`,
+    isIn: (column, values) =>
+      sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify([...values])}))`,
+    hasKey: (_table, key, rows) => {
+      const keys = JSON.stringify(rows.map((row) => key.map((column) => row[column])));
+      const parts = sql.raw(key.map((_column, index) => `value ->> ${index}`).join());
+      return sql`(${sql.raw(columnList(key))}) in (select ${parts} from json_each(${keys}))`;
+    },
+    inserts: sqliteInserts,
   };
 }
 
@@ -67,6 +107,20 @@ async function postgresEngine(connectionString: string): Promise<Engine> {
     lock: async (transaction, name) => {
       await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
     },
+    clustered: sql``,
+    isIn: (column, values) => sql`${sql.ref(column)} = any(${[...values]})`,
+    hasKey: (table, key, rows) => {
+      const columns = sql.raw(columnList(key));
+      const keys = JSON.stringify(rows, [...key]);
+      return sql`(${columns}) in (select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${keys}))`;
+    },
+    inserts: (table, columns, rows, ending) => [
+      CompiledQuery.raw(
+        `insert into "${table}" (${columnList(columns)})
+         select ${columnList(columns)} from json_populate_recordset(null::"${table}", $1) ${ending}`,
+        [JSON.stringify(rows)],
+      ),
+    ],
   };
 }
 

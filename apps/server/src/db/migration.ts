@@ -1,4 +1,4 @@
 import type { SchemaModule } from 'kysely';
 import type { Engine } from './engine.ts';
 
-export type Migration = (schema: SchemaModule, types: Engine['types']) => Promise<void>;
+export type Migration = (schema: SchemaModule, types: Engine['types'], engine: Engine) => Promise<void>;

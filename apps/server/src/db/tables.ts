@@ -1,15 +1,16 @@
-import type { Kysely } from 'kysely';
+import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
 import type { RecordTables } from './tables/records.ts';
+import type { ImportTables } from './tables/imports.ts';
 import type { ResultTables } from './tables/results.ts';
 import type { SeasonTables } from './tables/season.ts';
 import type { StandardTables } from './tables/standards.ts';
 import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 
 // Dates and timestamps are ISO text and flags are 0 or 1, so that both engines give the same rows.
-export type Tables = ResultTables &
+export type Tables = ResultTables & ImportTables &
   AccountTables &
   SavedSwimmerTables &
   StandardTables &
@@ -20,3 +21,5 @@ export type Tables = ResultTables &
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
+
+export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;

@@ -4,6 +4,7 @@ import * as field from '../fields.ts';
 export const feedTeam = z.object({
   id: field.id,
   name: field.name,
+  code: field.text(20).nullish(),
   lsc: field.text(20).nullish(),
 });
 
@@ -32,7 +33,9 @@ export const feedSwim = z
     id: field.id.nullish(),
     swimmerId: field.id,
     meetId: field.id,
+    /** Left out, these two are the swimmer's. A null team is unattached. */
     teamId: field.id.nullish(),
+    lsc: field.text(20).nullish(),
     event: field.event,
     course: field.course,
     timeCs: field.timeCs.nullish(),

@@ -1,10 +1,11 @@
 import type { Migration } from '../migration.ts';
 
-export const createResults: Migration = async (schema, { text }) => {
+export const createResults: Migration = async (schema, { text }, { clustered }) => {
   await schema
     .createTable('teams')
     .addColumn('id', text, (column) => column.primaryKey())
     .addColumn('name', text, (column) => column.notNull())
+    .addColumn('nameKey', text)
     .addColumn('code', text)
     .addColumn('lsc', text)
     .execute();
@@ -32,6 +33,7 @@ export const createResults: Migration = async (schema, { text }) => {
     .addColumn('word', text, (column) => column.notNull())
     .addColumn('swimmerId', text, (column) => column.notNull())
     .addPrimaryKeyConstraint('nameWordsKey', ['word', 'swimmerId'])
+    .modifyEnd(clustered)
     .execute();
   await schema.createIndex('nameWordsBySwimmer').on('nameWords').columns(['swimmerId', 'word']).execute();
 
@@ -42,6 +44,7 @@ export const createResults: Migration = async (schema, { text }) => {
     .addColumn('startDate', text, (column) => column.notNull())
     .addColumn('course', text, (column) => column.notNull())
     .execute();
+  await schema.createIndex('meetsByDate').on('meets').column('startDate').execute();
 
   await schema
     .createTable('swims')
@@ -60,7 +63,11 @@ export const createResults: Migration = async (schema, { text }) => {
     .addColumn('age', 'integer')
     .addColumn('place', 'integer')
     .addColumn('splits', text)
+    .addColumn('statedAge', 'integer')
+    .addColumn('importId', 'integer')
+    .addColumn('entrantId', text)
+    .addColumn('seenBy', text)
     .execute();
-  await schema.createIndex('swimsBySwimmer').on('swims').column('swimmerId').execute();
+  await schema.createIndex('swimsBySwimmer').on('swims').columns(['swimmerId', 'date']).execute();
   await schema.createIndex('swimsByMeet').on('swims').column('meetId').execute();
 };

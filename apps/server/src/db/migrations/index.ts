@@ -2,6 +2,7 @@ import type { Migration } from '../migration.ts';
 import { createResults } from './001-results.ts';
 import { createAccounts } from './002-accounts.ts';
 import { createSavedSwimmers } from './003-saved-swimmers.ts';
+import { createImports } from './004-imports.ts';
 import { createStandards } from './005-standards.ts';
 import { createRecords } from './006-records.ts';
 import { createPoints } from './007-points.ts';
@@ -13,6 +14,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '001-results': createResults,
   '002-accounts': createAccounts,
   '003-saved-swimmers': createSavedSwimmers,
+  '004-imports': createImports,
   '005-standards': createStandards,
   '006-records': createRecords,
   '007-points': createPoints,

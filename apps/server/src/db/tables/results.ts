@@ -4,7 +4,7 @@ import type { Round } from '@swimtrack/core/swim';
 import type { Generated } from 'kysely';
 
 export interface ResultTables {
-  teams: { id: string; name: string; code: string | null; lsc: string | null };
+  teams: { id: string; name: string; nameKey: string | null; code: string | null; lsc: string | null };
   swimmers: {
     id: string;
     name: string;
@@ -43,5 +43,12 @@ export interface ResultTables {
     place: number | null;
     /** JSON. */
     splits: string | null;
+    /** The age that the source gave. Where it gave none, `age` follows the swimmer's birth date. */
+    statedAge: number | null;
+    importId: number | null;
+    /** The swimmer as the file wrote them. Null for a swim of the feed. */
+    entrantId: string | null;
+    /** Lets a later line of a long feed tell this swim from one that an earlier feed left. */
+    seenBy: string | null;
   };
 }

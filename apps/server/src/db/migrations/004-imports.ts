@@ -1,0 +1,77 @@
+import type { ColumnDefinitionBuilder } from 'kysely';
+import type { Migration } from '../migration.ts';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+
+export const createImports: Migration = async (schema, { text }) => {
+  await schema
+    .createTable('imports')
+    .addColumn('id', 'integer', (column) => column.primaryKey())
+    .addColumn('source', text, required)
+    .addColumn('format', text, required)
+    .addColumn('bundled', 'integer', required)
+    .addColumn('importedAt', text, required)
+    .addColumn('undoneAt', text)
+    .addColumn('counts', text, required)
+    .execute();
+
+  await schema
+    .createTable('importSteps')
+    .addColumn('importId', 'integer', required)
+    .addColumn('step', 'integer', required)
+    .addColumn('tableName', text, required)
+    .addColumn('keyColumns', text, required)
+    .addColumn('addedKeys', text, required)
+    .addColumn('previousRows', text, required)
+    .addPrimaryKeyConstraint('importStepsKey', ['importId', 'step'])
+    .execute();
+
+  await schema
+    .createTable('meetSources')
+    .addColumn('meetId', text, required)
+    .addColumn('importId', 'integer', required)
+    .addColumn('position', 'integer', required)
+    .addColumn('name', text, required)
+    .addColumn('firstDate', text, required)
+    .addColumn('lastDate', text, required)
+    .addColumn('isSheet', 'integer', required)
+    .addColumn('content', text, required)
+    .addPrimaryKeyConstraint('meetSourcesKey', ['importId', 'position'])
+    .execute();
+  await schema.createIndex('meetSourcesByMeet').on('meetSources').column('meetId').execute();
+  await schema.createIndex('meetSourcesByDate').on('meetSources').columns(['isSheet', 'lastDate']).execute();
+
+  await schema
+    .createTable('entrants')
+    .addColumn('id', text, (column) => column.primaryKey())
+    .addColumn('swimmerId', text, required)
+    .addColumn('name', text, required)
+    .addColumn('givenName', text, required)
+    .addColumn('familyName', text, required)
+    .addColumn('preferredName', text)
+    .addColumn('middleInitial', text)
+    .addColumn('sex', text, required)
+    .addColumn('birthDate', text)
+    .addColumn('birthYear', 'integer')
+    .addColumn('bornFrom', text)
+    .addColumn('bornTo', text)
+    .addColumn('memberId', text)
+    .addColumn('teamId', text)
+    .addColumn('lsc', text)
+    .addColumn('ageGroup', text)
+    .addColumn('zone', text)
+    .addColumn('nameKey', text, required)
+    .addColumn('birthKey', text)
+    .addColumn('idKey', text)
+    .execute();
+  for (const column of ['swimmerId', 'nameKey', 'birthKey', 'idKey']) {
+    await schema.createIndex(`entrantsBy_${column}`).on('entrants').column(column).execute();
+  }
+
+  await schema
+    .createTable('swimmersApart')
+    .addColumn('swimmerId', text, required)
+    .addColumn('otherId', text, required)
+    .addPrimaryKeyConstraint('swimmersApartKey', ['swimmerId', 'otherId'])
+    .execute();
+};

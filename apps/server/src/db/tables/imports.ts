@@ -1,0 +1,66 @@
+import type { Sex } from '@swimtrack/core/sex';
+import type { Format } from '@swimtrack/formats/batch';
+
+export interface ImportTables {
+  /** Only imports that changed something. */
+  imports: {
+    id: number;
+    source: string;
+    format: Format;
+    bundled: 0 | 1;
+    importedAt: string;
+    undoneAt: string | null;
+    /** JSON: rows added, changed and removed, by table. */
+    counts: string;
+  };
+  /** One bulk write of an import, with what it takes to reverse it. The last three are JSON. */
+  importSteps: {
+    importId: number;
+    step: number;
+    tableName: string;
+    keyColumns: string;
+    addedKeys: string;
+    previousRows: string;
+  };
+  /** What one file said of one meet. A meet's swims are worked out from all of its sources. */
+  meetSources: {
+    meetId: string;
+    importId: number;
+    position: number;
+    /** The name and the days that this file gives the meet. */
+    name: string;
+    firstDate: string;
+    lastDate: string;
+    isSheet: 0 | 1;
+    /** Deflated JSON, in base 64. */
+    content: string;
+  };
+  /** Each distinct way in which files and the feed have written a swimmer. Swimmers are worked out from these. */
+  entrants: {
+    id: string;
+    swimmerId: string;
+    name: string;
+    givenName: string;
+    familyName: string;
+    preferredName: string | null;
+    middleInitial: string | null;
+    sex: Sex;
+    birthDate: string | null;
+    birthYear: number | null;
+    /** The days between which the birthday falls, where anything is known of it. */
+    bornFrom: string | null;
+    bornTo: string | null;
+    memberId: string | null;
+    teamId: string | null;
+    lsc: string | null;
+    /** Only the feed states these two. */
+    ageGroup: string | null;
+    zone: string | null;
+    /** For looking up who this may be. */
+    nameKey: string;
+    birthKey: string | null;
+    idKey: string | null;
+  };
+  /** Swimmers whom the operator has split, so that no import joins them or lists them as a pair. */
+  swimmersApart: { swimmerId: string; otherId: string };
+}

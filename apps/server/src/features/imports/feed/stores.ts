@@ -1,0 +1,16 @@
+import type { Feed } from '@swimtrack/api/feed/feed';
+import type { Writer } from '../writer.ts';
+import { storeMeets, storeSwimmers, storeTeams } from './store-results.ts';
+import { storeSwims } from './store-swims.ts';
+
+/** Stores its own arrays of one feed object, through `writer.put` and `writer.remove`. */
+export type FeedStore = (writer: Writer, feed: Feed) => Promise<void>;
+
+/** In order: what is referred to comes first. Swims follow them all. */
+const FEED_STORES: FeedStore[] = [storeTeams, storeSwimmers, storeMeets];
+
+/** `seenBy` is the same for all lines of one file, and null for a feed of one object. */
+export async function storeFeed(writer: Writer, feed: Feed, seenBy: string | null): Promise<void> {
+  for (const store of FEED_STORES) await store(writer, feed);
+  await storeSwims(writer, feed, seenBy);
+}

@@ -1,0 +1,13 @@
+import { hash } from 'node:crypto';
+import { customAlphabet } from 'nanoid';
+
+// Letters and digits only, so that an id never reads as a command line option.
+const randomText = customAlphabet('0123456789abcdefghijklmnopqrstuvwxyz');
+
+/** Makes random ids that share a prefix, so that rows written together sit together in an index. */
+export function idMaker(): () => string {
+  const prefix = randomText(6);
+  return () => prefix + randomText(10);
+}
+
+export const digest = (text: string, length: number): string => hash('sha256', text, 'base64url').slice(0, length);
