@@ -1,7 +1,8 @@
 import { ageOn, birthdayAt } from '../age.ts';
 import { addDays } from '../calendar.ts';
 import type { Course } from '../event.ts';
-import { ROUNDS, stands, type Standing } from '../swim.ts';
+import { inOrderSwum } from '../progression.ts';
+import { stands } from '../swim.ts';
 import { ageAtSwim, type Competitor, type CutSwim } from './competitor.ts';
 import { cutsFor, type Cut } from './cuts.ts';
 import { isLadderEdition, motivationalOn } from './editions.ts';
@@ -19,11 +20,6 @@ export function ladderAtSwim(
   const age = ageAtSwim(swim, birth);
   return publication && age && stands(swim) ? ladderAt(publication, sex, age, swim) : null;
 }
-
-const roundOrder = ({ round }: CutSwim) => ROUNDS.indexOf(round ?? 'final');
-
-const inOrderSwum = (a: Standing<CutSwim>, b: Standing<CutSwim>) =>
-  a.date === b.date ? roundOrder(a) - roundOrder(b) || b.timeCs - a.timeCs : a.date < b.date ? -1 : 1;
 
 /** The motivational cuts that each swim was the first to reach in its age group, slowest first. */
 export function cutsFirstReached<S extends CutSwim>(

@@ -26,7 +26,8 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
     .addColumn('mergedInto', text)
     .addColumn('revision', 'integer', (column) => column.notNull().defaultTo(1))
     .execute();
-  await schema.createIndex('swimmersByTeam').on('swimmers').column('teamId').execute();
+  await schema.createIndex('swimmersByTeam').on('swimmers').columns(['teamId', 'id']).execute();
+  await schema.createIndex('swimmersByLsc').on('swimmers').columns(['lsc', 'id']).execute();
 
   await schema
     .createTable('nameWords')
