@@ -8,12 +8,13 @@ export const NOW = new Date('2027-01-06T12:00:00Z');
 export const PASSWORD = 'lane-four-finals';
 
 function clientOf(app, token) {
-  const call = (method) => async (path, body) => {
+  const call = (method) => async (path, body, headers) => {
     const response = await app.request(`/api${path}`, {
       method,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
         ...(body && { 'Content-Type': 'application/json' }),
+        ...headers,
       },
       body: body && JSON.stringify(body),
     });
