@@ -1,0 +1,72 @@
+import type { Ladder as LadderFacts } from '@swimtrack/core/standards/ladder';
+import { formatGap, formatTime } from '@swimtrack/core/time';
+import { View } from 'react-native';
+import { useLevelColors } from '@/ui/level-colors';
+import { Text } from '@/ui/text';
+import { radius, space, themedStyles } from '@/ui/theme';
+
+function spoken({ reached, next }: LadderFacts): string {
+  const held = reached ? `${reached.level} reached` : 'No level yet';
+  return next ? `${held}, ${formatTime(next.gapCs)} from ${next.level}` : held;
+}
+
+/** A bar from the slowest level to the fastest, filled to the swimmer's place. Each segment ends at its cut. */
+export function Ladder({ ladder }: { ladder: LadderFacts }) {
+  const styles = useStyles();
+  const colorsOf = useLevelColors();
+  const { rungs, reached, progress } = ladder;
+  const climbed = rungs.findIndex((rung) => rung.level === reached?.level) + 1;
+  return (
+    <View accessible role="img" aria-label={spoken(ladder)} style={styles.ladder}>
+      {rungs.map(({ level }, index) => {
+        const share = index < climbed ? 1 : index === climbed ? progress : 0;
+        const fill = {
+          width: `${share * 100}%`,
+          opacity: share < 1 ? 0.5 : 1,
+          backgroundColor: colorsOf(level).ink,
+        } as const;
+        return (
+          <View key={level} style={styles.rung}>
+            <View style={styles.track}>{share > 0 && <View style={[styles.fill, fill]} />}</View>
+            <Text
+              variant="tiny"
+              tone={index === climbed - 1 ? 'text' : 'muted'}
+              bold={index === climbed - 1}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.level}
+            >
+              {level}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+/** "+0.31 to A (1:03.99)". */
+export function NextCut({ ladder: { next } }: { ladder: LadderFacts }) {
+  if (!next)
+    return (
+      <Text variant="small" tone="success" bold>
+        Top level reached
+      </Text>
+    );
+  return (
+    <Text variant="small" tone="muted">
+      <Text variant="small" bold>
+        {formatGap(next.gapCs)}
+      </Text>{' '}
+      to {next.level} ({formatTime(next.timeCs)})
+    </Text>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ladder: { flexDirection: 'row', gap: 3 },
+  rung: { flex: 1, gap: space.xs },
+  track: { height: 7, borderRadius: radius.pill, backgroundColor: colors.sunken, overflow: 'hidden' },
+  fill: { height: 7 },
+  level: { textAlign: 'right' },
+}));
