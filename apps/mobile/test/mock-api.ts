@@ -22,6 +22,7 @@ export function resetApi() {
   network.isUp = true;
   mockApi('get', '/*', () => refusal(404, 'not_found', 'Not mocked'));
   mockApi('get', '/health', { ok: true, demo: false });
+  mockApi('get', '/publications', page([]));
   mockApi('get', '/users/me/:list', page([]));
   mockApi('get', '/users/me/plan', { plan: 'free', premiumExpires: null });
 }

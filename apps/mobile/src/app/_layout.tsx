@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { queryClient } from '@/data/cache';
 import { useSavedProfiles } from '@/data/swimmers';
 import { useSync } from '@/data/sync';
+import { useStandardsOffline } from '@/data/target-meets';
 import { UpgradeSheet } from '@/features/account/upgrade-sheet';
 import { keepAppOffline } from '@/platform/offline-shell';
 import { ScreenStack } from '@/shell/screen-stack';
@@ -14,6 +15,7 @@ import { Toasts } from '@/ui/toast';
 function OfflineCopy() {
   useSync();
   useSavedProfiles();
+  useStandardsOffline();
   useEffect(() => keepAppOffline(), []);
   return null;
 }
