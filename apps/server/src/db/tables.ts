@@ -1,5 +1,6 @@
 import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
+import type { GoalTables } from './tables/goals.ts';
 import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
 import type { RecordTables } from './tables/records.ts';
@@ -12,6 +13,7 @@ import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 // Dates and timestamps are ISO text and flags are 0 or 1, so that both engines give the same rows.
 export type Tables = ResultTables & ImportTables &
   AccountTables &
+  GoalTables &
   SavedSwimmerTables &
   StandardTables &
   SeasonTables &

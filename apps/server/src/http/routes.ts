@@ -1,4 +1,5 @@
 import { accountRoutes } from '../features/accounts/routes.ts';
+import { goalRoutes } from '../features/goals/routes.ts';
 import { healthRoutes } from '../features/health/routes.ts';
 import { planRoutes } from '../features/plans/routes.ts';
 import { pointsRoutes } from '../features/points/routes.ts';
@@ -22,5 +23,6 @@ export const ROUTES: Route[] = [
   ...swimmerRoutes,
   ...savedSwimmerRoutes,
   ...ownTimeRoutes,
+  ...goalRoutes,
   ...pointsRoutes,
 ];

@@ -7,6 +7,7 @@ import { createStandards } from './005-standards.ts';
 import { createRecords } from './006-records.ts';
 import { createPoints } from './007-points.ts';
 import { createOwnTimes } from './009-own-times.ts';
+import { createGoals } from './010-goals.ts';
 import { createSeason } from './011-season.ts';
 
 /** Append only: a released migration never changes. */
@@ -19,5 +20,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '006-records': createRecords,
   '007-points': createPoints,
   '009-own-times': createOwnTimes,
+  '010-goals': createGoals,
   '011-season': createSeason,
 };

@@ -10,6 +10,8 @@ interface AttachedTable {
 /** Every table that references `savedSwimmers`. */
 const ATTACHED_TABLES: AttachedTable[] = [
   // One table a line.
+  { table: 'timeGoals' },
+  { table: 'imxGoals' },
   { table: 'ownTimes' },
 ];
 
