@@ -14,9 +14,13 @@ async function withSwimmers<Row extends GoalRow>(db: Db, userId: string, rows: R
     const [saved] = await readSavedSwimmers(db, userId, swimmerId);
     if (!saved) continue;
     const swimmer = { sex: saved.sex, swims: (await readAccountSwims(db, userId, saved)).swims };
-    paired.push(...goals.map((row) => ({ row: { ...row, archived: row.archived === 1 }, swimmer })));
+    paired.push(
+      ...goals.map(({ archived, ...row }) => ({ row: { ...row, archived: archived === 1 }, swimmer })),
+    );
   }
-  return paired.sort((a, b) => a.row.createdAt.localeCompare(b.row.createdAt) || a.row.id.localeCompare(b.row.id));
+  return paired.sort(
+    (a, b) => a.row.createdAt.localeCompare(b.row.createdAt) || a.row.id.localeCompare(b.row.id),
+  );
 }
 
 export async function readTimeGoals(db: Db, userId: string, onlyId?: string): Promise<TimeGoal[]> {

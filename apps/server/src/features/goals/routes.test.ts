@@ -1,10 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { testServer } from '../../../test/server.ts';
-import { importFeed } from '../imports/import-feed.ts';
+import { importFeed } from '../imports/import-reading.ts';
 
 const swim = (id, timeCs, date, more = {}) => ({
-  ...{ id, swimmerId: 'ana', meetId: 'fall', event: '100 FR', course: 'SCY', timeCs, date, dq: false, age: 12 },
+  ...{
+    id,
+    swimmerId: 'ana',
+    meetId: 'fall',
+    event: '100 FR',
+    course: 'SCY',
+    timeCs,
+    date,
+    dq: false,
+    age: 12,
+  },
   ...more,
 });
 const GOAL = { swimmerId: 'ana', event: '100 FR', course: 'SCY', source: 'manual', targetCs: 6800 };
@@ -24,7 +34,12 @@ test('progress is right after a late result, an edit, a correction and a DQ', as
   const { parent, arrive } = await setUp();
   const path = newPath();
   const read = async () => (await parent.get(path)).body;
-  expect((await parent.put(path, GOAL)).body).toMatchObject({ baselineCs: 7000, currentCs: 7000, percent: 0, status: 'active' });
+  expect((await parent.put(path, GOAL)).body).toMatchObject({
+    baselineCs: 7000,
+    currentCs: 7000,
+    percent: 0,
+    status: 'active',
+  });
 
   await arrive(swim('late', 6900, '2026-10-02'));
   expect(await read()).toMatchObject({ currentCs: 6900, percent: 50 });
@@ -35,7 +50,10 @@ test('progress is right after a late result, an edit, a correction and a DQ', as
   await arrive(swim('late', 6590, '2026-10-02'));
   expect(await read()).toMatchObject({ percent: 100, status: 'achieved' });
 
-  await arrive(swim('late', 6590, '2026-10-02', { dq: true }), swim('first', 7000, '2026-10-01', { dq: true }));
+  await arrive(
+    swim('late', 6590, '2026-10-02', { dq: true }),
+    swim('first', 7000, '2026-10-01', { dq: true }),
+  );
   expect(await read()).toMatchObject({ currentCs: 7000, status: 'active', baselineWithdrawn: true });
 });
 
@@ -83,12 +101,26 @@ test('swimming the needed times of an IMX goal achieves it', async () => {
   const { parent, arrive } = await setUp();
   const path = newPath('imxGoals');
   const { body: goal } = await parent.put(path, { swimmerId: 'ana', targetScore: 2003 });
-  expect(goal).toMatchObject({ season: '2026-2027', course: 'SCY', age: 12, baselineScore: 0, status: 'active' });
+  expect(goal).toMatchObject({
+    season: '2026-2027',
+    course: 'SCY',
+    age: 12,
+    baselineScore: 0,
+    status: 'active',
+  });
 
   const slower = { ...goal.neededTimes, '100 BK': goal.neededTimes['100 BK'] + 1 };
   const short = await parent.put(path, { swimmerId: 'ana', targetScore: 2003, neededTimes: slower });
   expect(short.body.error.message).toMatch(/add up to 2002/);
 
-  await arrive(...Object.entries(goal.neededTimes).map(([event, timeCs]) => swim(event, timeCs, '2026-10-02', { event })));
-  expect((await parent.get(path)).body).toMatchObject({ currentScore: 2003, percent: 100, status: 'achieved' });
+  await arrive(
+    ...Object.entries(goal.neededTimes).map(([event, timeCs]) =>
+      swim(event, timeCs, '2026-10-02', { event }),
+    ),
+  );
+  expect((await parent.get(path)).body).toMatchObject({
+    currentScore: 2003,
+    percent: 100,
+    status: 'achieved',
+  });
 });
