@@ -21,6 +21,7 @@ export interface EntrantSwim {
   round: Round | null;
   leadOff: boolean;
   place: number | null;
+  /** Cumulative, ending with the finish. */
   splits: Split[] | null;
 }
 
@@ -61,6 +62,12 @@ export interface MeetResults {
 }
 
 export type Batch = { kind: 'meet'; meet: MeetResults } | { kind: 'feed'; feed: Feed; line: number | null };
+
+/** What a reader makes of bytes that are held whole. */
+export interface Contents {
+  format: Format;
+  batches: Batch[];
+}
 
 export interface Reading {
   format: Format;

@@ -8,3 +8,10 @@ export class ReadError extends Error {
     this.place = place;
   }
 }
+
+const LIKE_A_DATE_OR_ID =
+  /\d{5}|\d[-/. ]\d+[-/. ]+\d|(?<!\d)(19|20)\d\d(?!\d)|\d\w*\W*(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|(?=[a-z]*\d)[a-z\d*]{12}/i;
+
+/** A value for a message. One that could be a birth date or member id in the wrong column is not shown. */
+export const quoted = (value: string): string =>
+  value.length > 60 || LIKE_A_DATE_OR_ID.test(value) ? 'the value' : `"${value.replace(/\p{Cc}/gu, ' ')}"`;

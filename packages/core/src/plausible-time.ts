@@ -1,0 +1,13 @@
+import { distanceOf, isRelay, type Course } from './event.ts';
+
+const METRES_PER_YARD = 0.9144;
+
+/**
+ * A floor that no swimmer comes near, for catching slips of a keyboard or a touch pad. It follows the pace of
+ * freestyle records, which slows with distance, and lies a tenth or more below them: 100 yards in 33.03.
+ */
+export function fastestPlausibleCs(event: string, course: Course): number {
+  const legs = isRelay(event) ? 4 : 1;
+  const metres = (distanceOf(event) / legs) * (course === 'SCY' ? METRES_PER_YARD : 1);
+  return legs * Math.floor(23 * metres ** 1.1);
+}

@@ -1,0 +1,36 @@
+import { ReadError } from './read-error.ts';
+import { decodeText } from './text.ts';
+
+export type Content = 'zip' | 'hy3' | 'sdif' | 'xml' | 'json' | 'delimited';
+
+/** Enough of a file to tell what it is. */
+export const HEAD_BYTES = 4096;
+
+const SIGNATURES: [Content, RegExp][] = [
+  ['zip', /^PK[\cC\cE\cG]/],
+  ['hy3', /^A1\d\d/],
+  ['sdif', /^A0.{9}[\d ]\d/],
+  ['xml', /^</],
+  ['json', /^(\{|\[\s*[[{\]])/],
+];
+
+const WRONG_FILES: [RegExp, string][] = [
+  [/^$/, 'the file is empty'],
+  [/^%PDF/, 'this is a PDF. Ask the meet host for the results file (.zip, .hy3, .cl2 or .sd3)'],
+  [/^<(!doctype html|html|table)/i, 'this is a web page. Save its table as CSV or XLSX'],
+  [/^\xD0\xCF\cQ\xE0/, 'this is an old (.xls) or password-protected workbook. Save it as XLSX or CSV'],
+  [/^[A-Z]\d.{126}\d\d(.{30})?\r?\n[A-Z]\d/, 'the first line (A0 or A1) of this results file is missing'],
+];
+
+/** Tells a format by content, since extensions are often wrong or missing. */
+export function detectContent(bytes: Uint8Array): Content {
+  const head = decodeText(bytes.subarray(0, HEAD_BYTES), 'windows-1252').trimStart();
+  const content = SIGNATURES.find(([, signature]) => signature.test(head))?.[0] ?? 'delimited';
+  if (content !== 'delimited' && content !== 'xml') return content;
+  const wrong = WRONG_FILES.find(([signature]) => signature.test(head));
+  if (wrong) throw new ReadError(wrong[1]);
+  if (!head.includes('\0')) return content;
+  throw new ReadError(
+    'this is not a supported format (HY3, SDIF, Lenex, results zip, CSV, XLSX or JSON feed)',
+  );
+}

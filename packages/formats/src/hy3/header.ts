@@ -1,0 +1,61 @@
+import type { Entrant } from '../batch.ts';
+import { ageAt, sexAt } from '../fixed-width/fields.ts';
+import type { OpenMeet } from '../fixed-width/open-meet.ts';
+import type { Records } from '../fixed-width/records.ts';
+import { birthOf } from '../meet/dates.ts';
+import { memberIdOf } from '../meet/member-id.ts';
+import { initialOf } from '../meet/names.ts';
+import type { Affiliation } from '../meet/team.ts';
+
+/** From the A1 line, whose time is like " 6:15 PM". */
+export function readWrittenAt(records: Records): string | null {
+  const date = records.date(59);
+  const [, hour, minute, half] = /^(\d\d?):([0-5]\d) ?([AP])?/i.exec(records.text(67, 75)) ?? [];
+  if (!date || !hour) return date;
+  const hours = half ? (Number(hour) % 12) + (half.toUpperCase() === 'P' ? 12 : 0) : Number(hour);
+  return hours < 24 ? `${date}T${String(hours).padStart(2, '0')}:${minute}` : date;
+}
+
+/** From a B1 line. */
+export function readMeet(records: Records, writtenAt: string | null): OpenMeet {
+  const name = records.text(3, 47);
+  const startDate = records.swimDate(93);
+  if (!name) throw records.unreadable('meet name', 3, 47);
+  if (!startDate) throw records.unreadable('start date', 93, 100);
+  return {
+    name,
+    startDate,
+    endDate: records.swimDate(101),
+    course: undefined,
+    ageDate: records.date(109) ?? startDate,
+    altitudeFeet: records.integer(117, 121) || null,
+    writtenAt,
+    coverage: 'whole-teams',
+    entrants: [],
+  };
+}
+
+/** From a D1 line. */
+export function readEntrant(records: Records, { team, lsc }: Affiliation, meetDate: string): Entrant {
+  const sex = sexAt(records, 3);
+  const familyName = records.text(9, 28);
+  const givenName = records.text(29, 48);
+  if (!sex) throw records.unreadable('sex', 3);
+  if (!familyName && !givenName) throw records.unreadable('name', 9, 48);
+  const { birthDate, birthYear } = birthOf(records.date(89), meetDate);
+  return {
+    givenName,
+    familyName,
+    preferredName: records.text(49, 68) || null,
+    middleInitial: initialOf(records.char(69)),
+    sex,
+    birthDate,
+    birthYear,
+    // Without a birth date to show for it, an age that follows from a placeholder would pass as real.
+    age: birthDate || !records.date(89) ? ageAt(records, 97, 99) : null,
+    memberId: memberIdOf(records.text(70, 83)),
+    team,
+    lsc,
+    swims: [],
+  };
+}

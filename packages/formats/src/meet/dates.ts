@@ -1,0 +1,34 @@
+import { addYears, dateOf, isCalendarDate, yearOf } from '@swimtrack/core/calendar';
+
+const FIRST_YEAR = 1900;
+const OLDEST_AGE = 110;
+const PLACEHOLDER_BIRTH_DATE = '1970-01-01';
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** Null when the calendar has no such day. */
+export function calendarDate(year: number, month: number, day: number): string | null {
+  if (!(year >= 1000 && month >= 1 && month <= 12 && day >= 1)) return null;
+  const date = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
+  return day <= 28 || isCalendarDate(date) ? date : null;
+}
+
+// A year's grace, so that no wrong clock refuses today's results.
+const latestSwimDate = addYears(dateOf(Date.now()), 1);
+
+/** Why nobody can have swum on a date, if that is so. */
+export function swimDateFault(date: string): string | null {
+  if (yearOf(date) < FIRST_YEAR) return `the date is before ${FIRST_YEAR}`;
+  if (date <= latestSwimDate || date <= addYears(dateOf(Date.now()), 1)) return null;
+  return 'the date is more than a year in the future';
+}
+
+export const isPossibleBirthYear = (year: number, meetDate: string): boolean =>
+  year < yearOf(meetDate) && year >= yearOf(meetDate) - OLDEST_AGE;
+
+/** Entry programs insist on a birth date, so people type 1 January 1970, 1900 or the day of entry. */
+export function birthOf(date: string | null, meetDate: string) {
+  const isReal =
+    date !== null && date !== PLACEHOLDER_BIRTH_DATE && isPossibleBirthYear(yearOf(date), meetDate);
+  return isReal ? { birthDate: date, birthYear: yearOf(date) } : { birthDate: null, birthYear: null };
+}

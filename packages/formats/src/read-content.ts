@@ -1,0 +1,32 @@
+import type { Batch, Contents, MeetResults } from './batch.ts';
+import { detectContent } from './detect.ts';
+import { readHy3 } from './hy3/read-hy3.ts';
+import type { ReadContext } from './read-context.ts';
+import { ReadError } from './read-error.ts';
+import { readSdif } from './sdif/read-sdif.ts';
+
+const asBatches = (meets: MeetResults[]): Batch[] => meets.map((meet) => ({ kind: 'meet', meet }));
+
+/** Hands bytes to their reader. A reader that needs a library is loaded only when its format turns up. */
+export async function readContent(bytes: Uint8Array, context: ReadContext): Promise<Contents> {
+  switch (detectContent(bytes)) {
+    case 'hy3':
+      return { format: 'hy3', batches: asBatches(readHy3(bytes, context)) };
+    case 'sdif':
+      return { format: 'sdif', batches: asBatches(readSdif(bytes, context)) };
+    case 'xml': {
+      const { readLenex } = await import('./lenex/read-lenex.ts');
+      return { format: 'lenex', batches: asBatches(readLenex(bytes, context)) };
+    }
+    case 'zip': {
+      const { readZip } = await import('./zip/read-zip.ts');
+      return readZip(bytes, context, readContent);
+    }
+    case 'delimited': {
+      const { readCsv } = await import('./sheet/read-csv.ts');
+      return { format: 'csv', batches: readCsv(bytes, context) };
+    }
+    case 'json':
+      throw new ReadError('a feed cannot be read from a zip. Unzip it first');
+  }
+}

@@ -1,0 +1,74 @@
+import type { Course } from '@swimtrack/core/event';
+import { parseCourse, parseEvent, type SpelledEvent } from '@swimtrack/core/event-spelling';
+import type { EventSex } from '@swimtrack/core/sex';
+import { isValidTime, parseTime } from '@swimtrack/core/time';
+import { quoted, ReadError } from '../read-error.ts';
+import { unreadable, type Cell } from './table.ts';
+
+const SEX_SPELLINGS: [EventSex, RegExp][] = [
+  ['F', /^(f|w|g|female|wom[ae]n|girl|lady|ladies)('?s'?)?$/i],
+  ['M', /^(m|b|male|m[ae]n|boy)('?s'?)?$/i],
+  ['X', /^(x|mixed)$/i],
+];
+
+const DAY_CS = 24 * 60 * 60 * 100;
+const EXCEL_TENTHS = /^\d\d:\d\d[.,]\d$/;
+
+/** Whether a cell is empty, or holds one of the marks that people put in an empty one. */
+export const isBlank = (text: string): boolean => /^([-–—.?]*|n\/?a|#n\/a|null|none|nan)$/i.test(text);
+
+export const parseSex = (text: string): EventSex | null =>
+  SEX_SPELLINGS.find(([, spelling]) => spelling.test(text))?.[0] ?? null;
+
+/** X is mixed. */
+export function readSex(cell: Cell): EventSex {
+  const sex = parseSex(cell.text);
+  if (!sex) throw unreadable(cell, 'a sex, such as F or M');
+  return sex;
+}
+
+export function readCourse(cell: Cell): Course {
+  const course = parseCourse(cell.text);
+  if (!course) throw unreadable(cell, 'a course (SCY, SCM or LCM)');
+  return course;
+}
+
+export function readEvent(cell: Cell): SpelledEvent {
+  const event = parseEvent(cell.text);
+  if (!event) throw unreadable(cell, 'an event, such as 100 Free');
+  return event;
+}
+
+/** Also reads what spreadsheets make of a time: 0:01:05.200, :28.31, 1.05.20 and a fraction of a day. */
+function parseSheetTime(text: string): number | null {
+  if (/^0[.,]0\d{3,}$|^\d([.,]\d+)?e-0?[2-5]$/i.test(text)) {
+    const timeCs = Number(text.replace(',', '.')) * DAY_CS;
+    // Too few digits were kept to tell the hundredth.
+    const isExact = Math.abs(timeCs - Math.round(timeCs)) < 0.05 && text.length >= 9;
+    return isExact && isValidTime(Math.round(timeCs)) ? Math.round(timeCs) : null;
+  }
+  return parseTime(
+    text
+      .replace(/^'?(00?:(?=\d\d:\d\d[.,]))?:?/, '')
+      .replace(/([.,]\d\d)0+$/, '$1')
+      .replace(/^(\d\d?)['.,](\d\d)[".,](\d\d)$/, '$1:$2.$3'),
+  );
+}
+
+/** In hundredths. */
+export function readTime(cell: Cell): number {
+  if (EXCEL_TENTHS.test(cell.text)) {
+    throw new ReadError(
+      `${quoted(cell.text)} was rounded to tenths by a spreadsheet. Format the column as mm:ss.00 and save again, or import the XLSX`,
+      cell.place,
+    );
+  }
+  const timeCs = parseSheetTime(cell.text);
+  if (!timeCs) throw unreadable(cell, 'a time, such as 28.31 or 1:05.20');
+  return timeCs;
+}
+
+export function readWholeNumber(cell: Cell, expected: string): number {
+  if (!/^\d{1,9}([.,]0+)?$/.test(cell.text)) throw unreadable(cell, expected);
+  return parseInt(cell.text, 10);
+}

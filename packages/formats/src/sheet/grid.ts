@@ -1,0 +1,38 @@
+import { LIMITS, pastLimit } from '../limits.ts';
+
+export interface Row {
+  /** Such as "line 12" or 'sheet "Girls", row 12'. */
+  place: string;
+  /** Trimmed. A workbook's dates read "2026-11-14", and its times "1:05.20". */
+  cells: string[];
+}
+
+/** A CSV file, or one sheet of a workbook, without its empty rows. */
+export interface Grid {
+  name: string | null;
+  rows: Row[];
+}
+
+const UNTIDY = /^\s|\s$|\s\s|[^ -~]/;
+
+const tidy = (cell: string) =>
+  UNTIDY.test(cell)
+    ? cell
+        .normalize()
+        .replace(/[\u200B\uFEFF]/g, '')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+    : cell;
+
+/** Adds a row to a grid, unless it is empty. */
+export function addRow(grid: Grid, written: string[], place: string): void {
+  if (written.some((cell) => cell.length > LIMITS.cellLength)) {
+    throw pastLimit("a cell's length", LIMITS.cellLength, place);
+  }
+  const cells = written.map(tidy);
+  cells.length = cells.findLastIndex(Boolean) + 1;
+  if (cells.length > LIMITS.sheetColumns)
+    throw pastLimit('the number of columns', LIMITS.sheetColumns, place);
+  if (cells.length > 0) grid.rows.push({ place, cells });
+  if (grid.rows.length > LIMITS.sheetRows) throw pastLimit('the number of rows', LIMITS.sheetRows, place);
+}

@@ -1,0 +1,4 @@
+import type { SheetKind } from './table.ts';
+
+/** Tried in order, so a kind with more particular headings comes first. */
+export const SHEET_KINDS: SheetKind[] = [];

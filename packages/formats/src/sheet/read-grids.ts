@@ -1,0 +1,54 @@
+import type { Batch } from '../batch.ts';
+import type { ReadContext } from '../read-context.ts';
+import { quoted, ReadError } from '../read-error.ts';
+import type { Grid } from './grid.ts';
+import { SHEET_KINDS } from './kinds.ts';
+import { headingKey, Table } from './table.ts';
+
+const MOST_TITLE_ROWS = 30;
+
+function recognise(grid: Grid, context: ReadContext) {
+  for (let index = 0; index < Math.min(grid.rows.length, MOST_TITLE_ROWS); index++) {
+    for (const kind of SHEET_KINDS) {
+      const table = new Table(grid, index, kind.columns, context.options.columns);
+      if (kind.recognises(table)) return { kind, table };
+    }
+  }
+  return null;
+}
+
+/** A mistyped --column would otherwise be passed over, and the wrong column read. */
+function checkMapping(grids: Grid[], columns: Record<string, string> = {}): void {
+  const fields = new Set(SHEET_KINDS.flatMap((kind) => Object.keys(kind.columns)));
+  const earlyCells = grids
+    .flatMap(({ rows }) => rows.slice(0, MOST_TITLE_ROWS))
+    .flatMap(({ cells }) => cells);
+  for (const [field, heading] of Object.entries(columns)) {
+    if (!fields.has(field))
+      throw new ReadError(`--column: "${field}" is not one of ${[...fields].join(', ')}`);
+    if (!earlyCells.some((cell) => headingKey(cell) === headingKey(heading))) {
+      throw new ReadError(`--column: no column is headed "${heading}"`);
+    }
+  }
+}
+
+/** Reads each sheet whose header is recognised, looking for it under any title rows. */
+export function readGrids(allGrids: Grid[], context: ReadContext): Batch[] {
+  const grids = allGrids.filter(({ rows }) => rows.length > 0);
+  if (grids.length === 0) throw new ReadError('the file is empty');
+  checkMapping(grids, context.options.columns);
+  const found = grids.map((grid) => ({ grid, sheet: recognise(grid, context) }));
+  if (!found.some(({ sheet }) => sheet)) {
+    const needs = SHEET_KINDS.map((kind) => kind.needs).join('; ');
+    throw new ReadError(
+      `this is not a results file, and no row is a header that is recognised: ${needs}. Name a column that is headed otherwise with --column, such as --column time=Result`,
+    );
+  }
+  if (!found.some(({ sheet }) => sheet?.table.rows.length))
+    throw new ReadError('there are no rows below the header');
+  return found.flatMap(({ grid, sheet }) => {
+    if (!sheet)
+      context.note(`The sheet ${quoted(grid.name ?? '')} has no recognised header and was not read.`);
+    return sheet?.table.rows.length ? sheet.kind.read(sheet.table, context) : [];
+  });
+}

@@ -1,0 +1,120 @@
+import { nameWords } from '@swimtrack/core/names';
+import type { Batch } from '../batch.ts';
+import type { ReadContext } from '../read-context.ts';
+import { quoted, ReadError } from '../read-error.ts';
+import type { Grid, Row } from './grid.ts';
+
+export interface Cell {
+  text: string;
+  /** Such as 'line 12, column "Time"'. */
+  place: string;
+}
+
+/** One layout of sheet, such as swims or time standards. */
+export interface SheetKind<Field extends string = string> {
+  /** What the sheet needs, for the message when no kind is recognised: "times need the columns ...". */
+  needs: string;
+  /** The headings of each field, best first. Case, spaces and punctuation are ignored. */
+  columns: Record<Field, string[]>;
+  /** Called with each early row as the header, until one is recognised. Look only at the headings. */
+  recognises(table: Table<Field>): boolean;
+  read(table: Table<Field>, context: ReadContext): Batch[];
+}
+
+export const headingKey = (heading: string): string => nameWords(heading).join('');
+
+/** A grid seen from one header row, with its columns named by field. */
+export class Table<Field extends string = string> {
+  /** The name of the workbook's sheet. */
+  readonly name: string | null;
+  readonly header: Row;
+  private readonly grid: Grid;
+  private readonly headerIndex: number;
+  private readonly columns = new Map<string, number>();
+  private body: Row[] | undefined;
+
+  constructor(
+    grid: Grid,
+    headerIndex: number,
+    spellings: Record<Field, string[]>,
+    mapped: Record<string, string> = {},
+  ) {
+    this.name = grid.name;
+    this.grid = grid;
+    this.headerIndex = headerIndex;
+    this.header = grid.rows[headerIndex] ?? { place: '', cells: [] };
+    const keys = this.header.cells.map(headingKey);
+    const claim = (field: string, headings: string[]) => {
+      const column = headings.map((heading) => keys.indexOf(headingKey(heading))).find((index) => index >= 0);
+      if (column === undefined || this.columns.has(field)) return;
+      this.columns.set(field, column);
+      keys[column] = '';
+    };
+    for (const [field, heading] of Object.entries(mapped))
+      if (Object.hasOwn(spellings, field)) claim(field, [heading]);
+    for (const [field, headings] of Object.entries<string[]>(spellings)) claim(field, headings);
+  }
+
+  /** The rows above the header. */
+  get titles(): Row[] {
+    return this.grid.rows.slice(0, this.headerIndex);
+  }
+
+  /** The rows below the header, without its repeats at the top of each printed page. */
+  get rows(): Row[] {
+    const headings = this.header.cells;
+    return (this.body ??= this.grid.rows
+      .slice(this.headerIndex + 1)
+      .filter(({ cells }) => !headings.every((heading, column) => heading === cells[column])));
+  }
+
+  /** The columns that are no field's, such as one for each event or level. */
+  get otherColumns(): { column: number; heading: string }[] {
+    const taken = new Set(this.columns.values());
+    return this.header.cells
+      .map((heading, column) => ({ column, heading }))
+      .filter(({ column, heading }) => heading && !taken.has(column));
+  }
+
+  has(field: Field): boolean {
+    return this.columns.has(field);
+  }
+
+  /** Empty when there is no such column. */
+  text(row: Row, column: Field | number): string {
+    return row.cells[this.indexOf(column)] ?? '';
+  }
+
+  cell(row: Row, column: Field | number): Cell {
+    return new TableCell(this.text(row, column), row, this.header.cells[this.indexOf(column)]);
+  }
+
+  private indexOf(column: Field | number): number {
+    return typeof column === 'number' ? column : (this.columns.get(column) ?? -1);
+  }
+}
+
+// The place is worked out only for a cell that has a fault.
+class TableCell implements Cell {
+  readonly text: string;
+  private readonly row: Row;
+  private readonly heading: string | undefined;
+
+  constructor(text: string, row: Row, heading: string | undefined) {
+    this.text = text;
+    this.row = row;
+    this.heading = heading;
+  }
+
+  get place(): string {
+    const heading = quoted(this.heading ?? '');
+    return this.heading && heading.startsWith('"') ? `${this.row.place}, column ${heading}` : this.row.place;
+  }
+}
+
+/** The fault of a cell that does not hold `expected`, such as 'a time, such as 1:05.20'. */
+export const unreadable = ({ text, place }: Cell, expected: string): ReadError =>
+  new ReadError(
+    text ? `${quoted(text)} is not ${expected}` : `the cell is empty, and should hold ${expected}`,
+    place,
+  );
