@@ -1,12 +1,14 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { accountCommand } from './cli/account.ts';
+import { demoCommand } from './cli/demo.ts';
 import { importCommand } from './cli/import.ts';
 import { serveCommand } from './cli/serve.ts';
 import { OperatorError } from './operator-error.ts';
 
 program.name('swimtrack').description('Swimming Standards Tracker: server and data tools');
 program.addCommand(serveCommand);
+program.addCommand(demoCommand);
 program.addCommand(importCommand);
 program.addCommand(accountCommand);
 

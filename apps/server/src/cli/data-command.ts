@@ -14,8 +14,8 @@ export const dataCommand = (name: string, defaultDir = 'swimtrack-data') =>
     ),
   );
 
-export function openData({ data }: DataOptions): Promise<Database> {
-  return openDatabase({ dataDir: data, databaseUrl: process.env.DATABASE_URL });
+export function openData({ data }: DataOptions, databaseUrl = process.env.DATABASE_URL): Promise<Database> {
+  return openDatabase({ dataDir: data, databaseUrl });
 }
 
 export async function withData<T>(

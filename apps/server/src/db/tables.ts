@@ -5,19 +5,22 @@ import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
 import type { RecordTables } from './tables/records.ts';
 import type { ImportTables } from './tables/imports.ts';
+import type { RankingTables } from './tables/rankings.ts';
 import type { ResultTables } from './tables/results.ts';
 import type { SeasonTables } from './tables/season.ts';
 import type { StandardTables } from './tables/standards.ts';
 import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 
 // Dates and timestamps are ISO text and flags are 0 or 1, so that both engines give the same rows.
-export type Tables = ResultTables & ImportTables &
+export type Tables = ResultTables &
+  ImportTables &
   AccountTables &
   GoalTables &
   SavedSwimmerTables &
   StandardTables &
   SeasonTables &
   RecordTables &
+  RankingTables &
   OwnTimeTables &
   PointsRowTables;
 

@@ -4,11 +4,13 @@ import { healthRoutes } from '../features/health/routes.ts';
 import { planRoutes } from '../features/plans/routes.ts';
 import { pointsRoutes } from '../features/points/routes.ts';
 import { ownTimeRoutes } from '../features/own-times/routes.ts';
+import { rankingRoutes } from '../features/rankings/routes.ts';
 import { recordRoutes } from '../features/records/routes.ts';
 import { savedSwimmerRoutes } from '../features/saved-swimmers/routes.ts';
 import { seasonRoutes } from '../features/season/routes.ts';
 import { standardRoutes } from '../features/standards/routes.ts';
 import { swimmerRoutes } from '../features/swimmers/routes.ts';
+import { teamRoutes } from '../features/teams/routes.ts';
 import { purchaseRoutes } from '../features/purchases/routes.ts';
 import type { Route } from './route.ts';
 
@@ -21,6 +23,8 @@ export const ROUTES: Route[] = [
   ...seasonRoutes,
   ...recordRoutes,
   ...swimmerRoutes,
+  ...rankingRoutes,
+  ...teamRoutes,
   ...savedSwimmerRoutes,
   ...ownTimeRoutes,
   ...goalRoutes,

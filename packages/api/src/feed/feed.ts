@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { feedPointsRow } from './points.ts';
+import { feedRanking } from './rankings.ts';
 import { feedRecord, feedRecordList, feedTopPerformers } from './records.ts';
 import { feedMeet, feedSwim, feedSwimmer, feedTeam } from './results.ts';
 import { feedPublication, feedStandardSet, feedStandardTime } from './standards.ts';
@@ -11,6 +12,7 @@ export const feed = z
     swimmers: z.array(feedSwimmer),
     meets: z.array(feedMeet),
     swims: z.array(feedSwim),
+    rankings: z.array(feedRanking),
     publications: z.array(feedPublication),
     standardSets: z.array(feedStandardSet),
     standardTimes: z.array(feedStandardTime),

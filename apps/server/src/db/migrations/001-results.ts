@@ -27,6 +27,12 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
     .addColumn('revision', 'integer', (column) => column.notNull().defaultTo(1))
     .execute();
   await schema.createIndex('swimmersByTeam').on('swimmers').columns(['teamId', 'id']).execute();
+  await schema
+    .createIndex('swimmersByMerge')
+    .on('swimmers')
+    .column('mergedInto')
+    .where('mergedInto', 'is not', null)
+    .execute();
   await schema.createIndex('swimmersByLsc').on('swimmers').columns(['lsc', 'id']).execute();
 
   await schema

@@ -6,6 +6,7 @@ import { createImports } from './004-imports.ts';
 import { createStandards } from './005-standards.ts';
 import { createRecords } from './006-records.ts';
 import { createPoints } from './007-points.ts';
+import { createRankings } from './008-rankings.ts';
 import { createOwnTimes } from './009-own-times.ts';
 import { createGoals } from './010-goals.ts';
 import { createSeason } from './011-season.ts';
@@ -19,6 +20,7 @@ export const MIGRATIONS: Record<string, Migration> = {
   '005-standards': createStandards,
   '006-records': createRecords,
   '007-points': createPoints,
+  '008-rankings': createRankings,
   '009-own-times': createOwnTimes,
   '010-goals': createGoals,
   '011-season': createSeason,

@@ -1,5 +1,6 @@
 import type { Database } from '../../../db/database.ts';
 import type { Row } from '../../../db/tables.ts';
+import { updateRankings } from '../../rankings/update-rankings.ts';
 
 export interface SwimChanges {
   /** New swims of swimmers who are neither hidden nor in `rebuild`. */
@@ -9,4 +10,6 @@ export interface SwimChanges {
 }
 
 /** Each is called once, inside the transaction, after swims and swimmers have been written. */
-export const SWIM_LISTENERS: ((transaction: Database, changes: SwimChanges) => Promise<void>)[] = [];
+export const SWIM_LISTENERS: ((transaction: Database, changes: SwimChanges) => Promise<void>)[] = [
+  updateRankings,
+];

@@ -17,6 +17,7 @@ const REFERENCES: Reference[] = [
   { from: 'swims', field: 'swimmerId', to: 'swimmers' },
   { from: 'swims', field: 'meetId', to: 'meets' },
   { from: 'swims', field: 'teamId', to: 'teams' },
+  { from: 'rankings', field: 'swimmerId', to: 'swimmers' },
 ];
 
 /** Checks a feed's objects in order, remembering only the ids that can be referred to. */
@@ -24,14 +25,19 @@ export function feedChecker({ db, engine }: Database, latestDate: string) {
   const knownIds = new Map(REFERENCES.map(({ to }) => [to, new Set<unknown>()]));
 
   return async (feed: Feed, line: number | null): Promise<void> => {
-    const refuse = (cause: string, path: string) => new ReadError(cause, line ? `line ${line}, ${path}` : path);
+    const refuse = (cause: string, path: string) =>
+      new ReadError(cause, line ? `line ${line}, ${path}` : path);
     const rowsOf = (array: keyof Feed): readonly AnyRow[] => feed[array] ?? [];
     for (const [array, ids] of knownIds) for (const row of rowsOf(array)) ids.add(row.id);
 
     for (const { from, field, to } of REFERENCES) {
       const known = knownIds.get(to) ?? new Set();
       const isUnknown = (row: AnyRow) => row[field] != null && !known.has(row[field]);
-      const unknown = new Set(rowsOf(from).filter(isUnknown).map((row) => String(row[field])));
+      const unknown = new Set(
+        rowsOf(from)
+          .filter(isUnknown)
+          .map((row) => String(row[field])),
+      );
       if (unknown.size === 0) continue;
       const stored = sql<{ id: string }>`select id from ${sql.table(to)} where ${engine.isIn('id', unknown)}`;
       for (const { id } of (await stored.execute(db)).rows) known.add(id);
@@ -45,7 +51,8 @@ export function feedChecker({ db, engine }: Database, latestDate: string) {
       if (date > latestDate) throw refuse(`the date ${date} is in the future`, `swims[${index}].date`);
     }
     for (const [index, { birthDate }] of (feed.swimmers ?? []).entries()) {
-      if (birthDate && birthDate > latestDate) throw refuse('the birth date is in the future', `swimmers[${index}].birthDate`);
+      if (birthDate && birthDate > latestDate)
+        throw refuse('the birth date is in the future', `swimmers[${index}].birthDate`);
     }
   };
 }

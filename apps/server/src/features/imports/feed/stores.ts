@@ -1,4 +1,5 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
+import { storeOfficialRanks } from '../../rankings/official-ranks.ts';
 import type { Writer } from '../writer.ts';
 import { storeMeets, storeSwimmers, storeTeams } from './store-results.ts';
 import { storeSwims } from './store-swims.ts';
@@ -7,7 +8,7 @@ import { storeSwims } from './store-swims.ts';
 export type FeedStore = (writer: Writer, feed: Feed) => Promise<void>;
 
 /** In order: what is referred to comes first. Swims follow them all. */
-const FEED_STORES: FeedStore[] = [storeTeams, storeSwimmers, storeMeets];
+const FEED_STORES: FeedStore[] = [storeTeams, storeSwimmers, storeMeets, storeOfficialRanks];
 
 /** `seenBy` is the same for all lines of one file, and null for a feed of one object. */
 export async function storeFeed(writer: Writer, feed: Feed, seenBy: string | null): Promise<void> {

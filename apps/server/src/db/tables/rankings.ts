@@ -1,0 +1,36 @@
+import type { Course } from '@swimtrack/core/event';
+import type { Scope } from '@swimtrack/core/ranking';
+
+/** A swimmer's fastest swim on a board in some scope. Only a transfer gives them more than one on a board. */
+export type SeasonBest = {
+  swimmerId: string;
+  /** A season, course, sex, age group and event, packed by `boardId`. */
+  board: number;
+  /** Counts from 0, fastest first. */
+  position: number;
+  timeCs: number;
+  /** One bit for each scope in which this is the swimmer's best. */
+  scopes: number;
+  zone: string | null;
+  lsc: string | null;
+  teamId: string | null;
+  meetId: string;
+  date: string;
+  age: number | null;
+};
+
+export interface RankingTables {
+  seasonBests: SeasonBest;
+  /** How many of a board's bests fall in each whole second. An unknown zone is empty text. */
+  bestsPerSecond: { board: number; second: number; zone: string; nationalCount: number; zoneCount: number };
+  officialRanks: {
+    swimmerId: string;
+    season: string;
+    event: string;
+    course: Course;
+    ageGroup: string;
+    scope: Scope;
+    rank: number;
+    of: number | null;
+  };
+}

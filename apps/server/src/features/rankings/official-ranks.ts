@@ -1,0 +1,23 @@
+import type { Db, Tables } from '../../db/tables.ts';
+import type { FeedStore } from '../imports/feed/stores.ts';
+
+export type OfficialRank = Tables['officialRanks'];
+
+const KEY = ['swimmerId', 'season', 'event', 'course', 'ageGroup', 'scope'] as const;
+
+export const storeOfficialRanks: FeedStore = (writer, { rankings = [] }) =>
+  writer.put(
+    'officialRanks',
+    KEY,
+    rankings.map((rank) => ({ ...rank, of: rank.of ?? null })),
+  );
+
+/** Ranks stay under the id that the feed gave, so that they follow a merge and come back with a split. */
+export function readOfficialRanks(db: Db, swimmerId: string): Promise<OfficialRank[]> {
+  const merged = db.selectFrom('swimmers').select('id').where('mergedInto', '=', swimmerId);
+  const ranks = db.selectFrom('officialRanks').selectAll();
+  return ranks
+    .where('swimmerId', 'in', merged)
+    .unionAll(ranks.where('swimmerId', '=', swimmerId))
+    .execute();
+}

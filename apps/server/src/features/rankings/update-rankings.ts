@@ -1,0 +1,111 @@
+import { deleteRows, findRows, upsertRows } from '../../db/bulk.ts';
+import type { Database } from '../../db/database.ts';
+import type { SeasonBest } from '../../db/tables/rankings.ts';
+import type { SwimChanges } from '../imports/derived/listeners.ts';
+import { differs } from '../imports/writer.ts';
+import { recountSeconds } from './bests-per-second.ts';
+import { contenderOf, selectBests, SWIM_COLUMNS, SWIMMER_COLUMNS, type RankedSwim } from './season-bests.ts';
+
+const KEY = ['swimmerId', 'board', 'position'];
+const VALUES = ['timeCs', 'scopes', 'zone', 'lsc', 'teamId', 'meetId', 'date', 'age'];
+const REBUILT_AT_A_TIME = 500;
+
+/** One swimmer on one board. */
+interface Slot {
+  swimmerId: string;
+  board: number;
+  /** By position. */
+  stored: SeasonBest[];
+  contenders: SeasonBest[];
+}
+
+class Slots {
+  readonly #bySwimmer = new Map<string, Map<number, Slot>>();
+  readonly all: Slot[] = [];
+
+  of({ swimmerId, board }: SeasonBest): Slot {
+    let boards = this.#bySwimmer.get(swimmerId);
+    if (!boards) this.#bySwimmer.set(swimmerId, (boards = new Map()));
+    let slot = boards.get(board);
+    if (!slot) {
+      boards.set(board, (slot = { swimmerId, board, stored: [], contenders: [] }));
+      this.all.push(slot);
+    }
+    return slot;
+  }
+}
+
+async function slotsOf({ db, engine }: Database, swims: RankedSwim[]): Promise<Slots> {
+  const swimmers = await db
+    .selectFrom('swimmers')
+    .select(SWIMMER_COLUMNS)
+    .where(engine.isIn('id', new Set(swims.map((swim) => swim.swimmerId))))
+    .where('hidden', '=', 0)
+    .execute();
+  const swimmerOf = new Map(swimmers.map((swimmer) => [swimmer.id, swimmer]));
+  const slots = new Slots();
+  for (const swim of swims) {
+    const swimmer = swimmerOf.get(swim.swimmerId);
+    const contender = swimmer && contenderOf(swim, swimmer);
+    if (contender) slots.of(contender).contenders.push(contender);
+  }
+  return slots;
+}
+
+/** Writes only the bests that differ from those stored. */
+async function writeBests(transaction: Database, slots: Slots): Promise<void> {
+  const written: SeasonBest[] = [];
+  const replaced: SeasonBest[] = [];
+  const removed: SeasonBest[] = [];
+  for (const { stored, contenders } of slots.all) {
+    const bests = selectBests(contenders);
+    for (const best of bests) {
+      const before = stored[best.position];
+      if (before && !differs(before, best, VALUES)) continue;
+      written.push(best);
+      if (before) replaced.push(before);
+    }
+    removed.push(...stored.slice(bests.length));
+  }
+  await deleteRows(transaction, 'seasonBests', KEY, removed);
+  await upsertRows(transaction, 'seasonBests', KEY, written);
+  await recountSeconds(transaction, written, replaced.concat(removed));
+}
+
+/** A new swim has only the stored bests to beat, so no other swim is read. */
+async function addSwims(transaction: Database, swims: RankedSwim[]): Promise<void> {
+  const slots = await slotsOf(transaction, swims);
+  const keys = slots.all.map(({ swimmerId, board }) => ({ swimmerId, board }));
+  for (const best of (await findRows(
+    transaction,
+    'seasonBests',
+    ['swimmerId', 'board'],
+    keys,
+  )) as SeasonBest[]) {
+    const slot = slots.of(best);
+    slot.stored[best.position] = best;
+    slot.contenders.push(best);
+  }
+  await writeBests(transaction, slots);
+}
+
+async function rebuildSwimmers(transaction: Database, swimmerIds: string[]): Promise<void> {
+  const { db, engine } = transaction;
+  const isTheirs = engine.isIn('swimmerId', swimmerIds);
+  const slots = await slotsOf(
+    transaction,
+    await db.selectFrom('swims').select(SWIM_COLUMNS).where(isTheirs).execute(),
+  );
+  for (const best of await db.selectFrom('seasonBests').selectAll().where(isTheirs).execute()) {
+    slots.of(best).stored[best.position] = best;
+  }
+  await writeBests(transaction, slots);
+}
+
+/** Keeps season bests and their counts current, at a cost that follows the change and not the database. */
+export async function updateRankings(transaction: Database, { added, rebuild }: SwimChanges): Promise<void> {
+  if (added.length > 0) await addSwims(transaction, added);
+  for (let start = 0; start < rebuild.length; start += REBUILT_AT_A_TIME) {
+    await rebuildSwimmers(transaction, rebuild.slice(start, start + REBUILT_AT_A_TIME));
+  }
+}

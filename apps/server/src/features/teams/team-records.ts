@@ -1,0 +1,50 @@
+import type { TeamRecord } from '@swimtrack/api/teams';
+import { compareEvents } from '@swimtrack/core/event';
+import { UNKNOWN_AGE } from '@swimtrack/core/ranking';
+import type { Db } from '../../db/tables.ts';
+import { boardOf } from '../rankings/board.ts';
+import { selectListedSwims } from '../rankings/listed-swims.ts';
+
+/** The fastest on each of a team's boards, earliest first. */
+function readSeasonLeaders(db: Db, teamId: string) {
+  const fastest = db
+    .selectFrom('seasonBests')
+    .select(({ fn }) => ['board', fn.min('timeCs').as('timeCs')])
+    .where('teamId', '=', teamId)
+    .groupBy('board');
+  const leaders = db
+    .selectFrom(fastest.as('fastest'))
+    .innerJoin('seasonBests as leader', (join) =>
+      join
+        .on('leader.teamId', '=', teamId)
+        .onRef('leader.board', '=', 'fastest.board')
+        .onRef('leader.timeCs', '=', 'fastest.timeCs'),
+    )
+    .selectAll('leader');
+  return selectListedSwims(db, leaders)
+    .select('best.board')
+    .orderBy('best.date')
+    .orderBy('swimmers.name')
+    .execute();
+}
+
+/** A record stays with the team that it was swum for, whoever the swimmer joins later. */
+export async function readTeamRecords(db: Db, teamId: string): Promise<TeamRecord[]> {
+  const records = new Map<string, TeamRecord>();
+  for (const { board, ...swim } of await readSeasonLeaders(db, teamId)) {
+    const { course, sex, event, ageGroup: swumIn } = boardOf(board);
+    for (const ageGroup of swumIn === UNKNOWN_AGE ? ['Open'] : [swumIn, 'Open']) {
+      const key = [course, sex, ageGroup, event].join();
+      const record = records.get(key);
+      if (!record || swim.timeCs < record.timeCs) {
+        records.set(key, { course, sex, ageGroup, event, timeCs: swim.timeCs, holders: [swim] });
+      } else if (
+        swim.timeCs === record.timeCs &&
+        record.holders.every(({ swimmerId }) => swimmerId !== swim.swimmerId)
+      ) {
+        record.holders.push(swim);
+      }
+    }
+  }
+  return [...records.values()].sort((a, b) => compareEvents(a.event, b.event));
+}
