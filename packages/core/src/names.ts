@@ -19,3 +19,6 @@ export const nameWords = (name: string): string[] =>
     .replace(/[\u0300-\u036f'’‘`]/g, '')
     .replace(/[ßæœøđðþłı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+
+/** A name as part of an id: "11-12 & Über" is "11-12-uber". */
+export const slugOf = (name: string): string => nameWords(name).join('-');

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { Command, Option } from 'commander';
 import { openDatabase, type Database } from '../db/database.ts';
+import { loadBundle } from '../features/bundle/load-bundle.ts';
 
 export interface DataOptions {
   data: string;
@@ -14,8 +15,13 @@ export const dataCommand = (name: string, defaultDir = 'swimtrack-data') =>
     ),
   );
 
-export function openData({ data }: DataOptions, databaseUrl = process.env.DATABASE_URL): Promise<Database> {
-  return openDatabase({ dataDir: data, databaseUrl });
+export async function openData(
+  { data }: DataOptions,
+  databaseUrl = process.env.DATABASE_URL,
+): Promise<Database> {
+  const database = await openDatabase({ dataDir: data, databaseUrl });
+  await loadBundle(database);
+  return database;
 }
 
 export async function withData<T>(

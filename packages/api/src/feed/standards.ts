@@ -3,7 +3,7 @@ import { z } from 'zod';
 import * as field from '../fields.ts';
 import { agesInOrder, feedAges } from './age-band.ts';
 
-export const publicationFacts = z.object({
+const publicationFacts = z.object({
   name: field.name,
   type: z.enum(STANDARD_TYPES),
   season: field.text(40).nullish(),
@@ -20,9 +20,8 @@ export const publicationFacts = z.object({
   lsc: field.text(20).nullish(),
   note: field.text(1000).nullish(),
 });
-export type FeedPublicationFacts = z.output<typeof publicationFacts>;
 
-const windowInOrder = z.refine<FeedPublicationFacts>(
+const windowInOrder = z.refine<Pick<z.output<typeof publicationFacts>, 'validFrom' | 'validTo'>>(
   ({ validFrom, validTo }) => !validFrom || !validTo || validFrom <= validTo,
   { path: ['validTo'], error: 'The qualifying window ends before it starts' },
 );
@@ -48,6 +47,7 @@ const setScope = { course: field.course, sex: field.eventSex, ...feedAges };
 export const feedPublication = publicationFacts
   .extend({
     id: field.id.nullish(),
+    type: publicationFacts.shape.type.nullish(),
     sets: z.array(z.object({ ...setScope, times: z.array(time.check(ceilingIsFaster)) }).check(agesInOrder)),
   })
   .check(windowInOrder);

@@ -17,6 +17,8 @@ const REFERENCES: Reference[] = [
   { from: 'swims', field: 'swimmerId', to: 'swimmers' },
   { from: 'swims', field: 'meetId', to: 'meets' },
   { from: 'swims', field: 'teamId', to: 'teams' },
+  { from: 'standardTimes', field: 'setId', to: 'standardSets' },
+  { from: 'records', field: 'listId', to: 'recordLists' },
   { from: 'rankings', field: 'swimmerId', to: 'swimmers' },
 ];
 

@@ -1,5 +1,7 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
 import { storeOfficialRanks } from '../../rankings/official-ranks.ts';
+import { storeRecords } from '../../records/store.ts';
+import { storeStandards } from '../../standards/store.ts';
 import type { Writer } from '../writer.ts';
 import { storeMeets, storeSwimmers, storeTeams } from './store-results.ts';
 import { storeSwims } from './store-swims.ts';
@@ -8,7 +10,14 @@ import { storeSwims } from './store-swims.ts';
 export type FeedStore = (writer: Writer, feed: Feed) => Promise<void>;
 
 /** In order: what is referred to comes first. Swims follow them all. */
-const FEED_STORES: FeedStore[] = [storeTeams, storeSwimmers, storeMeets, storeOfficialRanks];
+const FEED_STORES: FeedStore[] = [
+  storeTeams,
+  storeSwimmers,
+  storeMeets,
+  storeStandards,
+  storeRecords,
+  storeOfficialRanks,
+];
 
 /** `seenBy` is the same for all lines of one file, and null for a feed of one object. */
 export async function storeFeed(writer: Writer, feed: Feed, seenBy: string | null): Promise<void> {

@@ -1,0 +1,53 @@
+import type { FeedPublication } from '@swimtrack/api/feed/standards';
+import { zoneOf } from '@swimtrack/core/lsc';
+import { slugOf } from '@swimtrack/core/names';
+import type { Tables } from '../../db/tables.ts';
+
+export type PublicationRow = Omit<Tables['publications'], 'bundled'>;
+type Facts = Omit<FeedPublication, 'sets'>;
+
+const withoutYears = (name: string) => slugOf(name.replace(/\b(19|20)\d\d(\s*[-–/]\s*\d{2,4})?\b/g, ''));
+
+const agrees = (given: string | null | undefined, stored: string | null) => !given || given === stored;
+
+/**
+ * A publication's row. Without an id it is known by its name: it adds to the stored edition of that name and
+ * season, or else joins the series whose editions differ from it only in their years.
+ */
+export function publicationRow(facts: Facts, stored: readonly PublicationRow[]): PublicationRow {
+  const { name, season, lsc: givenLsc } = facts;
+  const editions = facts.id
+    ? []
+    : stored.filter(
+        (other) =>
+          withoutYears(other.name) === withoutYears(name) &&
+          agrees(givenLsc, other.lsc) &&
+          agrees(facts.type, other.type),
+      );
+  const same = editions.find((other) => slugOf(other.name) === slugOf(name) && agrees(season, other.season));
+  const sibling = same ?? editions[0];
+  const lsc = givenLsc?.toUpperCase() ?? sibling?.lsc ?? null;
+  const zone = facts.zone ?? sibling?.zone ?? zoneOf(lsc);
+  const type = facts.type ?? sibling?.type ?? (lsc ? 'lsc' : zone ? 'zone' : 'championship');
+  const owner = [type, lsc].filter(Boolean).join(' ');
+  return {
+    id:
+      facts.id ??
+      same?.id ??
+      slugOf(`${owner} ${name.slice(0, 100)} ${season && !name.includes(season) ? season : ''}`),
+    name,
+    type,
+    lsc,
+    zone,
+    series: facts.series ?? sibling?.series ?? slugOf(`${owner} ${withoutYears(name)}`),
+    shortName: facts.shortName ?? sibling?.shortName ?? null,
+    publisher: facts.publisher ?? sibling?.publisher ?? null,
+    season: season ?? same?.season ?? /\b20\d\d(-20\d\d)?\b/.exec(name)?.[0] ?? null,
+    confirmed: Number(facts.confirmed ?? same?.confirmed ?? true),
+    validFrom: facts.validFrom ?? same?.validFrom ?? null,
+    validTo: facts.validTo ?? same?.validTo ?? null,
+    meetStart: facts.meetStart ?? same?.meetStart ?? null,
+    entryDeadline: facts.entryDeadline ?? same?.entryDeadline ?? null,
+    note: facts.note ?? same?.note ?? null,
+  };
+}

@@ -1,0 +1,34 @@
+import { bandName, type AgeBand } from '@swimtrack/core/age-group';
+import { compareEvents } from '@swimtrack/core/event';
+import { slugOf } from '@swimtrack/core/names';
+import type { StandardTime } from '@swimtrack/core/standards/publication';
+import type { Tables } from '../../db/tables.ts';
+import { digestOf } from '../../digest.ts';
+
+export type SetRow = Omit<Tables['standardSets'], 'bundled'>;
+export type SetScope = Pick<SetRow, 'publicationId' | 'course' | 'sex'> & AgeBand;
+
+type GivenTime = Omit<StandardTime, 'ceilingCs'> & { ceilingCs?: number | null };
+
+/** Such as "usas-futures-2026-scy-f-18-under". Users save these, so the form never changes. */
+export const setIdOf = (scope: SetScope): string =>
+  `${scope.publicationId}-${slugOf(`${scope.course} ${scope.sex} ${bandName(scope)}`)}`;
+
+/** Of two times for one event and level, the later stands. */
+export function timesColumns(given: readonly GivenTime[]): Pick<SetRow, 'times' | 'timesDigest'> {
+  const times = new Map<string, StandardTime>();
+  for (const { event, level, timeCs, ceilingCs = null } of given) {
+    times.set(`${event} ${level}`, { event, level, timeCs, ceilingCs });
+  }
+  const json = JSON.stringify(
+    [...times.values()].sort((a, b) => compareEvents(a.event, b.event) || b.timeCs - a.timeCs),
+  );
+  return { times: json, timesDigest: digestOf(json) };
+}
+
+/** Whether some swimmer would fall in both sets. */
+export const overlap = (a: SetScope, b: SetScope): boolean =>
+  a.publicationId === b.publicationId &&
+  a.course === b.course &&
+  a.sex === b.sex &&
+  Math.max(a.ageMin ?? 0, b.ageMin ?? 0) <= Math.min(a.ageMax ?? Infinity, b.ageMax ?? Infinity);
