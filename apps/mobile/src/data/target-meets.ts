@@ -1,6 +1,7 @@
 import { deleteMeetPlan, listMeetPlans, saveMeetPlan, type MeetPlan } from '@swimtrack/api/season';
 import type { SavedStandard } from '@swimtrack/api/standards';
-import { targetMeet, type TargetMeet } from '@swimtrack/core/season-planning/meet';
+import type { QualifyingWindow } from '@swimtrack/core/standards/judge';
+import { targetMeet, windowOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { isLadderEdition, nationalMeets } from '@swimtrack/core/standards/editions';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { useMemo } from 'react';
@@ -42,6 +43,10 @@ function meetsOf(publication: Publication, plans: MeetPlan[], saved: SavedStanda
     savedSetIds,
   }));
 }
+
+/** The window in which swims count for a publication's tables. */
+export const useWindowOf = (publication: Publication): QualifyingWindow =>
+  windowOf(publication, useCollection(listMeetPlans).data ?? []);
 
 /** The publications behind the account's saved sets and meet plans. */
 export function useSavedPublications() {

@@ -59,9 +59,14 @@ function qualifyingWindow(publication: PublicationFacts, details: Partial<MeetDe
   return { from: details.windowFrom ?? validFrom, to: closes.find(Boolean) ?? null };
 }
 
-/** The window for reading a table on its own: motivational times have none. */
-export const windowOf = (publication: PublicationFacts): QualifyingWindow =>
-  publication.type === 'motivational' ? ANY_TIME : qualifyingWindow(publication, {});
+/** The window for reading a table: none for motivational times, and a meet's as the user's plan has it. */
+export function windowOf(
+  publication: PublicationFacts,
+  plans: readonly (MeetDetails & { publicationId: string })[],
+): QualifyingWindow {
+  if (publication.type === 'motivational') return ANY_TIME;
+  return qualifyingWindow(publication, plans.find((plan) => plan.publicationId === publication.id) ?? {});
+}
 
 function possibleStarts(publication: PublicationFacts, today: string) {
   const inAYear = addDays(addYears(today, 1), -1);

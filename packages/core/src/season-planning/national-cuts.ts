@@ -30,10 +30,10 @@ export const standingsAt = <S extends CutSwim>(
     })
     .sort((a, b) => b.cut.timeCs - a.cut.timeCs);
 
-/** The fastest cut held and the slowest one still to get. */
+/** The fastest cut held and the slowest one that can still be got. */
 export function headline<S extends CutSwim>(standings: readonly MeetStanding<S>[]) {
   return {
     held: standings.filter(isMet).at(-1) ?? null,
-    next: standings.find((each) => !isMet(each)) ?? null,
+    next: standings.find((each) => !isMet(each) && each.status !== 'too-late') ?? null,
   };
 }

@@ -28,6 +28,14 @@ export const setsFor = ({ sets }: Publication, { sex, course, age }: TableScope)
     .filter((set) => set.sex === sex && set.course === course && bandApplies(set, age))
     .sort((a, b) => widthOf(a) - widthOf(b));
 
+/** A set, then the wider ones that apply to all of its ages too. */
+export const setsCovering = (publication: Publication, set: StandardSet): StandardSet[] => [
+  set,
+  ...setsFor(publication, { ...set, age: set.ageMin ?? 0 }).filter(
+    (other) => other.id !== set.id && bandIncludes(other, set.ageMax ?? Infinity),
+  ),
+];
+
 /** The cuts of each event, slowest first. Where two sets give the same level, the earlier set wins. */
 export function cutsByEvent(sets: readonly StandardSet[]): Map<string, Cut[]> {
   const events = new Map<string, Cut[]>();

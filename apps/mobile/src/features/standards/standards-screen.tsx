@@ -1,5 +1,76 @@
+import { motivationalOn } from '@swimtrack/core/standards/editions';
+import { sourceLine } from '@swimtrack/core/standards/names';
+import Table from 'lucide-react-native/icons/table';
+import { withData } from '@/data/loadable';
+import { useCatalogue, usePublication } from '@/data/standards';
+import { useProfile, useSelectedSwimmer } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { MultiCheckLink, SavedSetsChip, SaveStar } from './saved-sets';
+import { SourceNote, WindowNote } from './source-note';
+import { StandardsTable } from './standards-table';
+import { SwimmerChip } from './swimmer-chip';
+import { choiceOf, nearestSet, useTableChoice } from './table-choice';
+import { EditionFilters, SetFilters } from './table-filters';
 
 export function StandardsScreen() {
-  return <Screen title="Standards">{null}</Screen>;
+  const today = useToday();
+  const [swimmer] = useSelectedSwimmer();
+  const profile = useProfile(swimmer?.id).data;
+  const [choice, choose] = useTableChoice(profile, today);
+  const catalogue = useCatalogue();
+  const editions = catalogue.data ?? [];
+  const shown =
+    editions.find(({ id }) => id === choice.publicationId) ?? motivationalOn(editions, today) ?? editions[0];
+  const times = usePublication(shown?.id);
+  const publication = times.data;
+  const set = publication && nearestSet(publication, choice);
+  const table = publication && set ? { publication, set } : undefined;
+  const home = { lsc: swimmer?.lsc ?? null, zone: swimmer?.zone ?? null };
+
+  return (
+    <Screen
+      title="Standards"
+      subtitle={shown && sourceLine(shown)}
+      actions={table && <SaveStar {...table} />}
+    >
+      {shown && (
+        <Column gap="sm">
+          <Row wrap>
+            <EditionFilters catalogue={editions} shown={shown} home={home} onChange={choose} />
+          </Row>
+          <Row wrap>
+            {table && <SetFilters {...table} age={choice.age} onChange={choose} />}
+            <SavedSetsChip
+              onOpen={(saved) =>
+                choose({ publicationId: saved.publicationId, ...choiceOf(saved, choice.age) })
+              }
+            />
+            <SwimmerChip />
+          </Row>
+        </Column>
+      )}
+      {catalogue.data?.length === 0 ? (
+        <EmptyState
+          icon={Table}
+          title="No standards yet"
+          message="Ask whoever runs this server to import some."
+        />
+      ) : (
+        <Loaded from={withData([times], table)}>
+          {(loaded) => (
+            <>
+              <StandardsTable {...loaded} profile={profile} />
+              <WindowNote publication={loaded.publication} />
+              <SourceNote publication={loaded.publication} />
+              <MultiCheckLink />
+            </>
+          )}
+        </Loaded>
+      )}
+    </Screen>
+  );
 }

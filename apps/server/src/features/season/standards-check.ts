@@ -5,6 +5,7 @@ import type { Db } from '../../db/tables.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
 import { readSet } from '../standards/queries.ts';
+import { readMeetPlans } from './meet-plans.ts';
 
 export async function checkSwimmer(
   db: Db,
@@ -15,11 +16,12 @@ export async function checkSwimmer(
   const sets = await Promise.all(setIds.map((setId) => readSet(db, setId)));
   const other = sets.find((set) => set.sex !== swimmer.sex);
   if (other) throw new ApiError('invalid', `That table of ${other.name} is not for ${swimmer.name}'s sex`);
+  const plans = await readMeetPlans(db, userId);
   const { swims } = await readAccountSwims(db, userId, swimmer);
   return {
     rows: checkSets(
       swims,
-      sets.map((set) => ({ set, window: windowOf(set) })),
+      sets.map((set) => ({ set, window: windowOf({ ...set, id: set.publicationId }, plans) })),
     ),
   };
 }

@@ -1,0 +1,1 @@
+export { StandardsCheckScreen as default } from '@/features/standards/check-screen';

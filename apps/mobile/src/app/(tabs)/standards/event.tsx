@@ -1,0 +1,1 @@
+export { EventStandardScreen as default } from '@/features/standards/event-standard-screen';

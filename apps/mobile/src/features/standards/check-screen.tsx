@@ -1,0 +1,102 @@
+import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import { CHECKED_SETS } from '@swimtrack/api/season';
+import type { SavedStandard } from '@swimtrack/api/standards';
+import { bandName } from '@swimtrack/core/age-group';
+import { router } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
+import { useAtom } from 'jotai';
+import { allOf } from '@/data/loadable';
+import { preferenceAtom } from '@/data/preference';
+import { useSavedStandards } from '@/data/standards';
+import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
+import { PremiumOnly } from '@/shell/gates';
+import { Loaded } from '@/shell/loaded';
+import { goBack, Screen } from '@/shell/screen';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { toast } from '@/ui/toast';
+import { CheckGrid } from './check-grid';
+import { CHECK_PITCH, useSavedSetName } from './saved-sets';
+import { SwimmerChip } from './swimmer-chip';
+
+/** The sets left out are remembered, so that a newly starred one joins in. */
+const leftOutAtom = preferenceAtom<string[]>('standards-check-left-out', []);
+
+function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedStandard[] }) {
+  const [leftOut, setLeftOut] = useAtom(leftOutAtom);
+  const nameOf = useSavedSetName();
+  const { min, max } = CHECKED_SETS;
+  const fitting = saved.filter(({ sex }) => sex === swimmer.sex);
+  const chosen = fitting.filter(({ id }) => !leftOut.includes(id)).slice(0, max);
+
+  function toggle(set: SavedStandard) {
+    const isAdding = !chosen.includes(set);
+    if (isAdding && chosen.length === max)
+      return toast(`A check takes up to ${max} standards. Untick one first.`);
+    const kept = isAdding ? [...chosen, set] : chosen.filter((each) => each !== set);
+    const isLeftOut = (each: SavedStandard) =>
+      fitting.includes(each) ? !kept.includes(each) : leftOut.includes(each.id);
+    setLeftOut(saved.filter(isLeftOut).map(({ id }) => id));
+  }
+
+  return (
+    <>
+      <Row wrap>
+        <SwimmerChip />
+        {fitting.map((set) => (
+          <Chip
+            key={set.id}
+            label={`${nameOf(set)} · ${bandName(set)} ${set.course}`}
+            selected={chosen.includes(set)}
+            onPress={() => toggle(set)}
+          />
+        ))}
+      </Row>
+      {chosen.length >= min ? (
+        <CheckGrid swimmerId={swimmer.id} sets={chosen} />
+      ) : fitting.length >= min ? (
+        <Notice tone="accent">
+          Choose {min} to {max} standards.
+        </Notice>
+      ) : (
+        <EmptyState
+          icon={Star}
+          title={`Star at least ${min} standards`}
+          message={`Star the tables that ${swimmer.name} is chasing, and they appear here.`}
+        >
+          <Button kind="secondary" label="Browse standards" onPress={() => goBack('/standards')} />
+        </EmptyState>
+      )}
+    </>
+  );
+}
+
+export function StandardsCheckScreen() {
+  const [swimmer] = useSelectedSwimmer();
+  const lists = allOf({ swimmers: useSavedSwimmers(), saved: useSavedStandards() });
+  return (
+    <Screen title="Multi-Standards Check" subtitle={swimmer?.name} back="/standards">
+      <PremiumOnly reason={CHECK_PITCH}>
+        <Loaded from={lists}>
+          {({ saved }) =>
+            swimmer ? (
+              <SwimmerCheck swimmer={swimmer} saved={saved} />
+            ) : (
+              <EmptyState icon={UserRoundPlus} title="Save a swimmer first">
+                <Button
+                  kind="secondary"
+                  label="Find a swimmer"
+                  onPress={() => router.navigate('/swimmers')}
+                />
+              </EmptyState>
+            )
+          }
+        </Loaded>
+      </PremiumOnly>
+    </Screen>
+  );
+}

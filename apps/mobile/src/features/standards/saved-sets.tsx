@@ -1,0 +1,77 @@
+import type { SavedStandard } from '@swimtrack/api/standards';
+import { editionName, tableName } from '@swimtrack/core/standards/names';
+import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
+import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Star from 'lucide-react-native/icons/star';
+import { usePlan } from '@/data/plan';
+import { useUser } from '@/data/session';
+import { saveSet, unsaveSet, useCatalogue, useSavedStandards } from '@/data/standards';
+import { offerUpgrade } from '@/data/upgrade-offer';
+import { askToSignIn } from '@/shell/gates';
+import { IconButton } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { SelectChip } from '@/ui/chip';
+import { ListRow } from '@/ui/list-row';
+import { toast } from '@/ui/toast';
+
+export function SaveStar({ publication, set }: { publication: Publication; set: StandardSet }) {
+  const user = useUser();
+  const isSaved = useSavedStandards().data?.some(({ id }) => id === set.id) ?? false;
+  async function toggle() {
+    if (!user) return askToSignIn();
+    if (isSaved) return unsaveSet(set.id);
+    await saveSet(publication, set);
+    if (publication.type !== 'motivational') toast("Saved, and added to your swimmers' season plans");
+  }
+  return (
+    <IconButton
+      icon={Star}
+      label={isSaved ? 'Remove from saved standards' : 'Save this standard'}
+      tone={isSaved ? 'accent' : 'muted'}
+      filled={isSaved}
+      onPress={toggle}
+    />
+  );
+}
+
+/** Gives a saved set's name, short enough for a chip or a column. */
+export function useSavedSetName(): (set: SavedStandard) => string {
+  const catalogue = useCatalogue().data;
+  return ({ publicationId, name }) => {
+    const publication = catalogue?.find(({ id }) => id === publicationId);
+    return publication ? editionName(publication) : name;
+  };
+}
+
+/** The way back to a starred set. */
+export function SavedSetsChip({ onOpen }: { onOpen: (set: SavedStandard) => void }) {
+  const saved = useSavedStandards().data ?? [];
+  const nameOf = useSavedSetName();
+  if (saved.length === 0) return null;
+  return (
+    <SelectChip
+      label={`Saved (${saved.length})`}
+      value={undefined}
+      options={saved.map((set) => ({ value: set.id, label: nameOf(set), detail: tableName(set) }))}
+      onChange={(id) => saved.filter((set) => set.id === id).forEach(onOpen)}
+    />
+  );
+}
+
+export const CHECK_PITCH = 'Check one swimmer against up to six saved standards at once.';
+
+export function MultiCheckLink() {
+  const isFree = usePlan().data === 'free';
+  return (
+    <Card flush>
+      <ListRow
+        first
+        icon={ListChecks}
+        title="Multi-Standards Check"
+        subtitle="One swimmer against several saved standards"
+        onPress={() => (isFree ? offerUpgrade(CHECK_PITCH) : router.push('/standards/check'))}
+      />
+    </Card>
+  );
+}

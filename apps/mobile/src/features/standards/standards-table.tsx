@@ -1,0 +1,104 @@
+import { compareEvents, eventName } from '@swimtrack/core/event';
+import { cutsByEvent, setsCovering } from '@swimtrack/core/standards/cuts';
+import { levelsOf } from '@swimtrack/core/standards/levels';
+import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
+import { fitOf, isTimeMet, judgeCuts, type JudgedCut } from '@swimtrack/core/standards/set-check';
+import { formatTime } from '@swimtrack/core/time';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { competitorOf } from '@/data/standards';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { useWindowOf } from '@/data/target-meets';
+import { useToday } from '@/data/today';
+import { LevelBadge } from '@/ui/badge';
+import { useLevelColors } from '@/ui/level-colors';
+import { PinnedTable } from '@/ui/pinned-table';
+import { Text, Time } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
+
+function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
+  const { level, timeCs } = judged.cut;
+  const { ink, tint } = useLevelColors()(level);
+  const isMet = isTimeMet(judged);
+  return (
+    <View style={[styles.cell, !isDense && styles.roomy, isMet && { backgroundColor: tint }]}>
+      <Time
+        cs={timeCs}
+        aria-label={`${level} ${formatTime(timeCs)}${isMet ? ', reached' : ''}`}
+        variant={isDense ? 'tiny' : 'body'}
+        bold={isMet}
+        style={[isDense && timeCs >= TEN_MINUTES_CS && styles.tight, isMet && { color: ink }]}
+      />
+    </View>
+  );
+}
+
+const TEN_MINUTES_CS = 60_000;
+const NO_SWIMS: SwimmerProfile['swims'] = [];
+
+interface StandardsTableProps {
+  publication: Publication;
+  set: StandardSet;
+  profile: SwimmerProfile | undefined;
+}
+
+/** A row for each event and a column for each level, shaded where the swimmer has the time. */
+export function StandardsTable({ publication, set, profile }: StandardsTableProps) {
+  const today = useToday();
+  const window = useWindowOf(publication);
+  const fit = profile && fitOf(set, competitorOf(profile), today);
+  const shaded = fit === 'own' || fit === 'ahead' ? profile : undefined;
+  const table = cutsByEvent(setsCovering(publication, set));
+  const levels = levelsOf([...table.values()].flat());
+  const isDense = !useIsWide() && levels.length > 3;
+
+  const rows = [...table.keys()].sort(compareEvents).map((event) => {
+    const judged = judgeCuts(shaded?.swims ?? NO_SWIMS, table.get(event) ?? [], window);
+    return {
+      key: event,
+      pinned: (
+        <Text variant={isDense ? 'tiny' : 'body'} bold grow>
+          {eventName(event)}
+        </Text>
+      ),
+      cells: levels.map((level) => {
+        const cell = judged.find(({ cut }) => cut.level === level);
+        return cell && <CutCell key={level} judged={cell} isDense={isDense} />;
+      }),
+      onPress: () =>
+        router.push({
+          pathname: '/standards/event',
+          params: { publicationId: publication.id, setId: set.id, event },
+        }),
+    };
+  });
+
+  return (
+    <>
+      <PinnedTable
+        rows={rows}
+        pinnedWidth={isDense ? 56 : 140}
+        minCellWidth={isDense ? 50 : levels.length > 2 ? 72 : 100}
+        headings={levels.map((level) => (
+          <View key={level} style={[styles.heading, !isDense && styles.roomy]}>
+            <LevelBadge level={level} compact={isDense} />
+          </View>
+        ))}
+      />
+      {shaded && (
+        <Text variant="small" tone="muted">
+          Bold, shaded: {window.from === null ? 'time met' : 'reached'} by {shaded.swimmer.name}
+          {window.from === null && ', window unknown'}
+          {fit === 'ahead' && ', who is not this age yet'}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: 'flex-end', paddingRight: space.xs },
+  cell: { flex: 1, justifyContent: 'center', paddingRight: space.xs },
+  roomy: { paddingRight: space.md },
+  tight: { letterSpacing: -0.5 },
+});

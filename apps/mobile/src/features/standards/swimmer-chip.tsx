@@ -1,0 +1,11 @@
+import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
+import { SelectChip } from '@/ui/chip';
+
+/** Changes the selected swimmer, when there is more than one to choose from. */
+export function SwimmerChip() {
+  const saved = useSavedSwimmers().data ?? [];
+  const [selected, select] = useSelectedSwimmer();
+  if (saved.length < 2) return null;
+  const options = saved.map(({ id, name }) => ({ value: id, label: name }));
+  return <SelectChip label="Swimmer" value={selected?.id} options={options} onChange={select} />;
+}

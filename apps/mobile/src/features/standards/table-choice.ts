@@ -1,0 +1,82 @@
+import type { PublicationSummary } from '@swimtrack/api/standards';
+import { bandIncludes, bandName, compareBands } from '@swimtrack/core/age-group';
+import { ageRangeOn } from '@swimtrack/core/age';
+import type { Course } from '@swimtrack/core/event';
+import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/suggestions';
+import type { EventSex } from '@swimtrack/core/sex';
+import { lastYearOf, motivationalOn } from '@swimtrack/core/standards/editions';
+import type { Publication, StandardSet, StandardType } from '@swimtrack/core/standards/publication';
+import { useAtom } from 'jotai';
+import { preferenceAtom } from '@/data/preference';
+import type { SwimmerProfile } from '@/data/swimmers';
+
+/** What the filters ask for. A publication may not have it, so the nearest table is shown. */
+export interface TableChoice {
+  publicationId?: string;
+  course?: Course;
+  sex?: EventSex;
+  band?: string;
+  /** Carries the band over to a publication with other bands. */
+  age?: number;
+}
+
+const choiceAtom = preferenceAtom<TableChoice & { swimmerId?: string }>('standards-table', {});
+
+/** The remembered filters. Sex and age go back to the selected swimmer's when that swimmer changes. */
+export function useTableChoice(profile: SwimmerProfile | undefined, today: string) {
+  const [stored, store] = useAtom(choiceAtom);
+  const swimmerId = profile?.swimmer.id ?? stored.swimmerId;
+  const own =
+    stored.swimmerId === swimmerId ? stored : { publicationId: stored.publicationId, course: stored.course };
+  const choice: TableChoice = {
+    sex: profile?.swimmer.sex,
+    age: profile?.birth ? ageRangeOn(profile.birth, today).min : undefined,
+    ...own,
+    course: own.course ?? profile?.swims[0]?.course,
+  };
+  return [choice, (change: TableChoice) => store({ ...own, ...change, swimmerId })] as const;
+}
+
+/** The filters that show a set. */
+export const choiceOf = (set: Omit<StandardSet, 'id' | 'times'>, age: number | undefined): TableChoice => ({
+  course: set.course,
+  sex: set.sex,
+  band: bandName(set),
+  age: age !== undefined && bandIncludes(set, age) ? age : (set.ageMax ?? set.ageMin ?? age),
+});
+
+const orAll = <Item>(all: Item[], wanted: (item: Item) => boolean) =>
+  all.some(wanted) ? all.filter(wanted) : all;
+
+const TYPICAL_AGE = 12;
+
+export function nearestSet(
+  { sets }: Publication,
+  { sex = 'F', course = 'SCY', band, age = TYPICAL_AGE }: TableChoice,
+) {
+  const yearsOff = ({ ageMin, ageMax }: StandardSet) =>
+    Math.max(0, (ageMin ?? 0) - age, age - (ageMax ?? Infinity));
+  const ofSex = orAll(sets, (set) => set.sex === sex);
+  const ofCourse = orAll(ofSex, (set) => set.course === course);
+  return [...orAll(ofCourse, (set) => bandName(set) === band)].sort(
+    (a, b) => yearsOff(a) - yearsOff(b) || compareBands(a, b),
+  )[0];
+}
+
+export const seriesOf = ({ series, name }: PublicationSummary): string => series ?? name;
+
+export const newestFirst = (a: PublicationSummary, b: PublicationSummary): number =>
+  (lastYearOf(b) ?? 0) - (lastYearOf(a) ?? 0);
+
+/** One edition of each series of a type, to open first: the ladder's own, then those nearest to home. */
+export function seriesOfType(catalogue: PublicationSummary[], type: StandardType, home: Home, today: string) {
+  const ladder = motivationalOn(catalogue, today);
+  const rank = (edition: PublicationSummary) =>
+    edition === ladder ? -1 : (distanceFromHome(edition, home) ?? 3);
+  const editions = catalogue
+    .filter((each) => each.type === type)
+    .sort((a, b) => rank(a) - rank(b) || newestFirst(a, b));
+  return editions
+    .filter((edition) => edition === editions.find((each) => seriesOf(each) === seriesOf(edition)))
+    .sort((a, b) => rank(a) - rank(b) || (a.shortName ?? a.name).localeCompare(b.shortName ?? b.name));
+}
