@@ -37,5 +37,12 @@ export const putRow = <List extends ListEndpoint, E extends Endpoint>(
   { endpoint, input, action }: Change<E>,
 ) => queueWrite({ listPath: list.path, rowId: row.id, row, call: callOf(endpoint, input), action });
 
+/** Several rows in one write, which the server takes or refuses as a whole. */
+export const putRows = <List extends ListEndpoint, E extends Endpoint>(
+  list: List,
+  rows: RowOf<List>[],
+  { endpoint, input, action }: Change<E>,
+) => queueWrite({ listPath: list.path, rowId: '', row: rows, call: callOf(endpoint, input), action });
+
 export const removeRow = <E extends Endpoint>(list: ListEndpoint, rowId: string, { endpoint, input, action }: Change<E>) =>
   queueWrite({ listPath: list.path, rowId, row: null, call: callOf(endpoint, input), action });

@@ -18,10 +18,10 @@ export interface QueuedWrite {
   key: string;
   userId: string;
   call: Call;
-  /** The list that the write changes, and the row to show there meanwhile; null removes the row. */
+  /** The list that the write changes, and the row or new rows to show there meanwhile; null removes the row. */
   listPath: string;
   rowId: string;
-  row: Row | null;
+  row: Row | Row[] | null;
   /** Completes "Couldn't ...", as in "save Maya Chen". */
   action: string;
 }
@@ -35,6 +35,10 @@ const prefixOf = (userId: string) => `outbox/${userId}/`;
 
 export function applyWrite<R extends Row>(rows: R[], { rowId, row }: Pick<QueuedWrite, 'rowId' | 'row'>): R[] {
   if (!row) return rows.filter(({ id }) => id !== rowId);
+  if (Array.isArray(row)) {
+    const added = new Set(row.map(({ id }) => id));
+    return [...rows.filter(({ id }) => !added.has(id)), ...(row as R[])];
+  }
   return rows.some(({ id }) => id === rowId)
     ? rows.map((held) => (held.id === rowId ? (row as R) : held))
     : [...rows, row as R];
@@ -45,7 +49,7 @@ const isFinal = (error: unknown): error is ApiError =>
 
 async function keepAccepted({ userId, listPath, rowId, row }: QueuedWrite, answer: unknown): Promise<void> {
   const queryKey = keyOf(userId, listPath);
-  const accepted = { rowId, row: row && { ...row, ...(answer as object) } };
+  const accepted = { rowId, row: Array.isArray(row) ? row : row && { ...row, ...(answer as object) } };
   if (queryClient.getQueryData(queryKey) === undefined) return;
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData<Row[]>(queryKey, (rows) => rows && applyWrite(rows, accepted));

@@ -1,8 +1,10 @@
+import { accountSwims, type AccountSwim } from '@swimtrack/api/account-swims';
 import { pathOf } from '@swimtrack/api/endpoint';
+import { listOwnTimes, type OwnTime } from '@swimtrack/api/own-times';
 import { listSavedSwimmers, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { getSwimmer, listSwims, type Swim, type Swimmer } from '@swimtrack/api/swimmers';
-import { birthWindow, type BirthWindow } from '@swimtrack/core/age';
-import { useQueries } from '@tanstack/react-query';
+import type { BirthWindow } from '@swimtrack/core/age';
+import { replaceEqualDeep, useQueries } from '@tanstack/react-query';
 import { useAtom } from 'jotai';
 import { useCallback, useMemo } from 'react';
 import { useCollection } from './collection';
@@ -13,12 +15,19 @@ import { useUser } from './session';
 
 export interface SwimmerProfile {
   swimmer: Swimmer | SavedSwimmer;
-  /** Newest first. */
-  swims: Swim[];
+  /** Newest first: the official swims, and the typed times that have not given way to one. */
+  swims: AccountSwim[];
   birth: BirthWindow | null;
 }
 
+export const isSaved = (swimmer: SwimmerProfile['swimmer']): swimmer is SavedSwimmer => 'addedAt' in swimmer;
+
+/** A private swimmer has no results, rankings or team on the server. */
+export const isPrivate = (swimmer: SwimmerProfile['swimmer']): boolean => isSaved(swimmer) && swimmer.isPrivate;
+
 export const useSavedSwimmers = () => useCollection(listSavedSwimmers, { poll: true });
+
+export const useOwnTimes = () => useCollection(listOwnTimes);
 
 const selectedIdAtom = preferenceAtom<string | null>('selected-swimmer', null);
 
@@ -29,29 +38,58 @@ export function useSelectedSwimmer(): [SavedSwimmer | undefined, (id: string) =>
   return [saved?.find((swimmer) => swimmer.id === id) ?? saved?.[0], select];
 }
 
-function toProfile(swimmer: SwimmerProfile['swimmer'], swims: Swim[]): SwimmerProfile {
-  const sightings = swims.flatMap(({ age, meetStartDate }) => (age === null ? [] : [{ age, date: meetStartDate }]));
-  const birthDate = 'enteredBirthday' in swimmer ? swimmer.enteredBirthday : null;
-  return { swimmer, swims, birth: birthWindow({ birthDate, birthYear: swimmer.birthYear, sightings }) };
+const NO_SWIMS: Swim[] = [];
+
+/** A profile keeps its identity until its swimmer's data changes, since the cut rules cache on it. */
+const built = new WeakMap<object, { official: Swim[]; typed: OwnTime[]; profile: SwimmerProfile }>();
+
+function profileOf(swimmer: SwimmerProfile['swimmer'], official: Swim[], ownTimes: OwnTime[]): SwimmerProfile {
+  const typed = isSaved(swimmer) ? ownTimes.filter(({ swimmerId }) => swimmerId === swimmer.id) : [];
+  const last = built.get(swimmer);
+  if (last?.official === official && replaceEqualDeep(last.typed, typed) === last.typed) return last.profile;
+  const { swims, birthWindow } = accountSwims(swimmer, official, typed);
+  const profile = { swimmer, swims, birth: birthWindow };
+  built.set(swimmer, { official, typed, profile });
+  return profile;
 }
 
-/** Pass a stable array: the profiles are rebuilt when it changes. */
-export function useProfiles(swimmers: readonly SwimmerProfile['swimmer'][] | undefined): Loadable<SwimmerProfile[]> {
+/** Pass a stable array: the list of profiles is rebuilt when it changes. */
+export function useProfiles(
+  swimmers: readonly SwimmerProfile['swimmer'][] | undefined,
+): Loadable<SwimmerProfile[]> {
   const userId = useUser()?.id;
-  return useQueries({
-    queries: (swimmers ?? []).map(({ id, revision }) => {
+  const ownTimes = useOwnTimes();
+  const imported = useMemo(() => swimmers?.filter((swimmer) => !isPrivate(swimmer)) ?? [], [swimmers]);
+  const official = useQueries({
+    queries: imported.map(({ id, revision }) => {
       const input = { params: { swimmerId: id }, query: {} };
-      return revisionedQuery(keyOf(userId, pathOf(listSwims, input)), revision, () => requestAll(listSwims, input));
+      return revisionedQuery(keyOf(userId, pathOf(listSwims, input)), revision, () =>
+        requestAll(listSwims, input),
+      );
     }),
     combine: useCallback(
       (results: Loadable<{ value: Swim[] }>[]) => {
-        const isLoaded = results.every((result) => result.data);
-        const profiles = swimmers?.map((swimmer, index) => toProfile(swimmer, results[index]?.data?.value ?? []));
-        return withData(results, isLoaded ? profiles : undefined);
+        if (!results.every((result) => result.data)) return withData(results, undefined);
+        return withData(results, new Map(imported.map(({ id }, at) => [id, results[at]?.data?.value])));
       },
-      [swimmers],
+      [imported],
     ),
   });
+  const [swimsById, typed] = [official.data, ownTimes.data];
+  const profiles = useMemo(
+    () =>
+      swimsById &&
+      typed &&
+      swimmers?.map((swimmer) => profileOf(swimmer, swimsById.get(swimmer.id) ?? NO_SWIMS, typed)),
+    [swimmers, swimsById, typed],
+  );
+  return withData([official, ownTimes], profiles);
+}
+
+/** The profile of a swimmer who is already in hand, such as a row of a list. */
+export function useProfileOf(swimmer: SwimmerProfile['swimmer'] | undefined): Loadable<SwimmerProfile> {
+  const profiles = useProfiles(useMemo(() => swimmer && [swimmer], [swimmer]));
+  return withData([profiles], profiles.data?.[0]);
 }
 
 export function useSavedProfiles(): Loadable<SwimmerProfile[]> {
@@ -63,10 +101,10 @@ export function useSavedProfiles(): Loadable<SwimmerProfile[]> {
 /** Any swimmer, saved or not. It stays loading while there is no id. */
 export function useProfile(swimmerId: string | undefined): Loadable<SwimmerProfile> {
   const saved = useSavedSwimmers();
-  const savedOne = saved.data?.find(({ id }) => id === swimmerId);
-  const enabled = Boolean(swimmerId && saved.data && !savedOne);
-  const unsaved = useApi(getSwimmer, { params: { swimmerId: swimmerId ?? '' } }, { enabled });
-  const swimmer = savedOne ?? unsaved.data;
-  const profiles = useProfiles(useMemo(() => swimmer && [swimmer], [swimmer]));
-  return withData(enabled ? [unsaved, profiles] : [saved, profiles], profiles.data?.[0]);
+  const savedAs = (wanted: string | undefined) => saved.data?.find(({ id }) => id === wanted);
+  const enabled = Boolean(swimmerId && saved.data && !savedAs(swimmerId));
+  const unsaved = useApi(getSwimmer, { params: { swimmerId: swimmerId ?? '' } }, { enabled, poll: true });
+  // After a merge, the server answers with the swimmer who remains.
+  const profile = useProfileOf(savedAs(swimmerId) ?? savedAs(unsaved.data?.id) ?? unsaved.data);
+  return withData([enabled ? unsaved : saved, profile], profile.data);
 }

@@ -1,0 +1,21 @@
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import { ageRangeOn, formatAgeRange } from '@swimtrack/core/age';
+import { lscName } from '@swimtrack/core/lsc';
+import type { SwimmerProfile } from '@/data/swimmers';
+
+export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
+  facts.filter(Boolean).join(' · ');
+
+/** "1 swim", "3 swims". */
+export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const ageOf = ({ birth }: SwimmerProfile, today: string): string | null =>
+  birth && formatAgeRange(ageRangeOn(birth, today));
+
+/** What tells two swimmers of one name apart in a search. */
+export const searchFacts = ({ sex, birthYear, ageGroup, teamName, lsc }: Swimmer): string =>
+  joinFacts(
+    `${sex} ${birthYear ? `born ${birthYear}` : (ageGroup ?? '')}`.trim(),
+    teamName,
+    lsc && lscName(lsc),
+  );

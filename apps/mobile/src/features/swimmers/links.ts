@@ -1,0 +1,24 @@
+import type { Course } from '@swimtrack/core/event';
+import type { Href } from 'expo-router';
+
+const under = (swimmerId: string, screen: string, params: Record<string, string | undefined> = {}): Href => ({
+  pathname: `/swimmers/[swimmerId]${screen}`,
+  params: { swimmerId, ...params },
+});
+
+export const profileLink = (swimmerId: string, tab?: 'bests' | 'meets' | 'rankings' | 'imx') =>
+  under(swimmerId, '', tab && { tab });
+
+export const meetLink = (swimmerId: string, meetId: string) => under(swimmerId, '/meet', { meetId });
+
+export const progressionLink = (swimmerId: string, { event, course }: { event: string; course: Course }) =>
+  under(swimmerId, '/progression', { event, course });
+
+/** Typing or pasting times, optionally starting on one event. */
+export const addTimesLink = (swimmerId: string, race?: { event: string; course: Course }) =>
+  under(swimmerId, '/add-times', race && { event: race.event, course: race.course });
+
+export const editTimeLink = (swimmerId: string, timeId: string) => under(swimmerId, '/edit-time', { timeId });
+
+/** The birthday, and all else that an account can change about a saved swimmer. */
+export const editSwimmerLink = (swimmerId: string) => under(swimmerId, '/edit');

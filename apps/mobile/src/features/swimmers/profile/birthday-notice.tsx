@@ -1,0 +1,28 @@
+import { ageRangeOn, formatAgeRange } from '@swimtrack/core/age';
+import { ageGroupOf, bandName } from '@swimtrack/core/age-group';
+import { router } from 'expo-router';
+import { isSaved, type SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { useSaveSwimmer } from '../data';
+import { editSwimmerLink } from '../links';
+
+/** Asks for the birthday only where not knowing it could show the wrong age group's cuts. */
+export function BirthdayNotice({ profile: { swimmer, birth } }: { profile: SwimmerProfile }) {
+  const today = useToday();
+  const save = useSaveSwimmer();
+  const age = birth && ageRangeOn(birth, today);
+  if (age && ageGroupOf(age.min) === ageGroupOf(age.max)) return null;
+
+  async function addBirthday() {
+    if (isSaved(swimmer) || (await save(swimmer))) router.push(editSwimmerLink(swimmer.id));
+  }
+  return (
+    <Notice action={<Button kind="quiet" label="Add birthday" onPress={addBirthday} />}>
+      {age
+        ? `Age ${formatAgeRange(age)}: showing ${bandName(ageGroupOf(age.min))} cuts.`
+        : 'Age unknown, so age-group cuts cannot be shown.'}
+    </Notice>
+  );
+}

@@ -1,0 +1,54 @@
+import { lscName } from '@swimtrack/core/lsc';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { isPrivate, isSaved, type SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { Button, IconButton } from '@/ui/button';
+import { Text } from '@/ui/text';
+import { useSaveSwimmer } from '../data';
+import { ageOf, joinFacts } from '../describe';
+import { addTimesLink, editSwimmerLink } from '../links';
+
+/** "12 · Demo Aquatics · Pacific", to sit inside a line of text. */
+export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
+  const { teamId, teamName, lsc } = profile.swimmer;
+  const age = ageOf(profile, useToday());
+  const region = lsc && lscName(lsc);
+  if (!teamId || !teamName) return joinFacts(age, region, isPrivate(profile.swimmer) && 'Private swimmer');
+  return (
+    <>
+      {age && `${age} · `}
+      <Text
+        variant="small"
+        tone="accent"
+        bold
+        role="link"
+        onPress={() => router.push({ pathname: '/swimmers/team/[teamId]', params: { teamId } })}
+      >
+        {teamName}
+      </Text>
+      {region && ` · ${region}`}
+    </>
+  );
+}
+
+export function ProfileActions({ profile: { swimmer } }: { profile: SwimmerProfile }) {
+  const save = useSaveSwimmer();
+  if (!isSaved(swimmer)) return <Button kind="secondary" label="Save" onPress={() => save(swimmer)} />;
+  return (
+    <>
+      <IconButton
+        icon={Plus}
+        label="Add times"
+        tone="accent"
+        onPress={() => router.push(addTimesLink(swimmer.id))}
+      />
+      <IconButton
+        icon={Pencil}
+        label="Edit swimmer"
+        onPress={() => router.push(editSwimmerLink(swimmer.id))}
+      />
+    </>
+  );
+}

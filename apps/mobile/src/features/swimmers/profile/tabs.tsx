@@ -1,0 +1,56 @@
+import type { ComponentType } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { MeetsTab } from '@/features/meets/meets-tab';
+import { usePullToRefresh } from '@/shell/screen';
+import { Segmented } from '@/ui/segmented';
+import { space } from '@/ui/theme';
+import { BirthdayNotice } from './birthday-notice';
+
+interface ProfileTab {
+  value: string;
+  label: string;
+  Content: ComponentType<{ profile: SwimmerProfile }>;
+  scrollsItself?: boolean;
+}
+
+const TABS: [ProfileTab, ...ProfileTab[]] = [
+  // bests
+
+  { value: 'meets', label: 'Meets', Content: MeetsTab, scrollsItself: true },
+
+  // rankings
+
+  // imx
+];
+
+interface ProfileTabsProps {
+  profile: SwimmerProfile;
+  tab: string | undefined;
+  onTab: (tab: string) => void;
+}
+
+export default function ProfileTabs({ profile, tab, onTab }: ProfileTabsProps) {
+  const pullToRefresh = usePullToRefresh();
+  const { value, Content, scrollsItself } = TABS.find((known) => known.value === tab) ?? TABS[0];
+  const key = value + profile.swimmer.id;
+  return (
+    <>
+      <Segmented label="Profile" value={value} options={TABS} onChange={onTab} />
+      {scrollsItself ? (
+        <Content key={key} profile={profile} />
+      ) : (
+        <ScrollView
+          key={key}
+          refreshControl={<RefreshControl {...pullToRefresh} />}
+          contentContainerStyle={styles.content}
+        >
+          <BirthdayNotice profile={profile} />
+          <Content profile={profile} />
+        </ScrollView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: space.md, paddingBottom: space.xl } });
