@@ -83,6 +83,7 @@ export const getLeaderboard = endpoint({
   query: leaderboardQuery.extend(cursorQuery.shape),
   response: pageOf(leaderboardEntry).extend({
     of: z.int(),
+    withinName: z.string().nullable(),
     /** Where `swimmerId` stands on this list. */
     swimmer: leaderboardEntry.nullable(),
   }),

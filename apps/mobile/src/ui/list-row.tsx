@@ -17,6 +17,7 @@ interface ListRowProps {
   onPress?: () => void;
   /** Leaves out the rule above the row. */
   first?: boolean;
+  highlighted?: boolean;
   testID?: string;
 }
 
@@ -29,13 +30,18 @@ export function ListRow({
   trailing,
   onPress,
   first,
+  highlighted,
   testID,
 }: ListRowProps) {
   const styles = useStyles();
   const colors = useColors();
   const Container = onPress ? Touchable : View;
   return (
-    <Container testID={testID} {...(onPress && { onPress })} style={[styles.row, !first && styles.ruled]}>
+    <Container
+      testID={testID}
+      {...(onPress && { onPress })}
+      style={[styles.row, !first && styles.ruled, highlighted && styles.highlighted]}
+    >
       {Icon ? <Icon size={22} color={colors.accent} /> : leading}
       <Column gap="none" grow>
         <Text bold>{title}</Text>
@@ -60,5 +66,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
     backgroundColor: colors.surface,
   },
+  highlighted: { backgroundColor: colors.accentSoft },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -1,5 +1,6 @@
 import { accountRoutes } from '../features/accounts/routes.ts';
 import { goalRoutes } from '../features/goals/routes.ts';
+import { compareRoutes } from '../features/compare/routes.ts';
 import { healthRoutes } from '../features/health/routes.ts';
 import { planRoutes } from '../features/plans/routes.ts';
 import { pointsRoutes } from '../features/points/routes.ts';
@@ -25,6 +26,7 @@ export const ROUTES: Route[] = [
   ...swimmerRoutes,
   ...rankingRoutes,
   ...teamRoutes,
+  ...compareRoutes,
   ...savedSwimmerRoutes,
   ...ownTimeRoutes,
   ...goalRoutes,

@@ -3,6 +3,7 @@ import type { LeaderboardEntry, LeaderboardQuery } from '@swimtrack/api/rankings
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 import { boardId } from './board.ts';
+import { withinName } from './list-name.ts';
 import { selectListedSwims } from './listed-swims.ts';
 import { countAll, countFaster, isListed, type List } from './standing.ts';
 
@@ -82,6 +83,10 @@ export async function readLeaderboard(db: Db, query: LeaderboardQuery & { cursor
   const firstPage = async () =>
     swimmer && query.from === 'swimmer' ? startAbove(db, list, swimmer.timeCs) : TOP;
   const page = await readEntries(db, list, query.cursor ? parseCursor(query.cursor) : await firstPage());
-  const { of } = await db.selectNoFrom(countAll(list).as('of')).executeTakeFirstOrThrow();
-  return { ...page, of, swimmer };
+  const within = query.within ?? null;
+  const team = db.selectFrom('teams').select('name').where('id', '=', within);
+  const { of, teamName } = await db
+    .selectNoFrom([countAll(list).as('of'), team.as('teamName')])
+    .executeTakeFirstOrThrow();
+  return { ...page, of, swimmer, withinName: withinName(query.scope, within, teamName) };
 }

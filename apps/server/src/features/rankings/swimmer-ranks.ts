@@ -1,10 +1,10 @@
 import type { Ranking } from '@swimtrack/api/rankings';
 import { compareEvents, COURSES } from '@swimtrack/core/event';
-import { lscName } from '@swimtrack/core/lsc';
 import { percentileOf, SCOPES, type Scope } from '@swimtrack/core/ranking';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 import { boardOf, seasonBoards } from './board.ts';
+import { withinName } from './list-name.ts';
 import { readOfficialRanks, type OfficialRank } from './official-ranks.ts';
 import { SCOPE_BITS, SCOPE_COLUMNS } from './season-bests.ts';
 import { countAll, countEqual, countFaster } from './standing.ts';
@@ -42,7 +42,7 @@ async function derivedRanks(db: Db, swimmerId: string, season: string, scope: Sc
     tied: equal > 1,
     official: false,
     within,
-    withinName: scope === 'team' ? teamName : scope === 'lsc' && within ? lscName(within) : within,
+    withinName: withinName(scope, within, teamName),
     timeCs,
   }));
 }

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { MeetsTab } from '@/features/meets/meets-tab';
+import { RankingsTab } from '@/features/rankings/rankings-tab';
 import { usePullToRefresh } from '@/shell/screen';
 import { Segmented } from '@/ui/segmented';
 import { space } from '@/ui/theme';
@@ -19,7 +20,7 @@ const TABS: [ProfileTab, ...ProfileTab[]] = [
 
   { value: 'meets', label: 'Meets', Content: MeetsTab, scrollsItself: true },
 
-  // rankings
+  { value: 'rankings', label: 'Rankings', Content: RankingsTab },
 
   // imx
 ];

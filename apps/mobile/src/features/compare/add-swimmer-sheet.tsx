@@ -1,0 +1,61 @@
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import { useDeferredValue, useState } from 'react';
+import { useSavedSwimmers } from '@/data/swimmers';
+import { useSwimmerSearch } from '@/features/swimmers/data';
+import { searchFacts } from '@/features/swimmers/describe';
+import { Loaded } from '@/shell/loaded';
+import { Card } from '@/ui/card';
+import { TextField } from '@/ui/field';
+import { ListRow } from '@/ui/list-row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+interface AddSwimmerProps {
+  chosenIds: readonly string[];
+  onAdd: (swimmerId: string) => void;
+  onClose: () => void;
+}
+
+export function AddSwimmerSheet({ chosenIds, onAdd, onClose }: AddSwimmerProps) {
+  const [text, setText] = useState('');
+  const q = useDeferredValue(text.trim());
+  const saved = useSavedSwimmers();
+  const search = useSwimmerSearch({ q }, q !== '');
+
+  function choices(swimmers: readonly Swimmer[], whenNone: string) {
+    const others = swimmers.filter(({ id }) => !chosenIds.includes(id));
+    if (others.length === 0) return <Text tone="muted">{whenNone}</Text>;
+    return (
+      <Card flush>
+        {others.map((swimmer, index) => (
+          <ListRow
+            key={swimmer.id}
+            first={index === 0}
+            title={swimmer.name}
+            subtitle={searchFacts(swimmer)}
+            onPress={() => onAdd(swimmer.id)}
+          />
+        ))}
+      </Card>
+    );
+  }
+
+  return (
+    <Sheet title="Add a swimmer" onClose={onClose}>
+      <TextField
+        label="Swimmer's name"
+        hideLabel
+        placeholder="Search any swimmer by name"
+        value={text}
+        onChangeText={setText}
+      />
+      {q === '' ? (
+        <Loaded from={saved}>
+          {(swimmers) => choices(swimmers, 'Type a name. The swimmer need not be saved.')}
+        </Loaded>
+      ) : (
+        <Loaded from={search}>{({ items }) => choices(items, 'Nobody else has that name.')}</Loaded>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,45 @@
+import type { LeaderboardEntry } from '@swimtrack/api/rankings';
+import { StyleSheet } from 'react-native';
+import { useToday } from '@/data/today';
+import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text, Time } from '@/ui/text';
+import { openSwimmer } from './links';
+import { swimLine } from './wording';
+
+interface RowProps {
+  entry: LeaderboardEntry;
+  /** The swimmer whose rank opened the list. */
+  own: LeaderboardEntry | null;
+  /** On a team's own list, the meet says more than the team. */
+  showsMeet: boolean;
+  first: boolean;
+}
+
+export function LeaderboardRow({ entry, own, showsMeet, first }: RowProps) {
+  const isOwn = entry.swimmerId === own?.swimmerId;
+  const tone = isOwn ? 'accent' : 'text';
+  return (
+    <ListRow
+      testID="leaderboard-row"
+      first={first}
+      highlighted={isOwn}
+      leading={
+        <Text variant="heading" tone={tone} center style={styles.rank}>
+          {entry.rank.toLocaleString('en-US')}
+        </Text>
+      }
+      title={entry.name}
+      subtitle={swimLine(entry, showsMeet ? entry.meetName : entry.teamName, useToday())}
+      trailing={
+        <Column gap="none">
+          <Time variant="heading" tone={tone} cs={entry.timeCs} />
+          {own && !isOwn && <Time variant="small" tone="muted" gap cs={entry.timeCs - own.timeCs} />}
+        </Column>
+      }
+      onPress={() => openSwimmer(entry.swimmerId)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rank: { minWidth: 24, fontVariant: ['tabular-nums'] } });
