@@ -3,6 +3,7 @@ import { isRelay, lengthsIn } from '../event.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
 import { cutsByEvent, cutsFor, tableFor, type Cut } from '../standards/cuts.ts';
 import { ANY_TIME, type QualifyingWindow } from '../standards/judge.ts';
+import { cutName } from '../standards/names.ts';
 import type { Publication } from '../standards/publication.ts';
 import { fitOf, judgeCuts, reachedAndNext } from '../standards/set-check.ts';
 import type { Standing } from '../swim.ts';
@@ -64,8 +65,15 @@ export const chasesOf = (sources: CutSources, swimmer: Competitor, today: string
   ...sources.meets.flatMap((meet) => meetChases(meet, swimmer)),
 ];
 
-export interface CloseCut extends Pick<Chase, 'publication' | 'meet'> {
+export interface Aim extends Pick<Chase, 'publication' | 'meet'> {
   cut: Cut;
+}
+
+/** "AA" or "Futures", or the name that the user gave the meet. */
+export const aimName = ({ cut, meet, publication }: Aim): string =>
+  meet && meet.name !== publication.name ? meet.name : cutName(publication, cut.level);
+
+export interface CloseCut extends Aim {
   /** The fastest swim that counts for the cut. */
   swim: Standing<CutSwim>;
   gapCs: number;

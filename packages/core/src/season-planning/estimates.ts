@@ -4,12 +4,11 @@ import { fastestFirst, type Competitor, type CutSwim } from '../standards/compet
 import type { Cut } from '../standards/cuts.ts';
 import { isTimeMet, judgeCuts } from '../standards/set-check.ts';
 import type { Standing } from '../swim.ts';
-import type { Chase } from './closest-cuts.ts';
+import type { Aim, Chase } from './closest-cuts.ts';
 import { isWithinReach, shareToDrop } from './reach.ts';
 
 /** A cut that a time in another course suggests is within reach. It earns nothing until it is swum. */
-export interface EstimatedCut extends Pick<Chase, 'publication' | 'meet'> {
-  cut: Cut;
+export interface EstimatedCut extends Aim {
   from: Standing<CutSwim>;
   estimateCs: number;
 }

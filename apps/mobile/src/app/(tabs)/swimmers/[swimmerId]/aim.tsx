@@ -1,0 +1,1 @@
+export { TargetMeetScreen as default } from '@/features/season/target-meet-screen';

@@ -1,0 +1,1 @@
+export { MeetDetailsScreen as default } from '@/features/season/meet-details-screen';

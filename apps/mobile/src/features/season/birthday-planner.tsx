@@ -1,0 +1,150 @@
+import { bandName } from '@swimtrack/core/age-group';
+import { formatDate } from '@swimtrack/core/calendar';
+import { eventName } from '@swimtrack/core/event';
+import { eventsAtAgeUp, nextAgeUp, type AgeUp, type EventAtAgeUp } from '@swimtrack/core/season-planning/birthday';
+import type { Ladder } from '@swimtrack/core/standards/ladder';
+import { sourceLine } from '@swimtrack/core/standards/names';
+import { formatGap, formatTime } from '@swimtrack/core/time';
+import { router } from 'expo-router';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Cake from 'lucide-react-native/icons/cake';
+import { View } from 'react-native';
+import { competitorOf, useMotivational } from '@/data/standards';
+import { isSaved, type SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { GoalButton } from '@/features/standards/goal-button';
+import { countOf } from '@/features/swimmers/describe';
+import { editSwimmerLink } from '@/features/swimmers/links';
+import { Loaded } from '@/shell/loaded';
+import { LevelBadge, Tag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+
+function Level({ ladder }: { ladder: Ladder | null }) {
+  return (
+    <View style={{ minWidth: 54 }}>
+      {ladder?.reached ? <LevelBadge level={ladder.reached.level} /> : <Tag label={ladder ? 'None' : 'No cut'} />}
+    </View>
+  );
+}
+
+const raceName = ({ best }: EventAtAgeUp) => `${eventName(best.event)} ${best.course}`;
+
+function Changes({ title, events }: { title: string; events: EventAtAgeUp[] }) {
+  const { muted } = useColors();
+  if (events.length === 0) return null;
+  return (
+    <Section title={`${title} (${events.length})`}>
+      <Card flush>
+        {events.map((event, index) => (
+          <ListRow
+            key={raceName(event)}
+            testID={`age-up-${raceName(event)}`}
+            first={index === 0}
+            title={raceName(event)}
+            subtitle={formatTime(event.best.timeCs)}
+            trailing={
+              <Row>
+                <Level ladder={event.now} />
+                <ArrowRight size={16} color={muted} aria-label="becomes" />
+                <Level ladder={event.after} />
+              </Row>
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function WithinReach({ events, swimmerId }: { events: EventAtAgeUp[]; swimmerId: string }) {
+  const cuts = events
+    .flatMap((event) => (event.withinReach ? { event, cut: event.withinReach } : []))
+    .sort((a, b) => a.cut.gapCs / a.cut.timeCs - b.cut.gapCs / b.cut.timeCs);
+  if (cuts.length === 0) return null;
+  return (
+    <Section title={`Within reach before the day (${cuts.length})`}>
+      <Card flush>
+        {cuts.map(({ event, cut }, index) => (
+          <ListRow
+            key={raceName(event)}
+            first={index === 0}
+            title={raceName(event)}
+            subtitle={`${formatGap(cut.gapCs)} to ${formatTime(cut.timeCs)}`}
+            trailing={
+              <Row gap="none">
+                <LevelBadge level={cut.level} />
+                <GoalButton swimmerId={swimmerId} cut={cut} publication={event.now.publication} />
+              </Row>
+            }
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function Countdown({ ageUp: { age, days, earliest, latest, from, to } }: { ageUp: AgeUp }) {
+  const when = days === null ? `Between ${formatDate(earliest)} and ${formatDate(latest)}` : formatDate(latest);
+  return (
+    <Card tone="accent">
+      <Column gap="none">
+        <Text variant="figure" tone="onAccent">
+          Turns {age}
+          {days !== null && ` in ${countOf(days, 'day')}`}
+        </Text>
+        <Text tone="onAccent">
+          {when} · from {bandName(from)} to {bandName(to)}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+export function BirthdayPlanner({ profile }: { profile: SwimmerProfile }) {
+  const today = useToday();
+  const editions = useMotivational();
+  const { swimmer, birth } = profile;
+  const ageUp = birth && nextAgeUp(birth, today);
+  const addBirthday = isSaved(swimmer) && (
+    <Button kind="secondary" label="Add the birthday" onPress={() => router.push(editSwimmerLink(swimmer.id))} />
+  );
+  if (!birth) {
+    return (
+      <EmptyState icon={Cake} title="Age unknown" message="Save this swimmer with a birthday to plan for the next age group.">
+        {addBirthday}
+      </EmptyState>
+    );
+  }
+  if (!ageUp) return <EmptyState icon={Cake} title="No more age-ups" message="19 & over is the oldest age group." />;
+  return (
+    <>
+      <Countdown ageUp={ageUp} />
+      {ageUp.days === null && addBirthday}
+      <Loaded from={editions}>
+        {(publications) => {
+          const events = eventsAtAgeUp(publications, competitorOf(profile), ageUp, today);
+          const having = (outcome: EventAtAgeUp['outcome']) => events.filter((event) => event.outcome === outcome);
+          return (
+            <>
+              <WithinReach events={events} swimmerId={swimmer.id} />
+              <Changes title="Level lost" events={having('lost')} />
+              <Changes title="Level kept" events={having('kept')} />
+              <Changes title="Other events" events={having(null)} />
+              {events[0] && (
+                <Text variant="small" tone="muted">
+                  Today's bests, at {bandName(ageUp.from)} and then at {bandName(ageUp.to)}. {sourceLine(events[0].now.publication)}.
+                </Text>
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { bandName } from '@swimtrack/core/age-group';
+import { eventName } from '@swimtrack/core/event';
+import { aimName, closestCuts, type Aim, type Chase, type CloseCut } from '@swimtrack/core/season-planning/closest-cuts';
+import { estimatedCuts, type EstimatedCut } from '@swimtrack/core/season-planning/estimates';
+import { formatTime } from '@swimtrack/core/time';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { competitorOf } from '@/data/standards';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { GoalButton } from '@/features/standards/goal-button';
+import { joinFacts } from '@/features/swimmers/describe';
+import { Loaded } from '@/shell/loaded';
+import { Tag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Grid, Row, Section } from '@/ui/layout';
+import { Text, Time } from '@/ui/text';
+import { useChases } from './data';
+
+interface AimCardProps {
+  aim: Aim;
+  swimmerId: string;
+  figure: ReactNode;
+  children: ReactNode;
+}
+
+function AimCard({ aim, swimmerId, figure, children }: AimCardProps) {
+  const { cut, publication } = aim;
+  return (
+    <Card style={styles.card}>
+      <Row gap="xs">
+        <Column gap="none" grow>
+          <Text variant="heading">
+            {eventName(cut.event)} {cut.course} · {aimName(aim)}
+          </Text>
+          <Text variant="small" tone="muted">
+            {joinFacts(`Cut ${formatTime(cut.timeCs)}`, bandName(cut), publication.season, !publication.confirmed && 'unconfirmed')}
+          </Text>
+        </Column>
+        {figure}
+        <GoalButton swimmerId={swimmerId} cut={cut} publication={publication} />
+      </Row>
+      {children}
+    </Card>
+  );
+}
+
+function Figure({ value, label, isGood }: { value: string; label: string; isGood?: boolean }) {
+  return (
+    <Column gap="none" grow>
+      <Text bold tone={isGood ? 'success' : 'text'}>{value}</Text>
+      <Text variant="tiny" tone="muted">{label}</Text>
+    </Column>
+  );
+}
+
+function CloseCard({ close, swimmerId }: { close: CloseCut; swimmerId: string }) {
+  const { gapCs, share, perLengthCs, recentDropCs } = close;
+  return (
+    <AimCard aim={close} swimmerId={swimmerId} figure={<Time cs={gapCs} gap variant="figure" />}>
+      <Row>
+        <Figure value={`${Math.max(0.1, share * 100).toFixed(1)}%`} label="to drop" />
+        <Figure value={formatTime(perLengthCs)} label="a length" />
+        <Figure value={recentDropCs === null ? 'No trend' : formatTime(recentDropCs)} label="dropped in 6 months" isGood={(recentDropCs ?? 0) >= gapCs} />
+      </Row>
+    </AimCard>
+  );
+}
+
+function EstimateCard({ estimate, swimmerId }: { estimate: EstimatedCut; swimmerId: string }) {
+  const { from, estimateCs, cut } = estimate;
+  return (
+    <AimCard aim={estimate} swimmerId={swimmerId} figure={<Tag label="Estimate" tone="warning" />}>
+      <Text variant="small">
+        {formatTime(from.timeCs)} {from.course} converts to about {formatTime(estimateCs)} {cut.course}.
+      </Text>
+    </AimCard>
+  );
+}
+
+const keyOf = ({ cut, meet }: Aim, index: number) => [meet?.name, cut.setId, cut.event, cut.level, index].join();
+const AT_A_TIME = 6;
+
+function SomeOf({ cards }: { cards: ReactNode[] }) {
+  const [limit, setLimit] = useState(AT_A_TIME);
+  return (
+    <>
+      <Grid>{cards.slice(0, limit)}</Grid>
+      {cards.length > limit && <Button kind="quiet" label="Show more" onPress={() => setLimit(limit + 2 * AT_A_TIME)} />}
+    </>
+  );
+}
+
+function Nearest({ chases, profile }: { chases: Chase[]; profile: SwimmerProfile }) {
+  const today = useToday();
+  const swimmerId = profile.swimmer.id;
+  const closest = closestCuts(chases, competitorOf(profile), today);
+  const estimates = estimatedCuts(chases, competitorOf(profile));
+  if (closest.length + estimates.length === 0) {
+    return <EmptyState icon={Crosshair} title="No cuts to chase yet" message="Add a meet to aim for, and its nearest cuts appear here." />;
+  }
+  return (
+    <>
+      <SomeOf cards={closest.map((close, index) => <CloseCard key={keyOf(close, index)} close={close} swimmerId={swimmerId} />)} />
+      {estimates.length > 0 && (
+        <Section title="Worth a try in another course">
+          <Text variant="small" tone="muted">A converted time never earns a cut: it has to be swum.</Text>
+          <SomeOf cards={estimates.map((estimate, index) => <EstimateCard key={keyOf(estimate, index)} estimate={estimate} swimmerId={swimmerId} />)} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function ClosestList({ profile }: { profile: SwimmerProfile }) {
+  return <Loaded from={useChases(profile)}>{(chases) => <Nearest chases={chases} profile={profile} />}</Loaded>;
+}
+
+const styles = StyleSheet.create({ card: { paddingRight: 2, paddingTop: 10 } });

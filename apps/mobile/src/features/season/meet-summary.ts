@@ -1,0 +1,42 @@
+import { formatAgeRange } from '@swimtrack/core/age';
+import { daysBetween, formatDate } from '@swimtrack/core/calendar';
+import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
+import { ageAtMeet, type Qualification } from '@swimtrack/core/season-planning/qualification';
+import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { countOf, joinFacts } from '@/features/swimmers/describe';
+
+const countIn = (events: Qualification[], status: Qualification['status']) =>
+  events.filter((event) => event.status === status).length;
+
+/** "Qualified in 3 events". */
+export function meetVerdict(events: Qualification[]): string {
+  const [qualified, met] = [countIn(events, 'qualified'), countIn(events, 'window-unknown')];
+  if (qualified > 0) return `Qualified in ${countOf(qualified, 'event')}`;
+  if (met > 0) return `Time met in ${countOf(met, 'event')}, window unknown`;
+  return countIn(events, 'cannot-tell') > 0 ? 'Cannot tell yet' : 'Not qualified yet';
+}
+
+/** "2 within reach · 1 too old". */
+export function meetTally(events: Qualification[]): string {
+  const counted = (count: number, words: string) => count > 0 && `${count} ${words}`;
+  return joinFacts(
+    counted(events.filter(isNearMiss).length, 'within reach'),
+    counted(countIn(events, 'bonus'), 'bonus'),
+    counted(countIn(events, 'too-old'), 'too old'),
+    counted(countIn(events, 'too-late'), 'swum too late'),
+    counted(countIn(events, 'too-fast'), 'too fast'),
+    counted(countIn(events, 'cannot-tell'), 'undecided'),
+  );
+}
+
+/** "Mar 2, in 55 days · age 13". */
+export function meetWhen(meet: TargetMeet, profile: SwimmerProfile, today: string): string {
+  if (!meet.firstDay) return 'First day not set';
+  const days = daysBetween(today, meet.firstDay);
+  const age = ageAtMeet(meet, profile);
+  return joinFacts(
+    formatDate(meet.firstDay, today) + (days > 0 ? `, in ${countOf(days, 'day')}` : ''),
+    age && `age ${formatAgeRange(age)} on the day`,
+  );
+}

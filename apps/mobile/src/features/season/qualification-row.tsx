@@ -1,0 +1,69 @@
+import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
+import { isMet, type Qualification } from '@swimtrack/core/season-planning/qualification';
+import { reasonFor } from '@swimtrack/core/season-planning/reason';
+import { formatTime } from '@swimtrack/core/time';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { GoalButton } from '@/features/standards/goal-button';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { StatusTag } from './status-tag';
+
+interface QualificationRowProps {
+  title: string;
+  qualification: Qualification;
+  meet: TargetMeet;
+  profile: SwimmerProfile;
+  first: boolean;
+  /** Called before the row leaves for another screen. */
+  onLeave?: () => void;
+  /** Shown with the reason. */
+  children?: ReactNode;
+}
+
+/** Where a swimmer stands against one cut. A tap gives the reason. */
+export function QualificationRow({ title, qualification, meet, profile, first, onLeave, children }: QualificationRowProps) {
+  const styles = useStyles();
+  const today = useToday();
+  const [isOpen, setOpen] = useState(false);
+  const { status, swim, cut } = qualification;
+  const canChase = !isMet(qualification) && status !== 'too-fast' && status !== 'cannot-tell';
+  const needed = `cut ${formatTime(cut.timeCs)} ${cut.course}`;
+  return (
+    <View testID={`standing-${title}`} style={!first && styles.ruled}>
+      <View style={styles.row}>
+        <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[styles.summary, !canChase && styles.padded]}>
+          <Column gap="none" grow>
+            <Text bold>{title}</Text>
+            <Text variant="small" tone="muted">
+              {swim ? `${formatTime(swim.timeCs)} · ${needed}` : needed}
+            </Text>
+          </Column>
+          <View style={styles.status}>
+            <StatusTag qualification={qualification} />
+          </View>
+        </Touchable>
+        {canChase && <GoalButton swimmerId={profile.swimmer.id} cut={cut} publication={meet.publication} onLeave={onLeave} />}
+      </View>
+      {isOpen && (
+        <Column gap="sm" style={styles.reason}>
+          <Text>{reasonFor(qualification, meet, profile, today)}</Text>
+          {children}
+        </Column>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: 14, paddingVertical: 10 },
+  padded: { paddingRight: 14 },
+  status: { maxWidth: '45%' },
+  reason: { paddingHorizontal: 14, paddingBottom: space.md },
+}));
