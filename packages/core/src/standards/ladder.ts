@@ -1,6 +1,6 @@
 import { ageRangeOn, type AgeRange } from '../age.ts';
 import type { Course } from '../event.ts';
-import type { Sex } from '../sex.ts';
+import type { EventSex } from '../sex.ts';
 import type { Competitor } from './competitor.ts';
 import { bandApplies, cutsFor, type Cut } from './cuts.ts';
 import { motivationalOn } from './editions.ts';
@@ -29,7 +29,12 @@ export interface Ladder {
 const RUN_UP = 1.15;
 
 /** Null where the publication has no times for that event and age. */
-export function ladderAt(publication: Publication, sex: Sex, age: AgeRange, race: RaceTime): Ladder | null {
+export function ladderAt(
+  publication: Publication,
+  sex: EventSex,
+  age: AgeRange,
+  race: RaceTime,
+): Ladder | null {
   const { event, course, timeCs } = race;
   const rungs = cutsFor(publication, { sex, course, age: age.min }, event);
   const [first] = rungs;

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
+import { BestsTab } from '@/features/bests/bests-tab';
 import { MeetsTab } from '@/features/meets/meets-tab';
 import { RankingsTab } from '@/features/rankings/rankings-tab';
 import { usePullToRefresh } from '@/shell/screen';
@@ -16,7 +17,7 @@ interface ProfileTab {
 }
 
 const TABS: [ProfileTab, ...ProfileTab[]] = [
-  // bests
+  { value: 'bests', label: 'Bests', Content: BestsTab },
 
   { value: 'meets', label: 'Meets', Content: MeetsTab, scrollsItself: true },
 
