@@ -50,6 +50,8 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
     .addColumn('name', text, (column) => column.notNull())
     .addColumn('startDate', text, (column) => column.notNull())
     .addColumn('course', text, (column) => column.notNull())
+    .addColumn('endDate', text)
+    .addColumn('origin', text, (column) => column.notNull().defaultTo('feed'))
     .execute();
   await schema.createIndex('meetsByDate').on('meets').column('startDate').execute();
 

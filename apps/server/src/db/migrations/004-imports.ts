@@ -31,20 +31,17 @@ export const createImports: Migration = async (schema, { text }) => {
     .addColumn('meetId', text, required)
     .addColumn('importId', 'integer', required)
     .addColumn('position', 'integer', required)
-    .addColumn('name', text, required)
-    .addColumn('firstDate', text, required)
-    .addColumn('lastDate', text, required)
-    .addColumn('isSheet', 'integer', required)
+
     .addColumn('content', text, required)
     .addPrimaryKeyConstraint('meetSourcesKey', ['importId', 'position'])
     .execute();
   await schema.createIndex('meetSourcesByMeet').on('meetSources').column('meetId').execute();
-  await schema.createIndex('meetSourcesByDate').on('meetSources').columns(['isSheet', 'lastDate']).execute();
 
   await schema
     .createTable('entrants')
     .addColumn('id', text, (column) => column.primaryKey())
     .addColumn('swimmerId', text, required)
+    .addColumn('homeId', text, required)
     .addColumn('name', text, required)
     .addColumn('givenName', text, required)
     .addColumn('familyName', text, required)

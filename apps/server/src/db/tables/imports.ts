@@ -27,11 +27,7 @@ export interface ImportTables {
     meetId: string;
     importId: number;
     position: number;
-    /** The name and the days that this file gives the meet. */
-    name: string;
-    firstDate: string;
-    lastDate: string;
-    isSheet: 0 | 1;
+
     /** Deflated JSON, in base 64. */
     content: string;
   };
@@ -39,6 +35,8 @@ export interface ImportTables {
   entrants: {
     id: string;
     swimmerId: string;
+    /** Whose this was before any merge. */
+    homeId: string;
     name: string;
     givenName: string;
     familyName: string;

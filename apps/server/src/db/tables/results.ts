@@ -24,7 +24,15 @@ export interface ResultTables {
   };
   /** The search index. Hidden and merged swimmers have no words. */
   nameWords: { word: string; swimmerId: string };
-  meets: { id: string; name: string; startDate: string; course: Course };
+  meets: {
+    id: string;
+    name: string;
+    startDate: string;
+    course: Course;
+    endDate: string | null;
+    /** The best word on the meet. Unless that is the feed's, the row is worked out from its sources. */
+    origin: Generated<'feed' | 'results' | 'sheet'>;
+  };
   swims: {
     id: string;
     swimmerId: string;
@@ -46,7 +54,7 @@ export interface ResultTables {
     /** The age that the source gave. Where it gave none, `age` follows the swimmer's birth date. */
     statedAge: number | null;
     importId: number | null;
-    /** The swimmer as the file wrote them. Null for a swim of the feed. */
+    /** The swimmer as the file or the feed wrote them. */
     entrantId: string | null;
     /** Lets a later line of a long feed tell this swim from one that an earlier feed left. */
     seenBy: string | null;

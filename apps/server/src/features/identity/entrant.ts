@@ -1,35 +1,118 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
+import { birthWindow } from '@swimtrack/core/age';
 import { yearOf } from '@swimtrack/core/calendar';
+import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
 import type { Row } from '../../db/tables.ts';
-import { lookupKeys } from './keys.ts';
+import { digest } from '../imports/ids.ts';
+import { birthDateInId, lookupKeys } from './keys.ts';
 
 export type EntrantRow = Row<'entrants'>;
 
 const FEED_PREFIX = 'feed:';
 
 export const feedEntrantId = (swimmerId: string) => FEED_PREFIX + swimmerId;
-export const isFromFeed = ({ id }: Pick<EntrantRow, 'id'>) => id.startsWith(FEED_PREFIX);
+export const isFromFile = (entrantId: string | null | undefined) =>
+  !!entrantId && !entrantId.startsWith(FEED_PREFIX);
 
 export function entrantOfFeed(swimmer: NonNullable<Feed['swimmers']>[number], swimmerId: string): EntrantRow {
   const [givenName = '', ...rest] = swimmer.name.split(/\s+/);
   const birthDate = swimmer.birthDate ?? null;
   const birthYear = birthDate ? yearOf(birthDate) : (swimmer.birthYear ?? null);
   const written = { givenName, familyName: rest.join(' '), birthDate, memberId: swimmer.memberId ?? null };
+  const born = birthWindow({ birthDate, birthYear });
   return {
     id: feedEntrantId(swimmer.id),
     swimmerId,
+    homeId: swimmer.id,
     name: swimmer.name,
     preferredName: null,
     middleInitial: null,
     sex: swimmer.sex,
     birthYear,
-    bornFrom: birthDate ?? (birthYear ? `${birthYear}-01-01` : null),
-    bornTo: birthDate ?? (birthYear ? `${birthYear}-12-31` : null),
+    bornFrom: born?.earliest ?? null,
+    bornTo: born?.latest ?? null,
     teamId: swimmer.teamId ?? null,
     lsc: swimmer.lsc ?? null,
     ageGroup: swimmer.ageGroup ?? null,
     zone: swimmer.zone ?? null,
     ...written,
     ...lookupKeys(written),
+  };
+}
+
+/**
+ * The ids of a meet's entrants. Whoever is written the same way again has the same id, and so is the same
+ * swimmer, whatever the operator has merged or split since. Where the writing says too little for that
+ * (no birth date), the id holds for that meet only.
+ */
+export function entrantIds(meet: MeetResults): string[] {
+  const seen = new Map<string, number>();
+  return meet.entrants.map((entrant) => {
+    const { givenName, familyName, preferredName, middleInitial, sex, memberId, team, lsc } = entrant;
+    const birth = entrant.birthDate ?? `${entrant.birthYear} ${entrant.age} ${meet.startDate}`;
+    const text = [
+      givenName,
+      familyName,
+      preferredName,
+      middleInitial,
+      sex,
+      birth,
+      memberId,
+      team?.code,
+      team?.name,
+      lsc,
+    ].join('\0');
+    // Namesakes of whom a file says nothing else are told apart by their order in it.
+    const earlier = seen.get(text) ?? 0;
+    seen.set(text, earlier + 1);
+    return digest(text + earlier, 20);
+  });
+}
+
+/** The row of an entrant whose swimmer is yet to be found. */
+export function entrantOfFile(
+  id: string,
+  entrant: Entrant,
+  meet: MeetResults,
+  teamId: string | null,
+): EntrantRow {
+  const {
+    givenName,
+    familyName,
+    preferredName,
+    middleInitial,
+    sex,
+    birthDate,
+    birthYear,
+    age,
+    memberId,
+    lsc,
+  } = entrant;
+  const knownDate = birthDate ?? birthDateInId(memberId, meet.startDate);
+  const born = birthWindow({
+    birthDate: knownDate,
+    birthYear: birthYear ?? (age && !meet.ageDate ? yearOf(meet.startDate) - age : null),
+    sightings: age && meet.ageDate ? [{ date: meet.ageDate, age }] : [],
+  });
+  return {
+    id,
+    swimmerId: '',
+    homeId: '',
+    name: `${givenName} ${familyName}`.trim(),
+    givenName,
+    familyName,
+    preferredName,
+    middleInitial,
+    sex,
+    birthDate,
+    birthYear,
+    bornFrom: born?.earliest ?? null,
+    bornTo: born?.latest ?? null,
+    memberId,
+    teamId,
+    lsc,
+    ageGroup: null,
+    zone: null,
+    ...lookupKeys({ givenName, familyName, birthDate: knownDate, memberId }),
   };
 }

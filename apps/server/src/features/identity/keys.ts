@@ -1,3 +1,4 @@
+import { isCalendarDate } from '@swimtrack/core/calendar';
 import { nameWords } from '@swimtrack/core/names';
 
 interface Written {
@@ -6,6 +7,8 @@ interface Written {
   birthDate: string | null;
   memberId: string | null;
 }
+
+export const plainName = (name: string) => nameWords(name).join(' ');
 
 const SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
 
@@ -30,3 +33,18 @@ export const lookupKeys = (written: Written) => ({
   birthKey: written.birthDate && `${written.birthDate} ${nameWords(written.familyName).join('').slice(0, 2)}`,
   idKey: idKeyOf(written.memberId),
 });
+
+/** USA Swimming's ids since late 2022 are hexadecimal. The older ones spell the birthday and the name. */
+export function idKind(idKey: string): 'new' | 'old' | 'other' {
+  if (/^[0-9A-F]{12}$/.test(idKey)) return 'new';
+  return /^\d{6}\D{6}$/.test(idKey) ? 'old' : 'other';
+}
+
+/** The birthday that an old id spells, in the century that puts it before `date`. */
+export function birthDateInId(memberId: string | null, date: string): string | null {
+  const id = idKeyOf(memberId);
+  if (!id || idKind(id) !== 'old' || id.startsWith('010170')) return null;
+  const inCentury = (century: number) => `${century}${id.slice(4, 6)}-${id.slice(0, 2)}-${id.slice(2, 4)}`;
+  const birthDate = inCentury(20) < date ? inCentury(20) : inCentury(19);
+  return isCalendarDate(birthDate) ? birthDate : null;
+}

@@ -10,4 +10,4 @@ export function idMaker(): () => string {
   return () => prefix + randomText(10);
 }
 
-export const digest = (text: string, length: number): string => hash('sha256', text, 'base64url').slice(0, length);
+export const digest = (text: string, length: number): string => hash('sha256', text, 'hex').slice(0, length);

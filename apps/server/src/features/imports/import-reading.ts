@@ -1,20 +1,24 @@
+import path from 'node:path';
 import { feed as feedSchema, type Feed } from '@swimtrack/api/feed/feed';
-import type { Batch, Reading } from '@swimtrack/formats/batch';
+import type { Batch, MeetResults, Reading } from '@swimtrack/formats/batch';
 import type { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { latestToday } from '../own-times/latest-today.ts';
 import { feedChecker } from './feed/check.ts';
 import { storeFeed } from './feed/stores.ts';
 import { idMaker } from './ids.ts';
+import { checkMeetDates, storeMeetResults } from './meets/store-meets.ts';
 import { Import, type ImportOptions } from './transaction.ts';
 import type { Counts } from './writer.ts';
-
-type FeedBatch = Extract<Batch, { kind: 'feed' }>;
 
 export interface ImportResult {
   /** Null when nothing changed, and in a dry run. */
   importId: number | null;
   counts: Counts;
+  /** The names of the meets in a results file or a sheet. */
+  meets: string[];
+  /** How many swims the file holds, whether or not they were news. */
+  swimsRead: number;
 }
 
 export interface ReadingOptions extends ImportOptions {
@@ -26,38 +30,69 @@ const ROWS_PER_TRANSACTION = 3000;
 
 const rowsIn = (feed: Feed) => Object.values(feed).reduce((sum, rows) => sum + rows.length, 0);
 
-/** Checks all that a file holds, and only then stores it. */
-export async function importReading(database: Database, reading: Reading, options: ReadingOptions): Promise<ImportResult> {
-  const check = feedChecker(database, latestToday(new Date()));
-  let totalRows = 0;
+/** Walks the whole file once. A feed is kept only if it fits one transaction; a longer one is read again. */
+async function checkWhole(database: Database, reading: Reading) {
+  const latestDate = latestToday(new Date());
+  const checkFeed = feedChecker(database, latestDate);
+  const meets: MeetResults[] = [];
+  let feeds: Batch[] | undefined = [];
+  let rows = 0;
+  let swimsRead = 0;
   for await (const batch of reading.batches()) {
+    if (batch.kind === 'meet') {
+      checkMeetDates(batch.meet, latestDate);
+      meets.push(batch.meet);
+      for (const { swims } of batch.meet.entrants) swimsRead += swims.length;
+    } else {
+      await checkFeed(batch.feed, batch.line);
+      if (rows >= ROWS_PER_TRANSACTION) feeds = undefined;
+      feeds?.push(batch);
+      rows += Math.max(1, rowsIn(batch.feed));
+      swimsRead += batch.feed.swims?.length ?? 0;
+    }
+  }
+  return { meets, feeds, rows, swimsRead };
+}
+
+async function* inTransactions(batches: Iterable<Batch> | AsyncIterable<Batch>) {
+  let feeds: Feed[] = [];
+  let rows = 0;
+  for await (const batch of batches) {
     if (batch.kind !== 'feed') continue;
-    await check(batch.feed, batch.line);
-    totalRows += rowsIn(batch.feed);
+    feeds.push(batch.feed);
+    rows += Math.max(1, rowsIn(batch.feed));
+    if (rows < ROWS_PER_TRANSACTION) continue;
+    yield { feeds, rows };
+    feeds = [];
+    rows = 0;
+  }
+  if (rows > 0) yield { feeds, rows };
+}
+
+/** Checks all that a file holds, and only then stores it. */
+export async function importReading(
+  database: Database,
+  reading: Reading,
+  options: ReadingOptions,
+): Promise<ImportResult> {
+  const { meets, feeds: kept, rows: totalRows, swimsRead } = await checkWhole(database, reading);
+  const run = new Import(database, reading.format, options);
+  if (meets.length > 0) {
+    await run.transaction((writer) =>
+      storeMeetResults(writer, meets, reading.format, path.basename(options.source)),
+    );
   }
 
-  const run = new Import(database, reading.format, options);
   const seenBy = idMaker()();
-  let waiting: FeedBatch[] = [];
-  let waitingRows = 0;
   let storedRows = 0;
-  const commit = async () => {
+  for await (const { feeds, rows } of inTransactions(kept ?? reading.batches())) {
     await run.transaction(async (writer) => {
-      for (const { feed, line } of waiting) await storeFeed(writer, feed, line === null ? null : seenBy);
+      for (const feed of feeds) await storeFeed(writer, feed, seenBy);
     });
-    storedRows += waitingRows;
+    storedRows += rows;
     options.onProgress?.(storedRows / totalRows);
-    waiting = [];
-    waitingRows = 0;
-  };
-  for await (const batch of reading.batches()) {
-    if (batch.kind !== 'feed') continue;
-    waiting.push(batch);
-    waitingRows += rowsIn(batch.feed);
-    if (waitingRows >= ROWS_PER_TRANSACTION && batch.line !== null) await commit();
   }
-  if (waitingRows > 0) await commit();
-  return { importId: run.id, counts: run.counts };
+  return { importId: run.id, counts: run.counts, meets: meets.map(({ name }) => name), swimsRead };
 }
 
 /** Imports one feed object that is already in memory, in one transaction. */

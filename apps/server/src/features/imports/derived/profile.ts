@@ -2,7 +2,7 @@ import { ageGroupOf, bandName } from '@swimtrack/core/age-group';
 import { yearOf } from '@swimtrack/core/calendar';
 import { zoneOf } from '@swimtrack/core/lsc';
 import type { Row } from '../../../db/tables.ts';
-import { feedEntrantId, isFromFeed, type EntrantRow } from '../../identity/entrant.ts';
+import { feedEntrantId, isFromFile, type EntrantRow } from '../../identity/entrant.ts';
 
 export type Profile = Omit<Row<'swimmers'>, 'id' | 'hidden' | 'mergedInto' | 'revision'>;
 export type LatestSwim = Pick<Row<'swims'>, 'teamId' | 'lsc' | 'age' | 'entrantId'>;
@@ -20,7 +20,7 @@ const isMixedCase = (name: string) => name !== name.toUpperCase() && name !== na
 /** The feed's word first, then the most recent swim's. Ties never depend on the order of imports. */
 function byAuthority(id: string, { entrants, lastSwumAs }: Evidence): EntrantRow[] {
   const rank = (entrant: EntrantRow) =>
-    `${Number(entrant.id === feedEntrantId(id))}${Number(isFromFeed(entrant))}${lastSwumAs(entrant.id) ?? '0'}` +
+    `${Number(entrant.id === feedEntrantId(id))}${Number(!isFromFile(entrant.id))}${lastSwumAs(entrant.id) ?? '0'}` +
     `${String(entrant.name.length).padStart(3)}${entrant.name}${entrant.birthDate}${entrant.memberId}`;
   return entrants.length > 1 ? entrants.toSorted((a, b) => (rank(a) < rank(b) ? 1 : -1)) : entrants;
 }
@@ -38,13 +38,13 @@ export function profileOf(id: string, evidence: Evidence): Profile | null {
   const entrants = byAuthority(id, evidence);
   const [first] = entrants;
   if (!first) return null;
-  const stated = isFromFeed(first) ? first : undefined;
+  const stated = isFromFile(first.id) ? undefined : first;
   const { latest, lscOfTeam } = evidence;
 
   const birthDate = entrants.find((entrant) => entrant.birthDate)?.birthDate ?? null;
   const fullId = entrants.find(({ memberId }) => memberId && memberId.length !== 12)?.memberId;
   // The feed's team stands until a file has the swimmer's latest swim.
-  const club = latest?.entrantId ? undefined : stated;
+  const club = isFromFile(latest?.entrantId) ? undefined : stated;
   const teamId = club?.teamId ?? latest?.teamId ?? null;
   const swumIn = latest?.teamId === teamId ? latest.lsc : null;
   const lsc = club?.lsc ?? swumIn ?? (teamId && lscOfTeam(teamId));

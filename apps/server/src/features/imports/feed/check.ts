@@ -28,7 +28,7 @@ export function feedChecker({ db, engine }: Database, latestDate: string) {
 
   return async (feed: Feed, line: number | null): Promise<void> => {
     const refuse = (cause: string, path: string) =>
-      new ReadError(cause, line ? `line ${line}, ${path}` : path);
+      new ReadError(cause, line ? `${path} of the object at line ${line}` : path);
     const rowsOf = (array: keyof Feed): readonly AnyRow[] => feed[array] ?? [];
     for (const [array, ids] of knownIds) for (const row of rowsOf(array)) ids.add(row.id);
 

@@ -28,10 +28,12 @@ export async function numberIdlessSwims(
   database: Database,
   rows: SwimRow[],
   written: { swimmerId: string }[],
-  seenBy: string | null,
+  seenBy: string,
 ): Promise<{ stored: SwimRow[]; replaced: SwimRow[] }> {
   const groups = Map.groupBy(rows, (row, index) =>
-    row.id ? '' : `m${digest(row.meetId, 5)}${digest([row.meetId, written[index]?.swimmerId, row.event].join('\0'), 13)}`,
+    row.id
+      ? ''
+      : `${digest(row.meetId, 6)}${digest([row.meetId, written[index]?.swimmerId, row.event].join('\0'), 16)}`,
   );
   groups.delete('');
   const earlier = await storedGroups(database, [...groups.keys()]);
@@ -39,7 +41,7 @@ export async function numberIdlessSwims(
   const replaced = [];
   for (const [group, swims] of groups) {
     const known = earlier.get(group) ?? [];
-    const fromThisFile = known.filter((row) => seenBy !== null && row.seenBy === seenBy);
+    const fromThisFile = known.filter((row) => row.seenBy === seenBy);
     const correctable = new Set(fromThisFile);
     let next = fromThisFile.length;
     for (const swim of swims) {

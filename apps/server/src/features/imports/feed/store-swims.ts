@@ -1,7 +1,7 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
-import { ageOn } from '@swimtrack/core/age';
+
 import { feedEntrantId } from '../../identity/entrant.ts';
-import { swimsDiffer, type SwimRow } from '../swim-row.ts';
+import { ageAtMeet, swimsDiffer, type SwimRow } from '../swim-row.ts';
 import type { Difference, Writer } from '../writer.ts';
 import { numberIdlessSwims } from './idless-swims.ts';
 
@@ -11,8 +11,17 @@ type FeedSwim = NonNullable<Feed['swims']>[number];
 async function swimmersOf({ db, engine }: Writer, swims: FeedSwim[]) {
   const ids = [...new Set(swims.map((swim) => swim.swimmerId))];
   const columns = ['id', 'birthDate', 'teamId', 'lsc'] as const;
-  const rows = await db.selectFrom('swimmers').select(columns).select('mergedInto').where(engine.isIn('id', ids)).execute();
-  const words = await db.selectFrom('entrants').select(columns).where(engine.isIn('id', ids.map(feedEntrantId))).execute();
+  const rows = await db
+    .selectFrom('swimmers')
+    .select(columns)
+    .select('mergedInto')
+    .where(engine.isIn('id', ids))
+    .execute();
+  const words = await db
+    .selectFrom('entrants')
+    .select(columns)
+    .where(engine.isIn('id', ids.map(feedEntrantId)))
+    .execute();
   const byId = new Map(rows.map((row) => [row.id, row]));
   const byEntrantId = new Map(words.map((word) => [word.id, word]));
   return new Map(
@@ -30,10 +39,18 @@ async function rowsOf(writer: Writer, swims: FeedSwim[]): Promise<SwimRow[]> {
   const { db, engine, importId } = writer;
   const swimmers = await swimmersOf(writer, swims);
   const meetIds = new Set(swims.map((swim) => swim.meetId));
-  const meets = await db.selectFrom('meets').select(['id', 'startDate']).where(engine.isIn('id', meetIds)).execute();
+  const meets = await db
+    .selectFrom('meets')
+    .select(['id', 'startDate'])
+    .where(engine.isIn('id', meetIds))
+    .execute();
   const startDates = new Map(meets.map(({ id, startDate }) => [id, startDate]));
   const teamIds = new Set([...swims, ...swimmers.values()].flatMap(({ teamId }) => teamId ?? []));
-  const teams = await db.selectFrom('teams').select(['id', 'lsc']).where(engine.isIn('id', teamIds)).execute();
+  const teams = await db
+    .selectFrom('teams')
+    .select(['id', 'lsc'])
+    .where(engine.isIn('id', teamIds))
+    .execute();
   const lscs = new Map<string | null, string | null>(teams.map(({ id, lsc }) => [id, lsc]));
 
   return swims.map((swim) => {
@@ -53,18 +70,18 @@ async function rowsOf(writer: Writer, swims: FeedSwim[]): Promise<SwimRow[]> {
       dq: swim.dq ? 1 : 0,
       round: swim.round ?? null,
       leadOff: swim.leadOff ? 1 : 0,
-      age: swim.age ?? (swimmer?.birthDate ? ageOn(swimmer.birthDate, startDate) : null),
+      age: swim.age ?? ageAtMeet(swimmer?.birthDate, startDate),
       place: swim.place ?? null,
       splits: swim.splits ? JSON.stringify(swim.splits) : null,
       statedAge: swim.age ?? null,
       importId,
-      entrantId: null,
+      entrantId: feedEntrantId(swim.swimmerId),
       seenBy: null,
     };
   });
 }
 
-export async function storeSwims(writer: Writer, { swims = [] }: Feed, seenBy: string | null): Promise<void> {
+export async function storeSwims(writer: Writer, { swims = [] }: Feed, seenBy: string): Promise<void> {
   if (swims.length === 0) return;
   const { db, engine } = writer;
   const rows = await rowsOf(writer, swims);
@@ -82,5 +99,6 @@ export async function storeSwims(writer: Writer, { swims = [] }: Feed, seenBy: s
     wanted.delete(before.id);
   }
   await writer.write('swims', ['id'], { ...difference, added: [...wanted.values()] });
-  if (unchanged.length > 0) await db.updateTable('swims').set({ seenBy }).where(engine.isIn('id', unchanged)).execute();
+  if (unchanged.length > 0)
+    await db.updateTable('swims').set({ seenBy }).where(engine.isIn('id', unchanged)).execute();
 }

@@ -19,8 +19,8 @@ const FEED_STORES: FeedStore[] = [
   storeOfficialRanks,
 ];
 
-/** `seenBy` is the same for all lines of one file, and null for a feed of one object. */
-export async function storeFeed(writer: Writer, feed: Feed, seenBy: string | null): Promise<void> {
+/** `seenBy` is the same for all lines of one file. */
+export async function storeFeed(writer: Writer, feed: Feed, seenBy: string): Promise<void> {
   for (const store of FEED_STORES) await store(writer, feed);
   await storeSwims(writer, feed, seenBy);
 }

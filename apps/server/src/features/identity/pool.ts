@@ -1,0 +1,71 @@
+import type { Database } from '../../db/database.ts';
+import type { EntrantRow } from './entrant.ts';
+
+export const LOOKUP_KEYS = ['nameKey', 'birthKey', 'idKey'] as const;
+
+/** The entrants that one transaction has read or made, by id, by swimmer and by lookup key. */
+export class Pool {
+  readonly #byId = new Map<string, EntrantRow>();
+  readonly #bySwimmer = new Map<string, EntrantRow[]>();
+  readonly #byKey = new Map<string, EntrantRow[]>();
+
+  get(id: string) {
+    return this.#byId.get(id);
+  }
+
+  of(swimmerId: string): EntrantRow[] {
+    return this.#bySwimmer.get(swimmerId) ?? [];
+  }
+
+  add(entrant: EntrantRow) {
+    if (this.#byId.has(entrant.id)) return;
+    this.#byId.set(entrant.id, entrant);
+    file(this.#bySwimmer, entrant.swimmerId, entrant);
+    for (const key of LOOKUP_KEYS) if (entrant[key]) file(this.#byKey, entrant[key], entrant);
+  }
+
+  /** The swimmers who share a lookup key with the entrant. */
+  swimmersLike(entrant: EntrantRow): string[] {
+    const like = LOOKUP_KEYS.flatMap((key) => this.#byKey.get(entrant[key] ?? '') ?? []);
+    return [...new Set(like.map(({ swimmerId }) => swimmerId))];
+  }
+
+  move(fromId: string, toId: string) {
+    for (const entrant of this.of(fromId)) {
+      entrant.swimmerId = toId;
+      file(this.#bySwimmer, toId, entrant);
+    }
+    this.#bySwimmer.delete(fromId);
+  }
+
+  async loadIds({ db, engine }: Database, ids: string[]) {
+    const missing = ids.filter((id) => !this.#byId.has(id));
+    if (missing.length === 0) return;
+    for (const row of await db.selectFrom('entrants').selectAll().where(engine.isIn('id', missing)).execute())
+      this.add(row);
+  }
+
+  /** Reads all the entrants of every swimmer who may be one of these. */
+  async loadLike({ db, engine }: Database, entrants: EntrantRow[]) {
+    const sharing = (key: (typeof LOOKUP_KEYS)[number]) =>
+      db
+        .selectFrom('entrants')
+        .select('swimmerId')
+        .where(engine.isIn(key, new Set(entrants.flatMap((entrant) => entrant[key] ?? []))));
+    const like = await sharing('nameKey').union(sharing('birthKey')).union(sharing('idKey')).execute();
+    const swimmerIds = like.map(({ swimmerId }) => swimmerId);
+    const rows = await db
+      .selectFrom('entrants')
+      .selectAll()
+      .where(engine.isIn('swimmerId', swimmerIds))
+      .orderBy('id')
+      .execute();
+    for (const row of rows) this.add(row);
+  }
+}
+
+function file(index: Map<string, EntrantRow[]>, key: string, entrant: EntrantRow) {
+  const list = index.get(key);
+  if (list) list.push(entrant);
+  else index.set(key, [entrant]);
+}

@@ -1,0 +1,147 @@
+import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
+import { idMaker } from '../imports/ids.ts';
+import type { Writer } from '../imports/writer.ts';
+import { compareSwimmers, contradict, VERDICT, type Verdict } from './compare.ts';
+import { entrantIds, entrantOfFile, isFromFile, type EntrantRow } from './entrant.ts';
+import { areKnownApart, joinSwimmers } from './join.ts';
+import { Pool } from './pool.ts';
+import { swimmersWithSameSwim } from './same-swim.ts';
+import { matchTeams, teamText } from './teams.ts';
+
+export interface Newcomer {
+  row: EntrantRow;
+  entrant: Entrant;
+  meet: MeetResults;
+  /** The entrants who share its results file, and so are other people. */
+  field: EntrantRow[];
+}
+
+interface Candidate {
+  swimmerId: string;
+  verdict: Verdict;
+}
+
+/** Decides, for one transaction, which swimmer each entrant is. */
+export class Roster {
+  /** Meets whose swims have to be worked out anew, because two swimmers there turned out to be one. */
+  readonly unsettledMeets = new Set<string>();
+  readonly #writer: Writer;
+  readonly #pool = new Pool();
+  readonly #newId = idMaker();
+
+  constructor(writer: Writer) {
+    this.#writer = writer;
+  }
+
+  /** For each meet, the row of each entrant. One who has no swim is nobody we need to know, and has none. */
+  async identify(meets: MeetResults[]): Promise<(EntrantRow | undefined)[][]> {
+    const ids = meets.map((meet) =>
+      entrantIds(meet).map((id, index) => (meet.entrants[index]?.swims.length ? id : '')),
+    );
+    await this.#pool.loadIds(this.#writer, ids.flat().filter(Boolean));
+
+    const unknown = meets.flatMap((meet, position) => {
+      const field: EntrantRow[] = [];
+      return meet.entrants.flatMap((entrant, index) => {
+        const id = ids[position]?.[index];
+        const known = id && this.#pool.get(id);
+        if (known) field.push(known);
+        return id && !known ? { id, entrant, meet, field } : [];
+      });
+    });
+    const teamIds = await matchTeams(
+      this.#writer,
+      unknown.flatMap(({ entrant }) => entrant.team ?? []),
+    );
+    const newcomers = unknown.map(({ id, entrant, meet, field }) => {
+      const teamId = (entrant.team && teamIds.get(teamText(entrant.team))) ?? null;
+      return { row: entrantOfFile(id, entrant, meet, teamId), entrant, meet, field };
+    });
+    if (newcomers.length > 0) await this.#admit(newcomers);
+    return ids.map((own) => own.map((id) => this.#pool.get(id)));
+  }
+
+  async #admit(newcomers: Newcomer[]) {
+    await this.#pool.loadLike(
+      this.#writer,
+      newcomers.map(({ row }) => row),
+    );
+    const firstLook = new Map(newcomers.map((newcomer) => [newcomer, this.#candidates(newcomer.row)]));
+    const inDoubt = [...firstLook].map(([newcomer, candidates]) => ({
+      newcomer,
+      swimmerIds: candidates
+        .filter(({ verdict }) => verdict < VERDICT.likely)
+        .map(({ swimmerId }) => swimmerId),
+    }));
+    const sharers = await swimmersWithSameSwim(this.#writer, inDoubt);
+
+    // The surest go first, so that a twin or a namesake cannot take another's place.
+    const certainty = (newcomer: Newcomer) => firstLook.get(newcomer)?.[0]?.verdict ?? 0;
+    const added = [];
+    for (const newcomer of newcomers.toSorted((a, b) => certainty(b) - certainty(a))) {
+      const { row, field } = newcomer;
+      if (this.#pool.get(row.id)) continue;
+      row.swimmerId = row.homeId =
+        (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ?? this.#newId();
+      this.#pool.add(row);
+      field.push(row);
+      added.push(row);
+    }
+    await this.#writer.writeDerived('entrants', ['id'], { added, changed: [], removed: [] });
+  }
+
+  #candidates(row: EntrantRow): Candidate[] {
+    return this.#pool
+      .swimmersLike(row)
+      .map((swimmerId) => ({ swimmerId, verdict: compareSwimmers([row], this.#pool.of(swimmerId)) }))
+      .filter(({ verdict }) => verdict > VERDICT.unrelated)
+      .sort((a, b) => b.verdict - a.verdict);
+  }
+
+  /** A results file lists a swimmer once, unless it gives the very same name and id under two teams. */
+  #isTaken({ row, meet, field }: Newcomer, swimmerId: string): boolean {
+    if (meet.coverage === 'some-rows') return false;
+    const isRepeat = (other: EntrantRow) =>
+      row.idKey !== null && other.idKey === row.idKey && other.name === row.name;
+    return field.some((other) => other.swimmerId === swimmerId && !isRepeat(other));
+  }
+
+  async #choose(newcomer: Newcomer, sharers: string[]): Promise<string | undefined> {
+    const { row } = newcomer;
+    const matches = this.#candidates(row)
+      .filter(({ swimmerId, verdict }) => verdict >= VERDICT.likely || sharers.includes(swimmerId))
+      .filter(({ swimmerId }) => !this.#isTaken(newcomer, swimmerId));
+    const [best] = matches;
+    if (!best || matches.length === 1) return best?.swimmerId;
+
+    const ids = matches.map(({ swimmerId }) => swimmerId);
+    if (await this.#canBeOne(ids, sharers)) return this.#join(ids);
+    const fit = ({ swimmerId, verdict }: Candidate) => {
+      const has = (column: 'name' | 'teamId') =>
+        this.#pool.of(swimmerId).some((other) => other[column] === row[column]);
+      return verdict * 4 + Number(has('name')) * 2 + Number(has('teamId'));
+    };
+    const [first = best, second = best] = matches.toSorted((a, b) => fit(b) - fit(a));
+    // Of equally good matches, an id still names one of them; a name alone does not.
+    return fit(first) > fit(second) || first.verdict === VERDICT.sameId ? first.swimmerId : undefined;
+  }
+
+  /** An entrant can link swimmers whom nothing linked before, as it would have done had it come first. */
+  async #canBeOne(ids: string[], sharers: string[]): Promise<boolean> {
+    const written = ids.map((id) => this.#pool.of(id));
+    const fromFeed = written.filter((entrants) => entrants.some(({ id }) => !isFromFile(id)));
+    const firm = written.filter((_, index) => !sharers.includes(ids[index] ?? ''));
+    const differ = firm.some((a, index) => firm.slice(index + 1).some((b) => contradict(a, b)));
+    return fromFeed.length < 2 && !differ && !(await areKnownApart(this.#writer, ids));
+  }
+
+  async #join(ids: string[]): Promise<string | undefined> {
+    const keptId = ids.find((id) => this.#pool.of(id).some((entrant) => !isFromFile(entrant.id))) ?? ids[0];
+    for (const id of ids) {
+      if (!keptId || id === keptId) continue;
+      for (const meetId of await joinSwimmers(this.#writer, id, keptId)) this.unsettledMeets.add(meetId);
+      this.#pool.move(id, keptId);
+    }
+    return keptId;
+  }
+}

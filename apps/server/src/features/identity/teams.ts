@@ -1,0 +1,66 @@
+import type { EntrantTeam } from '@swimtrack/formats/batch';
+import type { Row } from '../../db/tables.ts';
+import { idMaker } from '../imports/ids.ts';
+import type { Writer } from '../imports/writer.ts';
+import { plainName } from './keys.ts';
+
+type Team = Pick<Row<'teams'>, 'code' | 'lsc' | 'nameKey'>;
+
+export const teamText = ({ code, name, lsc }: EntrantTeam) => `${code}\0${name}\0${lsc}`;
+
+export const comparableTeam = ({ code, name, lsc }: EntrantTeam): Team => ({
+  code: code?.toUpperCase() ?? null,
+  lsc,
+  nameKey: plainName(name),
+});
+
+const CUT_OFF_LENGTH = 25;
+
+/** Codes repeat between LSCs, and between a club and a school in one LSC, so a code alone is not enough. */
+export function isSameTeam(a: Team, b: Team): boolean {
+  if (a.lsc && b.lsc && a.lsc !== b.lsc) return false;
+  const [short = '', long = ''] = [a.nameKey ?? '', b.nameKey ?? ''].sort((x, y) => x.length - y.length);
+  const inOneLsc = !!a.lsc && a.lsc === b.lsc;
+  if (a.code && a.code === b.code) return inOneLsc ? short[0] === long[0] : long.startsWith(short);
+  const sameName = short === long || (short.length >= CUT_OFF_LENGTH && long.startsWith(short));
+  if (a.code && b.code) return sameName && inOneLsc;
+  // A sheet may give a team's code where its name would be.
+  return sameName || a.nameKey === b.code?.toLowerCase() || b.nameKey === a.code?.toLowerCase();
+}
+
+/** The id of each team as written, by `teamText`. Teams that are new are stored. */
+export async function matchTeams(writer: Writer, teams: EntrantTeam[]): Promise<Map<string, string>> {
+  const { db, engine } = writer;
+  const written = [...new Map(teams.map((team) => [teamText(team), team]))].map(([text, team]) => ({
+    text,
+    name: team.name,
+    ...comparableTeam(team),
+  }));
+  if (written.length === 0) return new Map();
+  const codes = written.flatMap(({ code, name }) => code ?? name.toUpperCase());
+  const nameKeys = written.flatMap(({ code, nameKey }) => [nameKey ?? '', code?.toLowerCase() ?? '']);
+  const stored = await db
+    .selectFrom('teams')
+    .selectAll()
+    .where(({ or }) => or([engine.isIn('code', codes), engine.isIn('nameKey', nameKeys)]))
+    .orderBy('id')
+    .execute();
+
+  const newId = idMaker();
+  const known = [...stored];
+  const completed = new Set<Row<'teams'>>();
+  const ids = new Map<string, string>();
+  for (const { text, ...team } of written) {
+    const fits = known.filter((other) => isSameTeam(team, other));
+    const match = fits.find(({ lsc }) => lsc === team.lsc) ?? (fits.length === 1 ? fits[0] : undefined);
+    const row = match ?? { id: newId(), ...team };
+    if (!match) known.push(row);
+    else if ((team.code && !match.code) || (team.lsc && !match.lsc)) {
+      Object.assign(match, { code: match.code ?? team.code, lsc: match.lsc ?? team.lsc });
+      completed.add(match);
+    }
+    ids.set(text, row.id);
+  }
+  await writer.put('teams', ['id'], [...known.slice(stored.length), ...completed]);
+  return ids;
+}

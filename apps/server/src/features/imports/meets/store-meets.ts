@@ -1,0 +1,77 @@
+import type { Format, MeetResults } from '@swimtrack/formats/batch';
+import { ReadError } from '@swimtrack/formats/read-error';
+import { Roster } from '../../identity/roster.ts';
+import { idMaker } from '../ids.ts';
+import type { Writer } from '../writer.ts';
+import { foldSources } from './fold.ts';
+import { recogniseMeets } from './recognise.ts';
+import { resettle, settle } from './settle.ts';
+import { isSheet, pack, type Source } from './source.ts';
+import { readSources } from './stored-sources.ts';
+
+export function checkMeetDates(meet: MeetResults, latestDate: string): void {
+  for (const { givenName, familyName, swims } of meet.entrants) {
+    const swim = swims.find(({ date }) => date > latestDate);
+    if (swim)
+      throw new ReadError(
+        `the date ${swim.date} is in the future`,
+        `${meet.name}, ${givenName} ${familyName}, ${swim.event}`,
+      );
+  }
+}
+
+const outcomeOf = (sources: Source[]) =>
+  foldSources(sources)
+    .map(({ entrant, swim }) => entrant.id + JSON.stringify(swim))
+    .sort()
+    .join();
+
+/** Stores what one file says of its meets, and works their swims out anew. */
+export async function storeMeetResults(
+  writer: Writer,
+  meets: MeetResults[],
+  format: Format,
+  fileName: string,
+) {
+  const statements = meets.map((meet) => ({ format, sheetName: isSheet({ meet }) ? fileName : null, meet }));
+  const packing = statements.map(pack);
+  const roster = new Roster(writer);
+  const entrants = await roster.identify(meets);
+  const incoming = statements.map((statement, index) => ({
+    ...statement,
+    importId: writer.importId,
+    entrants: entrants[index] ?? [],
+  }));
+  const known = await recogniseMeets(writer, incoming);
+  const stored = Map.groupBy(
+    await readSources(
+      writer,
+      roster,
+      known.flatMap((meet) => meet?.id ?? []),
+    ),
+    ({ meetId }) => meetId,
+  );
+
+  const newId = idMaker();
+  const sources = new Map<string, Source[]>();
+  const rows = [];
+  const news = new Set<Source>();
+  for (const [position, source] of incoming.entries()) {
+    const meetId = known[position]?.id ?? newId();
+    const earlier = stored.get(meetId) ?? [];
+    if (!known[position] && !source.entrants.some(Boolean)) continue;
+    const content = earlier.length > 0 ? await packing[position] : undefined;
+    const isRepeat = earlier.some((other) => other.content === content);
+    if (isRepeat && (earlier.length === 1 || outcomeOf(earlier) === outcomeOf([...earlier, source])))
+      continue;
+    sources.set(meetId, [...(sources.get(meetId) ?? earlier), source]);
+    news.add(source);
+    rows.push({ meetId, importId: writer.importId, position });
+  }
+  if (news.size > 0) await settle(writer, roster, sources, news);
+
+  const contents = await Promise.all(packing);
+  const added = rows.map((row) => ({ ...row, content: contents[row.position] }));
+  await writer.writeDerived('meetSources', ['importId', 'position'], { added, changed: [], removed: [] });
+  await resettle(writer, roster);
+}
