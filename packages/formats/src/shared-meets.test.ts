@@ -4,7 +4,7 @@ import { hasSharedFiles, sharedPath } from '../../../test/shared-files.ts';
 import { readMeets, swimsOf } from '../test/read.ts';
 import { listMembers } from './zip/archive.ts';
 
-const FOLDERS = hasSharedFiles ? ['hy3', 'sdif', 'zip', 'lenex', 'quirks'] : [];
+const FOLDERS = hasSharedFiles ? ['hy3', 'sdif', 'zip', 'lenex', 'csv', 'quirks'] : [];
 
 const files = FOLDERS.flatMap((folder) =>
   JSON.parse(readFileSync(sharedPath('meets', folder, 'expected.json'), 'utf8')).files.map((expected) => ({

@@ -37,9 +37,8 @@ export async function placeOfPath({ text, line }: JsonText, path: PropertyKey[])
   if (text.includes('\n')) {
     visit(text, {
       onObjectBegin(_offset, _length, lineIndex, _column, pathHere) {
-        const [key, index] = pathHere();
-        if (key === path[0] && index === path[1]) rowLine = lineIndex;
-        return key === undefined;
+        const [key, index, deeper] = pathHere();
+        if (key === path[0] && index === path[1] && deeper === undefined) rowLine = lineIndex;
       },
     });
   }

@@ -35,6 +35,14 @@ function checkCellCount(text: string, delimiter: string): void {
   if (cells > LIMITS.sheetCells) throw pastLimit('the number of cells', LIMITS.sheetCells);
 }
 
+/** In a file whose lines are all as wide, a last one that is narrower and unended was cut off. */
+function checkLastLine(widths: number[], place: string): void {
+  const [width = 0, ...others] = new Set(widths.slice(0, -1));
+  if (widths.length > 2 && others.length === 0 && (widths.at(-1) ?? width) < width) {
+    throw new ReadError('the last line has fewer cells than the others, so the file seems cut short', place);
+  }
+}
+
 export function readCsv(bytes: Uint8Array, context: ReadContext): Batch[] {
   if (bytes.length > LIMITS.sheetBytes) throw pastLimit("the sheet's size", megabytes(LIMITS.sheetBytes));
   const decoded = decodeText(bytes, context.options.encoding ?? 'utf-8');
@@ -46,6 +54,7 @@ export function readCsv(bytes: Uint8Array, context: ReadContext): Batch[] {
   const grid: Grid = { name: null, rows: [] };
   let line = 1;
   let offset = 0;
+  const widths: number[] = [];
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
@@ -55,6 +64,8 @@ export function readCsv(bytes: Uint8Array, context: ReadContext): Batch[] {
         throw new ReadError('a quotation mark is not closed, or the file is cut short', place);
       const cells = data.map((cell) => (cell.startsWith('=') ? cell.replace(WRAPPED_CELL, '$1') : cell));
       addRow(grid, cells, place);
+      if (data.length > 1) widths.push(data.length);
+      if (meta.cursor === text.length && !text.endsWith('\n')) checkLastLine(widths, place);
       line += countLineEnds(text, offset, meta.cursor);
       offset = meta.cursor;
     },

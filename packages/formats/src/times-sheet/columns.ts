@@ -1,0 +1,42 @@
+import type { Table } from '../sheet/table.ts';
+
+const NAME_OWNERS = ['', 'swimmer ', 'athlete ', 'memb ', 'member '];
+const ofSwimmer = (...headings: string[]) =>
+  NAME_OWNERS.flatMap((owner) => headings.map((heading) => owner + heading));
+
+/** docs/formats.md lists these. */
+export const COLUMNS = {
+  givenName: ofSwimmer('first name', 'given name', 'first', 'forename'),
+  familyName: ofSwimmer('last name', 'family name', 'surname', 'last'),
+  name: [...ofSwimmer('full name', 'name'), 'swimmer', 'athlete', 'last name first name', 'last first'],
+  middleInitial: ofSwimmer('middle initial', 'middle name', 'middle', 'mi'),
+  preferredName: ['preferred name', 'nickname'],
+  sex: ofSwimmer('sex', 'gender', 'm/f', 'f/m', 'competition category'),
+  birthDate: ['birth date', 'date of birth', 'dob', 'birthday', 'born'],
+  birthYear: ['birth year', 'year of birth', 'yob'],
+  age: [...ofSwimmer('age'), 'age at meet', 'age at swim'],
+  ageGroup: ['age group', 'category'],
+  memberId: ['member id', 'usa swimming id', 'usas id', 'usa id', 'uss id', 'swims id', 'id card', 'license'],
+  localId: ofSwimmer('id'),
+  team: ['team', 'club', 'team name', 'club name', 'school', 'team code', 'club code'],
+  lsc: ['lsc', 'lsc id', 'lsc code'],
+  event: ['event name', 'event desc', 'event description', 'event', 'race'],
+  distance: ['distance', 'event distance', 'dist'],
+  stroke: ['stroke', 'event stroke', 'style'],
+  course: ['course', 'event course', 'pool course', 'course type', 'pool length', 'pool'],
+  time: ['time', 'swim time', 'swim time formatted', 'result time', 'official time', 'result'],
+  bestTime: ['best time', 'personal best', 'best', 'pb'],
+  prelimTime: ['prelim time', 'prelims time', 'prelim', 'prelims'],
+  finalTime: ['final time', 'finals time', 'final', 'finals'],
+  date: ['swim date', 'date', 'date swum', 'date of swim', 'event date', 'meet date', 'date achieved'],
+  meet: ['meet', 'meet name', 'competition', 'gala'],
+  round: ['round', 'p/f', 'p/f/t', 'swim type', 'type'],
+  place: ['place', 'pl', 'position', 'pos'],
+  status: ['status'],
+  dq: ['dq', 'disqualified'],
+  leadOff: ['lead off', 'relay lead off'],
+  notes: ['notes', 'note', 'comments', 'comment', 'remarks'],
+};
+
+export type Field = keyof typeof COLUMNS;
+export type TimesTable = Table<Field>;

@@ -1,0 +1,35 @@
+import type { ReadContext } from '../read-context.ts';
+import { quoted } from '../read-error.ts';
+import type { SheetKind } from '../sheet/table.ts';
+import { COLUMNS, type Field, type TimesTable } from './columns.ts';
+import { groupMeets } from './group-meets.ts';
+import { RowReader } from './row-reader.ts';
+import { slotsOf, type Slot } from './slots.ts';
+
+const LIKE_A_TIME = /^(\d\d?:)?\d\d[.,]\d\d[a-z]?$/i;
+const NOT_A_RESULT = /seed|entry|adj|conver|improve|drop|diff|split|point|goal|cut|standard|resultsec/i;
+
+/** A column of times under a misspelt or repeated heading must not go unread in silence. */
+function noteUnreadTimes(table: TimesTable, slots: Slot[], context: ReadContext): void {
+  for (const { column, heading } of table.otherColumns) {
+    if (NOT_A_RESULT.test(heading) || slots.some(({ time }) => time === column)) continue;
+    if (!table.rows.some((row) => LIKE_A_TIME.test(table.text(row, column)))) continue;
+    context.note(
+      `${table.header.place}: column ${column + 1} (${quoted(heading)}) seems to hold times and was not read.`,
+    );
+  }
+}
+
+/** Swims: one to a row, or a column for each event or each meet. */
+export const timesSheet: SheetKind<Field> = {
+  needs: 'times need an Event and a Time column, or a column for each event (a roster holds no times)',
+  columns: COLUMNS,
+  recognises: (table) => slotsOf(table).length > 0,
+  read(table, context) {
+    const slots = slotsOf(table);
+    noteUnreadTimes(table, slots, context);
+    const reader = new RowReader(table, slots, context);
+    for (const row of table.rows) reader.read(row);
+    return groupMeets(reader.swims).map((meet) => ({ kind: 'meet', meet }));
+  },
+};
