@@ -67,6 +67,14 @@ export const useApi = <E extends Endpoint>(endpoint: E, input: InputOf<E>, choic
 export const useApiList = <E extends ListEndpoint>(endpoint: E, input: InputOf<E>, choices?: QueryChoices) =>
   useEndpoint<E, ItemOf<E>[]>(requestAll, endpoint, input, choices);
 
+/** Options for reading a public endpoint as `useApi` does with `offline`, to read several at once. */
+export const offlineQuery = <E extends Endpoint & { access: 'public' }>(endpoint: E, input: InputOf<E>) =>
+  queryOptions({
+    queryKey: identify(endpoint, input, undefined).queryKey,
+    queryFn: () => request(endpoint, input),
+    persister: persister.persisterFn,
+  });
+
 /**
  * Options for something large that is kept on the device and fetched again only when a small, polled list
  * names another revision of it.

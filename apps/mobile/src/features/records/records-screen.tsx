@@ -1,5 +1,67 @@
-import { Screen } from '@/shell/screen';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Loaded } from '@/shell/loaded';
+import { Screen, usePullToRefresh } from '@/shell/screen';
+import { TextField } from '@/ui/field';
+import { Segmented } from '@/ui/segmented';
+import { space } from '@/ui/theme';
+import { CompareView } from './compare-view';
+import { useRecordLists } from './data';
+import { ListCatalogue } from './list-catalogue';
+import { NcaaView } from './ncaa-view';
+import { SearchResults } from './search-results';
+
+const VIEWS = [
+  { value: 'lists', label: 'Lists', Content: ListCatalogue },
+  { value: 'compare', label: 'Compare', Content: CompareView },
+  { value: 'ncaa', label: 'NCAA', Content: NcaaView },
+] as const;
+
+const SHORTEST_SEARCH = 2;
+
+function Browse({ view }: { view: string | undefined }) {
+  const { value, Content } = VIEWS.find((each) => each.value === view) ?? VIEWS[0];
+  return (
+    <>
+      <Segmented
+        label="View"
+        value={value}
+        options={VIEWS}
+        onChange={(next) => router.setParams({ view: next })}
+      />
+      <ScrollView
+        key={value}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={<RefreshControl {...usePullToRefresh()} />}
+        contentContainerStyle={styles.content}
+      >
+        <Loaded from={useRecordLists()}>{(lists) => <Content lists={lists} />}</Loaded>
+      </ScrollView>
+    </>
+  );
+}
 
 export function RecordsScreen() {
-  return <Screen title="Records">{null}</Screen>;
+  const { view, q } = useLocalSearchParams<{ view?: string; q?: string }>();
+  const [text, setText] = useState(q ?? '');
+  const searched = useDeferredValue(text.trim());
+  return (
+    <Screen title="Records" scroll={false}>
+      <TextField
+        label="Search records"
+        hideLabel
+        placeholder="Search a holder or an event"
+        inputMode="search"
+        autoCapitalize="none"
+        clearButtonMode="while-editing"
+        maxLength={100}
+        value={text}
+        onChangeText={setText}
+      />
+      {searched.length >= SHORTEST_SEARCH ? <SearchResults text={searched} /> : <Browse view={view} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ content: { gap: space.md, paddingBottom: space.xl } });

@@ -1,0 +1,35 @@
+import { ageRangeOn } from '@swimtrack/core/age';
+import { recordApplies, type Chaser } from '@swimtrack/core/records/chase';
+import type { RecordScope } from '@swimtrack/core/records/record';
+import type { RecordList } from '@swimtrack/api/records';
+import { bestSwim } from '@swimtrack/core/swim';
+import { useProfile, useSelectedSwimmer } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+
+export interface ChasingSwim {
+  name: string;
+  timeCs: number;
+}
+
+export interface SelectedChaser extends Chaser {
+  id: string;
+  /** Their best in a record's event, if the record applies to them. */
+  bestAgainst: (record: RecordScope, list: RecordList) => ChasingSwim | undefined;
+}
+
+/** The selected swimmer. While their age could be either of two, the younger is taken. */
+export function useChaser(): SelectedChaser | undefined {
+  const [swimmer] = useSelectedSwimmer();
+  const profile = useProfile(swimmer?.id).data;
+  const today = useToday();
+  if (!swimmer) return undefined;
+  const { id, name, sex, lsc, zone } = swimmer;
+  const chaser = { id, sex, lsc, zone, age: profile?.birth ? ageRangeOn(profile.birth, today).min : null };
+  return {
+    ...chaser,
+    bestAgainst(record, list) {
+      const best = bestSwim(profile?.swims ?? [], record.event, record.course);
+      return best && recordApplies(record, list, chaser) ? { name, timeCs: best.timeCs } : undefined;
+    },
+  };
+}

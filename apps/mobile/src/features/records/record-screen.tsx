@@ -1,0 +1,92 @@
+import { eventName } from '@swimtrack/core/event';
+import { standingMarks, type SwimRecord } from '@swimtrack/core/records/record';
+import { router, useLocalSearchParams } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { Loaded } from '@/shell/loaded';
+import { Screen } from '@/shell/screen';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { Column } from '@/ui/layout';
+import { Text, Time } from '@/ui/text';
+import { joinFacts } from '../swimmers/describe';
+import { ChaseCard } from './chase-card';
+import { useChaser } from './chaser';
+import { useRecordList, type FullRecordList } from './data';
+import { useRecordFilters } from './filters';
+import { recordParams } from './links';
+import { ListWarning, SourceNote } from './list-status';
+import { Progression } from './progression';
+import { asOfText, groupName, holderText, originText } from './wording';
+
+function Headline({ record }: { record: SwimRecord }) {
+  return (
+    <Card tone="accent">
+      <Time cs={record.timeCs} variant="hero" tone="onAccent" style={{ textAlign: 'left' }} />
+      {standingMarks(record).map((mark, index) => (
+        <Column key={`${mark.holder} ${mark.date}`} gap="none">
+          <Text variant="heading" tone="onAccent">
+            {index > 0 && 'Tied by '}
+            {holderText(mark, record.event)}
+          </Text>
+          <Text variant="small" tone="onAccent">
+            {joinFacts(originText(mark), mark.meet)}
+          </Text>
+        </Column>
+      ))}
+    </Card>
+  );
+}
+
+function RecordDetail({ record, list }: { record: SwimRecord; list: FullRecordList }) {
+  const best = useChaser()?.bestAgainst(record, list);
+  const [, choose] = useRecordFilters();
+  const { event, course, sex } = record;
+  const compare = () => {
+    choose({ event, course, sex: sex ?? undefined, comparedIds: undefined, firstComparedId: list.id });
+    router.push({ pathname: '/records', params: { view: 'compare' } });
+  };
+  return (
+    <>
+      <ListWarning list={list} />
+      <Headline record={record} />
+      {best && <ChaseCard record={record} best={best} />}
+      {sex && <Button kind="secondary" label="Compare with other lists" onPress={compare} />}
+      <Progression record={record} />
+      <SourceNote
+        publisher={list.publisher}
+        note={[`${asOfText(list)}.`, list.note].filter(Boolean).join(' ')}
+      />
+    </>
+  );
+}
+
+export function RecordScreen() {
+  const link = useLocalSearchParams<ReturnType<typeof recordParams>>();
+  const list = useRecordList(link.listId);
+  // A link may leave out whatever the list has only one of.
+  const record = list.data?.records.find((candidate) => {
+    const own = recordParams(candidate);
+    return (['event', 'course', 'sex', 'ages'] as const).every(
+      (name) => (link[name] ?? own[name]) === own[name],
+    );
+  });
+  return (
+    <Screen
+      narrow
+      title={record ? `${eventName(record.event)} ${record.course}` : 'Record'}
+      subtitle={joinFacts(record && groupName(record), list.data?.name)}
+      back={{ pathname: '/records/[listId]', params: { listId: link.listId } }}
+    >
+      <Loaded from={list}>
+        {(loaded) =>
+          record ? (
+            <RecordDetail record={record} list={loaded} />
+          ) : (
+            <EmptyState icon={Trophy} title="No such record" message="Go back to see what this list holds." />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,22 @@
+import type { RecordList } from '@swimtrack/api/records';
+import { bandName } from '@swimtrack/core/age-group';
+import { formatDate } from '@swimtrack/core/calendar';
+import { swimmersOf, type Mark, type RecordScope } from '@swimtrack/core/records/record';
+import { sexName } from '@swimtrack/core/sex';
+import { joinFacts } from '../swimmers/describe';
+
+export const asOfText = ({ asOf }: RecordList) => (asOf ? `As of ${formatDate(asOf)}` : 'Date not given');
+
+/** "Women", or "Girls 11-12". */
+export function groupName(scope: RecordScope): string {
+  const hasAges = scope.ageMin !== null || scope.ageMax !== null;
+  return [scope.sex && sexName(scope.sex, scope.ageMax), hasAges && bandName(scope)]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export const holderText = (mark: Mark, event: string) => swimmersOf(mark, event).join(', ') || mark.holder;
+
+/** Team and date, without the team where it stands in for the holder. */
+export const originText = ({ holder, team, date }: Mark) =>
+  joinFacts(team !== holder && team, date ? formatDate(date) : 'Date not known');
