@@ -1,0 +1,56 @@
+import { addDays, dateOf, toTypedDate } from '@swimtrack/core/calendar';
+import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '@swimtrack/server/features/demo/cast';
+import { expect, shot, test } from './support/test.ts';
+
+test.use({ demo: true });
+
+const inDays = (days) => toTypedDate(addDays(dateOf(Date.now()), days));
+
+test('a parent learns that an A time will not hold at a meet two weeks after the birthday', async ({
+  page,
+  signIn,
+}) => {
+  const { id, daysToBirthday } = CAST.agingUp;
+  await signIn({ email: DEMO_PARENT, password: DEMO_PASSWORD });
+  await page.goto(`/swimmers/${id}`);
+  await page.getByRole('checkbox', { name: 'SCY' }).click();
+  await expect(
+    page.getByTestId('best-100 FR').getByRole('img', { name: 'A reached, 2.11 from AA' }),
+  ).toBeVisible();
+  await expect(page.getByTestId('best-100 FR')).toContainText('Futures +11.61');
+  await shot(page, 'bests');
+
+  await page.getByText(`turns 13 in ${daysToBirthday} days`).click();
+  await expect(page.getByText('dropped in 6 months').first()).toBeVisible();
+  await shot(page, 'season-closest');
+  await page.getByRole('tab', { name: 'Birthday' }).click();
+  await expect(page.getByTestId('age-up-100 Free SCY')).toContainText('1:03.50ABB');
+  await shot(page, 'season-birthday');
+
+  await page.getByRole('tab', { name: 'Meets ahead' }).click();
+  await expect(page.getByRole('heading', { name: 'Suggested' })).toBeVisible();
+  await shot(page, 'season-meets');
+  await page.getByRole('button', { name: 'Add a meet' }).click();
+  await shot(page, 'season-picker');
+  await page.getByRole('dialog').getByText('Motivational Standards (Age Group)').click();
+  await page.getByLabel('Name').fill('Spring Championships');
+  await page.getByRole('tab', { name: 'A', exact: true }).click();
+  await page.getByLabel('First day').fill(inDays(daysToBirthday + 14));
+  await page.getByLabel('Entry deadline').fill(inDays(daysToBirthday + 20));
+  await page.getByLabel('Window opens').fill(inDays(-365));
+  await page.getByRole('checkbox', { name: 'LCM' }).click();
+  await page.getByRole('button', { name: 'Save meet' }).click();
+  await expect(page.getByText('Entries must close by the first day')).toBeVisible();
+  await shot(page, 'season-form');
+  await page.getByLabel('Entry deadline').fill(inDays(daysToBirthday + 4));
+  await page.getByRole('button', { name: 'Save meet' }).click();
+
+  const free = page.getByTestId('standing-100 Free');
+  await free.getByText('Not yet +2.61').click();
+  await expect(free).toContainText('is 2.61 short of the 13-14 A time of 1:00.89, which applies at age 13');
+  await shot(page, 'season-meet');
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(free).toContainText('Not yet +2.61');
+});
