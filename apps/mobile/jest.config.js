@@ -1,5 +1,5 @@
 const ESM_PACKAGES =
-  'msw|@msw|@mswjs|@open-draft|rettime|until-async|cookie|headers-polyfill|jotai|lucide-react-native|@wuba|echarts|zrender';
+  'msw|@msw|@mswjs|@open-draft|rettime|until-async|cookie|headers-polyfill|jotai|p-limit|yocto-queue|lucide-react-native|@wuba|echarts|zrender';
 
 module.exports = {
   testTimeout: 60_000,

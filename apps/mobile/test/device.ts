@@ -6,6 +6,7 @@ export const kvStore = {
   getItemSync: (key) => deviceItems.get(key) ?? null,
   setItemSync: (key, value) => void deviceItems.set(key, value),
   removeItemSync: (key) => deviceItems.delete(key),
+  getAllKeysSync: () => [...deviceItems.keys()],
   getItem: async (key) => kvStore.getItemSync(key),
   setItem: async (key, value) => kvStore.setItemSync(key, value),
   removeItem: async (key) => void deviceItems.delete(key),

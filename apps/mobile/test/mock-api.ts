@@ -1,15 +1,19 @@
+import { API_HEADER } from '@swimtrack/api/endpoint';
 import { http, HttpResponse } from 'msw';
 import { getResponse } from 'msw/utils/get-response';
 
 let handlers = [];
-export const network = { isUp: true };
+/** `instead` answers every call in the server's place, as a Wi-Fi sign-in page does. */
+export const network = { isUp: true, instead: undefined };
 
 /** Answers a call with JSON, a Response, or a function of msw's request details that gives either. */
 export function mockApi(method, path, answer) {
   handlers.unshift(
     http[method](`*/api${path}`, async (details) => {
       const result = typeof answer === 'function' ? await answer(details) : answer;
-      return result instanceof Response ? result : HttpResponse.json(result);
+      return result instanceof Response
+        ? result
+        : HttpResponse.json(result, { headers: { [API_HEADER]: '1' } });
     }),
   );
 }
@@ -19,7 +23,7 @@ export const refusal = (status, code, message) => HttpResponse.json({ error: { c
 
 export function resetApi() {
   handlers = [];
-  network.isUp = true;
+  Object.assign(network, { isUp: true, instead: undefined });
   mockApi('get', '/*', () => refusal(404, 'not_found', 'Not mocked'));
   mockApi('get', '/health', { ok: true, demo: false });
   mockApi('get', '/publications', page([]));
@@ -30,6 +34,7 @@ export function resetApi() {
 // Expo's fetch bypasses msw's interceptors, so the handlers are asked directly and no socket is ever opened.
 export async function mockFetch(input, init) {
   if (!network.isUp) throw new TypeError('Network request failed');
+  if (network.instead) return network.instead(init);
   const response = await getResponse(handlers, new Request(input, init));
   return response ?? refusal(404, 'not_found', `Not mocked: ${init.method} ${input}`);
 }

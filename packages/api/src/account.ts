@@ -53,7 +53,6 @@ export const renewSession = endpoint({
   ...signOut,
   path: '/auth/renew',
   summary: 'Keep this session for a year from now',
-  response: user,
 });
 
 export const requestPasswordReset = endpoint({

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 export const API_BASE = '/api';
 
+/** On every answer, so that the app can tell this server from a Wi-Fi sign-in page that says 200. */
+export const API_HEADER = 'Swimtrack-Api';
+
 /** One call of the API. The server's checks, the OpenAPI document and the app's client all read this. */
 export interface Endpoint {
   method: 'get' | 'put' | 'post' | 'patch' | 'delete';

@@ -5,6 +5,7 @@ import { queryClient } from '@/data/cache';
 import { useSavedProfiles } from '@/data/swimmers';
 import { useSync } from '@/data/sync';
 import { useStandardsOffline } from '@/data/target-meets';
+import { usePurchaseSync } from '@/features/account/purchases';
 import { UpgradeSheet } from '@/features/account/upgrade-sheet';
 import { keepAppOffline } from '@/platform/offline-shell';
 import { ScreenStack } from '@/shell/screen-stack';
@@ -14,6 +15,7 @@ import { Toasts } from '@/ui/toast';
 /** Loads whatever must be on the device before the signal goes, whether or not it has been opened. */
 function OfflineCopy() {
   useSync();
+  usePurchaseSync();
   useSavedProfiles();
   useStandardsOffline();
   useEffect(() => keepAppOffline(), []);

@@ -1,22 +1,60 @@
-import { signIn, signOut, signUp, type credentials } from '@swimtrack/api/account';
+import { renewSession, signOut, type Session } from '@swimtrack/api/account';
 import { getDefaultStore } from 'jotai';
-import type { z } from 'zod';
 import { keepToken } from '@/platform/session-token';
-import { forgetAccountData } from './cache';
-import { forgetAnswers, request } from './client';
-import { userAtom } from './session';
+import { deviceStorage } from '@/platform/storage';
+import { forgetAccountData, forgetStoredAnswers } from './cache';
+import { forgetAnswers, request, Unreachable } from './client';
+import { forgetPreferences, preferenceAtom } from './preference';
+import { currentUser, lapsedUserAtom, userAtom } from './session';
 
-export async function startSession(mode: 'sign-in' | 'sign-up', body: z.input<typeof credentials>): Promise<void> {
-  const { token, user } = await request(mode === 'sign-up' ? signUp : signIn, { body });
+const store = getDefaultStore();
+
+/** Only the server can remove a browser's cookie, so a sign-out with no signal is finished later. */
+const owesSignOutAtom = preferenceAtom('owes-sign-out', false);
+
+export async function startSession(open: () => Promise<Session>): Promise<void> {
+  // Put off meanwhile, or a sign-out that is still owed could end the new session.
+  const owesSignOut = store.get(owesSignOutAtom);
+  store.set(owesSignOutAtom, false);
+  const { token, user } = await open().catch((error: unknown) => {
+    store.set(owesSignOutAtom, owesSignOut);
+    throw error;
+  });
+  const lapsed = store.get(lapsedUserAtom);
   await keepToken(token);
-  getDefaultStore().set(userAtom, user);
+  if (lapsed && lapsed.id !== user.id) {
+    await forgetStoredAnswers(lapsed.id);
+    forgetPreferences();
+  }
+  store.set(lapsedUserAtom, null);
+  store.set(userAtom, user);
+  deviceStorage.protect();
 }
 
-export async function endSession(userId: string): Promise<void> {
-  // With no signal, the device must still forget the account.
-  await request(signOut, {}).catch(() => null);
-  await keepToken(null);
-  getDefaultStore().set(userAtom, null);
+/** Removes the device's copy of the account, unsent writes included. */
+export async function forgetAccount(userId: string): Promise<void> {
+  forgetPreferences();
   forgetAnswers();
   await forgetAccountData(userId);
+  await keepToken(null);
+}
+
+const isServerTold = () =>
+  request(signOut, {}).then(
+    () => true,
+    (error: unknown) => !(error instanceof Unreachable),
+  );
+
+export async function endSession(userId: string): Promise<void> {
+  const telling = isServerTold();
+  const forgetting = forgetAccount(userId);
+  store.set(owesSignOutAtom, true);
+  await forgetting;
+  if (await telling) store.set(owesSignOutAtom, false);
+}
+
+/** Keeps a session from running out, or finishes a sign-out. */
+export async function settleSession(): Promise<void> {
+  if (currentUser()) await request(renewSession, {}).catch(() => null);
+  else if (store.get(owesSignOutAtom) && (await isServerTold())) store.set(owesSignOutAtom, false);
 }

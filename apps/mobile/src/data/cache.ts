@@ -4,6 +4,7 @@ import { deviceStorage } from '@/platform/storage';
 
 /** Raise when a response changes shape. It discards the offline copy, never unsent writes. */
 const CACHE_VERSION = '1';
+const PREFIX = 'query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -15,13 +16,24 @@ export const queryClient = new QueryClient({
 /** Each query is stored apart and read when first needed, so a relaunch does not wait for a whole squad. */
 export const persister = experimental_createQueryPersister({
   storage: deviceStorage,
-  prefix: 'query',
+  prefix: PREFIX,
   buster: CACHE_VERSION,
   maxAge: Infinity,
 });
 
+async function removeStored(matches: (key: string) => boolean): Promise<void> {
+  await Promise.all((await deviceStorage.keys()).filter(matches).map((key) => deviceStorage.removeItem(key)));
+}
+
+/** Removes the account's stored answers, or those whose path is picked. Unsent writes stay. */
+export function forgetStoredAnswers(userId: string, isPicked: (path: string) => boolean = () => true) {
+  return removeStored((key) => {
+    const [owner, path] = key.startsWith(`${PREFIX}-`) ? JSON.parse(key.slice(PREFIX.length + 1)) : [];
+    return owner === userId && isPicked(path);
+  });
+}
+
 export async function forgetAccountData(userId: string): Promise<void> {
   queryClient.removeQueries({ queryKey: [userId] });
-  const keys = await deviceStorage.keys();
-  await Promise.all(keys.filter((key) => key.includes(userId)).map((key) => deviceStorage.removeItem(key)));
+  await removeStored((key) => key.includes(userId));
 }

@@ -1,12 +1,12 @@
-import { API_BASE, pathOf, type Endpoint, type InputOf, type ResponseOf } from '@swimtrack/api/endpoint';
+import { API_BASE, API_HEADER, pathOf, type Endpoint, type InputOf, type ResponseOf } from '@swimtrack/api/endpoint';
 import { ApiError, errorBody, type ErrorCode } from '@swimtrack/api/errors';
-import { getDefaultStore } from 'jotai';
 import { serverAddress } from '@/platform/server-address';
-import { readToken } from '@/platform/session-token';
-import { noteContact } from './connectivity';
-import { userAtom } from './session';
+import { COOKIES, readToken } from '@/platform/session-token';
+import { startContact } from './connectivity';
+import { currentUser, lapseSession } from './session';
 
-const PATIENCE_MS = 10_000;
+const ANSWER_PATIENCE_MS = 8000;
+const DOWNLOAD_PATIENCE_MS = 60_000;
 
 export class Unreachable extends Error {
   constructor() {
@@ -32,12 +32,13 @@ const REMEMBERED_ANSWERS = 100;
 
 export const forgetAnswers = (): void => lastAnswers.clear();
 
-async function exchange({ method, path, body }: Call, signal: AbortSignal) {
+async function exchange({ method, path, body }: Call, signal: AbortSignal, onAnswer: () => void) {
   const token = await readToken();
   const known = method === 'get' ? lastAnswers.get(path) : undefined;
   const response = await fetch(serverAddress() + API_BASE + path, {
     method: method.toUpperCase(),
     signal,
+    credentials: COOKIES,
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),
       ...(known && { 'If-None-Match': known.etag }),
@@ -45,6 +46,9 @@ async function exchange({ method, path, body }: Call, signal: AbortSignal) {
     },
     body: method === 'get' ? undefined : JSON.stringify(body ?? {}),
   });
+  const isOurs = response.headers.has(API_HEADER);
+  if (response.ok && !isOurs) throw new Unreachable();
+  if (isOurs) onAnswer();
   if (known && response.status === 304) return { json: known.json };
   const json: unknown = await response.json();
   if (!response.ok) return { refusal: errorBody.parse(json).error };
@@ -56,14 +60,18 @@ async function exchange({ method, path, body }: Call, signal: AbortSignal) {
 
 /** Throws `ApiError` when our server refuses, and `Unreachable` when nothing, or something else, answers. */
 export async function send(call: Call): Promise<unknown> {
-  const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), PATIENCE_MS);
-  const answer = await exchange(call, abort.signal).catch(() => null);
+  const [user, noteContact, abort] = [currentUser(), startContact(), new AbortController()];
+  let timer = setTimeout(() => abort.abort(), ANSWER_PATIENCE_MS);
+  const answer = await exchange(call, abort.signal, () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => abort.abort(), DOWNLOAD_PATIENCE_MS);
+  }).catch(() => null);
   clearTimeout(timer);
   noteContact(answer !== null);
   if (!answer) throw new Unreachable();
   if (!answer.refusal) return answer.json;
-  if (answer.refusal.code === 'signed_out') getDefaultStore().set(userAtom, null);
+  // A late refusal of an earlier session says nothing of the present one.
+  if (answer.refusal.code === 'signed_out' && user && user === currentUser()) lapseSession();
   throw new ApiError(answer.refusal.code as ErrorCode, answer.refusal.message);
 }
 

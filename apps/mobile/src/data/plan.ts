@@ -1,12 +1,21 @@
 import { getPlan } from '@swimtrack/api/account';
-import { canAdd, limitReason, type Limit, type Plan } from '@swimtrack/core/plan';
+import { canAdd, limitReason, PLAN_KEPT_MS, type Limit, type Plan } from '@swimtrack/core/plan';
 import { withData, type Loadable } from './loadable';
 import { useApi } from './query';
+import { useIsPast } from './today';
 import { offerUpgrade } from './upgrade-offer';
 
-export function usePlan(): Loadable<Plan> {
+/** `isUnconfirmed`: the device's copy says Premium, and is too old to be believed. */
+export function usePlanStatus() {
   const status = useApi(getPlan, {}, { offline: true });
-  return withData([status], status.data?.plan);
+  const isOld = useIsPast(status.dataUpdatedAt + PLAN_KEPT_MS);
+  return { status, isUnconfirmed: isOld && status.data?.plan === 'premium' };
+}
+
+export function usePlan(): Loadable<Plan> {
+  const { status, isUnconfirmed } = usePlanStatus();
+  if (!isUnconfirmed) return withData([status], status.data?.plan);
+  return withData([status], status.isFetching && !status.error ? undefined : 'free');
 }
 
 /** Gives a check that the plan has room beside what is held. When it has none, the upgrade sheet opens. */

@@ -1,11 +1,15 @@
 import { pathOf, type Endpoint, type InputOf, type Page, type ResponseOf } from '@swimtrack/api/endpoint';
 import { keepPreviousData, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 import type { z } from 'zod';
 import { persister } from './cache';
 import { request } from './client';
 import { useUser } from './session';
 
 const POLL_MS = 10_000;
+
+// A squad's downloads, started all at once on a weak signal, would all run out of time together.
+const fewAtOnce = pLimit(4);
 
 export type ListEndpoint = Endpoint & { response: z.ZodType<Page<unknown>> };
 export type ItemOf<E extends ListEndpoint> = ResponseOf<E>['items'][number];
@@ -86,7 +90,7 @@ export const revisionedQuery = <Value>(
 ) =>
   queryOptions({
     queryKey,
-    queryFn: async () => ({ revision, value: await load() }),
+    queryFn: async () => ({ revision, value: await fewAtOnce(load) }),
     enabled: (query) => query.state.data?.revision !== revision,
     staleTime: 0,
     persister: persister.persisterFn,

@@ -3,7 +3,10 @@ import { focusManager } from '@tanstack/react-query';
 import { getDefaultStore } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { onNetworkChange } from '@/platform/network-changes';
+import { settleSession } from './account';
 import { queryClient } from './cache';
+import { request } from './client';
 import { isOfflineAtom } from './connectivity';
 import { restoreOutbox, sendOutbox } from './outbox';
 import { useApi } from './query';
@@ -16,6 +19,24 @@ export async function refreshEverything(): Promise<void> {
   await queryClient.invalidateQueries();
 }
 
+const checkConnection = () => void request(getHealth, {}).catch(() => null);
+
+function watchConnection(): () => void {
+  const store = getDefaultStore();
+  const foreground = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
+  const stopWatchingNetwork = onNetworkChange(checkConnection);
+  const stopWatchingServer = store.sub(isOfflineAtom, () => {
+    if (!store.get(isOfflineAtom)) void Promise.all([settleSession(), refreshEverything()]);
+  });
+  checkConnection();
+  void settleSession();
+  return () => {
+    foreground.remove();
+    stopWatchingNetwork();
+    stopWatchingServer();
+  };
+}
+
 /** Keeps the device and the server in step for as long as the app runs. */
 export function useSync(): void {
   const userId = useUser()?.id;
@@ -24,16 +45,5 @@ export function useSync(): void {
 
   useEffect(() => void restoreOutbox(userId), [userId]);
   useEffect(() => void sendOutbox(), [lastAnswerAt]);
-
-  useEffect(() => {
-    const store = getDefaultStore();
-    const foreground = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
-    const stopWatching = store.sub(isOfflineAtom, () => {
-      if (!store.get(isOfflineAtom)) void refreshEverything();
-    });
-    return () => {
-      foreground.remove();
-      stopWatching();
-    };
-  }, []);
+  useEffect(() => watchConnection(), []);
 }

@@ -1,14 +1,21 @@
 import { dateOf } from '@swimtrack/core/calendar';
 import { atom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
 
-const todayAtom = atom(dateOf(Date.now()));
+const nowAtom = atom(Date.now());
 
-todayAtom.onMount = (setToday) => {
-  const update = () => setToday(dateOf(Date.now()));
+nowAtom.onMount = (setNow) => {
+  const update = () => setNow(Date.now());
   const timer = setInterval(update, 60_000);
   update();
   return () => clearInterval(timer);
 };
 
+const todayAtom = atom((get) => dateOf(get(nowAtom)));
+
 /** The date to pass to the sport's rules. It moves on at midnight, as a birthday does. */
 export const useToday = (): string => useAtomValue(todayAtom);
+
+/** Whether a moment has passed, to the minute. */
+export const useIsPast = (time: number): boolean =>
+  useAtomValue(useMemo(() => atom((get) => get(nowAtom) > time), [time]));

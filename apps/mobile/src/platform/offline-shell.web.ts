@@ -1,4 +1,12 @@
+async function register(): Promise<void> {
+  const { waiting } = await navigator.serviceWorker.register('/sw.js');
+  if (!waiting) return;
+  // A release that was fetched on an earlier visit takes over now, before anything has been typed.
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+}
+
 export function keepAppOffline(): void {
-  // Browsers offer service workers only on HTTPS and localhost.
-  if (!__DEV__ && 'serviceWorker' in navigator) void navigator.serviceWorker.register('/sw.js');
+  // Browsers offer service workers only on HTTPS and localhost. Without one, the app still works online.
+  if (!__DEV__ && 'serviceWorker' in navigator) register().catch(() => null);
 }

@@ -6,3 +6,6 @@ export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(
 
 export const keepToken = (token: string | null): Promise<void> =>
   token ? SecureStore.setItemAsync(KEY, token) : SecureStore.deleteItemAsync(KEY);
+
+/** A phone would otherwise also keep the web's cookie, outside the keychain. */
+export const COOKIES: RequestCredentials = 'omit';

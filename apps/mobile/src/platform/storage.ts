@@ -7,6 +7,8 @@ export const deviceStorage: DeviceStorage = {
   setItem: (key, value) => store.setItem(key, value),
   removeItem: (key) => store.removeItem(key),
   keys: () => store.getAllKeys(),
+  exclusively: (work) => work(),
+  protect: () => {},
 };
 
 export const preferenceStorage: PreferenceStorage = {
@@ -14,3 +16,5 @@ export const preferenceStorage: PreferenceStorage = {
   setItem: (key, value) => store.setItemSync(key, value),
   removeItem: (key) => void store.removeItemSync(key),
 };
+
+export const preferenceKeys = (): string[] => store.getAllKeysSync();

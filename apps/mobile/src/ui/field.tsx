@@ -1,6 +1,6 @@
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
-import type { ComponentRef, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { Column } from './layout';
 import { Text } from './text';
 import { FONT_FAMILY, radius, space, themedStyles, useColors } from './theme';
@@ -12,10 +12,12 @@ export interface FieldProps extends TextInputProps {
   hint?: string;
   error?: string;
   grow?: boolean;
+  /** An icon button inside the box. */
+  trailing?: ReactNode;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({ label, hideLabel, hint, error, grow, style, ...input }: FieldProps) {
+export function TextField({ label, hideLabel, hint, error, grow, trailing, style, ...input }: FieldProps) {
   const styles = useStyles();
   return (
     <Column gap="xs" grow={grow}>
@@ -24,13 +26,21 @@ export function TextField({ label, hideLabel, hint, error, grow, style, ...input
           {label}
         </Text>
       )}
-      <TextInput
-        aria-label={label}
-        autoCorrect={false}
-        placeholderTextColor={useColors().muted}
-        {...input}
-        style={[styles.input, Boolean(error) && styles.invalid, style]}
-      />
+      <View>
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          placeholderTextColor={useColors().muted}
+          {...input}
+          style={[
+            styles.input,
+            Boolean(error) && styles.invalid,
+            Boolean(trailing) && styles.beforeTrailing,
+            style,
+          ]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
       {(error ?? hint) ? (
         <Text variant="small" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
           {error ?? hint}
@@ -67,5 +77,7 @@ const useStyles = themedStyles((colors) => ({
     fontFamily: FONT_FAMILY,
     fontSize: 16,
   },
+  beforeTrailing: { paddingRight: 48 },
+  trailing: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
   invalid: { borderColor: colors.danger },
 }));

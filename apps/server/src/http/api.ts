@@ -1,5 +1,5 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
-import { API_BASE } from '@swimtrack/api/endpoint';
+import { API_BASE, API_HEADER } from '@swimtrack/api/endpoint';
 import { ApiError } from '@swimtrack/api/errors';
 import { etag } from 'hono/etag';
 import type { ServerContext } from '../context.ts';
@@ -13,6 +13,10 @@ export function createApi(context: ServerContext): OpenAPIHono<ApiEnv> {
     defaultHook: (result) => {
       if (!result.success) throw invalidInput(result.error);
     },
+  });
+  api.use(async (http, next) => {
+    await next();
+    http.res.headers.set(API_HEADER, '1');
   });
   api.get('*', etag());
   api.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', refuseCrossSite(context.settings), limitBody);

@@ -1,26 +1,102 @@
+import type { User } from '@swimtrack/api/account';
+import { getDefaultStore } from 'jotai';
+import Download from 'lucide-react-native/icons/download';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { endSession } from '@/data/account';
-import { usePlan } from '@/data/plan';
+import { outboxAtom } from '@/data/outbox';
 import { useUser } from '@/data/session';
 import { SignedInOnly } from '@/shell/gates';
 import { Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { toast } from '@/ui/toast';
+import { ChangePasswordSheet } from './change-password-sheet';
+import { deleteAccount, downloadMyData } from './data';
+import { PlanCard } from './plan-card';
+import { UnsentChanges } from './unsent-changes';
+import { useAction } from './use-action';
+
+async function askToSignOut({ id }: User) {
+  const unsent = getDefaultStore().get(outboxAtom).length;
+  const question = {
+    title: 'Sign out and lose changes?',
+    message: `${unsent === 1 ? '1 change has' : `${unsent} changes have`} not reached the server. Stay signed in until you have a connection to keep your work.`,
+    action: 'Sign out anyway',
+  };
+  if (unsent === 0 || (await confirm(question))) await endSession(id);
+}
+
+async function askToDelete({ id, email }: User) {
+  const question = {
+    title: 'Delete your account?',
+    message: `This removes ${email} with its saved swimmers, typed times and goals, for good.\n\nA Premium subscription keeps billing until you cancel it in the App Store or Google Play, and cannot move to a new account.`,
+    action: 'Delete for good',
+  };
+  if (!(await confirm(question))) return;
+  await deleteAccount(id);
+  toast('Your account is deleted.');
+}
+
+const report = (action: string) => (error: Error) => toast(`Couldn't ${action}. ${error.message}`);
+const spinnerOf = ({ isPending }: { isPending: boolean }) =>
+  isPending ? <ActivityIndicator aria-label="Working" /> : undefined;
+
+function AccountDetails({ user }: { user: User }) {
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
+  const download = useAction(downloadMyData, report('download your data'));
+  const signOut = useAction(askToSignOut, report('sign out'));
+  const remove = useAction(askToDelete, report('delete your account'));
+  return (
+    <>
+      <PlanCard userId={user.id} />
+      <UnsentChanges />
+      <Section title="Sign-in and data">
+        <Card flush>
+          <ListRow
+            first
+            icon={KeyRound}
+            title="Change password"
+            onPress={() => setIsChangingPassword(true)}
+          />
+          <ListRow
+            icon={Download}
+            title="Download my data"
+            subtitle="Everything stored about this account"
+            trailing={spinnerOf(download)}
+            onPress={() => download.mutate()}
+          />
+          <ListRow
+            icon={LogOut}
+            title="Sign out"
+            subtitle="Clears this device’s saved copy"
+            trailing={spinnerOf(signOut)}
+            onPress={() => signOut.mutate(user)}
+          />
+        </Card>
+      </Section>
+      <Button
+        kind="danger"
+        label="Delete account"
+        busy={remove.isPending}
+        onPress={() => remove.mutate(user)}
+      />
+      {isChangingPassword && <ChangePasswordSheet onClose={() => setIsChangingPassword(false)} />}
+    </>
+  );
+}
 
 export function AccountScreen() {
   const user = useUser();
-  const plan = usePlan().data;
   return (
-    <Screen title="Account" back="/" narrow>
+    <Screen title="Account" subtitle={user?.email} back="/" narrow>
       <SignedInOnly reason="An account keeps your swimmers, standards and goals on every device.">
-        {user && (
-          <>
-            <Card flush>
-              <ListRow first title={user.email} subtitle={plan === 'premium' ? 'Premium' : 'Free plan'} />
-            </Card>
-            <Button kind="secondary" label="Sign out" onPress={() => endSession(user.id)} />
-          </>
-        )}
+        {user && <AccountDetails user={user} />}
       </SignedInOnly>
     </Screen>
   );

@@ -1,56 +1,84 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { credentials } from '@swimtrack/api/account';
-import { ApiError } from '@swimtrack/api/errors';
+import * as api from '@swimtrack/api/account';
 import { router } from 'expo-router';
+import { useAtomValue } from 'jotai';
 import { useForm } from 'react-hook-form';
-import { startSession } from '@/data/account';
+import { lapsedUserAtom } from '@/data/session';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
-import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { signIn, signUp } from './data';
+import { Failure } from './failure';
+import { EmailField, NewPasswordField, PasswordField } from './fields';
+import { useAction } from './use-action';
 
-function CredentialsScreen({ mode }: { mode: 'sign-in' | 'sign-up' }) {
-  const isNew = mode === 'sign-up';
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(credentials),
-    defaultValues: { email: '', password: '' },
+const MODES = {
+  signIn: {
+    title: 'Sign in',
+    action: 'Sign in',
+    schema: api.signIn.body,
+    send: signIn,
+    Password: PasswordField,
+    other: { label: 'Create an account', href: '/sign-up' },
+  },
+  signUp: {
+    title: 'Create an account',
+    action: 'Create account',
+    schema: api.signUp.body,
+    send: signUp,
+    Password: NewPasswordField,
+    other: { label: 'I already have an account', href: '/sign-in' },
+  },
+} as const;
+
+function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
+  const { title, action, schema, send, Password, other } = MODES[mode];
+  const lapsedEmail = useAtomValue(lapsedUserAtom)?.email ?? '';
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { email: mode === 'signIn' ? lapsedEmail : '', password: '' },
   });
-  const submit = handleSubmit(async (values) => {
-    try {
-      await startSession(mode, values);
-      goBack('/swimmers');
-    } catch (error) {
-      setError('root', { message: error instanceof ApiError ? error.message : "Can't sign in, try again" });
-    }
-  });
+  const { mutate, isPending, error } = useAction(send);
+  const submit = handleSubmit(
+    (values) => isPending || mutate(values, { onSuccess: () => goBack('/swimmers') }),
+  );
+
   return (
-    <Screen title={isNew ? 'Create an account' : 'Sign in'} back="/" narrow>
+    <Screen title={title} back="/" narrow>
+      <Text tone="muted">
+        Keep your swimmers, standards and goals on every device, even at a pool with no signal.
+      </Text>
       <FormField
         control={control}
         name="email"
         label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
+        as={EmailField}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
       />
       <FormField
         control={control}
         name="password"
         label="Password"
-        secureTextEntry
-        autoComplete={isNew ? 'new-password' : 'current-password'}
+        as={Password}
         onSubmitEditing={() => submit()}
       />
-      {formState.errors.root && <Notice tone="danger">{formState.errors.root.message}</Notice>}
-      <Button label={isNew ? 'Create account' : 'Sign in'} busy={formState.isSubmitting} onPress={submit} />
-      <Button
-        kind="quiet"
-        label={isNew ? 'I already have an account' : 'Create an account'}
-        onPress={() => router.replace(isNew ? '/sign-in' : '/sign-up')}
-      />
+      {mode === 'signUp' && (
+        <Text variant="small" tone="muted">
+          Accounts are for people aged 13 and over. For a younger swimmer, a parent or guardian holds the
+          account.
+        </Text>
+      )}
+      <Failure error={error} unreachable="Can't sign in, try again" />
+      <Button label={action} busy={isPending} onPress={submit} />
+      <Button kind="secondary" label={other.label} onPress={() => router.replace(other.href)} />
+      {mode === 'signIn' && (
+        <Button kind="quiet" label="Forgot password?" onPress={() => router.push('/forgot-password')} />
+      )}
     </Screen>
   );
 }
 
-export const SignInScreen = () => <CredentialsScreen mode="sign-in" />;
-export const SignUpScreen = () => <CredentialsScreen mode="sign-up" />;
+export const SignInScreen = () => <CredentialsScreen mode="signIn" />;
+export const SignUpScreen = () => <CredentialsScreen mode="signUp" />;

@@ -1,14 +1,58 @@
+import { limitOf } from '@swimtrack/core/plan';
 import { useAtom } from 'jotai';
+import Check from 'lucide-react-native/icons/check';
+import { usePlanStatus } from '@/data/plan';
+import { useUser } from '@/data/session';
 import { upgradeReasonAtom } from '@/data/upgrade-offer';
+import { askToSignIn } from '@/shell/gates';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import { Checkout } from './checkout';
+
+const BENEFITS = [
+  'Unlimited saved swimmers and goals',
+  `Up to ${limitOf('comparedSwimmers', 'premium')} swimmers side by side`,
+  'Several standards checked at once',
+  'Rankings by level, age group and event',
+  'Full team rosters and team records',
+  'IMX goal plans as PDF',
+];
+
+function NextStep({ onDone }: { onDone: () => void }) {
+  const user = useUser();
+  const { isUnconfirmed } = usePlanStatus();
+  if (isUnconfirmed)
+    return <Notice>Your Premium has not been confirmed for 3 days. Connect to get it back.</Notice>;
+  if (user) return <Checkout userId={user.id} onPremium={onDone} />;
+  const signIn = () => {
+    onDone();
+    askToSignIn();
+  };
+  return <Button label="Sign in to upgrade" onPress={signIn} />;
+}
 
 export function UpgradeSheet() {
   const [reason, setReason] = useAtom(upgradeReasonAtom);
+  const { success } = useColors();
   if (!reason) return null;
+  const close = () => setReason(null);
   return (
-    <Sheet title="Upgrade to Premium" onClose={() => setReason(null)}>
+    <Sheet title="Upgrade to Premium" onClose={close}>
       <Text>{reason}</Text>
+      <Card>
+        {BENEFITS.map((benefit) => (
+          <Row key={benefit}>
+            <Check size={18} color={success} />
+            <Text grow>{benefit}</Text>
+          </Row>
+        ))}
+      </Card>
+      <NextStep onDone={close} />
     </Sheet>
   );
 }

@@ -56,7 +56,7 @@ export const accountRoutes = [
 
   route(api.renewSession, async (request) => {
     await extendSession(request, request.http);
-    return request.user;
+    return DONE;
   }),
 
   route(api.requestPasswordReset, async ({ accounts, settings, body: { email }, http }) => {

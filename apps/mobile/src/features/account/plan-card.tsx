@@ -1,0 +1,90 @@
+import { dateOf, formatDate } from '@swimtrack/core/calendar';
+import { limitOf } from '@swimtrack/core/plan';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { ActivityIndicator, Linking } from 'react-native';
+import { usePlanStatus } from '@/data/plan';
+import { offerUpgrade } from '@/data/upgrade-offer';
+import type { PurchaseService } from '@/platform/purchases/purchase-service';
+import { Loaded } from '@/shell/loaded';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { NOTHING_TO_RESTORE, restorePurchases, useShop } from './purchases';
+import { useAction } from './use-action';
+
+const FREE_LIMITS = `${limitOf('savedSwimmers', 'free')} saved swimmers, ${limitOf('activeGoals', 'free')} active goals, and every standard, record and calculator.`;
+
+function StoreRows({
+  service,
+  userId,
+  isPremium,
+}: {
+  service: PurchaseService;
+  userId: string;
+  isPremium: boolean;
+}) {
+  const restore = useAction(
+    async () =>
+      toast((await restorePurchases(service, userId)) ? 'Premium is restored.' : NOTHING_TO_RESTORE),
+    ({ message }) => toast(`Couldn't restore purchases. ${message}`),
+  );
+  const { manageUrl } = service;
+  return (
+    <Card flush>
+      <ListRow
+        first
+        icon={RotateCcw}
+        title="Restore purchases"
+        trailing={restore.isPending ? <ActivityIndicator aria-label="Working" /> : undefined}
+        onPress={() => restore.mutate()}
+      />
+      {isPremium && manageUrl && (
+        <ListRow
+          icon={CreditCard}
+          title="Manage subscription"
+          onPress={() => void Linking.openURL(manageUrl)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function PlanCard({ userId }: { userId: string }) {
+  const { status, isUnconfirmed } = usePlanStatus();
+  const service = useShop().data?.service;
+  return (
+    <Loaded from={status}>
+      {({ premiumExpires }) => (
+        <>
+          {premiumExpires ? (
+            <Card tone="accent">
+              <Text variant="figure" tone="onAccent">
+                Premium
+              </Text>
+              <Text tone="onAccent">
+                {isUnconfirmed
+                  ? 'Paused until you next have a connection'
+                  : `Active until ${formatDate(dateOf(Date.parse(premiumExpires)))}`}
+              </Text>
+            </Card>
+          ) : (
+            <Card>
+              <Text variant="figure">Free plan</Text>
+              <Text tone="muted">{FREE_LIMITS}</Text>
+              <Button
+                icon={Sparkles}
+                label="Upgrade"
+                onPress={() => offerUpgrade('For big families, coaches and whole squads.')}
+              />
+            </Card>
+          )}
+          {service && <StoreRows service={service} userId={userId} isPremium={premiumExpires !== null} />}
+        </>
+      )}
+    </Loaded>
+  );
+}
