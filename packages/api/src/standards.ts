@@ -32,6 +32,7 @@ const times = z.array(
 const publicationSummary = publicationFacts.extend({
   courses: z.array(field.course),
   ageBands: z.array(ageBand),
+  hasRelays: z.boolean(),
   /** Changes whenever the publication's facts or times do. */
   revision: z.string(),
 });

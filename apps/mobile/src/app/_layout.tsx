@@ -7,6 +7,7 @@ import { useSync } from '@/data/sync';
 import { useStandardsOffline } from '@/data/target-meets';
 import { usePurchaseSync } from '@/features/account/purchases';
 import { UpgradeSheet } from '@/features/account/upgrade-sheet';
+import { useImportedPointsRows } from '@/features/points/data';
 import { keepAppOffline } from '@/platform/offline-shell';
 import { ScreenStack } from '@/shell/screen-stack';
 import { ConfirmSheet } from '@/ui/confirm';
@@ -18,6 +19,7 @@ function OfflineCopy() {
   usePurchaseSync();
   useSavedProfiles();
   useStandardsOffline();
+  useImportedPointsRows();
   useEffect(() => keepAppOffline(), []);
   return null;
 }

@@ -27,5 +27,3 @@ export const feedPointsRow = z
     path: ['year'],
     error: 'Only a World Aquatics row has a year',
   });
-
-export type FeedPointsRow = z.output<typeof feedPointsRow>;

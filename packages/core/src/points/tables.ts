@@ -1,9 +1,7 @@
-import { yearOf } from '../calendar.ts';
 import type { Course } from '../event.ts';
-import { seasonOf } from '../season.ts';
 import type { EventSex } from '../sex.ts';
 import { BUNDLED_POINTS_ROWS } from './bundled.ts';
-import type { PointsKind, PointsRow } from './row.ts';
+import { aquaticsYearOf, scoredAge, type PointsKind, type PointsRow } from './row.ts';
 
 export interface Race {
   event: string;
@@ -19,13 +17,6 @@ export interface PointsTables {
   imx: (race: Race, age: number) => PointsRow | undefined;
 }
 
-/** Younger and older swimmers are scored as the nearest of these ages. */
-export const POWER_AGES = { min: 9, max: 18 };
-
-/** A long course table holds for a calendar year, a short course one from 1 September. */
-export const aquaticsYearOf = (date: string, course: Course): number =>
-  yearOf(course === 'LCM' ? date : seasonOf(date));
-
 const keyOf = (kind: PointsKind, { event, course, sex }: Race) => kind + course + sex + event;
 
 function nearestYear(rows: PointsRow[], year: number) {
@@ -37,11 +28,10 @@ function nearestYear(rows: PointsRow[], year: number) {
 }
 
 function forAge(rows: PointsRow[], age: number) {
-  const scoredAge = Math.min(Math.max(age, POWER_AGES.min), POWER_AGES.max);
   return (
     rows.find((row) => row.age === age && row.source === 'imported') ??
-    rows.find((row) => row.age === scoredAge && row.source === 'imported') ??
-    rows.find((row) => row.age === scoredAge || row.age === null)
+    rows.find((row) => row.age === scoredAge(age) && row.source === 'imported') ??
+    rows.find((row) => row.age === scoredAge(age) || row.age === null)
   );
 }
 

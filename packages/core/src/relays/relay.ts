@@ -57,3 +57,11 @@ export const withLock = (locks: readonly RelayLock[], lock: RelayLock): RelayLoc
   ),
   lock,
 ];
+
+const ADULT_AGE = 19;
+
+/** The age whose cuts a relay is held to. An open relay goes by the oldest swimmer available for it. */
+export function relayAge({ ageMax }: RelayRace, available: readonly RelaySwimmer[]): number {
+  const ages = available.map(({ age }) => age ?? ADULT_AGE);
+  return ageMax ?? (ages.length > 0 ? Math.max(...ages) : ADULT_AGE);
+}

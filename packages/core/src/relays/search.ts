@@ -23,7 +23,11 @@ export function searchRelays<S extends RelaySwimmer>(
   room: Room,
   cutCs: number,
 ): Lineup<S>[] {
-  function fastestPlan([own, ...later]: RelayOptions<S>[], impliedSoFar: SwimmerSet, cutsNeeded: number) {
+  function fastestPlan(
+    [own, ...later]: RelayOptions<S>[],
+    impliedSoFar: SwimmerSet,
+    cutsNeeded: number,
+  ): Lineup<S>[] | null {
     if (!own) return [];
     let best: Lineup<S>[] | null = null;
     for (const lineup of own.lineups) {
@@ -47,7 +51,7 @@ export function searchRelays<S extends RelaySwimmer>(
         return { ...relay, lineups: relay.lineups.filter(stillOpen) };
       });
 
-      const rest: Lineup<S>[] | null = fastestPlan(remaining, implied, cutsLeft);
+      const rest = fastestPlan(remaining, implied, cutsLeft);
       if (rest && (!best || isFaster([lineup, ...rest], best))) best = [lineup, ...rest];
     }
     return best;

@@ -31,6 +31,7 @@ export const createStandards: Migration = async (schema, { text }) => {
     .addColumn('ageMax', 'integer')
     .addColumn('bundled', 'integer', (column) => column.notNull())
     .addColumn('timesDigest', text, (column) => column.notNull())
+    .addColumn('hasRelays', 'integer', (column) => column.notNull())
     .addColumn('times', text, (column) => column.notNull())
     .execute();
   await schema.createIndex('standardSetsByPublication').on('standardSets').column('publicationId').execute();

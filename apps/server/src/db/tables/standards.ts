@@ -13,6 +13,7 @@ export interface StandardTables {
       /** JSON, since a set's times are only ever read together. */
       times: string;
       timesDigest: string;
+      hasRelays: number;
     };
   savedStandards: { userId: string; setId: string; addedAt: string };
   loadedBundle: { digest: string };

@@ -18,6 +18,7 @@ function summarise({ bundled, ...facts }: Tables['publications'], sets: SetScope
     confirmed: facts.confirmed === 1,
     courses: COURSES.filter((course) => sets.some((set) => set.course === course)),
     ageBands: [...bands.values()].sort(compareBands),
+    hasRelays: sets.some((set) => set.hasRelays === 1),
     revision: digestOf([facts, tables]),
   };
 }
@@ -26,7 +27,7 @@ export async function listSummaries(db: Db): Promise<PublicationSummary[]> {
   const publications = await db.selectFrom('publications').selectAll().orderBy('id').execute();
   const sets = await db
     .selectFrom('standardSets')
-    .select(['id', 'publicationId', 'course', 'sex', 'ageMin', 'ageMax', 'timesDigest'])
+    .select(['id', 'publicationId', 'course', 'sex', 'ageMin', 'ageMax', 'timesDigest', 'hasRelays'])
     .orderBy('id')
     .execute();
   const setsOf = Map.groupBy(sets, (set) => set.publicationId);

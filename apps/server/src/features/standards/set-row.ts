@@ -1,5 +1,5 @@
 import { bandName, type AgeBand } from '@swimtrack/core/age-group';
-import { compareEvents } from '@swimtrack/core/event';
+import { compareEvents, isRelay } from '@swimtrack/core/event';
 import { slugOf } from '@swimtrack/core/names';
 import type { StandardTime } from '@swimtrack/core/standards/publication';
 import type { Tables } from '../../db/tables.ts';
@@ -15,7 +15,9 @@ export const setIdOf = (scope: SetScope): string =>
   `${scope.publicationId}-${slugOf(`${scope.course} ${scope.sex} ${bandName(scope)}`)}`;
 
 /** Of two times for one event and level, the later stands. */
-export function timesColumns(given: readonly GivenTime[]): Pick<SetRow, 'times' | 'timesDigest'> {
+export function timesColumns(
+  given: readonly GivenTime[],
+): Pick<SetRow, 'times' | 'timesDigest' | 'hasRelays'> {
   const times = new Map<string, StandardTime>();
   for (const { event, level, timeCs, ceilingCs = null } of given) {
     times.set(`${event} ${level}`, { event, level, timeCs, ceilingCs });
@@ -23,7 +25,11 @@ export function timesColumns(given: readonly GivenTime[]): Pick<SetRow, 'times' 
   const json = JSON.stringify(
     [...times.values()].sort((a, b) => compareEvents(a.event, b.event) || b.timeCs - a.timeCs),
   );
-  return { times: json, timesDigest: digestOf(json) };
+  return {
+    times: json,
+    timesDigest: digestOf(json),
+    hasRelays: Number(given.some(({ event }) => isRelay(event))),
+  };
 }
 
 /** Whether some swimmer would fall in both sets. */

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { BestsTab } from '@/features/bests/bests-tab';
+import { ImxTab } from '@/features/imx/imx-tab';
 import { MeetsTab } from '@/features/meets/meets-tab';
 import { RankingsTab } from '@/features/rankings/rankings-tab';
 import { usePullToRefresh } from '@/shell/screen';
@@ -18,12 +19,9 @@ interface ProfileTab {
 
 const TABS: [ProfileTab, ...ProfileTab[]] = [
   { value: 'bests', label: 'Bests', Content: BestsTab },
-
   { value: 'meets', label: 'Meets', Content: MeetsTab, scrollsItself: true },
-
   { value: 'rankings', label: 'Rankings', Content: RankingsTab },
-
-  // imx
+  { value: 'imx', label: 'IMX', Content: ImxTab },
 ];
 
 interface ProfileTabsProps {

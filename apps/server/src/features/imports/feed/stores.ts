@@ -1,4 +1,5 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
+import { storePointsRows } from '../../points/store.ts';
 import { storeOfficialRanks } from '../../rankings/official-ranks.ts';
 import { storeRecords } from '../../records/store.ts';
 import { storeStandards } from '../../standards/store.ts';
@@ -16,6 +17,7 @@ const FEED_STORES: FeedStore[] = [
   storeMeets,
   storeStandards,
   storeRecords,
+  storePointsRows,
   storeOfficialRanks,
 ];
 

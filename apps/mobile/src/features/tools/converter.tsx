@@ -1,0 +1,134 @@
+import {
+  ALTITUDE_BANDS_FEET,
+  altitudeAllowanceCs,
+  convertTime,
+  type Conversion,
+} from '@swimtrack/core/conversion/convert';
+import { COURSES, eventName, pairedEvent, type Course } from '@swimtrack/core/event';
+import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { useAtom } from 'jotai';
+import { useState } from 'react';
+import { preferenceAtom } from '@/data/preference';
+import { AnswerCard } from '@/features/points/answer-card';
+import { useCalculatorChoices } from '@/features/points/calculator-choices';
+import { EventChip, SexChip } from '@/features/points/choice-chips';
+import { LiveTimeField } from '@/features/points/live-time-field';
+import { Card } from '@/ui/card';
+import { plainChoices, SelectChip, type ChoiceProps } from '@/ui/chip';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Segmented } from '@/ui/segmented';
+import { Text, Time } from '@/ui/text';
+
+const METHODS = [
+  { value: 'colorado', label: 'Colorado', detail: 'Colorado Timing factors, as most clubs use' },
+  { value: 'ncaa', label: 'NCAA', detail: 'The 2025-27 rules book' },
+  { value: 'ncaa-d1', label: 'NCAA Division I', detail: '2025-26, between SCM and yards only' },
+] as const;
+
+const feet = (value: number) => value.toLocaleString('en-US');
+
+const ALTITUDES = [
+  { value: 0, label: 'No altitude' },
+  ...ALTITUDE_BANDS_FEET.map((value, index) => {
+    const next = ALTITUDE_BANDS_FEET[index + 1];
+    return { value, label: next ? `${feet(value)}–${feet(next - 1)} ft` : `Above ${feet(value - 1)} ft` };
+  }),
+];
+
+const optionsAtom = preferenceAtom<Pick<Conversion, 'from' | 'to' | 'method'>>('converter', {
+  from: 'SCY',
+  to: 'LCM',
+  method: 'colorado',
+});
+
+const raceName = (event: string, course: Course) => `${eventName(pairedEvent(event, course))} ${course}`;
+
+function answerTo(timeCs: number | null, conversion: Conversion) {
+  if (timeCs === null) return { answer: null, detail: 'Type a time to convert it' };
+  const result = convertTime(timeCs, conversion);
+  if ('problem' in result) {
+    const detail =
+      result.problem === 'no-factor'
+        ? 'This method has no factor for this event in these courses'
+        : 'That time is out of range for this event';
+    return { answer: null, detail };
+  }
+  const allowanceCs = altitudeAllowanceCs(conversion);
+  const altitude =
+    allowanceCs > 0
+      ? `, less ${formatTime(allowanceCs)} for altitude`
+      : ', with no altitude allowance at this distance';
+  const origin = `From ${formatTime(timeCs)} in ${raceName(conversion.event, conversion.from)}`;
+  return { answer: formatTime(result.timeCs), detail: conversion.elevationFeet ? origin + altitude : origin };
+}
+
+function CourseChoice(props: Omit<ChoiceProps<Course>, 'options'>) {
+  return (
+    <Column gap="xs" grow>
+      <Text variant="small" bold>
+        {props.label}
+      </Text>
+      <Segmented {...props} options={plainChoices(COURSES)} />
+    </Column>
+  );
+}
+
+function OtherCourses({ timeCs, conversion }: { timeCs: number; conversion: Conversion }) {
+  return COURSES.filter((course) => course !== conversion.from && course !== conversion.to).map((to) => {
+    const result = convertTime(timeCs, { ...conversion, to });
+    if ('problem' in result) return null;
+    return (
+      <Card key={to} flush>
+        <ListRow
+          first
+          title={raceName(conversion.event, to)}
+          subtitle="Estimate"
+          trailing={<Time variant="figure" cs={result.timeCs} />}
+        />
+      </Card>
+    );
+  });
+}
+
+export function Converter() {
+  const [options, setOptions] = useAtom(optionsAtom);
+  const { from, to, method } = options;
+  const { event, sex, choose } = useCalculatorChoices([from]);
+  // Not remembered: one mountain meet should not shorten every later conversion.
+  const [elevationFeet, setElevationFeet] = useState(0);
+  const [time, setTime] = useState('');
+  const conversion = { event, from, to, method, sex, elevationFeet };
+
+  const timeCs = parseTypedTime(time);
+  const convertFrom = (course: Course) => setOptions({ method, from: course, to: course === to ? from : to });
+
+  return (
+    <>
+      <AnswerCard caption={raceName(event, to)} unit="estimate" {...answerTo(timeCs, conversion)} />
+      <LiveTimeField label="Time" value={time} onChangeText={setTime} />
+      <Row gap="md">
+        <CourseChoice label="From" value={from} onChange={convertFrom} />
+        <CourseChoice label="To" value={to} onChange={(course) => setOptions({ ...options, to: course })} />
+      </Row>
+      <Row wrap>
+        <EventChip course={from} value={event} onChange={(value) => choose({ event: value })} />
+        <SelectChip
+          label="Method"
+          options={METHODS}
+          value={method}
+          onChange={(value) => setOptions({ ...options, method: value })}
+        />
+        {method !== 'colorado' && <SexChip value={sex} onChange={(value) => choose({ sex: value })} />}
+        <SelectChip label="Altitude" options={ALTITUDES} value={elevationFeet} onChange={setElevationFeet} />
+      </Row>
+      {timeCs !== null && <OtherCourses timeCs={timeCs} conversion={conversion} />}
+      <Text variant="small" tone="muted">
+        A converted time never earns a cut.
+        {method !== 'colorado' &&
+          to !== 'SCY' &&
+          ' The NCAA only converts to yards, so this runs its factors backwards.'}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { network } from '../../../test/mock-api';
+import { renderApp } from '../../../test/render-app';
+
+async function openOffline(url) {
+  network.isUp = false;
+  await renderApp(url, { signedIn: false });
+}
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('points are answered signed out and offline, and only a finished mistake is objected to', async () => {
+  await openOffline('/tools/fina-points');
+  await type('Base time', '4700');
+  await type('Time', '1:0');
+  expect(screen.queryByText(/^Type a time such as/)).toBeNull();
+  await type('Time', '1:75');
+  expect(screen.getByText(/^Type a time such as/)).toBeOnTheScreen();
+  await type('Time', '52');
+  expect(screen.getByText('738')).toBeOnTheScreen();
+});
+
+test('typed swimmers make a relay once there are four, and a bad time is not saved', async () => {
+  await openOffline('/tools/relays');
+  await fireEvent.press(screen.getByRole('tab', { name: 'Free' }));
+  await press('Add a swimmer');
+  await type('Name', 'Ada');
+  await type('50 Free SCY', '30.123');
+  await press('Save and add another');
+  expect(await screen.findByText(/^Type a time such as/)).toBeOnTheScreen();
+
+  for (const [name, time] of Object.entries({ Ada: '3000', Bo: '31.00', Cleo: '32', Dot: '33.5' })) {
+    expect(screen.getByText('Need 4 swimmers with times')).toBeOnTheScreen();
+    await type('Name', name);
+    await type('50 Free SCY', time);
+    await press('Save and add another');
+  }
+  expect(await screen.findByText('2:06.50')).toBeOnTheScreen();
+});
