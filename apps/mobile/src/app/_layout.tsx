@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { queryClient } from '@/data/cache';
+import { useStoredGoals } from '@/data/goals';
 import { useSavedProfiles } from '@/data/swimmers';
 import { useSync } from '@/data/sync';
 import { useStandardsOffline } from '@/data/target-meets';
@@ -18,6 +19,7 @@ function OfflineCopy() {
   useSync();
   usePurchaseSync();
   useSavedProfiles();
+  useStoredGoals();
   useStandardsOffline();
   useImportedPointsRows();
   useEffect(() => keepAppOffline(), []);

@@ -29,6 +29,9 @@ const light = {
 
 export type Colors = typeof light;
 
+/** For what is printed or shared, whatever the screen is showing. */
+export const LIGHT_COLORS = light;
+
 const dark: Colors = {
   background: '#0A1421',
   surface: '#142233',

@@ -1,0 +1,1 @@
+export { ImxPlanScreen as default } from '@/features/goals/imx/imx-plan-screen';

@@ -1,0 +1,1 @@
+export { NewTimeGoalScreen as default } from '@/features/goals/time/new-time-goal-screen';

@@ -1,0 +1,54 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { mockApi, network, page } from '../../../test/mock-api';
+import { renderApp } from '../../../test/render-app';
+
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///plan.pdf' })) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const SWIMMER = {
+  ...{ id: 'zoe', swimmerId: 'zoe', name: 'Zoë <b>Łęcka', sex: 'F', birthYear: 2014, ageGroup: '11-12', revision: 0 },
+  ...{ teamId: null, teamName: null, lsc: null, zone: null },
+  ...{ addedAt: '2027-01-01T00:00:00.000Z', isPrivate: true, enteredBirthday: '2014-06-01' },
+};
+
+beforeEach(() => mockApi('get', '/users/me/savedSwimmers', page([SWIMMER])));
+
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+
+test('a time goal made with no signal starts from a typed time and must be faster than it', async () => {
+  await renderApp('/goals/new');
+  await type('Starting time', '3200');
+  network.isUp = false;
+  await press('A time', 'tab');
+  await type('Target time', '32.50');
+  await press('Save goal');
+  expect(await screen.findByText('The target must be faster than the starting time, 32.00')).toBeOnTheScreen();
+
+  await press('A drop', 'tab');
+  await type('Drop', '2.5');
+  await press('percent', 'tab');
+  await press('Save goal');
+  expect(await screen.findByText('Target 31.20')).toBeOnTheScreen();
+  expect(screen.getByText('0.80 to go, about 0.40 a length')).toBeOnTheScreen();
+});
+
+test('an IMX plan is printed with the name as text, and shared', async () => {
+  mockApi('put', '/users/me/imxGoals/:id', async ({ request }) => {
+    const goal = await request.json();
+    mockApi('get', '/users/me/imxGoals', page([goal]));
+    return goal;
+  });
+  await renderApp('/goals/imx', { premium: true });
+  await type('Target score', '2000');
+  const needed = (await screen.findByLabelText('Needed 500 Free time')).props.value;
+  await press('Save goal');
+  await press('Export PDF');
+
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///plan.pdf', expect.anything()));
+  const { html } = printToFileAsync.mock.calls[0][0];
+  for (const text of ['>2000<', '>500 Free<', `>${needed}<`, 'Zoë &#60;b&#62;Łęcka']) expect(html).toContain(text);
+  expect(html).not.toContain('<b>');
+});

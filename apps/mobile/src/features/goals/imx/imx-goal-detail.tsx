@@ -1,0 +1,57 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import { useState } from 'react';
+import { usePlan } from '@/data/plan';
+import { useToday } from '@/data/today';
+import { offerUpgrade } from '@/data/upgrade-offer';
+import { sharePdf } from '@/platform/pdf/share-pdf';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import type { TrackedImxGoal } from '../data';
+import { planPage } from './plan-page';
+import { planRows } from './plan-rows';
+
+export function ImxGoalDetail({ goal }: { goal: TrackedImxGoal }) {
+  const today = useToday();
+  const isPremium = usePlan().data === 'premium';
+  const [isExporting, setExporting] = useState(false);
+
+  async function exportPlan() {
+    if (!isPremium) return offerUpgrade('Premium prints an IMX plan to pin on the wall.');
+    setExporting(true);
+    await sharePdf(`IMX plan - ${goal.profile.swimmer.name}`, planPage(goal, today)).catch(() =>
+      toast("Couldn't make the PDF. Try again."),
+    );
+    setExporting(false);
+  }
+
+  return (
+    <Section title="Times needed">
+      <Card flush>
+        {planRows(goal).map(({ name, best, bestPoints, needed, points, isDone, left }, index) => (
+          <ListRow
+            key={name}
+            first={index === 0}
+            title={name}
+            subtitle={bestPoints === null ? `${points} pts needed` : `${best} now · ${bestPoints} of ${points} pts`}
+            trailing={
+              <Column gap="none" style={{ alignItems: 'flex-end' }}>
+                <Text variant="heading">{needed}</Text>
+                <Text variant="small" tone={isDone ? 'success' : 'muted'}>
+                  {left}
+                </Text>
+              </Column>
+            }
+          />
+        ))}
+      </Card>
+      <Text variant="small" tone="muted">
+        Counts {goal.course} swims made at age {goal.age} in {goal.season}. Points are unofficial.
+      </Text>
+      <Button icon={FileDown} label="Export PDF" busy={isExporting} onPress={exportPlan} />
+    </Section>
+  );
+}

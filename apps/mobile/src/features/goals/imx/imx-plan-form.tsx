@@ -1,0 +1,133 @@
+import { eventName } from '@swimtrack/core/event';
+import {
+  imxScoreOfPlan,
+  imxScoreSoFar,
+  imxTargetProblem,
+  neededTimesProblem,
+  planImx,
+  type NeededTimes,
+} from '@swimtrack/core/goals/imx-goal';
+import type { ImxPeriod } from '@swimtrack/core/points/imx';
+import type { PointsTables } from '@swimtrack/core/points/tables';
+import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { competitorOf } from '@/data/standards';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { goBack } from '@/shell/screen';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { TextField, TimeField } from '@/ui/field';
+import { Column, Row, Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { draftImxGoal, saveImxGoal, useHasRoomForGoal, type TrackedGoal, type TrackedImxGoal } from '../data';
+import { goalLink } from '../describe';
+
+interface ImxPlanFormProps {
+  profile: SwimmerProfile;
+  tables: PointsTables;
+  goals: TrackedGoal[];
+  period: ImxPeriod;
+  earlier?: TrackedImxGoal;
+}
+
+const asTexts = (times: NeededTimes = {}) =>
+  Object.fromEntries(Object.entries(times).map(([event, timeCs]) => [event, formatTime(timeCs)]));
+
+const asTimes = (texts: Record<string, string>): NeededTimes =>
+  Object.fromEntries(
+    Object.entries(texts).flatMap(([event, text]) => {
+      const timeCs = parseTypedTime(text);
+      return timeCs ? [[event, timeCs]] : [];
+    }),
+  );
+
+export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlanFormProps) {
+  const hasRoom = useHasRoomForGoal(goals);
+  const [targetText, setTargetText] = useState(String(earlier?.targetScore ?? ''));
+  const [editedTexts, setEditedTexts] = useState(asTexts(earlier?.neededTimes));
+  const [isSaving, setSaving] = useState(false);
+
+  const soFar = imxScoreSoFar(tables, period, competitorOf(profile));
+  const baselineScore = earlier?.baselineScore ?? soFar.subtotal;
+  const targetScore = Number(targetText.replace(/\D/g, ''));
+  const tooLow = imxTargetProblem(targetScore, baselineScore);
+  const proposal = tooLow ? { problem: tooLow } : planImx(soFar, targetScore);
+  const texts = { ...('neededTimes' in proposal && asTexts(proposal.neededTimes)), ...editedTexts };
+  const neededTimes = asTimes(texts);
+  const plan = imxScoreOfPlan(tables, period, profile.swimmer.sex, neededTimes);
+  const planProblem = neededTimesProblem(plan, targetScore);
+
+  function changeTarget(text: string) {
+    setTargetText(text);
+    setEditedTexts({});
+  }
+
+  function adoptTotal() {
+    setEditedTexts(texts);
+    setTargetText(String(plan.total));
+  }
+
+  async function save() {
+    const goal = draftImxGoal({ ...period, targetScore, baselineScore, neededTimes }, profile, tables, earlier);
+    if (!hasRoom(goal.status, earlier?.status)) return;
+    setSaving(true);
+    await saveImxGoal(goal).finally(() => setSaving(false));
+    if (earlier) goBack(goalLink(goal.id));
+    else router.replace(goalLink(goal.id));
+  }
+
+  const missing = soFar.missing.map(eventName).join(', ');
+  return (
+    <>
+      <TextField
+        label="Target score"
+        inputMode="numeric"
+        maxLength={5}
+        hint={`${soFar.subtotal} points so far in ${period.season}${missing && `. Still to swim at this age: ${missing}`}.`}
+        error={targetText.length >= 4 && 'problem' in proposal ? proposal.problem : undefined}
+        value={targetText}
+        onChangeText={changeTarget}
+      />
+      {'neededTimes' in proposal && (
+        <Section title="Times that reach it">
+          <Card>
+            {soFar.events.map(({ event, timeCs, points }, index) => (
+              <Row key={event}>
+                <Column gap="none" grow>
+                  <Text bold>{eventName(event)}</Text>
+                  <Text variant="small" tone="muted">
+                    {timeCs ? `${formatTime(timeCs)} · ${points} pts` : 'Not swum yet'}
+                  </Text>
+                </Column>
+                <Column style={{ width: 112 }}>
+                  <TimeField
+                    hideLabel
+                    label={`Needed ${eventName(event)} time`}
+                    value={texts[event]}
+                    onChangeText={(text) => setEditedTexts({ ...editedTexts, [event]: text })}
+                  />
+                </Column>
+                <Text bold style={{ minWidth: 40, textAlign: 'right' }}>
+                  {plan.events[index]?.points ?? '–'}
+                </Text>
+              </Row>
+            ))}
+            <Row spread>
+              <Text variant="heading">Total</Text>
+              <Text testID="plan-total" variant="figure" tone={planProblem ? 'danger' : 'success'}>
+                {plan.subtotal}
+              </Text>
+            </Row>
+          </Card>
+          {planProblem && <Notice>{planProblem}</Notice>}
+          {plan.total !== null && plan.total !== targetScore && plan.total > baselineScore && (
+            <Button kind="secondary" label={`Make ${plan.total} the target`} onPress={adoptTotal} />
+          )}
+        </Section>
+      )}
+      <Button label="Save goal" busy={isSaving} disabled={'problem' in proposal || planProblem !== null} onPress={save} />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { ageRangeOn } from '@swimtrack/core/age';
+import { IMX_COURSES, IMX_MAX_AGE, imxPeriods, type ImxCourse } from '@swimtrack/core/points/imx';
+import type { PointsTables } from '@swimtrack/core/points/tables';
+import { seasonOf } from '@swimtrack/core/season';
+import { useLocalSearchParams } from 'expo-router';
+import Medal from 'lucide-react-native/icons/medal';
+import { useState } from 'react';
+import { allOf } from '@/data/loadable';
+import { useProfile, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { usePointsTables } from '@/features/points/data';
+import { SwimmerChip } from '@/features/standards/swimmer-chip';
+import { Loaded } from '@/shell/loaded';
+import { Screen } from '@/shell/screen';
+import { plainChoices, SelectChip } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
+import type { TrackedGoal } from '../data';
+import { WithGoals } from '../with-goals';
+import { ImxPlanForm } from './imx-plan-form';
+
+interface NewPlanProps {
+  profile: SwimmerProfile;
+  tables: PointsTables;
+  goals: TrackedGoal[];
+}
+
+/** The ages that the swimmer is now or may reach this season: a score belongs to one of them. */
+function agesAhead({ birth }: SwimmerProfile, today: string): number[] {
+  const first = birth ? ageRangeOn(birth, today).min : 7;
+  const count = birth ? 2 : IMX_MAX_AGE;
+  return Array.from({ length: count }, (_, index) => first + index).filter((age) => age <= IMX_MAX_AGE);
+}
+
+function NewPlan({ profile, tables, goals }: NewPlanProps) {
+  const today = useToday();
+  const ages = agesAhead(profile, today);
+  const [course, setCourse] = useState<ImxCourse>(imxPeriods(profile.swims)[0]?.course ?? 'SCY');
+  const [age, setAge] = useState(ages[0]);
+  return (
+    <>
+      <Row wrap>
+        <SwimmerChip />
+        <SelectChip label="Course" value={course} options={plainChoices(IMX_COURSES)} onChange={setCourse} />
+        {age !== undefined && (
+          <SelectChip label="Age" value={age} options={ages.map((value) => ({ value, label: `Age ${value}` }))} onChange={setAge} />
+        )}
+      </Row>
+      {age === undefined ? (
+        <EmptyState icon={Medal} title={`IMX is scored up to the age of ${IMX_MAX_AGE}`} message="Set a time goal instead." />
+      ) : (
+        <ImxPlanForm key={course + age} profile={profile} tables={tables} goals={goals} period={{ season: seasonOf(today), course, age }} />
+      )}
+    </>
+  );
+}
+
+export function ImxPlanScreen() {
+  const { goalId } = useLocalSearchParams<{ goalId?: string }>();
+  const [selected] = useSelectedSwimmer();
+  const needed = allOf({ profile: useProfile(selected?.id), tables: usePointsTables() });
+  return (
+    <Screen title={goalId ? 'Edit IMX goal' : 'New IMX goal'} subtitle={!goalId && selected?.name} back="/goals" narrow>
+      <WithGoals>
+        {(goals) => {
+          const goal = goals.find(({ id }) => id === goalId);
+          return goal?.kind === 'imx' ? (
+            <ImxPlanForm profile={goal.profile} tables={goal.tables} goals={goals} period={goal} earlier={goal} />
+          ) : (
+            <Loaded from={needed}>{(loaded) => <NewPlan key={loaded.profile.swimmer.id} {...loaded} goals={goals} />}</Loaded>
+          );
+        }}
+      </WithGoals>
+    </Screen>
+  );
+}

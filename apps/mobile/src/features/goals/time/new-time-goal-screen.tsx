@@ -1,0 +1,50 @@
+import type { TimeGoalInput } from '@swimtrack/api/goals';
+import { baselineFor, targetProblem } from '@swimtrack/core/goals/time-goal';
+import { useAtom } from 'jotai';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { tappedCutAtom } from '@/data/goals';
+import { useProfile, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { Loaded } from '@/shell/loaded';
+import { Screen } from '@/shell/screen';
+import type { TrackedGoal } from '../data';
+import { WithGoals } from '../with-goals';
+import { TimeGoalForm } from './time-goal-form';
+import { useCreateGoal } from './use-create-goal';
+
+interface FromCutProps {
+  cut: TimeGoalInput;
+  profile: SwimmerProfile;
+  goals: TrackedGoal[];
+}
+
+/** Saves at once. The form appears only when something is missing, such as a time to start from. */
+function FromCut({ cut, profile, goals }: FromCutProps) {
+  const create = useCreateGoal(goals);
+  const baseline = baselineFor(cut, profile.swims, useToday());
+  const [isSaving, setSaving] = useState(baseline !== null && !targetProblem(cut.targetCs, baseline.baselineCs));
+  const save = useEffectEvent(async () => {
+    if (isSaving && baseline) setSaving(await create({ ...cut, ...baseline }, profile));
+  });
+  useEffect(() => void save(), []);
+  return isSaving ? null : <TimeGoalForm profile={profile} goals={goals} cut={cut} />;
+}
+
+export function NewTimeGoalScreen() {
+  const [tappedCut, setTappedCut] = useAtom(tappedCutAtom);
+  const [cut] = useState(tappedCut);
+  useEffect(() => setTappedCut(null), [setTappedCut]);
+  const [selected] = useSelectedSwimmer();
+  const profile = useProfile(cut?.swimmerId ?? selected?.id);
+  return (
+    <Screen title="New time goal" subtitle={profile.data?.swimmer.name} back="/goals" narrow>
+      <WithGoals needsSavedSwimmer={!cut}>
+        {(goals) => (
+          <Loaded from={profile}>
+            {(loaded) => (cut ? <FromCut cut={cut} profile={loaded} goals={goals} /> : <TimeGoalForm profile={loaded} goals={goals} />)}
+          </Loaded>
+        )}
+      </WithGoals>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { formatDate } from '@swimtrack/core/calendar';
+import { targetSplits } from '@swimtrack/core/goals/target-splits';
+import { formatGap, formatTime } from '@swimtrack/core/time';
+import { useToday } from '@/data/today';
+import { Splits } from '@/features/meets/splits';
+import { joinFacts } from '@/features/swimmers/describe';
+import { TimeChart } from '@/platform/chart/time-chart';
+import { Card } from '@/ui/card';
+import { Section } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text, Time } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+import type { TrackedTimeGoal } from '../data';
+
+function History({ goal }: { goal: TrackedTimeGoal }) {
+  const today = useToday();
+  const { success } = useColors();
+  const { baselineCs, baselineDate, targetCs, updates } = goal;
+  const start = { date: baselineDate, timeCs: baselineCs };
+  const steps = [start, ...updates];
+  return (
+    <Section title="History">
+      <Card>
+        <TimeChart
+          label={`From ${formatTime(baselineCs)} toward the target of ${formatTime(targetCs)}`}
+          height={190}
+          points={steps}
+          lines={[{ label: 'Target', color: success, steps: [{ ...start, timeCs: targetCs }], keepInView: true }]}
+          stepped
+          until={today}
+        />
+      </Card>
+      <Card flush>
+        {updates
+          .map((swim, index) => (
+            <ListRow
+              key={swim.id}
+              first={index === updates.length - 1}
+              title={swim.meetName}
+              subtitle={joinFacts(
+                formatDate(swim.date, today),
+                formatGap(swim.timeCs - (steps[index]?.timeCs ?? baselineCs)),
+                swim.unofficial && 'unofficial',
+              )}
+              trailing={<Time cs={swim.timeCs} variant="heading" />}
+            />
+          ))
+          .reverse()}
+        <ListRow
+          first={updates.length === 0}
+          title="Starting time"
+          subtitle={joinFacts(formatDate(baselineDate, today), !goal.baselineWasSwum && 'typed')}
+          trailing={<Time cs={baselineCs} variant="heading" tone="muted" />}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function TimeGoalDetail({ goal }: { goal: TrackedTimeGoal }) {
+  const { model, splits } = targetSplits(goal, goal.profile.swims);
+  return (
+    <>
+      {splits.length > 0 && (
+        <Section title={`Splits for ${formatTime(goal.targetCs)}`}>
+          <Card>
+            <Text variant="small" tone="muted">
+              {model
+                ? `Paced like the ${formatTime(model.timeCs)} at ${model.meetName}.`
+                : 'An even pace, since no race with splits is known.'}
+            </Text>
+            <Splits splits={splits} />
+          </Card>
+        </Section>
+      )}
+      <History goal={goal} />
+    </>
+  );
+}

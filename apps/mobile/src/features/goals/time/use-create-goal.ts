@@ -1,0 +1,29 @@
+import type { TimeGoalInput } from '@swimtrack/api/goals';
+import type { Baseline } from '@swimtrack/core/goals/time-goal';
+import { router } from 'expo-router';
+import { isSaved, type SwimmerProfile } from '@/data/swimmers';
+import { useSaveSwimmer } from '@/features/swimmers/data';
+import { draftTimeGoal, saveTimeGoal, useHasRoomForGoal, type TrackedGoal } from '../data';
+import { goalLink } from '../describe';
+
+const isSameGoal = (goal: TrackedGoal, terms: TimeGoalInput) =>
+  goal.kind === 'time' &&
+  goal.status === 'active' &&
+  (['swimmerId', 'event', 'course', 'targetCs'] as const).every((term) => goal[term] === terms[term]);
+
+/** Gives a function that creates a goal and shows it, and says whether the plan had room. */
+export function useCreateGoal(goals: readonly TrackedGoal[]) {
+  const hasRoom = useHasRoomForGoal(goals);
+  const saveSwimmer = useSaveSwimmer();
+  return async (terms: TimeGoalInput & Baseline, profile: SwimmerProfile): Promise<boolean> => {
+    const existing = goals.find((goal) => isSameGoal(goal, terms));
+    const goal = draftTimeGoal(terms, profile);
+    if (!existing) {
+      if (!hasRoom(goal.status)) return false;
+      if (!isSaved(profile.swimmer) && !(await saveSwimmer(profile.swimmer))) return false;
+      await saveTimeGoal(goal);
+    }
+    router.replace(goalLink((existing ?? goal).id));
+    return true;
+  };
+}

@@ -1,0 +1,43 @@
+import type { Course } from '@swimtrack/core/event';
+import { cutsByEvent, type Cut } from '@swimtrack/core/standards/cuts';
+import { ladderOn } from '@swimtrack/core/standards/ladder';
+import { cutName, editionName, tableName } from '@swimtrack/core/standards/names';
+import type { Publication } from '@swimtrack/core/standards/publication';
+import { competitorOf, useMotivational, usePublicationsById, useSavedStandards } from '@/data/standards';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import type { Target } from './target';
+
+export interface CutChoice extends Target {
+  label: string;
+  table: string;
+}
+
+/** The cuts still to get, nearest first: the swimmer's own ladder, and the saved sets for their sex. */
+export function useCutChoices(profile: SwimmerProfile, race: { event: string; course: Course; timeCs: number }): CutChoice[] {
+  const { sex } = profile.swimmer;
+  const saved = useSavedStandards().data ?? [];
+  const publications = usePublicationsById(saved.map(({ publicationId }) => publicationId)).data ?? [];
+  const ladder = ladderOn(useMotivational().data ?? [], competitorOf(profile), race, useToday());
+
+  const choices = new Map<string, CutChoice>();
+  function offer(publication: Publication, cuts: readonly Cut[] = []) {
+    for (const cut of cuts.filter(({ timeCs }) => timeCs < race.timeCs)) {
+      choices.set(cut.setId + cut.level, {
+        targetCs: cut.timeCs,
+        standardRef: cut.setId,
+        label: cutName(publication, cut.level),
+        table: `${tableName({ ...cut, sex })} · ${editionName(publication)}`,
+      });
+    }
+  }
+
+  if (ladder) offer(ladder.publication, ladder.rungs);
+  for (const publication of publications) {
+    for (const set of publication.sets) {
+      const isWanted = set.sex === sex && set.course === race.course && saved.some(({ id }) => id === set.id);
+      if (isWanted) offer(publication, cutsByEvent([set]).get(race.event));
+    }
+  }
+  return [...choices.values()].sort((a, b) => b.targetCs - a.targetCs);
+}
