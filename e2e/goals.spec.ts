@@ -21,10 +21,15 @@ test.beforeAll(({ server }) =>
     ],
     swims: [
       ...['halfway', 'reached', 'tapped'].map((id) =>
-        swim(`goals-${id}`, MEETS[0], '100 FR', 7000, { splits: [{ distance: 50, timeCs: 3340 }, { distance: 100, timeCs: 7000 }] }),
+        swim(`goals-${id}`, MEETS[0], '100 FR', 7000, {
+          splits: [
+            { distance: 50, timeCs: 3340 },
+            { distance: 100, timeCs: 7000 },
+          ],
+        }),
       ),
-      ...Object.entries({ '500 FR': 40000, '100 BK': 7600, '100 BR': 8800, '200 IM': 16500 }).map(([event, timeCs]) =>
-        swim('goals-imx', MEETS[0], event, timeCs),
+      ...Object.entries({ '500 FR': 40000, '100 BK': 7600, '100 BR': 8800, '200 IM': 16500 }).map(
+        ([event, timeCs]) => swim('goals-imx', MEETS[0], event, timeCs),
       ),
     ],
   }),
@@ -42,7 +47,11 @@ async function createGoalOf108(page) {
   await expect(card(page)).toContainText('From 1:10.00');
 }
 
-test('acceptance check 7: a 1:09.00 imported while the app is open puts the goal at 50%', async ({ page, server, signIn }) => {
+test('acceptance check 7: a 1:09.00 imported while the app is open puts the goal at 50%', async ({
+  page,
+  server,
+  signIn,
+}) => {
   await signIn({ saved: ['goals-halfway'] });
   await createGoalOf108(page);
   await server.importFeed({ swims: [swim('goals-halfway', MEETS[1], '100 FR', 6900)] });
@@ -58,7 +67,11 @@ test('acceptance check 7: a 1:09.00 imported while the app is open puts the goal
   await expect(card(page)).toContainText('25%');
 });
 
-test('acceptance check 8: a 1:07.90 achieves the goal, and archiving moves it to Archived', async ({ page, server, signIn }) => {
+test('acceptance check 8: a 1:07.90 achieves the goal, and archiving moves it to Archived', async ({
+  page,
+  server,
+  signIn,
+}) => {
   await signIn({ saved: ['goals-reached'] });
   await createGoalOf108(page);
   await server.importFeed({ swims: [swim('goals-reached', MEETS[1], '100 FR', 6790)] });
@@ -98,7 +111,9 @@ test('acceptance check 10: a premium user exports an IMX plan as a PDF', async (
   await page.getByLabel('Needed 100 Back time').fill('1:05.00');
   await expect(page.getByTestId('plan-total')).not.toHaveText('2500');
   await shot(page, 'imx-new');
-  const needed = await page.getByLabel(/^Needed /).evaluateAll((fields) => fields.map((field) => field.value));
+  const needed = await page
+    .getByLabel(/^Needed /)
+    .evaluateAll((fields) => fields.map((field) => field.value));
   await button(page, 'Save goal').click();
 
   const download = page.waitForEvent('download');

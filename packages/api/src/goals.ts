@@ -22,10 +22,21 @@ const goalParams = z.object({ goalId: z.guid('Expected a UUID') });
 const shelving = z.object({ status: z.enum(['active', 'archived']) });
 
 /** The five calls that both kinds of goal have. */
-function goalEndpoints<Goal extends z.ZodType, Body extends z.ZodType>(path: string, noun: string, response: Goal, body: Body) {
+function goalEndpoints<Goal extends z.ZodType, Body extends z.ZodType>(
+  path: string,
+  noun: string,
+  response: Goal,
+  body: Body,
+) {
   const one = { path: `${path}/{goalId}`, access: 'user', params: goalParams, response } as const;
   return {
-    list: endpoint({ method: 'get', path, summary: `Every ${noun}`, access: 'user', response: pageOf(response) }),
+    list: endpoint({
+      method: 'get',
+      path,
+      summary: `Every ${noun}`,
+      access: 'user',
+      response: pageOf(response),
+    }),
     get: endpoint({ ...one, method: 'get', summary: `One ${noun}, with its progress` }),
     put: endpoint({ ...one, method: 'put', summary: `Create one ${noun}, or change its target`, body }),
     shelve: endpoint({ ...one, method: 'patch', summary: `Archive or restore one ${noun}`, body: shelving }),
@@ -73,7 +84,13 @@ const imxTerms = z.object({
 });
 
 /** What is left out comes from the swimmer's latest swims, and the times are then proposed. */
-const imxGoalInput = imxTerms.partial({ season: true, course: true, age: true, baselineScore: true, neededTimes: true });
+const imxGoalInput = imxTerms.partial({
+  season: true,
+  course: true,
+  age: true,
+  baselineScore: true,
+  neededTimes: true,
+});
 export type ImxGoalInput = z.output<typeof imxGoalInput>;
 
 const imxGoal = goal.extend({ ...imxTerms.shape, currentScore: z.int() });

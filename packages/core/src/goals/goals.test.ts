@@ -30,9 +30,15 @@ test('progress follows the fastest standing swim since the baseline', () => {
 });
 
 test('a withdrawn baseline is noticed, and a typed one never is', () => {
-  expect(timeGoalProgress(goal, [{ ...start, dq: true }])).toMatchObject({ currentCs: 7000, baselineWithdrawn: true });
+  expect(timeGoalProgress(goal, [{ ...start, dq: true }])).toMatchObject({
+    currentCs: 7000,
+    baselineWithdrawn: true,
+  });
   const typed = baselineFor({ ...race, baselineCs: 7100 }, [], '2027-01-06');
-  expect(timeGoalProgress({ ...goal, ...typed }, [])).toMatchObject({ currentCs: 7100, baselineWithdrawn: false });
+  expect(timeGoalProgress({ ...goal, ...typed }, [])).toMatchObject({
+    currentCs: 7100,
+    baselineWithdrawn: false,
+  });
 });
 
 test('a percentage margin drops at least that much', () => {
@@ -40,7 +46,10 @@ test('a percentage margin drops at least that much', () => {
 });
 
 test("target splits keep the shape of the swimmer's fastest race with splits, or an even pace", () => {
-  const splits = [{ distance: 50, timeCs: 3300 }, { distance: 100, timeCs: 7000 }];
+  const splits = [
+    { distance: 50, timeCs: 3300 },
+    { distance: 100, timeCs: 7000 },
+  ];
   expect(targetSplits(goal, [swim(6900, '2026-11-01'), { ...start, splits }]).splits).toEqual([
     { distance: 50, timeCs: 3206, legCs: 3206 },
     { distance: 100, timeCs: 6800, legCs: 3594 },
@@ -56,11 +65,17 @@ const TIMES = { '500 FR': 40000, '100 BK': 7600, '100 BR': 8800, '100 FL': 7900,
 test('needed IMX times reach the target with an even share of points, and none could be slower', () => {
   fc.assert(
     fc.property(fc.subarray(Object.keys(TIMES)), fc.integer({ min: 10, max: 900 }), (swum, gain) => {
-      const score = imxScoreOfPlan(tables, period, 'F', Object.fromEntries(swum.map((event) => [event, TIMES[event]])));
+      const score = imxScoreOfPlan(
+        tables,
+        period,
+        'F',
+        Object.fromEntries(swum.map((event) => [event, TIMES[event]])),
+      );
       const target = score.subtotal + gain;
       const plan = imxScoreOfPlan(tables, period, 'F', planImx(score, target).neededTimes);
       expect(plan.total).toBe(target);
-      for (const { scale, timeCs, points } of plan.events) expect(pointsFor(scale, timeCs + 1)).toBeLessThan(points);
+      for (const { scale, timeCs, points } of plan.events)
+        expect(pointsFor(scale, timeCs + 1)).toBeLessThan(points);
       const gains = plan.events.flatMap(({ points }, index) =>
         score.events[index].points === null ? [] : points - score.events[index].points,
       );
@@ -74,7 +89,9 @@ test('an unreachable IMX target is explained', () => {
 });
 
 test('an IMX goal is not reached while an event is missing', () => {
-  const swims = Object.entries(TIMES).map(([event, timeCs]) => swim(timeCs, '2026-11-01', { event, age: 12 }));
+  const swims = Object.entries(TIMES).map(([event, timeCs]) =>
+    swim(timeCs, '2026-11-01', { event, age: 12 }),
+  );
   const imxGoal = { ...period, baselineScore: 0, targetScore: 500, neededTimes: {}, archived: false };
   const progressWith = (known) => imxGoalProgress(tables, imxGoal, { sex: 'F', swims: known });
   expect(progressWith(swims.slice(1))).toMatchObject({ status: 'active', percent: 99 });

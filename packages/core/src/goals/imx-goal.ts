@@ -32,8 +32,12 @@ export const imxScoreSoFar = <S extends AgedSwim>(
   { sex, swims }: ImxSwimmer<S>,
 ) => scoreImxSwims(tables, { program: 'IMX', season, course, age, sex }, swims);
 
-export const imxScoreOfPlan = (tables: PointsTables, { course, age }: ImxPeriod, sex: Sex, times: Partial<NeededTimes>) =>
-  scoreImxTimes(tables, { program: 'IMX', course, age, sex }, (event) => times[event]);
+export const imxScoreOfPlan = (
+  tables: PointsTables,
+  { course, age }: ImxPeriod,
+  sex: Sex,
+  times: Partial<NeededTimes>,
+) => scoreImxTimes(tables, { program: 'IMX', course, age, sex }, (event) => times[event]);
 
 /** Whole shares that differ by at most one and add up to the total. */
 const shareOf = (total: number, parts: number, index: number) =>
@@ -54,7 +58,10 @@ function wantedPoints({ events, subtotal, missing }: ImxScore, targetScore: numb
 }
 
 /** For each event, the slowest hundredth that earns its share of the target; or why there is no plan. */
-export function planImx(score: ImxScore, targetScore: number): { neededTimes: NeededTimes } | { problem: string } {
+export function planImx(
+  score: ImxScore,
+  targetScore: number,
+): { neededTimes: NeededTimes } | { problem: string } {
   if (score.events.length === 0) return { problem: `IMX is scored up to the age of ${IMX_MAX_AGE}.` };
   const wanted = wantedPoints(score, targetScore);
   const neededTimes: NeededTimes = {};
@@ -77,17 +84,27 @@ export const imxTargetProblem = (targetScore: number, baselineScore: number): st
 
 export function neededTimesProblem({ total, missing }: ImxScore, targetScore: number): string | null {
   if (total === null) return `A time is needed for: ${missing.map(eventName).join(', ')}.`;
-  return total < targetScore ? `These times add up to ${total}, which is ${targetScore - total} short of the target.` : null;
+  return total < targetScore
+    ? `These times add up to ${total}, which is ${targetScore - total} short of the target.`
+    : null;
 }
 
 /** There is no IMX score, and so no goal reached, until every event has been swum. */
-export function imxGoalProgress<S extends AgedSwim>(tables: PointsTables, goal: ImxGoalTerms, swimmer: ImxSwimmer<S>) {
+export function imxGoalProgress<S extends AgedSwim>(
+  tables: PointsTables,
+  goal: ImxGoalTerms,
+  swimmer: ImxSwimmer<S>,
+) {
   const score = imxScoreSoFar(tables, goal, swimmer);
   const isReached = score.total !== null && score.total >= goal.targetScore;
   return {
     score,
     currentScore: score.subtotal,
-    percent: percentDone(score.subtotal - goal.baselineScore, goal.targetScore - goal.baselineScore, isReached),
+    percent: percentDone(
+      score.subtotal - goal.baselineScore,
+      goal.targetScore - goal.baselineScore,
+      isReached,
+    ),
     status: goalStatus(goal.archived, isReached),
   };
 }

@@ -31,14 +31,17 @@ export function baselineFor(
   today: string,
 ): Baseline | null {
   const swim = fastestFirst(swims, event, course).find(
-    ({ timeCs, date }) => baselineCs === undefined || (timeCs === baselineCs && date === (baselineDate ?? date)),
+    ({ timeCs, date }) =>
+      baselineCs === undefined || (timeCs === baselineCs && date === (baselineDate ?? date)),
   );
   if (swim) return { baselineCs: swim.timeCs, baselineDate: swim.date, baselineWasSwum: true };
   return baselineCs ? { baselineCs, baselineDate: baselineDate ?? today, baselineWasSwum: false } : null;
 }
 
 export const targetProblem = (targetCs: number, baselineCs: number): string | null =>
-  targetCs < baselineCs ? null : `The target must be faster than the starting time, ${formatTime(baselineCs)}`;
+  targetCs < baselineCs
+    ? null
+    : `The target must be faster than the starting time, ${formatTime(baselineCs)}`;
 
 /** Rounds toward the faster hundredth, so that the drop is at least the percentage. */
 export const lessPercent = (timeCs: number, percent: number): number =>
@@ -56,7 +59,10 @@ export interface TimeGoalProgress<S extends SwimResult> {
 }
 
 /** Worked out afresh from the swims, so that late results, corrections and DQs need no special care. */
-export function timeGoalProgress<S extends SwimResult>(goal: TimeGoalTerms, swims: readonly S[]): TimeGoalProgress<S> {
+export function timeGoalProgress<S extends SwimResult>(
+  goal: TimeGoalTerms,
+  swims: readonly S[],
+): TimeGoalProgress<S> {
   const { baselineCs, targetCs } = goal;
   const standing = fastestFirst(swims, goal.event, goal.course);
   const since = standing.filter(({ date }) => date >= goal.baselineDate);

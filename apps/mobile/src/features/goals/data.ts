@@ -14,9 +14,14 @@ import { competitorOf } from '@/data/standards';
 import { useSavedProfiles, type SwimmerProfile } from '@/data/swimmers';
 import { usePointsTables } from '@/features/points/data';
 
-export type TrackedTimeGoal = TimeGoal & TimeGoalProgress<AccountSwim> & { kind: 'time'; profile: SwimmerProfile };
+export type TrackedTimeGoal = TimeGoal &
+  TimeGoalProgress<AccountSwim> & { kind: 'time'; profile: SwimmerProfile };
 export type TrackedImxGoal = ImxGoal &
-  ReturnType<typeof imxGoalProgress<AccountSwim>> & { kind: 'imx'; profile: SwimmerProfile; tables: PointsTables };
+  ReturnType<typeof imxGoalProgress<AccountSwim>> & {
+    kind: 'imx';
+    profile: SwimmerProfile;
+    tables: PointsTables;
+  };
 export type TrackedGoal = TrackedTimeGoal | TrackedImxGoal;
 
 /** Newest first. Progress is worked out here from the swims on the device, so it is right with no signal. */
@@ -28,10 +33,19 @@ export function useGoals(): Loadable<TrackedGoal[]> {
     const tracked = profiles.flatMap((profile): TrackedGoal[] => {
       const isTheirs = ({ swimmerId }: { swimmerId: string }) => swimmerId === profile.swimmer.id;
       return [
-        ...time.filter(isTheirs).map((goal) => ({ ...goal, ...timeGoalProgress(goal, profile.swims), kind: 'time' as const, profile })),
-        ...imx
-          .filter(isTheirs)
-          .map((goal) => ({ ...goal, ...imxGoalProgress(tables, goal, competitorOf(profile)), kind: 'imx' as const, profile, tables })),
+        ...time.filter(isTheirs).map((goal) => ({
+          ...goal,
+          ...timeGoalProgress(goal, profile.swims),
+          kind: 'time' as const,
+          profile,
+        })),
+        ...imx.filter(isTheirs).map((goal) => ({
+          ...goal,
+          ...imxGoalProgress(tables, goal, competitorOf(profile)),
+          kind: 'imx' as const,
+          profile,
+          tables,
+        })),
       ];
     });
     return tracked.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
@@ -48,10 +62,19 @@ export function useHasRoomForGoal(goals: readonly TrackedGoal[]) {
 
 function identityOf(earlier: TimeGoal | ImxGoal | undefined) {
   const now = new Date().toISOString();
-  return { id: earlier?.id ?? randomUUID(), archived: earlier?.archived ?? false, createdAt: earlier?.createdAt ?? now, updatedAt: now };
+  return {
+    id: earlier?.id ?? randomUUID(),
+    archived: earlier?.archived ?? false,
+    createdAt: earlier?.createdAt ?? now,
+    updatedAt: now,
+  };
 }
 
-export function draftTimeGoal(terms: TimeGoalInput & Baseline, { swims }: SwimmerProfile, earlier?: TimeGoal): TimeGoal {
+export function draftTimeGoal(
+  terms: TimeGoalInput & Baseline,
+  { swims }: SwimmerProfile,
+  earlier?: TimeGoal,
+): TimeGoal {
   const goal = { ...terms, ...identityOf(earlier) };
   return timeGoals.get.response.parse({ ...goal, ...timeGoalProgress(goal, swims) });
 }
@@ -69,10 +92,18 @@ export function draftImxGoal(
 const writeOf = <Body>(goalId: string, body: Body) => ({ params: { goalId }, body });
 
 export const saveTimeGoal = (goal: TimeGoal) =>
-  putRow(timeGoals.list, goal, { endpoint: timeGoals.put, input: writeOf(goal.id, goal), action: 'save the goal' });
+  putRow(timeGoals.list, goal, {
+    endpoint: timeGoals.put,
+    input: writeOf(goal.id, goal),
+    action: 'save the goal',
+  });
 
 export const saveImxGoal = (goal: ImxGoal) =>
-  putRow(imxGoals.list, goal, { endpoint: imxGoals.put, input: writeOf(goal.id, goal), action: 'save the IMX goal' });
+  putRow(imxGoals.list, goal, {
+    endpoint: imxGoals.put,
+    input: writeOf(goal.id, goal),
+    action: 'save the IMX goal',
+  });
 
 const endpointsOf = ({ kind }: TrackedGoal) => (kind === 'time' ? timeGoals : imxGoals);
 
@@ -87,5 +118,9 @@ export function setArchived(goal: TrackedGoal, archived: boolean) {
 
 export function deleteGoal(goal: TrackedGoal) {
   const { list, delete: endpoint } = endpointsOf(goal);
-  return removeRow(list, goal.id, { endpoint, input: { params: { goalId: goal.id } }, action: 'delete the goal' });
+  return removeRow(list, goal.id, {
+    endpoint,
+    input: { params: { goalId: goal.id } },
+    action: 'delete the goal',
+  });
 }

@@ -12,12 +12,17 @@ export const goalTitle = (goal: TrackedGoal): string =>
 
 export function goalFigures(goal: TrackedGoal): Record<'from' | 'now' | 'target', string> {
   return goal.kind === 'time'
-    ? { from: formatTime(goal.baselineCs), now: formatTime(goal.currentCs), target: formatTime(goal.targetCs) }
+    ? {
+        from: formatTime(goal.baselineCs),
+        now: formatTime(goal.currentCs),
+        target: formatTime(goal.targetCs),
+      }
     : { from: String(goal.baselineScore), now: String(goal.currentScore), target: String(goal.targetScore) };
 }
 
 function timeLeft({ achievedBy, currentCs, targetCs, event, course }: TrackedTimeGoal): string {
-  if (achievedBy) return achievedBy.unofficial ? 'Achieved with an unofficial time' : `Achieved at ${achievedBy.meetName}`;
+  if (achievedBy)
+    return achievedBy.unofficial ? 'Achieved with an unofficial time' : `Achieved at ${achievedBy.meetName}`;
   const gapCs = currentCs - targetCs;
   const lengths = lengthsIn(event, course);
   const perLength = formatTime(Math.max(1, Math.round(gapCs / lengths)));
@@ -31,4 +36,5 @@ function pointsLeft({ score, targetScore, percent }: TrackedImxGoal): string {
   return joinFacts(gap > 0 ? `${gap} points to go` : 'Enough points', missing);
 }
 
-export const whatIsLeft = (goal: TrackedGoal): string => (goal.kind === 'time' ? timeLeft(goal) : pointsLeft(goal));
+export const whatIsLeft = (goal: TrackedGoal): string =>
+  goal.kind === 'time' ? timeLeft(goal) : pointsLeft(goal);

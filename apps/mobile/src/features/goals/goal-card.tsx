@@ -31,7 +31,11 @@ export function GoalCard({ goal, title = goalTitle(goal), showSwimmer, onPress }
         </Column>
         <Text variant="figure">{goal.percent}%</Text>
       </Row>
-      <ProgressBar label="Progress" percent={goal.percent} tone={isReached ? 'success' : goal.archived ? 'muted' : 'accent'} />
+      <ProgressBar
+        label="Progress"
+        percent={goal.percent}
+        tone={isReached ? 'success' : goal.archived ? 'muted' : 'accent'}
+      />
       <Row spread wrap>
         <Text variant="small" tone="muted">
           From {from}

@@ -51,7 +51,9 @@ function GoalActions({ goal, goals }: { goal: TrackedGoal; goals: TrackedGoal[] 
         />
       </Row>
       <Button kind="danger" label="Delete goal" onPress={remove} />
-      {isEditing && goal.kind === 'time' && <EditTargetSheet goal={goal} goals={goals} onClose={() => setEditing(false)} />}
+      {isEditing && goal.kind === 'time' && (
+        <EditTargetSheet goal={goal} goals={goals} onClose={() => setEditing(false)} />
+      )}
     </>
   );
 }
@@ -60,7 +62,12 @@ export function GoalScreen() {
   const { goalId } = useLocalSearchParams<{ goalId: string }>();
   const goal = useGoals().data?.find(({ id }) => id === goalId);
   return (
-    <Screen title={goal ? goalTitle(goal) : 'Goal'} subtitle={goal?.profile.swimmer.name} back="/goals" narrow>
+    <Screen
+      title={goal ? goalTitle(goal) : 'Goal'}
+      subtitle={goal?.profile.swimmer.name}
+      back="/goals"
+      narrow
+    >
       <WithGoals>
         {(goals) =>
           goal ? (

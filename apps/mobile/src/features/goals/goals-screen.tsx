@@ -23,7 +23,11 @@ import { GoalCard } from './goal-card';
 import { WithGoals } from './with-goals';
 
 const SHELVES = {
-  Active: { icon: Flag, title: 'No goals yet', message: 'Set one here, or tap any cut that is still to get.' },
+  Active: {
+    icon: Flag,
+    title: 'No goals yet',
+    message: 'Set one here, or tap any cut that is still to get.',
+  },
   Archived: { icon: Archive, title: 'Nothing archived', message: 'Archive a goal to keep it as a record.' },
 };
 
@@ -35,8 +39,19 @@ function NewGoalSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet title="New goal" onClose={onClose}>
       <Card flush>
-        <ListRow first icon={Timer} title="Time goal" subtitle="A cut, a drop from the best, or any time" onPress={() => open('/goals/new')} />
-        <ListRow icon={Medal} title="IMX goal" subtitle="A score, and the times that reach it" onPress={() => open('/goals/imx')} />
+        <ListRow
+          first
+          icon={Timer}
+          title="Time goal"
+          subtitle="A cut, a drop from the best, or any time"
+          onPress={() => open('/goals/new')}
+        />
+        <ListRow
+          icon={Medal}
+          title="IMX goal"
+          subtitle="A score, and the times that reach it"
+          onPress={() => open('/goals/imx')}
+        />
       </Card>
     </Sheet>
   );
@@ -48,7 +63,12 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
   const hasRoom = useHasRoomForGoal(goals);
   return (
     <>
-      <Segmented label="Goals" value={shelf} options={plainChoices(['Active', 'Archived'] as const)} onChange={setShelf} />
+      <Segmented
+        label="Goals"
+        value={shelf}
+        options={plainChoices(['Active', 'Archived'] as const)}
+        onChange={setShelf}
+      />
       <LegendList
         {...usePullToRefresh()}
         data={goals.filter(({ archived }) => archived === (shelf === 'Archived'))}

@@ -8,7 +8,15 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: '
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const SWIMMER = {
-  ...{ id: 'zoe', swimmerId: 'zoe', name: 'Zoë <b>Łęcka', sex: 'F', birthYear: 2014, ageGroup: '11-12', revision: 0 },
+  ...{
+    id: 'zoe',
+    swimmerId: 'zoe',
+    name: 'Zoë <b>Łęcka',
+    sex: 'F',
+    birthYear: 2014,
+    ageGroup: '11-12',
+    revision: 0,
+  },
   ...{ teamId: null, teamName: null, lsc: null, zone: null },
   ...{ addedAt: '2027-01-01T00:00:00.000Z', isPrivate: true, enteredBirthday: '2014-06-01' },
 };
@@ -25,7 +33,9 @@ test('a time goal made with no signal starts from a typed time and must be faste
   await press('A time', 'tab');
   await type('Target time', '32.50');
   await press('Save goal');
-  expect(await screen.findByText('The target must be faster than the starting time, 32.00')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The target must be faster than the starting time, 32.00'),
+  ).toBeOnTheScreen();
 
   await press('A drop', 'tab');
   await type('Drop', '2.5');
@@ -49,6 +59,7 @@ test('an IMX plan is printed with the name as text, and shared', async () => {
 
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///plan.pdf', expect.anything()));
   const { html } = printToFileAsync.mock.calls[0][0];
-  for (const text of ['>2000<', '>500 Free<', `>${needed}<`, 'Zoë &#60;b&#62;Łęcka']) expect(html).toContain(text);
+  for (const text of ['>2000<', '>500 Free<', `>${needed}<`, 'Zoë &#60;b&#62;Łęcka'])
+    expect(html).toContain(text);
   expect(html).not.toContain('<b>');
 });

@@ -22,7 +22,11 @@ export function WithGoals({ needsSavedSwimmer = true, children }: WithGoalsProps
       <Loaded from={needed}>
         {({ goals, saved }) =>
           needsSavedSwimmer && saved.length === 0 ? (
-            <EmptyState icon={UserRound} title="A goal needs a swimmer" message="Save or add a swimmer first.">
+            <EmptyState
+              icon={UserRound}
+              title="A goal needs a swimmer"
+              message="Save or add a swimmer first."
+            >
               <Button label="Go to Swimmers" onPress={() => router.navigate('/swimmers')} />
             </EmptyState>
           ) : (

@@ -11,6 +11,14 @@ export type GoalCut = Pick<Cut, 'event' | 'course' | 'timeCs' | 'setId' | 'level
 export function openGoalFor(swimmerId: string, cut: GoalCut, publication: PublicationFacts): void {
   const { event, course, timeCs: targetCs, setId: standardRef } = cut;
   const label = cutName(publication, cut.level);
-  getDefaultStore().set(tappedCutAtom, { swimmerId, event, course, source: 'standard', targetCs, standardRef, label });
+  getDefaultStore().set(tappedCutAtom, {
+    swimmerId,
+    event,
+    course,
+    source: 'standard',
+    targetCs,
+    standardRef,
+    label,
+  });
   router.push('/goals/new', { withAnchor: true });
 }

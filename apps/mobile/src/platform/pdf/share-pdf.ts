@@ -6,7 +6,10 @@ const escapeText = (text: string) => text.replace(/[<>&]/g, (character) => `&#${
 
 function toHtml(title: string, { boxes, labels }: PdfPage): string {
   const shapes = [
-    ...boxes.map(({ x, y, width, height, color }) => `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${color}"/>`),
+    ...boxes.map(
+      ({ x, y, width, height, color }) =>
+        `<rect x="${x}" y="${y}" width="${width}" height="${height}" fill="${color}"/>`,
+    ),
     ...labels.map(
       ({ text, x, y, size, color, bold, alignRight }) =>
         `<text x="${x}" y="${y}" font-size="${size}" fill="${color}" font-weight="${bold ? 700 : 400}" text-anchor="${alignRight ? 'end' : 'start'}">${escapeText(text)}</text>`,

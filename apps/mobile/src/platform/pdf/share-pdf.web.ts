@@ -3,5 +3,9 @@ import type * as Native from './share-pdf';
 
 export const sharePdf: typeof Native.sharePdf = async (title, page) => {
   const { writePdf } = await import('./write-pdf.web');
-  await shareFile({ name: `${title}.pdf`, mimeType: 'application/pdf', content: await writePdf(title, page) });
+  await shareFile({
+    name: `${title}.pdf`,
+    mimeType: 'application/pdf',
+    content: await writePdf(title, page),
+  });
 };

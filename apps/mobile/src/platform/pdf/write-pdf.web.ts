@@ -16,7 +16,11 @@ function drawnByBrowser({ text, size, bold, color }: Label) {
   canvas.width = Math.ceil(pen.measureText(text).width);
   canvas.height = Math.ceil(size * (ASCENT + DESCENT) * PIXELS_PER_POINT);
   Object.assign(pen, { font, fillStyle: color }).fillText(text, 0, size * ASCENT * PIXELS_PER_POINT);
-  return { png: canvas.toDataURL(), width: canvas.width / PIXELS_PER_POINT, height: canvas.height / PIXELS_PER_POINT };
+  return {
+    png: canvas.toDataURL(),
+    width: canvas.width / PIXELS_PER_POINT,
+    height: canvas.height / PIXELS_PER_POINT,
+  };
 }
 
 export async function writePdf(title: string, { boxes, labels }: PdfPage): Promise<Uint8Array> {
@@ -36,7 +40,13 @@ export async function writePdf(title: string, { boxes, labels }: PdfPage): Promi
     const startOf = (width: number) => label.x - (alignRight ? width : 0);
     if ([...text].every((character) => builtIn.has(character))) {
       const font = bold ? heavy : regular;
-      page.drawText(text, { x: startOf(font.widthOfTextAtSize(text, size)), y, size, font, color: colorString(color).rgb });
+      page.drawText(text, {
+        x: startOf(font.widthOfTextAtSize(text, size)),
+        y,
+        size,
+        font,
+        color: colorString(color).rgb,
+      });
     } else {
       const { png, width, height } = drawnByBrowser(label);
       page.drawImage(await pdf.embedPng(png), { x: startOf(width), y: y - size * DESCENT, width, height });

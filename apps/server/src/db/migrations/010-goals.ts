@@ -15,8 +15,12 @@ export const createGoals: Migration = async (schema, { text }) => {
       .addColumn('createdAt', text, required)
       .addColumn('updatedAt', text, required)
       .addPrimaryKeyConstraint(`${name}Key`, ['userId', 'id'])
-      .addForeignKeyConstraint(`${name}Swimmer`, ['userId', 'swimmerId'], 'savedSwimmers', ['userId', 'swimmerId'], (key) =>
-        key.onDelete('cascade'),
+      .addForeignKeyConstraint(
+        `${name}Swimmer`,
+        ['userId', 'swimmerId'],
+        'savedSwimmers',
+        ['userId', 'swimmerId'],
+        (key) => key.onDelete('cascade'),
       );
 
   await goalTable('timeGoals')

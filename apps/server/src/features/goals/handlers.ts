@@ -38,12 +38,16 @@ export function goalHandlers<Input extends { swimmerId: string }, Goal extends T
   const find = async (db: Db, { user, params }: GoalRequest) => (await read(db, user.id, params.goalId))[0];
 
   /** Any change that leaves one more goal active, be it a new one, a restore or a harder target, needs room. */
-  const change = (request: GoalRequest, write: (account: AccountChange, earlier?: Goal) => Promise<unknown>) =>
+  const change = (
+    request: GoalRequest,
+    write: (account: AccountChange, earlier?: Goal) => Promise<unknown>,
+  ) =>
     changeAccount(request, request.user.id, async (account) => {
       const earlier = await find(account.db, request);
       await write(account, earlier);
       const goal = found(await find(account.db, request));
-      if (goal.status === 'active' && earlier?.status !== 'active') await requireRoomForActiveGoal(request, account);
+      if (goal.status === 'active' && earlier?.status !== 'active')
+        await requireRoomForActiveGoal(request, account);
       return goal;
     });
 
@@ -75,7 +79,10 @@ export function goalHandlers<Input extends { swimmerId: string }, Goal extends T
       change(request, ({ db }) =>
         db
           .updateTable(table)
-          .set({ archived: request.body.status === 'archived' ? 1 : 0, updatedAt: request.now().toISOString() })
+          .set({
+            archived: request.body.status === 'archived' ? 1 : 0,
+            updatedAt: request.now().toISOString(),
+          })
           .where('userId', '=', request.user.id)
           .where('id', '=', request.params.goalId)
           .execute(),

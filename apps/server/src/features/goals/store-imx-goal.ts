@@ -14,7 +14,8 @@ import { refuseIf, requireSame, type GoalWrite } from './goal-write.ts';
 type ImxGoalWrite = GoalWrite<ImxGoalInput, ImxGoal>;
 
 function periodOf({ input, earlier, swimmer }: ImxGoalWrite): ImxPeriod {
-  const known = earlier ?? imxPeriods(swimmer.swims).find(({ course }) => course === (input.course ?? course));
+  const known =
+    earlier ?? imxPeriods(swimmer.swims).find(({ course }) => course === (input.course ?? course));
   const { season = known?.season, course = known?.course, age = known?.age } = input;
   if (!season || !course || age === undefined) {
     throw new ApiError('invalid', 'The swimmer has no swims to go by, so give the season, course and age');
@@ -38,7 +39,9 @@ export async function storeImxGoal(write: ImxGoalWrite) {
   const plan = imxScoreOfPlan(tables, period, swimmer.sex, input.neededTimes ?? proposal.neededTimes);
   refuseIf(neededTimesProblem(plan, targetScore));
 
-  const neededTimes = JSON.stringify(Object.fromEntries(plan.events.map(({ event, timeCs }) => [event, timeCs])));
+  const neededTimes = JSON.stringify(
+    Object.fromEntries(plan.events.map(({ event, timeCs }) => [event, timeCs])),
+  );
   const values = { ...row, ...period, targetScore, baselineScore, neededTimes };
   await db
     .insertInto('imxGoals')

@@ -36,7 +36,9 @@ export function ImxGoalDetail({ goal }: { goal: TrackedImxGoal }) {
             key={name}
             first={index === 0}
             title={name}
-            subtitle={bestPoints === null ? `${points} pts needed` : `${best} now · ${bestPoints} of ${points} pts`}
+            subtitle={
+              bestPoints === null ? `${points} pts needed` : `${best} now · ${bestPoints} of ${points} pts`
+            }
             trailing={
               <Column gap="none" style={{ alignItems: 'flex-end' }}>
                 <Text variant="heading">{needed}</Text>

@@ -70,7 +70,12 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
   }
 
   async function save() {
-    const goal = draftImxGoal({ ...period, targetScore, baselineScore, neededTimes }, profile, tables, earlier);
+    const goal = draftImxGoal(
+      { ...period, targetScore, baselineScore, neededTimes },
+      profile,
+      tables,
+      earlier,
+    );
     if (!hasRoom(goal.status, earlier?.status)) return;
     setSaving(true);
     await saveImxGoal(goal).finally(() => setSaving(false));
@@ -127,7 +132,12 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
           )}
         </Section>
       )}
-      <Button label="Save goal" busy={isSaving} disabled={'problem' in proposal || planProblem !== null} onPress={save} />
+      <Button
+        label="Save goal"
+        busy={isSaving}
+        disabled={'problem' in proposal || planProblem !== null}
+        onPress={save}
+      />
     </>
   );
 }

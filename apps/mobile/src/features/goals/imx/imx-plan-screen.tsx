@@ -43,13 +43,28 @@ function NewPlan({ profile, tables, goals }: NewPlanProps) {
         <SwimmerChip />
         <SelectChip label="Course" value={course} options={plainChoices(IMX_COURSES)} onChange={setCourse} />
         {age !== undefined && (
-          <SelectChip label="Age" value={age} options={ages.map((value) => ({ value, label: `Age ${value}` }))} onChange={setAge} />
+          <SelectChip
+            label="Age"
+            value={age}
+            options={ages.map((value) => ({ value, label: `Age ${value}` }))}
+            onChange={setAge}
+          />
         )}
       </Row>
       {age === undefined ? (
-        <EmptyState icon={Medal} title={`IMX is scored up to the age of ${IMX_MAX_AGE}`} message="Set a time goal instead." />
+        <EmptyState
+          icon={Medal}
+          title={`IMX is scored up to the age of ${IMX_MAX_AGE}`}
+          message="Set a time goal instead."
+        />
       ) : (
-        <ImxPlanForm key={course + age} profile={profile} tables={tables} goals={goals} period={{ season: seasonOf(today), course, age }} />
+        <ImxPlanForm
+          key={course + age}
+          profile={profile}
+          tables={tables}
+          goals={goals}
+          period={{ season: seasonOf(today), course, age }}
+        />
       )}
     </>
   );
@@ -60,14 +75,27 @@ export function ImxPlanScreen() {
   const [selected] = useSelectedSwimmer();
   const needed = allOf({ profile: useProfile(selected?.id), tables: usePointsTables() });
   return (
-    <Screen title={goalId ? 'Edit IMX goal' : 'New IMX goal'} subtitle={!goalId && selected?.name} back="/goals" narrow>
+    <Screen
+      title={goalId ? 'Edit IMX goal' : 'New IMX goal'}
+      subtitle={!goalId && selected?.name}
+      back="/goals"
+      narrow
+    >
       <WithGoals>
         {(goals) => {
           const goal = goals.find(({ id }) => id === goalId);
           return goal?.kind === 'imx' ? (
-            <ImxPlanForm profile={goal.profile} tables={goal.tables} goals={goals} period={goal} earlier={goal} />
+            <ImxPlanForm
+              profile={goal.profile}
+              tables={goal.tables}
+              goals={goals}
+              period={goal}
+              earlier={goal}
+            />
           ) : (
-            <Loaded from={needed}>{(loaded) => <NewPlan key={loaded.profile.swimmer.id} {...loaded} goals={goals} />}</Loaded>
+            <Loaded from={needed}>
+              {(loaded) => <NewPlan key={loaded.profile.swimmer.id} {...loaded} goals={goals} />}
+            </Loaded>
           );
         }}
       </WithGoals>

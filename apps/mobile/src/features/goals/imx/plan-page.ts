@@ -28,19 +28,52 @@ export function planPage(goal: TrackedImxGoal, today: string): PdfPage {
   const labels: Label[] = [
     { text: 'IMX GOAL PLAN', x: LEFT, y: 56, ...caption, size: 12, color: ink.onAccent },
     // A long name is set smaller, to stay on one line.
-    { text: name, x: LEFT, y: 96, size: Math.min(34, (1.5 * WIDTH) / name.length), bold: true, color: ink.onAccent },
-    { text: joinFacts(`Age ${goal.age}`, goal.course, goal.season, teamName), x: LEFT, y: 122, size: 13, color: ink.onAccent },
+    {
+      text: name,
+      x: LEFT,
+      y: 96,
+      size: Math.min(34, (1.5 * WIDTH) / name.length),
+      bold: true,
+      color: ink.onAccent,
+    },
+    {
+      text: joinFacts(`Age ${goal.age}`, goal.course, goal.season, teamName),
+      x: LEFT,
+      y: 122,
+      size: 13,
+      color: ink.onAccent,
+    },
     { text: 'TARGET SCORE', x: LEFT, y: 192, ...caption },
     { text: String(goal.targetScore), x: LEFT, y: 252, size: 64, bold: true, color: ink.accent },
     { text: 'STARTED AT', x: 440, y: 214, ...caption, alignRight: true },
     { text: String(goal.baselineScore), x: 440, y: 252, size: 30, color: ink.muted, alignRight: true },
     { text: 'NOW', x: RIGHT, y: 214, ...caption, alignRight: true },
-    { text: String(goal.currentScore), x: RIGHT, y: 252, size: 30, bold: true, color: ink.text, alignRight: true },
+    {
+      text: String(goal.currentScore),
+      x: RIGHT,
+      y: 252,
+      size: 30,
+      bold: true,
+      color: ink.text,
+      alignRight: true,
+    },
     { text: whatIsLeft(goal), x: LEFT, y: 304, size: 11, color: ink.muted },
     { text: 'EVENT', x: LEFT, y: TABLE_TOP - 10, ...caption },
-    ...Object.entries(COLUMN_ENDS).map(([title, x]) => ({ text: title.toUpperCase(), x, y: TABLE_TOP - 10, ...caption, alignRight: true })),
+    ...Object.entries(COLUMN_ENDS).map(([title, x]) => ({
+      text: title.toUpperCase(),
+      x,
+      y: TABLE_TOP - 10,
+      ...caption,
+      alignRight: true,
+    })),
     { text: 'DONE', x: RIGHT, y: TABLE_TOP - 10, ...caption, alignRight: true },
-    { text: `Swimming Standards Tracker · ${formatDate(today)} · Points are unofficial`, x: LEFT, y: 752, size: 9, color: ink.muted },
+    {
+      text: `Swimming Standards Tracker · ${formatDate(today)} · Points are unofficial`,
+      x: LEFT,
+      y: 752,
+      size: 9,
+      color: ink.muted,
+    },
   ];
 
   rows.forEach((row, index) => {

@@ -15,7 +15,11 @@ interface CutPickerProps {
 
 export function CutPicker({ choices, chosen, onChoose }: CutPickerProps) {
   if (choices.length === 0) {
-    return <Notice tone="muted">No faster cut for this event. Star a set under Standards to see its cuts here.</Notice>;
+    return (
+      <Notice tone="muted">
+        No faster cut for this event. Star a set under Standards to see its cuts here.
+      </Notice>
+    );
   }
   return (
     <Card flush>

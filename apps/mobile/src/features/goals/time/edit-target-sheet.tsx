@@ -4,7 +4,13 @@ import { useState } from 'react';
 import { Button } from '@/ui/button';
 import { TIME_HELP, TimeField } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
-import { draftTimeGoal, saveTimeGoal, useHasRoomForGoal, type TrackedGoal, type TrackedTimeGoal } from '../data';
+import {
+  draftTimeGoal,
+  saveTimeGoal,
+  useHasRoomForGoal,
+  type TrackedGoal,
+  type TrackedTimeGoal,
+} from '../data';
 
 interface EditTargetSheetProps {
   goal: TrackedTimeGoal;
@@ -23,7 +29,11 @@ export function EditTargetSheet({ goal, goals, onClose }: EditTargetSheetProps) 
     if (!targetCs || problem) return setError(problem || TIME_HELP);
     onClose();
     if (targetCs === goal.targetCs) return;
-    const edited = draftTimeGoal({ ...goal, targetCs, source: 'manual', standardRef: null, label: null }, goal.profile, goal);
+    const edited = draftTimeGoal(
+      { ...goal, targetCs, source: 'manual', standardRef: null, label: null },
+      goal.profile,
+      goal,
+    );
     if (hasRoom(edited.status, goal.status)) await saveTimeGoal(edited);
   }
 

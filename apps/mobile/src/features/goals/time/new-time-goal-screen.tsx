@@ -22,7 +22,9 @@ interface FromCutProps {
 function FromCut({ cut, profile, goals }: FromCutProps) {
   const create = useCreateGoal(goals);
   const baseline = baselineFor(cut, profile.swims, useToday());
-  const [isSaving, setSaving] = useState(baseline !== null && !targetProblem(cut.targetCs, baseline.baselineCs));
+  const [isSaving, setSaving] = useState(
+    baseline !== null && !targetProblem(cut.targetCs, baseline.baselineCs),
+  );
   const save = useEffectEvent(async () => {
     if (isSaving && baseline) setSaving(await create({ ...cut, ...baseline }, profile));
   });
@@ -41,7 +43,13 @@ export function NewTimeGoalScreen() {
       <WithGoals needsSavedSwimmer={!cut}>
         {(goals) => (
           <Loaded from={profile}>
-            {(loaded) => (cut ? <FromCut cut={cut} profile={loaded} goals={goals} /> : <TimeGoalForm profile={loaded} goals={goals} />)}
+            {(loaded) =>
+              cut ? (
+                <FromCut cut={cut} profile={loaded} goals={goals} />
+              ) : (
+                <TimeGoalForm profile={loaded} goals={goals} />
+              )
+            }
           </Loaded>
         )}
       </WithGoals>

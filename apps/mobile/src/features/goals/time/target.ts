@@ -18,7 +18,8 @@ function marginTime({ margin, marginUnit }: TargetEntry, baselineCs: number): nu
   // A margin of 1.5 reads as 150 hundredths, whether of a second or of a percent.
   const hundredths = parseTime(margin.trim().replace(/^(?=[.,])/, '0'));
   if (hundredths === null) return null;
-  const timeCs = marginUnit === 'seconds' ? baselineCs - hundredths : lessPercent(baselineCs, hundredths / 100);
+  const timeCs =
+    marginUnit === 'seconds' ? baselineCs - hundredths : lessPercent(baselineCs, hundredths / 100);
   return timeCs > 0 ? timeCs : null;
 }
 
@@ -30,7 +31,11 @@ const HELP: Record<TargetSource, string> = {
 
 export function readTarget(entry: TargetEntry, baselineCs: number): Target | { problem: string } {
   const { source, cut, typed } = entry;
-  const targetCs = { best: marginTime(entry, baselineCs), standard: cut?.targetCs, manual: parseTypedTime(typed) }[source];
+  const targetCs = {
+    best: marginTime(entry, baselineCs),
+    standard: cut?.targetCs,
+    manual: parseTypedTime(typed),
+  }[source];
   if (!targetCs) return { problem: HELP[source] };
   const problem = targetProblem(targetCs, baselineCs);
   if (problem) return { problem };

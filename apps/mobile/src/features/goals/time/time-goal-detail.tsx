@@ -25,7 +25,9 @@ function History({ goal }: { goal: TrackedTimeGoal }) {
           label={`From ${formatTime(baselineCs)} toward the target of ${formatTime(targetCs)}`}
           height={190}
           points={steps}
-          lines={[{ label: 'Target', color: success, steps: [{ ...start, timeCs: targetCs }], keepInView: true }]}
+          lines={[
+            { label: 'Target', color: success, steps: [{ ...start, timeCs: targetCs }], keepInView: true },
+          ]}
           stepped
           until={today}
         />

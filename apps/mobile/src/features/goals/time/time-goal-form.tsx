@@ -40,9 +40,18 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
   const { swims, swimmer } = profile;
   const today = useToday();
   const create = useCreateGoal(goals);
-  const [race, setRace] = useState({ event: cut?.event ?? swims[0]?.event ?? '50 FR', course: cut?.course ?? swims[0]?.course ?? 'SCY' });
+  const [race, setRace] = useState({
+    event: cut?.event ?? swims[0]?.event ?? '50 FR',
+    course: cut?.course ?? swims[0]?.course ?? 'SCY',
+  });
   const [typedBaseline, setTypedBaseline] = useState('');
-  const [entry, setEntry] = useState<TargetEntry>({ source: 'standard', margin: '', marginUnit: 'seconds', cut, typed: '' });
+  const [entry, setEntry] = useState<TargetEntry>({
+    source: 'standard',
+    margin: '',
+    marginUnit: 'seconds',
+    cut,
+    typed: '',
+  });
   const [attempt, setAttempt] = useState<'none' | 'refused' | 'saving'>('none');
   const edit = (change: Partial<TargetEntry>) => setEntry({ ...entry, ...change });
 
@@ -51,7 +60,13 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
   const baseline = baselineFor({ ...race, baselineCs }, swims, today);
   const choices = useCutChoices(profile, { ...race, timeCs: baseline?.baselineCs ?? MAX_TIME_CS });
   // A choice made for another swimmer or event no longer applies.
-  const chosenCut = cut ?? choices.find(({ targetCs, standardRef }) => targetCs === entry.cut?.targetCs && standardRef === entry.cut.standardRef) ?? choices[0];
+  const chosenCut =
+    cut ??
+    choices.find(
+      ({ targetCs, standardRef }) =>
+        targetCs === entry.cut?.targetCs && standardRef === entry.cut.standardRef,
+    ) ??
+    choices[0];
   const target = baseline && readTarget({ ...entry, cut: chosenCut }, baseline.baselineCs);
   const problem = attempt === 'refused' && target && 'problem' in target ? target.problem : undefined;
 
@@ -74,7 +89,12 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
       ) : (
         <Row wrap>
           <SwimmerChip />
-          <SelectChip label="Event" value={race.event} options={eventChoices} onChange={(event) => setRace({ ...race, event })} />
+          <SelectChip
+            label="Event"
+            value={race.event}
+            options={eventChoices}
+            onChange={(event) => setRace({ ...race, event })}
+          />
           <SelectChip
             label="Course"
             value={race.course}
@@ -85,7 +105,12 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
       )}
       {best ? (
         <Card flush>
-          <ListRow first title="Starting from" subtitle={`${best.meetName} · ${formatDate(best.date, today)}`} trailing={<Time cs={best.timeCs} variant="figure" />} />
+          <ListRow
+            first
+            title="Starting from"
+            subtitle={`${best.meetName} · ${formatDate(best.date, today)}`}
+            trailing={<Time cs={best.timeCs} variant="figure" />}
+          />
         </Card>
       ) : (
         <TimeField
@@ -97,16 +122,41 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
         />
       )}
       <Section title="Target">
-        <Segmented label="Target" value={entry.source} options={SOURCES} onChange={(source) => edit({ source })} />
-        {entry.source === 'standard' && !cut && <CutPicker choices={choices} chosen={chosenCut} onChoose={(chosen) => edit({ cut: chosen })} />}
+        <Segmented
+          label="Target"
+          value={entry.source}
+          options={SOURCES}
+          onChange={(source) => edit({ source })}
+        />
+        {entry.source === 'standard' && !cut && (
+          <CutPicker choices={choices} chosen={chosenCut} onChoose={(chosen) => edit({ cut: chosen })} />
+        )}
         {entry.source === 'standard' && problem && <Notice tone="danger">{problem}</Notice>}
         {entry.source === 'best' && (
           <>
-            <TextField label="Drop" inputMode="decimal" value={entry.margin} error={problem} onChangeText={(margin) => edit({ margin })} />
-            <Segmented label="Unit" value={entry.marginUnit} options={plainChoices(['seconds', 'percent'] as const)} onChange={(marginUnit) => edit({ marginUnit })} />
+            <TextField
+              label="Drop"
+              inputMode="decimal"
+              value={entry.margin}
+              error={problem}
+              onChangeText={(margin) => edit({ margin })}
+            />
+            <Segmented
+              label="Unit"
+              value={entry.marginUnit}
+              options={plainChoices(['seconds', 'percent'] as const)}
+              onChange={(marginUnit) => edit({ marginUnit })}
+            />
           </>
         )}
-        {entry.source === 'manual' && <TimeField label="Target time" value={entry.typed} error={problem} onChangeText={(typed) => edit({ typed })} />}
+        {entry.source === 'manual' && (
+          <TimeField
+            label="Target time"
+            value={entry.typed}
+            error={problem}
+            onChangeText={(typed) => edit({ typed })}
+          />
+        )}
       </Section>
       {baseline && target && 'targetCs' in target && (
         <Text tone="muted" center>

@@ -14,7 +14,10 @@ export interface CutChoice extends Target {
 }
 
 /** The cuts still to get, nearest first: the swimmer's own ladder, and the saved sets for their sex. */
-export function useCutChoices(profile: SwimmerProfile, race: { event: string; course: Course; timeCs: number }): CutChoice[] {
+export function useCutChoices(
+  profile: SwimmerProfile,
+  race: { event: string; course: Course; timeCs: number },
+): CutChoice[] {
   const { sex } = profile.swimmer;
   const saved = useSavedStandards().data ?? [];
   const publications = usePublicationsById(saved.map(({ publicationId }) => publicationId)).data ?? [];
