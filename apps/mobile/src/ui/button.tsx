@@ -14,14 +14,26 @@ interface ButtonProps {
   busy?: boolean;
   disabled?: boolean;
   grow?: boolean;
+  /** Read out in place of a label that repeats down a list. */
+  spokenLabel?: string;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon: Icon, busy, disabled, grow }: ButtonProps) {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon: Icon,
+  busy,
+  disabled,
+  grow,
+  spokenLabel,
+}: ButtonProps) {
   const styles = useStyles();
   const tone = TONE_OF_KIND[kind];
   const color = useColors()[tone];
   return (
     <Touchable
+      aria-label={spokenLabel}
       onPress={() => onPress()}
       disabled={disabled || busy}
       style={[styles.button, styles[kind], grow && styles.grow]}

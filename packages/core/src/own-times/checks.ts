@@ -1,6 +1,7 @@
 import { ageOn } from '../age.ts';
-import { formatDate } from '../calendar.ts';
+import { formatDate, yearOf } from '../calendar.ts';
 import { distanceOf, eventName, individualEvents, type Course } from '../event.ts';
+import { fastestPlausibleCs } from '../plausible-time.ts';
 import { formatTime } from '../time.ts';
 
 const OLDEST_AGE = 110;
@@ -19,14 +20,13 @@ export function swimDateProblem(date: string, today: string, birthday: string | 
   return null;
 }
 
-/** Comfortably past the fastest ever swum, and the slowest that a beginner takes. */
-const fastestCs = (distance: number) => distance * (distance <= 50 ? 30 : distance <= 100 ? 37 : 41);
-const slowestCs = (distance: number) => distance * 400;
+/** Slower than any beginner: a 50 in 3:20. */
+const SLOWEST_CS_PER_UNIT = 400;
 
 /** Why a time cannot be meant for an event, or null. Catches a lost minute or a wrong distance. */
-export function timeProblem(event: string, timeCs: number): string | null {
-  const distance = distanceOf(event);
-  const fault = timeCs < fastestCs(distance) ? 'fast' : timeCs > slowestCs(distance) ? 'slow' : null;
+export function timeProblem(event: string, course: Course, timeCs: number): string | null {
+  const isTooSlow = timeCs > distanceOf(event) * SLOWEST_CS_PER_UNIT;
+  const fault = timeCs < fastestPlausibleCs(event, course) ? 'fast' : isTooSlow ? 'slow' : null;
   return fault && `${formatTime(timeCs)} is too ${fault} for a ${eventName(event)}`;
 }
 
@@ -38,3 +38,17 @@ export const typeableEvents = (course: Course): string[] => [
 
 export const eventProblem = (event: string, course: Course): string | null =>
   typeableEvents(course).includes(event) ? null : `${eventName(event)} is not swum in ${course}`;
+
+/** How a birthday contradicts a swimmer's results, or null. Results can be wrong, so this only warns. */
+export function birthdayConflict(
+  birthday: string,
+  birthYear: number | null,
+  swims: readonly { meetStartDate: string; age: number | null }[],
+): string | null {
+  if (birthYear && birthYear !== yearOf(birthday))
+    return `The results give ${birthYear} as the year of birth.`;
+  const odd = swims.find(({ meetStartDate, age }) => age !== null && age !== ageOn(birthday, meetStartDate));
+  if (!odd) return null;
+  const { meetStartDate, age } = odd;
+  return `The results give age ${age} on ${formatDate(meetStartDate)}; this birthday gives ${ageOn(birthday, meetStartDate)}.`;
+}

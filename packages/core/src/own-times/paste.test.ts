@@ -4,7 +4,7 @@ import { COURSES, distanceOf, eventName, individualEvents } from '../event.ts';
 import { formatTime } from '../time.ts';
 import { MAX_PASTED_CHARACTERS, readPastedTimes } from './paste.ts';
 
-const defaults = { course: 'SCY', date: '2027-01-06', meetName: null, today: '2027-01-06', birthday: null };
+const defaults = { course: 'SCY', date: '2027-01-06', today: '2027-01-06', birthday: null };
 
 const read = (text, more = {}) =>
   readPastedTimes(text, { ...defaults, ...more }).map(

@@ -15,7 +15,7 @@ export interface PastedTime {
 /** One swim of the pasted text: what it means, or why it cannot be saved. */
 export type PastedRow = { text: string } & ({ time: PastedTime } | { problem: string });
 
-export interface PasteDefaults extends Pick<PastedTime, 'course' | 'date' | 'meetName'> {
+export interface PasteDefaults extends Pick<PastedTime, 'course' | 'date'> {
   today: string;
   birthday: string | null;
 }
@@ -40,14 +40,14 @@ function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaul
   const written = [...new Set(entry.times.length > 0 ? entry.times : entry.bareTimes)];
   const [first] = written;
   if (first === undefined) return `No time found for the ${eventName(event)}`;
-  const [timeCs = first, other] = written.filter((time) => !timeProblem(event, time));
+  const [timeCs = first, other] = written.filter((time) => !timeProblem(event, course, time));
   if (other) return `Two times, ${formatTime(timeCs)} and ${formatTime(other)}. Keep the one that was swum.`;
 
   const problem =
     eventProblem(event, course) ??
-    timeProblem(event, timeCs) ??
+    timeProblem(event, course, timeCs) ??
     swimDateProblem(date, defaults.today, defaults.birthday);
-  return problem ?? { event, course, timeCs, date, meetName: entry.meetName ?? defaults.meetName };
+  return problem ?? { event, course, timeCs, date, meetName: entry.meetName ?? null };
 }
 
 const fillFrom = <Line extends Heading>(line: Line, other: Heading): Line => ({

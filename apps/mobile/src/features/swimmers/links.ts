@@ -1,3 +1,4 @@
+import type { AccountSwim } from '@swimtrack/api/account-swims';
 import type { Course } from '@swimtrack/core/event';
 import type { Href } from 'expo-router';
 
@@ -16,9 +17,20 @@ export const progressionLink = (swimmerId: string, { event, course }: { event: s
 
 /** Typing or pasting times, optionally starting on one event. */
 export const addTimesLink = (swimmerId: string, race?: { event: string; course: Course }) =>
-  under(swimmerId, '/add-times', race && { event: race.event, course: race.course });
+  under(swimmerId, '/times', race && { event: race.event, course: race.course });
 
-export const editTimeLink = (swimmerId: string, timeId: string) => under(swimmerId, '/edit-time', { timeId });
+export const editTimeLink = (swimmerId: string, timeId: string) => under(swimmerId, '/times', { timeId });
 
 /** The birthday, and all else that an account can change about a saved swimmer. */
 export const editSwimmerLink = (swimmerId: string) => under(swimmerId, '/edit');
+
+export const linkSwimmerLink = (swimmerId: string) => under(swimmerId, '/link');
+
+export const newSwimmerLink = (name?: string): Href => ({
+  pathname: '/swimmers/new',
+  params: name ? { name } : {},
+});
+
+/** An official swim opens its meet, and a typed one its form. */
+export const swimLink = ({ id, swimmerId, meetId, unofficial }: AccountSwim) =>
+  unofficial ? editTimeLink(swimmerId, id) : meetLink(swimmerId, meetId);

@@ -1,5 +1,63 @@
+import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
+import { SignedInOnly } from '@/shell/gates';
+import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
+import { Column, Row } from '@/ui/layout';
+import { useIsWide } from '@/ui/theme';
+import { profileLink } from './links';
+import { SavedList } from './list/saved-list';
+import { ProfilePane } from './profile/profile-pane';
+import { SearchResults } from './search/results';
+import { SearchFields, useSearch } from './search/search';
+
+function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
+  const search = useSearch();
+  const [selected, select] = useSelectedSwimmer();
+  const beside = useIsWide() ? selected : undefined;
+
+  function open({ id }: Swimmer) {
+    const isSaved = saved.some((swimmer) => swimmer.id === id);
+    if (isSaved) search.clear();
+    if (isSaved && beside) select(id);
+    else router.push(profileLink(id));
+  }
+
+  return (
+    <Row gap="xl" grow style={styles.panes}>
+      <Column grow={!beside} style={beside && styles.master}>
+        <SearchFields search={search} />
+        {search.isActive ? (
+          <SearchResults search={search} onOpen={open} />
+        ) : (
+          <SavedList saved={saved} selectedId={beside?.id} onOpen={open} />
+        )}
+      </Column>
+      {beside && (
+        <Column grow>
+          <ProfilePane swimmer={beside} />
+        </Column>
+      )}
+    </Row>
+  );
+}
 
 export function SwimmersScreen() {
-  return <Screen title="Swimmers">{null}</Screen>;
+  const saved = useSavedSwimmers();
+  return (
+    <Screen
+      title="Swimmers"
+      subtitle={saved.data?.length ? `${saved.data.length} saved` : null}
+      scroll={false}
+    >
+      <SignedInOnly reason="Save your swimmers to see which cuts they have and what is next.">
+        <Loaded from={saved}>{(swimmers) => <Swimmers saved={swimmers} />}</Loaded>
+      </SignedInOnly>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ panes: { alignItems: 'stretch' }, master: { width: 320 } });

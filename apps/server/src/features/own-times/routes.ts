@@ -1,6 +1,6 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { deleteOwnTime, listOwnTimes, MAX_OWN_TIMES, putOwnTimes } from '@swimtrack/api/own-times';
-import { swimDateProblem } from '@swimtrack/core/own-times/checks';
+import { eventProblem, swimDateProblem, timeProblem } from '@swimtrack/core/own-times/checks';
 import { DONE, onlyPage, route } from '../../http/route.ts';
 import { changeAccount } from '../plans/plan.ts';
 import { ensureSaved } from '../saved-swimmers/saved-swimmers.ts';
@@ -15,8 +15,11 @@ export const ownTimeRoutes = [
       const { db } = account;
       const swimmer = await ensureSaved(account, user.id, params.swimmerId, context.now());
       const today = latestToday(context.now());
-      for (const { date } of times) {
-        const problem = swimDateProblem(date, today, swimmer.enteredBirthday);
+      for (const { event, course, timeCs, date } of times) {
+        const problem =
+          eventProblem(event, course) ??
+          timeProblem(event, course, timeCs) ??
+          swimDateProblem(date, today, swimmer.enteredBirthday);
         if (problem) throw new ApiError('invalid', problem);
       }
 

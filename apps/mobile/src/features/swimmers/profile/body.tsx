@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import { lazy, Suspense, type ComponentProps } from 'react';
-import { isSaved } from '@/data/swimmers';
+import { isPrivate, isSaved } from '@/data/swimmers';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { addTimesLink } from '../links';
+import { LinkNotice } from './link-notice';
 
 // The list and the profile both show the tabs, which would otherwise put them in the first download.
 const ProfileTabs = lazy(() => import('./tabs'));
 
-export function ProfileBody(props: ComponentProps<typeof ProfileTabs>) {
+type ProfileBodyProps = ComponentProps<typeof ProfileTabs>;
+
+function Results(props: ProfileBodyProps) {
   const { swimmer, swims } = props.profile;
   if (swims.length > 0) {
     return (
@@ -26,5 +29,15 @@ export function ProfileBody(props: ComponentProps<typeof ProfileTabs>) {
     >
       {isSaved(swimmer) && <Button label="Add times" onPress={() => router.push(addTimesLink(swimmer.id))} />}
     </EmptyState>
+  );
+}
+
+export function ProfileBody(props: ProfileBodyProps) {
+  const { swimmer } = props.profile;
+  return (
+    <>
+      {isPrivate(swimmer) && <LinkNotice key={swimmer.id} swimmer={swimmer} />}
+      <Results {...props} />
+    </>
   );
 }

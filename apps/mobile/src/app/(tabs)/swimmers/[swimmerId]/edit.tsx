@@ -1,0 +1,1 @@
+export { EditSwimmerScreen as default } from '@/features/own-times/edit-swimmer-screen';

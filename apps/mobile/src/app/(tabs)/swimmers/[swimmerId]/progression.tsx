@@ -1,0 +1,1 @@
+export { ProgressionScreen as default } from '@/features/progression/progression-screen';

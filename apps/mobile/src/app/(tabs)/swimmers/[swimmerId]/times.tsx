@@ -1,0 +1,1 @@
+export { TimesScreen as default } from '@/features/own-times/times-screen';

@@ -1,0 +1,1 @@
+export { NewSwimmerScreen as default } from '@/features/own-times/new-swimmer-screen';

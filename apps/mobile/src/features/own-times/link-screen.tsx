@@ -1,0 +1,85 @@
+import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import { router } from 'expo-router';
+import Link from 'lucide-react-native/icons/link';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { joinFacts, searchFacts } from '@/features/swimmers/describe';
+import { profileLink } from '@/features/swimmers/links';
+import { SearchFields, useSearch } from '@/features/swimmers/search/search';
+import { Loaded } from '@/shell/loaded';
+import { Card } from '@/ui/card';
+import { confirm } from '@/ui/confirm';
+import { EmptyState } from '@/ui/empty-state';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { linkSwimmer } from './data';
+import { SavedSwimmerScreen } from './saved-swimmer-screen';
+
+const warningFor = (own: SavedSwimmer, { sex, birthYear }: Swimmer) => {
+  if (sex !== own.sex) return 'Their sex differs from the one you entered. ';
+  return birthYear && birthYear !== own.birthYear
+    ? 'Their year of birth differs from the one you entered. '
+    : '';
+};
+
+function LinkSearch({ swimmer }: { swimmer: SavedSwimmer }) {
+  const search = useSearch(swimmer.name);
+  const [failure, setFailure] = useState<string>();
+
+  async function link(imported: Swimmer) {
+    const message = `${joinFacts(imported.name, searchFacts(imported))}. ${warningFor(swimmer, imported)}Your times, goals and the birthday move to them. This cannot be undone.`;
+    if (!(await confirm({ title: 'Is this the same swimmer?', message, action: 'Link' }))) return;
+    try {
+      await linkSwimmer(swimmer.id, imported.id);
+      router.dismissTo('/swimmers');
+      router.push(profileLink(imported.id));
+    } catch (error) {
+      setFailure(`Couldn't link. ${error instanceof Error ? error.message : ''}`);
+    }
+  }
+
+  return (
+    <>
+      <SearchFields search={search} />
+      {failure && <Notice tone="danger">{failure}</Notice>}
+      {search.isActive && (
+        <Loaded from={search.found}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyState
+                icon={SearchX}
+                title="No official results yet"
+                message="Try the last name alone, or look again after their next meet."
+              />
+            ) : (
+              <Card flush>
+                {items.map((found, at) => (
+                  <ListRow
+                    key={found.id}
+                    first={at === 0}
+                    title={found.name}
+                    subtitle={searchFacts(found)}
+                    onPress={() => link(found)}
+                  />
+                ))}
+              </Card>
+            )
+          }
+        </Loaded>
+      )}
+    </>
+  );
+}
+
+export const LinkScreen = () => (
+  <SavedSwimmerScreen title="Link results">
+    {(_, swimmer) =>
+      swimmer.isPrivate ? (
+        <LinkSearch swimmer={swimmer} />
+      ) : (
+        <EmptyState icon={Link} title="These are the official results" />
+      )
+    }
+  </SavedSwimmerScreen>
+);

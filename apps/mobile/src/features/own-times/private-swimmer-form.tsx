@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { PrivateSwimmer } from '@swimtrack/api/saved-swimmers';
+import { toTypedDate } from '@swimtrack/core/calendar';
+import { useController, useForm } from 'react-hook-form';
+import { useToday } from '@/data/today';
+import { Button } from '@/ui/button';
+import { DateField } from '@/ui/field';
+import { FormField } from '@/ui/form-field';
+import { Column } from '@/ui/layout';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { privateSwimmerForm } from './forms';
+
+const SEX_CHOICES = [
+  { value: 'F', label: 'Girls / Women' },
+  { value: 'M', label: 'Boys / Men' },
+] as const;
+
+interface PrivateSwimmerFormProps {
+  start: Partial<PrivateSwimmer>;
+  action: string;
+  onSave: (details: PrivateSwimmer) => Promise<void>;
+}
+
+export function PrivateSwimmerForm({ start, action, onSave }: PrivateSwimmerFormProps) {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(privateSwimmerForm(useToday())),
+    defaultValues: {
+      name: start.name ?? '',
+      sex: start.sex,
+      birthday: start.birthday ? toTypedDate(start.birthday) : '',
+    },
+  });
+  const sex = useController({ control, name: 'sex' });
+  const submit = handleSubmit(onSave);
+  return (
+    <>
+      <FormField control={control} name="name" label="Name" autoCapitalize="words" maxLength={200} />
+      <Column gap="xs">
+        <Text variant="small" bold>
+          Competes as
+        </Text>
+        <Segmented
+          label="Competes as"
+          value={sex.field.value}
+          options={SEX_CHOICES}
+          onChange={sex.field.onChange}
+        />
+        {sex.fieldState.error && (
+          <Text variant="small" tone="danger" role="alert">
+            {sex.fieldState.error.message}
+          </Text>
+        )}
+      </Column>
+      <FormField
+        as={DateField}
+        control={control}
+        name="birthday"
+        label="Birthday"
+        hint="It decides the age group. Only you see it."
+        onSubmitEditing={() => submit()}
+      />
+      <Button label={action} disabled={formState.isSubmitting} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { eventName } from '@swimtrack/core/event';
+import type { Step } from '@swimtrack/core/progression';
+import { cutPeriods } from '@swimtrack/core/standards/history';
+import type { Ladder } from '@swimtrack/core/standards/ladder';
+import { levelsOf } from '@swimtrack/core/standards/levels';
+import type { Publication } from '@swimtrack/core/standards/publication';
+import { stands } from '@swimtrack/core/swim';
+import { formatTime } from '@swimtrack/core/time';
+import type { ReactNode } from 'react';
+import { competitorOf } from '@/data/standards';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { useToday } from '@/data/today';
+import { countOf } from '@/features/swimmers/describe';
+import { TimeChart } from '@/platform/chart/time-chart';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { useLevelColors } from '@/ui/level-colors';
+import { Text } from '@/ui/text';
+import { useIsWide } from '@/ui/theme';
+
+interface ProgressionChartProps {
+  profile: SwimmerProfile;
+  editions: readonly Publication[];
+  /** Of one event and course, oldest first. */
+  steps: readonly Step<AccountSwim>[];
+  ladder: Ladder | null;
+  selectedId: string | undefined;
+  onSelect: (swimId: string | undefined) => void;
+  action: ReactNode;
+}
+
+export function ProgressionChart({
+  profile,
+  editions,
+  steps,
+  ladder,
+  selectedId,
+  onSelect,
+  action,
+}: ProgressionChartProps) {
+  const today = useToday();
+  const colorsOf = useLevelColors();
+  const isWide = useIsWide();
+  const points = steps.flatMap(({ swim, wasBest }) => (stands(swim) ? { ...swim, hollow: !wasBest } : []));
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last) return null;
+
+  const periods = cutPeriods(editions, competitorOf(profile), first, { from: first.date, to: today });
+  const lines = levelsOf(periods.flatMap(({ cuts }) => cuts)).map((level) => ({
+    label: level,
+    color: colorsOf(level).ink,
+    steps: periods.map(({ from, cuts }) => ({
+      date: from,
+      timeCs: cuts.find((cut) => cut.level === level)?.timeCs ?? null,
+    })),
+    keepInView: level === ladder?.next?.level || level === ladder?.reached?.level,
+  }));
+  // The labels at the right are today's cuts, so an age-up since the last swim has to be on the chart.
+  const hasSteppedSince = periods.some(({ from }) => from > last.date);
+
+  return (
+    <Card>
+      <TimeChart
+        label={`Chart of ${countOf(points.length, 'swim')} in the ${eventName(first.event)}, from ${formatTime(first.timeCs)} to ${formatTime(last.timeCs)}`}
+        height={isWide ? 360 : 260}
+        points={points}
+        lines={lines}
+        until={hasSteppedSince ? today : undefined}
+        selected={points.findIndex(({ id }) => id === selectedId)}
+        onSelect={(at) => onSelect(points[at]?.id)}
+      />
+      <Row>
+        <Text variant="tiny" tone="muted" grow>
+          Filled dots were bests. {periods.length > 1 && 'Cuts step at age-ups and new editions. '}Tap a dot
+          to see the swim.
+        </Text>
+        {action}
+      </Row>
+    </Card>
+  );
+}

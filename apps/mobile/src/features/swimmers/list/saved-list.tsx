@@ -1,0 +1,91 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useMotivational } from '@/data/standards';
+import { usePullToRefresh } from '@/shell/screen';
+import { Button, IconButton } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
+import { deleteSwimmer, useHasRoomForSwimmer } from '../data';
+import { newSwimmerLink } from '../links';
+import { SwimmerCard } from './swimmer-card';
+
+interface SavedListProps {
+  saved: SavedSwimmer[];
+  selectedId: string | undefined;
+  onOpen: (swimmer: SavedSwimmer) => void;
+}
+
+export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
+  const editions = useMotivational().data;
+  const pullToRefresh = usePullToRefresh();
+  const hasRoom = useHasRoomForSwimmer();
+  const [isEditing, setEditing] = useState(false);
+  const byName = useMemo(() => [...saved].sort((a, b) => a.name.localeCompare(b.name)), [saved]);
+  const rowState = useMemo(() => ({ editions, selectedId, isEditing }), [editions, selectedId, isEditing]);
+  const addByHand = () => hasRoom() && router.push(newSwimmerLink());
+
+  if (saved.length === 0) {
+    return (
+      <EmptyState
+        icon={Search}
+        title="Search for a swimmer to save"
+        message="Or add one yourself, type a time, and see its cut straight away."
+      >
+        <Button label="Add a swimmer yourself" onPress={addByHand} />
+      </EmptyState>
+    );
+  }
+
+  const shortcuts = (
+    <Row wrap style={styles.row}>
+      <Chip label="Compare" onPress={() => router.push('/swimmers/compare')} />
+      <Chip label="Add your own" onPress={addByHand} />
+      <Chip
+        label="Edit"
+        spokenLabel="Edit the list"
+        selected={isEditing}
+        onPress={() => setEditing(!isEditing)}
+      />
+    </Row>
+  );
+  return (
+    <LegendList
+      {...pullToRefresh}
+      testID="saved-swimmers"
+      data={byName}
+      extraData={rowState}
+      keyExtractor={({ id }) => id}
+      estimatedItemSize={128}
+      recycleItems
+      ListHeaderComponent={shortcuts}
+      style={styles.list}
+      renderItem={({ item: swimmer }) => (
+        <Row gap="xs" style={styles.row}>
+          <SwimmerCard
+            swimmer={swimmer}
+            editions={editions}
+            isSelected={swimmer.id === selectedId}
+            onPress={() => onOpen(swimmer)}
+          />
+          {isEditing && (
+            <IconButton
+              icon={Trash}
+              tone="danger"
+              label={`Delete ${swimmer.name}`}
+              onPress={() => deleteSwimmer(swimmer)}
+            />
+          )}
+        </Row>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, row: { paddingBottom: space.md } });

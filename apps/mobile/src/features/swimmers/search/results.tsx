@@ -1,0 +1,118 @@
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import { nameWords } from '@swimtrack/core/names';
+import { router } from 'expo-router';
+import { ScrollView, View } from 'react-native';
+import { isPrivate, useSavedSwimmers } from '@/data/swimmers';
+import { Loaded } from '@/shell/loaded';
+import { Tag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Column, Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { space, themedStyles } from '@/ui/theme';
+import { useSaveSwimmer } from '../data';
+import { searchFacts } from '../describe';
+import { newSwimmerLink } from '../links';
+import type { Search } from './search';
+
+/** Saved swimmers are matched on the device too, so that a squad can be searched with no signal. */
+function savedMatches(saved: readonly Swimmer[], { q, team, lsc }: Search['typed']): Swimmer[] {
+  const startsWords = (typed: string, name: string) =>
+    nameWords(typed).every((start) => nameWords(name).some((word) => word.startsWith(start)));
+  return saved.filter(
+    (swimmer) =>
+      startsWords(q, swimmer.name) &&
+      startsWords(team, swimmer.teamName ?? '') &&
+      (!lsc || lsc === swimmer.lsc),
+  );
+}
+
+interface SearchResultsProps {
+  search: Search;
+  onOpen: (swimmer: Swimmer) => void;
+}
+
+export function SearchResults({ search, onOpen }: SearchResultsProps) {
+  const styles = useStyles();
+  const saved = useSavedSwimmers().data ?? [];
+  const save = useSaveSwimmer();
+  const { typed, found } = search;
+  const onDevice = savedMatches(saved, typed);
+  const fromServer = found.data?.items ?? [];
+  // A row that has just been saved keeps its place under the thumb.
+  const swimmers = [
+    ...onDevice.filter(({ id }) => !fromServer.some((other) => other.id === id)),
+    ...fromServer,
+  ];
+  const name = typed.q.trim();
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.results}
+    >
+      <Card flush testID="search-results">
+        {swimmers.map((swimmer, at) => (
+          <Row
+            key={swimmer.id}
+            gap="none"
+            testID={`result-${swimmer.id}`}
+            style={[styles.row, at > 0 && styles.ruled]}
+          >
+            <View style={styles.name}>
+              <ListRow
+                first
+                title={swimmer.name}
+                subtitle={isPrivate(swimmer) ? 'Private swimmer' : searchFacts(swimmer)}
+                trailing={false}
+                onPress={() => onOpen(swimmer)}
+              />
+            </View>
+            {saved.some(({ id }) => id === swimmer.id) ? (
+              <Tag label="Saved" tone="success" />
+            ) : (
+              <Button
+                kind="secondary"
+                label="Save"
+                spokenLabel={`Save ${swimmer.name}`}
+                onPress={() => save(swimmer)}
+              />
+            )}
+          </Row>
+        ))}
+      </Card>
+      <Loaded from={found}>
+        {({ next }) => (
+          <Text tone="muted" center>
+            {next
+              ? 'There are more. Add a name, team or LSC to narrow them down.'
+              : swimmers.length === 0
+                ? 'No swimmer found. Their meets may not be on this server yet.'
+                : 'Not the one? Their meets may not be on this server yet.'}
+          </Text>
+        )}
+      </Loaded>
+      {(found.data ?? found.error) && (
+        <Column>
+          <Button
+            kind={swimmers.length === 0 ? 'primary' : 'quiet'}
+            label={name && swimmers.length === 0 ? `Add ${name} yourself` : 'Add a swimmer yourself'}
+            onPress={() => {
+              search.clear();
+              router.push(newSwimmerLink(name));
+            }}
+          />
+        </Column>
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  results: { gap: space.md, paddingBottom: space.xl },
+  row: { paddingRight: 14 },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  name: { flex: 1 },
+}));
