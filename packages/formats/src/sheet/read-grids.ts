@@ -11,7 +11,7 @@ function recognise(grid: Grid, context: ReadContext) {
   for (let index = 0; index < Math.min(grid.rows.length, MOST_TITLE_ROWS); index++) {
     for (const kind of SHEET_KINDS) {
       const table = new Table(grid, index, kind.columns, context.options.columns);
-      if (kind.recognises(table)) return { kind, table };
+      if (kind.recognises(table, context.options)) return { kind, table };
     }
   }
   return null;
@@ -46,9 +46,14 @@ export function readGrids(allGrids: Grid[], context: ReadContext): Batch[] {
   }
   if (!found.some(({ sheet }) => sheet?.table.rows.length))
     throw new ReadError('there are no rows below the header');
-  return found.flatMap(({ grid, sheet }) => {
+  for (const { grid, sheet } of found) {
     if (!sheet)
       context.note(`The sheet ${quoted(grid.name ?? '')} has no recognised header and was not read.`);
-    return sheet?.table.rows.length ? sheet.kind.read(sheet.table, context) : [];
+  }
+  return SHEET_KINDS.flatMap((kind) => {
+    const tables = found.flatMap(({ sheet }) =>
+      sheet?.kind === kind && sheet.table.rows.length ? sheet.table : [],
+    );
+    return tables.length > 0 ? kind.read(tables, context) : [];
   });
 }

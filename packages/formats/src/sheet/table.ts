@@ -1,5 +1,6 @@
 import { nameWords } from '@swimtrack/core/names';
 import type { Batch } from '../batch.ts';
+import type { ReadOptions } from '../options.ts';
 import type { ReadContext } from '../read-context.ts';
 import { quoted, ReadError } from '../read-error.ts';
 import type { Grid, Row } from './grid.ts';
@@ -16,9 +17,10 @@ export interface SheetKind<Field extends string = string> {
   needs: string;
   /** The headings of each field, best first. Case, spaces and punctuation are ignored. */
   columns: Record<Field, string[]>;
-  /** Called with each early row as the header, until one is recognised. Look only at the headings. */
-  recognises(table: Table<Field>): boolean;
-  read(table: Table<Field>, context: ReadContext): Batch[];
+  /** Called with each early row as the header, until one is recognised. */
+  recognises(table: Table<Field>, options: ReadOptions): boolean;
+  /** Given every sheet of the file that is of this kind. */
+  read(tables: Table<Field>[], context: ReadContext): Batch[];
 }
 
 export const headingKey = (heading: string): string => nameWords(heading).join('');
@@ -43,7 +45,10 @@ export class Table<Field extends string = string> {
     this.grid = grid;
     this.headerIndex = headerIndex;
     this.header = grid.rows[headerIndex] ?? { place: '', cells: [] };
-    const keys = this.header.cells.map(headingKey);
+    // "Event #" numbers the events, which another column names.
+    const keys = this.header.cells.map((heading) =>
+      headingKey(heading.replace(/^event ?#$/i, 'event number')),
+    );
     const claim = (field: string, headings: string[]) => {
       const column = headings.map((heading) => keys.indexOf(headingKey(heading))).find((index) => index >= 0);
       if (column === undefined || this.columns.has(field)) return;
@@ -60,12 +65,16 @@ export class Table<Field extends string = string> {
     return this.grid.rows.slice(0, this.headerIndex);
   }
 
+  get rowsAndHeaders(): Row[] {
+    return this.grid.rows.slice(this.headerIndex + 1);
+  }
+
   /** The rows below the header, without its repeats at the top of each printed page. */
   get rows(): Row[] {
     const headings = this.header.cells;
-    return (this.body ??= this.grid.rows
-      .slice(this.headerIndex + 1)
-      .filter(({ cells }) => !headings.every((heading, column) => heading === cells[column])));
+    return (this.body ??= this.rowsAndHeaders.filter(
+      ({ cells }) => !headings.every((heading, column) => heading === cells[column]),
+    ));
   }
 
   /** The columns that are no field's, such as one for each event or level. */
@@ -89,7 +98,8 @@ export class Table<Field extends string = string> {
     return new TableCell(this.text(row, column), row, this.header.cells[this.indexOf(column)]);
   }
 
-  private indexOf(column: Field | number): number {
+  /** -1 when there is no such column. */
+  indexOf(column: Field | number): number {
     return typeof column === 'number' ? column : (this.columns.get(column) ?? -1);
   }
 }

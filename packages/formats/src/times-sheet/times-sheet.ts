@@ -25,11 +25,12 @@ export const timesSheet: SheetKind<Field> = {
   needs: 'times need an Event and a Time column, or a column for each event (a roster holds no times)',
   columns: COLUMNS,
   recognises: (table) => slotsOf(table).length > 0,
-  read(table, context) {
-    const slots = slotsOf(table);
-    noteUnreadTimes(table, slots, context);
-    const reader = new RowReader(table, slots, context);
-    for (const row of table.rows) reader.read(row);
-    return groupMeets(reader.swims).map((meet) => ({ kind: 'meet', meet }));
-  },
+  read: (tables, context) =>
+    tables.flatMap((table) => {
+      const slots = slotsOf(table);
+      noteUnreadTimes(table, slots, context);
+      const reader = new RowReader(table, slots, context);
+      for (const row of table.rows) reader.read(row);
+      return groupMeets(reader.swims).map((meet) => ({ kind: 'meet', meet }));
+    }),
 };

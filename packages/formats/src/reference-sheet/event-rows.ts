@@ -1,0 +1,97 @@
+import { parseBand } from '@swimtrack/core/age-group';
+import { pairedEvent, type Course } from '@swimtrack/core/event';
+import type { ReadContext } from '../read-context.ts';
+import { quoted, ReadError } from '../read-error.ts';
+import type { Row } from '../sheet/grid.ts';
+import { headingKey, unreadable } from '../sheet/table.ts';
+import { plainScope, readBanner, readLabel, type Scope } from './labels.ts';
+import { parseEventCell, rowScopeReader, type ScopedTable } from './scope-cells.ts';
+
+export type Race = Scope & { event: string; course: Course };
+
+function sheetScope(table: ScopedTable, { options: { sex, course, ages } }: ReadContext): Scope {
+  const band = ages === undefined ? undefined : parseBand(ages);
+  if (band === null) throw new ReadError('expected an age group such as 11-12, 10U or Open', '--ages');
+  return { sex, course, band, ...plainScope(table.name ?? '') };
+}
+
+/** A footnote is passed over. A label that was only half understood would put times in the wrong table. */
+function passOver(row: Row, context: ReadContext): void {
+  const text = row.cells.at(-1) ?? '';
+  const { sex, course, band } = readLabel(text).scope;
+  if ((sex ?? course ?? band?.ageMin ?? band?.ageMax) && !text.endsWith('.')) {
+    throw new ReadError(`${quoted(text)} is not a plain label, such as Girls 11-12`, row.place);
+  }
+  context.note(`${row.place} holds only text and was not read.`);
+}
+
+/**
+ * The rows that name an event. `raceAt` tells what the time in one of `columns` is for: its heading is believed
+ * first, then the row's own cells, the labels above, the sheet's name and the options.
+ */
+export function* eventRows(
+  table: ScopedTable,
+  columns: number[],
+  context: ReadContext,
+): Generator<{ row: Row; raceAt: (column: number) => Race }> {
+  const eventColumn = table.indexOf('event');
+  const eventHeading = headingKey(table.header.cells[eventColumn] ?? '');
+  const byColumn = (scopeOf: (column: number) => Scope) =>
+    new Map(columns.map((column) => [column, scopeOf(column)]));
+  const readHeadings = ({ cells }: Row) => byColumn((column) => readLabel(cells[column] ?? '').scope);
+  const fallback = sheetScope(table, context);
+  const scopeOfRow = rowScopeReader(table);
+
+  let headings = readHeadings(table.header);
+  let banners = byColumn(() => ({}));
+  const takeBanner = ({ cells }: Row) => {
+    const banner = readBanner(cells, eventColumn);
+    if (banner) banners = byColumn((column) => ({ ...banners.get(column), ...banner(column) }));
+    return banner !== null;
+  };
+  table.titles.forEach(takeBanner);
+
+  let eventText = '';
+  for (const row of table.rowsAndHeaders) {
+    const written = table.text(row, 'event');
+    if (written && headingKey(written) === eventHeading) {
+      headings = readHeadings(row);
+      continue;
+    }
+    if (takeBanner(row)) continue;
+    if (
+      row.cells.filter(Boolean).length === 1 &&
+      /\p{L}/u.test(row.cells.join()) &&
+      !parseEventCell(written)
+    ) {
+      passOver(row, context);
+      continue;
+    }
+
+    if (written) eventText = `${table.text(row, 'distance')} ${written}`.trim();
+    const spelled = parseEventCell(eventText);
+    if (!spelled) throw unreadable(table.cell(row, 'event'), 'an event, such as 100 Free');
+    const own: Scope = {
+      ...scopeOfRow(row),
+      ...spelled.scope,
+      ...(spelled.course && { course: spelled.course }),
+    };
+
+    const raceAt = (column: number): Race => {
+      const { course, ...scope } = { ...fallback, ...banners.get(column), ...own, ...headings.get(column) };
+      if (!course)
+        throw new ReadError('nothing says which course this is. Add --course SCY, SCM or LCM', row.place);
+      // A row that several courses share names the distance of only one of them.
+      const isShared = spelled.isPair || headings.get(column)?.course || banners.get(column)?.course;
+      if (spelled.inMetres && course === 'SCY' && !isShared) {
+        throw new ReadError(`${quoted(eventText)} is in metres, but the course is SCY`, row.place);
+      }
+      return {
+        ...scope,
+        course,
+        event: isShared || course !== 'SCY' ? pairedEvent(spelled.event, course) : spelled.event,
+      };
+    };
+    yield { row, raceAt };
+  }
+}

@@ -1,0 +1,119 @@
+import { isRelay } from '@swimtrack/core/event';
+import { slugOf } from '@swimtrack/core/names';
+import { RECORD_CATEGORIES } from '@swimtrack/core/records/record';
+import type { Batch } from '../batch.ts';
+import type { ReadContext } from '../read-context.ts';
+import { ReadError } from '../read-error.ts';
+import { isBlank } from '../sheet/cells.ts';
+import { dateReader } from '../sheet/dates.ts';
+import type { Row } from '../sheet/grid.ts';
+import { headingKey, unreadable, type Cell, type SheetKind, type Table } from '../sheet/table.ts';
+import { eventRows } from './event-rows.ts';
+import {
+  factCell,
+  feedBatch,
+  readChoice,
+  readRaceTime,
+  requireSwimmers,
+  titleOf,
+  titleText,
+} from './facts.ts';
+import { SCOPE_COLUMNS } from './scope-cells.ts';
+
+const HOLDER_HEADINGS = ['holder', 'record holder', 'holders', 'held by'];
+
+const COLUMNS = {
+  ...SCOPE_COLUMNS,
+  time: ['time', 'record time', 'record'],
+  holder: [...HOLDER_HEADINGS, 'name', 'names', 'swimmer', 'swimmers', 'athlete'],
+  team: ['team', 'club', 'school', 'country'],
+  date: ['date', 'date set', 'record date', 'year'],
+  meet: ['meet', 'meet name', 'competition'],
+  records: ['list', 'record list', 'list name'],
+  type: ['category'],
+  publisher: ['publisher'],
+  lsc: ['lsc'],
+  zone: ['zone'],
+  asOf: ['as of', 'updated'],
+};
+type RecordsTable = Table<keyof typeof COLUMNS>;
+
+const TITLE = /(?<!personal )\brecords\b/i;
+const PARTIAL_DATE = /^(19|20)\d\d(-(0\d|1[0-2]))?$/;
+
+function partialDateReader(table: RecordsTable, { options }: ReadContext) {
+  const texts = table.rows.flatMap((row) => [table.text(row, 'date'), table.text(row, 'asOf')]);
+  const readDate = dateReader([...texts, options.asOf ?? ''], options.dateOrder);
+  return (cell: Cell) =>
+    isBlank(cell.text) ? undefined : PARTIAL_DATE.test(cell.text) ? cell.text : readDate(cell);
+}
+
+function listOf(
+  table: RecordsTable,
+  row: Row,
+  { options }: ReadContext,
+  readDate: (cell: Cell) => string | undefined,
+) {
+  const name = table.text(row, 'records') || (options.records ?? titleOf(table, TITLE));
+  if (!name)
+    throw new ReadError('this looks like a list of records, but nothing names it. Add --records NAME');
+  const [publisher, lsc, zone] = (['publisher', 'lsc', 'zone'] as const).map(
+    (field) => table.text(row, field) || options[field],
+  );
+  const category = readChoice(factCell(table, row, 'type', ['--type', options.type]), RECORD_CATEGORIES);
+  const asOf = readDate(factCell(table, row, 'asOf', ['--as-of', options.asOf]));
+  const id = slugOf(`${lsc ?? ''} ${name.slice(0, 150)}`);
+  return { id, name, category: category ?? (lsc ? 'lsc' : 'other'), publisher, lsc, zone, asOf };
+}
+
+function* recordsOf(table: RecordsTable, context: ReadContext) {
+  if (table.otherColumns.some(({ heading }) => COLUMNS.time.includes(heading.toLowerCase()))) {
+    throw new ReadError(
+      'two tables stand side by side. Put one below the other, or on a sheet of its own',
+      table.header.place,
+    );
+  }
+  const readDate = partialDateReader(table, context);
+  const titles = titleText(table);
+  const column = table.indexOf('time');
+  for (const { row, raceAt } of eventRows(table, [column], context)) {
+    const timeCs = readRaceTime(table.cell(row, 'time'), () => raceAt(column), context);
+    if (timeCs === null) {
+      context.skip('event without a record');
+      continue;
+    }
+    const list = listOf(table, row, context, readDate);
+    const { event, course, ...scope } = raceAt(column);
+    const [team, meet] = [table.text(row, 'team'), table.text(row, 'meet')];
+    const written = table.text(row, 'holder') || (isRelay(event) ? team : '');
+    if (!written) throw unreadable(table.cell(row, 'holder'), "the holder's name");
+    const members = written.split(/ ?[,/] ?/);
+    const holder = members.length === 4 && !written.includes(';') ? members.join('; ') : written;
+    const swim = { timeCs, holder, team, meet, date: readDate(table.cell(row, 'date')) };
+    yield {
+      list,
+      record: { listId: list.id, event, course, ...requireSwimmers(scope, titles + list.name, row), ...swim },
+    };
+  }
+}
+
+function read(tables: RecordsTable[], context: ReadContext): Batch[] {
+  const rows = tables.flatMap((table) => [...recordsOf(table, context)]);
+  if (rows.length === 0) throw new ReadError('there are no records below the header');
+  const recordLists = [...Map.groupBy(rows, ({ list }) => list.id).values()].map(([first]) => first?.list);
+  return [feedBatch({ recordLists, records: rows.map(({ record }) => record) })];
+}
+
+const TELLING_HEADINGS = [...HOLDER_HEADINGS, 'record time', 'record list'].map(headingKey);
+
+export const recordsSheet: SheetKind<keyof typeof COLUMNS> = {
+  needs: 'records need Event, Time and Holder',
+  columns: COLUMNS,
+  recognises: (table, options) =>
+    table.has('event') &&
+    table.has('time') &&
+    table.has('holder') &&
+    (Boolean(options.records ?? options.columns?.holder ?? titleOf(table, TITLE)) ||
+      table.header.cells.some((heading) => TELLING_HEADINGS.includes(headingKey(heading)))),
+  read,
+};

@@ -1,0 +1,67 @@
+import type { AgeBand } from '@swimtrack/core/age-group';
+import { parseEvent, type SpelledEvent } from '@swimtrack/core/event-spelling';
+import { isBlank, readCourse, readSex, readWholeNumber } from '../sheet/cells.ts';
+import type { Row } from '../sheet/grid.ts';
+import { unreadable, type Cell, type Table } from '../sheet/table.ts';
+import { plainScope, type Scope } from './labels.ts';
+
+export const SCOPE_COLUMNS = {
+  event: ['event', 'events', 'event name', 'race', 'stroke'],
+  distance: ['distance', 'dist'],
+  course: ['course', 'pool'],
+  sex: ['sex', 'gender'],
+  ages: ['ages', 'age group', 'age', 'age band', 'age range'],
+  ageMin: ['age min', 'min age', 'age from', 'low age'],
+  ageMax: ['age max', 'max age', 'age to', 'high age'],
+};
+export type ScopedTable = Table<keyof typeof SCOPE_COLUMNS>;
+
+// Spreadsheets turn 11-12 into the 12th of November.
+const AGES_AS_DATE: [RegExp, string][] = [
+  [/^(\d{4}-07-08|0?8-jul|jul-0?8)$/i, '7-8'],
+  [/^(\d{4}-09-10|10-sep|sep-10)$/i, '9-10'],
+  [/^(\d{4}-11-12|12-nov|nov-12)$/i, '11-12'],
+];
+
+function readAges(cell: Cell): Scope {
+  const scope = plainScope(AGES_AS_DATE.find(([date]) => date.test(cell.text))?.[1] ?? cell.text);
+  if (!scope?.band) throw unreadable(cell, 'an age group, such as 11-12, 10 & under or Open');
+  return scope;
+}
+
+function readLimits(table: ScopedTable, row: Row): AgeBand {
+  const [ageMin = null, ageMax = null] = (['ageMin', 'ageMax'] as const).map((field) => {
+    const age = isBlank(table.text(row, field)) ? 0 : readWholeNumber(table.cell(row, field), 'an age');
+    return age === 0 || age >= 99 ? null : age;
+  });
+  return { ageMin, ageMax };
+}
+
+/** Reads the sex, course and ages of rows in order. A merged cell is empty in all but its first row. */
+export function rowScopeReader(table: ScopedTable): (row: Row) => Scope {
+  const ages = table.rows.map((row) => table.text(row, 'ages'));
+  // Where age groups are written out row by row, an empty one could mean Open.
+  const agesAreMerged = ages.every((text, index) => !text || text !== ages[index + 1]);
+  let scope: Scope = {};
+  return (row) =>
+    (scope = {
+      ...scope,
+      ...(table.text(row, 'sex') && { sex: readSex(table.cell(row, 'sex')) }),
+      ...(table.text(row, 'course') && { course: readCourse(table.cell(row, 'course')) }),
+      ...((table.text(row, 'ages') || !agesAreMerged) && readAges(table.cell(row, 'ages'))),
+      ...((table.has('ageMin') || table.has('ageMax')) && { band: readLimits(table, row) }),
+    });
+}
+
+const DISTANCE_PAIR = /\b(400|500|800|1000|1500|1650) ?[my]? ?\/ ?(400|500|800|1000|1500|1650) ?[my]?\b/i;
+
+/** "100 Free", "400/500 Free" or "Girls 11-12 100 Free". */
+export function parseEventCell(text: string): (SpelledEvent & { scope: Scope; isPair: boolean }) | null {
+  const single = text.replace(DISTANCE_PAIR, '$1 ');
+  for (const { index } of [...single.matchAll(/(?<=^|\s)\d/g)].slice(0, 5)) {
+    const spelled = parseEvent(single.slice(index));
+    const scope = plainScope(single.slice(0, index));
+    if (spelled && scope) return { ...spelled, scope, isPair: single !== text };
+  }
+  return null;
+}
