@@ -1,15 +1,58 @@
+import { COURSES } from '@swimtrack/core/event';
+import { SEXES } from '@swimtrack/core/sex';
+import { DATE_ORDERS } from '@swimtrack/formats/options';
+import { InvalidArgumentError, Option } from 'commander';
+import type { RunOptions } from '../features/imports/files/run-import.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 
+interface ImportFlags extends DataOptions, Omit<RunOptions, 'columns'> {
+  column?: Record<string, string>;
+  watch?: boolean;
+}
+
+function addColumn(text: string, columns: Record<string, string> = {}) {
+  const [, field, heading] = /^([^=]+)=(.+)$/.exec(text) ?? [];
+  if (!field || !heading) throw new InvalidArgumentError('Write it as field=Heading, such as time=Zeit.');
+  return { ...columns, [field.trim()]: heading.trim() };
+}
+
+/** One of a few words, typed in either case. */
+const choice = (flags: string, description: string, words: readonly string[]) =>
+  new Option(flags, description).choices(words).argParser((text) => {
+    const word = words.find((own) => own.toLowerCase() === text.toLowerCase());
+    if (!word) throw new InvalidArgumentError(`Use ${words.join(' or ')}.`);
+    return word;
+  });
+
+/** Lets the file in hand finish. A second signal ends the process at once. */
+function untilStopped(): AbortSignal {
+  const controller = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => controller.abort());
+  return controller.signal;
+}
+
 export const importCommand = dataCommand('import')
-  .description('import results, standards and records')
+  .description('import results, standards or records; each file goes in whole or not at all')
   .argument('<path...>', 'files or folders')
-  .action((paths: string[], options: DataOptions) =>
-    withData(options, async (database) => {
-      const { readFile } = await import('@swimtrack/formats/read-file');
-      const { importReading } = await import('../features/imports/import-reading.ts');
-      for (const source of paths) {
-        const { counts } = await importReading(database, await readFile(source, {}), { source });
-        console.error(source, counts);
-      }
-    }),
-  );
+  .option('--dry-run', 'say what would change, and store nothing')
+  .option('--json', 'write the report to stdout as JSON')
+  .option('--watch', 'go on to import each file that is dropped into the folders')
+  .option('--skip-impossible', 'leave out impossible times, where otherwise one refuses the file')
+  .option('--encoding <name>', 'the text encoding, such as windows-1252')
+  .optionsGroup('For sheets that do not say:')
+  .addOption(choice('--sex <sex>', "the swimmers' sex", SEXES))
+  .addOption(choice('--course <course>', 'the course', COURSES))
+  .addOption(choice('--date-order <order>', 'whether the month or the day comes first', DATE_ORDERS))
+  .option('--swimmer <name>', 'whose times these are')
+  .option('--team <name>', "the swimmers' team")
+  .option('--meet <name>', "the meet's name")
+  .option('--date <date>', 'the date of the swims')
+  .option('--column <field=heading>', 'the heading of a column that is not recognised; repeatable', addColumn)
+  .action(async (paths: string[], { data, column, watch, ...flags }: ImportFlags) => {
+    const { importPaths, watchPaths } = await import('../features/imports/files/run-import.ts');
+    const options = { ...flags, columns: column };
+    await withData({ data }, async (database) => {
+      if (watch) await watchPaths(database, paths, options, untilStopped());
+      else if ((await importPaths(database, paths, options)) > 0) process.exitCode = 1;
+    });
+  });

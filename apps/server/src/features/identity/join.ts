@@ -3,20 +3,25 @@ import type { Writer } from '../imports/writer.ts';
 import { moveSavedSwimmer } from '../saved-swimmers/move-swimmer.ts';
 import { areNear } from './same-swim.ts';
 
-/** Whether the operator has split any two of these swimmers, or one file gave swims to two of them. */
-export async function areKnownApart({ db, engine }: Database, ids: string[]): Promise<boolean> {
-  const split = db
+/** Whether the operator has split any two of these swimmers. */
+export async function areSplit({ db, engine }: Database, ids: string[]): Promise<boolean> {
+  const pairs = db
     .selectFrom('swimmersApart')
     .select('swimmerId')
     .where(engine.isIn('swimmerId', ids))
     .where(engine.isIn('otherId', ids));
-  const met = db
+  return Boolean(await pairs.executeTakeFirst());
+}
+
+/** Whether any two of these swimmers were split, or have swims at one meet from one file. */
+export async function areKnownApart(database: Database, ids: string[]): Promise<boolean> {
+  const met = database.db
     .selectFrom('swims')
     .select('meetId')
-    .where(engine.isIn('swimmerId', ids))
+    .where(database.engine.isIn('swimmerId', ids))
     .groupBy(['meetId', 'importId'])
     .having(({ fn }) => fn.count('swimmerId').distinct(), '>', 1);
-  return Boolean((await split.executeTakeFirst()) ?? (await met.executeTakeFirst()));
+  return (await areSplit(database, ids)) || Boolean(await met.executeTakeFirst());
 }
 
 async function moveDecisions({ db }: Database, fromId: string, toId: string) {

@@ -136,7 +136,15 @@ export class Roster {
   }
 
   async #join(ids: string[]): Promise<string | undefined> {
-    const keptId = ids.find((id) => this.#pool.of(id).some((entrant) => !isFromFile(entrant.id))) ?? ids[0];
+    const { db, engine } = this.#writer;
+    const stored = await db
+      .selectFrom('swimmers')
+      .select('id')
+      .where(engine.isIn('id', ids))
+      .orderBy('id')
+      .execute();
+    const given = ids.find((id) => this.#pool.of(id).some((entrant) => !isFromFile(entrant.id)));
+    const keptId = given ?? stored[0]?.id ?? ids[0];
     for (const id of ids) {
       if (!keptId || id === keptId) continue;
       for (const meetId of await joinSwimmers(this.#writer, id, keptId)) this.unsettledMeets.add(meetId);

@@ -12,7 +12,7 @@ export interface ImportOptions {
   dryRun?: boolean;
 }
 
-type Work<T> = (writer: Writer) => Promise<T>;
+type Work = (writer: Writer) => Promise<void>;
 
 /** Runs `work` once every other change to shared data has had its turn. */
 async function inTurn<T>({ db, engine }: Database, commit: boolean, work: (turn: Database) => Promise<T>) {
@@ -24,7 +24,10 @@ async function inTurn<T>({ db, engine }: Database, commit: boolean, work: (turn:
     return result;
   } catch (error) {
     // The first error names the cause; a rollback that fails too, on a lost connection, would hide it.
-    await transaction.rollback().execute().catch(() => {});
+    await transaction
+      .rollback()
+      .execute()
+      .catch(() => {});
     throw error;
   }
 }
@@ -35,12 +38,12 @@ async function nextImportId({ db }: Database): Promise<number> {
 }
 
 /** Changes shared data outside any import, as undoing and merging do, and keeps derived data current. */
-export const amend = <T>(database: Database, work: Work<T>): Promise<T> =>
+export const amend = (database: Database, work: Work): Promise<Counts> =>
   inTurn(database, true, async (turn) => {
     const writer = new Writer(turn, await nextImportId(turn), false);
-    const result = await work(writer);
+    await work(writer);
     await refreshDerived(writer);
-    return result;
+    return writer.counts;
   });
 
 /** One import: a single transaction, or several for a long feed. It is recorded once it changes something. */
@@ -58,7 +61,7 @@ export class Import {
     this.#options = options;
   }
 
-  async transaction(work: Work<void>): Promise<void> {
+  async transaction(work: Work): Promise<void> {
     const { bundled = false, dryRun = false } = this.#options;
     await inTurn(this.#database, !dryRun, async (turn) => {
       const writer = new Writer(turn, this.id ?? (await nextImportId(turn)), bundled);

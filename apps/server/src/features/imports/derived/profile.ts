@@ -40,6 +40,8 @@ export function profileOf(id: string, evidence: Evidence): Profile | null {
   if (!first) return null;
   const stated = isFromFile(first.id) ? undefined : first;
   const { latest, lscOfTeam } = evidence;
+  // Whom files name is a swimmer only while they have a swim.
+  if (!stated && !latest) return null;
 
   const birthDate = entrants.find((entrant) => entrant.birthDate)?.birthDate ?? null;
   const fullId = entrants.find(({ memberId }) => memberId && memberId.length !== 12)?.memberId;

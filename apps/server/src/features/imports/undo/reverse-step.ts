@@ -1,0 +1,67 @@
+import { sql } from 'kysely';
+import { findRows } from '../../../db/bulk.ts';
+import type { AnyRow } from '../../../db/engine.ts';
+import type { Tables } from '../../../db/tables.ts';
+import { keyText, type Step, type Writer } from '../writer.ts';
+import { addedRows } from './steps.ts';
+
+type Table = keyof Tables;
+
+/** What keeps a row in use: another table's column that holds its `id`, or for an entrant its `swimmerId`. */
+const USERS: Partial<Record<Table, [Table, string][]>> = {
+  teams: [
+    ['swimmers', 'teamId'],
+    ['entrants', 'teamId'],
+    ['swims', 'teamId'],
+  ],
+  meets: [
+    ['meetSources', 'meetId'],
+    ['swims', 'meetId'],
+  ],
+  entrants: [['swims', 'swimmerId']],
+  publications: [['standardSets', 'publicationId']],
+  recordLists: [['recordSwims', 'listId']],
+};
+
+async function unused({ db, engine }: Writer, table: Table, rows: AnyRow[]): Promise<AnyRow[]> {
+  const idOf = (row: AnyRow) => String(table === 'entrants' ? row.swimmerId : row.id);
+  let left = rows;
+  for (const [user, column] of USERS[table] ?? []) {
+    if (left.length === 0) break;
+    const query = sql<{ id: string }>`
+      select distinct ${sql.ref(column)} as id from ${sql.table(user)} where ${engine.isIn(column, left.map(idOf))}`;
+    const used = new Set((await query.execute(db)).rows.map(({ id }) => id));
+    left = left.filter((row) => !used.has(idOf(row)));
+  }
+  return left;
+}
+
+/** A swimmer may have been merged since their rows were put aside. */
+async function afterMerges({ db, engine }: Writer, { table, previousRows }: Step): Promise<AnyRow[]> {
+  if (table !== 'swims' && table !== 'entrants') return previousRows;
+  const ids = new Set(previousRows.map((row) => String(row.swimmerId)));
+  const swimmers = await db
+    .selectFrom('swimmers')
+    .select(['id', 'mergedInto'])
+    .where(engine.isIn('id', ids))
+    .execute();
+  const remaining = new Map<unknown, string | null>(swimmers.map(({ id, mergedInto }) => [id, mergedInto]));
+  return previousRows.map((row) => ({ ...row, swimmerId: remaining.get(row.swimmerId) ?? row.swimmerId }));
+}
+
+/** Takes out what a step added, unless other data now needs it, and puts back what it replaced. Gives all those rows. */
+export async function reverseStep(writer: Writer, step: Step): Promise<AnyRow[]> {
+  const { table, key } = step;
+  const removed = await unused(writer, table, await findRows(writer, table, key, addedRows(step)));
+  const previous = await afterMerges(writer, step);
+  const present = new Map(
+    (await findRows(writer, table, key, previous)).map((row) => [keyText(key, row), row]),
+  );
+  const added = previous.filter((row) => !present.has(keyText(key, row)));
+  const changed = previous.flatMap((after) => {
+    const before = present.get(keyText(key, after));
+    return before ? { before, after } : [];
+  });
+  await writer.writeDerived(table, key, { added, changed, removed });
+  return [...removed, ...previous];
+}
