@@ -92,5 +92,5 @@ export function planPage(goal: TrackedImxGoal, today: string): PdfPage {
       { text: row.points, x: COLUMN_ENDS.points, y, size: 16, color: ink.muted, alignRight: true },
     );
   });
-  return { boxes, labels };
+  return { boxes: boxes.filter(({ width }) => width > 0), labels };
 }
