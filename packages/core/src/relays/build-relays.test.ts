@@ -109,6 +109,27 @@ test.each([
   );
 });
 
+test('in a large squad with no equal totals, A, B and C are each the best of those left', () => {
+  const time = fc.noBias(fc.integer({ min: 1, max: 2 ** 30 }));
+  const times = fc.record(Object.fromEntries(MEDLEY.map((event) => [event, time])));
+  fc.assert(
+    fc.property(
+      fc.array(times, { minLength: 120, maxLength: 120 }),
+      fc.constantFrom('F', 'X'),
+      (all, sex) => {
+        const squad = all.map((each, i) => ({ id: `s${i}`, sex: i % 3 ? 'F' : 'M', age: 12, times: each }));
+        const request = { ...OPEN, event: '200 MED-R', sex };
+        const leftOut = [];
+        for (const relay of buildRelays(squad, { ...request, count: 3 })) {
+          expect([relay]).toEqual(buildRelays(squad, { ...request, count: 1, leftOut }));
+          leftOut.push(...relay.legs.map(({ swimmer }) => swimmer.id));
+        }
+      },
+    ),
+    { numRuns: 20 },
+  );
+});
+
 const sprinter = (timeCs, other) => ({
   id: `t${timeCs}`,
   sex: 'F',

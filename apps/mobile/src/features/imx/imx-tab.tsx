@@ -8,14 +8,16 @@ import {
   type ImxPeriod,
 } from '@swimtrack/core/points/imx';
 import { formatTime } from '@swimtrack/core/time';
+import { router } from 'expo-router';
 import Sigma from 'lucide-react-native/icons/sigma';
 import { useState } from 'react';
-import type { SwimmerProfile } from '@/data/swimmers';
+import { isSaved, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { usePointsTables } from '@/features/points/data';
 import { powerPointsNote } from '@/features/points/source-note';
 import { Loaded } from '@/shell/loaded';
 import { Tag } from '@/ui/badge';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -57,12 +59,18 @@ export function ImxTab({ profile: { swimmer, swims } }: { profile: SwimmerProfil
   const tables = usePointsTables();
   const [program, setProgram] = useState<ImProgram>('IMX');
   const [chosen, choose] = useState<string>();
+  const [, select] = useSelectedSwimmer();
   const periods = imxPeriods(swims);
   const period = periods.find((each) => periodName(each) === chosen) ?? periods[0];
 
   if (!period) {
     const message = 'It takes swims in yards or long course meters, made at a known age of 18 or under.';
     return <EmptyState icon={Sigma} title="No IMX score" message={message} />;
+  }
+
+  function setGoal() {
+    select(swimmer.id);
+    router.push('/goals/imx');
   }
 
   const scope = { ...period, program, sex: swimmer.sex };
@@ -87,6 +95,7 @@ export function ImxTab({ profile: { swimmer, swims } }: { profile: SwimmerProfil
                 <EventCard key={scored.event} {...scored} />
               ))}
             </Grid>
+            {isSaved(swimmer) && <Button kind="secondary" label="Set an IMX goal" onPress={setGoal} />}
             <Text variant="small" tone="muted">
               {powerPointsNote(score.events.map(({ scale }) => scale))}
             </Text>
