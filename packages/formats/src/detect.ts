@@ -11,7 +11,7 @@ const SIGNATURES: [Content, RegExp][] = [
   ['hy3', /^A1\d\d/],
   ['sdif', /^A0.{9}[\d ]\d/],
   ['xml', /^</],
-  ['json', /^(\{|\[\s*[[{\]])/],
+  ['json', /^((```|\/\/|#).*\s+)?(\{|\[\s*[[{\]])/],
 ];
 
 const WRONG_FILES: [RegExp, string][] = [

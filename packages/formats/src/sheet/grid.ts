@@ -14,15 +14,20 @@ export interface Grid {
 }
 
 const UNTIDY = /^\s|\s$|\s\s|[^ -~]/;
+const FULL_WIDTH = /[\uFF01-\uFF5E]+/g;
+// Longer numbers in this form are ids that have lost digits, and must stay recognisable as such.
+const SCIENTIFIC = /^\d[.,]\d+e\+0?[0-4]$/i;
 
-const tidy = (cell: string) =>
-  UNTIDY.test(cell)
-    ? cell
-        .normalize()
-        .replace(/[\u200B\uFEFF]/g, '')
-        .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim()
-    : cell;
+function tidy(cell: string): string {
+  if (SCIENTIFIC.test(cell)) return String(Number(cell.replace(',', '.')));
+  if (!UNTIDY.test(cell)) return cell;
+  return cell
+    .normalize()
+    .replace(FULL_WIDTH, (wide) => wide.normalize('NFKC'))
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+}
 
 /** Adds a row to a grid, unless it is empty. */
 export function addRow(grid: Grid, written: string[], place: string): void {

@@ -72,6 +72,13 @@ function readBirth({ table, row }: SwimmerRow, swimDate: string, readDate: (cell
   return date ? birthOf(date, swimDate) : { birthDate: null, birthYear };
 }
 
+/** An age group or a school class says too little to be an age, and is no fault. */
+function readAge(cell: Cell): number | null {
+  if (/^\d\d?([.,]\d+)?( ?y(ears?|rs?)?)?$/i.test(cell.text)) return parseInt(cell.text, 10) || null;
+  if (!/[1-9]/.test(cell.text) || parseLabel(cell.text)) return null;
+  throw unreadable(cell, 'an age');
+}
+
 function readMemberId({ table, row }: SwimmerRow): string | null {
   const localId = table.text(row, 'localId');
   const id = table.text(row, 'memberId') || (USA_SWIMMING_ID.test(localId) ? localId : '');
@@ -87,14 +94,13 @@ export function readSwimmer(
 ): Entrant {
   const { table, row, options } = at;
   const text = (field: Field) => storedText(table.cell(row, field));
-  const age = /^\d\d?(\.0+)?$/.test(text('age')) ? Number(text('age')) : 0;
   const lsc = /^[a-z]{2}$/i.test(text('lsc')) ? text('lsc') : '';
   return {
     ...readName(at),
     preferredName: text('preferredName') || null,
     sex: readSwimmerSex(at, impliedSex),
     ...readBirth(at, swimDate, readDate),
-    age: age || null,
+    age: readAge(table.cell(row, 'age')),
     memberId: readMemberId(at),
     ...affiliationOf('', text('team') || (options.team ?? ''), lsc),
     swims: [],
