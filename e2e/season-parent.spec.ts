@@ -24,7 +24,7 @@ test('a parent learns that an A time will not hold at a meet two weeks after the
   await expect(page.getByText('dropped in 6 months').first()).toBeVisible();
   await shot(page, 'season-closest');
   await page.getByRole('tab', { name: 'Birthday' }).click();
-  await expect(page.getByTestId('age-up-100 Free SCY')).toContainText('1:03.50ABB');
+  await expect(page.getByTestId('age-up-100 Free')).toContainText('1:03.50ABB');
   await shot(page, 'season-birthday');
 
   await page.getByRole('tab', { name: 'Meets ahead' }).click();

@@ -35,20 +35,23 @@ const whatArrived = (results: Fetched[]) => ({
 
 /**
  * The publications picked from the catalogue, with their times, each kept on the device once loaded.
- * It stays loading while `pick` gives undefined.
+ * It stays loading while `pick` gives undefined. With `partial`, it gives those that have arrived beside the
+ * error of any that cannot.
  */
 export function usePublications(
   pick: (catalogue: PublicationSummary[]) => PublicationSummary[] | undefined,
+{ partial = false } = {},
 ): Loadable<Publication[]> {
-  const catalogue = useCatalogue();
+ const catalogue = useCatalogue();
   const picked = catalogue.data && pick(catalogue.data);
   const { publications, missing } = useQueries({ queries: (picked ?? []).map(timesQuery), combine: whatArrived });
-  return withData(picked ? missing : [catalogue], picked && missing.length === 0 ? publications : undefined);
+  const isSettled = missing.every(({ error }) => partial && error);
+ return withData(picked ? missing : [catalogue], picked && isSettled ? publications : undefined);
 }
 
 /** Leaves out any that the server no longer has. */
-export const usePublicationsById = (ids: readonly string[] | undefined): Loadable<Publication[]> =>
-  usePublications((catalogue) => ids && catalogue.filter(({ id }) => ids.includes(id)));
+export const usePublicationsById = (ids: readonly string[] | undefined, choices?: { partial: boolean }): Loadable<Publication[]> =>
+  usePublications((catalogue) => ids && catalogue.filter(({ id }) => ids.includes(id)), choices);
 
 /** Null when the server has no such publication. */
 export function usePublication(id: string | undefined): Loadable<Publication | null> {

@@ -53,7 +53,7 @@ export function useSavedPublications() {
   const plans = useCollection(listMeetPlans);
   const saved = useSavedStandards();
   const ids = plans.data && saved.data && [...plans.data, ...saved.data].map((row) => row.publicationId);
-  const publications = usePublicationsById(ids);
+  const publications = usePublicationsById(ids, { partial: true });
   return { plans, saved, publications };
 }
 
@@ -67,7 +67,8 @@ export function useTargetMeets(): Loadable<PlannedMeet[]> {
       ?.flatMap((publication) => meetsOf(publication, plans.data ?? [], saved.data ?? [], today))
       .sort((a, b) => order(a).localeCompare(order(b)));
   }, [publications.data, plans.data, saved.data, today]);
-  return withData([plans, saved, publications], meets);
+  // Beside data, an error means that some meets' cuts are not on the device.
+ return withData(meets ? [publications] : [plans, saved, publications], meets);
 }
 
 export const savePlan = (plan: MeetPlan) =>

@@ -62,15 +62,19 @@ export function SelectChip<Value extends string | number>({
   value,
   options,
   onChange,
-}: ChoiceProps<Value>) {
+  short,
+}: ChoiceProps<Value> & {
+  /** Shown in place of the choice, where room is tight. */
+  short?: string;
+}) {
   const [isOpen, setOpen] = useState(false);
   const { accent } = useColors();
   const chosen = options.find((option) => option.value === value)?.label;
   return (
     <>
       <Chip
-        label={chosen ?? label}
-        spokenLabel={chosen && `${label}: ${chosen}`}
+        label={short ?? chosen ?? label}
+        spokenLabel={chosen ? `${label}: ${chosen}` : label}
         icon={ChevronDown}
         onPress={() => setOpen(true)}
       />

@@ -1,3 +1,4 @@
+import { bandName } from '../age-group.ts';
 import { ageRangeOn } from '../age.ts';
 import { isRelay, lengthsIn } from '../event.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
@@ -25,27 +26,29 @@ export interface Chase {
   meet: TargetMeet | null;
   cuts: readonly Cut[];
   window: QualifyingWindow;
+  /** From a table that the swimmer has yet to grow into. */
+  isAhead?: boolean;
 }
 
 function motivationalChases({ ladder, saved }: CutSources, swimmer: Competitor, today: string): Chase[] {
   const { sex, birth } = swimmer;
   const courses = new Set(['SCY', 'LCM', ...swimmer.swims.map((swim) => swim.course)] as const);
   const age = birth && ageRangeOn(birth, today).min;
-  const own = ladder
-    ? [...courses].map((course) => ({ publication: ladder, table: tableFor(ladder, { sex, course, age }) }))
-    : [];
-  const starred = saved.map(({ publication, setId }) => {
-    const wanted = publication.id === ladder?.id ? ['ahead'] : ['own', 'ahead'];
-    const sets = publication.sets.filter(
-      (set) => set.id === setId && wanted.includes(fitOf(set, swimmer, today)),
-    );
-    return { publication, table: cutsByEvent(sets) };
-  });
-  return [...own, ...starred].flatMap(({ publication, table }) =>
+  const chasesIn = (publication: Publication, table: ReadonlyMap<string, readonly Cut[]>, isAhead = false) =>
     [...table].flatMap(([event, cuts]) =>
-      isRelay(event) ? [] : { publication, meet: null, cuts, window: ANY_TIME },
-    ),
-  );
+      isRelay(event) ? [] : { publication, meet: null, cuts, window: ANY_TIME, isAhead },
+    );
+
+  const own = ladder
+    ? [...courses].flatMap((course) => chasesIn(ladder, tableFor(ladder, { sex, course, age })))
+    : [];
+  const starred = saved.flatMap(({ publication, setId }) => {
+    const set = publication.sets.find(({ id }) => id === setId);
+    const fit = set && fitOf(set, swimmer, today);
+    const isNew = fit === 'ahead' || (fit === 'own' && publication.id !== ladder?.id);
+    return set && isNew ? chasesIn(publication, cutsByEvent([set]), fit === 'ahead') : [];
+  });
+  return [...own, ...starred];
 }
 
 function meetChases(meet: TargetMeet, swimmer: Competitor): Chase[] {
@@ -65,13 +68,15 @@ export const chasesOf = (sources: CutSources, swimmer: Competitor, today: string
   ...sources.meets.flatMap((meet) => meetChases(meet, swimmer)),
 ];
 
-export interface Aim extends Pick<Chase, 'publication' | 'meet'> {
+export interface Aim extends Pick<Chase, 'publication' | 'meet' | 'isAhead'> {
   cut: Cut;
 }
 
-/** "AA" or "Futures", or the name that the user gave the meet. */
-export const aimName = ({ cut, meet, publication }: Aim): string =>
-  meet && meet.name !== publication.name ? meet.name : cutName(publication, cut.level);
+/** "AA", "13-14 BB" or "Futures", or the name that the user gave the meet. */
+export function aimName({ cut, meet, publication, isAhead }: Aim): string {
+  if (meet && meet.name !== publication.name) return meet.name;
+  return (isAhead ? `${bandName(cut)} ` : '') + cutName(publication, cut.level);
+}
 
 export interface CloseCut extends Aim {
   /** The fastest swim that counts for the cut. */
@@ -85,14 +90,13 @@ export interface CloseCut extends Aim {
 /** The next cut of each chase, nearest first by the share of the time to drop. */
 export function closestCuts(chases: readonly Chase[], { swims }: Competitor, today: string): CloseCut[] {
   return chases
-    .flatMap(({ publication, meet, cuts, window }) => {
+    .flatMap(({ cuts, window, ...source }) => {
       const { next } = reachedAndNext(judgeCuts(swims, cuts, window));
       if (!next?.counting) return [];
       const { cut, counting: swim } = next;
       const gapCs = swim.timeCs - cut.timeCs;
       return {
-        publication,
-        meet,
+        ...source,
         cut,
         swim,
         gapCs,

@@ -27,7 +27,7 @@ function bestEstimate({ sex, swims }: Competitor, { event, course }: Cut) {
 export function estimatedCuts(chases: readonly Chase[], swimmer: Competitor): EstimatedCut[] {
   const shareOf = ({ estimateCs, cut }: EstimatedCut) => shareToDrop(estimateCs, cut.timeCs);
   return chases
-    .flatMap(({ publication, meet, cuts, window }) => {
+    .flatMap(({ cuts, window, ...source }) => {
       const estimate = cuts[0] && bestEstimate(swimmer, cuts[0]);
       if (!estimate) return [];
       const { estimateCs } = estimate;
@@ -38,7 +38,7 @@ export function estimatedCuts(chases: readonly Chase[], swimmer: Competitor): Es
           isWithinReach(estimateCs, judged.cut.timeCs),
       );
       const fastest = suggested.at(-1);
-      return fastest ? { publication, meet, cut: fastest.cut, ...estimate } : [];
+      return fastest ? { ...source, cut: fastest.cut, ...estimate } : [];
     })
     .sort((a, b) => Number(b.meet !== null) - Number(a.meet !== null) || shareOf(a) - shareOf(b));
 }

@@ -36,27 +36,30 @@ const yearEndOf = (publication: PublicationFacts) => {
 };
 
 /** An edition's dates say nothing of a later year's meet that borrows its times. */
-function publishedDates(publication: PublicationFacts, { firstDay }: Partial<MeetDetails>) {
+function publishedDates(publication: PublicationFacts, details: Partial<MeetDetails>) {
   const yearEnd = yearEndOf(publication);
-  if (publication.type === 'motivational' || (firstDay && yearEnd && firstDay > yearEnd)) {
-    return { validFrom: null, validTo: null, entryDeadline: null };
-  }
-  return publication;
+  const given = [details.firstDay, details.entryDeadline, details.windowFrom, details.windowTo];
+  const isBorrowed = yearEnd !== null && given.some((day) => day && day > yearEnd);
+  return publication.type === 'motivational' || isBorrowed
+    ? { validFrom: null, validTo: null, entryDeadline: null, meetStart: null }
+    : publication;
 }
 
+const dayBefore = (day: string) => addDays(day, -1);
+
 function qualifyingWindow(publication: PublicationFacts, details: Partial<MeetDetails>): QualifyingWindow {
-  const { validFrom, validTo, entryDeadline } = publishedDates(publication, details);
-  const firstDay = details.firstDay ?? publication.meetStart;
-  const closes = [
-    details.windowTo,
+  const { validFrom, validTo, entryDeadline, meetStart } = publishedDates(publication, details);
+  const from = details.windowFrom ?? validFrom;
+  const firstDay = details.firstDay ?? meetStart;
+  const closings = [
+    validTo ?? (details.entryDeadline ? null : entryDeadline),
     details.entryDeadline,
-    validTo,
-    entryDeadline,
-    firstDay && addDays(firstDay, -1),
-    // A window that opened for one year's meet is not still open in the next.
-    !details.windowFrom && validFrom ? yearEndOf(publication) : null,
+    firstDay && dayBefore(firstDay),
   ];
-  return { from: details.windowFrom ?? validFrom, to: closes.find(Boolean) ?? null };
+  const to = details.windowTo ?? closings.filter(Boolean).sort()[0] ?? null;
+  if (to !== null || validFrom === null || details.windowFrom) return { from, to };
+  // Published windows stay open for about a year or more, and none outlasts its edition's year.
+  return { from, to: yearEndOf(publication), sureUntil: dayBefore(addYears(validFrom, 1)) };
 }
 
 /** The window for reading a table: none for motivational times, and a meet's as the user's plan has it. */
@@ -69,7 +72,7 @@ export function windowOf(
 }
 
 function possibleStarts(publication: PublicationFacts, today: string) {
-  const inAYear = addDays(addYears(today, 1), -1);
+  const inAYear = dayBefore(addYears(today, 1));
   const yearEnd = yearEndOf(publication) ?? inAYear;
   return { from: today, to: yearEnd < today ? today : yearEnd < inAYear ? yearEnd : inAYear };
 }
@@ -79,12 +82,13 @@ export function targetMeet(
   details: Partial<MeetDetails>,
   today: string,
 ): TargetMeet {
-  const firstDay = details.firstDay ?? publication.meetStart;
+  const published = publishedDates(publication, details);
+  const firstDay = details.firstDay ?? published.meetStart;
   return {
     publication,
     name: details.name ?? publication.name,
     firstDay,
-    entryDeadline: details.entryDeadline ?? publishedDates(publication, details).entryDeadline,
+    entryDeadline: details.entryDeadline ?? published.entryDeadline,
     window: qualifyingWindow(publication, details),
     courses:
       details.courses ?? COURSES.filter((course) => publication.sets.some((set) => set.course === course)),

@@ -71,11 +71,12 @@ test('a yards time suggests a long course cut, and never earns it', () => {
   expect(qualify(zones, swimmer, '100 FR').status).toBe('no-time');
 });
 
-test('suggestions fit the place, age, edition and level, with cuts to chase first', () => {
+test('suggestions fit the place, age, edition and level, with the home LSC first', () => {
   const home = { lsc: 'PC', zone: 'Western' };
   const near = { Qualifying: '1:03.00' };
   const meets = [
     meetOf({ id: 'easy', lsc: 'PC' }, { Qualifying: '1:10.00' }),
+    meetOf({ id: 'last year', zone: 'Western', season: '2026', validFrom: null }, near),
     meetOf({ id: 'zones', zone: 'Western', series: 'zones', season: '2027' }, near),
     meetOf({ id: 'old zones', zone: 'Western', series: 'zones', season: '2026' }, near),
     meetOf({ id: 'next door', zone: 'Western', lsc: 'SN' }, near),
@@ -89,9 +90,10 @@ test('suggestions fit the place, age, edition and level, with cuts to chase firs
     12,
   );
   const candidates = meets.filter((meet) => open.includes(meet.publication));
-  const suggested = suggestMeets(candidates, girl(TWELVE, swimOf('1:03.50', TODAY)), home);
+  const suggested = suggestMeets(candidates, girl(TWELVE, swimOf('1:03.50', TODAY)), home, TODAY);
   expect(suggested.map(({ meet, met, near }) => [meet.name, met, near])).toEqual([
-    ['zones', 0, 1],
     ['easy', 1, 0],
+    ['zones', 0, 1],
+    ['last year', 0, 1],
   ]);
 });

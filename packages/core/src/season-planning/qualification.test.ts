@@ -83,6 +83,32 @@ test('a time too old is explained beside the best one that counts', () => {
   );
 });
 
+test('a swim over a year after the window opened is not called qualified until its close is known', () => {
+  const late = swimOf('51.00', '2027-06-01');
+  expect(judged(FUTURES, {}, girl(SIXTEEN, late))).toMatchObject({
+    status: 'window-unknown',
+    reason: expect.stringContaining('window closes'),
+  });
+  expect(judged(FUTURES, { entryDeadline: '2027-07-13' }, girl(SIXTEEN, late)).status).toBe('qualified');
+  const earlier = swimOf('51.80', '2027-05-31');
+  expect(judged(FUTURES, {}, girl(SIXTEEN, late, earlier))).toMatchObject({
+    status: 'qualified',
+    swim: earlier,
+  });
+});
+
+test('a later entry deadline does not reopen a published window', () => {
+  const closed = { ...FUTURES, validTo: '2027-01-05' };
+  expect(judged(closed, { entryDeadline: '2027-02-01' }, girl(SIXTEEN, swimOf('51.00', TODAY))).status).toBe(
+    'too-late',
+  );
+});
+
+test('turning 19 before an undated meet matters only to a swimmer who has the time', () => {
+  const statusWith = (time) => judged(FUTURES, {}, girl('2008-05-01', swimOf(time, TODAY))).status;
+  expect(['51.00', '55.00'].map(statusWith)).toEqual(['cannot-tell', 'not-yet']);
+});
+
 test("last year's meet does not take this year's swim", () => {
   const past = { ...FUTURES, season: '2026', validFrom: '2025-06-01' };
   expect(judged(past, {}, girl(SIXTEEN, swimOf('51.00', TODAY))).status).toBe('too-late');
@@ -90,7 +116,7 @@ test("last year's meet does not take this year's swim", () => {
 
 test('a time under the ceiling bars the event, even from a course that cannot qualify', () => {
   const regionals = publicationOf(
-    { id: 'regionals', validFrom: '2026-01-01' },
+    { id: 'regionals', validFrom: '2026-06-01' },
     {
       'SCY F Open': { '100 FR': { Qualifying: '1:09.99', ceiling: '55.89' } },
       'LCM F Open': { '100 FR': { Qualifying: '1:19.99', ceiling: '1:03.49' } },

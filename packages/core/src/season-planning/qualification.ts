@@ -2,7 +2,8 @@ import { ageOn, type AgeRange } from '../age.ts';
 import { compareEvents, COURSES, isRelay, pairedEvent } from '../event.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
 import { cutsFor, tableFor, type Cut } from '../standards/cuts.ts';
-import { judgeCut, type CutState, type Verdict } from '../standards/judge.ts';
+import { judgeCut, meetsCut, type CutState, type Verdict } from '../standards/judge.ts';
+import { isBonusLevel } from '../standards/levels.ts';
 import type { TargetMeet } from './meet.ts';
 
 /** In order of precedence: the first that any accepted course gives is the event's status. */
@@ -44,10 +45,8 @@ export interface Qualification<S extends CutSwim = CutSwim> extends Omit<Verdict
 
 type Finding<S extends CutSwim> = Omit<Qualification<S>, 'event' | 'age' | 'needs'> & { rank: number };
 
-/** Lets a swimmer be considered, or add an event, without qualifying them. A college B cut is one. */
 const isBonus = ({ publication, level }: TargetMeet, cut: Cut) =>
-  cut.level !== level &&
-  (/^(bonus|provisional)$/i.test(cut.level) || (publication.type === 'championship' && cut.level === 'B'));
+  cut.level !== level && isBonusLevel(publication, cut.level);
 
 /** The qualifying time is met by a swim that counts, as far as anyone knows. */
 export const isMet = ({ status }: Pick<Qualification, 'status'>): boolean =>
@@ -73,13 +72,10 @@ function findAtAge<S extends CutSwim>(
     // A time in a course that the meet does not accept cannot qualify, but can still bar.
     if (state !== 'too-fast' && others.includes(course)) continue;
 
-    const isShort = counting && gapCs !== null && gapCs > 0;
     const bonusCut =
-      (isShort &&
-        cuts.find(
-          (each) => isBonus(meet, each) && judgeCut([counting], each, meet.window).state !== 'short',
-        )) ||
-      null;
+      counting && !meetsCut(counting.timeCs, cut.timeCs)
+        ? (cuts.find((each) => isBonus(meet, each) && meetsCut(counting.timeCs, each.timeCs)) ?? null)
+        : null;
     const status = bonusCut ? 'bonus' : STATUS_OF[state];
     const rank = STATUSES.indexOf(status);
     const finding = { status, rank, cut, bonusCut, swim: bonusCut ? counting : swim, counting, gapCs };
@@ -122,7 +118,9 @@ export function qualify<S extends CutSwim>(
   if (!found) return null;
   const { cut, bonusCut, swim, counting, gapCs } = found;
   const cutDiffers = findings.some((other) => other?.cut.timeCs !== cut.timeCs);
-  const statusDiffers = swim !== null && findings.some((other) => other?.status !== found.status);
+  // An age with no cut cannot change a "not yet".
+  const statusDiffers =
+    swim !== null && findings.some((other) => (other?.status ?? 'not-yet') !== found.status);
   const missing = age && meet.firstDay === null ? 'first-day' : 'birthday';
   const status = statusDiffers ? 'cannot-tell' : found.status;
   return {

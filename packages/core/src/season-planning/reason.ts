@@ -3,6 +3,7 @@ import { ageOn, formatAgeRange } from '../age.ts';
 import { formatDate } from '../calendar.ts';
 import type { CutSwim } from '../standards/competitor.ts';
 import type { Cut } from '../standards/cuts.ts';
+import { surelyCounts } from '../standards/judge.ts';
 import type { Standing } from '../swim.ts';
 import { formatGap, formatTime } from '../time.ts';
 import type { TargetMeet } from './meet.ts';
@@ -20,9 +21,9 @@ export const STATUS_NAMES: Record<QualificationStatus, string> = {
   'cannot-tell': 'Cannot tell',
 };
 
-/** "Qualified", or "Not yet +2.61". */
+/** "Qualified", "Not yet +2.61" or "Time too old +0.22". The gap is to the qualifying time. */
 export const statusLine = ({ status, gapCs }: Qualification): string =>
-  status === 'not-yet' && gapCs !== null
+  status !== 'cannot-tell' && gapCs !== null && gapCs > 0
     ? `${STATUS_NAMES[status]} ${formatGap(gapCs)}`
     : STATUS_NAMES[status];
 
@@ -68,9 +69,9 @@ export function reasonFor(
     case 'qualified':
       return `${time} meets ${rule}, and was swum after the window opened on ${formatDate(from ?? swim.date)}.`;
     case 'window-unknown':
-      return `${time} meets ${rule}, but the qualifying window is unknown, so check that the date counts.`;
+      return `${time} meets ${rule}, but ${from ? 'the day on which the window closes' : 'the qualifying window'} is unknown, so check that the date counts.`;
     case 'bonus':
-      return `${time} meets ${cutPhrase(bonusCut ?? cut)}${from ? '' : ' (window unknown)'}, which does not qualify on its own, and is ${gap} short of ${rule}.`;
+      return `${time} meets ${cutPhrase(bonusCut ?? cut)}${surelyCounts(swim.date, meet.window) ? '' : ' (window unknown)'}, which does not qualify on its own, and is ${gap} short of ${rule}.`;
     case 'too-old':
       return `${time} meets ${rule}, but was swum before the window opened on ${formatDate(from ?? swim.date)}; ${fallback}.`;
     case 'too-late':

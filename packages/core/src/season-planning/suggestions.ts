@@ -1,6 +1,7 @@
 import { bandIncludes, type AgeBand } from '../age-group.ts';
+import { yearOf } from '../calendar.ts';
 import type { Competitor } from '../standards/competitor.ts';
-import { newestEditions } from '../standards/editions.ts';
+import { lastYearOf, newestEditions } from '../standards/editions.ts';
 import type { PublicationFacts } from '../standards/publication.ts';
 import type { TargetMeet } from './meet.ts';
 import { isMet, qualifications, type Qualification } from './qualification.ts';
@@ -45,29 +46,31 @@ export interface Suggestion {
   meet: TargetMeet;
   met: number;
   near: number;
+  /** The newest edition known is of an earlier year, so its times are a guide to the next. */
+  isPast: boolean;
 }
 
 /** Further off than this in every event, a meet is no use as a target yet. */
 const WORTH_CHASING = 0.08;
 
-/** The meets at a swimmer's level: those with cuts to chase first, then the nearest to home. */
-export function suggestMeets(meets: readonly TargetMeet[], swimmer: Competitor, home: Home): Suggestion[] {
-  const placeOf = ({ meet }: Suggestion) => distanceFromHome(meet.publication, home) ?? 3;
+/** The meets at a swimmer's level: their own LSC's, then current editions, then those with cuts to chase. */
+export function suggestMeets(
+  meets: readonly TargetMeet[],
+  swimmer: Competitor,
+  home: Home,
+  today: string,
+): Suggestion[] {
+  const rankOf = ({ meet, isPast, near }: Suggestion) => {
+    const distance = distanceFromHome(meet.publication, home) ?? 3;
+    return [distance > 0, isPast, near === 0, distance].map(Number).join();
+  };
   return meets
     .flatMap((meet) => {
       const events = qualifications(meet, swimmer).filter(({ status }) => status !== 'too-fast');
-      const inRange = events.some(
-        ({ swim, cut }) => swim && shareToDrop(swim.timeCs, cut.timeCs) <= WORTH_CHASING,
-      );
-      return inRange
-        ? [{ meet, met: events.filter(isMet).length, near: events.filter(isNearMiss).length }]
-        : [];
+      if (!events.some(({ swim, cut }) => swim && shareToDrop(swim.timeCs, cut.timeCs) <= WORTH_CHASING))
+        return [];
+      const isPast = (lastYearOf(meet.publication) ?? Infinity) < yearOf(today);
+      return { meet, isPast, met: events.filter(isMet).length, near: events.filter(isNearMiss).length };
     })
-    .sort(
-      (a, b) =>
-        Number(b.near > 0) - Number(a.near > 0) ||
-        placeOf(a) - placeOf(b) ||
-        b.near - a.near ||
-        b.met - a.met,
-    );
+    .sort((a, b) => rankOf(a).localeCompare(rankOf(b)) || b.near - a.near || b.met - a.met);
 }

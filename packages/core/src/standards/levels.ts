@@ -1,3 +1,5 @@
+import type { PublicationFacts } from './publication.ts';
+
 export const MOTIVATIONAL_LEVELS = ['B', 'BB', 'A', 'AA', 'AAA', 'AAAA'] as const;
 
 const SLOWEST_FIRST = [
@@ -13,3 +15,7 @@ export const compareLevels = (a: string, b: string): number =>
 /** The levels of some times, slowest first. Unknown levels keep the order in which they came. */
 export const levelsOf = (times: readonly { level: string }[]): string[] =>
   [...new Set(times.map((time) => time.level))].sort(compareLevels);
+
+/** Lets a swimmer add an event, or be considered, without qualifying them. A college B cut is one. */
+export const isBonusLevel = ({ type }: PublicationFacts, level: string): boolean =>
+  /^(bonus|provisional)$/i.test(level) || (type === 'championship' && level === 'B');

@@ -20,4 +20,6 @@ export const tableName = (set: Omit<StandardSet, 'id' | 'times'>): string =>
 
 /** "USA Swimming 2024-2028", with a warning where the table is unconfirmed. */
 export const sourceLine = ({ publisher, season, confirmed }: PublicationFacts): string =>
-  [publisher ?? 'Source not given', season ?? '(undated)', confirmed ? '' : '· unconfirmed'].join(' ').trim();
+  [[publisher, season ?? '(undated)'].filter(Boolean).join(' '), ...(confirmed ? [] : ['unconfirmed'])].join(
+    ' · ',
+  );

@@ -37,24 +37,30 @@ export function BestCard({ best, profile, motivational, nationalMeets }: BestCar
   const ladder = ladderOn(motivational, swimmer, best, today);
   return (
     <Card flush testID={`best-${best.event}`}>
-      <Touchable accessibilityHint="Shows the progression" onPress={() => router.push(progressionLink(swimmerId, best))} style={styles.top}>
-        <Row>
-          <Column gap="none" grow>
-            <Row wrap>
+      <Touchable
+        accessibilityHint="Shows the progression"
+        onPress={() => router.push(progressionLink(swimmerId, best))}
+        style={styles.top}
+      >
+        <Column gap="none">
+          <Row>
+            <Row wrap grow>
               <Text variant="heading">{eventName(best.event)}</Text>
               {best.unofficial && <Tag label="Unofficial" />}
             </Row>
-            <Text variant="small" tone="muted" numberOfLines={2}>
-              {joinFacts(best.meetName, formatDate(best.date, today), best.leadOff && 'lead-off')}
-            </Text>
-          </Column>
-          <Time cs={best.timeCs} variant="figure" />
-          {ladder?.reached && <LevelBadge level={ladder.reached.level} />}
-        </Row>
+            <Time cs={best.timeCs} variant="figure" />
+            {ladder?.reached && <LevelBadge level={ladder.reached.level} />}
+          </Row>
+          <Text variant="small" tone="muted">
+            {joinFacts(best.meetName, formatDate(best.date, today), best.leadOff && 'lead-off')}
+          </Text>
+        </Column>
         {ladder && <Ladder ladder={ladder} />}
       </Touchable>
       <Row spread wrap style={styles.foot}>
-        {nationalMeets && <NationalStatus standings={standingsAt(nationalMeets, swimmer, best.event)} profile={profile} />}
+        {nationalMeets && (
+          <NationalStatus standings={standingsAt(nationalMeets, swimmer, best.event)} profile={profile} />
+        )}
         {ladder?.next ? (
           <GoalButton swimmerId={swimmerId} cut={ladder.next} publication={ladder.publication}>
             <NextCut ladder={ladder} />
@@ -68,6 +74,6 @@ export function BestCard({ best, profile, motivational, nationalMeets }: BestCar
 }
 
 const styles = StyleSheet.create({
-  top: { gap: 10, paddingHorizontal: 14, paddingTop: space.md },
+  top: { gap: space.sm, paddingHorizontal: 14, paddingTop: space.md },
   foot: { minHeight: 44, rowGap: 0, paddingHorizontal: 14 },
 });

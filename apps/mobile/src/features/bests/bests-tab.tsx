@@ -1,4 +1,3 @@
-import { COURSES, type Course } from '@swimtrack/core/event';
 import { nationalTargets } from '@swimtrack/core/season-planning/national-cuts';
 import { motivationalOn } from '@swimtrack/core/standards/editions';
 import { sourceLine } from '@swimtrack/core/standards/names';
@@ -6,15 +5,13 @@ import { personalBests } from '@swimtrack/core/swim';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Timer from 'lucide-react-native/icons/timer';
-import { useAtom } from 'jotai';
 import { useMemo } from 'react';
-import { preferenceAtom } from '@/data/preference';
 import { useMotivational, useNationalMeets } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { CourseChips, useCourseChoice } from '@/features/season/course-choice';
 import { seasonLink } from '@/features/season/links';
 import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -22,22 +19,21 @@ import { Text } from '@/ui/text';
 import { BestCard } from './best-card';
 import { SeasonHeadline } from './season-headline';
 
-const courseAtom = preferenceAtom<Course | null>('bests-course', null);
-
 /** Each event's best with its place on the ladder. The times show even while the standards cannot. */
 export function BestsTab({ profile }: { profile: SwimmerProfile }) {
   const today = useToday();
   const motivational = useMotivational();
   const national = useNationalMeets();
-  const [chosen, choose] = useAtom(courseAtom);
+  const { course } = useCourseChoice(profile);
   const bests = useMemo(() => personalBests(profile.swims), [profile.swims]);
-  const courses = COURSES.filter((each) => bests.some((best) => best.course === each));
-  const course = [chosen, profile.swims[0]?.course, ...courses].find((each) => each && courses.includes(each));
   const nationalMeets = useMemo(
     () => (course && national.data ? nationalTargets(national.data, course, today) : undefined),
     [national.data, course, today],
   );
-  if (!course) return <EmptyState icon={Timer} title="No best times yet" message="Every swim so far was disqualified." />;
+  if (!course)
+    return (
+      <EmptyState icon={Timer} title="No best times yet" message="Every swim so far was disqualified." />
+    );
 
   const edition = motivational.data && motivationalOn(motivational.data, today);
   const failed = [motivational, national].find(({ data, error }) => !data && error);
@@ -45,12 +41,13 @@ export function BestsTab({ profile }: { profile: SwimmerProfile }) {
     <Column>
       <SeasonHeadline profile={profile} course={course} />
       <Row spread wrap>
-        <Row>
-          {courses.map((each) => (
-            <Chip key={each} label={each} selected={each === course} onPress={() => choose(each)} />
-          ))}
-        </Row>
-        <Button kind="quiet" icon={CalendarCheck} label="Season plan" onPress={() => router.push(seasonLink(profile.swimmer.id))} />
+        <CourseChips profile={profile} />
+        <Button
+          kind="quiet"
+          icon={CalendarCheck}
+          label="Season plan"
+          onPress={() => router.push(seasonLink(profile.swimmer.id))}
+        />
       </Row>
       {failed && (
         <Notice action={<Button kind="quiet" label="Try again" onPress={failed.refetch} />}>
@@ -61,7 +58,13 @@ export function BestsTab({ profile }: { profile: SwimmerProfile }) {
         {bests
           .filter((best) => best.course === course)
           .map((best) => (
-            <BestCard key={best.event} best={best} profile={profile} motivational={motivational.data ?? []} nationalMeets={nationalMeets} />
+            <BestCard
+              key={best.event}
+              best={best}
+              profile={profile}
+              motivational={motivational.data ?? []}
+              nationalMeets={nationalMeets}
+            />
           ))}
       </Grid>
       {motivational.data && (

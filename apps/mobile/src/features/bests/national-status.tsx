@@ -1,6 +1,6 @@
 import { eventName } from '@swimtrack/core/event';
 import { headline, type MeetStanding } from '@swimtrack/core/season-planning/national-cuts';
-import { STATUS_NAMES } from '@swimtrack/core/season-planning/reason';
+import { statusLine } from '@swimtrack/core/season-planning/reason';
 import { cutName, editionName } from '@swimtrack/core/standards/names';
 import { formatGap } from '@swimtrack/core/time';
 import { useState } from 'react';
@@ -14,12 +14,13 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-/** "Futures +0.84", "✓ Futures −0.20" or "Futures: time too old". */
-function shortStatus({ meet, cut, status, gapCs }: MeetStanding): string {
+/** "Futures +0.84", "✓ Futures −0.20" or "Futures: time too old +0.22". */
+function shortStatus(standing: MeetStanding): string {
+  const { meet, cut, status, gapCs } = standing;
   const name = cutName(meet.publication, cut.level);
   const gap = gapCs === null ? '' : formatGap(gapCs);
   if (status === 'qualified') return `✓ ${name} ${gap}`;
-  return status === 'not-yet' ? `${name} ${gap}` : `${name}: ${STATUS_NAMES[status].toLowerCase()}`;
+  return status === 'not-yet' ? `${name} ${gap}` : `${name}: ${statusLine(standing).toLowerCase()}`;
 }
 
 /** Two stops of one series share a short name. */
@@ -29,17 +30,31 @@ function titleOf({ meet }: MeetStanding, all: MeetStanding[]): string {
 }
 
 /** The fastest national cut held and the next one, opening onto all of them. */
-export function NationalStatus({ standings, profile }: { standings: MeetStanding[]; profile: SwimmerProfile }) {
+export function NationalStatus({
+  standings,
+  profile,
+}: {
+  standings: MeetStanding[];
+  profile: SwimmerProfile;
+}) {
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
   const { held, next } = headline(standings);
   const [first] = standings;
   if (!first) {
-    return <Text variant="small" tone="muted" grow>No national cut</Text>;
+    return (
+      <Text variant="small" tone="muted" grow>
+        No national cut
+      </Text>
+    );
   }
   return (
     <>
-      <Touchable accessibilityHint="Shows every national cut" onPress={() => setOpen(true)} style={styles.status}>
+      <Touchable
+        accessibilityHint="Shows every national cut"
+        onPress={() => setOpen(true)}
+        style={styles.status}
+      >
         {held && (
           <Text variant="small" bold tone={held.status === 'qualified' ? 'success' : 'text'}>
             {shortStatus(held)}
@@ -57,18 +72,21 @@ export function NationalStatus({ standings, profile }: { standings: MeetStanding
             {standings.map((standing, index) => (
               <QualificationRow
                 key={standing.meet.publication.id}
-                title={titleOf(standing, standings) + (standing.meet.publication.confirmed ? '' : ' (unconfirmed)')}
+                title={titleOf(standing, standings)}
                 qualification={standing}
                 meet={standing.meet}
                 profile={profile}
                 first={index === 0}
+                note={!standing.meet.publication.confirmed && 'unconfirmed'}
                 onLeave={close}
               >
                 <SourceNote publication={standing.meet.publication} />
               </QualificationRow>
             ))}
           </Card>
-          <Text variant="small" tone="muted">The newest edition of each USA Swimming national meet. Tap one for the reason.</Text>
+          <Text variant="small" tone="muted">
+            The newest edition of each USA Swimming national meet. Tap one for the reason.
+          </Text>
         </Sheet>
       )}
     </>

@@ -24,7 +24,8 @@ export function SeasonHeadline({ profile, course }: { profile: SwimmerProfile; c
   const { onAccent } = useColors();
   const chases = useChases(profile).data;
   const closest = useMemo(
-    () => chases && closestCuts(chases, competitorOf(profile), today).find(({ cut }) => cut.course === course),
+    () =>
+      chases && closestCuts(chases, competitorOf(profile), today).find(({ cut }) => cut.course === course),
     [chases, profile, today, course],
   );
   if (!closest) return null;

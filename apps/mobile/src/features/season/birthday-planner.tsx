@@ -1,7 +1,12 @@
 import { bandName } from '@swimtrack/core/age-group';
 import { formatDate } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
-import { eventsAtAgeUp, nextAgeUp, type AgeUp, type EventAtAgeUp } from '@swimtrack/core/season-planning/birthday';
+import {
+  eventsAtAgeUp,
+  nextAgeUp,
+  type AgeUp,
+  type EventAtAgeUp,
+} from '@swimtrack/core/season-planning/birthday';
 import type { Ladder } from '@swimtrack/core/standards/ladder';
 import { sourceLine } from '@swimtrack/core/standards/names';
 import { formatGap, formatTime } from '@swimtrack/core/time';
@@ -24,16 +29,21 @@ import { Column, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import { CourseChips, useCourseChoice } from './course-choice';
 
 function Level({ ladder }: { ladder: Ladder | null }) {
   return (
     <View style={{ minWidth: 54 }}>
-      {ladder?.reached ? <LevelBadge level={ladder.reached.level} /> : <Tag label={ladder ? 'None' : 'No cut'} />}
+      {ladder?.reached ? (
+        <LevelBadge level={ladder.reached.level} />
+      ) : (
+        <Tag label={ladder ? 'None' : 'No cut'} />
+      )}
     </View>
   );
 }
 
-const raceName = ({ best }: EventAtAgeUp) => `${eventName(best.event)} ${best.course}`;
+const raceName = ({ best }: EventAtAgeUp) => eventName(best.event);
 
 function Changes({ title, events }: { title: string; events: EventAtAgeUp[] }) {
   const { muted } = useColors();
@@ -90,7 +100,8 @@ function WithinReach({ events, swimmerId }: { events: EventAtAgeUp[]; swimmerId:
 }
 
 function Countdown({ ageUp: { age, days, earliest, latest, from, to } }: { ageUp: AgeUp }) {
-  const when = days === null ? `Between ${formatDate(earliest)} and ${formatDate(latest)}` : formatDate(latest);
+  const when =
+    days === null ? `Between ${formatDate(earliest)} and ${formatDate(latest)}` : formatDate(latest);
   return (
     <Card tone="accent">
       <Column gap="none">
@@ -109,36 +120,57 @@ function Countdown({ ageUp: { age, days, earliest, latest, from, to } }: { ageUp
 export function BirthdayPlanner({ profile }: { profile: SwimmerProfile }) {
   const today = useToday();
   const editions = useMotivational();
+  const { course } = useCourseChoice(profile);
   const { swimmer, birth } = profile;
   const ageUp = birth && nextAgeUp(birth, today);
   const addBirthday = isSaved(swimmer) && (
-    <Button kind="secondary" label="Add the birthday" onPress={() => router.push(editSwimmerLink(swimmer.id))} />
+    <Button
+      kind="secondary"
+      label="Add the birthday"
+      onPress={() => router.push(editSwimmerLink(swimmer.id))}
+    />
   );
   if (!birth) {
     return (
-      <EmptyState icon={Cake} title="Age unknown" message="Save this swimmer with a birthday to plan for the next age group.">
+      <EmptyState
+        icon={Cake}
+        title="Age unknown"
+        message="Save this swimmer with a birthday to plan for the next age group."
+      >
         {addBirthday}
       </EmptyState>
     );
   }
-  if (!ageUp) return <EmptyState icon={Cake} title="No more age-ups" message="19 & over is the oldest age group." />;
+  if (!ageUp)
+    return <EmptyState icon={Cake} title="No more age-ups" message="19 & over is the oldest age group." />;
   return (
     <>
       <Countdown ageUp={ageUp} />
       {ageUp.days === null && addBirthday}
       <Loaded from={editions}>
         {(publications) => {
-          const events = eventsAtAgeUp(publications, competitorOf(profile), ageUp, today);
-          const having = (outcome: EventAtAgeUp['outcome']) => events.filter((event) => event.outcome === outcome);
+          const events = eventsAtAgeUp(publications, competitorOf(profile), ageUp, today).filter(
+            ({ best }) => best.course === course,
+          );
+          const having = (outcome: EventAtAgeUp['outcome']) =>
+            events.filter((event) => event.outcome === outcome);
           return (
             <>
+              <Row spread wrap>
+                <CourseChips profile={profile} />
+                <Text variant="small" bold>
+                  {having('kept').length} kept · {having('lost').length} lost ·{' '}
+                  {events.filter((event) => event.withinReach).length} within reach
+                </Text>
+              </Row>
               <WithinReach events={events} swimmerId={swimmer.id} />
               <Changes title="Level lost" events={having('lost')} />
               <Changes title="Level kept" events={having('kept')} />
               <Changes title="Other events" events={having(null)} />
               {events[0] && (
                 <Text variant="small" tone="muted">
-                  Today's bests, at {bandName(ageUp.from)} and then at {bandName(ageUp.to)}. {sourceLine(events[0].now.publication)}.
+                  Today's bests, at {bandName(ageUp.from)} and then at {bandName(ageUp.to)}.{' '}
+                  {sourceLine(events[0].now.publication)}.
                 </Text>
               )}
             </>

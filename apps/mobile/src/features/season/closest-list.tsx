@@ -1,6 +1,12 @@
 import { bandName } from '@swimtrack/core/age-group';
 import { eventName } from '@swimtrack/core/event';
-import { aimName, closestCuts, type Aim, type Chase, type CloseCut } from '@swimtrack/core/season-planning/closest-cuts';
+import {
+  aimName,
+  closestCuts,
+  type Aim,
+  type Chase,
+  type CloseCut,
+} from '@swimtrack/core/season-planning/closest-cuts';
 import { estimatedCuts, type EstimatedCut } from '@swimtrack/core/season-planning/estimates';
 import { formatTime } from '@swimtrack/core/time';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -37,7 +43,12 @@ function AimCard({ aim, swimmerId, figure, children }: AimCardProps) {
             {eventName(cut.event)} {cut.course} · {aimName(aim)}
           </Text>
           <Text variant="small" tone="muted">
-            {joinFacts(`Cut ${formatTime(cut.timeCs)}`, bandName(cut), publication.season, !publication.confirmed && 'unconfirmed')}
+            {joinFacts(
+              `Cut ${formatTime(cut.timeCs)}`,
+              bandName(cut),
+              publication.season,
+              !publication.confirmed && 'unconfirmed',
+            )}
           </Text>
         </Column>
         {figure}
@@ -50,9 +61,13 @@ function AimCard({ aim, swimmerId, figure, children }: AimCardProps) {
 
 function Figure({ value, label, isGood }: { value: string; label: string; isGood?: boolean }) {
   return (
-    <Column gap="none" grow>
-      <Text bold tone={isGood ? 'success' : 'text'}>{value}</Text>
-      <Text variant="tiny" tone="muted">{label}</Text>
+    <Column gap="none">
+      <Text bold tone={isGood ? 'success' : 'text'}>
+        {value}
+      </Text>
+      <Text variant="tiny" tone="muted">
+        {label}
+      </Text>
     </Column>
   );
 }
@@ -61,10 +76,14 @@ function CloseCard({ close, swimmerId }: { close: CloseCut; swimmerId: string })
   const { gapCs, share, perLengthCs, recentDropCs } = close;
   return (
     <AimCard aim={close} swimmerId={swimmerId} figure={<Time cs={gapCs} gap variant="figure" />}>
-      <Row>
+      <Row spread wrap style={styles.figures}>
         <Figure value={`${Math.max(0.1, share * 100).toFixed(1)}%`} label="to drop" />
         <Figure value={formatTime(perLengthCs)} label="a length" />
-        <Figure value={recentDropCs === null ? 'No trend' : formatTime(recentDropCs)} label="dropped in 6 months" isGood={(recentDropCs ?? 0) >= gapCs} />
+        <Figure
+          value={recentDropCs === null ? 'No trend' : formatTime(recentDropCs)}
+          label="dropped in 6 months"
+          isGood={(recentDropCs ?? 0) >= gapCs}
+        />
       </Row>
     </AimCard>
   );
@@ -81,7 +100,8 @@ function EstimateCard({ estimate, swimmerId }: { estimate: EstimatedCut; swimmer
   );
 }
 
-const keyOf = ({ cut, meet }: Aim, index: number) => [meet?.name, cut.setId, cut.event, cut.level, index].join();
+const keyOf = ({ cut, meet }: Aim, index: number) =>
+  [meet?.name, cut.setId, cut.event, cut.level, index].join();
 const AT_A_TIME = 6;
 
 function SomeOf({ cards }: { cards: ReactNode[] }) {
@@ -89,7 +109,9 @@ function SomeOf({ cards }: { cards: ReactNode[] }) {
   return (
     <>
       <Grid>{cards.slice(0, limit)}</Grid>
-      {cards.length > limit && <Button kind="quiet" label="Show more" onPress={() => setLimit(limit + 2 * AT_A_TIME)} />}
+      {cards.length > limit && (
+        <Button kind="quiet" label="Show more" onPress={() => setLimit(limit + 2 * AT_A_TIME)} />
+      )}
     </>
   );
 }
@@ -100,15 +122,31 @@ function Nearest({ chases, profile }: { chases: Chase[]; profile: SwimmerProfile
   const closest = closestCuts(chases, competitorOf(profile), today);
   const estimates = estimatedCuts(chases, competitorOf(profile));
   if (closest.length + estimates.length === 0) {
-    return <EmptyState icon={Crosshair} title="No cuts to chase yet" message="Add a meet to aim for, and its nearest cuts appear here." />;
+    return (
+      <EmptyState
+        icon={Crosshair}
+        title="No cuts to chase yet"
+        message="Add a meet to aim for, and its nearest cuts appear here."
+      />
+    );
   }
   return (
     <>
-      <SomeOf cards={closest.map((close, index) => <CloseCard key={keyOf(close, index)} close={close} swimmerId={swimmerId} />)} />
+      <SomeOf
+        cards={closest.map((close, index) => (
+          <CloseCard key={keyOf(close, index)} close={close} swimmerId={swimmerId} />
+        ))}
+      />
       {estimates.length > 0 && (
         <Section title="Worth a try in another course">
-          <Text variant="small" tone="muted">A converted time never earns a cut: it has to be swum.</Text>
-          <SomeOf cards={estimates.map((estimate, index) => <EstimateCard key={keyOf(estimate, index)} estimate={estimate} swimmerId={swimmerId} />)} />
+          <Text variant="small" tone="muted">
+            A converted time never earns a cut: it has to be swum.
+          </Text>
+          <SomeOf
+            cards={estimates.map((estimate, index) => (
+              <EstimateCard key={keyOf(estimate, index)} estimate={estimate} swimmerId={swimmerId} />
+            ))}
+          />
         </Section>
       )}
     </>
@@ -116,7 +154,12 @@ function Nearest({ chases, profile }: { chases: Chase[]; profile: SwimmerProfile
 }
 
 export function ClosestList({ profile }: { profile: SwimmerProfile }) {
-  return <Loaded from={useChases(profile)}>{(chases) => <Nearest chases={chases} profile={profile} />}</Loaded>;
+  return (
+    <Loaded from={useChases(profile)}>{(chases) => <Nearest chases={chases} profile={profile} />}</Loaded>
+  );
 }
 
-const styles = StyleSheet.create({ card: { paddingRight: 2, paddingTop: 10 } });
+const styles = StyleSheet.create({
+  card: { paddingRight: 2, paddingTop: 10 },
+  figures: { paddingRight: 12 },
+});

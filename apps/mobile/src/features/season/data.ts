@@ -22,7 +22,14 @@ export function useChases(profile: SwimmerProfile): Loadable<Chase[]> {
       return publication?.type === 'motivational' ? { publication, setId } : [];
     });
     const ahead = (meets ?? []).filter(({ window }) => (window.to ?? today) >= today);
-    return editions.data && chasesOf({ ladder: motivationalOn(editions.data, today), meets: ahead, saved: tables }, competitorOf(profile), today);
+    return (
+      editions.data &&
+      chasesOf(
+        { ladder: motivationalOn(editions.data, today), meets: ahead, saved: tables },
+        competitorOf(profile),
+        today,
+      )
+    );
   }, [editions.data, meets, saved.data, publications.data, profile, today]);
   return withData([editions], chases);
 }
@@ -32,7 +39,14 @@ export function useSuggestions(profile: SwimmerProfile): Loadable<Suggestion[]> 
   const age = profile.birth && ageRangeOn(profile.birth, today).min;
   const open = usePublications((catalogue) => meetsOpenTo(catalogue, profile.swimmer, age));
   const suggestions = useMemo(
-    () => open.data && suggestMeets(open.data.map((each) => targetMeet(each, {}, today)), competitorOf(profile), profile.swimmer),
+    () =>
+      open.data &&
+      suggestMeets(
+        open.data.map((each) => targetMeet(each, {}, today)),
+        competitorOf(profile),
+        profile.swimmer,
+        today,
+      ),
     [open.data, profile, today],
   );
   return withData([open], suggestions);

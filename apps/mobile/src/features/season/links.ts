@@ -13,7 +13,11 @@ export const targetMeetLink = (swimmerId: string, planId: string): Href => ({
 });
 
 /** The form for a meet's dates and rules. With `swimmerId`, saving goes on to that swimmer's events there. */
-export const meetDetailsLink = (params: { planId: string; publicationId: string; swimmerId?: string }): Href => ({
+export const meetDetailsLink = (params: {
+  planId: string;
+  publicationId: string;
+  swimmerId?: string;
+}): Href => ({
   pathname: '/swimmers/meet-details',
   params,
 });

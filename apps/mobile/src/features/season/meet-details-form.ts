@@ -21,9 +21,14 @@ const typedPlan = z.object({
 });
 
 /** Reads what was typed, then applies the server's own rules. */
-export const meetDetailsForm = typedPlan.transform((plan): z.input<typeof meetPlanInput> => plan).pipe(meetPlanInput);
+export const meetDetailsForm = typedPlan
+  .transform((plan): z.input<typeof meetPlanInput> => plan)
+  .pipe(meetPlanInput);
 
-export function formValuesOf(plan: MeetPlan, published: Pick<z.input<typeof typedPlan>, 'courses' | 'level'>): z.input<typeof typedPlan> {
+export function formValuesOf(
+  plan: MeetPlan,
+  published: Pick<z.input<typeof typedPlan>, 'courses' | 'level'>,
+): z.input<typeof typedPlan> {
   const typed = (date: string | null) => (date ? toTypedDate(date) : '');
   return {
     publicationId: plan.publicationId,

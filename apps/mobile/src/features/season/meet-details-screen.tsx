@@ -3,7 +3,7 @@ import type { MeetPlan } from '@swimtrack/api/season';
 import { formatDate } from '@swimtrack/core/calendar';
 import type { Course } from '@swimtrack/core/event';
 import { targetMeet } from '@swimtrack/core/season-planning/meet';
-import { levelsOf } from '@swimtrack/core/standards/levels';
+import { isBonusLevel, levelsOf } from '@swimtrack/core/standards/levels';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -26,20 +26,38 @@ import { Text } from '@/ui/text';
 import { targetMeetLink } from './links';
 import { formValuesOf, meetDetailsForm } from './meet-details-form';
 
-const hintFor = (published: string | null, otherwise: string) => (published ? `Leave empty for the published ${formatDate(published)}` : otherwise);
+const hintFor = (published: string | null, otherwise: string) =>
+  published ? `Leave empty for the published ${formatDate(published)}` : otherwise;
 
-function MeetDetailsForm({ plan, publication, swimmerId }: { plan: MeetPlan; publication: Publication; swimmerId?: string }) {
+function MeetDetailsForm({
+  plan,
+  publication,
+  swimmerId,
+}: {
+  plan: MeetPlan;
+  publication: Publication;
+  swimmerId?: string;
+}) {
   const published = targetMeet(publication, {}, useToday());
-  const levels = levelsOf(publication.sets.flatMap((set) => set.times)).filter((level) => !/^(Bonus|Provisional)$/.test(level));
-  const asksForLevel = publication.type !== 'championship' && levels.length > 1;
+  const levels = levelsOf(publication.sets.flatMap((set) => set.times)).filter(
+    (level) => !isBonusLevel(publication, level),
+  );
+  const asksForLevel = publication.type === 'motivational' || levels.length > 1;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(meetDetailsForm),
-    defaultValues: formValuesOf(plan, { courses: published.courses, level: asksForLevel ? (levels[0] ?? null) : null }),
+    defaultValues: formValuesOf(plan, {
+      courses: published.courses,
+      level: asksForLevel ? (levels[0] ?? null) : null,
+    }),
   });
   const { field: courses, fieldState: coursesState } = useController({ control, name: 'courses' });
   const { field: level } = useController({ control, name: 'level' });
   const toggle = (course: Course) =>
-    courses.onChange(courses.value.includes(course) ? courses.value.filter((each) => each !== course) : [...courses.value, course]);
+    courses.onChange(
+      courses.value.includes(course)
+        ? courses.value.filter((each) => each !== course)
+        : [...courses.value, course],
+    );
 
   const save = handleSubmit(async (details) => {
     const name = details.name ?? (publication.type === 'motivational' ? `${details.level} meet` : null);
@@ -54,30 +72,85 @@ function MeetDetailsForm({ plan, publication, swimmerId }: { plan: MeetPlan; pub
       <FormField control={control} name="name" label="Name (optional)" placeholder="Spring Championships" />
       {asksForLevel && (
         <Column gap="xs">
-          <Text variant="small" bold>Level needed</Text>
-          <Segmented label="Level needed" value={level.value ?? undefined} options={plainChoices(levels)} onChange={level.onChange} />
+          <Text variant="small" bold>
+            Level needed
+          </Text>
+          <Segmented
+            label="Level needed"
+            value={level.value ?? undefined}
+            options={plainChoices(levels)}
+            onChange={level.onChange}
+          />
         </Column>
       )}
-      <FormField {...dateField} name="firstDay" label="First day" hint={hintFor(published.firstDay, 'The age on this day decides which cuts apply')} />
-      <FormField {...dateField} name="entryDeadline" label="Entry deadline" hint={hintFor(published.entryDeadline, 'Later swims do not count')} />
-      <FormField {...dateField} name="windowFrom" label="Window opens" hint={hintFor(published.window.from, 'The first day on which a swim counts')} />
-      <FormField {...dateField} name="windowTo" label="Window closes" hint="Only if it differs from the entry deadline" />
+      <FormField
+        {...dateField}
+        name="firstDay"
+        label="First day"
+        hint={hintFor(published.firstDay, 'The age on this day decides which cuts apply')}
+      />
+      <FormField
+        {...dateField}
+        name="entryDeadline"
+        label="Entry deadline"
+        hint={hintFor(published.entryDeadline, 'Later swims do not count')}
+      />
+      <FormField
+        {...dateField}
+        name="windowFrom"
+        label="Window opens"
+        hint={hintFor(published.window.from, 'The first day on which a swim counts')}
+      />
+      <FormField
+        {...dateField}
+        name="windowTo"
+        label="Window closes"
+        hint="Only if it differs from the entry deadline"
+      />
       <Column gap="xs">
-        <Text variant="small" bold>Courses accepted</Text>
+        <Text variant="small" bold>
+          Courses accepted
+        </Text>
         <Row wrap>
           {published.courses.map((course) => (
-            <Chip key={course} label={course} selected={courses.value.includes(course)} onPress={() => toggle(course)} />
+            <Chip
+              key={course}
+              label={course}
+              selected={courses.value.includes(course)}
+              onPress={() => toggle(course)}
+            />
           ))}
         </Row>
-        {coursesState.error && <Text variant="small" tone="danger" role="alert">{coursesState.error.message}</Text>}
+        {coursesState.error && (
+          <Text variant="small" tone="danger" role="alert">
+            {coursesState.error.message}
+          </Text>
+        )}
       </Column>
+      {courses.value.length > 1 && (
+        <Column gap="xs">
+          <Text variant="small" bold>
+            Swum in
+          </Text>
+          <Segmented
+            label="Swum in"
+            value={courses.value[0]}
+            options={plainChoices(published.courses.filter((each) => courses.value.includes(each)))}
+            onChange={(own) => courses.onChange([own, ...courses.value.filter((each) => each !== own)])}
+          />
+        </Column>
+      )}
       <Button label="Save meet" busy={formState.isSubmitting} onPress={save} />
     </>
   );
 }
 
 export function MeetDetailsScreen() {
-  const { publicationId = '', planId = publicationId, swimmerId } = useLocalSearchParams<Partial<Record<'publicationId' | 'planId' | 'swimmerId', string>>>();
+  const {
+    publicationId = '',
+    planId = publicationId,
+    swimmerId,
+  } = useLocalSearchParams<Partial<Record<'publicationId' | 'planId' | 'swimmerId', string>>>();
   const source = usePublication(publicationId);
   const meets = useTargetMeets();
   return (
@@ -87,12 +160,21 @@ export function MeetDetailsScreen() {
           {({ publication, meets: planned }) =>
             publication ? (
               <MeetDetailsForm
-                plan={planned.find(({ id }) => id === planId)?.plan ?? { ...blankPlan(publication.id), id: planId }}
+                plan={
+                  planned.find(({ id }) => id === planId)?.plan ?? {
+                    ...blankPlan(publication.id),
+                    id: planId,
+                  }
+                }
                 publication={publication}
                 swimmerId={swimmerId}
               />
             ) : (
-              <EmptyState icon={SearchX} title="No such standard" message="Go back and choose another meet." />
+              <EmptyState
+                icon={SearchX}
+                title="No such standard"
+                message="Go back and choose another meet."
+              />
             )
           }
         </Loaded>

@@ -16,12 +16,16 @@ const MOST_SHOWN = 30;
 
 function matching(catalogue: PublicationSummary[], search: string, home: Home) {
   const wanted = nameWords(search);
-  const rank = (each: PublicationSummary) => (each.type === 'motivational' ? -1 : (distanceFromHome(each, home) ?? 3));
+  const rank = (each: PublicationSummary) =>
+    each.type === 'motivational' ? -1 : (distanceFromHome(each, home) ?? 3);
   const matches = (each: PublicationSummary) => {
     const words = nameWords([each.name, each.shortName, each.publisher].join(' '));
     return wanted.every((start) => words.some((word) => word.startsWith(start)));
   };
-  return newestEditions(catalogue).filter(matches).sort((a, b) => rank(a) - rank(b)).slice(0, MOST_SHOWN);
+  return newestEditions(catalogue)
+    .filter(matches)
+    .sort((a, b) => rank(a) - rank(b))
+    .slice(0, MOST_SHOWN);
 }
 
 interface MeetPickerProps {
@@ -34,11 +38,18 @@ export function MeetPicker({ home, onPick, onClose }: MeetPickerProps) {
   const [search, setSearch] = useState('');
   return (
     <Sheet title="Which cuts does it use?" onClose={onClose}>
-      <TextField label="Search meets" hideLabel placeholder="Search, such as Futures or Texas" value={search} onChangeText={setSearch} />
+      <TextField
+        label="Search meets"
+        hideLabel
+        placeholder="Search, such as Futures or Texas"
+        value={search}
+        onChangeText={setSearch}
+      />
       <Loaded from={useCatalogue()}>
         {(catalogue) => {
           const found = matching(catalogue, search, home);
-          if (found.length === 0) return <Text tone="muted">Nothing matches. Try the meet's LSC or zone.</Text>;
+          if (found.length === 0)
+            return <Text tone="muted">Nothing matches. Try the meet's LSC or zone.</Text>;
           return (
             <Card flush>
               {found.map((each, index) => (
@@ -46,7 +57,11 @@ export function MeetPicker({ home, onPick, onClose }: MeetPickerProps) {
                   key={each.id}
                   first={index === 0}
                   title={each.name}
-                  subtitle={each.type === 'motivational' ? 'For a meet that asks for a level, such as A times' : sourceLine(each)}
+                  subtitle={
+                    each.type === 'motivational'
+                      ? 'For a meet that asks for a level, such as A times'
+                      : sourceLine(each)
+                  }
                   onPress={() => {
                     onClose();
                     onPick(each);

@@ -22,7 +22,10 @@ export function MeetRules({ meet }: { meet: PlannedMeet }) {
     ...(level && { Level: level }),
   };
   return (
-    <Section title="The meet's rules" action={<Button kind="quiet" label="Edit" onPress={() => editMeet(meet)} />}>
+    <Section
+      title="The meet's rules"
+      action={<Button kind="quiet" label="Edit" onPress={() => editMeet(meet)} />}
+    >
       <Card>
         {Object.entries(rules).map(([name, value]) => (
           <Row key={name} spread wrap>

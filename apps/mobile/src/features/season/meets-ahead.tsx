@@ -1,5 +1,5 @@
 import { qualifications } from '@swimtrack/core/season-planning/qualification';
-import { sourceLine } from '@swimtrack/core/standards/names';
+
 import type { PublicationFacts } from '@swimtrack/core/standards/publication';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -15,6 +15,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Grid, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useSuggestions } from './data';
 import { meetDetailsLink, targetMeetLink } from './links';
@@ -23,7 +24,8 @@ import { meetTally, meetVerdict, meetWhen } from './meet-summary';
 
 async function aimFor(swimmerId: string, { id, type }: PublicationFacts, meets: PlannedMeet[]) {
   // Many meets can ask for motivational times, and each needs a level before it means anything.
-  if (type === 'motivational') return router.push(meetDetailsLink({ planId: randomUUID(), publicationId: id, swimmerId }));
+  if (type === 'motivational')
+    return router.push(meetDetailsLink({ planId: randomUUID(), publicationId: id, swimmerId }));
   const known = meets.find((meet) => meet.publication.id === id);
   if (!known) await savePlan(blankPlan(id));
   router.push(targetMeetLink(swimmerId, known?.id ?? id));
@@ -33,8 +35,11 @@ const MOST_SUGGESTED = 6;
 
 function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: PlannedMeet[] }) {
   const isNew = (id: string) => !meets.some((meet) => meet.publication.id === id);
+  const suggested = useSuggestions(profile);
+  // Suggestions are a help, so with no signal they stand aside.
+  if (suggested.error) return null;
   return (
-    <Loaded from={useSuggestions(profile)}>
+    <Loaded from={suggested}>
       {(all) => {
         const suggestions = all.filter(({ meet }) => isNew(meet.publication.id)).slice(0, MOST_SUGGESTED);
         if (suggestions.length === 0) return null;
@@ -44,12 +49,17 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
               These fit the swimmer's area, age and times. Tap one to aim for it.
             </Text>
             <Card flush>
-              {suggestions.map(({ meet, met, near }, index) => (
+              {suggestions.map(({ meet, met, near, isPast }, index) => (
                 <ListRow
                   key={meet.publication.id}
                   first={index === 0}
                   title={meet.name}
-                  subtitle={joinFacts(met > 0 && `${countOf(met, 'time')} met`, near > 0 && `${near} within reach`, sourceLine(meet.publication))}
+                  subtitle={joinFacts(
+                    met > 0 && `${countOf(met, 'time')} met`,
+                    near > 0 && `${near} within reach`,
+                    isPast && 'an earlier year’s cuts',
+                    !meet.publication.confirmed && 'unconfirmed',
+                  )}
                   onPress={() => aimFor(profile.swimmer.id, meet.publication, meets)}
                 />
               ))}
@@ -84,18 +94,42 @@ function MeetList({ profile, meets }: { profile: SwimmerProfile; meets: PlannedM
               <Text bold tone={events.some(({ status }) => status === 'qualified') ? 'success' : 'text'}>
                 {meetVerdict(events)}
               </Text>
-              {meetTally(events) ? <Text variant="small" tone="muted">{meetTally(events)}</Text> : null}
+              {meetTally(events) ? (
+                <Text variant="small" tone="muted">
+                  {meetTally(events)}
+                </Text>
+              ) : null}
             </Column>
           </Card>
         ))}
       </Grid>
       <Button kind="secondary" icon={Plus} label="Add a meet" onPress={() => setPicking(true)} />
       <Suggested profile={profile} meets={meets} />
-      {isPicking && <MeetPicker home={swimmer} onClose={() => setPicking(false)} onPick={(picked) => aimFor(swimmer.id, picked, meets)} />}
+      {isPicking && (
+        <MeetPicker
+          home={swimmer}
+          onClose={() => setPicking(false)}
+          onPick={(picked) => aimFor(swimmer.id, picked, meets)}
+        />
+      )}
     </>
   );
 }
 
 export function MeetsAhead({ profile }: { profile: SwimmerProfile }) {
-  return <Loaded from={useTargetMeets()}>{(meets) => <MeetList profile={profile} meets={meets} />}</Loaded>;
+  const meets = useTargetMeets();
+  return (
+    <Loaded from={meets}>
+      {(planned) => (
+        <>
+          {meets.error && (
+            <Notice action={<Button kind="quiet" label="Try again" onPress={meets.refetch} />}>
+              A meet is missing here until its cuts can be loaded.
+            </Notice>
+          )}
+          <MeetList profile={profile} meets={planned} />
+        </>
+      )}
+    </Loaded>
+  );
 }

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { GoalButton } from '@/features/standards/goal-button';
+import { joinFacts } from '@/features/swimmers/describe';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
@@ -19,6 +20,8 @@ interface QualificationRowProps {
   meet: TargetMeet;
   profile: SwimmerProfile;
   first: boolean;
+  /** Follows the times, such as "unconfirmed". */
+  note?: string | false;
   /** Called before the row leaves for another screen. */
   onLeave?: () => void;
   /** Shown with the reason. */
@@ -26,7 +29,16 @@ interface QualificationRowProps {
 }
 
 /** Where a swimmer stands against one cut. A tap gives the reason. */
-export function QualificationRow({ title, qualification, meet, profile, first, onLeave, children }: QualificationRowProps) {
+export function QualificationRow({
+  title,
+  qualification,
+  meet,
+  profile,
+  first,
+  note,
+  onLeave,
+  children,
+}: QualificationRowProps) {
   const styles = useStyles();
   const today = useToday();
   const [isOpen, setOpen] = useState(false);
@@ -36,18 +48,29 @@ export function QualificationRow({ title, qualification, meet, profile, first, o
   return (
     <View testID={`standing-${title}`} style={!first && styles.ruled}>
       <View style={styles.row}>
-        <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={[styles.summary, !canChase && styles.padded]}>
+        <Touchable
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+          style={[styles.summary, !canChase && styles.padded]}
+        >
           <Column gap="none" grow>
             <Text bold>{title}</Text>
             <Text variant="small" tone="muted">
-              {swim ? `${formatTime(swim.timeCs)} · ${needed}` : needed}
+              {joinFacts(swim && formatTime(swim.timeCs), needed, note)}
             </Text>
           </Column>
           <View style={styles.status}>
             <StatusTag qualification={qualification} />
           </View>
         </Touchable>
-        {canChase && <GoalButton swimmerId={profile.swimmer.id} cut={cut} publication={meet.publication} onLeave={onLeave} />}
+        {canChase && (
+          <GoalButton
+            swimmerId={profile.swimmer.id}
+            cut={cut}
+            publication={meet.publication}
+            onLeave={onLeave}
+          />
+        )}
       </View>
       {isOpen && (
         <Column gap="sm" style={styles.reason}>
@@ -62,7 +85,14 @@ export function QualificationRow({ title, qualification, meet, profile, first, o
 const useStyles = themedStyles((colors) => ({
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingLeft: 14, paddingVertical: 10 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: 14,
+    paddingVertical: 10,
+  },
   padded: { paddingRight: 14 },
   status: { maxWidth: '45%' },
   reason: { paddingHorizontal: 14, paddingBottom: space.md },

@@ -20,7 +20,12 @@ export function SeasonScreen() {
     <WithProfile title="Season plan">
       {(profile) => (
         <Screen title="Season plan" subtitle={profile.swimmer.name} back={profileLink(profile.swimmer.id)}>
-          <Segmented label="Season plan" value={value} options={TABS} onChange={(next) => router.setParams({ tab: next })} />
+          <Segmented
+            label="Season plan"
+            value={value}
+            options={TABS}
+            onChange={(next) => router.setParams({ tab: next })}
+          />
           <Content profile={profile} />
         </Screen>
       )}

@@ -4,6 +4,7 @@ import { editionName } from '@swimtrack/core/standards/names';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { withData } from '@/data/loadable';
 import { competitorOf } from '@/data/standards';
 import { isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { stopAimingFor, useTargetMeets, type PlannedMeet } from '@/data/target-meets';
@@ -35,17 +36,31 @@ function WhatToSupply({ meet, profile: { swimmer }, events }: MeetProps & { even
   const needs = events.find((event) => event.needs)?.needs;
   const setDates = <Button kind="quiet" label="Set dates" onPress={() => editMeet(meet)} />;
   if (needs === 'birthday') {
-    const add = <Button kind="quiet" label="Add birthday" onPress={() => router.push(editSwimmerLink(swimmer.id))} />;
+    const add = (
+      <Button kind="quiet" label="Add birthday" onPress={() => router.push(editSwimmerLink(swimmer.id))} />
+    );
     return (
       <Notice action={isSaved(swimmer) && add}>
-        The age on the first day depends on the birthday.{isSaved(swimmer) ? '' : ' Save this swimmer to add it.'}
+        The age on the first day depends on the birthday.
+        {isSaved(swimmer) ? '' : ' Save this swimmer to add it.'}
       </Notice>
     );
   }
-  if (needs) return <Notice action={setDates}>The cuts go by age on the meet's first day, which is not set.</Notice>;
-  if (meet.window.from === null) return <Notice action={setDates}>The qualifying window is unknown. The meet's announcement gives it.</Notice>;
+  if (needs)
+    return <Notice action={setDates}>The cuts go by age on the meet's first day, which is not set.</Notice>;
+  if (meet.window.from === null)
+    return (
+      <Notice action={setDates}>The qualifying window is unknown. The meet's announcement gives it.</Notice>
+    );
+  if (events.some(({ status }) => status === 'window-unknown')) {
+    return <Notice action={setDates}>The entry deadline decides whether the latest swims count.</Notice>;
+  }
   if (events.some(({ status }) => status === 'too-late')) {
-    return <Notice action={setDates}>This window has closed. Set a later meet's first day to aim for these times again.</Notice>;
+    return (
+      <Notice action={setDates}>
+        This window has closed. Set a later meet's first day to aim for these times again.
+      </Notice>
+    );
   }
   return null;
 }
@@ -59,10 +74,12 @@ function distanceOf(event: Qualification): number {
 
 function MeetEvents({ meet, profile }: MeetProps) {
   const today = useToday();
-  const events = qualifications(meet, competitorOf(profile)).sort((a, b) => distanceOf(a) - distanceOf(b) || 0);
+  const events = qualifications(meet, competitorOf(profile)).sort(
+    (a, b) => distanceOf(a) - distanceOf(b) || 0,
+  );
 
   async function stop() {
-    const message = 'It leaves every swimmer\'s plan, with its dates and the stars on its tables.';
+    const message = "It leaves every swimmer's plan, with its dates and the stars on its tables.";
     if (!(await confirm({ title: 'Stop aiming for this meet?', message, action: 'Remove meet' }))) return;
     goBack(seasonLink(profile.swimmer.id));
     await stopAimingFor(meet);
@@ -76,15 +93,28 @@ function MeetEvents({ meet, profile }: MeetProps) {
         <>
           <Card tone="accent">
             <Column gap="none">
-              <Text variant="heading" tone="onAccent">{meetVerdict(events)}</Text>
-              <Text tone="onAccent">{[meetTally(events), meetWhen(meet, profile, today)].filter(Boolean).join('\n')}</Text>
+              <Text variant="heading" tone="onAccent">
+                {meetVerdict(events)}
+              </Text>
+              <Text tone="onAccent">
+                {[meetTally(events), meetWhen(meet, profile, today)].filter(Boolean).join('\n')}
+              </Text>
             </Column>
           </Card>
           <WhatToSupply meet={meet} profile={profile} events={events} />
-          <Text variant="small" tone="muted">Tap an event for the reason, or its flag to make the cut a goal.</Text>
+          <Text variant="small" tone="muted">
+            Tap an event for the reason, or a flag to set a goal.
+          </Text>
           <Card flush>
             {events.map((event, index) => (
-              <QualificationRow key={event.event} title={eventName(event.event)} qualification={event} meet={meet} profile={profile} first={index === 0} />
+              <QualificationRow
+                key={event.event}
+                title={eventName(event.cut.event)}
+                qualification={event}
+                meet={meet}
+                profile={profile}
+                first={index === 0}
+              />
             ))}
           </Card>
         </>
@@ -105,15 +135,21 @@ function TargetMeet({ profile }: { profile: SwimmerProfile }) {
       title={meet ? (meet.plan.name ?? editionName(meet.publication)) : 'Meet'}
       subtitle={profile.swimmer.name}
       back={seasonLink(profile.swimmer.id)}
-      actions={meet && <IconButton icon={CalendarCog} label="Edit the meet's dates" onPress={() => editMeet(meet)} />}
+      actions={
+        meet && <IconButton icon={CalendarCog} label="Edit the meet's dates" onPress={() => editMeet(meet)} />
+      }
       narrow
     >
-      <Loaded from={meets}>
+      <Loaded from={withData([meets], meet ?? (meets.data && !meets.error ? null : undefined))}>
         {() =>
           meet ? (
             <MeetEvents meet={meet} profile={profile} />
           ) : (
-            <EmptyState icon={SearchX} title="Not in the season plan" message="Go back and add this meet to aim for it." />
+            <EmptyState
+              icon={SearchX}
+              title="Not in the season plan"
+              message="Go back and add this meet to aim for it."
+            />
           )
         }
       </Loaded>
@@ -121,4 +157,6 @@ function TargetMeet({ profile }: { profile: SwimmerProfile }) {
   );
 }
 
-export const TargetMeetScreen = () => <WithProfile title="Meet">{(profile) => <TargetMeet profile={profile} />}</WithProfile>;
+export const TargetMeetScreen = () => (
+  <WithProfile title="Meet">{(profile) => <TargetMeet profile={profile} />}</WithProfile>
+);

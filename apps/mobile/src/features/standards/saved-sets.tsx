@@ -51,7 +51,8 @@ export function SavedSetsChip({ onOpen }: { onOpen: (set: SavedStandard) => void
   if (saved.length === 0) return null;
   return (
     <SelectChip
-      label={`Saved (${saved.length})`}
+      label="Saved standards"
+      short={`★ ${saved.length}`}
       value={undefined}
       options={saved.map((set) => ({ value: set.id, label: nameOf(set), detail: tableName(set) }))}
       onChange={(id) => saved.filter((set) => set.id === id).forEach(onOpen)}

@@ -6,9 +6,9 @@ import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 
-export function windowLine({ from, to }: QualifyingWindow): string {
+export function windowLine({ from, to, sureUntil }: QualifyingWindow): string {
   if (from === null) return 'Unknown';
-  return to === null ? `From ${formatDate(from)}` : `${formatDate(from)} to ${formatDate(to)}`;
+  return to === null || sureUntil ? `From ${formatDate(from)}` : `${formatDate(from)} to ${formatDate(to)}`;
 }
 
 /** Where a table comes from, and how far to trust it. */

@@ -38,11 +38,11 @@ export function StandardsScreen() {
       actions={table && <SaveStar {...table} />}
     >
       {shown && (
-        <Column gap="sm">
-          <Row wrap>
+        <Column gap="xs">
+          <Row wrap gap="xs">
             <EditionFilters catalogue={editions} shown={shown} home={home} onChange={choose} />
           </Row>
-          <Row wrap>
+          <Row wrap gap="xs">
             {table && <SetFilters {...table} age={choice.age} onChange={choose} />}
             <SavedSetsChip
               onOpen={(saved) =>

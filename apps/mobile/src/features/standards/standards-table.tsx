@@ -1,5 +1,6 @@
-import { compareEvents, eventName } from '@swimtrack/core/event';
+import { compareEvents, eventName, strokeOf, type Stroke } from '@swimtrack/core/event';
 import { cutsByEvent, setsCovering } from '@swimtrack/core/standards/cuts';
+import { surelyCounts } from '@swimtrack/core/standards/judge';
 import { levelsOf } from '@swimtrack/core/standards/levels';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
 import { fitOf, isTimeMet, judgeCuts, type JudgedCut } from '@swimtrack/core/standards/set-check';
@@ -34,6 +35,13 @@ function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
 }
 
 const TEN_MINUTES_CS = 60_000;
+
+/** Each part fits a phone's screen, so its level headings stay in sight. */
+const PARTS: Stroke[][] = [
+  ['FR', 'BK'],
+  ['BR', 'FL', 'IM'],
+  ['FR-R', 'MED-R'],
+];
 const NO_SWIMS: SwimmerProfile['swims'] = [];
 
 interface StandardsTableProps {
@@ -58,7 +66,7 @@ export function StandardsTable({ publication, set, profile }: StandardsTableProp
       key: event,
       pinned: (
         <Text variant={isDense ? 'tiny' : 'body'} bold grow>
-          {eventName(event)}
+          {isDense ? eventName(event).replace(' ', '\n') : eventName(event)}
         </Text>
       ),
       cells: levels.map((level) => {
@@ -73,23 +81,33 @@ export function StandardsTable({ publication, set, profile }: StandardsTableProp
     };
   });
 
+  const headings = levels.map((level) => (
+    <View key={level} style={[styles.heading, !isDense && styles.roomy]}>
+      <LevelBadge level={level} compact={isDense} />
+    </View>
+  ));
+  const parts = PARTS.map((strokes) => rows.filter(({ key }) => strokes.includes(strokeOf(key))));
+  const isWindowKnown = surelyCounts(today, window);
+
   return (
     <>
-      <PinnedTable
-        rows={rows}
-        pinnedWidth={isDense ? 56 : 140}
-        minCellWidth={isDense ? 50 : levels.length > 2 ? 72 : 100}
-        headings={levels.map((level) => (
-          <View key={level} style={[styles.heading, !isDense && styles.roomy]}>
-            <LevelBadge level={level} compact={isDense} />
-          </View>
-        ))}
-      />
+      {parts.map(
+        (part) =>
+          part[0] && (
+            <PinnedTable
+              key={part[0].key}
+              rows={part}
+              headings={headings}
+              pinnedWidth={isDense ? 56 : 140}
+              minCellWidth={isDense ? 50 : levels.length > 2 ? 72 : 100}
+            />
+          ),
+      )}
       {shaded && (
         <Text variant="small" tone="muted">
-          Bold, shaded: {window.from === null ? 'time met' : 'reached'} by {shaded.swimmer.name}
-          {window.from === null && ', window unknown'}
+          Bold, shaded: {isWindowKnown ? 'reached' : 'time met'} by {shaded.swimmer.name}
           {fit === 'ahead' && ', who is not this age yet'}
+          {!isWindowKnown && ' (window unknown)'}
         </Text>
       )}
     </>

@@ -7,5 +7,13 @@ export function SwimmerChip() {
   const [selected, select] = useSelectedSwimmer();
   if (saved.length < 2) return null;
   const options = saved.map(({ id, name }) => ({ value: id, label: name }));
-  return <SelectChip label="Swimmer" value={selected?.id} options={options} onChange={select} />;
+  return (
+    <SelectChip
+      label="Swimmer"
+      value={selected?.id}
+      short={selected?.name.split(' ')[0]}
+      options={options}
+      onChange={select}
+    />
+  );
 }

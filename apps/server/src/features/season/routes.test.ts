@@ -1,7 +1,7 @@
 import { MAX_MEET_PLANS } from '@swimtrack/api/season';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { testServer } from '../../../test/server.ts';
-import { importFeed } from '../imports/import-feed.ts';
+import { importFeed } from '../imports/import-reading.ts';
 
 const table = (id, facts, times, scope = { course: 'SCY', sex: 'F' }) => ({
   id,

@@ -1,0 +1,95 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { MOTIVATIONAL, publicationOf } from '../../../../../packages/core/test/standards';
+import { mockApi, network, page, refusal } from '../../../test/mock-api';
+import { renderApp } from '../../../test/render-app';
+
+const FUTURES = publicationOf(
+  {
+    id: 'futures',
+    type: 'national',
+    series: 'usas-futures',
+    shortName: 'Futures',
+    season: '2027',
+    validFrom: '2026-06-01',
+  },
+  { 'SCY F 18U': { '100 FR': { Qualifying: '51.89' } } },
+);
+
+const ADA = {
+  ...{
+    id: 'ada',
+    swimmerId: 'ada',
+    name: 'Ada Test',
+    sex: 'F',
+    birthYear: 2014,
+    ageGroup: '11-12',
+    revision: 1,
+  },
+  ...{ teamId: null, teamName: null, lsc: null, zone: null, isPrivate: false },
+  ...{ addedAt: '2027-01-01T00:00:00.000Z', enteredBirthday: '2014-02-16' },
+};
+
+const SWIM = {
+  ...{
+    id: 's1',
+    swimmerId: 'ada',
+    meetId: 'm1',
+    meetName: 'Fall Classic',
+    meetStartDate: '2026-11-14',
+    teamId: null,
+  },
+  ...{
+    event: '100 FR',
+    course: 'SCY',
+    timeCs: 6350,
+    date: '2026-11-14',
+    dq: false,
+    round: null,
+    leadOff: false,
+  },
+  ...{ age: 12, place: null, splits: null, powerPoints: null, finaPoints: null },
+};
+
+beforeEach(() => {
+  const publications = [MOTIVATIONAL, FUTURES].map((each) => ({
+    ...each,
+    courses: ['SCY'],
+    hasRelays: false,
+    revision: '1',
+  }));
+  mockApi('get', '/publications', page(publications));
+  mockApi('get', '/publications/:id', ({ params }) => publications.find(({ id }) => id === params.id));
+  mockApi('get', '/users/me/savedSwimmers', page([ADA]));
+  mockApi('get', '/swims/ada', page([SWIM]));
+});
+
+test("the table opens on the swimmer's age group, and a refused star is rolled back", async () => {
+  mockApi('put', '/users/me/savedStandards/:id', () => refusal(404, 'not_found', 'This standard is gone'));
+  await renderApp('/standards');
+  expect(await screen.findByLabelText('A 1:03.99, reached')).toBeOnTheScreen();
+  expect(screen.getByLabelText('AA 1:01.39')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByLabelText('Save this standard'));
+  expect(await screen.findByText(/This standard is gone/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Save this standard')).toBeOnTheScreen();
+});
+
+test('bests show the ladder and national cuts offline, without having been opened', async () => {
+  await renderApp('/standards');
+  await screen.findByLabelText('A 1:03.99, reached');
+  network.isUp = false;
+  await renderApp('/swimmers/ada');
+  expect(await screen.findByLabelText('A reached, 2.11 from AA')).toBeOnTheScreen();
+  expect(await screen.findByText('Futures +11.61')).toBeOnTheScreen();
+  expect(screen.getByText('2.11 to go · turns 13 in 41 days')).toBeOnTheScreen();
+});
+
+test('a meet that depends on an unknown birthday says so and asks for it', async () => {
+  const plan = { id: 'spring', publicationId: 'current', name: 'Spring', level: 'A', firstDay: '2027-03-02' };
+  mockApi('get', '/users/me/savedSwimmers', page([{ ...ADA, enteredBirthday: null }]));
+  mockApi('get', '/users/me/meetPlans', page([plan]));
+  await renderApp('/swimmers/ada/aim?planId=spring');
+  const free = within(await screen.findByTestId('standing-100 Free'));
+  await fireEvent.press(free.getByText('Cannot tell'));
+  expect(free.getByText(/could be 12 or 13: add the birthday/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Add birthday' })).toBeOnTheScreen();
+});
