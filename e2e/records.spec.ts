@@ -38,7 +38,7 @@ test("acceptance check 9: a holder's surname finds their records across lists", 
   await choose(page, 'Sex', 'Women');
   await choose(page, 'Event', '50 Free');
   await expect(page.getByText('Maggie MacNeil').first()).toBeVisible();
-  await expect(button(page, /NCAA D1 record.*20\.37.*tied/)).toBeVisible();
+  await expect(button(page, /NCAA D1 record.*20\.37.*same time again/)).toBeVisible();
   await shot(page, 'records-ncaa');
 });
 

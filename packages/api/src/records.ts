@@ -42,6 +42,7 @@ const record = recordSwim.extend({
 
 const recordMatch = recordSwim.extend({
   listName: z.string(),
+  listOutOfDate: z.boolean(),
   /** False for a former record. */
   current: z.boolean(),
 });

@@ -11,21 +11,6 @@ const partialDate = z
     'Expected a date such as 2026-11-14, 2026-11 or 2026',
   );
 
-export const feedRecordList = z.object({
-  id: field.id,
-  name: field.name,
-  category: z.enum(RECORD_CATEGORIES),
-  shortName: field.text(60).nullish(),
-  publisher: field.name.nullish(),
-  asOf: partialDate.nullish(),
-  confirmed: z.boolean().nullish(),
-  outOfDate: z.boolean().nullish(),
-  zone: field.text(40).nullish(),
-  lsc: field.text(20).nullish(),
-  note: field.text(1000).nullish(),
-});
-export type FeedRecordList = z.output<typeof feedRecordList>;
-
 const swim = {
   timeCs: field.timeCs,
   team: field.text(200).nullish(),
@@ -35,9 +20,8 @@ const swim = {
 
 const mark = z.object({ ...swim, holder: field.text(400).trim().min(1) });
 
-export const feedRecord = mark
+const record = mark
   .extend({
-    listId: field.id,
     event: field.event,
     course: field.course,
     sex: field.eventSex.nullish(),
@@ -50,7 +34,25 @@ export const feedRecord = mark
     path: ['previous'],
     error: 'A previous record cannot be faster than the record',
   });
+
+export const feedRecord = record.safeExtend({ listId: field.id });
 export type FeedRecord = z.output<typeof feedRecord>;
+
+export const feedRecordList = z.object({
+  id: field.id.nullish(),
+  name: field.name,
+  category: z.enum(RECORD_CATEGORIES).nullish(),
+  shortName: field.text(60).nullish(),
+  publisher: field.name.nullish(),
+  asOf: partialDate.nullish(),
+  confirmed: z.boolean().nullish(),
+  outOfDate: z.boolean().nullish(),
+  zone: field.text(40).nullish(),
+  lsc: field.text(20).nullish(),
+  note: field.text(1000).nullish(),
+  records: z.array(record).nullish(),
+});
+export type FeedRecordList = z.output<typeof feedRecordList>;
 
 /** A whole list of one season's fastest swimmers. */
 export const feedTopPerformers = z.object({

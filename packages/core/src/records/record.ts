@@ -1,5 +1,6 @@
 import { bandName, compareBands, type AgeBand } from '../age-group.ts';
 import { compareEvents, COURSES, isRelay, type Course } from '../event.ts';
+import { nameWords } from '../names.ts';
 import { EVENT_SEXES, type EventSex } from '../sex.ts';
 
 export const RECORD_CATEGORIES = ['national', 'world', 'olympic', 'ncaa', 'lsc', 'other'] as const;
@@ -46,10 +47,28 @@ export const compareScopes = (a: RecordScope, b: RecordScope): number =>
 const compareDates = (a: Mark, b: Mark) => (a.date ?? '').localeCompare(b.date ?? '', 'en');
 const toMark = ({ timeCs, holder, team, date, meet }: Mark): Mark => ({ timeCs, holder, team, date, meet });
 
+/** The same for "Lee, Ann" and "Ann Lee". */
+export const holderKey = (holder: string): string => nameWords(holder).sort().join(' ');
+
+/** Leaves out a swim that another source gives with a fuller date. */
+export function withoutRepeats<Swim extends RecordScope & Mark>(swims: Swim[]): Swim[] {
+  const datesOf = new Map<string, string[]>();
+  const keyed = swims.map((swim) => {
+    const key = [scopeKey(swim), swim.timeCs, holderKey(swim.holder)].join();
+    const dates = datesOf.get(key) ?? [];
+    datesOf.set(key, dates);
+    dates.push(swim.date ?? '');
+    return { swim, dates, own: swim.date ?? '' };
+  });
+  return keyed.flatMap(({ swim, dates, own }) =>
+    dates.some((date) => date !== own && date.startsWith(own)) ? [] : [swim],
+  );
+}
+
 /** The fastest swim of each event is its record, whatever order the swims were stored in. */
 export function recordsOf(swims: (RecordScope & Mark)[]): SwimRecord[] {
   const records = new Map<string, SwimRecord>();
-  for (const swim of [...swims].sort((a, b) => a.timeCs - b.timeCs || compareDates(a, b))) {
+  for (const swim of withoutRepeats(swims).sort((a, b) => a.timeCs - b.timeCs || compareDates(a, b))) {
     const record = records.get(scopeKey(swim));
     if (!record) records.set(scopeKey(swim), { ...swim, tiedWith: [], previous: [] });
     else (swim.timeCs === record.timeCs ? record.tiedWith : record.previous).push(toMark(swim));

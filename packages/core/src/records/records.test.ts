@@ -22,6 +22,7 @@ test('equal fastest times share a record, and the rest are its history, whatever
     swim({ timeCs: 5950, holder: 'Setter', date: '2024-07-20' }),
     swim({ timeCs: 6100, holder: 'Second', date: '1999-01-02' }),
     swim({ timeCs: 6100, holder: 'First', date: '1998' }),
+    swim({ timeCs: 5900, holder: 'SETTER', date: '2024' }),
     swim({ timeCs: 5000, sex: 'M' }),
   ];
   fc.assert(

@@ -21,26 +21,22 @@ export function readBundle(files: ReadonlyMap<string, string>) {
     return data;
   }
 
-  const lists = rowsOf('records.csv');
   return {
     publications: rowsOf('standards.csv').map((facts) => ({
       ...facts,
       confirmed: facts.confirmed === 'yes',
       sets: setsOf(rowsOf(`standards/${facts.id}.csv`)),
     })),
-    recordLists: lists.map((facts) => ({
+    recordLists: rowsOf('records.csv').map((facts) => ({
       ...facts,
       confirmed: facts.confirmed === 'yes',
       outOfDate: facts.outOfDate === 'yes',
-    })),
-    records: lists.flatMap(({ id }) =>
-      rowsOf(`records/${id}.csv`).map((row) => ({
+      records: rowsOf(`records/${facts.id}.csv`).map((row) => ({
         ...row,
-        listId: id,
         ageGroup: row.ages,
         timeCs: timeOf(row.time),
       })),
-    ),
+    })),
     topPerformers: rowsOf('top-performers.csv').map((facts) => ({
       ...facts,
       performers: rowsOf(`top-performers/${facts.id}.csv`).map((row) => ({

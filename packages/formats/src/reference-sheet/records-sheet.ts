@@ -1,5 +1,4 @@
 import { isRelay } from '@swimtrack/core/event';
-import { slugOf } from '@swimtrack/core/names';
 import { RECORD_CATEGORIES } from '@swimtrack/core/records/record';
 import type { Batch } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
@@ -62,8 +61,7 @@ function listOf(
   );
   const category = readChoice(factCell(table, row, 'type', ['--type', options.type]), RECORD_CATEGORIES);
   const asOf = readDate(factCell(table, row, 'asOf', ['--as-of', options.asOf]));
-  const id = slugOf(`${lsc ?? ''} ${name.slice(0, 150)}`);
-  return { id, name, category: category ?? (lsc ? 'lsc' : 'other'), publisher, lsc, zone, asOf };
+  return { name, category, publisher, lsc, zone, asOf };
 }
 
 function* recordsOf(table: RecordsTable, context: ReadContext) {
@@ -92,7 +90,7 @@ function* recordsOf(table: RecordsTable, context: ReadContext) {
     const swim = { timeCs, holder, team, meet, date: readDate(table.cell(row, 'date')) };
     yield {
       list,
-      record: { listId: list.id, event, course, ...requireSwimmers(scope, titles + list.name, row), ...swim },
+      record: { event, course, ...requireSwimmers(scope, titles + list.name, row), ...swim },
     };
   }
 }
@@ -100,8 +98,13 @@ function* recordsOf(table: RecordsTable, context: ReadContext) {
 function read(tables: RecordsTable[], context: ReadContext): Batch[] {
   const rows = tables.flatMap((table) => [...recordsOf(table, context)]);
   if (rows.length === 0) throw new ReadError('there are no records below the header');
-  const recordLists = [...Map.groupBy(rows, ({ list }) => list.id).values()].map(([first]) => first?.list);
-  return [feedBatch({ recordLists, records: rows.map(({ record }) => record) })];
+  const recordLists = [...Map.groupBy(rows, ({ list }) => `${list.lsc} ${list.name}`).values()].map(
+    (own) => ({
+      ...own[0]?.list,
+      records: own.map(({ record }) => record),
+    }),
+  );
+  return [feedBatch({ recordLists })];
 }
 
 const TELLING_HEADINGS = [...HOLDER_HEADINGS, 'record time', 'record list'].map(headingKey);

@@ -175,10 +175,10 @@ Boys 13-14 LCM
       { lsc: 'PC', asOf: '2026-12' },
     );
     expect(reading.skipped).toEqual({ 'event without a record': 1 });
-    expect(reading.batches[0].feed).toMatchObject({
-      recordLists: [
-        { id: 'pc-otter-lsc-records', name: 'Otter LSC Records', category: 'lsc', asOf: '2026-12' },
-      ],
+    expect(reading.batches[0].feed.recordLists[0]).toMatchObject({
+      name: 'Otter LSC Records',
+      lsc: 'PC',
+      asOf: '2026-12',
       records: [
         { sex: 'F', ageMin: 11, course: 'SCY', timeCs: 2350, holder: 'Swift, Nell', date: '2026-11-14' },
         {

@@ -43,7 +43,7 @@ export function ChaseCard({ record, best }: { record: SwimRecord; best: ChasingS
       <LaneKey {...best} color={accent} />
       <Text variant="small" tone="muted">
         {gapCs > 0
-          ? `${lengths}Drawn at an even pace, with a dotted line at each wall.`
+          ? `${lengths}At an even pace; dotted lines are walls.`
           : "A swim becomes a record once the list's keeper accepts it."}
       </Text>
     </Card>

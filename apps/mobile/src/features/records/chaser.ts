@@ -29,7 +29,9 @@ export function useChaser(): SelectedChaser | undefined {
     ...chaser,
     bestAgainst(record, list) {
       const best = bestSwim(profile?.swims ?? [], record.event, record.course);
-      return best && recordApplies(record, list, chaser) ? { name, timeCs: best.timeCs } : undefined;
+      return best && recordApplies(record, list, chaser)
+        ? { name: best.unofficial ? `${name} (unofficial)` : name, timeCs: best.timeCs }
+        : undefined;
     },
   };
 }

@@ -9,9 +9,10 @@ import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
+import { SwimmerChip } from '../standards/swimmer-chip';
 import { Comparison } from './comparison';
 import { useSeveralRecordLists } from './data';
-import { ChaserChip, eventChoices, sexChoices } from './filter-chips';
+import { eventChoices, sexChoices } from './choices';
 import { distinct, pick, useRecordFilters } from './filters';
 
 const FEWEST_LISTS = 2;
@@ -72,7 +73,7 @@ export function CompareView({ lists }: { lists: RecordList[] }) {
           options={plainChoices(COURSES)}
           onChange={(value) => choose({ course: value, comparedIds: undefined })}
         />
-        <ChaserChip />
+        <SwimmerChip />
       </Row>
       <Text variant="small" tone="muted">
         {course} lists: pick {FEWEST_LISTS} to {MOST_LISTS}

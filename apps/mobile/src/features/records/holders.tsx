@@ -1,3 +1,4 @@
+import { formatDate } from '@swimtrack/core/calendar';
 import type { Mark } from '@swimtrack/core/records/record';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -5,13 +6,15 @@ import { holderText, originText } from './wording';
 
 /** Everyone who shares a record, each with their team and date. */
 export function Holders({ marks, event }: { marks: Mark[]; event: string }) {
-  return marks.map((mark, index) => (
-    <Column key={`${mark.holder} ${mark.date}`} gap="none">
-      <Text>{holderText(mark, event)}</Text>
-      <Text variant="small" tone="muted">
-        {originText(mark)}
-        {index > 0 && ' · tied'}
-      </Text>
-    </Column>
-  ));
+  return marks.map((mark, index) => {
+    const isEncore = mark.holder === marks[index - 1]?.holder;
+    return (
+      <Column key={`${mark.holder} ${mark.date}`} gap="none">
+        {!isEncore && <Text>{`${index > 0 ? 'Tied by ' : ''}${holderText(mark, event)}`}</Text>}
+        <Text variant="small" tone="muted">
+          {isEncore && mark.date ? `Swam the same time again: ${formatDate(mark.date)}` : originText(mark)}
+        </Text>
+      </Column>
+    );
+  });
 }

@@ -9,7 +9,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row } from '@/ui/layout';
 import { useChaser } from './chaser';
 import { usePerformerLists, useRecordList } from './data';
-import { eventChoices, sexChoices } from './filter-chips';
+import { eventChoices, sexChoices } from './choices';
 import { distinct, pick, useRecordFilters } from './filters';
 import { Progression } from './progression';
 import { RecordCard } from './record-card';
@@ -60,7 +60,7 @@ function NcaaEvent({ listId }: { listId: string }) {
             )}
             <Grid>
               {season && event && <TopPerformers list={season} sex={sex} event={event} />}
-              <Column>{record && <Progression record={record} />}</Column>
+              <Column>{record && <Progression record={record} asOf={list.asOf} />}</Column>
             </Grid>
           </>
         );

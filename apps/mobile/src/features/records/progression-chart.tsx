@@ -2,16 +2,21 @@ import { formatDate } from '@swimtrack/core/calendar';
 import type { Mark } from '@swimtrack/core/records/record';
 import { formatTime } from '@swimtrack/core/time';
 import { useState } from 'react';
-import { useToday } from '@/data/today';
 import { TimeChart } from '@/platform/chart/time-chart';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
 import { holderText, originText } from './wording';
 
-/** A step for each dated swim, which a tap names. `marks` are newest first. */
-export function ProgressionChart({ marks, event }: { marks: Mark[]; event: string }) {
-  const today = useToday();
+interface ProgressionChartProps {
+  /** Newest first. */
+  marks: Mark[];
+  event: string;
+  asOf: string | null;
+}
+
+/** A step for each dated swim, which a tap names. */
+export function ProgressionChart({ marks, event, asOf }: ProgressionChartProps) {
   const [selected, select] = useState<number>();
   const points = marks.flatMap(({ date, ...mark }) => (date ? { ...mark, date } : [])).reverse();
   const [first, last] = [points[0], points.at(-1)];
@@ -34,7 +39,7 @@ export function ProgressionChart({ marks, event }: { marks: Mark[]; event: strin
         label={`Record progression: ${summary}`}
         points={points}
         stepped
-        until={today}
+        until={asOf && asOf > last.date ? asOf : undefined}
         selected={selected}
         onSelect={select}
         height={220}

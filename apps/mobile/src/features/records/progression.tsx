@@ -35,12 +35,12 @@ function Milestone({ mark, record, isLast }: { mark: Mark; record: SwimRecord; i
 }
 
 /** The chart and timeline of a record's known holders. */
-export function Progression({ record }: { record: SwimRecord }) {
+export function Progression({ record, asOf }: { record: SwimRecord; asOf: string | null }) {
   const marks = progressionOf(record);
   if (marks.length < 2) return <Text tone="muted">This list has no earlier holders of this record.</Text>;
   return (
     <Section title="Record progression">
-      <ProgressionChart key={scopeKey(record)} marks={marks} event={record.event} />
+      <ProgressionChart key={scopeKey(record)} marks={marks} event={record.event} asOf={asOf} />
       <Text variant="small" tone="muted">
         These are the known holders. Others may have held the record in between.
       </Text>

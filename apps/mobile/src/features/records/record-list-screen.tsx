@@ -9,9 +9,10 @@ import { Screen } from '@/shell/screen';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Grid, Row } from '@/ui/layout';
+import { SwimmerChip } from '../standards/swimmer-chip';
 import { useChaser } from './chaser';
 import { useRecordList, type FullRecordList } from './data';
-import { ChaserChip, sexChoices } from './filter-chips';
+import { sexChoices } from './choices';
 import { distinct, pick, useRecordFilters } from './filters';
 import { ListWarning, SourceNote } from './list-status';
 import { RecordCard } from './record-card';
@@ -58,7 +59,7 @@ function RecordsByEvent({ list }: { list: FullRecordList }) {
             onChange={(value) => choose({ course: value })}
           />
         )}
-        <ChaserChip />
+        <SwimmerChip />
       </Row>
       <ListWarning list={list} />
       <Grid>

@@ -52,7 +52,7 @@ function RecordDetail({ record, list }: { record: SwimRecord; list: FullRecordLi
       <Headline record={record} />
       {best && <ChaseCard record={record} best={best} />}
       {sex && <Button kind="secondary" label="Compare with other lists" onPress={compare} />}
-      <Progression record={record} />
+      <Progression record={record} asOf={list.asOf} />
       <SourceNote
         publisher={list.publisher}
         note={[`${asOfText(list)}.`, list.note].filter(Boolean).join(' ')}

@@ -17,6 +17,13 @@ import { Holders } from './holders';
 import { openRecord } from './links';
 import { groupName } from './wording';
 
+function standingOf({ current, listOutOfDate }: RecordMatch) {
+  if (!current) return { label: 'Former' };
+  return listOutOfDate
+    ? ({ label: 'May be out of date', tone: 'warning' } as const)
+    : ({ label: 'Current', tone: 'accent' } as const);
+}
+
 function Match({ match }: { match: RecordMatch }) {
   return (
     <Card onPress={() => openRecord(match)} style={styles.match} testID="record-match">
@@ -24,7 +31,7 @@ function Match({ match }: { match: RecordMatch }) {
         <Text variant="heading" grow>
           {eventName(match.event)} {match.course}
         </Text>
-        {match.current ? <Tag label="Current" tone="accent" /> : <Tag label="Former" />}
+        <Tag {...standingOf(match)} />
         <Time cs={match.timeCs} variant="heading" />
       </Row>
       <Text variant="small" tone="accent" bold>

@@ -43,7 +43,7 @@ export function TopPerformers({ list, sex, event }: TopPerformersProps) {
                     </Text>
                   }
                   title={swimmer}
-                  subtitle={joinFacts(team, date && formatDate(date))}
+                  subtitle={joinFacts(team, date && formatDate(date.slice(0, 7)))}
                   trailing={
                     <Column gap="none">
                       <Time cs={timeCs} bold />

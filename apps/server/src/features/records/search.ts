@@ -1,7 +1,7 @@
 import type { RecordMatch } from '@swimtrack/api/records';
 import { compareEvents } from '@swimtrack/core/event';
 import { queryMatches, readRecordQuery, type RecordQuery } from '@swimtrack/core/records/query';
-import { compareScopes } from '@swimtrack/core/records/record';
+import { compareScopes, withoutRepeats } from '@swimtrack/core/records/record';
 import type { ExpressionBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 import { readLists, SWIM_COLUMNS } from './queries.ts';
@@ -30,14 +30,14 @@ export async function findRecords(db: Db, text: string): Promise<RecordMatch[]> 
     .where((eb) => eb.or(queries.map((query) => mayMatch(eb, query))))
     .orderBy('id')
     .execute();
-  const lists = new Map((await readLists(db)).map(({ id, name }, order) => [id, { name, order }]));
+  const lists = new Map((await readLists(db)).map((list, order) => [list.id, { ...list, order }]));
   const listOrder = ({ listId }: RecordMatch) => lists.get(listId)?.order ?? 0;
 
-  return swims
-    .filter((swim) => queries.some((query) => queryMatches(query, swim)))
+  return withoutRepeats(swims.filter((swim) => queries.some((query) => queryMatches(query, swim))))
     .map(({ recordCs, ...swim }) => ({
       ...swim,
       listName: lists.get(swim.listId)?.name ?? swim.listId,
+      listOutOfDate: lists.get(swim.listId)?.outOfDate ?? false,
       current: swim.timeCs === recordCs,
     }))
     .sort(

@@ -4,7 +4,7 @@ import type { FeedPublication, FeedStandardSet, FeedStandardTime } from '@swimtr
 import { insertRows } from '../../db/bulk.ts';
 import { rowsToWrite, withdrawnRows } from '../bundle/ownership.ts';
 import type { Writer } from '../imports/writer.ts';
-import { publicationRow, type PublicationRow } from './publication-row.ts';
+import { publicationRowMaker } from './publication-row.ts';
 import { timesOf } from './queries.ts';
 import { overlap, setIdOf, timesColumns, type SetRow } from './set-row.ts';
 
@@ -20,12 +20,8 @@ const readSets = ({ db, engine }: Writer, column: 'id' | 'publicationId', values
 /** Stores the facts that come with each item, and gives each item its publication's id. */
 async function storeFacts<Item extends Omit<FeedPublication, 'sets'>>(writer: Writer, items: Item[]) {
   const stored = await writer.db.selectFrom('publications').selectAll().orderBy('id').execute();
-  const known = new Map<string, PublicationRow>(stored.map((row) => [row.id, row]));
-  const given = items.map((item) => {
-    const row = publicationRow(item, [...known.values()]);
-    known.set(row.id, row);
-    return { item, row };
-  });
+  const rowOf = publicationRowMaker(stored);
+  const given = items.map((item) => ({ item, row: rowOf(item) }));
   const rows = given.map(({ row }) => row);
   await writer.put('publications', ID, rowsToWrite(writer, rows, stored));
   return given.map(({ item, row }) => ({ ...item, publicationId: row.id }));
