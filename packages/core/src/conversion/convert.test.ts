@@ -40,8 +40,8 @@ const anyEvent = fc.constantFrom(...individualEvents('LCM'));
 const anyCourse = fc.constantFrom(...COURSES);
 const anyTime = fc.integer({ min: 3000, max: 200_000 });
 
-test('Colorado there and back is within a hundredth', () => {
-  fc.assert(
+test('Colorado there and back is within a hundredth', async () => {
+  await fc.assert(
     fc.property(anyEvent, anyCourse, anyCourse, anyTime, (event, from, to, timeCs) => {
       const there = convertTime(timeCs, { ...DEFAULTS, event, from, to }).timeCs;
       const back = convertTime(there, { ...DEFAULTS, event, from: to, to: from }).timeCs;
@@ -50,8 +50,8 @@ test('Colorado there and back is within a hundredth', () => {
   );
 });
 
-test('NCAA from yards gives the slowest metres time that is worth the yards time', () => {
-  fc.assert(
+test('NCAA from yards gives the slowest metres time that is worth the yards time', async () => {
+  await fc.assert(
     fc.property(anyEvent, anyTime, (event, yardsCs) => {
       const ncaa = (timeCs, from, to) =>
         convertTime(timeCs, { event, from, to, method: 'ncaa', sex: 'M' }).timeCs;

@@ -18,9 +18,9 @@ test('the cubic is truncated, in exact integers', () => {
   expect(Number.isSafeInteger(pointsFor(cubic(92048), 1))).toBe(true);
 });
 
-test('the time for some points earns them, and a hundredth slower does not', () => {
+test('the time for some points earns them, and a hundredth slower does not', async () => {
   const anyRow = fc.constantFrom(...BUNDLED_POINTS_ROWS);
-  fc.assert(
+  await fc.assert(
     fc.property(anyRow, fc.integer({ min: 2, max: 1200 }), (row, points) => {
       const timeCs = timeFor(row, points);
       expect(pointsFor(row, timeCs)).toBeGreaterThanOrEqual(points);

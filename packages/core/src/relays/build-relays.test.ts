@@ -98,8 +98,8 @@ test.each([
   ['A and B, most under a cut', { count: 2, sizes: [8, 11], withCut: true }, 500],
   ['A, B and C, fastest first', { count: 3, sizes: [10, 13] }, 30],
   ['A, B and C, most under a cut', { count: 3, sizes: [12, 13], withCut: true }, 30],
-])('%s: equal to brute force', (_, shape, numRuns) => {
-  fc.assert(
+])('%s: equal to brute force', async (_, shape, numRuns) => {
+  await fc.assert(
     fc.property(anyCase(shape), ({ squad, request }) => {
       const relays = buildRelays(squad, request);
       expectLegal(relays, request);
@@ -109,10 +109,10 @@ test.each([
   );
 });
 
-test('in a large squad with no equal totals, A, B and C are each the best of those left', () => {
+test('in a large squad with no equal totals, A, B and C are each the best of those left', async () => {
   const time = fc.noBias(fc.integer({ min: 1, max: 2 ** 30 }));
   const times = fc.record(Object.fromEntries(MEDLEY.map((event) => [event, time])));
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(times, { minLength: 120, maxLength: 120 }),
       fc.constantFrom('F', 'X'),
