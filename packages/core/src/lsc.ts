@@ -10,6 +10,8 @@ export interface Lsc {
 /** In order of code. */
 export const LSCS: readonly Lsc[] = lscs;
 
+export const ZONES = [...new Set(LSCS.map(({ zone }) => zone))];
+
 const LSC_OF_CODE = new Map(LSCS.map((lsc) => [lsc.code, lsc]));
 
 /** "PC" is "Pacific Swimming". An unknown code stands for itself. */

@@ -1,4 +1,5 @@
 import { COURSES } from '@swimtrack/core/event';
+import { ZONES } from '@swimtrack/core/lsc';
 import { SEXES } from '@swimtrack/core/sex';
 import { DATE_ORDERS } from '@swimtrack/formats/options';
 import { InvalidArgumentError, Option } from 'commander';
@@ -48,6 +49,20 @@ export const importCommand = dataCommand('import')
   .option('--meet <name>', "the meet's name")
   .option('--date <date>', 'the date of the swims')
   .option('--column <field=heading>', 'the heading of a column that is not recognised; repeatable', addColumn)
+  .optionsGroup('For sheets of standards or records:')
+  .option('--standards <name>', 'the sheet holds time standards of this name')
+  .option('--records <name>', 'the sheet holds the record list of this name')
+  .option('--type <type>', 'the type of standards or category of records, such as lsc')
+  .option('--ages <ages>', 'the age group, such as 11-12, 10U or Open')
+  .option('--season <season>', 'the season, such as 2026-2027')
+  .option('--publisher <name>', 'whom to credit')
+  .option('--lsc <code>', 'the LSC, such as PC')
+  .addOption(choice('--zone <zone>', 'the zone', ZONES))
+  .option('--qualify-from <date>', 'the first day on which a swim counts')
+  .option('--qualify-to <date>', 'the last day on which a swim counts')
+  .option('--meet-date <date>', "the meet's first day")
+  .option('--entry-deadline <date>', 'the day on which entries close')
+  .option('--as-of <date>', 'the day up to which the records are complete')
   .action(async (paths: string[], { data, column, watch, ...flags }: ImportFlags) => {
     const { importPaths, watchPaths } = await import('../features/imports/files/run-import.ts');
     const options = { ...flags, columns: column };
