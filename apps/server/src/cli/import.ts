@@ -1,3 +1,4 @@
+import { parseTypedDate } from '@swimtrack/core/calendar';
 import { COURSES } from '@swimtrack/core/event';
 import { ZONES } from '@swimtrack/core/lsc';
 import { SEXES } from '@swimtrack/core/sex';
@@ -15,6 +16,12 @@ function addColumn(text: string, columns: Record<string, string> = {}) {
   const [, field, heading] = /^([^=]+)=(.+)$/.exec(text) ?? [];
   if (!field || !heading) throw new InvalidArgumentError('Write it as field=Heading, such as time=Zeit.');
   return { ...columns, [field.trim()]: heading.trim() };
+}
+
+function parseDate(text: string): string {
+  const date = parseTypedDate(text);
+  if (!date) throw new InvalidArgumentError('Write it as 2026-11-14.');
+  return date;
 }
 
 /** One of a few words, typed in either case. */
@@ -47,7 +54,7 @@ export const importCommand = dataCommand('import')
   .option('--swimmer <name>', 'whose times these are')
   .option('--team <name>', "the swimmers' team")
   .option('--meet <name>', "the meet's name")
-  .option('--date <date>', 'the date of the swims')
+  .option('--date <date>', 'the date of the swims, such as 2026-11-14', parseDate)
   .option('--column <field=heading>', 'the heading of a column that is not recognised; repeatable', addColumn)
   .optionsGroup('For sheets of standards or records:')
   .option('--standards <name>', 'the sheet holds time standards of this name')

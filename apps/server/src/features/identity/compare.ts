@@ -46,7 +46,8 @@ function underOneId(
   if (isAlike(given) && (birth === 'same' || (birth === 'fits' && kind === 'new'))) return VERDICT.sameId;
   const couldBeTwins = kind === 'old' && a.nameKey.slice(0, 3) === b.nameKey.slice(0, 3);
   if (family === 'equal' && birth === 'same' && !couldBeTwins) return VERDICT.sure;
-  if (family === 'equal' && birth === 'fits' && kind === 'new') return VERDICT.likely;
+  const isVouchedFor = kind === 'new' || (kind === 'other' && a.teamId === b.teamId);
+  if ((family === 'equal' || given === 'equal') && birth === 'fits' && isVouchedFor) return VERDICT.likely;
   // Other bodies' ids are unique only within the body.
   return kind === 'other' && family === 'other' && given === 'other' ? VERDICT.unrelated : VERDICT.unsure;
 }

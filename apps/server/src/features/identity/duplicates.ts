@@ -2,7 +2,7 @@ import type { Database } from '../../db/database.ts';
 import { compareSwimmers, VERDICT } from './compare.ts';
 import type { EntrantRow } from './entrant.ts';
 import { areKnownApart, areSplit } from './join.ts';
-import { givenLikeness } from './names.ts';
+import { familyLikeness, givenLikeness } from './names.ts';
 import { LOOKUP_KEYS } from './pool.ts';
 
 export interface DoubtfulPair {
@@ -52,12 +52,13 @@ async function reasonFor(
   const some = (test: (a: EntrantRow, b: EntrantRow) => boolean) =>
     ours.some((a) => theirs.some((b) => test(a, b)));
   const share = (column: keyof EntrantRow) => some((a, b) => a[column] !== null && a[column] === b[column]);
-  // Different given names in one file are siblings, unless they share an id.
-  const mayBeSiblings = !share('idKey') && !some((a, b) => givenLikeness(a, b) === 'equal');
+  // Different names in one file are different people, such as twins, unless they share an id.
+  const mayBeSiblings =
+    !share('idKey') && !some((a, b) => givenLikeness(a, b) === 'equal' && familyLikeness(a, b) === 'equal');
   if (await (mayBeSiblings ? areKnownApart : areSplit)(database, ids)) return undefined;
   const facts = [
     share('idKey') && 'same id',
-    share('nameKey') ? 'same name' : 'other name',
+    share('nameKey') ? 'same name' : 'name differs',
     share('birthDate') && 'same birth date',
     share('teamId') && 'same team',
   ];

@@ -1,4 +1,4 @@
-import type { EntrantSwim, EntrantTeam, Format } from '@swimtrack/formats/batch';
+import type { Entrant, EntrantSwim, Format } from '@swimtrack/formats/batch';
 import type { EntrantRow } from '../../identity/entrant.ts';
 import type { Source } from './source.ts';
 
@@ -6,7 +6,7 @@ import type { Source } from './source.ts';
 export interface Held {
   swim: EntrantSwim;
   entrant: EntrantRow;
-  team: EntrantTeam | null;
+  written: Entrant;
   source: Source;
   /** How full the fullest format was that gave it. */
   detail: number;
@@ -16,9 +16,9 @@ const DETAIL: Record<Format, number> = { csv: 0, xlsx: 0, sdif: 1, hy3: 2, lenex
 
 export function swimsOf(source: Source): Held[] {
   const detail = DETAIL[source.format];
-  return source.meet.entrants.flatMap(({ swims, team }, index) => {
+  return source.meet.entrants.flatMap((written, index) => {
     const entrant = source.entrants[index];
-    return entrant ? swims.map((swim) => ({ swim, entrant, team, source, detail })) : [];
+    return entrant ? written.swims.map((swim) => ({ swim, entrant, written, source, detail })) : [];
   });
 }
 

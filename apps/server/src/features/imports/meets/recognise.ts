@@ -1,6 +1,6 @@
 import { addDays } from '@swimtrack/core/calendar';
 import type { Database } from '../../../db/database.ts';
-import { areNear, SAME_RACE_DAYS, swimsAround } from '../../identity/same-swim.ts';
+import { SAME_RACE_DAYS, swimsAround } from '../../identity/same-swim.ts';
 import { isCutFrom, lastDayOf, meetKey, type MeetRow } from './header.ts';
 import { swimsOf } from './held.ts';
 import { clubsOf } from './reissue.ts';
@@ -27,14 +27,24 @@ export async function meetsAround({ db, engine }: Database, startDates: string[]
     .execute();
 }
 
-/** A sheet knows only the days of its own rows, and the feed only a meet's first day. */
-function daysFit(source: Source, meet: MeetRow): boolean {
-  const { startDate } = source.meet;
-  if (startDate <= (meet.endDate ?? meet.startDate) && meet.startDate <= lastDayOf(source.meet)) {
-    return isSheet(source) || meet.origin === 'sheet' || meet.course === source.meet.course;
-  }
-  if (!isSheet(source) || meet.origin === 'results') return false;
-  return areNear(startDate, meet.startDate) && (meet.origin === 'sheet' || startDate > meet.startDate);
+const SHEET_GAP_DAYS = 3;
+
+/** A sheet knows only the days of its own rows, and the feed only a meet's first day, so those need only be close. */
+function onSameDays(source: Source, meets: MeetRow[]): MeetRow[] {
+  if (meets.length === 0) return [];
+  const [first, last] = [source.meet.startDate, lastDayOf(source.meet)];
+  const within = (from: string, to: string) => (meet: MeetRow) =>
+    from <= (meet.endDate ?? meet.startDate) && meet.startDate <= to;
+  const overlapping = meets.filter(within(first, last));
+  if (!isSheet(source))
+    return overlapping.filter(({ origin, course }) => origin === 'sheet' || course === source.meet.course);
+  if (overlapping.length > 0) return overlapping;
+  const isClose = {
+    results: () => false,
+    sheet: within(addDays(first, -SHEET_GAP_DAYS), addDays(last, SHEET_GAP_DAYS)),
+    feed: within(addDays(first, -SAME_RACE_DAYS), last),
+  };
+  return meets.filter((meet) => isClose[meet.origin](meet));
 }
 
 /** For each stored meet, how many of the source's swimmers were there, and how many of its times it holds. */
@@ -63,13 +73,20 @@ async function recognise(
 ): Promise<MeetRow | undefined> {
   const { name, startDate } = source.meet;
   const key = meetKey(name);
-  const sameDays = nearby.filter((meet) => daysFit(source, meet));
+  const sameDays = onSameDays(
+    source,
+    nearby.filter(
+      (meet) => meetKey(meet.name) === key || isCutFrom(name, meet.name) || isCutFrom(meet.name, name),
+    ),
+  );
   const named = sameDays.filter((meet) => meetKey(meet.name) === key);
-  const cut = sameDays.filter((meet) => isCutFrom(name, meet.name) || isCutFrom(meet.name, name));
+  const cut = sameDays.filter((meet) => !named.includes(meet));
   const sameStart = isSheet(source)
     ? []
     : nearby.filter((meet) => meet.startDate === startDate && meet.origin !== 'sheet');
   if (named.length === 1 && cut.length === 0) return named[0];
+  const begunTogether = named.find((meet) => meet.startDate === startDate);
+  if (isSheet(source) && begunTogether) return begunTogether;
   if (named.length + cut.length + sameStart.length === 0) return undefined;
 
   // Meets can differ only in what was cut off ("... North", "... South"), and a reissue can be renamed.

@@ -5,9 +5,12 @@ import type { Difference } from '../writer.ts';
 import type { MeetRow } from './header.ts';
 import { isSameResult, type Held } from './held.ts';
 import { pairUp } from './pair.ts';
+import { isSheet } from './source.ts';
 
 /** The age on the meet's first day, where a file without the birth date leaves no doubt of it. */
-function statedAgeOf({ entrant }: Held, startDate: string): number | null {
+function statedAgeOf({ entrant, written, source }: Held, startDate: string): number | null {
+  // A sheet gives the age at the meet, whose first day it may not know.
+  if (isSheet(source) && written.age) return written.age;
   if (entrant.birthDate || !entrant.bornFrom || !entrant.bornTo) return null;
   const { min, max } = ageRangeOn({ earliest: entrant.bornFrom, latest: entrant.bornTo }, startDate);
   return min === max ? ageAtMeet(entrant.bornFrom, startDate) : null;

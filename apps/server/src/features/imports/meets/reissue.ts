@@ -29,7 +29,8 @@ function spokenFor(later: Source, earlier: Source, held: Held[]): Held[] {
   if (isWhole) return held;
   const swimmers = new Set(later.entrants.map((entrant) => entrant?.swimmerId));
   return held.filter(
-    ({ team, entrant }) => swimmers.has(entrant.swimmerId) || (team && named.has(teamText(team))),
+    ({ written: { team }, entrant }) =>
+      swimmers.has(entrant.swimmerId) || (team && named.has(teamText(team))),
   );
 }
 
