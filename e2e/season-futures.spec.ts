@@ -29,5 +29,5 @@ test('a 16-year-old finds that her fastest time predates the Futures window, and
   await shot(page, 'futures-meet');
   await back.getByRole('button', { name: 'Make 100 Back Futures a goal' }).click();
   await expect(page).toHaveURL(/goals\/[\da-f-]{36}/);
-  await shot(page, 'futures-goal');
+  await expect(page.getByText('0.22 to go').filter({ visible: true })).toBeVisible();
 });

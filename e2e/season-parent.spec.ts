@@ -33,7 +33,7 @@ test('a parent learns that an A time will not hold at a meet two weeks after the
   await page.getByRole('button', { name: 'Add a meet' }).click();
   await shot(page, 'season-picker');
   await page.getByRole('dialog').getByText('Motivational Standards (Age Group)').click();
-  await page.getByLabel('Name').fill('Spring Championships');
+  await page.getByLabel('Name (optional)').fill('Spring Championships');
   await page.getByRole('tab', { name: 'A', exact: true }).click();
   await page.getByLabel('First day').fill(inDays(daysToBirthday + 14));
   await page.getByLabel('Entry deadline').fill(inDays(daysToBirthday + 20));

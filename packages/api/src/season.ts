@@ -82,6 +82,7 @@ const judgedCut = z
       timeCs: z.int(),
     }),
     state: z.enum(CUT_STATES),
+    counting: z.object({ timeCs: z.int(), date: field.date }).nullable(),
     gapCs: z.int().nullable(),
   })
   .nullable();

@@ -147,7 +147,7 @@ test('distance events pair across courses, and a swimmer too old for a meet has 
   expect(meetEvents(meet, girl('2005-01-01'))).toEqual([]);
 });
 
-test('qualified means exactly that a legal swim, in the window and an accepted course, meets the cut', () => {
+test('qualified means exactly that a legal swim, in the window and an accepted course, meets the cut', async () => {
   const anySwim = fc.record({
     event: fc.constant('100 FR'),
     course: fc.constantFrom(...COURSES),
@@ -155,7 +155,7 @@ test('qualified means exactly that a legal swim, in the window and an accepted c
     date: fc.constantFrom('2026-05-31', '2026-06-01', '2027-07-01', '2027-07-02'),
     dq: fc.boolean(),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.array(anySwim),
       fc.shuffledSubarray(['SCY', 'LCM'], { minLength: 1 }),

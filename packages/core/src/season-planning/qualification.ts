@@ -1,9 +1,9 @@
 import { ageOn, type AgeRange } from '../age.ts';
-import { compareEvents, COURSES, isRelay, pairedEvent } from '../event.ts';
+import { compareEvents } from '../event.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
-import { cutsFor, tableFor, type Cut } from '../standards/cuts.ts';
+import type { Cut } from '../standards/cuts.ts';
 import { judgeCut, meetsCut, type CutState, type Verdict } from '../standards/judge.ts';
-import { isBonusLevel } from '../standards/levels.ts';
+import { entryCuts, eventAtMeet, type EntryCut } from './meet-cuts.ts';
 import type { TargetMeet } from './meet.ts';
 
 /** In order of precedence: the first that any accepted course gives is the event's status. */
@@ -45,48 +45,37 @@ export interface Qualification<S extends CutSwim = CutSwim> extends Omit<Verdict
 
 type Finding<S extends CutSwim> = Omit<Qualification<S>, 'event' | 'age' | 'needs'> & { rank: number };
 
-const isBonus = ({ publication, level }: TargetMeet, cut: Cut) =>
-  cut.level !== level && isBonusLevel(publication, cut.level);
-
 /** The qualifying time is met by a swim that counts, as far as anyone knows. */
 export const isMet = ({ status }: Pick<Qualification, 'status'>): boolean =>
   status === 'qualified' || status === 'window-unknown';
 
 const distanceFrom = ({ gapCs, cut }: Finding<CutSwim>) => (gapCs === null ? Infinity : gapCs / cut.timeCs);
 
-function findAtAge<S extends CutSwim>(
-  meet: TargetMeet,
-  swimmer: Competitor<S>,
-  event: string,
-  age: number | null,
+/** Of two qualifying times the preferred course's stands; of two misses, the nearer. */
+const outranks = (finding: Finding<CutSwim>, other: Finding<CutSwim>) =>
+  finding.rank === other.rank
+    ? !isMet(finding) && distanceFrom(finding) < distanceFrom(other)
+    : finding.rank < other.rank;
+
+function bestFinding<S extends CutSwim>(
+  { window }: TargetMeet,
+  swims: readonly S[],
+  entries: readonly EntryCut[] = [],
 ) {
   let found: Finding<S> | null = null;
-  const others = COURSES.filter((course) => !meet.courses.includes(course));
-  for (const course of [...meet.courses, ...others]) {
-    const raced = pairedEvent(event, course);
-    const cuts = cutsFor(meet.publication, { sex: swimmer.sex, course, age }, raced);
-    const cut = cuts.find((each) => (meet.level ? each.level === meet.level : !isBonus(meet, each)));
-    if (!cut) continue;
-    const swims = fastestFirst(swimmer.swims, raced, course);
-    const { state, swim, counting, gapCs } = judgeCut(swims, cut, meet.window);
-    // A time in a course that the meet does not accept cannot qualify, but can still bar.
-    if (state !== 'too-fast' && others.includes(course)) continue;
-
-    const bonusCut =
-      counting && !meetsCut(counting.timeCs, cut.timeCs)
-        ? (cuts.find((each) => isBonus(meet, each) && meetsCut(counting.timeCs, each.timeCs)) ?? null)
-        : null;
+  for (const { cut, bonusCuts, isAccepted } of entries) {
+    const { state, swim, counting, gapCs } = judgeCut(
+      fastestFirst(swims, cut.event, cut.course),
+      cut,
+      window,
+    );
+    if (!isAccepted && state !== 'too-fast') continue;
+    const missed = counting && !meetsCut(counting.timeCs, cut.timeCs) ? counting : null;
+    const bonusCut = (missed && bonusCuts.find((each) => meetsCut(missed.timeCs, each.timeCs))) ?? null;
     const status = bonusCut ? 'bonus' : STATUS_OF[state];
     const rank = STATUSES.indexOf(status);
-    const finding = { status, rank, cut, bonusCut, swim: bonusCut ? counting : swim, counting, gapCs };
-    // Of two qualifying times the preferred course's stands; of two misses, the nearer.
-    if (
-      !found ||
-      rank < found.rank ||
-      (rank === found.rank && !isMet(finding) && distanceFrom(finding) < distanceFrom(found))
-    ) {
-      found = finding;
-    }
+    const finding = { status, rank, cut, bonusCut, swim: bonusCut ? missed : swim, counting, gapCs };
+    if (!found || outranks(finding, found)) found = finding;
   }
   return found;
 }
@@ -106,14 +95,26 @@ function agesToTry({ publication }: TargetMeet, age: AgeRange | null): number[] 
   return [...new Set(edges)].sort((a, b) => a - b);
 }
 
-/** Where a swimmer stands in one event. Null when the meet has no cut in it for them. */
-export function qualify<S extends CutSwim>(
-  meet: TargetMeet,
-  swimmer: Competitor<S>,
-  event: string,
-): Qualification<S> | null {
+/** The meet's cuts at each age that the swimmer could be. */
+function prospectsOf(meet: TargetMeet, swimmer: Pick<Competitor, 'sex' | 'birth'>) {
   const age = ageAtMeet(meet, swimmer);
-  const findings = agesToTry(meet, age).map((each) => findAtAge(meet, swimmer, event, each));
+  return { age, tables: agesToTry(meet, age).map((each) => entryCuts(meet, swimmer.sex, each)) };
+}
+
+type Prospects = ReturnType<typeof prospectsOf>;
+
+function eventsIn({ tables }: Prospects): string[] {
+  const events = [...new Set(tables.flatMap((table) => [...table.keys()]))];
+  return events.length === tables[0]?.size ? events : events.sort(compareEvents);
+}
+
+function judgeEvent<S extends CutSwim>(
+  meet: TargetMeet,
+  swims: readonly S[],
+  event: string,
+  { age, tables }: Prospects,
+): Qualification<S> | null {
+  const findings = tables.map((table) => bestFinding(meet, swims, table.get(event)));
   const found = findings.find(Boolean);
   if (!found) return null;
   const { cut, bonusCut, swim, counting, gapCs } = found;
@@ -136,22 +137,23 @@ export function qualify<S extends CutSwim>(
   };
 }
 
-/** The individual events in which a meet has a cut for a swimmer, as its own course names them. */
-export function meetEvents(meet: TargetMeet, swimmer: Pick<Competitor, 'sex' | 'birth'>): string[] {
-  const [ownCourse = 'SCY'] = meet.courses;
-  const events = new Set<string>();
-  for (const age of agesToTry(meet, ageAtMeet(meet, swimmer))) {
-    for (const course of meet.courses) {
-      for (const event of tableFor(meet.publication, { sex: swimmer.sex, course, age }).keys())
-        events.add(event);
-    }
-  }
-  const individual = [...events].filter((event) => !isRelay(event));
-  return [...new Set(individual.map((event) => pairedEvent(event, ownCourse)))].sort(compareEvents);
-}
-
-/** Where a swimmer stands in every event of a meet, in programme order. */
-export const qualifications = <S extends CutSwim>(
+/** Where a swimmer stands in one event. Null when the meet has no cut in it for them. */
+export const qualify = <S extends CutSwim>(
   meet: TargetMeet,
   swimmer: Competitor<S>,
-): Qualification<S>[] => meetEvents(meet, swimmer).flatMap((event) => qualify(meet, swimmer, event) ?? []);
+  event: string,
+): Qualification<S> | null =>
+  judgeEvent(meet, swimmer.swims, eventAtMeet(meet, event), prospectsOf(meet, swimmer));
+
+/** The individual events in which a meet has a cut for a swimmer, as its own course names them. */
+export const meetEvents = (meet: TargetMeet, swimmer: Pick<Competitor, 'sex' | 'birth'>): string[] =>
+  eventsIn(prospectsOf(meet, swimmer));
+
+/** Where a swimmer stands in every event of a meet, in programme order. */
+export function qualifications<S extends CutSwim>(
+  meet: TargetMeet,
+  swimmer: Competitor<S>,
+): Qualification<S>[] {
+  const prospects = prospectsOf(meet, swimmer);
+  return eventsIn(prospects).flatMap((event) => judgeEvent(meet, swimmer.swims, event, prospects) ?? []);
+}

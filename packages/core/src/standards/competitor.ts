@@ -1,5 +1,5 @@
 import { ageRangeOn, type AgeRange, type BirthWindow } from '../age.ts';
-import type { Course } from '../event.ts';
+import { COURSES, type Course } from '../event.ts';
 import type { Sex } from '../sex.ts';
 import { stands, type Round, type Standing, type SwimResult } from '../swim.ts';
 import { remember } from './remember.ts';
@@ -20,14 +20,19 @@ export interface Competitor<S extends CutSwim = CutSwim> {
 }
 
 const byRace = remember((swims: readonly CutSwim[]) => {
-  const races = new Map<string, Standing<CutSwim>[]>();
-  for (const swim of swims) {
-    if (!stands(swim)) continue;
-    const race = races.get(swim.event + swim.course);
+  const races: Record<Course, Map<string, Standing<CutSwim>[]>> = {
+    SCY: new Map(),
+    SCM: new Map(),
+    LCM: new Map(),
+  };
+  for (const swim of swims.filter(stands)) {
+    const race = races[swim.course].get(swim.event);
     if (race) race.push(swim);
-    else races.set(swim.event + swim.course, [swim]);
+    else races[swim.course].set(swim.event, [swim]);
   }
-  for (const race of races.values()) race.sort((a, b) => a.timeCs - b.timeCs || (a.date < b.date ? -1 : 1));
+  for (const race of COURSES.flatMap((course) => [...races[course].values()])) {
+    race.sort((a, b) => a.timeCs - b.timeCs || (a.date < b.date ? -1 : 1));
+  }
   return races;
 });
 
@@ -36,7 +41,7 @@ export const fastestFirst = <S extends CutSwim>(
   swims: readonly S[],
   event: string,
   course: Course,
-): readonly Standing<S>[] => (byRace(swims).get(event + course) ?? []) as Standing<S>[];
+): readonly Standing<S>[] => (byRace(swims)[course].get(event) ?? []) as Standing<S>[];
 
 export function ageAtSwim(swim: CutSwim, birth: BirthWindow | null): AgeRange | null {
   if (typeof swim.age === 'number') return { min: swim.age, max: swim.age };

@@ -4,7 +4,9 @@ export function remember<Source extends object, Built>(
 ): (source: Source) => Built {
   const built = new WeakMap<Source, Built>();
   return (source) => {
-    const result = built.get(source) ?? build(source);
+    const known = built.get(source);
+    if (known !== undefined) return known;
+    const result = build(source);
     built.set(source, result);
     return result;
   };

@@ -26,8 +26,8 @@ test('a time equal to a cut reaches it, and a hundredth slower does not', () => 
   });
 });
 
-test('the ladder puts any time between the rung reached and the next', () => {
-  fc.assert(
+test('the ladder puts any time between the rung reached and the next', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 5000, max: 12000 }), (timeCs) => {
       const { reached, next, rungs, progress } = ladderFor(TWELVE, '1.00', { timeCs });
       expect(timeCs).toBeLessThanOrEqual(reached?.timeCs ?? Infinity);

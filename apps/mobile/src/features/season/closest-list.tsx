@@ -27,7 +27,7 @@ import { Text, Time } from '@/ui/text';
 import { useChases } from './data';
 
 interface AimCardProps {
-  aim: Aim;
+  aim: CloseCut | EstimatedCut;
   swimmerId: string;
   figure: ReactNode;
   children: ReactNode;
@@ -52,7 +52,12 @@ function AimCard({ aim, swimmerId, figure, children }: AimCardProps) {
           </Text>
         </Column>
         {figure}
-        <GoalButton swimmerId={swimmerId} cut={cut} publication={publication} />
+        <GoalButton
+          swimmerId={swimmerId}
+          cut={cut}
+          publication={publication}
+          from={'swim' in aim ? aim.swim : null}
+        />
       </Row>
       {children}
     </Card>

@@ -68,6 +68,7 @@ export function QualificationRow({
             swimmerId={profile.swimmer.id}
             cut={cut}
             publication={meet.publication}
+            from={qualification.counting}
             onLeave={onLeave}
           />
         )}

@@ -30,7 +30,9 @@ function CheckCell({ reached, next, swimmerId, publication }: CheckCellProps) {
   const { ink, tint } = useLevelColors()(reached?.cut.level ?? '');
   const goal = next &&
     publication &&
-    next.state !== 'too-fast' && { onPress: () => openGoalFor(swimmerId, next.cut, publication) };
+    next.state !== 'too-fast' && {
+      onPress: () => openGoalFor(swimmerId, next.cut, publication, next.counting),
+    };
   const Container = goal ? Touchable : View;
   const toLevel = next?.state === 'short' && next.cut.level !== 'Qualifying' ? ` to ${next.cut.level}` : '';
   return (

@@ -40,7 +40,7 @@ export function CutRow({ judged, swimmerId, publication }: CutRowProps) {
   const isOpen = !isMet && state !== 'too-fast';
   const Container = isOpen ? Touchable : View;
   const goal = {
-    onPress: () => openGoalFor(swimmerId, cut, publication),
+    onPress: () => openGoalFor(swimmerId, cut, publication, judged.counting),
     accessibilityHint: 'Makes this cut a goal',
   };
   return (

@@ -6,12 +6,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { openGoalFor, type GoalCut } from './goal-link';
+import { openGoalFor, type GoalCut, type StartingSwim } from './goal-link';
 
 interface GoalButtonProps {
   swimmerId: string;
   cut: GoalCut;
   publication: PublicationFacts;
+  from?: StartingSwim;
   /** Closes a sheet that would otherwise stay over the goal. */
   onLeave?: () => void;
   /** Words on the cut, which become part of the button. */
@@ -19,7 +20,7 @@ interface GoalButtonProps {
 }
 
 /** The flag beside a cut, which makes it a goal. */
-export function GoalButton({ swimmerId, cut, publication, onLeave, children }: GoalButtonProps) {
+export function GoalButton({ swimmerId, cut, publication, from, onLeave, children }: GoalButtonProps) {
   const purpose = `Make ${eventName(cut.event)} ${cutName(publication, cut.level)} a goal`;
   return (
     <Touchable
@@ -27,7 +28,7 @@ export function GoalButton({ swimmerId, cut, publication, onLeave, children }: G
       style={styles.button}
       onPress={() => {
         onLeave?.();
-        openGoalFor(swimmerId, cut, publication);
+        openGoalFor(swimmerId, cut, publication, from);
       }}
     >
       {children}

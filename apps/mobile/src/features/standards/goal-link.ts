@@ -7,8 +7,18 @@ import { tappedCutAtom } from '@/data/goals';
 
 export type GoalCut = Pick<Cut, 'event' | 'course' | 'timeCs' | 'setId' | 'level'>;
 
-/** Makes a cut a goal, and shows it. */
-export function openGoalFor(swimmerId: string, cut: GoalCut, publication: PublicationFacts): void {
+export type StartingSwim = { timeCs: number; date: string } | null;
+
+/**
+ * Makes a cut a goal, and shows it. For a cut with a window, `from` is the best swim that counts: the goal
+ * starts there, since an older best may already be under the cut.
+ */
+export function openGoalFor(
+  swimmerId: string,
+  cut: GoalCut,
+  publication: PublicationFacts,
+  from?: StartingSwim,
+): void {
   const { event, course, timeCs: targetCs, setId: standardRef } = cut;
   const label = cutName(publication, cut.level);
   getDefaultStore().set(tappedCutAtom, {
@@ -19,6 +29,7 @@ export function openGoalFor(swimmerId: string, cut: GoalCut, publication: Public
     targetCs,
     standardRef,
     label,
+    ...(from && { baselineCs: from.timeCs, baselineDate: from.date }),
   });
   router.push('/goals/new', { withAnchor: true });
 }
