@@ -26,7 +26,6 @@ export function LongList<Item>({
   return (
     <LegendList
       {...usePullToRefresh()}
-      testID="long-list"
       data={items}
       extraData={renderRow}
       keyExtractor={keyOf}

@@ -51,11 +51,11 @@ function Compare({ plan, savedIds }: { plan: Plan; savedIds: string[] }) {
     <>
       <Row wrap>
         {ids.map((id, index) => {
-          const name = profiles.data?.[index]?.swimmer.name ?? `Swimmer ${index + 1}`;
+          const name = profiles.data?.[index]?.swimmer.name ?? `#${index + 1}`;
           return (
             <Chip
               key={id}
-              label={name}
+              label={name.split(' ')[0] ?? name}
               spokenLabel={`Remove ${name}`}
               icon={X}
               onPress={() => choose(ids.filter((other) => other !== id))}

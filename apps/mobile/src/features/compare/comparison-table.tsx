@@ -89,8 +89,8 @@ export function ComparisonTable({
         headings={headings}
         headingHeight={80}
         rowHeight={50}
-        pinnedWidth={compact ? 58 : 96}
-        minCellWidth={compact ? 60 : 84}
+        pinnedWidth={compact ? 56 : 96}
+        minCellWidth={compact ? 61 : 84}
         rows={rows.map((row) => ({
           key: row.event,
           pinned: (
@@ -124,6 +124,7 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'flex-end',
     justifyContent: 'center',
     marginVertical: 3,
+    marginRight: 2,
     paddingRight: space.xs,
     borderRadius: radius.sm,
   },

@@ -1,11 +1,10 @@
 import type { LeaderboardEntry } from '@swimtrack/api/rankings';
 import { StyleSheet } from 'react-native';
-import { useToday } from '@/data/today';
+import { joinFacts } from '@/features/swimmers/describe';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
 import { openSwimmer } from './links';
-import { swimLine } from './wording';
 
 interface RowProps {
   entry: LeaderboardEntry;
@@ -30,7 +29,10 @@ export function LeaderboardRow({ entry, own, showsMeet, first }: RowProps) {
         </Text>
       }
       title={entry.name}
-      subtitle={swimLine(entry, showsMeet ? entry.meetName : entry.teamName, useToday())}
+      subtitle={joinFacts(
+        entry.age !== null && `Age ${entry.age}`,
+        showsMeet ? entry.meetName : entry.teamName,
+      )}
       trailing={
         <Column gap="none">
           <Time variant="heading" tone={tone} cs={entry.timeCs} />

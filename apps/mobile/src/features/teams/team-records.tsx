@@ -1,5 +1,6 @@
 import type { TeamRecord } from '@swimtrack/api/teams';
 import { parseBand } from '@swimtrack/core/age-group';
+import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES, eventName, type Course } from '@swimtrack/core/event';
 import { AGE_GROUP_NAMES } from '@swimtrack/core/ranking';
 import { sexName, SEXES, type Sex } from '@swimtrack/core/sex';
@@ -7,9 +8,8 @@ import { useAtom } from 'jotai';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { preferenceAtom } from '@/data/preference';
 import { useSelectedSwimmer } from '@/data/swimmers';
-import { useToday } from '@/data/today';
 import { openSwimmer } from '@/features/rankings/links';
-import { swimLine } from '@/features/rankings/wording';
+import { joinFacts } from '@/features/swimmers/describe';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
 import { Tag } from '@/ui/badge';
@@ -39,7 +39,6 @@ function narrow<Name extends 'sex' | 'ageGroup' | 'course'>(
 function RecordList({ all }: { all: TeamRecord[] }) {
   const [filters, setFilters] = useAtom(filtersAtom);
   const [swimmer] = useSelectedSwimmer();
-  const today = useToday();
   const ageGroups = [...AGE_GROUP_NAMES, 'Open'];
   const sex = narrow(all, 'sex', [filters.sex, swimmer?.sex, ...SEXES]);
   const ageGroup = narrow(sex.records, 'ageGroup', [filters.ageGroup, swimmer?.ageGroup, 'Open']);
@@ -79,10 +78,13 @@ function RecordList({ all }: { all: TeamRecord[] }) {
             testID="team-record"
             first={index === 0}
             title={eventName(row.event)}
-            subtitle={`${row.name}\n${swimLine(row, null, today)}`}
+            subtitle={joinFacts(
+              row.age === null ? row.name : `${row.name}, ${row.age}`,
+              formatDate(row.date),
+            )}
             trailing={
               <Column gap="xs" style={{ alignItems: 'flex-end' }}>
-                <Time variant="figure" cs={row.timeCs} />
+                <Time variant="heading" cs={row.timeCs} />
                 {row.isTied && <Tag label="Tied" />}
               </Column>
             }

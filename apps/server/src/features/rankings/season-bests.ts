@@ -25,7 +25,7 @@ export const SWIM_COLUMNS = [
   'dq',
   'age',
 ] as const;
-export const SWIMMER_COLUMNS = ['id', 'sex', 'birthYear', 'ageGroup', 'zone'] as const;
+export const SWIMMER_COLUMNS = ['id', 'sex', 'birthYear', 'ageGroup', 'lsc', 'zone'] as const;
 
 export type RankedSwim = Pick<Tables['swims'], (typeof SWIM_COLUMNS)[number]>;
 type RankedSwimmer = Pick<Selectable<Tables['swimmers']>, (typeof SWIMMER_COLUMNS)[number]>;
@@ -36,7 +36,8 @@ export function contenderOf(swim: RankedSwim, swimmer: RankedSwimmer): SeasonBes
   if (swim.dq || timeCs === null || isRelay(event)) return undefined;
   const ageGroup = rankedAgeGroup(swim, swimmer);
   const board = boardId({ season: seasonOf(date), course, sex: swimmer.sex, ageGroup, event });
-  const zone = zoneOf(lsc) ?? swimmer.zone;
+  // The swimmer's own zone stands in only where a feed stated it, for an LSC that is not in the list.
+  const zone = zoneOf(lsc) ?? (zoneOf(swimmer.lsc) ? null : swimmer.zone);
   return { swimmerId, board, position: 0, timeCs, scopes: 0, zone, lsc, teamId, meetId, date, age };
 }
 
