@@ -4,19 +4,23 @@ const MB = 1024 * 1024;
 
 /** docs/formats.md lists these. JSON Lines is streamed, so only its lines are limited. */
 export const LIMITS = {
-  fileBytes: 64 * MB,
-  unzippedBytes: 96 * MB,
+  /** Also that of a file in a zip, and of one object of a feed. */
+  fileBytes: 32 * MB,
+  unzippedBytes: 64 * MB,
   zipMembers: 2000,
   zipDepth: 2,
   nesting: 32,
+  /** HY3 and SDIF lines, Lenex elements and swims of a sheet, over all that a file holds. */
+  items: 400_000,
+  /** Separators, line ends, tags and the like, each of which costs a parser far more than a letter does. */
+  marks: 4_000_000,
+  /** A row of a CSV, or a tag of XML. */
+  partLength: 250_000,
   recordLength: 1000,
-  xmlElements: 600_000,
-  jsonBytes: 32 * MB,
   jsonValues: 2_000_000,
-  sheetBytes: 32 * MB,
   sheetRows: 200_000,
   sheetColumns: 1000,
-  sheetCells: 4_000_000,
+  sheetCells: 2_000_000,
   cellLength: 2000,
   textLength: 200,
 };

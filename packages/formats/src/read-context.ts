@@ -1,3 +1,4 @@
+import { LIMITS, pastLimit } from './limits.ts';
 import type { ReadOptions } from './options.ts';
 
 const MOST_NOTES = 50;
@@ -7,9 +8,15 @@ export class ReadContext {
   readonly options: ReadOptions;
   readonly skipped: Record<string, number> = {};
   readonly notes: string[] = [];
+  private items = 0;
 
   constructor(options: ReadOptions) {
     this.options = options;
+  }
+
+  /** Called for each line, element or swim that is held in memory. */
+  countItem(): void {
+    if (++this.items > LIMITS.items) throw pastLimit('the number of lines, elements or swims', LIMITS.items);
   }
 
   skip(reason: string): void {

@@ -1,4 +1,5 @@
 import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { LIMITS, pastLimit } from './limits.ts';
 import { quoted, ReadError } from './read-error.ts';
 
 function withEncoding<Result>(encoding: string, decode: () => Result): Result {
@@ -16,15 +17,23 @@ export const decodeText = (bytes: Uint8Array, encoding: string): string =>
 export const streamDecoder = (head: Uint8Array, encoding: string) =>
   withEncoding(encoding, () => new TextDecoder(getBOMEncoding(head) ?? encoding));
 
-export function countLineEnds(text: string, from: number, to: number, lineEnd = '\n'): number {
+/** Stops counting once past the limit on marks. */
+export function countOf(mark: string, text: string): number {
   let count = 0;
-  for (let at = text.indexOf(lineEnd, from); at >= 0 && at < to; at = text.indexOf(lineEnd, at + 1)) count++;
+  for (let at = text.indexOf(mark); at >= 0 && count <= LIMITS.marks; at = text.indexOf(mark, at + 1))
+    count++;
   return count;
+}
+
+export function checkMarks(text: string, marks: string): void {
+  if (text.length <= LIMITS.marks) return;
+  const count = [...marks].reduce((sum, mark) => sum + countOf(mark, text), 0);
+  if (count > LIMITS.marks) throw pastLimit('the number of separators and line ends', LIMITS.marks);
 }
 
 /** Refuses text that was decoded wrongly, which would otherwise store garbled names. */
 export function checkDecoded(text: string, firstLine = 1): string {
-  const place = (index: number) => `line ${firstLine + countLineEnds(text, 0, index)}`;
+  const place = (index: number) => `line ${firstLine + countOf('\n', text.slice(0, index))}`;
   const nul = text.indexOf('\0');
   if (nul >= 0) throw new ReadError('the text holds a NUL character, so the file is damaged', place(nul));
   const garbled = text.indexOf('\uFFFD');

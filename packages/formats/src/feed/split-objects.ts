@@ -38,7 +38,7 @@ export class ObjectSplitter {
       const end = this.scan(chunk, start);
       this.held += chunk.slice(start, end);
       start = end;
-      if (this.held.length > LIMITS.jsonBytes) throw this.tooLarge('size', megabytes(LIMITS.jsonBytes));
+      if (this.held.length > LIMITS.fileBytes) throw this.tooLarge('size', megabytes(LIMITS.fileBytes));
       if (this.values > LIMITS.jsonValues) throw this.tooLarge('number of values', LIMITS.jsonValues);
       if (this.depth === 0) yield* this.end();
     }

@@ -18,6 +18,7 @@ export function readHy3(bytes: Uint8Array, context: ReadContext): MeetResults[] 
   let fileType = '';
   let hasFullLines = false;
   while (records.next()) {
+    context.countItem();
     if (records.isCutShort && hasFullLines)
       throw records.fault('the file is cut short in the middle of a line');
     if (records.type === 'A1') {

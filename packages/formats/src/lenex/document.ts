@@ -1,12 +1,12 @@
-import { SaxesParser } from 'saxes';
-import { LIMITS, pastLimit } from '../limits.ts';
+import type { ReadContext } from '../read-context.ts';
+import { walkXml, type Attributes } from '../xml.ts';
 import { ReadError } from '../read-error.ts';
 import { checkDecoded, decodeText } from '../text.ts';
 
 /** An element that matters to results. Containers such as RESULTS are left out of the tree. */
 export interface Element {
   name: string;
-  attributes: Record<string, string | undefined>;
+  attributes: Attributes;
   children: Element[];
   line: number;
 }
@@ -27,37 +27,32 @@ export const faultAt = (element: Element, cause: string): ReadError => new ReadE
 
 export const placeOf = ({ line, name }: Element): string => `line ${line}, ${name}`;
 
-/** Parses XML into its LENEX element. The parser knows only XML's five entities and never expands others. */
-export function parseDocument(bytes: Uint8Array, encoding: string | undefined): Element {
+/** Most elements are one of these two, and the parser's own attribute tables are slow to hold on to. */
+function slim(name: string, attributes: Attributes): Attributes {
+  if (name === 'SPLIT') return { distance: attributes.distance, swimtime: attributes.swimtime };
+  return name === 'RANKING' ? { resultid: attributes.resultid, place: attributes.place } : attributes;
+}
+
+/** Parses XML into its LENEX element. */
+export function parseDocument(bytes: Uint8Array, context: ReadContext): Element {
   const declared = DECLARED_ENCODING.exec(decodeText(bytes.subarray(0, 200), 'windows-1252'))?.[1];
-  const text = checkDecoded(decodeText(bytes, encoding ?? declared ?? 'utf-8'));
-  const parser = new SaxesParser();
+  const text = checkDecoded(decodeText(bytes, context.options.encoding ?? declared ?? 'utf-8'));
   const document: Element = { name: '', attributes: {}, children: [], line: 0 };
   const parents: (Element | null)[] = [];
   let parent: Element | null = document;
-  let elements = 0;
-  parser.on('opentag', ({ name, attributes }) => {
-    if (parents.length === 0 && name !== 'LENEX') throw new ReadError('this XML file is not Lenex');
-    if (parents.push(parent) > LIMITS.nesting)
-      throw pastLimit('the nesting', LIMITS.nesting, `line ${parser.line}`);
-    if (parent && KEPT.has(name)) {
-      if (++elements > LIMITS.xmlElements) throw pastLimit('the number of elements', LIMITS.xmlElements);
-      const element = { name, attributes, children: [], line: parser.line };
-      parent.children.push(element);
-      parent = element;
-    } else if (IGNORED.has(name)) parent = null;
+  walkXml(text.trimStart(), {
+    open(name, attributes, line) {
+      if (parents.push(parent) === 1 && name !== 'LENEX') throw new ReadError('this XML file is not Lenex');
+      if (parent && KEPT.has(name)) {
+        context.countItem();
+        const element = { name, attributes: slim(name, attributes), children: [], line };
+        parent.children.push(element);
+        parent = element;
+      } else if (IGNORED.has(name)) parent = null;
+    },
+    close() {
+      parent = parents.pop() ?? null;
+    },
   });
-  parser.on('closetag', () => {
-    parent = parents.pop() ?? null;
-  });
-  parser.on('error', ({ message }) => {
-    const cause = message.replace(/^\d+:\d+: /, '').replace(/[:.].*/s, '');
-    const isCutShort = cause === 'unclosed tag' || cause === 'unexpected end';
-    throw new ReadError(
-      isCutShort ? 'the file is cut short' : `not valid XML (${cause})`,
-      `line ${parser.line}, column ${parser.column}`,
-    );
-  });
-  parser.write(text.trimStart()).close();
   return document.children[0] ?? document;
 }

@@ -14,7 +14,7 @@ const FEET_PER_METRE = 3.281;
 
 /** Reads Lenex 3, the XML format of most of the world outside the United States. */
 export function readLenex(bytes: Uint8Array, context: ReadContext): MeetResults[] {
-  const lenex = parseDocument(bytes, context.options.encoding);
+  const lenex = parseDocument(bytes, context);
   const meets = childrenOf(lenex, 'MEET');
   if (meets.length === 0) throw new ReadError('this Lenex file holds no meet');
   const created = textOf(lenex, 'created');

@@ -1,10 +1,12 @@
 import { COURSES, type Course } from '@swimtrack/core/event';
+import { parseTime } from '@swimtrack/core/time';
 import { LIMITS, pastLimit } from '../limits.ts';
 import { calendarDate } from '../meet/dates.ts';
 import { quoted } from '../read-error.ts';
 import { faultAt, placeOf, type Element } from './document.ts';
 
-const SWIM_TIME = /^(?:(\d\d?):)?(\d\d?):([0-5]\d)\.(\d\d)$/;
+const SWIM_TIME = /^\d\d:[0-5]\d:[0-5]\d\.\d\d$/;
+const SHORT_TIME = /^(\d?\d:)?\d\d\.\d\d$/;
 
 export function textOf(element: Element, attribute: string): string {
   const text = element.attributes[attribute]?.trim() ?? '';
@@ -14,9 +16,10 @@ export function textOf(element: Element, attribute: string): string {
 
 /** Hundredths: zero for no time, and NaN for text that is not a time. */
 export function parseSwimTime(text = ''): number {
-  const match = SWIM_TIME.exec(text);
-  if (!match) return text === '' || text === 'NT' ? 0 : NaN;
-  return ((Number(match[1] ?? 0) * 60 + Number(match[2])) * 60 + Number(match[3])) * 100 + Number(match[4]);
+  if (text === '' || text === 'NT') return 0;
+  if (!SWIM_TIME.test(text)) return SHORT_TIME.test(text) ? (parseTime(text) ?? 0) : NaN;
+  const pair = (index: number) => (text.charCodeAt(index) - 48) * 10 + text.charCodeAt(index + 1) - 48;
+  return ((pair(0) * 60 + pair(3)) * 60 + pair(6)) * 100 + pair(9);
 }
 
 export function timeOf(result: Element): number {

@@ -18,6 +18,7 @@ export function readSdif(bytes: Uint8Array, context: ReadContext): MeetResults[]
   let isEntries = false;
   let hasEnded = false;
   while (records.next()) {
+    context.countItem();
     if (records.type === 'Z0') hasEnded = true;
     else if (records.isCutShort && !hasEnded) break;
     if (records.type === 'A0') {

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 import type { Batch } from '../batch.ts';
-import { LIMITS, megabytes, pastLimit } from '../limits.ts';
+import { LIMITS, pastLimit } from '../limits.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { checkDecoded, countLineEnds, decodeText } from '../text.ts';
+import { checkDecoded, checkMarks, countOf, decodeText } from '../text.ts';
 import { addRow, type Grid } from './grid.ts';
 import { readGrids } from './read-grids.ts';
 
@@ -30,11 +30,6 @@ function separatorOf(text: string): string {
   return SEPARATORS[widths.indexOf(Math.max(...widths))] ?? ',';
 }
 
-function checkCellCount(text: string, delimiter: string): void {
-  const cells = countLineEnds(text, 0, text.length, delimiter) + countLineEnds(text, 0, text.length);
-  if (cells > LIMITS.sheetCells) throw pastLimit('the number of cells', LIMITS.sheetCells);
-}
-
 /** In a file whose lines are all as wide, a last one that is narrower and unended was cut off. */
 function checkLastLine(widths: number[], place: string): void {
   const [width = 0, ...others] = new Set(widths.slice(0, -1));
@@ -44,31 +39,47 @@ function checkLastLine(widths: number[], place: string): void {
 }
 
 export function readCsv(bytes: Uint8Array, context: ReadContext): Batch[] {
-  if (bytes.length > LIMITS.sheetBytes) throw pastLimit("the sheet's size", megabytes(LIMITS.sheetBytes));
   const decoded = decodeText(bytes, context.options.encoding ?? 'utf-8');
-  const lines = checkDecoded(decoded.replace(/\r+\n|\r/g, '\n')).replace(FORMULA_WRAP, '');
+  checkMarks(decoded, `\r\n${SEPARATORS.join('')}`);
+  const lines = checkDecoded(decoded.replace(/\r{1,2}\n|\r/g, '\n')).replace(FORMULA_WRAP, '');
   const delimiter = separatorOf(lines);
   // A space after the separator would keep a quoted cell from being read as one.
-  const text = lines.replaceAll(`${delimiter} "`, `${delimiter}"`);
-  checkCellCount(text, delimiter);
+  return readGrids([parseGrid(lines.replaceAll(`${delimiter} "`, `${delimiter}"`), delimiter)], context);
+}
+
+/** Parses a part at a time, so that a quotation mark that is never closed is given up on early. */
+function parseGrid(text: string, delimiter: string): Grid {
   const grid: Grid = { name: null, rows: [] };
-  let line = 1;
-  let offset = 0;
   const widths: number[] = [];
+  let line = 1;
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step({ data, errors, meta }) {
-      const place = `line ${line}`;
-      if (errors.length > 0)
-        throw new ReadError('a quotation mark is not closed, or the file is cut short', place);
-      const cells = data.map((cell) => (cell.startsWith('=') ? cell.replace(WRAPPED_CELL, '$1') : cell));
-      addRow(grid, cells, place);
-      if (data.length > 1) widths.push(data.length);
-      if (meta.cursor === text.length && !text.endsWith('\n')) checkLastLine(widths, place);
-      line += countLineEnds(text, offset, meta.cursor);
-      offset = meta.cursor;
+    chunkSize: LIMITS.partLength,
+    chunk({ data, errors, meta }: Papa.ParseResult<string[]>) {
+      if (data.length === 0 && meta.cursor < text.length) {
+        throw pastLimit(
+          'the length of a row, or of text after an opening quotation mark,',
+          LIMITS.partLength,
+          `line ${line}`,
+        );
+      }
+      data.forEach((cells, index) => {
+        const place = `line ${line}`;
+        if (errors[0]?.row === index)
+          throw new ReadError('a quotation mark is not closed, or the file is cut short', place);
+        addRow(
+          grid,
+          cells.map((cell) => (cell.startsWith('=') ? cell.replace(WRAPPED_CELL, '$1') : cell)),
+          place,
+        );
+        if (cells.length > 1) widths.push(cells.length);
+        line += cells.reduce((sum, cell) => sum + countOf('\n', cell), 1);
+      });
     },
-  });
-  return readGrids([grid], context);
+    complete() {
+      if (!text.endsWith('\n')) checkLastLine(widths, `line ${line - 1}`);
+    },
+  } as Papa.ParseConfig<string[]>);
+  return grid;
 }

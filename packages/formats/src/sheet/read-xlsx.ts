@@ -4,9 +4,10 @@ import type { Batch } from '../batch.ts';
 import { LIMITS, pastLimit } from '../limits.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { checkUnzippedSize, listMembers } from '../zip/archive.ts';
+import type { Member } from '../zip/archive.ts';
 import { addRow, type Grid } from './grid.ts';
 import { readGrids } from './read-grids.ts';
+import { checkWorkbookSize } from './workbook-size.ts';
 
 const DAY_MS = 86_400_000;
 // A time is a date on day zero, which depends on whether the workbook counts from 1900 or 1904.
@@ -21,38 +22,17 @@ function cellText(value: unknown): string {
   return DAY_ZEROS.includes(day) ? formatTime((((rounded.getTime() % DAY_MS) + DAY_MS) % DAY_MS) / 10) : day;
 }
 
-export async function readXlsx(bytes: Uint8Array, context: ReadContext): Promise<Batch[]> {
-  await checkSize(bytes);
+export async function readXlsx(bytes: Uint8Array, members: Member[], context: ReadContext): Promise<Batch[]> {
+  await checkWorkbookSize(members);
   const sheets = await readWorkbook(new Uint8Array(bytes).buffer).catch(() => {
     throw new ReadError('the workbook is damaged. Open it and save it again as XLSX');
   });
+  const rows = sheets.reduce((sum, { data }) => sum + data.length, 0);
+  if (rows > LIMITS.sheetRows) throw pastLimit('the number of rows', LIMITS.sheetRows);
   const grids = sheets.map(({ sheet, data }) => {
     const grid: Grid = { name: sheet, rows: [] };
     data.forEach((cells, index) => addRow(grid, cells.map(cellText), `sheet "${sheet}", row ${index + 1}`));
     return grid;
   });
   return readGrids(grids, context);
-}
-
-const columnNumber = (letters: string) =>
-  [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
-
-/** The library unzips everything and fills the rectangle out to the farthest cell, so both are measured first. */
-async function checkSize(bytes: Uint8Array): Promise<void> {
-  const members = await listMembers(bytes);
-  checkUnzippedSize(members, LIMITS.fileBytes);
-  let cells = 0;
-  for (const member of members) {
-    const xml = Buffer.from(await member.bytes()).toString('latin1');
-    let rows = 0;
-    let columns = 0;
-    for (const [, letters = '', row, isEmpty] of xml.matchAll(
-      /[<:](?:c|row)\s(?:[^<>]{0,200}?\s)?r=["']([A-Z]*)(\d+)[^<>]{0,500}?(\/)?>/g,
-    )) {
-      rows = Math.max(rows, Number(row));
-      if (!isEmpty) columns = Math.max(columns, columnNumber(letters));
-    }
-    cells += rows * Math.max(columns, 1);
-    if (cells > LIMITS.sheetCells) throw pastLimit('the number of cells', LIMITS.sheetCells);
-  }
 }

@@ -91,11 +91,12 @@ export class Table<Field extends string = string> {
 
   /** Empty when there is no such column. */
   text(row: Row, column: Field | number): string {
-    return row.cells[this.indexOf(column)] ?? '';
+    const index = this.indexOf(column);
+    return (index >= 0 && row.cells[index]) || '';
   }
 
   cell(row: Row, column: Field | number): Cell {
-    return new TableCell(this.text(row, column), row, this.header.cells[this.indexOf(column)]);
+    return new TableCell(this.text(row, column), row, this.text(this.header, column));
   }
 
   /** -1 when there is no such column. */
@@ -108,16 +109,16 @@ export class Table<Field extends string = string> {
 class TableCell implements Cell {
   readonly text: string;
   private readonly row: Row;
-  private readonly heading: string | undefined;
+  private readonly heading: string;
 
-  constructor(text: string, row: Row, heading: string | undefined) {
+  constructor(text: string, row: Row, heading: string) {
     this.text = text;
     this.row = row;
     this.heading = heading;
   }
 
   get place(): string {
-    const heading = quoted(this.heading ?? '');
+    const heading = quoted(this.heading);
     return this.heading && heading.startsWith('"') ? `${this.row.place}, column ${heading}` : this.row.place;
   }
 }

@@ -16,7 +16,7 @@ export interface Slot {
 }
 
 const DATED_HEADING =
-  /^(.*?)[\s,(–-]*(\d{4}-\d\d-\d\d|\d\d?[-/.]\d\d?[-/.]\d{2,4}|[a-z]{3,9}\.? \d\d?,? \d{4})\)?$/i;
+  /^(.{0,100}?)[\s,(–-]{0,5}(\d{4}-\d\d-\d\d|\d\d?[-/.]\d\d?[-/.]\d{2,4}|[a-z]{3,9}\.? \d\d?,? \d{4})\)?$/i;
 
 /** "Time", "Prelim time", "Time (SCY)". */
 function timeColumns(table: TimesTable): Slot[] {
@@ -51,19 +51,23 @@ function eventColumns(table: TimesTable): Slot[] {
   const headings = table.header.cells;
   const events = headings.map((heading) => parseEvent(heading.replace(/ (time|best|pb)$/i, '')));
   const columns = events.flatMap((event, column) => (event ? [{ event, column }] : []));
-  const detailOf = (field: 'date' | 'meet', index: number) => {
-    const from = columns[index]?.column ?? 0;
-    const isDetail = (heading: string) => headingKey(heading).endsWith(field) && !/birth/i.test(heading);
-    const offset = headings.slice(from, columns[index + 1]?.column).findIndex(isDetail);
-    // A single column after the last event belongs to the whole row.
-    const isPerEvent = headings.slice(columns[0]?.column, columns.at(-1)?.column).some(isDetail);
-    return isPerEvent ? (offset < 0 ? -1 : from + offset) : field;
+  const detailColumns = (field: 'date' | 'meet') => {
+    const isDetail = headings.map(
+      (heading) => headingKey(heading).endsWith(field) && !/birth/i.test(heading),
+    );
+    // Unless one stands between two events, the column belongs to the whole row.
+    const isPerEvent = isDetail.slice(columns[0]?.column, columns.at(-1)?.column).includes(true);
+    return columns.map(({ column }, index) => {
+      const offset = isDetail.slice(column, columns[index + 1]?.column).indexOf(true);
+      return isPerEvent ? (offset < 0 ? -1 : column + offset) : field;
+    });
   };
+  const [dates, meets] = [detailColumns('date'), detailColumns('meet')];
   return columns.map(({ event, column }, index) => ({
     time: column,
     event,
-    date: detailOf('date', index),
-    meet: detailOf('meet', index),
+    date: dates[index] ?? -1,
+    meet: meets[index] ?? -1,
   }));
 }
 

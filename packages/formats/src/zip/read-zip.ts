@@ -48,10 +48,11 @@ export async function readZip(
 
   async function read(bytes: Uint8Array, depth: number): Promise<Contents> {
     if (detectContent(bytes) !== 'zip') return readMember(bytes, context);
-    const members = (await listMembers(bytes)).filter(({ name }) => !SYSTEM_FILE.test(name));
+    const all = await listMembers(bytes);
+    const members = all.filter(({ name }) => !SYSTEM_FILE.test(name));
     const isWorkbook = members.some(({ name }) => name === 'xl/workbook.xml');
-    const chosen = isWorkbook ? members : chooseMembers(members);
-    const wanted = withoutTwins(chosen);
+    const chosen = isWorkbook ? [] : chooseMembers(members);
+    const wanted = isWorkbook ? all : withoutTwins(chosen);
     unzipped.push(...wanted);
     checkUnzippedSize(unzipped, LIMITS.unzippedBytes);
     if (unzipped.length > LIMITS.zipMembers)
@@ -59,7 +60,7 @@ export async function readZip(
     if (depth > LIMITS.zipDepth) throw pastLimit('the depth of zips within zips', LIMITS.zipDepth);
     if (isWorkbook) {
       const { readXlsx } = await import('../sheet/read-xlsx.ts');
-      return { format: 'xlsx', batches: await readXlsx(bytes, context) };
+      return { format: 'xlsx', batches: await readXlsx(bytes, all, context) };
     }
     const left = members.length - chosen.length;
     if (left > 0) context.note(`Files in the zip that are not results files were not read (${left}).`);
