@@ -27,7 +27,7 @@ async function spreadToSwimmers({ db, engine, touched }: Writer) {
     touched.reaged.add(swimmerId);
   }
   if (touched.changedTeams.size === 0) return;
-  for (const { swimmerId } of await affected('teamId', touched.changedTeams)) touched.revise(swimmerId);
+  for (const { swimmerId } of await affected('teamId', touched.renamedTeams)) touched.revise(swimmerId);
   const members = db.selectFrom('swimmers').select('id').where(engine.isIn('teamId', touched.changedTeams));
   for (const { id } of await members.execute()) touched.revise(id);
 }

@@ -15,6 +15,7 @@ export class Touched {
   readonly reaged = new Set<string>();
   readonly changedMeets = new Set<string>();
   readonly changedTeams = new Set<string>();
+  readonly renamedTeams = new Set<string>();
 
   revise(swimmerId: string) {
     this.swimmers.add(swimmerId);
@@ -28,10 +29,15 @@ export class Touched {
 
   note(table: keyof Tables, { added, changed, removed }: Difference) {
     const replaced = [...changed.flatMap(({ before, after }) => [before, after]), ...removed];
-    const swimmersOf = (rows: AnyRow[]) => rows.map((row) => row.swimmerId).filter((id) => typeof id === 'string');
-    if (table === 'meets' || table === 'teams') {
-      const ids = table === 'meets' ? this.changedMeets : this.changedTeams;
-      for (const { after } of changed) ids.add(String(after.id));
+    const swimmersOf = (rows: AnyRow[]) =>
+      rows.map((row) => row.swimmerId).filter((id) => typeof id === 'string');
+    if (table === 'meets') {
+      for (const { after } of changed) this.changedMeets.add(String(after.id));
+    } else if (table === 'teams') {
+      for (const { before, after } of changed) {
+        this.changedTeams.add(String(after.id));
+        if (before.name !== after.name) this.renamedTeams.add(String(after.id));
+      }
     } else if (table === 'entrants') {
       for (const id of swimmersOf([...added, ...replaced])) this.swimmers.add(id);
     } else if (table === 'swims') {

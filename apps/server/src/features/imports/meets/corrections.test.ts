@@ -1,0 +1,306 @@
+import * as fc from 'fast-check';
+import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import {
+  meet,
+  SAMPLE_MEET,
+  swim,
+  swimmer,
+  team,
+} from '../../../../../../packages/formats/test/sample-meet.ts';
+import { testImporter } from '../../../../test/imports.ts';
+import { undoImport } from '../undo/undo.ts';
+
+const data = await testImporter({ cleanUp: afterAll });
+beforeEach(data.clear);
+
+const SEALS = { code: 'SEAL', name: 'Seal Rock Aquatics' };
+const EELS = { code: 'EELS', name: 'Eel River Racing' };
+const LONG_NAME = 'Harvest Moon Age Group Invitational North';
+
+const ada = (...swims) => swimmer('Ada Quill', swims);
+const bea = (...swims) => swimmer('Bea Rowan', swims);
+const cy = (...swims) => swimmer('Cy Thistle', swims, { sex: 'M' });
+const written = (day, time = '18:15') => ({ writtenAt: `2026-10-${day}T${time}` });
+
+const FIRST = meet([
+  team([ada(swim('100 FR', 6520), swim('50 BK', 3500)), bea(swim('50 FR', 3000))]),
+  team([cy(swim('50 FL', 3200))], SEALS),
+]);
+
+async function inBothOrders(first, second, check) {
+  for (const order of [
+    [first, second],
+    [second, first],
+  ]) {
+    await data.clear();
+    for (const step of order) await step();
+    await check();
+  }
+}
+
+describe('results files', () => {
+  test('the newest issue wins in either order, DQs and removals included', async () => {
+    const reissue = meet(
+      [team([ada(swim('100 FR', 6520, { status: 'dq' }))]), team([cy(swim('50 FL', 3190))], SEALS)],
+      written('05'),
+    );
+    await inBothOrders(
+      () => data.hy3(FIRST),
+      () => data.hy3(reissue),
+      async () => {
+        expect(await data.results()).toEqual(['Ada Quill 100 FR 6520 DQ', 'Cy Thistle 50 FL 3190']);
+        expect((await data.swimmers()).map(({ name }) => name)).toEqual(['Ada Quill', 'Cy Thistle']);
+      },
+    );
+  });
+
+  test('a reissue says what it changed, keeps ids and raises only the revisions of those concerned', async () => {
+    await data.hy3(FIRST);
+    const before = await data.swimmers();
+    const ids = await data.db.selectFrom('swims').select('id').execute();
+    const reissue = structuredClone({ ...FIRST, ...written('05') });
+    reissue.teams[0].swimmers[0].swims = [swim('100 FR', 6510), swim('50 BK', 3500), swim('200 FR', 14000)];
+    expect((await data.hy3(reissue)).counts.swims).toEqual({ added: 1, changed: 1, removed: 0 });
+    expect(await data.db.selectFrom('swims').select('id').execute()).toEqual(expect.arrayContaining(ids));
+    expect((await data.swimmers()).map(({ revision }, index) => revision - before[index].revision)).toEqual([
+      1, 0, 0,
+    ]);
+    expect(await data.hy3(reissue)).toMatchObject({ importId: null, counts: {} });
+  });
+
+  test('of undated files the last import wins', async () => {
+    const issue = (timeCs) => meet([team([ada(swim('100 FR', timeCs))])], { writtenAt: null });
+    for (const timeCs of [6520, 6510, 6520]) {
+      await data.hy3(issue(timeCs));
+      expect(await data.results()).toEqual([`Ada Quill 100 FR ${timeCs}`]);
+    }
+  });
+
+  test("a one-club extract corrects its own club and leaves the others' swims", async () => {
+    const extract = meet([team([ada(swim('100 FR', 6510))])], written('06'));
+    await inBothOrders(
+      () => data.hy3(FIRST),
+      () => data.hy3(extract),
+      async () => expect(await data.results()).toEqual(['Ada Quill 100 FR 6510', 'Cy Thistle 50 FL 3200']),
+    );
+  });
+
+  test('a reissue of the whole meet can drop a club', async () => {
+    await data.hy3({
+      ...FIRST,
+      teams: [...FIRST.teams, team([swimmer('Di Umber', [swim('50 FR', 2900)])], EELS)],
+    });
+    await data.hy3({ ...FIRST, ...written('05') });
+    expect(await data.results()).not.toContain('Di Umber 50 FR 2900');
+  });
+
+  test("the boys' file and the second day's file add to the first", async () => {
+    await data.hy3(meet([team([ada(swim('100 FR', 6520))])]));
+    await data.hy3(meet([team([cy(swim('50 FL', 3200))])], written('05')));
+    await data.hy3(meet([team([ada(swim('50 BK', 3500, { date: '2026-10-04' }))])], written('06')));
+    expect(await data.results()).toHaveLength(3);
+    expect(await data.meets()).toHaveLength(1);
+  });
+
+  test.each(['04', '09'])('an SDIF twin written on the %sth loses no detail', async (day) => {
+    const full = { ...SAMPLE_MEET, name: LONG_NAME };
+    await data.hy3(full);
+    const expected = await data.swims();
+    await inBothOrders(
+      () => data.hy3(full),
+      () => data.sdif({ ...full, name: LONG_NAME.slice(0, 30), ...written(day) }),
+      async () => expect(await data.swims()).toEqual(expected),
+    );
+  });
+
+  test('HY3 wins over SDIF of the same day, and a later SDIF over both', async () => {
+    const issue = (timeCs, when) => meet([team([ada(swim('100 FR', timeCs))])], when);
+    await inBothOrders(
+      () => data.hy3(issue(6520, written('04', '06:00'))),
+      () => data.sdif(issue(6510, written('04'))),
+      async () => expect(await data.results()).toEqual(['Ada Quill 100 FR 6520']),
+    );
+    await data.sdif(issue(6500, written('05')));
+    expect(await data.results()).toEqual(['Ada Quill 100 FR 6500']);
+  });
+
+  test('meets that differ only past the cut stay two, and a renamed reissue stays one', async () => {
+    const south = meet([team([swimmer('Di Umber', [swim('50 FR', 2900)])], EELS)], {
+      name: LONG_NAME.replace('North', 'South'),
+    });
+    await data.hy3(south);
+    await data.sdif({ ...FIRST, name: LONG_NAME.slice(0, 30) });
+    await data.hy3({ ...FIRST, name: LONG_NAME });
+    expect((await data.meets()).map(({ name }) => name)).toEqual([LONG_NAME, south.name]);
+    await data.hy3({ ...FIRST, name: 'Fall Open', ...written('07') });
+    expect((await data.meets()).map(({ name }) => name)).toEqual(['Fall Open', south.name]);
+    expect(await data.results()).toHaveLength(5);
+  });
+
+  test("age is that on the meet's first day, and unknown where the file leaves it open", async () => {
+    const stated = { birthDate: null, age: 13 };
+    await data.hy3(
+      meet(
+        [
+          team([
+            swimmer('Ada Quill', [swim('50 FR', 3000)], { birthDate: '2013-10-04', age: 13 }),
+            swimmer('Bea Rowan', [swim('50 FR', 3100)], stated),
+          ]),
+        ],
+        { ageDate: '2026-12-31' },
+      ),
+    );
+    await data.hy3(
+      meet([team([swimmer('Di Umber', [swim('50 FR', 3200)], stated)])], { name: 'Other Meet' }),
+    );
+    expect((await data.swims()).map(({ age }) => age)).toEqual([12, null, 13]);
+
+    await data.hy3(
+      meet([team([swimmer('Bea Rowan', [swim('50 FR', 3050)], { birthDate: '2013-11-01' })])], {
+        startDate: '2026-11-07',
+      }),
+    );
+    expect(
+      (await data.swims())
+        .filter(({ name }) => name === 'Bea Rowan')
+        .map(({ age }) => age)
+        .sort(),
+    ).toEqual([12, 13]);
+  });
+
+  test('a swim in the future is refused with its place', async () => {
+    const date = new Date(Date.now() + 30 * 864e5).toISOString().slice(0, 10);
+    await expect(data.hy3(meet([team([ada(swim('100 FR', 6520))])], { startDate: date }))).rejects.toThrow(
+      /Ada Quill, 100 FR: the date .* is in the future/,
+    );
+    expect(await data.meets()).toEqual([]);
+  });
+});
+
+describe('sheets', () => {
+  const sheet = (rows, source = 'times.csv') =>
+    data.file(['Name,Event,Time,Date,Meet', ...rows].join('\n'), { sex: 'F', course: 'SCY', source });
+
+  test.each(['Harvest Moon Invitational', 'Harvest'])(
+    'rows from "%s" never double a result, and add the rest',
+    async (name) => {
+      const rows = [
+        `Ada Quill,100 Free,1:05.20,2026-10-04,${name}`,
+        `Ada Quill,200 IM,2:40.00,2026-10-04,${name}`,
+      ];
+      await inBothOrders(
+        () => data.hy3({ ...FIRST, endDate: '2026-10-04' }),
+        () => sheet(rows),
+        async () => {
+          expect((await data.results()).filter((line) => line.startsWith('Ada'))).toEqual([
+            'Ada Quill 100 FR 6520',
+            'Ada Quill 200 IM 16000',
+            'Ada Quill 50 BK 3500',
+          ]);
+          expect(await data.swimmers()).toHaveLength(3);
+        },
+      );
+    },
+  );
+
+  test('a row does not revive a DQ, and comes back when the results file is undone', async () => {
+    await sheet(['Ada Quill,100 Free,1:05.20,2026-10-03,Harvest Moon Invitational']);
+    const { importId } = await data.hy3(meet([team([ada(swim('100 FR', 6520, { status: 'dq' }))])]));
+    expect(await data.results()).toEqual(['Ada Quill 100 FR 6520 DQ']);
+    await undoImport(data, importId);
+    expect(await data.results()).toEqual(['Ada Quill 100 FR 6520']);
+  });
+
+  test('a sheet saved again mends its own times and removes nothing', async () => {
+    await sheet(['Ada Quill,100 Free,1:05.20,2026-10-03,Dual', 'Ada Quill,50 Back,35.00,2026-10-03,Dual']);
+    await sheet(['Ada Quill,100 Free,1:06.20,2026-10-03,Dual']);
+    await sheet(['Ada Quill,50 Back,34.80,2026-10-03,Dual'], 'finals.csv');
+    expect(await data.results()).toEqual([
+      'Ada Quill 100 FR 6620',
+      'Ada Quill 50 BK 3480',
+      'Ada Quill 50 BK 3500',
+    ]);
+  });
+});
+
+describe('any files of one meet', () => {
+  const CLUBS = [{}, SEALS, EELS];
+  const NAMES = [
+    ['Ada Quill', 'Bea Rowan'],
+    ['Cleo Thistle', 'Di Umber'],
+    ['Eve Vetch', 'Flo Willow'],
+  ];
+  const race = (event, round) =>
+    fc
+      .option(
+        fc.record({
+          timeCs: fc.integer({ min: 6500, max: 6502 }),
+          status: fc.constantFrom(undefined, undefined, 'dq'),
+        }),
+        { freq: 4 },
+      )
+      .map((result) =>
+        result
+          ? [swim(event, result.timeCs, { round, status: result.status, splits: [3100, result.timeCs] })]
+          : [],
+      );
+  const entrant = (name, index) =>
+    fc
+      .tuple(race('100 FR', 'prelim'), race('100 FR', 'final'), race('100 BK', 'final'), fc.boolean())
+      .map(([prelim, final, back, hasId]) =>
+        swimmer(name, [...prelim, ...final, ...back, swim('50 FL', 0, { status: 'no-show' })], {
+          memberId: hasId ? `A1B2C3D4E5F${index}07` : null,
+        }),
+      );
+  const club = (index) =>
+    fc
+      .tuple(...NAMES[index].map((name, own) => entrant(name, index * 2 + own)))
+      .map((swimmers) => team(swimmers, CLUBS[index]));
+  const issue = fc.record({
+    format: fc.constantFrom('hy3', 'sdif'),
+    day: fc.constantFrom('04', '05', '06'),
+    teams: fc
+      .constantFrom([0, 1, 2], [0, 1, 2], [0], [1], [0, 1])
+      .chain((indexes) => fc.tuple(...indexes.map(club))),
+  });
+  const issues = fc.uniqueArray(issue, {
+    minLength: 2,
+    maxLength: 4,
+    selector: ({ format, day }) => format + day,
+  });
+  const load = ({ format, day, teams }) => data[format](meet(teams, written(day)));
+
+  async function swimsAfter(files) {
+    await data.clear();
+    for (const file of files) await load(file);
+    return data.swims();
+  }
+
+  test('give the same swims in any order, however often they are repeated', () =>
+    fc.assert(
+      fc.asyncProperty(
+        issues.chain((files) =>
+          fc.tuple(
+            fc.constant(files),
+            fc.shuffledSubarray([...files, ...files], { minLength: files.length * 2 }),
+          ),
+        ),
+        async ([files, shuffled]) => expect(await swimsAfter(shuffled)).toEqual(await swimsAfter(files)),
+      ),
+      { numRuns: 15 },
+    ));
+
+  test('give, once any of them is undone, the swims of the others', () =>
+    fc.assert(
+      fc.asyncProperty(issues, fc.nat(), async (files, pick) => {
+        const undone = pick % files.length;
+        const expected = await swimsAfter(files.filter((_, index) => index !== undone));
+        await data.clear();
+        const ids = [];
+        for (const file of files) ids.push((await load(file)).importId);
+        if (ids[undone]) await undoImport(data, ids[undone]);
+        expect(await data.swims()).toEqual(expected);
+      }),
+      { numRuns: 10 },
+    ));
+});
