@@ -2,7 +2,7 @@ import { choose, expect, shot, test } from './support/test.ts';
 
 const button = (page, name) => page.getByRole('button', { name });
 
-test("acceptance check 9: a holder's surname finds their records across lists", async ({ page, api }) => {
+test("acceptance check 9: a holder's surname finds their records across lists", async ({ page }) => {
   await page.goto('/records');
   await expect(
     button(page, /U.S. Open Records \(LCM\).*As of Jun 2021.*Out of date.*Unconfirmed/),
@@ -10,15 +10,11 @@ test("acceptance check 9: a holder's surname finds their records across lists", 
   await shot(page, 'records');
 
   await page.getByLabel('Search records').fill('sjostrom');
-  const { items } = await api('GET', '/records?q=sjostrom');
-  const current = items.filter((match) => match.current).length;
-  await expect(page.getByText(`${current} current and ${items.length - current} former`)).toBeVisible();
+  await expect(page.getByText('2 current and 16 former')).toBeVisible();
   await expect(
-    button(
-      page,
-      /50 Free LCM.*Current.*23\.61.*World Records.*Sarah Sjöström|50 Fly LCM.*Current.*World Records.*Sarah Sjöström/,
-    ).first(),
+    button(page, /50 Fly LCM.*Current.*24\.43.*World Records \(LCM\).*Sarah Sjöström/),
   ).toBeVisible();
+  await expect(button(page, /Former.*1:50\.43.*World Records \(SCM\).*Sarah Sjöström/)).toBeVisible();
   await expect(button(page, /Olympic Records.*Sarah Sjöström/).first()).toBeVisible();
   await shot(page, 'records-search');
 

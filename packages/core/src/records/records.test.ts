@@ -15,7 +15,7 @@ const swim = (facts) => ({
   ...facts,
 });
 
-test('equal fastest times share a record, and the rest are its history, whatever their order', () => {
+test('equal fastest times share a record, and the rest are its history, whatever their order', async () => {
   const swims = [
     swim({ timeCs: 5900, holder: 'Equaller', date: '2025-03-01' }),
     swim({ timeCs: 5900, holder: 'Setter', date: '2024-07-20' }),
@@ -25,7 +25,7 @@ test('equal fastest times share a record, and the rest are its history, whatever
     swim({ timeCs: 5900, holder: 'SETTER', date: '2024' }),
     swim({ timeCs: 5000, sex: 'M' }),
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(fc.shuffledSubarray(swims, { minLength: swims.length }), (shuffled) => {
       const [women, men] = recordsOf(shuffled);
       expect(women).toMatchObject({ holder: 'Setter', timeCs: 5900, tiedWith: [{ holder: 'Equaller' }] });

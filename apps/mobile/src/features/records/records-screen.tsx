@@ -1,9 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { Loaded } from '@/shell/loaded';
 import { Screen, usePullToRefresh } from '@/shell/screen';
+import { Button } from '@/ui/button';
 import { TextField } from '@/ui/field';
+import { Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 import { space } from '@/ui/theme';
 import { CompareView } from './compare-view';
@@ -48,17 +50,29 @@ export function RecordsScreen() {
   const searched = useDeferredValue(text.trim());
   return (
     <Screen title="Records" scroll={false}>
-      <TextField
-        label="Search records"
-        hideLabel
-        placeholder="Search a holder or an event"
-        inputMode="search"
-        autoCapitalize="none"
-        clearButtonMode="while-editing"
-        maxLength={100}
-        value={text}
-        onChangeText={setText}
-      />
+      <Row>
+        <TextField
+          grow
+          label="Search records"
+          hideLabel
+          placeholder="Search a holder or an event"
+          inputMode="search"
+          autoCapitalize="none"
+          maxLength={100}
+          value={text}
+          onChangeText={setText}
+        />
+        {text !== '' && (
+          <Button
+            kind="quiet"
+            label="Done"
+            onPress={() => {
+              setText('');
+              Keyboard.dismiss();
+            }}
+          />
+        )}
+      </Row>
       {searched.length >= SHORTEST_SEARCH ? <SearchResults text={searched} /> : <Browse view={view} />}
     </Screen>
   );

@@ -21,6 +21,6 @@ export function RuledRow({ first, onPress, children }: RuledRowProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { paddingHorizontal: 14, paddingVertical: space.md, gap: space.xs },
+  row: { paddingHorizontal: 14, paddingVertical: space.md, gap: 2, backgroundColor: colors.surface },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
 }));

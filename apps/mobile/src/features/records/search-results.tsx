@@ -1,84 +1,86 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { RecordMatch } from '@swimtrack/api/records';
 import { eventName } from '@swimtrack/core/event';
 import { scopeKey } from '@swimtrack/core/records/record';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { StyleSheet } from 'react-native';
 import { Loaded } from '@/shell/loaded';
+import { LongList } from '@/shell/long-list';
 import { Tag } from '@/ui/badge';
-import { Card } from '@/ui/card';
+import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
-import { space } from '@/ui/theme';
 import { joinFacts } from '../swimmers/describe';
 import { useRecordSearch } from './data';
 import { Holders } from './holders';
 import { openRecord } from './links';
+import { RuledRow } from './ruled-row';
 import { groupName } from './wording';
 
-function standingOf({ current, listOutOfDate }: RecordMatch) {
-  if (!current) return { label: 'Former' };
-  return listOutOfDate
-    ? ({ label: 'May be out of date', tone: 'warning' } as const)
-    : ({ label: 'Current', tone: 'accent' } as const);
+function Standing({ current, listOutOfDate }: RecordMatch) {
+  if (!current) return <Tag label="Former" />;
+  return listOutOfDate ? (
+    <Tag label="May be out of date" tone="warning" />
+  ) : (
+    <Tag label="Current" tone="accent" />
+  );
 }
 
-function Match({ match }: { match: RecordMatch }) {
+function Match({ match, first }: { match: RecordMatch; first: boolean }) {
   return (
-    <Card onPress={() => openRecord(match)} style={styles.match} testID="record-match">
+    <RuledRow first={first} onPress={() => openRecord(match)}>
       <Row>
         <Text variant="heading" grow>
           {eventName(match.event)} {match.course}
         </Text>
-        <Tag {...standingOf(match)} />
+        <Standing {...match} />
         <Time cs={match.timeCs} variant="heading" />
       </Row>
       <Text variant="small" tone="accent" bold>
         {joinFacts(match.listName, groupName(match))}
       </Text>
       <Holders marks={[match]} event={match.event} />
-    </Card>
+    </RuledRow>
   );
 }
 
-function Matches({ matches }: { matches: RecordMatch[] }) {
-  if (matches.length === 0) {
-    return (
-      <EmptyState
-        icon={SearchX}
-        title="No records found"
-        message='Try a surname, or an event such as "100 free".'
-      />
-    );
-  }
+function tally(matches: RecordMatch[], hasMore: boolean): string {
   const current = matches.filter((match) => match.current).length;
-  return (
-    <>
-      <Text variant="small" tone="muted" role="status">
-        {current} current and {matches.length - current} former
-      </Text>
-      <LegendList
-        data={matches}
-        keyExtractor={(match) => [scopeKey(match), match.timeCs, match.date, match.holder].join()}
-        renderItem={({ item }) => <Match match={item} />}
-        estimatedItemSize={120}
-        recycleItems
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={styles.list}
-      />
-    </>
-  );
+  return hasMore
+    ? `More than ${matches.length} records`
+    : `${current} current and ${matches.length - current} former`;
 }
+
+const keyOf = (match: RecordMatch) => [scopeKey(match), match.timeCs, match.date, match.holder].join();
+const renderRow = (match: RecordMatch, index: number) => <Match match={match} first={index === 0} />;
 
 export function SearchResults({ text }: { text: string }) {
-  const search = useRecordSearch(text);
-  // Each answer starts at the top of a list of its own.
-  return <Loaded from={search}>{(matches) => <Matches key={matches.length} matches={matches} />}</Loaded>;
+  const { hasMore, loadMore, ...search } = useRecordSearch(text);
+  return (
+    <Loaded from={search}>
+      {(matches) =>
+        matches[0] ? (
+          <>
+            <Text variant="small" tone="muted" role="status">
+              {tally(matches, hasMore)}
+            </Text>
+            <LongList
+              // A different answer starts at the top.
+              key={keyOf(matches[0])}
+              items={matches}
+              keyOf={keyOf}
+              renderRow={renderRow}
+              onEndReached={hasMore ? loadMore : undefined}
+              footer={hasMore ? <Button kind="quiet" label="Show more" onPress={loadMore} /> : undefined}
+            />
+          </>
+        ) : (
+          <EmptyState
+            icon={SearchX}
+            title="No records found"
+            message='Try a surname, or an event such as "100 free".'
+          />
+        )
+      }
+    </Loaded>
+  );
 }
-
-const styles = StyleSheet.create({
-  list: { flex: 1 },
-  match: { gap: 2, marginBottom: space.sm },
-});

@@ -22,7 +22,9 @@ export function TopPerformers({ list, sex, event }: TopPerformersProps) {
     <Section title={list.name}>
       <Loaded from={usePerformers(list.id)}>
         {({ performers }) => {
-          const ranked = performers.filter((performer) => performer.sex === sex && performer.event === event);
+          const ranked = performers.filter(
+            (performer) => performer.course === 'SCY' && performer.sex === sex && performer.event === event,
+          );
           const fastestCs = Math.min(...ranked.map(({ timeCs }) => timeCs));
           if (ranked.length === 0)
             return <Text tone="muted">This list does not rank the {eventName(event)}.</Text>;

@@ -15,7 +15,11 @@ export function groupName(scope: RecordScope): string {
     .join(' ');
 }
 
-export const holderText = (mark: Mark, event: string) => swimmersOf(mark, event).join(', ') || mark.holder;
+// An initial stays on the line of its surname.
+const unbroken = (name: string) => name.replace(/^(\S\.?) /, '$1\u00A0');
+
+export const holderText = (mark: Mark, event: string) =>
+  swimmersOf(mark, event).map(unbroken).join(', ') || mark.holder;
 
 /** Team and date, without the team where it stands in for the holder. */
 export const originText = ({ holder, team, date }: Mark) =>

@@ -107,6 +107,16 @@ test('a search finds every swim of a holder, former records and relays included'
   expect(new Set(items.map(({ listId }) => listId)).size).toBeGreaterThan(3);
   expect(items.some(({ event, current }) => event === '400 MED-R' && !current)).toBe(true);
 
+  const flyers = [];
+  for (let cursor = '0'; cursor;) {
+    const page = await get(`/records?q=butterfly&cursor=${cursor}`);
+    flyers.push(...page.items.map((match) => JSON.stringify(match)));
+    cursor = page.next;
+  }
+  expect(new Set(flyers).size).toBe(recordSwims.filter((swim) => / FL,/.test(swim)).length);
+  const relays = (await get('/records?q=gretchen+walsh+relay+scy')).items;
+  expect(relays.length).toBe(recordSwims.filter((swim) => /SCY.*-R,.*G Walsh/.test(swim)).length);
+
   const standing = (await get('/records?q=100+free')).items.filter(({ current }) => current);
   const expected = lists.flatMap(({ records }) => records.filter(({ event }) => event === '100 FR'));
   const keyOf = (record) => [record.listId, record.sex, bandName(record), record.timeCs].join();

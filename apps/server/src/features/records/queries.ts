@@ -17,19 +17,21 @@ const describeList = (list: Tables['recordLists'], swims: { course: Course }[]):
 });
 
 /** By category, with out-of-date lists last in theirs. */
-export async function readLists(db: Db): Promise<RecordList[]> {
+export async function listsInOrder(db: Db): Promise<Tables['recordLists'][]> {
   const lists = await db.selectFrom('recordLists').selectAll().execute();
+  return lists.sort(
+    (a, b) =>
+      RECORD_CATEGORIES.indexOf(a.category) - RECORD_CATEGORIES.indexOf(b.category) ||
+      a.outOfDate - b.outOfDate ||
+      (a.shortName ?? a.name).localeCompare(b.shortName ?? b.name, 'en') ||
+      a.id.localeCompare(b.id, 'en'),
+  );
+}
+
+export async function readLists(db: Db): Promise<RecordList[]> {
   const courses = await db.selectFrom('recordSwims').select(['listId', 'course']).distinct().execute();
   const coursesOf = Map.groupBy(courses, (row) => row.listId);
-  return lists
-    .sort(
-      (a, b) =>
-        RECORD_CATEGORIES.indexOf(a.category) - RECORD_CATEGORIES.indexOf(b.category) ||
-        a.outOfDate - b.outOfDate ||
-        (a.shortName ?? a.name).localeCompare(b.shortName ?? b.name, 'en') ||
-        a.id.localeCompare(b.id, 'en'),
-    )
-    .map((list) => describeList(list, coursesOf.get(list.id) ?? []));
+  return (await listsInOrder(db)).map((list) => describeList(list, coursesOf.get(list.id) ?? []));
 }
 
 export async function readList(db: Db, listId: string) {

@@ -6,21 +6,14 @@ import {
   listTopPerformers,
   type Performer,
 } from '@swimtrack/api/records';
-import { readPage } from '../../http/paging.ts';
 import { onlyPage, route } from '../../http/route.ts';
 import { readList, readLists } from './queries.ts';
 import { findRecords } from './search.ts';
 
-// Above the count of any one swimmer's records, so that a name is answered whole.
-const PAGE_SIZE = 300;
-
 export const recordRoutes = [
-  route(listOrSearchRecords, async ({ db, query: { q, cursor } }) => {
-    if (q === undefined) return onlyPage(await readLists(db));
-    return readPage(cursor, PAGE_SIZE, async ({ offset, limit }) =>
-      (await findRecords(db, q)).slice(offset, offset + limit),
-    );
-  }),
+  route(listOrSearchRecords, async ({ db, query: { q, cursor } }) =>
+    q === undefined ? onlyPage(await readLists(db)) : findRecords(db, q, cursor),
+  ),
 
   route(getRecordList, ({ db, params }) => readList(db, params.listId)),
 

@@ -1,25 +1,35 @@
+import type { Page } from '@swimtrack/api/endpoint';
 import type { RecordMatch } from '@swimtrack/api/records';
 import { compareEvents } from '@swimtrack/core/event';
 import { queryMatches, readRecordQuery, type RecordQuery } from '@swimtrack/core/records/query';
 import { compareScopes, withoutRepeats } from '@swimtrack/core/records/record';
-import type { ExpressionBuilder } from 'kysely';
+import { sql, type ExpressionBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
-import { readLists, SWIM_COLUMNS } from './queries.ts';
+import { readPage } from '../../http/paging.ts';
+import { onlyPage } from '../../http/route.ts';
+import { listsInOrder, SWIM_COLUMNS } from './queries.ts';
+
+// Above the count of any one swimmer's records, so that a name is answered in one page.
+const PAGE_SIZE = 300;
 
 /** Narrows the search to likely rows; `queryMatches` has the last word. Name words hold no wildcards. */
-function mayMatch(eb: ExpressionBuilder<Tables, 'recordSwims'>, { names, distance, strokes }: RecordQuery) {
-  const events = (strokes ?? ['%']).map((stroke) => eb('event', 'like', `${distance ?? '%'} ${stroke}`));
-  const holders = names.map((name) => eb('holderWords', 'like', `% ${name}%`));
-  return eb.and([eb.or(events), ...(holders.length > 0 ? [eb.or(holders)] : [])]);
+function mayMatch(eb: ExpressionBuilder<Tables, 'recordSwims'>, query: RecordQuery) {
+  const { names, distance, strokes, courses, sex } = query;
+  const hasWord = (start: string) => eb('holderWords', 'like', `% ${start}%`);
+  return eb.and([
+    ...names.map((name) =>
+      names.length > 1 ? hasWord(name).or(hasWord(`${name.charAt(0)} `)) : hasWord(name),
+    ),
+    eb.or((strokes ?? ['%']).map((stroke) => eb('event', 'like', `${distance ?? '%'} ${stroke}`))),
+    ...(courses ? [eb('course', 'in', courses)] : []),
+    eb.and({ sex }),
+  ]);
 }
 
-/** Standing records first, then former ones from the newest. */
-export async function findRecords(db: Db, text: string): Promise<RecordMatch[]> {
-  const queries = readRecordQuery(text);
-  if (queries.length === 0) return [];
-  const swims = await db
+function selectLikely(db: Db, queries: RecordQuery[]) {
+  const likely = db
     .selectFrom('recordSwims')
-    .select(SWIM_COLUMNS)
+    .select([...SWIM_COLUMNS, 'id'])
     .select((eb) =>
       eb
         .selectFrom('recordSwims as rivals')
@@ -27,17 +37,30 @@ export async function findRecords(db: Db, text: string): Promise<RecordMatch[]> 
         .whereRef('rivals.scopeKey', '=', 'recordSwims.scopeKey')
         .as('recordCs'),
     )
-    .where((eb) => eb.or(queries.map((query) => mayMatch(eb, query))))
-    .orderBy('id')
-    .execute();
-  const lists = new Map((await readLists(db)).map((list, order) => [list.id, { ...list, order }]));
+    .where((eb) => eb.or(queries.map((query) => mayMatch(eb, query))));
+  return db
+    .selectFrom(likely.as('likely'))
+    .selectAll()
+    .orderBy(sql`case when "timeCs" = "recordCs" then 'current' else coalesce(date, '') end`, 'desc')
+    .orderBy('listId')
+    .orderBy('id');
+}
+
+/** Standing records first, then former ones from the newest. */
+export async function findRecords(db: Db, text: string, cursor?: string): Promise<Page<RecordMatch>> {
+  const queries = readRecordQuery(text);
+  if (queries.length === 0) return onlyPage([]);
+  const { items, next } = await readPage(cursor, PAGE_SIZE, ({ offset, limit }) =>
+    selectLikely(db, queries).limit(limit).offset(offset).execute(),
+  );
+  const lists = new Map((await listsInOrder(db)).map((list, order) => [list.id, { ...list, order }]));
   const listOrder = ({ listId }: RecordMatch) => lists.get(listId)?.order ?? 0;
 
-  return withoutRepeats(swims.filter((swim) => queries.some((query) => queryMatches(query, swim))))
+  const matches = withoutRepeats(items.filter((swim) => queries.some((query) => queryMatches(query, swim))))
     .map(({ recordCs, ...swim }) => ({
       ...swim,
       listName: lists.get(swim.listId)?.name ?? swim.listId,
-      listOutOfDate: lists.get(swim.listId)?.outOfDate ?? false,
+      listOutOfDate: lists.get(swim.listId)?.outOfDate === 1,
       current: swim.timeCs === recordCs,
     }))
     .sort(
@@ -49,4 +72,5 @@ export async function findRecords(db: Db, text: string): Promise<RecordMatch[]> 
         compareScopes(a, b) ||
         a.timeCs - b.timeCs,
     );
+  return { items: matches, next };
 }
