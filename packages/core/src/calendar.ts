@@ -17,7 +17,9 @@ export const addDays = (date: string, days: number): string => dayjs(date).add(d
 export const addYears = (date: string, years: number): string =>
   dayjs(date).add(years, 'year').format(ISO_DATE);
 
-export const daysBetween = (from: string, to: string): number => dayjs(to).diff(from, 'day');
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** "Nov 14, 2026", or "Nov 14" when it falls in the year of `today`. Partial dates stay partial. */
 export function formatDate(date: string, today?: string): string {

@@ -22,3 +22,7 @@ export const nameWords = (name: string): string[] =>
 
 /** A name as part of an id: "11-12 & Über" is "11-12-uber". */
 export const slugOf = (name: string): string => nameWords(name).join('-');
+
+/** Whether each typed word starts one of a name's words, in any order. */
+export const startsWords = (typed: readonly string[], words: readonly string[]): boolean =>
+  typed.every((start) => words.some((word) => word.startsWith(start)));

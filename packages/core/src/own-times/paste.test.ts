@@ -22,6 +22,10 @@ test.each([
   '1:05.20 100 Free',
   '100 free 10520',
   '100 Free 65.20',
+  '100 free:1:05.20',
+  '100 free-1:05.20',
+  '100 Free\t00:01:05.20',
+  'She went 1:05.20 in the 100 free!',
   '100\u00a0Free\u00a001:05.20',
   '• 100 Free – 1:05.20 (-1.20) BB',
   '1. 100 Free 1:05.20 PB',
@@ -40,6 +44,7 @@ test.each([
   '1:05.20L F 100 Free 11/14/26 Fall Classic',
   'Event,Course,Time,Date,Meet\n100 Free,LCM,1:05.20,2026-11-14,Fall Classic',
   '100 Free;LCM;1:05,20;14 Nov 2026;Fall Classic',
+  '100 Free\n1:05.20\nLCM\n11/14/2026\nFall Classic',
   '100 Free (LCM)  1:05.20  14-Nov-26  Fall Classic',
   'Long Course\nFall Classic - November 14th\n100m free 1:05.20',
   '100 free long course 1:05.20 11/14 at Fall Classic',
@@ -66,9 +71,17 @@ test('reads several swims in a line, a history under one event, and headings tha
   ]);
 });
 
+test('reads a table with a column for each course', () => {
+  expect(
+    read('Event\tSCY\tDate\tLCM\tDate\n50 Free\t28.31\t11/14\t32.10\t7/9\n200 Free\t\t\t2:40.11\t7/9'),
+  ).toEqual(['50 FR SCY 28.31 2026-11-14', '50 FR LCM 32.10 2026-07-09', '200 FR LCM 2:40.11 2026-07-09']);
+});
+
 test.each([
   ['100 Free 1:07.00 1:05.20', 'Two times, 1:07.00 and 1:05.20'],
   ['100m Free 1:05.20', 'which pool'],
+  ['Meters\n100 Free 1:05.20', 'which pool'],
+  ['100 Free 1:05.20 May 2026', 'May 2026 is not a date'],
   ['100 Free 1:05.20 DQ', 'Marked DQ'],
   ['100 Free 5.20', '5.20 is too fast for a 100 Free'],
   ['400 Free 5:05.20', '400 Free is not swum in SCY'],

@@ -2,6 +2,7 @@ import { eventName, isRelay, type Course } from '../event.ts';
 import type { SpelledEvent } from '../event-spelling.ts';
 import { formatTime } from '../time.ts';
 import { eventProblem, swimDateProblem, timeProblem } from './checks.ts';
+import { unfoldCourseColumns } from './course-columns.ts';
 import { readPastedLine, splitAtEvents, type PastedLine } from './pasted-line.ts';
 
 export interface PastedTime {
@@ -24,18 +25,18 @@ export const MAX_PASTED_CHARACTERS = 60_000;
 const MAX_LINE_LENGTH = 1000;
 
 type Entry = PastedLine & { text: string };
-type Heading = Pick<PastedLine, 'course' | 'date' | 'badDate' | 'meetName'>;
+type Heading = Pick<PastedLine, 'course' | 'inMetres' | 'date' | 'badDate' | 'meetName'>;
 
 const hasResult = (line: PastedLine) => line.times.length > 0 || line.mark !== undefined;
 
 function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaults): PastedTime | string {
-  const { event, inMetres } = entry.event;
+  const { event } = entry.event;
   const { course = defaults.course, date = defaults.date } = entry;
   if (isRelay(event)) return 'Relay times are not kept. Enter a lead-off leg as its own event.';
   if (entry.mark && (entry.mark !== 'NT' || entry.times.length === 0))
     return `Marked ${entry.mark}, so it does not count`;
-  if (entry.badDate) return `${entry.badDate} is not a date. Write the month first, as in 11/14/2026.`;
-  if (inMetres && course === 'SCY') return 'Meters, but which pool? Add LCM or SCM.';
+  if (entry.badDate) return `${entry.badDate} is not a date. Write the month and day, as in 11/14/2026.`;
+  if (entry.inMetres && !entry.course && course === 'SCY') return 'Meters, but which pool? Add LCM or SCM.';
 
   const written = [...new Set(entry.times.length > 0 ? entry.times : entry.bareTimes)];
   const [first] = written;
@@ -52,7 +53,8 @@ function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaul
 
 const fillFrom = <Line extends Heading>(line: Line, other: Heading): Line => ({
   ...line,
-  course: line.course ?? other.course,
+  course: line.course ?? (line.inMetres && other.course === 'SCY' ? undefined : other.course),
+  inMetres: line.inMetres ?? other.inMetres,
   date: line.date ?? other.date,
   badDate: line.date ? undefined : (line.badDate ?? other.badDate),
   meetName: line.meetName ?? other.meetName,
@@ -66,6 +68,10 @@ function gather(lines: Entry[]): Entry[] {
   const swims: { entry: Entry; heading: Heading }[] = [];
   let heading: Heading = {};
   let open: (typeof swims)[number] | undefined;
+
+  // A course on a line of its own heads the swims below, unless one follows the very last swim.
+  const lastEvent = lines.map(({ event }) => Boolean(event)).lastIndexOf(true);
+  const coursesTrail = lines.slice(lastEvent + 1).some((line) => line.course && !hasResult(line));
 
   for (const line of lines) {
     if (line.event) {
@@ -83,21 +89,25 @@ function gather(lines: Entry[]): Entry[] {
       } else {
         swims.push({ entry: line, heading });
       }
-    } else if (open && addsTo(open, line)) {
+    } else if (open && addsTo(open, line, coursesTrail)) {
       open.entry = fillFrom(open.entry, line);
     } else {
       heading = fillFrom(line, line.meetName && heading.meetName ? { course: heading.course } : heading);
-      if (line.course || line.date) open = undefined;
+      if (line.course || line.inMetres || line.date) open = undefined;
     }
   }
   return swims.map(({ entry, heading }) => fillFrom(entry, heading));
 }
 
 /** Whether a line without a time is a further cell of a swim, rather than a heading for those below. */
-function addsTo({ entry, heading }: { entry: Entry; heading: Heading }, line: PastedLine): boolean {
-  if (!hasResult(entry)) return true;
+function addsTo(
+  { entry, heading }: { entry: Entry; heading: Heading },
+  line: PastedLine,
+  coursesTrail: boolean,
+): boolean {
+  if (!hasResult(entry) || (line.course && coursesTrail)) return true;
   if (line.date) return !entry.date && !heading.date;
-  return line.meetName ? !entry.meetName && !heading.meetName : !line.course;
+  return line.meetName ? !entry.meetName && !heading.meetName : !line.course && !line.inMetres;
 }
 
 /** Reads times as people paste them: a note, a message, or a table from a spreadsheet or results site. */
@@ -105,10 +115,7 @@ export function readPastedTimes(text: string, defaults: PasteDefaults): PastedRo
   if (text.length > MAX_PASTED_CHARACTERS) {
     return [{ text: text.slice(0, 40), problem: 'This is too much at once. Paste it in parts.' }];
   }
-  const pieces = text
-    .normalize('NFKC')
-    .split(/[\r\n]+/)
-    .flatMap(splitAtEvents);
+  const pieces = unfoldCourseColumns(text.normalize('NFKC').split(/[\r\n]+/)).flatMap(splitAtEvents);
   const tooLong = pieces.find((piece) => piece.length > MAX_LINE_LENGTH);
   if (tooLong) return [{ text: tooLong.slice(0, 40), problem: 'This line is too long to be a swim' }];
 

@@ -10,6 +10,8 @@ export interface PastedLine {
   /** Bare digits, such as 10520: a time only where the swim has no other. */
   bareTimes: number[];
   course?: Course;
+  /** Rules out yards without saying which pool. */
+  inMetres?: true;
   date?: string;
   /** A date as written, when it is not one. */
   badDate?: string;
@@ -31,6 +33,8 @@ const DATES = [
   `(?<![.:\\d])(?<day>\\d\\d?)-${MONTH}-(?<year>\\d\\d)\\b`,
   `\\b${MONTH} ${DAY}(?:,? (?<year>\\d{4}))?${NOT_IN_TIME}`,
   '\\b(?<month>\\d\\d?)/(?<day>\\d\\d?)\\b',
+  // With no day, this is refused rather than passed over.
+  `\\b${MONTH} (?<year>\\d{4})\\b`,
 ].map((pattern) => new RegExp(pattern, 'i'));
 
 const UNIT = '(?:scy|scm|lcm|(?:[ls]c )?(?:met(?:er|re)s?|yards?)|yds?|lc|[ylsm])';
@@ -43,8 +47,18 @@ const COURSE =
 const TIME =
   /(?<![\d.:+−]|(?:^|[\s(,;])-)(?:(?<minutes>\d\d?)[:.'](?=\d\d[.:,"]\d))?(?<seconds>\d{1,3})[.:,"](?<hundredths>\d\d?)(?![\d%]|[.:/]\d)(?: ?(?<course>[YLS])\b|[a-z]\b)?/g;
 const MARK = /\b(?:dq|dsq|dnf|dns|ns|nt|scr|dfs)\b/i;
-const NOT_A_MEET =
-  /^(?:(?:girls?|boys?|wom[ae]n|men|mixed|open|senior|under|over|and|timed|finals?|prelims?|semis?|events?|times?|meet|date|course|age|points?|pts|place|standard|team|lsc|swim|seed|entry|dropped|added|best|personal|pb|sb|slower|than|[ab]+|st|nd|rd|th|[a-z])\b|[^a-z])*$/i;
+const METRES = /\bmet(?:er|re)s?\b/i;
+// What a spreadsheet or a stopwatch puts before a time: "00:01:05.20", ":28.31".
+const EMPTY_UNITS = /(?<=^|\s)(?:0?0:(?=\d\d?:\d\d[.,])|:(?=\d))/g;
+const TABLE_WORD =
+  /^(?:girls?|boys?|wom[ae]n|men|mixed|open|senior|under|over|and|timed|finals?|prelims?|semis?|events?|times?|meet|date|course|age|points?|pts|place|standard|team|lsc|swim|seed|entry|dropped|added|best|personal|slower|than|met(?:er|re)s|[ab]+|[a-z]{1,2})$/i;
+
+/** A meet's name is capitalised or follows "at", and is more than the words of a results table. */
+function isMeetName(cell: string): boolean {
+  const words = cell.replace(COURSE, '').match(/[a-z]+/gi) ?? [];
+  const looksNamed = /^at /i.test(cell) || /^[A-Z]/.test(words.at(-1) ?? '');
+  return looksNamed && cell.length > 3 && words.some((word) => !TABLE_WORD.test(word));
+}
 
 function dateFrom({ year, month = '', day = '' }: Record<string, string | undefined>, today: string): string {
   const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
@@ -83,7 +97,8 @@ export function readPastedLine(text: string, today: string): PastedLine {
     return match;
   };
 
-  const eventText = take(new RegExp(EVENT, 'i'))?.[0];
+  const eventText = take(new RegExp(`${EVENT}-?`, 'i'))?.[0];
+  rest = rest.replace(EMPTY_UNITS, '');
   line.event = (eventText && parseEvent(eventText)) || undefined;
 
   const datePattern = DATES.find((pattern) => pattern.test(rest));
@@ -104,10 +119,8 @@ export function readPastedLine(text: string, today: string): PastedLine {
   const cells = rest.split(/[\t|;]| {2,}|,/).map((cell) => cell.replace(/^[\s\-–:@"(]+|[\s\-–:")]+$/g, ''));
   const namedCourse = cells.map(parseCourse).find(Boolean) ?? parseCourse(COURSE.exec(rest)?.[0] ?? '');
   line.course = line.event?.course ?? line.course ?? namedCourse ?? undefined;
+  line.inMetres = line.event?.inMetres || METRES.test(rest) || undefined;
   line.bareTimes = cells.flatMap((cell) => (/^\d{2,6}$/.test(cell) && parseTypedTime(cell)) || []);
-  line.meetName = cells
-    .find((cell) => cell.length > 3 && !NOT_A_MEET.test(cell.replace(COURSE, '')))
-    ?.replace(/^at /i, '')
-    .slice(0, 200);
+  line.meetName = cells.find(isMeetName)?.replace(/^at /i, '').slice(0, 200);
   return line;
 }

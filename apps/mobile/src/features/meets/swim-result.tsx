@@ -35,7 +35,7 @@ export function TimeAndChange({ step, large }: { step: Step<AccountSwim>; large?
     <Column gap="none" style={{ alignItems: 'flex-end' }}>
       <Time cs={swim.timeCs} variant={large ? 'figure' : 'heading'} />
       <Text variant="small" tone={isDrop ? 'success' : 'muted'} bold={isDrop}>
-        {changeCs === null ? 'First swim' : `${isDrop ? 'Best ' : ''}${formatGap(changeCs)}`}
+        {changeCs === null ? 'First on record' : `${isDrop ? 'Best ' : ''}${formatGap(changeCs)}`}
       </Text>
     </Column>
   );

@@ -5,6 +5,7 @@ import { birthdayProblem, swimDateProblem, timeProblem } from '@swimtrack/core/o
 import { stillUnofficial } from '@swimtrack/core/own-times/give-way';
 import type { PastedTime } from '@swimtrack/core/own-times/paste';
 import { SEXES } from '@swimtrack/core/sex';
+import type { SwimResult } from '@swimtrack/core/swim';
 import { parseTypedTime } from '@swimtrack/core/time';
 import { z } from 'zod';
 import { isSaved, type SwimmerProfile } from '@/data/swimmers';
@@ -41,8 +42,9 @@ export const birthdayForm = (today: string) => z.object({ birthday: birthday(tod
 export const birthdayOf = ({ swimmer }: SwimmerProfile) =>
   isSaved(swimmer) ? swimmer.enteredBirthday : null;
 
-export const isSameSwim = (a: PastedTime, b: Omit<PastedTime, 'timeCs'> & { timeCs: number | null }) =>
-  a.event === b.event && a.course === b.course && a.timeCs === b.timeCs && a.date === b.date;
+/** The same for two entries of one swim. */
+export const swimKey = ({ event, course, timeCs, date }: Omit<SwimResult, 'dq'>) =>
+  [event, course, timeCs, date].join();
 
 /** Why saving a time would show nothing new, or null. */
 export function alreadyThere(time: PastedTime, { swims }: SwimmerProfile, editedId?: string): string | null {
@@ -50,7 +52,7 @@ export function alreadyThere(time: PastedTime, { swims }: SwimmerProfile, edited
   const official = others.find((swim) => !swim.unofficial && stillUnofficial([time], [swim]).length === 0);
   if (official)
     return `The official swim is already here: ${official.meetName}, ${formatDate(official.date)}`;
-  return others.some((swim) => isSameSwim(time, swim)) ? 'Already saved' : null;
+  return others.some((swim) => swimKey(swim) === swimKey(time)) ? 'Already saved' : null;
 }
 
 export const timeForm = (profile: SwimmerProfile, today: string, editedId?: string) =>

@@ -21,7 +21,7 @@ import { Notice } from '@/ui/notice';
 import { Time } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { saveTimes } from './data';
-import { alreadyThere, birthdayOf, DATE_HELP, isSameSwim } from './forms';
+import { alreadyThere, birthdayOf, DATE_HELP, swimKey } from './forms';
 import { COURSE_CHOICES } from './time-form';
 
 /** Pasted text outlives the screen, so that leaving it to copy more loses nothing. */
@@ -34,10 +34,12 @@ type CheckedRow = PastedRow & { skipped?: string | null };
 /** Lines to mend come first. A swim that is already here is skipped, so pasting twice is harmless. */
 function check(rows: PastedRow[], profile: SwimmerProfile) {
   const problems = rows.filter((row) => 'problem' in row);
+  const seen = new Set<string>();
   const read = rows
     .filter((row) => 'time' in row)
-    .map((row, at, all) => {
-      const isRepeat = all.findIndex((other) => isSameSwim(row.time, other.time)) < at;
+    .map((row) => {
+      const isRepeat = seen.has(swimKey(row.time));
+      seen.add(swimKey(row.time));
       return { ...row, skipped: isRepeat ? 'Listed twice' : alreadyThere(row.time, profile) };
     });
   const fresh = read.flatMap(({ time, skipped }) => (skipped ? [] : time));

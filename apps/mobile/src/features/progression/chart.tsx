@@ -1,4 +1,5 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { bandName } from '@swimtrack/core/age-group';
 import { eventName } from '@swimtrack/core/event';
 import type { Step } from '@swimtrack/core/progression';
 import { cutPeriods } from '@swimtrack/core/standards/history';
@@ -46,7 +47,9 @@ export function ProgressionChart({
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return null;
 
-  const periods = cutPeriods(editions, competitorOf(profile), first, { from: first.date, to: today });
+  // With no cuts today, as past 18, the chart ends on those of the last swim.
+  const to = ladder ? today : last.date;
+  const periods = cutPeriods(editions, competitorOf(profile), first, { from: first.date, to });
   const lines = levelsOf(periods.flatMap(({ cuts }) => cuts)).map((level) => ({
     label: level,
     color: colorsOf(level).ink,
@@ -55,6 +58,10 @@ export function ProgressionChart({
       timeCs: cuts.find((cut) => cut.level === level)?.timeCs ?? null,
     })),
     keepInView: level === ladder?.next?.level || level === ladder?.reached?.level,
+  }));
+  const marks = periods.slice(1).map(({ from, cuts: [cut] }, at) => ({
+    date: from,
+    label: !cut ? '' : cut.ageMax === periods[at]?.cuts[0]?.ageMax ? 'New cuts' : bandName(cut),
   }));
   // The labels at the right are today's cuts, so an age-up since the last swim has to be on the chart.
   const hasSteppedSince = periods.some(({ from }) => from > last.date);
@@ -66,14 +73,14 @@ export function ProgressionChart({
         height={isWide ? 360 : 260}
         points={points}
         lines={lines}
+        marks={marks}
         until={hasSteppedSince ? today : undefined}
         selected={points.findIndex(({ id }) => id === selectedId)}
         onSelect={(at) => onSelect(points[at]?.id)}
       />
       <Row>
         <Text variant="tiny" tone="muted" grow>
-          Filled dots were bests. {periods.length > 1 && 'Cuts step at age-ups and new editions. '}Tap a dot
-          to see the swim.
+          Filled dots were bests. Tap any dot.
         </Text>
         {action}
       </Row>

@@ -1,5 +1,5 @@
 import type { PublicationSummary } from '@swimtrack/api/standards';
-import { nameWords } from '@swimtrack/core/names';
+import { nameWords, startsWords } from '@swimtrack/core/names';
 import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/suggestions';
 import { newestEditions } from '@swimtrack/core/standards/editions';
 import { sourceLine } from '@swimtrack/core/standards/names';
@@ -20,7 +20,7 @@ function matching(catalogue: PublicationSummary[], search: string, home: Home) {
     each.type === 'motivational' ? -1 : (distanceFromHome(each, home) ?? 3);
   const matches = (each: PublicationSummary) => {
     const words = nameWords([each.name, each.shortName, each.publisher].join(' '));
-    return wanted.every((start) => words.some((word) => word.startsWith(start)));
+    return startsWords(wanted, words);
   };
   return newestEditions(catalogue)
     .filter(matches)

@@ -1,6 +1,5 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { ageRangeOn, formatAgeRange } from '@swimtrack/core/age';
-import { lscName } from '@swimtrack/core/lsc';
 import type { SwimmerProfile } from '@/data/swimmers';
 
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
@@ -14,8 +13,4 @@ export const ageOf = ({ birth }: SwimmerProfile, today: string): string | null =
 
 /** What tells two swimmers of one name apart in a search. */
 export const searchFacts = ({ sex, birthYear, ageGroup, teamName, lsc }: Swimmer): string =>
-  joinFacts(
-    `${sex} ${birthYear ? `born ${birthYear}` : (ageGroup ?? '')}`.trim(),
-    teamName,
-    lsc && lscName(lsc),
-  );
+  joinFacts(`${sex} ${birthYear ? `born ${birthYear}` : (ageGroup ?? '')}`.trim(), teamName, lsc);

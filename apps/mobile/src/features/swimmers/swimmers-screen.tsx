@@ -1,23 +1,25 @@
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { Column, Row } from '@/ui/layout';
-import { useIsWide } from '@/ui/theme';
 import { profileLink } from './links';
 import { SavedList } from './list/saved-list';
 import { ProfilePane } from './profile/profile-pane';
 import { SearchResults } from './search/results';
 import { SearchFields, useSearch } from './search/search';
 
+/** Room for the side navigation, the list, and a profile's two columns of cards. */
+const TWO_PANE_WIDTH = 1180;
+
 function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
   const search = useSearch();
   const [selected, select] = useSelectedSwimmer();
-  const beside = useIsWide() ? selected : undefined;
+  const beside = useWindowDimensions().width >= TWO_PANE_WIDTH ? selected : undefined;
 
   function open({ id }: Swimmer) {
     const isSaved = saved.some((swimmer) => swimmer.id === id);

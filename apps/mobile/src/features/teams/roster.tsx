@@ -1,5 +1,5 @@
 import type { RosterEntry } from '@swimtrack/api/teams';
-import { nameWords } from '@swimtrack/core/names';
+import { nameWords, startsWords } from '@swimtrack/core/names';
 import { AGE_GROUP_NAMES } from '@swimtrack/core/ranking';
 import { sexName, SEXES } from '@swimtrack/core/sex';
 import { useAtom } from 'jotai';
@@ -49,11 +49,7 @@ function RosterList({ roster }: { roster: RosterEntry[] }) {
     (filters.raced === ALL || (lastSeason ?? latestSeason) === latestSeason);
   // A typed name looks through everyone.
   const shown = indexed
-    .filter(({ swimmer, words }) =>
-      typed.length > 0
-        ? typed.every((start) => words.some((word) => word.startsWith(start)))
-        : passesChips(swimmer),
-    )
+    .filter(({ swimmer, words }) => (typed.length > 0 ? startsWords(typed, words) : passesChips(swimmer)))
     .map(({ swimmer }) => swimmer);
 
   return (

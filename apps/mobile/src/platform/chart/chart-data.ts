@@ -11,8 +11,14 @@ export interface ChartLine {
   color: string;
   /** Each time holds from its date until the next one's. Null leaves a gap. */
   steps: { date: string; timeCs: number | null }[];
-  /** Widens the scale to show where the line ends. Other lines are drawn only as far as they are in view. */
+  /** Widens the scale to show where the line ends. Otherwise only the steps in view are drawn. */
   keepInView?: boolean;
+}
+
+/** A named upright rule, such as an age-up. */
+export interface ChartMark {
+  date: string;
+  label: string;
 }
 
 /** Times over dates, with faster times higher. */
@@ -20,6 +26,7 @@ export interface ChartData {
   /** Oldest first, and at least one. */
   points: readonly ChartPoint[];
   lines?: readonly ChartLine[];
+  marks?: readonly ChartMark[];
   /** Holds each time until the next, as a record stands. */
   stepped?: boolean;
   /** Carries the chart on past its last point. */

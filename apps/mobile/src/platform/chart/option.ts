@@ -4,7 +4,7 @@ import type { LineSeriesOption } from 'echarts/charts';
 import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 import { FONT_FAMILY, type Colors } from '@/ui/theme';
-import type { ChartData, ChartLine } from './chart-data';
+import type { ChartData, ChartLine, ChartMark } from './chart-data';
 import { MARGIN, scaleOf } from './scale';
 
 export type ChartOption = ComposeOption<LineSeriesOption | GridComponentOption>;
@@ -14,22 +14,62 @@ const TEXT = { fontFamily: FONT_FAMILY, fontSize: 11 };
 /** Past this many, full-size dots run into each other on a phone. */
 const CROWDED_POINTS = 24;
 
-function levelSeries({ label, color, steps }: ChartLine, { x, y }: Scale, colors: Colors): LineSeriesOption {
-  const endCs = steps.at(-1)?.timeCs ?? 0;
-  const edges = [x.min, ...steps.slice(1).map(({ date }) => Date.parse(date)), x.max];
+const isInView = (timeCs: number | null, { min, max }: Scale['y']) =>
+  timeCs !== null && timeCs >= min && timeCs <= max;
+
+/** An earlier step is named where it spans at least this share of the chart's width. */
+const NAMED_STEP_SHARE = 0.1;
+
+/** One series a step: the last is named in the margin, with its time, and earlier ones where they start. */
+function levelSeries(
+  { label, color, steps }: ChartLine,
+  { x, y }: Scale,
+  colors: Colors,
+): LineSeriesOption[] {
+  const name = label.replace(/[{|}]/g, '');
+  return steps.flatMap(({ date, timeCs }, at) => {
+    if (timeCs === null || !isInView(timeCs, y)) return [];
+    const next = steps[at + 1];
+    const from = at === 0 ? x.min : Date.parse(date);
+    const to = next ? Date.parse(next.date) : x.max;
+    const isNamedAtStart = next !== undefined && to - from >= (x.max - x.min) * NAMED_STEP_SHARE;
+    return {
+      type: 'line',
+      z: 1,
+      symbol: 'circle',
+      symbolSize: 0,
+      showAllSymbol: true,
+      lineStyle: { color, width: 1, type: [3, 3] },
+      data: [
+        {
+          value: [from, timeCs],
+          label: { ...TEXT, show: isNamedAtStart, color, position: [0, -13], formatter: () => name },
+        },
+        [to, timeCs],
+      ],
+      labelLayout: next ? undefined : { moveOverlap: 'shiftY' },
+      endLabel: {
+        show: !next,
+        distance: 6,
+        formatter: () => `{level|${name}}\n{time|${formatTime(timeCs)}}`,
+        rich: { level: { ...TEXT, color, fontWeight: 'bold' }, time: { ...TEXT, color: colors.muted } },
+      },
+    };
+  });
+}
+
+function markSeries({ date, label }: ChartMark, { y }: Scale, colors: Colors): LineSeriesOption {
+  const day = Date.parse(date);
+  const text = { ...TEXT, show: true, color: colors.muted, distance: 2, formatter: () => label };
   return {
     type: 'line',
-    symbol: 'none',
-    z: 1,
-    lineStyle: { color, width: 1, type: [3, 3] },
-    data: steps.flatMap(({ timeCs }, at) => [edges[at], edges[at + 1]].map((edge) => [edge, timeCs ?? NaN])),
-    labelLayout: { moveOverlap: 'shiftY' },
-    endLabel: {
-      show: endCs >= y.min && endCs <= y.max,
-      distance: 6,
-      formatter: () => `{level|${label.replace(/[{|}]/g, '')}}\n{time|${formatTime(endCs)}}`,
-      rich: { level: { ...TEXT, color, fontWeight: 'bold' }, time: { ...TEXT, color: colors.muted } },
-    },
+    z: 0,
+    symbol: 'circle',
+    symbolSize: 0,
+    showAllSymbol: true,
+    lineStyle: { color: colors.border, width: 1.5 },
+    labelLayout: { hideOverlap: true },
+    data: [{ value: [day, y.min], label: { ...text, position: 'top' } }, [day, y.max]],
   };
 }
 
@@ -66,13 +106,13 @@ function pointSeries({ points, stepped, selected }: ChartData, { lastDay }: Scal
 }
 
 export function chartOption(data: ChartData, colors: Colors): ChartOption {
-  const { lines = [] } = data;
+  const { lines = [], marks = [] } = data;
   const scale = scaleOf(data);
   const { firstDay, lastDay } = scale;
   const isoDate = (day: number) => new Date(day).toISOString().slice(0, 10);
   const isWithinMonth = isoDate(firstDay).slice(0, 7) === isoDate(lastDay).slice(0, 7);
   const bare = { axisLine: { show: false }, axisTick: { show: false } };
-  const hasLevels = lines.length > 0;
+  const hasLevels = lines.some(({ steps }) => isInView(steps.at(-1)?.timeCs ?? null, scale.y));
   return {
     animation: false,
     grid: { ...MARGIN, outerBoundsMode: 'none' },
@@ -114,6 +154,10 @@ export function chartOption(data: ChartData, colors: Colors): ChartOption {
         formatter: (timeCs: number) => formatTime(Math.round(timeCs)),
       },
     },
-    series: [...lines.map((line) => levelSeries(line, scale, colors)), ...pointSeries(data, scale, colors)],
+    series: [
+      ...marks.map((mark) => markSeries(mark, scale, colors)),
+      ...lines.flatMap((line) => levelSeries(line, scale, colors)),
+      ...pointSeries(data, scale, colors),
+    ],
   };
 }

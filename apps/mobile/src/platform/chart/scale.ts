@@ -1,6 +1,6 @@
 import type { ChartData, ChartPoint, Size } from './chart-data';
 
-export const MARGIN = { left: 4, right: 62, top: 14, bottom: 26 };
+export const MARGIN = { left: 4, right: 62, top: 18, bottom: 26 };
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 

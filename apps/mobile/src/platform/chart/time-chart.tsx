@@ -1,9 +1,15 @@
 import { lazy, Suspense, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { FONT_FAMILY, useColors } from '@/ui/theme';
 import type { ChartData } from './chart-data';
 import { nearestPoint } from './scale';
 
-const Canvas = lazy(() => import('./canvas'));
+function Unavailable() {
+  const style = { color: useColors().muted, fontFamily: FONT_FAMILY, margin: 'auto' } as const;
+  return <Text style={style}>Reload with a connection to see the chart</Text>;
+}
+
+const Canvas = lazy(() => import('./canvas').catch(() => ({ default: Unavailable })));
 
 interface TimeChartProps extends ChartData {
   /** What a screen reader says in its place. List the points nearby too. */

@@ -1,13 +1,11 @@
-import { LineChart } from 'echarts/charts';
-import { GridComponent } from 'echarts/components';
-import { init, use as register, type EChartsType } from 'echarts/core';
-import { LabelLayout } from 'echarts/features';
+import { init, type EChartsType } from 'echarts/core';
+// Each registers itself. `echarts/charts` would bring every kind of chart along.
+import 'echarts/lib/chart/line';
+import 'echarts/lib/component/gridSimple';
 import { useEffect, useRef, type RefObject } from 'react';
 import { useColors } from '@/ui/theme';
 import type { ChartData, Size } from './chart-data';
 import { chartOption } from './option';
-
-register([LineChart, GridComponent, LabelLayout]);
 
 export interface CanvasProps extends Size {
   data: ChartData;

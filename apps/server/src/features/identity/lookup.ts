@@ -1,4 +1,4 @@
-import { nameWords } from '@swimtrack/core/names';
+import { nameWords, startsWords } from '@swimtrack/core/names';
 import type { Database } from '../../db/database.ts';
 import { isFromFile } from './entrant.ts';
 
@@ -53,7 +53,7 @@ export async function findSwimmers(database: Database, text: string): Promise<De
       or([eb('id', 'in', indexed), eb('hidden', '=', 1), eb('memberId', '=', text.toUpperCase())]),
     )
     .execute();
-  const fits = (name: string) => words.every((word) => nameWords(name).some((own) => own.startsWith(word)));
+  const fits = (name: string) => startsWords(words, nameWords(name));
   const found = candidates.filter(({ name, memberId }) => memberId === text.toUpperCase() || fits(name));
   return describeSwimmers(
     database,

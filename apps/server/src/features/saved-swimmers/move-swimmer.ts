@@ -8,8 +8,7 @@ interface AttachedTable {
 }
 
 /** Every table that references `savedSwimmers`. */
-const ATTACHED_TABLES: AttachedTable[] = [
-  // One table a line.
+export const ATTACHED_TABLES: AttachedTable[] = [
   { table: 'timeGoals' },
   { table: 'imxGoals' },
   { table: 'ownTimes' },

@@ -12,6 +12,7 @@ import { useMemo } from 'react';
 import { competitorOf } from '@/data/standards';
 import { useProfileOf, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { summaryOf } from '@/features/meets/history';
 import { LevelBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
@@ -19,7 +20,17 @@ import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { ageOf, countOf, joinFacts } from '../describe';
 
-/** The highest level held, the nearest one still to get, and how the latest meet went. */
+function latestMeetOf({ swims }: SwimmerProfile, today: string): string {
+  const [latest] = meetHistory(swims);
+  if (!latest) return 'No results yet';
+  const { name, startDate, bestTimes } = summaryOf(latest, new Map(), today);
+  return joinFacts(
+    formatDate(startDate, today),
+    bestTimes > 0 ? `${countOf(bestTimes, 'best')} at ${name}` : name,
+  );
+}
+
+/** The highest level held, the nearest one in the course now being raced, and how the latest meet went. */
 function glanceAt(profile: SwimmerProfile, editions: readonly Publication[], today: string) {
   const ladders = personalBests(profile.swims).flatMap((best) => {
     const ladder = ladderOn(editions, competitorOf(profile), best, today);
@@ -28,21 +39,13 @@ function glanceAt(profile: SwimmerProfile, editions: readonly Publication[], tod
   const holding = (level: string) => ladders.filter(({ reached }) => reached?.level === level).length;
   const level = MOTIVATIONAL_LEVELS.filter(holding).at(-1);
   const [nearest] = ladders
+    .filter(({ best }) => best.course === profile.swims[0]?.course)
     .flatMap(({ next, best }) => (next ? { ...next, share: shareToDrop(best.timeCs, next.timeCs) } : []))
     .sort((a, b) => a.share - b.share);
-  const [latest] = meetHistory(profile.swims);
-  const bestTimes = latest?.steps.filter(({ changeCs }) => changeCs !== null && changeCs < 0).length;
-  const first = latest?.steps[0].swim;
   return {
     top: level && { level, events: holding(level) },
     nearest,
-    latestMeet: first
-      ? joinFacts(
-          first.meetName,
-          formatDate(first.meetStartDate, today),
-          bestTimes ? countOf(bestTimes, 'best') : null,
-        )
-      : 'No results yet',
+    latestMeet: latestMeetOf(profile, today),
   };
 }
 

@@ -35,7 +35,7 @@ export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
 
 export function ProfileActions({ profile: { swimmer } }: { profile: SwimmerProfile }) {
   const save = useSaveSwimmer();
-  if (!isSaved(swimmer)) return <Button kind="secondary" label="Save" onPress={() => save(swimmer)} />;
+  if (!isSaved(swimmer)) return <Button kind="quiet" label="Save" onPress={() => save(swimmer)} />;
   return (
     <>
       <IconButton

@@ -1,5 +1,5 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
-import { nameWords } from '@swimtrack/core/names';
+import { nameWords, startsWords } from '@swimtrack/core/names';
 import { router } from 'expo-router';
 import { ScrollView, View } from 'react-native';
 import { isPrivate, useSavedSwimmers } from '@/data/swimmers';
@@ -18,13 +18,9 @@ import type { Search } from './search';
 
 /** Saved swimmers are matched on the device too, so that a squad can be searched with no signal. */
 function savedMatches(saved: readonly Swimmer[], { q, team, lsc }: Search['typed']): Swimmer[] {
-  const startsWords = (typed: string, name: string) =>
-    nameWords(typed).every((start) => nameWords(name).some((word) => word.startsWith(start)));
+  const fits = (typed: string, name: string) => startsWords(nameWords(typed), nameWords(name));
   return saved.filter(
-    (swimmer) =>
-      startsWords(q, swimmer.name) &&
-      startsWords(team, swimmer.teamName ?? '') &&
-      (!lsc || lsc === swimmer.lsc),
+    (swimmer) => fits(q, swimmer.name) && fits(team, swimmer.teamName ?? '') && (!lsc || lsc === swimmer.lsc),
   );
 }
 

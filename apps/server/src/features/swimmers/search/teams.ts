@@ -1,18 +1,16 @@
 import { nameWords } from '@swimtrack/core/names';
+import { sql } from 'kysely';
 import type { Db } from '../../../db/tables.ts';
 
 /** The teams meant by an id, a code, or the starts of the words of a name. */
 export async function findTeamIds(db: Db, team: string): Promise<string[]> {
-  const named = await db.selectFrom('teams').select('id').where('id', '=', team).executeTakeFirst();
-  if (named) return [named.id];
-
-  const typed = nameWords(team);
-  const teams = await db.selectFrom('teams').select(['id', 'name', 'code']).execute();
-  return teams
-    .filter(({ name, code }) => {
-      if (code?.toUpperCase() === team.toUpperCase()) return true;
-      const words = nameWords(name);
-      return typed.length > 0 && typed.every((start) => words.some((word) => word.startsWith(start)));
-    })
-    .map(({ id }) => id);
+  const starts = nameWords(team).map((word) => sql`' ' || "nameKey" like ${`% ${word}%`}`);
+  const isNamed = starts.length > 0 ? sql.join(starts, sql` and `) : sql`false`;
+  const teams = await db
+    .selectFrom('teams')
+    .select('id')
+    .where(sql<boolean>`id = ${team} or upper(code) = ${team.toUpperCase()} or (${isNamed})`)
+    .execute();
+  const ids = teams.map(({ id }) => id);
+  return ids.includes(team) ? [team] : ids;
 }
