@@ -7,7 +7,7 @@ import { withinName } from './list-name.ts';
 import { selectListedSwims } from './listed-swims.ts';
 import { countAll, countFaster, isListed, type List } from './standing.ts';
 
-const PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
 const PLACES_ABOVE_SWIMMER = 3;
 
 /** A page starts at a time, less those on that time whom earlier pages held, so a deep page costs no more. */

@@ -12,14 +12,13 @@ function readSeasonLeaders(db: Db, teamId: string) {
     .select(({ fn }) => ['board', fn.min('timeCs').as('timeCs')])
     .where('teamId', '=', teamId)
     .groupBy('board');
+  // A cross join keeps SQLite from starting with every one of the team's bests.
   const leaders = db
     .selectFrom(fastest.as('fastest'))
-    .innerJoin('seasonBests as leader', (join) =>
-      join
-        .on('leader.teamId', '=', teamId)
-        .onRef('leader.board', '=', 'fastest.board')
-        .onRef('leader.timeCs', '=', 'fastest.timeCs'),
-    )
+    .crossJoin('seasonBests as leader')
+    .where('leader.teamId', '=', teamId)
+    .whereRef('leader.board', '=', 'fastest.board')
+    .whereRef('leader.timeCs', '=', 'fastest.timeCs')
     .selectAll('leader');
   return selectListedSwims(db, leaders)
     .select('best.board')
