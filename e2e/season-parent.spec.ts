@@ -42,6 +42,11 @@ test('a parent learns that an A time will not hold at a meet two weeks after the
   await page.getByRole('button', { name: 'Save meet' }).click();
   await expect(page.getByText('Entries must close by the first day')).toBeVisible();
   await shot(page, 'season-form');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page
+    .getByRole('dialog', { name: 'Discard changes?' })
+    .getByRole('button', { name: 'Cancel' })
+    .click();
   await page.getByLabel('Entry deadline').fill(inDays(daysToBirthday + 4));
   await page.getByRole('button', { name: 'Save meet' }).click();
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { girl, MOTIVATIONAL, publicationOf, swimOf, TODAY } from '../../test/standards.ts';
 import { COURSES } from '../event.ts';
 import { targetMeet } from './meet.ts';
-import { meetEvents, qualify } from './qualification.ts';
+import { qualifications, qualify } from './qualification.ts';
 import { reasonFor } from './reason.ts';
 
 const SIXTEEN = '2010-07-25';
@@ -142,9 +142,9 @@ test('a college B cut is not qualification', () => {
 test('distance events pair across courses, and a swimmer too old for a meet has none', () => {
   const meet = targetMeet(FUTURES, { courses: ['LCM', 'SCY'] }, TODAY);
   const swimmer = girl(SIXTEEN, swimOf('5:00.00', TODAY, { event: '500 FR' }));
-  expect(meetEvents(meet, swimmer)).toEqual(['100 FR', '400 FR']);
+  expect(qualifications(meet, swimmer).map(({ event }) => event)).toEqual(['100 FR', '400 FR']);
   expect(qualify(meet, swimmer, '400 FR')).toMatchObject({ status: 'qualified', cut: { event: '500 FR' } });
-  expect(meetEvents(meet, girl('2005-01-01'))).toEqual([]);
+  expect(qualifications(meet, girl('2005-01-01'))).toEqual([]);
 });
 
 test('qualified means exactly that a legal swim, in the window and an accepted course, meets the cut', async () => {

@@ -145,10 +145,6 @@ export const qualify = <S extends CutSwim>(
 ): Qualification<S> | null =>
   judgeEvent(meet, swimmer.swims, eventAtMeet(meet, event), prospectsOf(meet, swimmer));
 
-/** The individual events in which a meet has a cut for a swimmer, as its own course names them. */
-export const meetEvents = (meet: TargetMeet, swimmer: Pick<Competitor, 'sex' | 'birth'>): string[] =>
-  eventsIn(prospectsOf(meet, swimmer));
-
 /** Where a swimmer stands in every event of a meet, in programme order. */
 export function qualifications<S extends CutSwim>(
   meet: TargetMeet,

@@ -12,6 +12,7 @@ import { allOf } from '@/data/loadable';
 import { usePublication } from '@/data/standards';
 import { blankPlan, savePlan, useTargetMeets } from '@/data/target-meets';
 import { useToday } from '@/data/today';
+import { useDiscardGuard } from '@/shell/discard-guard';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { goBack, Screen } from '@/shell/screen';
@@ -59,9 +60,11 @@ function MeetDetailsForm({
         : [...courses.value, course],
     );
 
+  const markSaved = useDiscardGuard(formState.isDirty);
   const save = handleSubmit(async (details) => {
     const name = details.name ?? (publication.type === 'motivational' ? `${details.level} meet` : null);
     await savePlan({ ...details, name, id: plan.id });
+    markSaved();
     if (swimmerId) router.replace(targetMeetLink(swimmerId, plan.id));
     else goBack('/swimmers');
   });
