@@ -1,5 +1,5 @@
 import { ReadError } from './read-error.ts';
-import { decodeText } from './text.ts';
+import { peekText } from './text.ts';
 
 export type Content = 'zip' | 'hy3' | 'sdif' | 'xml' | 'json' | 'delimited';
 
@@ -24,7 +24,7 @@ const WRONG_FILES: [RegExp, string][] = [
 
 /** Tells a format by content, since extensions are often wrong or missing. */
 export function detectContent(bytes: Uint8Array): Content {
-  const head = decodeText(bytes.subarray(0, HEAD_BYTES), 'windows-1252').trimStart();
+  const head = peekText(bytes, HEAD_BYTES).trimStart();
   const content = SIGNATURES.find(([, signature]) => signature.test(head))?.[0] ?? 'delimited';
   if (content !== 'delimited' && content !== 'xml') return content;
   const wrong = WRONG_FILES.find(([signature]) => signature.test(head));

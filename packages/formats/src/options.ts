@@ -24,7 +24,7 @@ export interface ReferenceOptions {
   asOf?: string;
 }
 
-/** What the operator knows and a file may not say. Whatever a file does say wins. */
+/** What the operator knows and a file may not say. What a row itself says wins. */
 export interface ReadOptions extends ReferenceOptions {
   sex?: Sex;
   course?: Course;

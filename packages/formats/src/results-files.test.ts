@@ -108,6 +108,22 @@ describe('HY3', () => {
     await expect(readMeets(file)).rejects.toThrow(/^line \d+: the file is cut short/);
   });
 
+  test('believes an age beside a placeholder birth date, unless it follows from it', async () => {
+    const ageOf = async (age) =>
+      (await swimsIn(hy3File(soloMeet([swim('50 FR', 3000)], { birthDate: '1970-01-01', age }))))[0].entrant
+        .age;
+    expect([await ageOf(9), await ageOf(56)]).toEqual([9, null]);
+  });
+
+  test('minds a swimmer without a sex only when they have a swim', async () => {
+    const withSwims = (swims) =>
+      hy3File(meet([team([swimmer('Ada Weirside', swims, { sex: ' ' }), quartet[1]])]));
+    expect(await swimsIn(withSwims([]))).toHaveLength(1);
+    await expect(readMeets(withSwims([swim('50 FR', 3000)]))).rejects.toThrow(
+      'line 5: column 3: the sex is missing',
+    );
+  });
+
   test('scales a split counter that counts half lengths', async () => {
     const file = toBytes([
       ...hy3Lines(soloMeet([swim('100 FR', 6000)])),
@@ -162,6 +178,9 @@ describe('Lenex', () => {
   test('obeys the declared encoding', async () => {
     const [first] = await swimsIn(Buffer.from(xml.replace('UTF-8', 'ISO-8859-1'), 'latin1'));
     expect(first.swimmer).toBe('Zoë Marsh');
+    await expect(readMeets(Buffer.from(xml, 'latin1'))).rejects.toThrow(
+      /^line \d+: a letter is not in the encoding utf-8/,
+    );
   });
 
   test('never expands an entity', async () => {

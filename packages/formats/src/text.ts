@@ -1,21 +1,41 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
 import { LIMITS, pastLimit } from './limits.ts';
 import { quoted, ReadError } from './read-error.ts';
 
-function withEncoding<Result>(encoding: string, decode: () => Result): Result {
+/** Enough of a decoding to find ASCII marks at the start of a file. */
+export const peekText = (bytes: Uint8Array, length: number): string =>
+  legacyHookDecode(bytes.subarray(0, length), 'windows-1252');
+
+/** A byte-order mark wins over `encoding`. */
+export function decoderFor(head: Uint8Array, encoding: string) {
   try {
-    return decode();
+    return new TextDecoder(getBOMEncoding(head) ?? encoding, { fatal: true });
   } catch {
     throw new ReadError(`the text encoding ${quoted(encoding)} is not supported. Save the file as UTF-8`);
   }
 }
 
-/** Decodes as a browser does: a byte-order mark wins over `encoding`. */
-export const decodeText = (bytes: Uint8Array, encoding: string): string =>
-  withEncoding(encoding, () => legacyHookDecode(bytes, encoding));
+const placeOf = (mark: string, text: string, firstLine: number) =>
+  `line ${firstLine + countOf('\n', text.slice(0, text.indexOf(mark)))}`;
 
-export const streamDecoder = (head: Uint8Array, encoding: string) =>
-  withEncoding(encoding, () => new TextDecoder(getBOMEncoding(head) ?? encoding));
+/** The fault of bytes that a decoder refused. Reading on would store garbled names. */
+export const wrongEncoding = (bytes: Uint8Array, encoding: string, firstLine = 1): ReadError =>
+  new ReadError(
+    `a letter is not in the encoding ${encoding}. Save the file as UTF-8, or name its encoding, such as --encoding windows-1252`,
+    placeOf('\uFFFD', legacyHookDecode(bytes, encoding), firstLine),
+  );
+
+export function decodeText(bytes: Uint8Array, encoding: string): string {
+  const decoder = decoderFor(bytes, encoding);
+  let text;
+  try {
+    text = decoder.decode(bytes);
+  } catch {
+    throw wrongEncoding(bytes, decoder.encoding);
+  }
+  if (!text.includes('\0')) return text;
+  throw new ReadError('the text holds a NUL character, so the file is damaged', placeOf('\0', text, 1));
+}
 
 /** Stops counting once past the limit on marks. */
 export function countOf(mark: string, text: string): number {
@@ -29,17 +49,4 @@ export function checkMarks(text: string, marks: string): void {
   if (text.length <= LIMITS.marks) return;
   const count = [...marks].reduce((sum, mark) => sum + countOf(mark, text), 0);
   if (count > LIMITS.marks) throw pastLimit('the number of separators and line ends', LIMITS.marks);
-}
-
-/** Refuses text that was decoded wrongly, which would otherwise store garbled names. */
-export function checkDecoded(text: string, firstLine = 1): string {
-  const place = (index: number) => `line ${firstLine + countOf('\n', text.slice(0, index))}`;
-  const nul = text.indexOf('\0');
-  if (nul >= 0) throw new ReadError('the text holds a NUL character, so the file is damaged', place(nul));
-  const garbled = text.indexOf('\uFFFD');
-  if (garbled < 0) return text;
-  throw new ReadError(
-    'a letter is in another encoding than expected. Save the file as UTF-8, or name its encoding, such as --encoding windows-1252',
-    place(garbled),
-  );
 }

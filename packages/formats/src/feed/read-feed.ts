@@ -1,7 +1,7 @@
 import type { Batch } from '../batch.ts';
 import type { ReadOptions } from '../options.ts';
 import { ReadError } from '../read-error.ts';
-import { checkDecoded, streamDecoder } from '../text.ts';
+import { decoderFor, wrongEncoding } from '../text.ts';
 import { checkFeed } from './check-feed.ts';
 import { parseJson, placeOfPath } from './parse-json.ts';
 import { ObjectSplitter, type JsonText } from './split-objects.ts';
@@ -12,16 +12,21 @@ export async function* readFeed(
   head: Uint8Array,
   options: ReadOptions,
 ): AsyncGenerator<Batch> {
-  const decoder = streamDecoder(head, options.encoding ?? 'utf-8');
+  const decoder = decoderFor(head, options.encoding ?? 'utf-8');
   const splitter = new ObjectSplitter();
   for await (const chunk of chunks) {
-    for (const json of splitter.push(decoder.decode(chunk, { stream: true }))) yield await toBatch(json);
+    let text;
+    try {
+      text = decoder.decode(chunk, { stream: true });
+    } catch {
+      throw wrongEncoding(chunk, decoder.encoding, splitter.line);
+    }
+    for (const json of splitter.push(text)) yield await toBatch(json);
   }
   for (const json of splitter.end()) yield await toBatch(json);
 }
 
 async function toBatch(json: JsonText): Promise<Batch> {
-  checkDecoded(json.text, json.line);
   const checked = checkFeed(Object(await parseJson(json)));
   if ('feed' in checked) return { kind: 'feed', feed: checked.feed, line: json.line };
   const place = checked.path.length > 0 ? await placeOfPath(json, checked.path) : `line ${json.line}`;

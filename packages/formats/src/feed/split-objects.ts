@@ -22,8 +22,9 @@ const CLOSE_BRACKET = 93;
  * alike. The limits are applied here, before anything is parsed.
  */
 export class ObjectSplitter {
+  /** The line that has been reached. */
+  line = 1;
   private held = '';
-  private line = 1;
   private startLine = 1;
   private depth = 0;
   private values = 0;

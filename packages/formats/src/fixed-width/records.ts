@@ -1,7 +1,7 @@
 import { LIMITS, pastLimit } from '../limits.ts';
 import { calendarDate, swimDateFault } from '../meet/dates.ts';
 import { quoted, ReadError } from '../read-error.ts';
-import { checkDecoded, decodeText } from '../text.ts';
+import { decodeText } from '../text.ts';
 
 const SPACE = 32;
 const ZERO = 48;
@@ -29,7 +29,7 @@ export class Records {
     // Old programs pad the end of a file with NUL or Ctrl-Z.
     const length =
       bytes[0] === 0xff ? bytes.length : bytes.findLastIndex((byte) => byte !== 0 && byte !== 26) + 1;
-    this.source = checkDecoded(decodeText(bytes.subarray(0, length), encoding));
+    this.source = decodeText(bytes.subarray(0, length), encoding);
     this.width = width;
     this.lineEnd = this.source.includes('\n') ? '\n' : '\r';
   }

@@ -2,10 +2,11 @@ import type { Entrant } from '../batch.ts';
 import { ageAt, sexAt } from '../fixed-width/fields.ts';
 import type { OpenMeet } from '../fixed-width/open-meet.ts';
 import type { Records } from '../fixed-width/records.ts';
-import { birthOf } from '../meet/dates.ts';
+import { birthOf, statedAge } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
 import { initialOf } from '../meet/names.ts';
 import type { Affiliation } from '../meet/team.ts';
+import type { ReadError } from '../read-error.ts';
 
 /** From the A1 line, whose time is like " 6:15 PM". */
 export function readWrittenAt(records: Records): string | null {
@@ -35,14 +36,19 @@ export function readMeet(records: Records, writtenAt: string | null): OpenMeet {
   };
 }
 
-/** From a D1 line. */
-export function readEntrant(records: Records, { team, lsc }: Affiliation, meetDate: string): Entrant {
+/** From a D1 line. A fault is returned, since it matters only if a swim turns out to be this swimmer's. */
+export function readEntrant(
+  records: Records,
+  { team, lsc }: Affiliation,
+  meetDate: string,
+): Entrant | ReadError {
   const sex = sexAt(records, 3);
   const familyName = records.text(9, 28);
   const givenName = records.text(29, 48);
-  if (!sex) throw records.unreadable('sex', 3);
-  if (!familyName && !givenName) throw records.unreadable('name', 9, 48);
-  const { birthDate, birthYear } = birthOf(records.date(89), meetDate);
+  if (!sex) return records.unreadable('sex', 3);
+  if (!familyName && !givenName) return records.unreadable('name', 9, 48);
+  const written = records.date(89);
+  const { birthDate, birthYear } = birthOf(written, meetDate);
   return {
     givenName,
     familyName,
@@ -51,8 +57,7 @@ export function readEntrant(records: Records, { team, lsc }: Affiliation, meetDa
     sex,
     birthDate,
     birthYear,
-    // Without a birth date to show for it, an age that follows from a placeholder would pass as real.
-    age: birthDate || !records.date(89) ? ageAt(records, 97, 99) : null,
+    age: statedAge(ageAt(records, 97, 99), written, meetDate),
     memberId: memberIdOf(records.text(70, 83)),
     team,
     lsc,

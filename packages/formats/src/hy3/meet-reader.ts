@@ -9,6 +9,7 @@ import { soundSplits } from '../meet/splits.ts';
 import { affiliationOf, NO_TEAM } from '../meet/team.ts';
 import { admitSwim } from '../meet/times.ts';
 import type { ReadContext } from '../read-context.ts';
+import { ReadError } from '../read-error.ts';
 import { readEntrant } from './header.ts';
 import { readEntry, readOutcome, type Entry } from './race.ts';
 import { readSplits, scaleSplits } from './splits.ts';
@@ -21,7 +22,7 @@ export class MeetReader {
   private readonly records: Records;
   private readonly meet: OpenMeet;
   private readonly context: ReadContext;
-  private readonly athletes = new Map<number, Entrant>();
+  private readonly athletes = new Map<number, Entrant | ReadError>();
   /** Legs are athlete numbers until the end, since a relay can name a swimmer who is listed later. */
   private readonly relays: { relay: Relay; legs: number[] }[] = [];
   private readonly splitSwims: { swim: EntrantSwim; distance: number; splits: Split[] }[] = [];
@@ -57,7 +58,7 @@ export class MeetReader {
       case 'D1': {
         const entrant = readEntrant(records, this.affiliation, meet.startDate);
         this.athletes.set(records.integer(4, 8), entrant);
-        meet.entrants.push(entrant);
+        if (!(entrant instanceof ReadError)) meet.entrants.push(entrant);
         this.entry = undefined;
         return;
       }
@@ -84,7 +85,11 @@ export class MeetReader {
     for (const { relay, legs } of this.relays) {
       relay.splits = scaleSplits(relay.splits, relay.legDistance * relay.legCount, relay.timeCs);
       const swimmers = Array.from(legs, (athlete) => this.athletes.get(athlete));
-      addLeadOff(relay, swimmers, this.context);
+      addLeadOff(
+        relay,
+        swimmers.map((each) => (each instanceof ReadError ? undefined : each)),
+        this.context,
+      );
     }
     return closeMeet(this.meet);
   }
@@ -103,8 +108,11 @@ export class MeetReader {
       this.relayEvent = { legCount: records.integer(85, 85) || 4, isMixedEvent };
       return;
     }
-    this.entrant = this.athletes.get(records.integer(4, 8));
-    if (!this.entrant) throw records.fault('the entry is for a swimmer who has no D1 line above it');
+    const entrant =
+      this.athletes.get(records.integer(4, 8)) ??
+      records.fault('the entry is for a swimmer who has no D1 line above it');
+    if (entrant instanceof ReadError) throw entrant;
+    this.entrant = entrant;
   }
 
   private readResult(): void {

@@ -1,6 +1,6 @@
 import type { MeetResults } from '../batch.ts';
 import { Records } from '../fixed-width/records.ts';
-import { entriesNote } from '../meet/notes.ts';
+import { ENTRIES_NOTE } from '../meet/notes.ts';
 import type { ReadContext } from '../read-context.ts';
 import { readMeet, readWrittenAt } from './header.ts';
 import { MeetReader } from './meet-reader.ts';
@@ -15,28 +15,33 @@ export function readHy3(bytes: Uint8Array, context: ReadContext): MeetResults[] 
   const readers: MeetReader[] = [];
   let reader: MeetReader | undefined;
   let writtenAt: string | null = null;
-  let fileType = '';
+  let isEntries = false;
   let hasFullLines = false;
   while (records.next()) {
     context.countItem();
     if (records.isCutShort && hasFullLines)
       throw records.fault('the file is cut short in the middle of a line');
     if (records.type === 'A1') {
-      fileType = records.text(3, 4);
+      const fileType = records.text(3, 4);
       writtenAt = readWrittenAt(records);
       hasFullLines = records.char(WIDTH) !== ' ';
-      if (fileType !== ENTRIES_TYPE && !RESULTS_TYPES.includes(fileType)) {
+      const isResults = RESULTS_TYPES.includes(fileType) || /result/i.test(records.text(5, 29));
+      isEntries = fileType === ENTRIES_TYPE || (!isResults && /entries/i.test(records.text(5, 29)));
+      if (!isResults && !isEntries) {
         throw records.fault('this HY3 file is a roster or another export, not meet results');
       }
-    } else if (fileType === ENTRIES_TYPE) {
-      if (records.type === 'B1') context.note(entriesNote(records.text(3, 47)));
-    } else if (records.type === 'B1') {
+    } else if (isEntries) continue;
+    else if (records.type === 'B1') {
       readers.push((reader = new MeetReader(records, readMeet(records, writtenAt), context)));
     } else if (reader) reader.readLine();
     else if (/^[C-G]/.test(records.type)) throw records.fault('the meet (a B1 line) is missing');
   }
-  if (reader ? !reader.canEndHere() : context.notes.length === 0) {
+  if (reader ? !reader.canEndHere() : !isEntries) {
     throw records.fault('the file is cut short: more results should follow this line');
   }
+  if (reader && records.type === 'D1') {
+    context.note('The file ends at a swimmer with no results, so it may be cut short.');
+  }
+  if (isEntries) context.note(ENTRIES_NOTE);
   return readers.map((each) => each.finish());
 }

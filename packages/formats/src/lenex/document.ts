@@ -1,7 +1,7 @@
 import type { ReadContext } from '../read-context.ts';
 import { walkXml, type Attributes } from '../xml.ts';
 import { ReadError } from '../read-error.ts';
-import { checkDecoded, decodeText } from '../text.ts';
+import { decodeText, peekText } from '../text.ts';
 
 /** An element that matters to results. Containers such as RESULTS are left out of the tree. */
 export interface Element {
@@ -18,7 +18,8 @@ const KEPT = new Set([
 // These repeat elements of the same names, which are not results.
 const IGNORED = new Set(['ENTRIES', 'RECORDLISTS', 'TIMESTANDARDLISTS']);
 
-const DECLARED_ENCODING = /^\s*<\?xml[^>]*?encoding\s*=\s*["']([\w.:-]+)/;
+// Real UTF-16 is known by its byte-order mark, and .NET programs declare it over UTF-8.
+const DECLARED_ENCODING = /^\s*<\?xml[^>]*?encoding\s*=\s*["'](?!utf-16)([\w.:-]+)/i;
 
 export const childrenOf = (element: Element, name: string): Element[] =>
   element.children.filter((child) => child.name === name);
@@ -35,8 +36,8 @@ function slim(name: string, attributes: Attributes): Attributes {
 
 /** Parses XML into its LENEX element. */
 export function parseDocument(bytes: Uint8Array, context: ReadContext): Element {
-  const declared = DECLARED_ENCODING.exec(decodeText(bytes.subarray(0, 200), 'windows-1252'))?.[1];
-  const text = checkDecoded(decodeText(bytes, context.options.encoding ?? declared ?? 'utf-8'));
+  const declared = DECLARED_ENCODING.exec(peekText(bytes, 200))?.[1];
+  const text = decodeText(bytes, context.options.encoding ?? declared ?? 'utf-8');
   const document: Element = { name: '', attributes: {}, children: [], line: 0 };
   const parents: (Element | null)[] = [];
   let parent: Element | null = document;

@@ -1,7 +1,7 @@
 import type { Entrant, MeetResults } from '../batch.ts';
 import { birthOf } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
-import { entriesNote } from '../meet/notes.ts';
+import { ENTRIES_NOTE } from '../meet/notes.ts';
 import { affiliationOf, NO_TEAM, type Affiliation } from '../meet/team.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
@@ -29,7 +29,7 @@ const hasResult = (element: Element): boolean =>
 function readMeet(meet: Element, writtenAt: string | null, context: ReadContext): MeetResults | null {
   const name = textOf(meet, 'name');
   if (!hasResult(meet)) {
-    context.note(entriesNote(name));
+    context.note(ENTRIES_NOTE);
     return null;
   }
   const dates = childrenOf(meet, 'SESSION').map(sessionDate).sort();
@@ -43,6 +43,7 @@ function readMeet(meet: Element, writtenAt: string | null, context: ReadContext)
     const affiliation = readClub(club);
     for (const athlete of childrenOf(club, 'ATHLETE')) {
       const entrant = readEntrant(athlete, affiliation, startDate);
+      if (!entrant) continue;
       entrants.push(entrant);
       athletes.set(textOf(athlete, 'athleteid'), entrant);
       for (const result of childrenOf(athlete, 'RESULT'))
@@ -82,12 +83,14 @@ function readClub(club: Element): Affiliation {
   return affiliationOf(textOf(club, 'code'), textOf(club, 'name'), lsc);
 }
 
-function readEntrant(athlete: Element, { team, lsc }: Affiliation, meetDate: string): Entrant {
+function readEntrant(athlete: Element, { team, lsc }: Affiliation, meetDate: string): Entrant | null {
   const sex = textOf(athlete, 'gender');
   const givenName = textOf(athlete, 'firstname');
   const familyName = `${textOf(athlete, 'nameprefix')} ${textOf(athlete, 'lastname')}`.trim();
-  if (sex !== 'F' && sex !== 'M') throw faultAt(athlete, 'the gender is not F or M');
-  if (!givenName && !familyName) throw faultAt(athlete, 'the athlete has no name');
+  if ((sex !== 'F' && sex !== 'M') || !(givenName || familyName)) {
+    if (hasResult(athlete)) throw faultAt(athlete, 'the athlete needs a name, and a gender of F or M');
+    return null;
+  }
   const { birthDate, birthYear } = birthOf(parseDate(textOf(athlete, 'birthdate')), meetDate);
   return {
     givenName,

@@ -1,3 +1,4 @@
+import { ageOn } from '@swimtrack/core/age';
 import { addYears, dateOf, isCalendarDate, yearOf } from '@swimtrack/core/calendar';
 
 const FIRST_YEAR = 1900;
@@ -31,4 +32,14 @@ export function birthOf(date: string | null, meetDate: string) {
   const isReal =
     date !== null && date !== PLACEHOLDER_BIRTH_DATE && isPossibleBirthYear(yearOf(date), meetDate);
   return isReal ? { birthDate: date, birthYear: yearOf(date) } : { birthDate: null, birthYear: null };
+}
+
+/** An age typed beside a placeholder birth date is real. One that a program worked out from it is not. */
+export function statedAge(
+  age: number | null,
+  writtenBirthDate: string | null,
+  meetDate: string,
+): number | null {
+  if (age === null || writtenBirthDate === null || birthOf(writtenBirthDate, meetDate).birthDate) return age;
+  return Math.abs(age - ageOn(writtenBirthDate, meetDate)) <= 1 ? null : age;
 }

@@ -1,6 +1,6 @@
 import type { MeetResults } from '../batch.ts';
 import { Records } from '../fixed-width/records.ts';
-import { entriesNote } from '../meet/notes.ts';
+import { ENTRIES_NOTE } from '../meet/notes.ts';
 import type { ReadContext } from '../read-context.ts';
 import { readMeet } from './header.ts';
 import { MeetReader } from './meet-reader.ts';
@@ -29,14 +29,13 @@ export function readSdif(bytes: Uint8Array, context: ReadContext): MeetResults[]
       if (!isEntries && fileType !== RESULTS_TYPE) {
         throw records.fault('this SDIF file is a roster or another export, not meet results');
       }
-    } else if (isEntries) {
-      if (records.type === 'B1') context.note(entriesNote(records.text(12, 41)));
-    } else if (records.type === 'B1') {
+    } else if (isEntries) continue;
+    else if (records.type === 'B1') {
       readers.push((reader = new MeetReader(records, readMeet(records, writtenAt), context)));
     } else if (reader) reader.readLine();
     else if (/^[C-GZ]/.test(records.type)) throw records.fault('the meet (a B1 line) is missing');
   }
   if (!hasEnded) throw records.fault('the file is cut short: its closing Z0 line is missing');
-  if (isEntries && context.notes.length === 0) context.note(entriesNote(''));
+  if (isEntries) context.note(ENTRIES_NOTE);
   return readers.map((each) => each.finish());
 }

@@ -2,7 +2,7 @@ import type { Entrant } from '../batch.ts';
 import { ageAt, sexAt } from '../fixed-width/fields.ts';
 import type { OpenMeet } from '../fixed-width/open-meet.ts';
 import type { Records } from '../fixed-width/records.ts';
-import { birthOf } from '../meet/dates.ts';
+import { birthOf, statedAge } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
 import { parseFamilyFirst } from '../meet/names.ts';
 import type { Affiliation } from '../meet/team.ts';
@@ -50,9 +50,9 @@ export class Roster {
       sex,
       birthDate,
       birthYear,
-      age: birthDate || !written ? ageAt(records, at.birth + 8, at.birth + 9) : null,
+      age: statedAge(ageAt(records, at.birth + 8, at.birth + 9), written, this.meet.startDate),
       memberId: memberIdOf(records.text(at.name + 28, at.name + 39)),
-      team: this.affiliation.team,
+      team: at === D0_SWIMMER && records.char(52) === 'U' ? null : this.affiliation.team,
       lsc: this.affiliation.lsc,
       swims: [],
     };

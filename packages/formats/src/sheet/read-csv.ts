@@ -3,7 +3,7 @@ import type { Batch } from '../batch.ts';
 import { LIMITS, pastLimit } from '../limits.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { checkDecoded, checkMarks, countOf, decodeText } from '../text.ts';
+import { checkMarks, countOf, decodeText } from '../text.ts';
 import { addRow, type Grid } from './grid.ts';
 import { readGrids } from './read-grids.ts';
 
@@ -41,7 +41,7 @@ function checkLastLine(widths: number[], place: string): void {
 export function readCsv(bytes: Uint8Array, context: ReadContext): Batch[] {
   const decoded = decodeText(bytes, context.options.encoding ?? 'utf-8');
   checkMarks(decoded, `\r\n${SEPARATORS.join('')}`);
-  const lines = checkDecoded(decoded.replace(/\r{1,2}\n|\r/g, '\n')).replace(FORMULA_WRAP, '');
+  const lines = decoded.replace(/\r{1,2}\n|\r/g, '\n').replace(FORMULA_WRAP, '');
   const delimiter = separatorOf(lines);
   // A space after the separator would keep a quoted cell from being read as one.
   return readGrids([parseGrid(lines.replaceAll(`${delimiter} "`, `${delimiter}"`), delimiter)], context);

@@ -14,8 +14,10 @@ const POOL_LENGTHS: [Course, RegExp][] = [
 
 /** The cell that names a row's event, put together where distance and stroke have a column each. */
 export function eventCell(table: TimesTable, row: Row): Cell {
-  if (!table.has('distance') || !table.has('stroke')) return table.cell(row, 'event');
-  return { text: `${table.text(row, 'distance')} ${table.text(row, 'stroke')}`.trim(), place: row.place };
+  const event = table.cell(row, 'event');
+  if (!table.has('distance') || /\d.*[a-z]{2}/i.test(event.text)) return event;
+  const stroke = table.text(row, 'stroke') || event.text;
+  return { text: `${table.text(row, 'distance')} ${stroke}`.trim(), place: row.place };
 }
 
 /** Why an event is not an individual swim, if it plainly is not. */

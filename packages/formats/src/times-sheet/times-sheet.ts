@@ -25,12 +25,14 @@ export const timesSheet: SheetKind<Field> = {
   needs: 'times need an Event and a Time column, or a column for each event (a roster holds no times)',
   columns: COLUMNS,
   recognises: (table) => slotsOf(table).length > 0,
-  read: (tables, context) =>
-    tables.flatMap((table) => {
+  read(tables, context) {
+    const swims = tables.flatMap((table) => {
       const slots = slotsOf(table);
       noteUnreadTimes(table, slots, context);
       const reader = new RowReader(table, slots, context);
       for (const row of table.rows) reader.read(row);
-      return groupMeets(reader.swims).map((meet) => ({ kind: 'meet', meet }));
-    }),
+      return reader.swims;
+    });
+    return groupMeets(swims).map((meet) => ({ kind: 'meet', meet }));
+  },
 };
