@@ -7,8 +7,8 @@ import { seasonOf } from './season.ts';
 
 const dayFrom = (start, days) => fc.nat(days).map((offset) => addDays(start, offset));
 
-test('ages seen at meets never rule out the true birthday, and agree with every meet', () => {
-  fc.assert(
+test('ages seen at meets never rule out the true birthday, and agree with every meet', async () => {
+  await fc.assert(
     fc.property(dayFrom('2008-01-01', 3000), fc.array(dayFrom('2020-01-01', 2500)), (born, meets) => {
       const sightings = meets.map((date) => ({ date, age: ageOn(born, date) }));
       const window = birthWindow({ birthYear: yearOf(born), sightings });

@@ -22,11 +22,11 @@ test('each swim is set against the best before it: prelims before finals, and ne
   ]);
 });
 
-test('the last best of a progression is the personal best', () => {
+test('the last best of a progression is the personal best', async () => {
   const anySwim = fc
     .tuple(fc.integer({ min: 10, max: 20 }), fc.integer({ min: 6000, max: 6010 }), fc.boolean())
     .map(([day, timeCs, dq]) => swim(`2026-11-${day}`, timeCs, { dq }));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(anySwim), (swims) => {
       expect(progressionOf(swims).findLast((step) => step.wasBest)?.swim).toEqual(personalBests(swims)[0]);
     }),

@@ -11,8 +11,8 @@ const anySwim = fc.record({
   dq: fc.boolean(),
 });
 
-test('a best is the fastest swim of its event and course that was not disqualified', () => {
-  fc.assert(
+test('a best is the fastest swim of its event and course that was not disqualified', async () => {
+  await fc.assert(
     fc.property(fc.array(anySwim), (swims) => {
       const legal = swims.filter((swim) => !swim.dq);
       const bests = personalBests(swims);

@@ -4,8 +4,8 @@ import { formatGap, formatTime, MAX_TIME_CS, parseTime, parseTypedTime } from '.
 
 const anyTime = fc.integer({ min: 1, max: MAX_TIME_CS });
 
-test('a formatted time reads back as itself, with or without punctuation', () => {
-  fc.assert(
+test('a formatted time reads back as itself, with or without punctuation', async () => {
+  await fc.assert(
     fc.property(anyTime, (timeCs) => {
       expect(parseTime(formatTime(timeCs))).toBe(timeCs);
       expect(parseTypedTime(formatTime(timeCs).replace(/\D/g, ''))).toBe(timeCs);

@@ -12,11 +12,11 @@ const swim = (timeCs, date, more = {}) => ({ ...race, timeCs, date, dq: false, s
 const start = swim(7000, '2026-10-01');
 const goal = { ...race, ...baselineFor(race, [start], '2027-01-06'), targetCs: 6800, archived: false };
 
-test('progress follows the fastest standing swim since the baseline', () => {
+test('progress follows the fastest standing swim since the baseline', async () => {
   const anySwim = fc
     .tuple(fc.integer({ min: 6700, max: 7100 }), fc.integer({ min: -30, max: 90 }), fc.boolean())
     .map(([timeCs, day, dq]) => swim(timeCs, addDays(start.date, day), { dq }));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(anySwim), (swims) => {
       const counted = swims.filter(({ dq, date }) => !dq && date >= start.date);
       const fastest = Math.min(7000, ...counted.map(({ timeCs }) => timeCs));
@@ -62,8 +62,8 @@ const tables = pointsTables();
 const period = { season: '2026-2027', course: 'SCY', age: 12 };
 const TIMES = { '500 FR': 40000, '100 BK': 7600, '100 BR': 8800, '100 FL': 7900, '200 IM': 16500 };
 
-test('needed IMX times reach the target with an even share of points, and none could be slower', () => {
-  fc.assert(
+test('needed IMX times reach the target with an even share of points, and none could be slower', async () => {
+  await fc.assert(
     fc.property(fc.subarray(Object.keys(TIMES)), fc.integer({ min: 10, max: 900 }), (swum, gain) => {
       const score = imxScoreOfPlan(
         tables,

@@ -95,7 +95,7 @@ test.each([
   expect(read(text)).toEqual([expect.stringContaining(cause)]);
 });
 
-test('any swim that the app shows reads back the same', () => {
+test('any swim that the app shows reads back the same', async () => {
   const swim = fc
     .constantFrom(...COURSES)
     .chain((course) =>
@@ -106,7 +106,7 @@ test('any swim that the app shows reads back the same', () => {
       }),
     )
     .map(({ pace, ...race }) => ({ ...race, timeCs: Math.round(pace * distanceOf(race.event)) }));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(swim), fc.constantFrom(' ', '\t', ',', ' | ', '\n'), (swims, gap) => {
       const lines = swims.map(({ event, course, timeCs }) =>
         [eventName(event), course, formatTime(timeCs)].join(gap),
