@@ -10,8 +10,8 @@ export const USER = { id: 'user-1', email: 'pat@example.com' };
 afterEach(() => queryClient.clear());
 
 /** Launches the whole app at a link on 6 January 2027. A second call in a test is a relaunch. */
-export async function renderApp(url, { signedIn = true, premium = false } = {}) {
-  jest.useFakeTimers({ now: new Date('2027-01-06T12:00:00') });
+export async function renderApp(url, { signedIn = true, premium = false, now = '2027-01-06T12:00:00' } = {}) {
+  jest.useFakeTimers({ now: new Date(now) });
   if (premium)
     mockApi('get', '/users/me/plan', { plan: 'premium', premiumExpires: '2028-01-06T12:00:00.000Z' });
   queryClient.clear();

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { queryClient } from '@/data/cache';
 import { useStoredGoals } from '@/data/goals';
-import { useSavedProfiles } from '@/data/swimmers';
+import { useSwimmersOffline } from '@/data/swimmers';
 import { useSync } from '@/data/sync';
 import { useStandardsOffline } from '@/data/target-meets';
 import { usePurchaseSync } from '@/features/account/purchases';
@@ -18,7 +18,7 @@ import { Toasts } from '@/ui/toast';
 function OfflineCopy() {
   useSync();
   usePurchaseSync();
-  useSavedProfiles();
+  useSwimmersOffline();
   useStoredGoals();
   useStandardsOffline();
   useImportedPointsRows();

@@ -6,7 +6,8 @@ import { getSwimmer, listSwims, type Swim, type Swimmer } from '@swimtrack/api/s
 import type { BirthWindow } from '@swimtrack/core/age';
 import { replaceEqualDeep, useQueries } from '@tanstack/react-query';
 import { useAtom } from 'jotai';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
+import { forgetStoredAnswers, queryClient } from './cache';
 import { useCollection } from './collection';
 import { withData, type Loadable } from './loadable';
 import { preferenceAtom } from './preference';
@@ -96,6 +97,17 @@ export function useSavedProfiles(): Loadable<SwimmerProfile[]> {
   const saved = useSavedSwimmers();
   const profiles = useProfiles(saved.data);
   return withData([saved, profiles], profiles.data);
+}
+
+/** Keeps every saved swimmer's swims on the device, and clears out those of swimmers only looked at before. */
+export function useSwimmersOffline(): void {
+  const userId = useUser()?.id;
+  const isLoaded = useSavedProfiles().data !== undefined;
+  useEffect(() => {
+    if (!userId || !isLoaded) return;
+    const isUnused = (path: string) => path.startsWith('/swims/') && !queryClient.getQueryState(keyOf(userId, path));
+    void forgetStoredAnswers(userId, isUnused);
+  }, [userId, isLoaded]);
 }
 
 /** Any swimmer, saved or not. It stays loading while there is no id. */

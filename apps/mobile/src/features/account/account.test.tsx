@@ -1,0 +1,131 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as iap from 'expo-iap';
+import { Platform } from 'react-native';
+import { deviceItems, keychain } from '../../../test/device';
+import { mockApi, network, refusal } from '../../../test/mock-api';
+import { renderApp, USER } from '../../../test/render-app';
+import { store, SUBSCRIPTION } from '../../../test/store';
+
+jest.mock('expo-iap', () => jest.requireActual('../../../test/store').mockIap);
+
+const STORE_NAME = Platform.OS === 'ios' ? 'apple' : 'google';
+const PREMIUM = { plan: 'premium', premiumExpires: '2028-01-06T12:00:00.000Z' };
+const OFFER = {
+  ...{ apple: [SUBSCRIPTION], google: [SUBSCRIPTION], local: false },
+  ...{ termsUrl: 'https://swim.example/terms', privacyUrl: 'https://swim.example/privacy' },
+};
+const PURCHASE = { productId: SUBSCRIPTION, purchaseState: 'purchased', purchaseToken: 'signed' };
+const SUBSCRIBE = 'Subscribe for 24,99 € per year';
+
+const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+const shown = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const receipts = jest.fn();
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  store.owned = [];
+  mockApi('get', '/purchases/offer', OFFER);
+  mockApi('post', '/users/me/plan', async ({ request }) => {
+    receipts(await request.json());
+    return PREMIUM;
+  });
+});
+
+test('signing in says when the server is out of reach, and then keeps the token in the keychain alone', async () => {
+  mockApi('post', '/auth/signin', { token: 'secret-token', user: USER });
+  network.isUp = false;
+  await renderApp('/sign-in', { signedIn: false });
+  await fireEvent.changeText(screen.getByLabelText('Email'), USER.email);
+  await fireEvent.changeText(screen.getByLabelText('Password'), 'lane-four-finals');
+  await press('Sign in');
+  await shown("Can't sign in, try again");
+
+  network.isUp = true;
+  await press('Sign in');
+  expect(await screen.findByRole('heading', { name: 'Swimmers' })).toBeOnTheScreen();
+  expect([...keychain.values()]).toEqual(['secret-token']);
+  expect([...deviceItems.values()].join()).not.toContain('secret-token');
+});
+
+test('a cancelled, failed or pending purchase grants nothing, and an approval that comes later does', async () => {
+  await renderApp('/account');
+  await press('Upgrade');
+  await shown(/renews at the same price until you cancel/);
+  await shown('Terms of use');
+
+  iap.requestPurchase.mockImplementationOnce(async () => store.fail({ code: 'user-cancelled' }));
+  await press(SUBSCRIBE);
+  await waitFor(() => expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeEnabled());
+  expect(screen.queryByRole('alert')).toBeNull();
+  expect(iap.requestPurchase.mock.calls[0][0].request[STORE_NAME]).toEqual(
+    {
+      apple: { sku: SUBSCRIPTION, appAccountToken: USER.id },
+      google: {
+        skus: [SUBSCRIPTION],
+        subscriptionOffers: [{ sku: SUBSCRIPTION, offerToken: 'base' }],
+        obfuscatedAccountId: USER.id,
+      },
+    }[STORE_NAME],
+  );
+
+  iap.requestPurchase.mockRejectedValueOnce({ code: 'network-error', message: 'The store is not answering' });
+  await press(SUBSCRIBE);
+  await shown('The store is not answering');
+
+  iap.requestPurchase.mockImplementationOnce(async () =>
+    STORE_NAME === 'apple'
+      ? store.fail({ code: 'deferred-payment' })
+      : store.report({ ...PURCHASE, purchaseState: 'pending' }),
+  );
+  await press(SUBSCRIBE);
+  await shown(/waiting for approval or payment/);
+  expect(receipts).not.toHaveBeenCalled();
+
+  await press('Close');
+  await act(async () => store.report(PURCHASE));
+  await shown('Active until Jan 6, 2028');
+  expect(receipts.mock.calls).toEqual([[{ store: STORE_NAME, token: 'signed' }]]);
+});
+
+test('a purchase is finished only once the server has it, which the next launch sees to', async () => {
+  await renderApp('/account');
+  await press('Upgrade');
+  iap.requestPurchase.mockImplementationOnce(async () => {
+    network.isUp = false;
+    store.owned = [PURCHASE];
+    store.report(PURCHASE);
+  });
+  await press(SUBSCRIBE);
+  await shown(/Your purchase is safe with the store/);
+  expect(iap.finishTransaction).not.toHaveBeenCalled();
+
+  await screen.unmount();
+  network.isUp = true;
+  await renderApp('/account');
+  await waitFor(() => expect(iap.finishTransaction).toHaveBeenCalledWith({ purchase: PURCHASE }));
+  await shown('Active until Jan 6, 2028');
+});
+
+test('restoring says when there is nothing, or it belongs to another account, and else brings Premium back', async () => {
+  await renderApp('/account');
+  await press('Restore purchases');
+  await shown('There is no active subscription to restore.');
+
+  store.owned = [PURCHASE];
+  mockApi('post', '/users/me/plan', () => refusal(403, 'forbidden', 'It was bought with another account.'));
+  await press('Restore purchases');
+  await shown("Couldn't restore purchases. It was bought with another account.");
+  expect(iap.finishTransaction).not.toHaveBeenCalled();
+
+  mockApi('post', '/users/me/plan', PREMIUM);
+  await press('Restore purchases');
+  await shown('Active until Jan 6, 2028');
+});
+
+test("with this phone's store not set up, the sheet says what to do", async () => {
+  mockApi('get', '/purchases/offer', { ...OFFER, [STORE_NAME]: [] });
+  await renderApp('/account');
+  await press('Upgrade');
+  await shown(new RegExp(`sold in the ${STORE_NAME === 'apple' ? 'Android' : 'iPhone'} app`));
+  expect(iap.initConnection).not.toHaveBeenCalled();
+});
