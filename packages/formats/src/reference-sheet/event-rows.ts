@@ -1,13 +1,11 @@
 import { parseBand } from '@swimtrack/core/age-group';
-import { pairedEvent, type Course } from '@swimtrack/core/event';
 import type { ReadContext } from '../read-context.ts';
 import { quoted, ReadError } from '../read-error.ts';
 import type { Row } from '../sheet/grid.ts';
 import { headingKey, unreadable } from '../sheet/table.ts';
-import { plainScope, readBanner, readLabel, type Scope } from './labels.ts';
+import { plainScope, readBanner, readHeadings, readLabel, type Scope } from './labels.ts';
+import { raceOf, type Race } from './race.ts';
 import { parseEventCell, rowScopeReader, type ScopedTable } from './scope-cells.ts';
-
-export type Race = Scope & { event: string; course: Course };
 
 function sheetScope(table: ScopedTable, { options: { sex, course, ages } }: ReadContext): Scope {
   const band = ages === undefined ? undefined : parseBand(ages);
@@ -25,10 +23,7 @@ function passOver(row: Row, context: ReadContext): void {
   context.note(`${row.place} holds only text and was not read.`);
 }
 
-/**
- * The rows that name an event. `raceAt` tells what the time in one of `columns` is for: its heading is believed
- * first, then the row's own cells, the labels above, the sheet's name and the options.
- */
+/** The rows that name an event. `raceAt` tells what the time in one of `columns` is for. */
 export function* eventRows(
   table: ScopedTable,
   columns: number[],
@@ -38,11 +33,10 @@ export function* eventRows(
   const eventHeading = headingKey(table.header.cells[eventColumn] ?? '');
   const byColumn = (scopeOf: (column: number) => Scope) =>
     new Map(columns.map((column) => [column, scopeOf(column)]));
-  const readHeadings = ({ cells }: Row) => byColumn((column) => readLabel(cells[column] ?? '').scope);
   const fallback = sheetScope(table, context);
   const scopeOfRow = rowScopeReader(table);
 
-  let headings = readHeadings(table.header);
+  let headings = readHeadings(table.header.cells);
   let banners = byColumn(() => ({}));
   const takeBanner = ({ cells }: Row) => {
     const banner = readBanner(cells, eventColumn);
@@ -55,7 +49,7 @@ export function* eventRows(
   for (const row of table.rowsAndHeaders) {
     const written = table.text(row, 'event');
     if (written && headingKey(written) === eventHeading) {
-      headings = readHeadings(row);
+      headings = readHeadings(row.cells);
       continue;
     }
     if (takeBanner(row)) continue;
@@ -77,21 +71,11 @@ export function* eventRows(
       ...(spelled.course && { course: spelled.course }),
     };
 
-    const raceAt = (column: number): Race => {
-      const { course, ...scope } = { ...fallback, ...banners.get(column), ...own, ...headings.get(column) };
-      if (!course)
-        throw new ReadError('nothing says which course this is. Add --course SCY, SCM or LCM', row.place);
-      // A row that several courses share names the distance of only one of them.
-      const isShared = spelled.isPair || headings.get(column)?.course || banners.get(column)?.course;
-      if (spelled.inMetres && course === 'SCY' && !isShared) {
-        throw new ReadError(`${quoted(eventText)} is in metres, but the course is SCY`, row.place);
-      }
-      return {
-        ...scope,
-        course,
-        event: isShared || course !== 'SCY' ? pairedEvent(spelled.event, course) : spelled.event,
-      };
+    const event = { ...spelled, text: eventText, place: row.place };
+    yield {
+      row,
+      raceAt: (column) =>
+        raceOf(event, { fallback, banner: banners.get(column), own, heading: headings[column] }),
     };
-    yield { row, raceAt };
   }
 }

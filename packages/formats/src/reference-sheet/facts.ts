@@ -41,7 +41,7 @@ export function readRaceTime(
   context: ReadContext,
 ): number | null {
   if (isBlank(cell.text) || /^(nt|ns|x+|tb[ad]|vacant)$/i.test(cell.text)) return null;
-  const timeCs = readTime(cell);
+  const timeCs = readTime({ text: cell.text.replace(/ ?\*$/, ''), place: cell.place });
   const { event, course } = race();
   const fault = tooFast(event, course, timeCs);
   if (fault) impossibleTime(fault, cell.place, context);

@@ -37,7 +37,8 @@ F;12-Nov;500;Free;Yards;5:45,99
 M;;500;Free;;5:41,19
 F;;400;Free;LCM;5:10,09
 ;13-14;50;Free;SCY;26,00`,
-      'a column for each course': `Event #,Event,SCY,LCM
+      'a column for each course': `Short Course Time Standards
+Event #,Event,SCY,LCM
 1,Girls 11-12 400/500 Free,5:45.99,5:10.09
 2,Boys 11-12 500 Free,5:41.19,NT
 3,Girls 13-14 50 Free,26.00,-`,
@@ -52,6 +53,9 @@ LCM,SCY,Event,SCY,LCM
 LCM,SCY,Event,SCY,LCM
 ,26.00,50 Free,,
 All times must be provable.`,
+      'single letters, and times with a star': `Ages,Event,F Y,F L,M Y
+11-12,500 Free,5:45.99 *,5:10.09,5:41.19
+13-14,50 Free,26.00,,`,
       'sections headed anew': `Ages 11-12
 Event,Girls SCY,Girls LCM
 500 Free,5:45.99,5:10.09
@@ -144,6 +148,9 @@ Otter Regionals,100 Free,1:08.09,1:02.09,,,,`,
     ['Event,SCY\n50 Free,28.09\n100 Free,1:O2.09', GIRLS, /line 3, column "SCY".*not a time/],
     ['Event,SCY\n50 Free,28.09\n100 Fre,1:02.09', GIRLS, /line 3.*not an event/],
     ['Event,SCY\n50 Free,28.09\nBoys Upper\n50 Fly,30.09', GIRLS, /line 3.*not a plain label/],
+    ['Event,SCY,Meters\n50 Free,28.09,31.09', { ...GIRLS, course: 'SCY' }, /Head it SCM or LCM/],
+    ['Event,Girls SCY\n50 Free,28.09\nBoys\n50 Fly,30.09', NAMED, /line 4.*agree on the sex/],
+    ['Girls & Boys\nEvent,SCY\n50 Free,28.09', NAMED, /which sex/],
     ['Event,SCY,SCY ceiling\n50 Free,28.09,29.09', GIRLS, /ceiling is not faster/],
     [
       'Event,SCY\n50 Free,28.09',

@@ -111,6 +111,8 @@ export function chartOption(data: ChartData, colors: Colors): ChartOption {
   const { firstDay, lastDay } = scale;
   const isoDate = (day: number) => new Date(day).toISOString().slice(0, 10);
   const isWithinMonth = isoDate(firstDay).slice(0, 7) === isoDate(lastDay).slice(0, 7);
+  // A date known only by its year must not be labelled January.
+  const dateLength = Math.min(isWithinMonth ? 10 : 7, ...data.points.map(({ date }) => date.length));
   const bare = { axisLine: { show: false }, axisTick: { show: false } };
   const hasLevels = lines.some(({ steps }) => isInView(steps.at(-1)?.timeCs ?? null, scale.y));
   return {
@@ -129,7 +131,7 @@ export function chartOption(data: ChartData, colors: Colors): ChartOption {
         showMaxLabel: true,
         alignMinLabel: 'left',
         alignMaxLabel: firstDay === lastDay ? 'center' : 'right',
-        formatter: (day: number) => formatDate(isoDate(day).slice(0, isWithinMonth ? 10 : 7)),
+        formatter: (day: number) => formatDate(isoDate(day).slice(0, dateLength)),
       },
     },
     yAxis: {

@@ -1,9 +1,7 @@
 import type { PublicationFacts, StandardSet } from '@swimtrack/core/standards/publication';
 
 /** 1 for a row of the bundled data. A row that the operator imported or changed is theirs. */
-export interface Origin {
-  bundled: number;
-}
+export type Origin = { bundled: number };
 
 export interface StandardTables {
   publications: Omit<PublicationFacts, 'confirmed'> & Origin & { confirmed: number };

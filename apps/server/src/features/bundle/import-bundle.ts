@@ -9,7 +9,7 @@ export async function importBundle(database: Database, files: Map<string, string
   const bundle = feed.parse(readBundle(files));
   await new Import(database, 'feed', { source: 'bundled data', bundled: true }).transaction(
     async (writer) => {
-      await storeFeed(writer, bundle, null);
+      await storeFeed(writer, bundle, digest);
       await writer.db.deleteFrom('loadedBundle').execute();
       await writer.db.insertInto('loadedBundle').values({ digest }).execute();
     },
