@@ -116,8 +116,9 @@ test('a premium account checks a swimmer against several saved sets', async ({ p
   for (const setId of sets) await api('PUT', `/users/me/savedStandards/${setId}`);
   await page.goto('/standards/check');
   const free = page.getByTestId('cells-100 FR').filter({ visible: true });
-  await expect(free).toHaveText('BB+1.21 to AQualifyingwindow unknown+13.31');
+  await expect(free).toHaveText('BB+1.21 to ATime metwindow unknown+13.31');
   await shot(page, 'standards-check');
+  await page.getByText('3 of 3 saved standards').click();
   await page.getByRole('checkbox', { name: /^PC Age Group/ }).click();
   await expect(free).toHaveText('BB+1.21 to A+13.31');
 });

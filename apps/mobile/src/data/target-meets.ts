@@ -44,13 +44,15 @@ function meetsOf(publication: Publication, plans: MeetPlan[], saved: SavedStanda
   }));
 }
 
+export const useMeetPlans = () => useCollection(listMeetPlans);
+
 /** The window in which swims count for a publication's tables. */
 export const useWindowOf = (publication: Publication): QualifyingWindow =>
-  windowOf(publication, useCollection(listMeetPlans).data ?? []);
+  windowOf(publication, useMeetPlans().data ?? []);
 
 /** The publications behind the account's saved sets and meet plans. */
 export function useSavedPublications() {
-  const plans = useCollection(listMeetPlans);
+  const plans = useMeetPlans();
   const saved = useSavedStandards();
   const ids = plans.data && saved.data && [...plans.data, ...saved.data].map((row) => row.publicationId);
   const publications = usePublicationsById(ids, { partial: true });

@@ -75,7 +75,7 @@ export function SelectChip<Value extends string | number>({
       <Chip
         label={short ?? chosen ?? label}
         spokenLabel={chosen ? `${label}: ${chosen}` : label}
-        icon={ChevronDown}
+        icon={short ? undefined : ChevronDown}
         onPress={() => setOpen(true)}
       />
       {isOpen && (

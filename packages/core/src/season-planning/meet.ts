@@ -62,13 +62,15 @@ function qualifyingWindow(publication: PublicationFacts, details: Partial<MeetDe
   return { from, to: yearEndOf(publication), sureUntil: dayBefore(addYears(validFrom, 1)) };
 }
 
+export type MeetPlans = readonly (MeetDetails & { publicationId: string })[];
+
+export const detailsOf = ({ id }: PublicationFacts, plans: MeetPlans): Partial<MeetDetails> =>
+  plans.find((plan) => plan.publicationId === id) ?? {};
+
 /** The window for reading a table: none for motivational times, and a meet's as the user's plan has it. */
-export function windowOf(
-  publication: PublicationFacts,
-  plans: readonly (MeetDetails & { publicationId: string })[],
-): QualifyingWindow {
+export function windowOf(publication: PublicationFacts, plans: MeetPlans): QualifyingWindow {
   if (publication.type === 'motivational') return ANY_TIME;
-  return qualifyingWindow(publication, plans.find((plan) => plan.publicationId === publication.id) ?? {});
+  return qualifyingWindow(publication, detailsOf(publication, plans));
 }
 
 function possibleStarts(publication: PublicationFacts, today: string) {

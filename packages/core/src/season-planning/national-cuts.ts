@@ -2,20 +2,23 @@ import type { Course } from '../event.ts';
 import type { Competitor, CutSwim } from '../standards/competitor.ts';
 import { nationalMeets } from '../standards/editions.ts';
 import type { Publication } from '../standards/publication.ts';
-import { targetMeet, type TargetMeet } from './meet.ts';
+import { detailsOf, targetMeet, type MeetPlans, type TargetMeet } from './meet.ts';
 import { isMet, qualify, type Qualification } from './qualification.ts';
 
 export interface MeetStanding<S extends CutSwim = CutSwim> extends Qualification<S> {
   meet: TargetMeet;
 }
 
-/** The newest edition of each national meet, for times swum in one course. */
+/** The newest edition of each national meet, for times swum in one course, with any dates that the user set. */
 export const nationalTargets = (
   publications: readonly Publication[],
   course: Course,
   today: string,
+  plans: MeetPlans = [],
 ): TargetMeet[] =>
-  nationalMeets(publications).map((publication) => targetMeet(publication, { courses: [course] }, today));
+  nationalMeets(publications).map((publication) =>
+    targetMeet(publication, { ...detailsOf(publication, plans), courses: [course] }, today),
+  );
 
 /** Where a swimmer stands in one event at each meet that has a cut for them, slowest cut first. */
 export const standingsAt = <S extends CutSwim>(

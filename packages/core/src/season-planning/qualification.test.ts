@@ -109,6 +109,14 @@ test('turning 19 before an undated meet matters only to a swimmer who has the ti
   expect(['51.00', '55.00'].map(statusWith)).toEqual(['cannot-tell', 'not-yet']);
 });
 
+test('a typed time counts, and the reason says that it is unofficial', () => {
+  const typed = girl(SIXTEEN, swimOf('51.00', TODAY, { unofficial: true }));
+  expect(judged(FUTURES, {}, typed)).toMatchObject({
+    status: 'qualified',
+    reason: expect.stringContaining('unofficial'),
+  });
+});
+
 test("last year's meet does not take this year's swim", () => {
   const past = { ...FUTURES, season: '2026', validFrom: '2025-06-01' };
   expect(judged(past, {}, girl(SIXTEEN, swimOf('51.00', TODAY))).status).toBe('too-late');

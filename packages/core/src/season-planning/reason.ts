@@ -27,8 +27,8 @@ export const statusLine = ({ status, gapCs }: Qualification): string =>
     ? `${STATUS_NAMES[status]} ${formatGap(gapCs)}`
     : STATUS_NAMES[status];
 
-const swimPhrase = ({ timeCs, course, meetName, date }: Standing<CutSwim>) =>
-  `${formatTime(timeCs)} ${course} (${meetName ? `${meetName}, ` : ''}${formatDate(date)})`;
+const swimPhrase = ({ timeCs, course, meetName, date, unofficial }: Standing<CutSwim>) =>
+  `${formatTime(timeCs)} ${course} (${meetName ? `${meetName}, ` : ''}${formatDate(date)}${unofficial ? ', unofficial' : ''})`;
 
 function cutPhrase(cut: Cut): string {
   const band = cut.ageMin === null && cut.ageMax === null ? '' : `${bandName(cut)} `;

@@ -10,6 +10,8 @@ export interface CutSwim extends SwimResult {
   meetStartDate?: string | null;
   meetName?: string | null;
   round?: Round | null;
+  /** Typed by a user: it counts for their cuts, but cannot prove an entry. */
+  unofficial?: boolean;
 }
 
 /** What the cut rules need to know of a swimmer. */

@@ -8,6 +8,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useMemo } from 'react';
 import { useMotivational, useNationalMeets } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
+import { useMeetPlans } from '@/data/target-meets';
 import { useToday } from '@/data/today';
 import { CourseChips, useCourseChoice } from '@/features/season/course-choice';
 import { seasonLink } from '@/features/season/links';
@@ -24,11 +25,12 @@ export function BestsTab({ profile }: { profile: SwimmerProfile }) {
   const today = useToday();
   const motivational = useMotivational();
   const national = useNationalMeets();
+  const plans = useMeetPlans().data;
   const { course } = useCourseChoice(profile);
   const bests = useMemo(() => personalBests(profile.swims), [profile.swims]);
   const nationalMeets = useMemo(
-    () => (course && national.data ? nationalTargets(national.data, course, today) : undefined),
-    [national.data, course, today],
+    () => (course && national.data ? nationalTargets(national.data, course, today, plans) : undefined),
+    [national.data, course, today, plans],
   );
   if (!course)
     return (

@@ -94,5 +94,5 @@ export function NationalStatus({
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, flexShrink: 1, flexBasis: 120, justifyContent: 'center', paddingVertical: space.xs },
+  status: { flexGrow: 1, flexShrink: 1, flexBasis: 80, justifyContent: 'center', paddingVertical: space.xs },
 });

@@ -169,7 +169,7 @@ export function BirthdayPlanner({ profile }: { profile: SwimmerProfile }) {
               <Changes title="Other events" events={having(null)} />
               {events[0] && (
                 <Text variant="small" tone="muted">
-                  Today's bests, at {bandName(ageUp.from)} and then at {bandName(ageUp.to)}.{' '}
+                  Today’s bests, at {bandName(ageUp.from)} and then at {bandName(ageUp.to)}.{' '}
                   {sourceLine(events[0].now.publication)}.
                 </Text>
               )}

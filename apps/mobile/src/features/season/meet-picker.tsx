@@ -49,7 +49,7 @@ export function MeetPicker({ home, onPick, onClose }: MeetPickerProps) {
         {(catalogue) => {
           const found = matching(catalogue, search, home);
           if (found.length === 0)
-            return <Text tone="muted">Nothing matches. Try the meet's LSC or zone.</Text>;
+            return <Text tone="muted">Nothing matches. Try the meet’s LSC or zone.</Text>;
           return (
             <Card flush>
               {found.map((each, index) => (

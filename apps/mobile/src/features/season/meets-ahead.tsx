@@ -46,7 +46,7 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
         return (
           <Section title="Suggested">
             <Text variant="small" tone="muted">
-              These fit the swimmer's area, age and times. Tap one to aim for it.
+              These fit the swimmer’s area, age and times. Tap one to aim for it.
             </Text>
             <Card flush>
               {suggestions.map(({ meet, met, near, isPast }, index) => (
@@ -57,6 +57,7 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
                   subtitle={joinFacts(
                     met > 0 && `${countOf(met, 'time')} met`,
                     near > 0 && `${near} within reach`,
+                    met + near === 0 && 'A longer-term target',
                     isPast && 'an earlier year’s cuts',
                     !meet.publication.confirmed && 'unconfirmed',
                   )}

@@ -56,7 +56,12 @@ export function QualificationRow({
           <Column gap="none" grow>
             <Text bold>{title}</Text>
             <Text variant="small" tone="muted">
-              {joinFacts(swim && formatTime(swim.timeCs), needed, note)}
+              {joinFacts(
+                swim && formatTime(swim.timeCs),
+                needed,
+                swim?.unofficial && 'unofficial time',
+                note,
+              )}
             </Text>
           </Column>
           <View style={styles.status}>

@@ -47,10 +47,10 @@ function WhatToSupply({ meet, profile: { swimmer }, events }: MeetProps & { even
     );
   }
   if (needs)
-    return <Notice action={setDates}>The cuts go by age on the meet's first day, which is not set.</Notice>;
+    return <Notice action={setDates}>The cuts go by age on the meet’s first day, which is not set.</Notice>;
   if (meet.window.from === null)
     return (
-      <Notice action={setDates}>The qualifying window is unknown. The meet's announcement gives it.</Notice>
+      <Notice action={setDates}>The qualifying window is unknown. The meet’s announcement gives it.</Notice>
     );
   if (events.some(({ status }) => status === 'window-unknown')) {
     return <Notice action={setDates}>The entry deadline decides whether the latest swims count.</Notice>;
@@ -58,7 +58,7 @@ function WhatToSupply({ meet, profile: { swimmer }, events }: MeetProps & { even
   if (events.some(({ status }) => status === 'too-late')) {
     return (
       <Notice action={setDates}>
-        This window has closed. Set a later meet's first day to aim for these times again.
+        This window has closed. Set a later meet’s first day to aim for these times again.
       </Notice>
     );
   }

@@ -41,7 +41,9 @@ function CheckCell({ reached, next, swimmerId, publication }: CheckCellProps) {
         <Row gap="xs">
           <Check size={14} strokeWidth={3} color={ink} aria-label="achieved" />
           <Text variant="small" bold numberOfLines={1} style={{ color: ink }}>
-            {reached.cut.level}
+            {reached.cut.level === 'Qualifying' && reached.state !== 'achieved'
+              ? 'Time met'
+              : reached.cut.level}
           </Text>
         </Row>
       )}
@@ -90,13 +92,13 @@ export function CheckGrid({ swimmerId, sets }: { swimmerId: string; sets: SavedS
             headings={headings}
             headingHeight={78}
             rowHeight={52}
-            pinnedWidth={66}
-            minCellWidth={98}
+            pinnedWidth={60}
+            minCellWidth={100}
             rows={rows.map(({ event, cells }) => ({
               key: event,
               pinned: (
                 <Text variant="small" bold grow>
-                  {eventName(event)}
+                  {eventName(event).replace(' ', '\n')}
                 </Text>
               ),
               cells: cells.map((cell, column) => (
@@ -105,7 +107,7 @@ export function CheckGrid({ swimmerId, sets }: { swimmerId: string; sets: SavedS
             }))}
           />
           <Text variant="small" tone="muted">
-            Ticked: the time is met for that table's ages. A blank cell has no cut. Tap a gap to make it a
+            Ticked: the time is met for that table’s ages. A blank cell has no cut. Tap a gap to make it a
             goal.
           </Text>
         </>

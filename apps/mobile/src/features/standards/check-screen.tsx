@@ -3,9 +3,11 @@ import { CHECKED_SETS } from '@swimtrack/api/season';
 import type { SavedStandard } from '@swimtrack/api/standards';
 import { bandName } from '@swimtrack/core/age-group';
 import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Star from 'lucide-react-native/icons/star';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useAtom } from 'jotai';
+import { useState } from 'react';
 import { allOf } from '@/data/loadable';
 import { preferenceAtom } from '@/data/preference';
 import { useSavedStandards } from '@/data/standards';
@@ -18,7 +20,7 @@ import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { toast } from '@/ui/toast';
+import { Sheet } from '@/ui/sheet';
 import { CheckGrid } from './check-grid';
 import { CHECK_PITCH, useSavedSetName } from './saved-sets';
 import { SwimmerChip } from './swimmer-chip';
@@ -28,6 +30,7 @@ const leftOutAtom = preferenceAtom<string[]>('standards-check-left-out', []);
 
 function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedStandard[] }) {
   const [leftOut, setLeftOut] = useAtom(leftOutAtom);
+  const [isChoosing, setChoosing] = useState(false);
   const nameOf = useSavedSetName();
   const { min, max } = CHECKED_SETS;
   const fitting = saved.filter(({ sex }) => sex === swimmer.sex);
@@ -35,8 +38,7 @@ function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedS
 
   function toggle(set: SavedStandard) {
     const isAdding = !chosen.includes(set);
-    if (isAdding && chosen.length === max)
-      return toast(`A check takes up to ${max} standards. Untick one first.`);
+    if (isAdding && chosen.length === max) return;
     const kept = isAdding ? [...chosen, set] : chosen.filter((each) => each !== set);
     const isLeftOut = (each: SavedStandard) =>
       fitting.includes(each) ? !kept.includes(each) : leftOut.includes(each.id);
@@ -47,15 +49,30 @@ function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedS
     <>
       <Row wrap>
         <SwimmerChip />
-        {fitting.map((set) => (
+        {fitting.length >= min && (
           <Chip
-            key={set.id}
-            label={`${nameOf(set)} · ${bandName(set)} ${set.course}`}
-            selected={chosen.includes(set)}
-            onPress={() => toggle(set)}
+            label={`${chosen.length} of ${fitting.length} saved standards`}
+            icon={ChevronDown}
+            onPress={() => setChoosing(true)}
           />
-        ))}
+        )}
       </Row>
+      {isChoosing && (
+        <Sheet title={`Choose ${min} to ${max}`} onClose={() => setChoosing(false)}>
+          {chosen.length === max && <Notice>That is {max}. Take one out to add another.</Notice>}
+          <Row wrap>
+            {fitting.map((set) => (
+              <Chip
+                key={set.id}
+                label={`${nameOf(set)} · ${bandName(set)} ${set.course}`}
+                selected={chosen.includes(set)}
+                onPress={() => toggle(set)}
+              />
+            ))}
+          </Row>
+          <Button label="Done" onPress={() => setChoosing(false)} />
+        </Sheet>
+      )}
       {chosen.length >= min ? (
         <CheckGrid swimmerId={swimmer.id} sets={chosen} />
       ) : fitting.length >= min ? (

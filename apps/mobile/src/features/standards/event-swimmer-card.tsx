@@ -8,6 +8,7 @@ import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useWindowOf } from '@/data/target-meets';
 import { useToday } from '@/data/today';
+import { joinFacts } from '@/features/swimmers/describe';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Time } from '@/ui/text';
@@ -33,7 +34,9 @@ export function EventSwimmerCard({
   const best = bestSwim(swims, event, set.course);
   const age = birth ? `Age ${formatAgeRange(ageRangeOn(birth, today))}` : 'Age unknown';
   const lines = [
-    best ? `${best.meetName} · ${formatDate(best.date, today)}` : `No ${set.course} time yet`,
+    best
+      ? joinFacts(best.meetName, formatDate(best.date, today), best.unofficial && 'unofficial')
+      : `No ${set.course} time yet`,
     fitOf(set, competitorOf(profile), today) !== 'own' && `${age}: for comparison only`,
   ];
   return (

@@ -21,7 +21,7 @@ export function SourceNote({
     <Column gap="sm">
       {!confirmed && (
         <Notice>
-          Unconfirmed: these times come from one transcription. Check them against the publisher's.
+          Unconfirmed: these times come from one transcription. Check them against the publisher’s.
         </Notice>
       )}
       <Text variant="small" tone="muted">

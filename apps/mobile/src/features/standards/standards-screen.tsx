@@ -8,16 +8,17 @@ import { useToday } from '@/data/today';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row } from '@/ui/layout';
-import { MultiCheckLink, SavedSetsChip, SaveStar } from './saved-sets';
-import { SourceNote, WindowNote } from './source-note';
-import { StandardsTable } from './standards-table';
+import { Row } from '@/ui/layout';
+import { useIsWide } from '@/ui/theme';
+import { SavedSetsChip, SaveStar } from './saved-sets';
 import { SwimmerChip } from './swimmer-chip';
 import { choiceOf, nearestSet, useTableChoice } from './table-choice';
 import { EditionFilters, SetFilters } from './table-filters';
+import { TableView } from './table-view';
 
 export function StandardsScreen() {
   const today = useToday();
+  const isWide = useIsWide();
   const [swimmer] = useSelectedSwimmer();
   const profile = useProfile(swimmer?.id).data;
   const [choice, choose] = useTableChoice(profile, today);
@@ -34,24 +35,20 @@ export function StandardsScreen() {
   return (
     <Screen
       title="Standards"
+      scroll={!isWide}
       subtitle={shown && sourceLine(shown)}
       actions={table && <SaveStar {...table} />}
     >
       {shown && (
-        <Column gap="xs">
-          <Row wrap gap="xs">
-            <EditionFilters catalogue={editions} shown={shown} home={home} onChange={choose} />
-          </Row>
-          <Row wrap gap="xs">
-            {table && <SetFilters {...table} age={choice.age} onChange={choose} />}
-            <SavedSetsChip
-              onOpen={(saved) =>
-                choose({ publicationId: saved.publicationId, ...choiceOf(saved, choice.age) })
-              }
-            />
-            <SwimmerChip />
-          </Row>
-        </Column>
+        <Row wrap gap="xs">
+          <EditionFilters catalogue={editions} shown={shown} home={home} onChange={choose} />
+
+          {table && <SetFilters {...table} age={choice.age} onChange={choose} />}
+          <SavedSetsChip
+            onOpen={(saved) => choose({ publicationId: saved.publicationId, ...choiceOf(saved, choice.age) })}
+          />
+          <SwimmerChip />
+        </Row>
       )}
       {catalogue.data?.length === 0 ? (
         <EmptyState
@@ -61,14 +58,7 @@ export function StandardsScreen() {
         />
       ) : (
         <Loaded from={withData([times], table)}>
-          {(loaded) => (
-            <>
-              <StandardsTable {...loaded} profile={profile} />
-              <WindowNote publication={loaded.publication} />
-              <SourceNote publication={loaded.publication} />
-              <MultiCheckLink />
-            </>
-          )}
+          {(loaded) => <TableView {...loaded} profile={profile} />}
         </Loaded>
       )}
     </Screen>

@@ -5,8 +5,8 @@ import { levelsOf } from '@swimtrack/core/standards/levels';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
 import { fitOf, isTimeMet, judgeCuts, type JudgedCut } from '@swimtrack/core/standards/set-check';
 import { formatTime } from '@swimtrack/core/time';
-import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useWindowOf } from '@/data/target-meets';
@@ -15,7 +15,7 @@ import { LevelBadge } from '@/ui/badge';
 import { useLevelColors } from '@/ui/level-colors';
 import { PinnedTable } from '@/ui/pinned-table';
 import { Text, Time } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { space } from '@/ui/theme';
 
 function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
   const { level, timeCs } = judged.cut;
@@ -34,6 +34,7 @@ function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
   );
 }
 
+const ROOMY_WIDTH = 1200;
 const TEN_MINUTES_CS = 60_000;
 
 /** Each part fits a phone's screen, so its level headings stay in sight. */
@@ -48,17 +49,18 @@ interface StandardsTableProps {
   publication: Publication;
   set: StandardSet;
   profile: SwimmerProfile | undefined;
+  onOpen: (event: string) => void;
 }
 
 /** A row for each event and a column for each level, shaded where the swimmer has the time. */
-export function StandardsTable({ publication, set, profile }: StandardsTableProps) {
+export function StandardsTable({ publication, set, profile, onOpen }: StandardsTableProps) {
   const today = useToday();
   const window = useWindowOf(publication);
   const fit = profile && fitOf(set, competitorOf(profile), today);
   const shaded = fit === 'own' || fit === 'ahead' ? profile : undefined;
   const table = cutsByEvent(setsCovering(publication, set));
   const levels = levelsOf([...table.values()].flat());
-  const isDense = !useIsWide() && levels.length > 3;
+  const isDense = useWindowDimensions().width < ROOMY_WIDTH && levels.length > 3;
 
   const rows = [...table.keys()].sort(compareEvents).map((event) => {
     const judged = judgeCuts(shaded?.swims ?? NO_SWIMS, table.get(event) ?? [], window);
@@ -73,11 +75,7 @@ export function StandardsTable({ publication, set, profile }: StandardsTableProp
         const cell = judged.find(({ cut }) => cut.level === level);
         return cell && <CutCell key={level} judged={cell} isDense={isDense} />;
       }),
-      onPress: () =>
-        router.push({
-          pathname: '/standards/event',
-          params: { publicationId: publication.id, setId: set.id, event },
-        }),
+      onPress: () => onOpen(event),
     };
   });
 
@@ -98,8 +96,8 @@ export function StandardsTable({ publication, set, profile }: StandardsTableProp
               key={part[0].key}
               rows={part}
               headings={headings}
-              pinnedWidth={isDense ? 56 : 140}
-              minCellWidth={isDense ? 50 : levels.length > 2 ? 72 : 100}
+              pinnedWidth={isDense ? 56 : 104}
+              minCellWidth={isDense ? 50 : levels.length > 2 ? 80 : 100}
             />
           ),
       )}

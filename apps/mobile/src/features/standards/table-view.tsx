@@ -1,0 +1,64 @@
+import { eventName } from '@swimtrack/core/event';
+import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { space, useIsWide } from '@/ui/theme';
+import { EventDetail, eventCutsOf } from './event-detail';
+import { MultiCheckLink } from './saved-sets';
+import { SourceNote, WindowNote } from './source-note';
+import { StandardsTable } from './standards-table';
+
+interface TableViewProps {
+  publication: Publication;
+  set: StandardSet;
+  profile: SwimmerProfile | undefined;
+}
+
+/** A table with its source. An event opens on a screen of its own, or beside the table where there is room. */
+export function TableView({ publication, set, profile }: TableViewProps) {
+  const isWide = useIsWide();
+  const [chosen, choose] = useState('');
+  const open = (event: string) =>
+    router.push({
+      pathname: '/standards/event',
+      params: { publicationId: publication.id, setId: set.id, event },
+    });
+  const table = (
+    <>
+      <StandardsTable publication={publication} set={set} profile={profile} onOpen={isWide ? choose : open} />
+      <WindowNote publication={publication} />
+      <SourceNote publication={publication} />
+      <MultiCheckLink />
+    </>
+  );
+  if (!isWide) return table;
+
+  const detail =
+    eventCutsOf(publication, set, chosen) ?? eventCutsOf(publication, set, set.times[0]?.event ?? '');
+  return (
+    <Row grow gap="lg" style={styles.panes}>
+      <ScrollView style={styles.table} contentContainerStyle={styles.pane}>
+        {table}
+      </ScrollView>
+      {detail && (
+        <ScrollView style={styles.detail} contentContainerStyle={styles.pane}>
+          <Text variant="figure" role="heading" aria-level={2}>
+            {eventName(detail.event)}
+          </Text>
+          <EventDetail table={detail} />
+        </ScrollView>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { alignItems: 'stretch' },
+  table: { flex: 1 },
+  detail: { flexGrow: 0, width: 300 },
+  pane: { gap: space.md, paddingBottom: space.xl },
+});
