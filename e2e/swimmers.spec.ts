@@ -186,6 +186,11 @@ test('a family with no imported meets sees a first cut, and later links the offi
   await button(page.getByRole('dialog'), 'Link').click();
   await expect(page.getByRole('button', { name: /100 Back.*1:09\.88/ })).not.toContainText('Unofficial');
 
+  await page.getByRole('tab', { name: 'Meets' }).click();
+  await page.getByRole('button', { name: /^Typed times Oct 3/ }).click();
+  await expect(page.getByRole('button', { name: /200 IM.*2:39\.12/ })).toContainText(/\d+ Power Points/);
+  await visible(button(page, 'Back')).click();
+  await page.getByRole('tab', { name: 'Bests' }).click();
   await page.getByRole('button', { name: /200 IM.*2:39\.12/ }).click();
   await page.getByRole('button', { name: /^Typed times/ }).click();
   await page.getByLabel('Time', { exact: true }).fill('2:37.00');

@@ -66,7 +66,12 @@ function MeetSwims({ profile }: { profile: SwimmerProfile }) {
             : progressionLink(swimmer.id, swim);
           return (
             <Card key={swim.id} onPress={() => router.push(link)}>
-              <SwimResult title={eventName(swim.event)} step={step} firstCuts={firstCuts.get(swim)} />
+              <SwimResult
+                title={eventName(swim.event)}
+                step={step}
+                sex={swimmer.sex}
+                firstCuts={firstCuts.get(swim)}
+              />
             </Card>
           );
         })}

@@ -1,6 +1,7 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import type { Step } from '@swimtrack/core/progression';
 import { ordinal } from '@swimtrack/core/ranking';
+import type { Sex } from '@swimtrack/core/sex';
 import type { Cut } from '@swimtrack/core/standards/cuts';
 import { stands, type Round } from '@swimtrack/core/swim';
 import { formatGap } from '@swimtrack/core/time';
@@ -9,6 +10,7 @@ import { LevelBadge, Tag } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
 import { Splits } from './splits';
+import { SwimPoints } from './swim-points';
 
 const ROUND_NAMES: Record<Round, string> = {
   prelim: 'Prelim',
@@ -46,29 +48,25 @@ interface SwimResultProps {
   /** Goes before the round and place. */
   detail?: string;
   step: Step<AccountSwim>;
+  sex: Sex;
   firstCuts: readonly Cut[] | undefined;
 }
 
 /** All that is known of one swim, to go in a card. */
-export function SwimResult({ title, detail, step, firstCuts }: SwimResultProps) {
-  const { splits, powerPoints, finaPoints } = step.swim;
-  const facts = [
-    joinFacts(detail, raceFacts(step.swim)),
-    joinFacts(
-      powerPoints !== null && `${powerPoints} Power Points (unofficial)`,
-      finaPoints !== null && `${finaPoints} World Aquatics`,
-    ),
-  ];
+export function SwimResult({ title, detail, step, sex, firstCuts }: SwimResultProps) {
+  const { splits } = step.swim;
+  const facts = joinFacts(detail, raceFacts(step.swim));
   return (
     <>
       <Row style={{ alignItems: 'flex-start' }}>
         <Column gap="none" grow>
           <Text variant="heading">{title}</Text>
-          {facts.filter(Boolean).map((line) => (
-            <Text key={line} variant="small" tone="muted">
-              {line}
+          {facts !== '' && (
+            <Text variant="small" tone="muted">
+              {facts}
             </Text>
-          ))}
+          )}
+          <SwimPoints swim={step.swim} sex={sex} />
         </Column>
         <TimeAndChange step={step} large />
       </Row>

@@ -90,7 +90,7 @@ function Progression({ profile, event, course }: RaceProps) {
           )
         }
       />
-      {selected && <SelectedSwim step={selected} firstCuts={firstCuts} />}
+      {selected && <SelectedSwim step={selected} sex={profile.swimmer.sex} firstCuts={firstCuts} />}
       <Grid>
         {ladder && (
           <Column>

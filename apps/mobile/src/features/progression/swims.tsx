@@ -1,6 +1,7 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import { formatDate } from '@swimtrack/core/calendar';
 import type { Step } from '@swimtrack/core/progression';
+import type { Sex } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { FirstCuts } from '@/features/meets/history';
@@ -15,7 +16,13 @@ import { ListRow } from '@/ui/list-row';
 
 const SWIMS_AT_FIRST = 12;
 
-export function SelectedSwim({ step, firstCuts }: { step: Step<AccountSwim>; firstCuts: FirstCuts }) {
+interface SelectedSwimProps {
+  step: Step<AccountSwim>;
+  sex: Sex;
+  firstCuts: FirstCuts;
+}
+
+export function SelectedSwim({ step, sex, firstCuts }: SelectedSwimProps) {
   const { swim } = step;
   return (
     <Card testID="selected-swim" onPress={() => router.push(swimLink(swim))}>
@@ -23,6 +30,7 @@ export function SelectedSwim({ step, firstCuts }: { step: Step<AccountSwim>; fir
         title={swim.meetName}
         detail={formatDate(swim.date)}
         step={step}
+        sex={sex}
         firstCuts={firstCuts.get(swim)}
       />
     </Card>
