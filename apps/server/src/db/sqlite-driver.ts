@@ -65,6 +65,8 @@ export class SqliteDriver implements Driver {
   constructor(file: string) {
     this.#file = file;
     this.#writer = new Handle(file);
+    // Bulk statements would spill their journals to files, and a meet fills the default log many times over.
+    this.#writer.sqlite.exec('pragma temp_store = memory; pragma wal_autocheckpoint = 25000');
     this.#reader = new Handle(file);
   }
 

@@ -10,4 +10,11 @@ export function idMaker(): () => string {
   return () => prefix + randomText(10);
 }
 
+/** Makes ids that count up from a random start, for rows so many that the order of writing matters. */
+export function serialIdMaker(): () => string {
+  const prefix = randomText(11);
+  let count = 36 ** 3;
+  return () => prefix + (count++).toString(36);
+}
+
 export const digest = (text: string, length: number): string => hash('sha256', text, 'hex').slice(0, length);

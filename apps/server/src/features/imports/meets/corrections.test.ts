@@ -285,7 +285,9 @@ describe('any files of one meet', () => {
             fc.shuffledSubarray([...files, ...files], { minLength: files.length * 2 }),
           ),
         ),
-        async ([files, shuffled]) => expect(await swimsAfter(shuffled)).toEqual(await swimsAfter(files)),
+        async ([files, shuffled]) => {
+          expect(await swimsAfter(shuffled)).toEqual(await swimsAfter(files));
+        },
       ),
       { numRuns: 15 },
     ));

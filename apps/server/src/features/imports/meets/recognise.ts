@@ -47,12 +47,15 @@ function onSameDays(source: Source, meets: MeetRow[]): MeetRow[] {
   return meets.filter((meet) => isClose[meet.origin](meet));
 }
 
-/** For each stored meet, how many of the source's swimmers were there, and how many of its times it holds. */
-async function overlapWith(database: Database, source: Source) {
-  const own = swimsOf(source);
-  const swimmerIds = new Set(own.map(({ entrant }) => entrant.swimmerId));
+/** For each candidate meet, how many swims the source's swimmers have there, and whether those are its own. */
+async function overlapWith(database: Database, source: Source, candidates: MeetRow[]) {
+  const ids = new Set(candidates.map(({ id }) => id));
+  const swimmerIds = source.entrants.flatMap((entrant) => entrant?.swimmerId ?? []);
+  const stored = (await swimsAround(database, swimmerIds, [source.meet.startDate])).filter(({ meetId }) =>
+    ids.has(meetId),
+  );
+  const own = stored.length > 0 ? swimsOf(source) : [];
   const times = new Set(own.map(({ entrant, swim }) => `${entrant.swimmerId} ${swim.event} ${swim.timeCs}`));
-  const stored = await swimsAround(database, swimmerIds, [source.meet.startDate]);
   return new Map(
     [...Map.groupBy(stored, ({ meetId }) => meetId)].map(([meetId, swims]) => {
       const same = swims.filter(({ swimmerId, event, timeCs }) =>
@@ -90,7 +93,7 @@ async function recognise(
   if (named.length + cut.length + sameStart.length === 0) return undefined;
 
   // Meets can differ only in what was cut off ("... North", "... South"), and a reissue can be renamed.
-  const overlap = await overlapWith(database, source);
+  const overlap = await overlapWith(database, source, [...sameDays, ...sameStart]);
   const sharedSwims = (meet: MeetRow) => overlap.get(meet.id)?.swims ?? 0;
   const [closest] = [...named, ...cut].sort((a, b) => sharedSwims(b) - sharedSwims(a));
   const isPart = isSheet(source) || closest?.origin === 'sheet' || clubsOf(source).size <= 1;

@@ -2,7 +2,7 @@ import { upsertRows } from '../../../db/bulk.ts';
 import { isFromFile } from '../../identity/entrant.ts';
 import type { Roster } from '../../identity/roster.ts';
 import { areNear, swimsAround } from '../../identity/same-swim.ts';
-import { idMaker } from '../ids.ts';
+import { serialIdMaker } from '../ids.ts';
 import type { SwimRow } from '../swim-row.ts';
 import { differs, type Difference, type Writer } from '../writer.ts';
 import { foldSources } from './fold.ts';
@@ -77,7 +77,7 @@ async function writeSwims(writer: Writer, meets: Settled[], storedSwims: SwimRow
     return stored === undefined ? entrant.birthDate : stored;
   };
 
-  const newId = idMaker();
+  const newId = serialIdMaker();
   const stored = Map.groupBy(storedSwims, ({ meetId }) => meetId);
   const bringsResults = [...news].some((source) => !isSheet(source));
   const result: Reconciled = { derived: nothing(), overridden: nothing(), relinked: [] };

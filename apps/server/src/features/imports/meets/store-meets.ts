@@ -59,7 +59,7 @@ export async function storeMeetResults(
   for (const [position, source] of incoming.entries()) {
     const meetId = known[position]?.id ?? newId();
     const earlier = stored.get(meetId) ?? [];
-    if (!known[position] && !source.entrants.some(Boolean)) continue;
+
     const content = earlier.length > 0 ? await packing[position] : undefined;
     const isRepeat = earlier.some((other) => other.content === content);
     if (isRepeat && (earlier.length === 1 || outcomeOf(earlier) === outcomeOf([...earlier, source])))
