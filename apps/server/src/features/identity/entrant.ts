@@ -8,7 +8,7 @@ import { birthDateInId, lookupKeys } from './keys.ts';
 
 export type EntrantRow = Row<'entrants'>;
 
-const FEED_PREFIX = 'feed:';
+export const FEED_PREFIX = 'feed:';
 
 export const feedEntrantId = (swimmerId: string) => FEED_PREFIX + swimmerId;
 export const isFromFile = (entrantId: string | null | undefined) =>
@@ -43,13 +43,14 @@ export function entrantOfFeed(swimmer: NonNullable<Feed['swimmers']>[number], sw
 /**
  * The ids of a meet's entrants. Whoever is written the same way again has the same id, and so is the same
  * swimmer, whatever the operator has merged or split since. Where the writing says too little for that
- * (no birth date), the id holds for that meet only.
+ * (no birth date), the id holds for that meet only, or in a sheet for that year.
  */
 export function entrantIds(meet: MeetResults): string[] {
+  const when = meet.coverage === 'some-rows' ? yearOf(meet.startDate) : meet.startDate;
   const seen = new Map<string, number>();
   return meet.entrants.map((entrant) => {
     const { givenName, familyName, preferredName, middleInitial, sex, memberId, team, lsc } = entrant;
-    const birth = entrant.birthDate ?? `${entrant.birthYear} ${entrant.age} ${meet.startDate}`;
+    const birth = entrant.birthDate ?? `${entrant.birthYear} ${entrant.age} ${when}`;
     const text = [
       givenName,
       familyName,

@@ -12,8 +12,8 @@ export interface Newcomer {
   row: EntrantRow;
   entrant: Entrant;
   meet: MeetResults;
-  /** The entrants who share its results file, and so are other people. */
-  field: EntrantRow[];
+  /** The entrants of its meet in this file whose swimmer is known so far. */
+  field: Set<EntrantRow>;
 }
 
 interface Candidate {
@@ -41,11 +41,11 @@ export class Roster {
     await this.#pool.loadIds(this.#writer, ids.flat().filter(Boolean));
 
     const unknown = meets.flatMap((meet, position) => {
-      const field: EntrantRow[] = [];
+      const field = new Set<EntrantRow>();
       return meet.entrants.flatMap((entrant, index) => {
         const id = ids[position]?.[index];
         const known = id && this.#pool.get(id);
-        if (known) field.push(known);
+        if (known) field.add(known);
         return id && !known ? { id, entrant, meet, field } : [];
       });
     });
@@ -66,7 +66,7 @@ export class Roster {
       this.#writer,
       newcomers.map(({ row }) => row),
     );
-    const firstLook = new Map(newcomers.map((newcomer) => [newcomer, this.#candidates(newcomer.row)]));
+    const firstLook = new Map(newcomers.map((newcomer) => [newcomer, this.#candidates(newcomer)]));
     const inDoubt = [...firstLook].map(([newcomer, candidates]) => ({
       newcomer,
       swimmerIds: candidates
@@ -84,15 +84,17 @@ export class Roster {
       row.swimmerId = row.homeId =
         (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ?? this.#newId();
       this.#pool.add(row);
-      field.push(row);
+      field.add(row);
       added.push(row);
     }
     await this.#writer.writeDerived('entrants', ['id'], { added, changed: [], removed: [] });
   }
 
-  #candidates(row: EntrantRow): Candidate[] {
+  #candidates(newcomer: Newcomer): Candidate[] {
+    const { row } = newcomer;
     return this.#pool
       .swimmersLike(row)
+      .filter((swimmerId) => !this.#isTaken(newcomer, swimmerId))
       .map((swimmerId) => ({ swimmerId, verdict: compareSwimmers([row], this.#pool.of(swimmerId)) }))
       .filter(({ verdict }) => verdict > VERDICT.unrelated)
       .sort((a, b) => b.verdict - a.verdict);
@@ -103,14 +105,14 @@ export class Roster {
     if (meet.coverage === 'some-rows') return false;
     const isRepeat = (other: EntrantRow) =>
       row.idKey !== null && other.idKey === row.idKey && other.name === row.name;
-    return field.some((other) => other.swimmerId === swimmerId && !isRepeat(other));
+    return this.#pool.of(swimmerId).some((other) => field.has(other) && !isRepeat(other));
   }
 
   async #choose(newcomer: Newcomer, sharers: string[]): Promise<string | undefined> {
     const { row } = newcomer;
-    const matches = this.#candidates(row)
-      .filter(({ swimmerId, verdict }) => verdict >= VERDICT.likely || sharers.includes(swimmerId))
-      .filter(({ swimmerId }) => !this.#isTaken(newcomer, swimmerId));
+    const matches = this.#candidates(newcomer).filter(
+      ({ swimmerId, verdict }) => verdict >= VERDICT.likely || sharers.includes(swimmerId),
+    );
     const [best] = matches;
     if (!best || matches.length === 1) return best?.swimmerId;
 

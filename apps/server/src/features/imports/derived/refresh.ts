@@ -82,6 +82,7 @@ async function deleteUnused(writer: Writer, swimmers: Swimmer[]): Promise<Set<st
     .selectFrom('savedSwimmers')
     .select('swimmerId')
     .where(engine.isIn('swimmerId', ids))
+    .union(db.selectFrom('swims').select('swimmerId').where(engine.isIn('swimmerId', ids)))
     .union(
       db
         .selectFrom('swimmers')
@@ -119,7 +120,7 @@ async function refreshSwimmers(writer: Writer, ids: string[]): Promise<string[]>
 
   const deleted = await deleteUnused(
     writer,
-    rows.filter(({ id }) => !profiles.get(id) && !evidence.get(id)?.latest),
+    rows.filter(({ id }) => !profiles.get(id)),
   );
   const updates: Update[] = [];
   const count = { added: 0, changed: 0, removed: deleted.size };

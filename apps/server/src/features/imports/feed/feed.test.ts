@@ -149,3 +149,14 @@ test("the feed's correction of a file's swim outlasts the same file and another 
   );
   expect(await data.results()).toEqual(['Ada Quill 100 FR 6520 DQ', 'Bea Rowan 50 FR 3000']);
 });
+
+test("a file's swimmer can be renamed by the feed and given swims, and each can be undone", async () => {
+  const file = await data.hy3(meet([team([swimmer('Ada Quill', [swim('100 FR', 6520)])])]));
+  const [{ id }] = await data.swimmers();
+  const renaming = await data.feed({ swimmers: [{ id, name: 'Ada Rowan', sex: 'F' }] });
+  await data.feed({ meets: [MEET], swims: [race(7000, { swimmerId: id })] });
+  expect(await data.results()).toEqual(['Ada Rowan 100 FR 6520', 'Ada Rowan 100 FR 7000']);
+  await undoImport(data, renaming.importId);
+  await undoImport(data, file.importId);
+  expect(await data.results()).toEqual(['Ada Quill 100 FR 7000']);
+});

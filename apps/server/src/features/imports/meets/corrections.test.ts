@@ -137,6 +137,17 @@ describe('results files', () => {
     expect(await data.results()).toHaveLength(5);
   });
 
+  test('a mended date keeps the meet, and the same name on another day is another', async () => {
+    await data.hy3(FIRST);
+    await data.hy3({ ...FIRST, startDate: '2026-10-02', endDate: '2026-10-05', ...written('06') });
+    await data.hy3(meet([team([ada(swim('100 FR', 6500))])], { startDate: '2026-10-05', ...written('07') }));
+    expect((await data.meets()).map(({ startDate }) => startDate).sort()).toEqual([
+      '2026-10-02',
+      '2026-10-05',
+    ]);
+    expect(await data.results()).toHaveLength(5);
+  });
+
   test("age is that on the meet's first day, and unknown where the file leaves it open", async () => {
     const stated = { birthDate: null, age: 13 };
     await data.hy3(

@@ -7,17 +7,17 @@ import { clubsOf } from './reissue.ts';
 import { isSheet, type Source } from './source.ts';
 
 const LONGEST_MEET_DAYS = 10;
+const SHEET_GAP_DAYS = 3;
 const FEWEST_SWIMS_TO_TELL_BY = 3;
+
+const daysAround = (date: string) =>
+  Array.from({ length: LONGEST_MEET_DAYS + SAME_RACE_DAYS + 1 }, (_, index) =>
+    addDays(date, index - LONGEST_MEET_DAYS),
+  );
 
 /** The meets that may have shared a day with one that began on any of these dates. */
 export async function meetsAround({ db, engine }: Database, startDates: string[]): Promise<MeetRow[]> {
-  const offsets = Array.from(
-    { length: LONGEST_MEET_DAYS + SAME_RACE_DAYS + 1 },
-    (_, index) => index - LONGEST_MEET_DAYS,
-  );
-  const days = new Set(
-    [...new Set(startDates)].flatMap((date) => offsets.map((offset) => addDays(date, offset))),
-  );
+  const days = new Set([...new Set(startDates)].flatMap(daysAround));
   return db
     .selectFrom('meets')
     .selectAll()
@@ -27,18 +27,21 @@ export async function meetsAround({ db, engine }: Database, startDates: string[]
     .execute();
 }
 
-const SHEET_GAP_DAYS = 3;
-
-/** A sheet knows only the days of its own rows, and the feed only a meet's first day, so those need only be close. */
+/** Results begin on the meet's first day. A sheet knows only the days of its own rows, which need only be close. */
 function onSameDays(source: Source, meets: MeetRow[]): MeetRow[] {
   if (meets.length === 0) return [];
   const [first, last] = [source.meet.startDate, lastDayOf(source.meet)];
   const within = (from: string, to: string) => (meet: MeetRow) =>
     from <= (meet.endDate ?? meet.startDate) && meet.startDate <= to;
-  const overlapping = meets.filter(within(first, last));
-  if (!isSheet(source))
-    return overlapping.filter(({ origin, course }) => origin === 'sheet' || course === source.meet.course);
-  if (overlapping.length > 0) return overlapping;
+  const overlaps = within(first, last);
+  if (!isSheet(source)) {
+    return meets.filter((meet) =>
+      meet.origin === 'sheet'
+        ? overlaps(meet)
+        : meet.startDate === first && meet.course === source.meet.course,
+    );
+  }
+  if (meets.some(overlaps)) return meets.filter(overlaps);
   const isClose = {
     results: () => false,
     sheet: within(addDays(first, -SHEET_GAP_DAYS), addDays(last, SHEET_GAP_DAYS)),
@@ -76,32 +79,34 @@ async function recognise(
 ): Promise<MeetRow | undefined> {
   const { name, startDate } = source.meet;
   const key = meetKey(name);
-  const sameDays = onSameDays(
-    source,
-    nearby.filter(
-      (meet) => meetKey(meet.name) === key || isCutFrom(name, meet.name) || isCutFrom(meet.name, name),
-    ),
+  const hasName = (meet: MeetRow) => meetKey(meet.name) === key;
+  const alike = nearby.filter(
+    (meet) => hasName(meet) || isCutFrom(name, meet.name) || isCutFrom(meet.name, name),
   );
-  const named = sameDays.filter((meet) => meetKey(meet.name) === key);
-  const cut = sameDays.filter((meet) => !named.includes(meet));
-  const sameStart = isSheet(source)
-    ? []
-    : nearby.filter((meet) => meet.startDate === startDate && meet.origin !== 'sheet');
-  if (named.length === 1 && cut.length === 0) return named[0];
+  const candidates = onSameDays(source, alike);
+  const named = candidates.filter(hasName);
+  if (named.length === 1 && candidates.length === 1) return named[0];
   const begunTogether = named.find((meet) => meet.startDate === startDate);
   if (isSheet(source) && begunTogether) return begunTogether;
-  if (named.length + cut.length + sameStart.length === 0) return undefined;
 
-  // Meets can differ only in what was cut off ("... North", "... South"), and a reissue can be renamed.
-  const overlap = await overlapWith(database, source, [...sameDays, ...sameStart]);
+  // A reissue can mend the name, the date or the course, and is then known by its times.
+  const amended = isSheet(source)
+    ? []
+    : nearby.filter(
+        (meet) => meet.origin !== 'sheet' && (meet.startDate === startDate || alike.includes(meet)),
+      );
+  if (candidates.length + amended.length === 0) return undefined;
+  const overlap = await overlapWith(database, source, [...candidates, ...amended]);
   const sharedSwims = (meet: MeetRow) => overlap.get(meet.id)?.swims ?? 0;
-  const [closest] = [...named, ...cut].sort((a, b) => sharedSwims(b) - sharedSwims(a));
-  const isPart = isSheet(source) || closest?.origin === 'sheet' || clubsOf(source).size <= 1;
+  const [closest] = candidates.toSorted((a, b) => sharedSwims(b) - sharedSwims(a));
   if (closest && sharedSwims(closest) > 0) return closest;
+
+  // Two whole meets can differ only in what was cut off ("... North", "... South").
+  const isPart = isSheet(source) || closest?.origin === 'sheet' || clubsOf(source).size <= 1;
   return (
-    sameStart.find((meet) => overlap.get(meet.id)?.holdsSameSwims) ??
+    amended.find((meet) => overlap.get(meet.id)?.holdsSameSwims) ??
     named[0] ??
-    (isPart && cut.length === 1 ? closest : undefined)
+    (isPart && candidates.length === 1 ? closest : undefined)
   );
 }
 
@@ -114,12 +119,11 @@ export async function recogniseMeets(
     database,
     sources.map(({ meet }) => meet.startDate),
   );
-  // A sheet can have thousands of meets, and is recognised by name only.
-  const initialOf = (name: string) => meetKey(name).slice(0, 12);
-  const byInitial = sources.some(isSheet) ? Map.groupBy(meets, ({ name }) => initialOf(name)) : undefined;
+  const byDay = Map.groupBy(meets, ({ startDate }) => startDate);
   const found = [];
   for (const source of sources) {
-    const nearby = isSheet(source) ? (byInitial?.get(initialOf(source.meet.name)) ?? []) : meets;
+    const nearby =
+      meets.length > 0 ? daysAround(source.meet.startDate).flatMap((day) => byDay.get(day) ?? []) : [];
     found.push(await recognise(database, source, nearby));
   }
   return found;

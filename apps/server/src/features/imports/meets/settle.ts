@@ -126,6 +126,9 @@ export async function settle(
     .where(engine.isIn('meetId', stored.keys()))
     .execute();
 
+  const withFeedSwims = new Set(
+    storedSwims.flatMap(({ meetId, entrantId }) => (isFromFile(entrantId) ? [] : meetId)),
+  );
   const rows = nothing<MeetRow>();
   const meets: Settled[] = [];
   for (const [id, own] of all.sort(([, a], [, b]) => (a[0]?.importId ?? 0) - (b[0]?.importId ?? 0))) {
@@ -134,8 +137,7 @@ export async function settle(
     const meet = after ?? before;
     if (meet) meets.push({ meet, held: foldSources(own) });
     if (!after) {
-      const hasFeedSwims = storedSwims.some((swim) => swim.meetId === id && !isFromFile(swim.entrantId));
-      if (before && !hasFeedSwims) rows.removed.push(before);
+      if (before && !withFeedSwims.has(id)) rows.removed.push(before);
     } else if (!before) rows.added.push(after);
     else if (differs(before, after, Object.keys(after))) rows.changed.push({ before, after });
   }

@@ -7,7 +7,7 @@ import { addedRows } from './steps.ts';
 
 type Table = keyof Tables;
 
-/** What keeps a row in use: another table's column that holds its `id`, or for an entrant its `swimmerId`. */
+/** What keeps a row in use: another table's column that holds its `id`. */
 const USERS: Partial<Record<Table, [Table, string][]>> = {
   teams: [
     ['swimmers', 'teamId'],
@@ -18,13 +18,44 @@ const USERS: Partial<Record<Table, [Table, string][]>> = {
     ['meetSources', 'meetId'],
     ['swims', 'meetId'],
   ],
-  entrants: [['swims', 'swimmerId']],
+
   publications: [['standardSets', 'publicationId']],
   recordLists: [['recordSwims', 'listId']],
 };
 
-async function unused({ db, engine }: Writer, table: Table, rows: AnyRow[]): Promise<AnyRow[]> {
-  const idOf = (row: AnyRow) => String(table === 'entrants' ? row.swimmerId : row.id);
+/** The feed's word on a swimmer stays while it is all that is known of someone who has swims. */
+async function unusedEntrants({ db, engine }: Writer, rows: AnyRow[]): Promise<AnyRow[]> {
+  const needed = await db
+    .selectFrom('entrants')
+    .select('id')
+    .where(
+      engine.isIn(
+        'id',
+        rows.map((row) => String(row.id)),
+      ),
+    )
+    .where(({ exists, selectFrom }) =>
+      exists(selectFrom('swims').select('id').whereRef('swims.swimmerId', '=', 'entrants.swimmerId')),
+    )
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('entrants as other')
+            .select('id')
+            .whereRef('other.swimmerId', '=', 'entrants.swimmerId')
+            .whereRef('other.id', '!=', 'entrants.id'),
+        ),
+      ),
+    )
+    .execute();
+  const ids = new Set<unknown>(needed.map(({ id }) => id));
+  return rows.filter((row) => !ids.has(row.id));
+}
+
+async function unused(writer: Writer, table: Table, rows: AnyRow[]): Promise<AnyRow[]> {
+  if (table === 'entrants') return unusedEntrants(writer, rows);
+  const { db, engine } = writer;
+  const idOf = (row: AnyRow) => String(row.id);
   let left = rows;
   for (const [user, column] of USERS[table] ?? []) {
     if (left.length === 0) break;

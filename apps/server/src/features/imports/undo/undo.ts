@@ -1,6 +1,6 @@
 import type { Database } from '../../../db/database.ts';
 import { OperatorError } from '../../../operator-error.ts';
-import { entrantIds } from '../../identity/entrant.ts';
+import { entrantIds, FEED_PREFIX } from '../../identity/entrant.ts';
 import { Roster } from '../../identity/roster.ts';
 import { resettle } from '../meets/settle.ts';
 import { unpack } from '../meets/source.ts';
@@ -43,7 +43,12 @@ async function forgetEntrants(writer: Writer, ids: string[]) {
             selectFrom('swims')
               .select('id')
               .whereRef('swims.swimmerId', '=', 'entrants.swimmerId')
-              .whereRef('swims.entrantId', '=', 'entrants.id'),
+              .where((swim) =>
+                swim.or([
+                  swim('swims.entrantId', '=', swim.ref('entrants.id')),
+                  swim('swims.entrantId', 'like', `${FEED_PREFIX}%`),
+                ]),
+              ),
           ),
           exists(
             selectFrom('swimmers')
