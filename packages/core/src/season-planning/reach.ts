@@ -2,7 +2,7 @@ import { addDays } from '../calendar.ts';
 import type { Standing, SwimResult } from '../swim.ts';
 
 /** A cut is within reach when it takes a drop of this share of the time, or less. */
-export const REACH = 0.03;
+const REACH = 0.03;
 
 /** The share of a time that must go to meet a cut. */
 export const shareToDrop = (timeCs: number, cutCs: number): number => (timeCs - cutCs) / timeCs;

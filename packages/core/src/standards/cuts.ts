@@ -23,7 +23,7 @@ export const bandApplies = (band: AgeBand, age: number | null): boolean =>
 const widthOf = ({ ageMin, ageMax }: AgeBand) => (ageMax ?? 200) - (ageMin ?? 0);
 
 /** Narrowest band first. Bands can overlap: an open qualifying table beside 18-and-under bonus times. */
-export const setsFor = ({ sets }: Publication, { sex, course, age }: TableScope): StandardSet[] =>
+const setsFor = ({ sets }: Publication, { sex, course, age }: TableScope): StandardSet[] =>
   sets
     .filter((set) => set.sex === sex && set.course === course && bandApplies(set, age))
     .sort((a, b) => widthOf(a) - widthOf(b));

@@ -11,7 +11,7 @@ import { ladderAt, type Ladder } from './ladder.ts';
 import type { Publication } from './publication.ts';
 
 /** A swim against the standards in force on its day, at the swimmer's age at that meet. */
-export function ladderAtSwim(
+function ladderAtSwim(
   publications: readonly Publication[],
   { sex, birth }: Pick<Competitor, 'sex' | 'birth'>,
   swim: CutSwim,

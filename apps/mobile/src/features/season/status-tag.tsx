@@ -2,7 +2,7 @@ import type { Qualification, QualificationStatus } from '@swimtrack/core/season-
 import { statusLine } from '@swimtrack/core/season-planning/reason';
 import { Tag, type StatusTone } from '@/ui/badge';
 
-export const TONE_OF_STATUS: Record<QualificationStatus, StatusTone> = {
+const TONE_OF_STATUS: Record<QualificationStatus, StatusTone> = {
   qualified: 'success',
   'window-unknown': 'accent',
   bonus: 'accent',
