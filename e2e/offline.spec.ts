@@ -52,13 +52,31 @@ const storedKeys = (page) =>
     return resultOf(database.transaction('keyval').objectStore('keyval').getAllKeys());
   });
 
+/** Gives a function that waits until the page has had no request under way for a moment. */
+function watchRequests(page) {
+  const underWay = new Set();
+  let lastChangeAt = Date.now();
+  for (const event of ['request', 'requestfinished', 'requestfailed']) {
+    page.on(event, (request) => {
+      if (event === 'request') underWay.add(request);
+      else underWay.delete(request);
+      lastChangeAt = Date.now();
+    });
+  }
+  return () =>
+    expect
+      .poll(() => underWay.size === 0 && Date.now() - lastChangeAt > 700, { intervals: [100] })
+      .toBe(true);
+}
+
 /** Opens a screen that shows none of what must be kept, waits for the copy, and cuts the network. */
 async function loadThenGoOffline(page, swimmerCount) {
+  const quiet = watchRequests(page);
   await page.goto('/account');
   await page.evaluate(() => navigator.serviceWorker.ready);
   const storedSwimmers = async () => (await storedKeys(page)).filter((key) => key.includes('/swims/')).length;
   await expect.poll(storedSwimmers, { timeout: 90_000 }).toBe(swimmerCount);
-  await page.waitForLoadState('networkidle');
+  await quiet();
   const devtools = await page.context().newCDPSession(page);
   expect(await devtools.send('Page.getAppManifest')).toMatchObject({
     errors: [],
@@ -180,11 +198,12 @@ test('a squad of 120 with five seasons each is all on the device, and is not dow
   await expect(text(page, /^Harbor Invitational 1$/)).toBeVisible();
   await expect(text(page, BANNER)).toBeVisible();
 
+  await page.context().setOffline(false);
+  await expect(text(page, BANNER)).toBeHidden();
   const downloads = [];
   page.on('request', (request) => request.url().includes('/api/swims/') && downloads.push(request.url()));
-  await page.context().setOffline(false);
   await page.goto('/swimmers');
   await expect(page.getByText('120 saved')).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.getByTestId('swimmer-squad-1')).toContainText('100 Free');
   expect(downloads).toEqual([]);
 });

@@ -14,6 +14,8 @@ import { ScreenStack } from '@/shell/screen-stack';
 import { ConfirmSheet } from '@/ui/confirm';
 import { Toasts } from '@/ui/toast';
 
+export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
+
 /** Loads whatever must be on the device before the signal goes, whether or not it has been opened. */
 function OfflineCopy() {
   useSync();

@@ -2,7 +2,7 @@ import { renewSession, signOut, type Session } from '@swimtrack/api/account';
 import { getDefaultStore } from 'jotai';
 import { keepToken } from '@/platform/session-token';
 import { deviceStorage } from '@/platform/storage';
-import { forgetAccountData, forgetStoredAnswers } from './cache';
+import { forgetAccountData } from './cache';
 import { forgetAnswers, request, Unreachable } from './client';
 import { forgetPreferences, preferenceAtom } from './preference';
 import { currentUser, lapsedUserAtom, userAtom } from './session';
@@ -22,10 +22,7 @@ export async function startSession(open: () => Promise<Session>): Promise<void> 
   });
   const lapsed = store.get(lapsedUserAtom);
   await keepToken(token);
-  if (lapsed && lapsed.id !== user.id) {
-    await forgetStoredAnswers(lapsed.id);
-    forgetPreferences();
-  }
+  if (lapsed && lapsed.id !== user.id) forgetPreferences();
   store.set(lapsedUserAtom, null);
   store.set(userAtom, user);
   deviceStorage.protect();

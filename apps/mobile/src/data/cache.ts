@@ -1,6 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
+import { getDefaultStore } from 'jotai';
 import { deviceStorage } from '@/platform/storage';
+import { currentUser, lapsedUserAtom } from './session';
 
 /** Raise when a response changes shape. It discards the offline copy, never unsent writes. */
 const CACHE_VERSION = '1';
@@ -13,9 +15,20 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The owner of what needs no account. */
+export const PUBLIC = 'public';
+
+const queryKeyOf = (storageKey: string): [owner: string, path: string] => JSON.parse(storageKey.slice(PREFIX.length + 1));
+
+const belongsHere = (owner: string) => [PUBLIC, currentUser()?.id, getDefaultStore().get(lapsedUserAtom)?.id].includes(owner);
+
 /** Each query is stored apart and read when first needed, so a relaunch does not wait for a whole squad. */
 export const persister = experimental_createQueryPersister({
-  storage: deviceStorage,
+  storage: {
+    ...deviceStorage,
+    // An answer may arrive after its account has signed out.
+    setItem: (key, value) => belongsHere(queryKeyOf(key)[0]) && deviceStorage.setItem(key, value),
+  },
   prefix: PREFIX,
   buster: CACHE_VERSION,
   maxAge: Infinity,
@@ -25,13 +38,12 @@ async function removeStored(matches: (key: string) => boolean): Promise<void> {
   await Promise.all((await deviceStorage.keys()).filter(matches).map((key) => deviceStorage.removeItem(key)));
 }
 
-/** Removes the account's stored answers, or those whose path is picked. Unsent writes stay. */
-export function forgetStoredAnswers(userId: string, isPicked: (path: string) => boolean = () => true) {
-  return removeStored((key) => {
-    const [owner, path] = key.startsWith(`${PREFIX}-`) ? JSON.parse(key.slice(PREFIX.length + 1)) : [];
-    return owner === userId && isPicked(path);
-  });
-}
+/** Removes the stored answers that are picked. Unsent writes stay. */
+export const forgetStoredAnswers = (isPicked: (owner: string, path: string) => boolean) =>
+  removeStored((key) => key.startsWith(`${PREFIX}-`) && isPicked(...queryKeyOf(key)));
+
+/** Whatever is left of an account that is neither signed in nor expected back. */
+export const forgetOtherAccounts = () => forgetStoredAnswers((owner) => !belongsHere(owner));
 
 export async function forgetAccountData(userId: string): Promise<void> {
   queryClient.removeQueries({ queryKey: [userId] });

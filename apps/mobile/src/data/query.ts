@@ -2,7 +2,7 @@ import { pathOf, type Endpoint, type InputOf, type Page, type ResponseOf } from 
 import { keepPreviousData, queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 import type { z } from 'zod';
-import { persister } from './cache';
+import { persister, PUBLIC } from './cache';
 import { request } from './client';
 import { useUser } from './session';
 
@@ -24,7 +24,7 @@ export interface QueryChoices {
   enabled?: boolean;
 }
 
-export const keyOf = (owner: string | undefined, path: string) => [owner ?? 'public', path] as const;
+export const keyOf = (owner: string | undefined, path: string) => [owner ?? PUBLIC, path] as const;
 
 function identify<E extends Endpoint>(endpoint: E, input: InputOf<E>, userId: string | undefined) {
   const isPublic = endpoint.access === 'public';

@@ -105,8 +105,7 @@ export function useSwimmersOffline(): void {
   const isLoaded = useSavedProfiles().data !== undefined;
   useEffect(() => {
     if (!userId || !isLoaded) return;
-    const isUnused = (path: string) => path.startsWith('/swims/') && !queryClient.getQueryState(keyOf(userId, path));
-    void forgetStoredAnswers(userId, isUnused);
+    void forgetStoredAnswers((owner, path) => owner === userId && path.startsWith('/swims/') && !queryClient.getQueryState(keyOf(owner, path)));
   }, [userId, isLoaded]);
 }
 

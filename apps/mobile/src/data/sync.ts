@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { onNetworkChange } from '@/platform/network-changes';
 import { settleSession } from './account';
-import { queryClient } from './cache';
+import { forgetOtherAccounts, queryClient } from './cache';
 import { request } from './client';
 import { isOfflineAtom } from './connectivity';
 import { restoreOutbox, sendOutbox } from './outbox';
@@ -44,6 +44,7 @@ export function useSync(): void {
   const { dataUpdatedAt: lastAnswerAt } = useApi(getHealth, {}, { offline: true, poll: true });
 
   useEffect(() => void restoreOutbox(userId), [userId]);
+  useEffect(() => void forgetOtherAccounts(), [userId]);
   useEffect(() => void sendOutbox(), [lastAnswerAt]);
   useEffect(() => watchConnection(), []);
 }
