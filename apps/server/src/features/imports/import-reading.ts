@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { feed as feedSchema, type Feed } from '@swimtrack/api/feed/feed';
 import type { Batch, MeetResults, Reading } from '@swimtrack/formats/batch';
+import { ReadError } from '@swimtrack/formats/read-error';
 import type { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { latestToday } from '../own-times/latest-today.ts';
@@ -9,6 +10,7 @@ import { storeFeed } from './feed/stores.ts';
 import { idMaker } from './ids.ts';
 import { checkMeetDates, storeMeetResults } from './meets/store-meets.ts';
 import { Import, type ImportOptions } from './transaction.ts';
+import { undoImport } from './undo/undo.ts';
 import type { Counts } from './writer.ts';
 
 export interface ImportResult {
@@ -85,12 +87,18 @@ export async function importReading(
 
   const seenBy = idMaker()();
   let storedRows = 0;
-  for await (const { feeds, rows } of inTransactions(kept ?? reading.batches())) {
-    await run.transaction(async (writer) => {
-      for (const feed of feeds) await storeFeed(writer, feed, seenBy);
-    });
-    storedRows += rows;
-    options.onProgress?.(storedRows / totalRows);
+  try {
+    for await (const { feeds, rows } of inTransactions(kept ?? reading.batches())) {
+      await run.transaction(async (writer) => {
+        for (const feed of feeds) await storeFeed(writer, feed, seenBy);
+      });
+      storedRows += rows;
+      options.onProgress?.(storedRows / totalRows);
+    }
+  } catch (error) {
+    // A few faults show only against what is stored, by when earlier lines may have been committed.
+    if (error instanceof ReadError && run.id) await undoImport(database, run.id);
+    throw error;
   }
   return { importId: run.id, counts: run.counts, meets: meets.map(({ name }) => name), swimsRead };
 }

@@ -84,6 +84,27 @@ test('a fault on the last line stores nothing, and is named with its place', asy
   expect(await data.exported()).toBe('{"teams":[],"swimmers":[],"meets":[],"swims":[]}\n');
 });
 
+test('a fault that shows only in storing takes the earlier lines out again', async () => {
+  const record = {
+    listId: 'club',
+    event: '100 FR',
+    course: 'LCM',
+    timeCs: 5800,
+    holder: 'Ada Quill',
+    date: '2020-01-05',
+  };
+  const first = {
+    ...BASE,
+    recordLists: [{ id: 'club', name: 'Club', category: 'other' }],
+    records: [{ ...record, sex: 'F' }],
+  };
+  await expect(data.feed(first, padding(3000), { records: [record] })).rejects.toThrow('needs "sex"');
+  expect([await data.swimmers(), await data.db.selectFrom('recordSwims').selectAll().execute()]).toEqual([
+    [],
+    [],
+  ]);
+});
+
 test('a dry run counts what an import then does, and stores nothing', async () => {
   const { counts } = await data.hy3(SAMPLE_MEET, { dryRun: true });
   expect([await data.meets(), await listImports(data.db, 9)]).toEqual([[], []]);
