@@ -17,7 +17,7 @@ import { Row } from '@/ui/layout';
 import { toast } from '@/ui/toast';
 import { AddSwimmerSheet } from './add-swimmer-sheet';
 import { Comparison } from './comparison';
-import { useComparedProfiles } from './data';
+import { useCompared } from './data';
 
 const MOST = limitOf('comparedSwimmers', 'premium');
 
@@ -37,7 +37,7 @@ const choose = (ids: string[]) => router.setParams({ ids: ids.join() || ',' });
 
 function Compare({ plan, savedIds }: { plan: Plan; savedIds: string[] }) {
   const ids = useChosenIds(plan, savedIds);
-  const profiles = useComparedProfiles(ids);
+  const { swimmers, profiles } = useCompared(ids);
   const hasRoom = useHasRoom();
   const [isAdding, setAdding] = useState(false);
 
@@ -51,7 +51,7 @@ function Compare({ plan, savedIds }: { plan: Plan; savedIds: string[] }) {
     <>
       <Row wrap>
         {ids.map((id, index) => {
-          const name = profiles.data?.[index]?.swimmer.name ?? `#${index + 1}`;
+          const name = swimmers[index]?.name ?? `#${index + 1}`;
           return (
             <Chip
               key={id}

@@ -1,21 +1,27 @@
 import { compareSwimmers } from '@swimtrack/api/compare';
 import { useMemo } from 'react';
-import { withData, type Loadable } from '@/data/loadable';
+import { withData } from '@/data/loadable';
 import { useApi } from '@/data/query';
-import { useProfiles, useSavedSwimmers, type SwimmerProfile } from '@/data/swimmers';
+import { useProfiles, useSavedSwimmers } from '@/data/swimmers';
 
-/** Saved swimmers are on the device, so the server is asked only about the others. */
-export function useComparedProfiles(ids: readonly string[]): Loadable<SwimmerProfile[]> {
+/** Saved swimmers are on the device, so the server is asked only when there is another. */
+export function useCompared(ids: readonly string[]) {
   const saved = useSavedSwimmers().data;
   const enabled = ids.some((id) => !saved?.some((swimmer) => swimmer.id === id));
-  const answer = useApi(compareSwimmers, { query: { swimmerIds: ids.join() } }, { enabled });
-  const named = answer.data?.swimmers;
+  const answer = useApi(
+    compareSwimmers,
+    { query: { swimmerIds: ids.join() } },
+    { enabled, keepPrevious: true },
+  );
+  const { data, isPlaceholderData } = answer;
   const swimmers = useMemo(() => {
-    const found = ids.flatMap(
-      (id, index) => saved?.find((swimmer) => swimmer.id === id) ?? named?.[index] ?? [],
-    );
-    return found.length === ids.length ? found : undefined;
-  }, [ids, saved, named]);
-  const profiles = useProfiles(swimmers);
-  return withData(enabled ? [answer, profiles] : [profiles], profiles.data);
+    const known = [...(saved ?? []), ...(data?.swimmers ?? [])];
+    // After a merge, the server answers under another id.
+    const answered = isPlaceholderData ? undefined : data?.swimmers;
+    return ids.map((id, index) => known.find((swimmer) => swimmer.id === id) ?? answered?.[index]);
+  }, [ids, saved, data, isPlaceholderData]);
+  const profiles = useProfiles(
+    useMemo(() => (swimmers.every((swimmer) => swimmer !== undefined) ? swimmers : undefined), [swimmers]),
+  );
+  return { swimmers, profiles: withData(enabled ? [answer, profiles] : [profiles], profiles.data) };
 }

@@ -10,6 +10,7 @@ import { preferenceAtom } from '@/data/preference';
 import { isPrivate, type SwimmerProfile } from '@/data/swimmers';
 import { joinFacts } from '@/features/swimmers/describe';
 import { Loaded } from '@/shell/loaded';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -161,16 +162,22 @@ function NotRanked() {
 
 function ImportedSwimmerRanks({ profile }: { profile: SwimmerProfile }) {
   const [season, setSeason] = useState<string>();
+  const rankings = useRankings(profile.swimmer.id, season);
   return (
-    <Loaded from={useRankings(profile.swimmer.id, season)}>
-      {({ items, seasons }) =>
-        items.length > 0 ? (
-          <SeasonRanks profile={profile} ranks={items} seasons={seasons} onSeason={setSeason} />
-        ) : (
-          <NotRanked />
-        )
-      }
-    </Loaded>
+    <>
+      <Loaded from={rankings}>
+        {({ items, seasons }) =>
+          items.length > 0 ? (
+            <SeasonRanks profile={profile} ranks={items} seasons={seasons} onSeason={setSeason} />
+          ) : (
+            <NotRanked />
+          )
+        }
+      </Loaded>
+      {season && !rankings.data?.items.length && (
+        <Button kind="quiet" label="Back to the latest season" onPress={() => setSeason(undefined)} />
+      )}
+    </>
   );
 }
 

@@ -21,8 +21,8 @@ export type SeasonBest = {
 
 export interface RankingTables {
   seasonBests: SeasonBest;
-  /** How many of a board's bests fall in each whole second. An unknown zone is empty text. */
-  bestsPerSecond: { board: number; second: number; zone: string; nationalCount: number; zoneCount: number };
+  /** How many of a board's bests fall in each whole second. The nation's rows have an empty zone. */
+  bestsPerSecond: { board: number; second: number; zone: string; count: number };
   officialRanks: {
     swimmerId: string;
     season: string;

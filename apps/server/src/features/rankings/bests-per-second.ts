@@ -4,25 +4,27 @@ import type { Tables } from '../../db/tables.ts';
 import type { SeasonBest } from '../../db/tables/rankings.ts';
 import { isBestIn } from './season-bests.ts';
 
-const ADD_TO_STORED = `on conflict (board, zone, second) do update set
-  "nationalCount" = "bestsPerSecond"."nationalCount" + excluded."nationalCount",
-  "zoneCount" = "bestsPerSecond"."zoneCount" + excluded."zoneCount"`;
+export const WHOLE_NATION = '';
+
+const ADD_TO_STORED =
+  'on conflict (board, zone, second) do update set count = "bestsPerSecond".count + excluded.count';
 
 /** Adjusts the running counts for bests that came and went. */
 export async function recountSeconds(transaction: Database, came: SeasonBest[], went: SeasonBest[]) {
   const changes = new Map<string, Tables['bestsPerSecond']>();
-  function count(best: SeasonBest, step: number) {
-    const { board } = best;
-    const second = Math.floor(best.timeCs / 100);
-    const zone = best.zone ?? '';
+  function adjust({ board, timeCs }: SeasonBest, zone: string, step: number) {
+    const second = Math.floor(timeCs / 100);
     const key = `${board} ${second} ${zone}`;
-    let change = changes.get(key);
-    if (!change) changes.set(key, (change = { board, second, zone, nationalCount: 0, zoneCount: 0 }));
-    if (isBestIn(best, 'national')) change.nationalCount += step;
-    if (isBestIn(best, 'zone')) change.zoneCount += step;
+    const change = changes.get(key);
+    if (change) change.count += step;
+    else changes.set(key, { board, zone, second, count: step });
+  }
+  function count(best: SeasonBest, step: number) {
+    if (isBestIn(best, 'national')) adjust(best, WHOLE_NATION, step);
+    if (best.zone && isBestIn(best, 'zone')) adjust(best, best.zone, step);
   }
   for (const best of came) count(best, 1);
   for (const best of went) count(best, -1);
-  const rows = [...changes.values()].filter((change) => change.nationalCount !== 0 || change.zoneCount !== 0);
+  const rows = [...changes.values()].filter((change) => change.count !== 0);
   await insertRows(transaction, 'bestsPerSecond', rows, ADD_TO_STORED);
 }

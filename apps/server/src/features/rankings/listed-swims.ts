@@ -7,7 +7,9 @@ export const selectListedSwims = (db: Db, bests: AliasableExpression<SeasonBest>
   db
     .selectFrom(bests.as('best'))
     .innerJoin('swimmers', 'swimmers.id', 'best.swimmerId')
-    .leftJoin('teams', 'teams.id', 'best.teamId')
-    .leftJoin('meets', 'meets.id', 'best.meetId')
     .select(['best.swimmerId', 'swimmers.name', 'best.timeCs', 'best.date', 'best.age'])
-    .select(['teams.name as teamName', 'meets.name as meetName']);
+    .select(({ selectFrom }) => [
+      // As joins, PostgreSQL reads every team and meet for one page.
+      selectFrom('teams').select('teams.name').whereRef('teams.id', '=', 'best.teamId').as('teamName'),
+      selectFrom('meets').select('meets.name').whereRef('meets.id', '=', 'best.meetId').as('meetName'),
+    ]);

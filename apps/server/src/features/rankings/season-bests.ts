@@ -37,7 +37,7 @@ export function contenderOf(swim: RankedSwim, swimmer: RankedSwimmer): SeasonBes
   const ageGroup = rankedAgeGroup(swim, swimmer);
   const board = boardId({ season: seasonOf(date), course, sex: swimmer.sex, ageGroup, event });
   // The swimmer's own zone stands in only where a feed stated it, for an LSC that is not in the list.
-  const zone = zoneOf(lsc) ?? (zoneOf(swimmer.lsc) ? null : swimmer.zone);
+  const zone = zoneOf(lsc) ?? (zoneOf(swimmer.lsc) ? null : swimmer.zone || null);
   return { swimmerId, board, position: 0, timeCs, scopes: 0, zone, lsc, teamId, meetId, date, age };
 }
 

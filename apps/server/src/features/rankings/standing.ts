@@ -1,5 +1,6 @@
 import type { Scope } from '@swimtrack/core/ranking';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { WHOLE_NATION } from './bests-per-second.ts';
 import { SCOPE_BITS, SCOPE_COLUMNS } from './season-bests.ts';
 
 /** One ranking list: a board, seen in one scope. */
@@ -24,9 +25,9 @@ const countBests = (list: List, condition: Expression<unknown>) =>
 const isLong = ({ scope }: List) => scope === 'national' || scope === 'zone';
 
 function sumSeconds({ scope, board, within }: List, condition: Expression<unknown>) {
-  const inScope = scope === 'zone' ? sql`and counts.zone = ${within}` : sql``;
-  return sql<number>`(select coalesce(sum(${sql.ref(`counts.${scope}Count`)}), 0) from "bestsPerSecond" counts
-    where counts.board = ${board} ${inScope} and ${condition})`;
+  const zone = scope === 'zone' ? within : sql.lit(WHOLE_NATION);
+  return sql<number>`(select coalesce(sum(counts.count), 0) from "bestsPerSecond" counts
+    where counts.board = ${board} and counts.zone = ${zone} and ${condition})`;
 }
 
 export function countFaster(list: List, timeCs: Expression<number>): RawBuilder<number> {
