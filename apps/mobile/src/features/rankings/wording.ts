@@ -1,6 +1,6 @@
 import type { Ranking } from '@swimtrack/api/rankings';
 import { parseBand } from '@swimtrack/core/age-group';
-import { ordinal, type Scope } from '@swimtrack/core/ranking';
+import { ordinal, UNKNOWN_AGE, type Scope } from '@swimtrack/core/ranking';
 import { sexName, type Sex } from '@swimtrack/core/sex';
 
 export const COVERAGE_NOTE =
@@ -24,4 +24,4 @@ export function listName(scope: Scope, withinName: string | null): string {
 
 /** "Girls 11-12". */
 export const groupName = (sex: Sex, ageGroup: string): string =>
-  `${sexName(sex, parseBand(ageGroup)?.ageMax ?? null)} ${ageGroup}`;
+  `${sexName(sex, parseBand(ageGroup)?.ageMax ?? null)}${ageGroup === UNKNOWN_AGE ? ', age unknown' : ` ${ageGroup}`}`;
