@@ -33,7 +33,7 @@ const show = dataCommand('show')
       const entries = await entriesOf(database, id);
       const lines = entries.flatMap(({ entry, name, birthYear, team, meets }) => [
         `  entry ${entry}  ${listed(name, birthYear && `born ${birthYear}`, team ?? 'no team')}`,
-        ...meets.map((meet) => `    ${meet}`),
+        ...(meets.length > 0 ? meets : ['in a file that another has replaced']).map((meet) => `    ${meet}`),
       ]);
       print(options, { ...swimmers[0], entries }, [...swimmers.map(lineOf), ...lines]);
     }),

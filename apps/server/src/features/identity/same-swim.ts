@@ -17,7 +17,7 @@ export async function swimsAround({ db, engine }: Database, swimmerIds: Iterable
   if (!first || !last) return [];
   return db
     .selectFrom('swims')
-    .select(['swimmerId', 'meetId', 'event', 'course', 'timeCs', 'date'])
+    .select(['swimmerId', 'meetId', 'event', 'course', 'timeCs', 'date', 'importId'])
     .where(engine.isIn('swimmerId', swimmerIds))
     .where('date', '>=', addDays(first, -SAME_RACE_DAYS))
     .where('date', '<=', addDays(last, SAME_RACE_DAYS))

@@ -5,7 +5,7 @@ import { updateRankings } from '../../rankings/update-rankings.ts';
 export interface SwimChanges {
   /** New swims of swimmers who are neither hidden nor in `rebuild`. */
   added: Row<'swims'>[];
-  /** Swimmers who lost a swim or had one changed, were hidden, shown, merged, split or deleted, or whose sex, birth year or stated age group or zone changed. */
+  /** Swimmers who lost a swim or had one changed, were hidden, shown, merged, split or deleted, or whose sex, birth year, LSC, zone or stated age group changed. */
   rebuild: string[];
 }
 

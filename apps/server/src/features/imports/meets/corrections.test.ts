@@ -222,6 +222,15 @@ describe('sheets', () => {
     expect(await data.results()).toEqual(['Ada Quill 100 FR 6520']);
   });
 
+  test('one time swum at two meets of a week is two swims, which a second sheet does not double', async () => {
+    await sheet([
+      'Ada Quill,50 Free,30.00,2026-10-01,School Dual',
+      'Ada Quill,50 Free,30.00,2026-10-03,Club Open',
+    ]);
+    await sheet(['Ada Quill,50 Free,30.00,2026-10-03,The Open'], 'other.csv');
+    expect((await data.swims()).map((row) => row.meet)).toEqual(['Club Open', 'School Dual']);
+  });
+
   test('a sheet saved again mends its own times and removes nothing', async () => {
     await sheet(['Ada Quill,100 Free,1:05.20,2026-10-03,Dual', 'Ada Quill,50 Back,35.00,2026-10-03,Dual']);
     await sheet(['Ada Quill,100 Free,1:06.20,2026-10-03,Dual']);

@@ -1,7 +1,7 @@
 import { upsertRows } from '../../../db/bulk.ts';
 import { isFromFile } from '../../identity/entrant.ts';
 import type { Roster } from '../../identity/roster.ts';
-import { areNear, swimsAround } from '../../identity/same-swim.ts';
+
 import { serialIdMaker } from '../ids.ts';
 import type { SwimRow } from '../swim-row.ts';
 import { differs, type Difference, type Writer } from '../writer.ts';
@@ -10,57 +10,11 @@ import { meetRowOf, type MeetRow } from './header.ts';
 import type { Held } from './held.ts';
 import { meetsAround } from './recognise.ts';
 import { reconcile, swimRowOf, type Reconciled } from './reconcile.ts';
+import { withoutRepeatedRows, type Settled } from './sheet-rows.ts';
 import { isSheet, type Source } from './source.ts';
 import { readSources } from './stored-sources.ts';
 
-interface Settled {
-  meet: MeetRow;
-  held: Held[];
-}
-
 const nothing = <R>(): Difference<R> => ({ added: [], changed: [], removed: [] });
-
-/** A sheet can call a meet anything, so its row is dropped where any other meet of that week has the swim. */
-async function dropRowsHeldElsewhere(writer: Writer, meets: Settled[], storedSwims: SwimRow[]) {
-  const rows = meets.flatMap(({ held }) => held.filter(({ source }) => isSheet(source)));
-  if (rows.length === 0) return;
-  const ids = new Set(meets.map(({ meet }) => meet.id));
-  const around = await swimsAround(
-    writer,
-    new Set(rows.map(({ entrant }) => entrant.swimmerId)),
-    rows.map(({ swim }) => swim.date),
-  );
-
-  const taken = new Map<string, { meetId: string; date: string }[]>();
-  const raceOf = (
-    swimmerId: string,
-    { event, course, timeCs }: Pick<SwimRow, 'event' | 'course' | 'timeCs'>,
-  ) => `${swimmerId} ${event} ${course} ${timeCs}`;
-  const take = (race: string, meetId: string, date: string) =>
-    taken.set(race, [...(taken.get(race) ?? []), { meetId, date }]);
-  const fixed = [
-    ...around.filter(({ meetId }) => !ids.has(meetId)),
-    ...storedSwims.filter(({ entrantId }) => !isFromFile(entrantId)),
-  ];
-  for (const swim of fixed) take(raceOf(swim.swimmerId, swim), swim.meetId, swim.date);
-  for (const { meet, held } of meets) {
-    for (const { source, entrant, swim } of held)
-      if (!isSheet(source)) take(raceOf(entrant.swimmerId, swim), meet.id, swim.date);
-  }
-
-  for (const settled of meets) {
-    const { id } = settled.meet;
-    settled.held = settled.held.filter(({ source, entrant, swim }) => {
-      if (!isSheet(source)) return true;
-      const race = raceOf(entrant.swimmerId, swim);
-
-      if (taken.get(race)?.some(({ meetId, date }) => meetId !== id && areNear(date, swim.date)))
-        return false;
-      take(race, id, swim.date);
-      return true;
-    });
-  }
-}
 
 async function writeSwims(writer: Writer, meets: Settled[], storedSwims: SwimRow[], news: Set<Source>) {
   const { db, engine, touched } = writer;
@@ -142,8 +96,7 @@ export async function settle(
     else if (differs(before, after, Object.keys(after))) rows.changed.push({ before, after });
   }
   await writer.writeDerived('meets', ['id'], rows);
-  await dropRowsHeldElsewhere(writer, meets, storedSwims);
-  await writeSwims(writer, meets, storedSwims, news);
+  await writeSwims(writer, await withoutRepeatedRows(writer, meets, storedSwims), storedSwims, news);
 }
 
 /** Works some meets out anew from their stored sources, along with any that the roster has unsettled. */
