@@ -30,7 +30,7 @@ test('JSON Lines on disk is a batch a line, and can be walked twice', async () =
   const file = path.join(folder, 'feed');
   writeFileSync(file, `${jsonLines({ swimmers })}\r\n${jsonLines({ swims: Array(20_000).fill(swim) })}`);
   const reading = await readFile(file);
-  for (const _ of ['check', 'store']) {
+  for (let walk = 0; walk < 2; walk++) {
     const batches = await Array.fromAsync(reading.batches());
     expect(batches.map(({ line, feed }) => [line, feed.swims?.length])).toEqual([
       [1, undefined],

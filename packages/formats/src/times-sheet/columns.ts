@@ -35,6 +35,7 @@ export const COLUMNS = {
   status: ['status'],
   dq: ['dq', 'disqualified'],
   leadOff: ['lead off', 'relay lead off'],
+  relay: ['relay', 'relay split', 'is relay'],
   notes: ['notes', 'note', 'comments', 'comment', 'remarks'],
 };
 

@@ -1,6 +1,4 @@
-import { distanceOf, type Course } from '@swimtrack/core/event';
-import { parseCourse } from '@swimtrack/core/event-spelling';
-import type { EventSex } from '@swimtrack/core/sex';
+import { distanceOf } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
 import { swimDateFault } from '../meet/dates.ts';
 import { admitSwim, impossibleTime } from '../meet/times.ts';
@@ -13,8 +11,9 @@ import { headingKey, unreadable, type Cell } from '../sheet/table.ts';
 import type { TimesTable } from './columns.ts';
 import type { SheetSwim } from './group-meets.ts';
 import { parseLabel, type Label } from './label.ts';
-import { readOutcome } from './outcome.ts';
+import { checkDecimalComma, readOutcome } from './outcome.ts';
 import { agreedCourse, courseOfRow, eventCell, notASwim } from './race.ts';
+import { nextSection, NO_SECTION, type Section } from './section.ts';
 import type { Slot } from './slots.ts';
 import { readSwimmer, storedText } from './swimmer.ts';
 
@@ -29,17 +28,14 @@ export class RowReader {
   private readonly slots: Slot[];
   private readonly context: ReadContext;
   private readonly readDate: (cell: Cell) => string;
-  private readonly sheetCourse: Course | null;
   private readonly labels = new Map<string, Label | null>();
-  /** From the sheet's name, or the latest heading such as "Girls 11-12". */
-  private sectionSex: EventSex | null;
+  private section: Section;
 
   constructor(table: TimesTable, slots: Slot[], context: ReadContext) {
     this.table = table;
     this.slots = slots;
     this.context = context;
-    this.sheetCourse = parseCourse(table.name ?? '');
-    this.sectionSex = parseLabel(table.name ?? '')?.sex ?? null;
+    this.section = nextSection(NO_SECTION, table.name ?? '');
     const sources = [...new Set(slots.map(({ date }) => date)), 'birthDate' as const];
     const dates = table.rows.flatMap((row) => sources.map((source) => this.cell(row, source).text));
     const isUsaSwimmingReport = headingKey(table.text(table.header, 'time')) === 'swimtimeformatted';
@@ -55,12 +51,15 @@ export class RowReader {
     for (const slot of filled) this.readSlot(row, slot, filled.length <= 1);
   }
 
-  /** Whether the row is a single cell of words. */
+  /** Whether the row is a heading: a single cell of words, or an event's name over several cells. */
   private readHeading({ cells }: Row): boolean {
-    const [text = '', second] = cells.filter(Boolean);
-    if (second !== undefined || !/\p{L}/u.test(text)) return false;
-    this.sectionSex = (text.length > 1 && parseLabel(text)?.sex) || this.sectionSex;
-    return true;
+    const filled = cells.filter(Boolean);
+    const isHeading =
+      filled.length === 1
+        ? /\p{L}/u.test(filled.join())
+        : filled.length <= 3 && !!parseLabel(filled.join(' '))?.event;
+    if (isHeading) this.section = nextSection(this.section, filled.join(' '));
+    return isHeading;
   }
 
   private cell(row: Row, source: Slot['date']): Cell {
@@ -78,19 +77,26 @@ export class RowReader {
     context.countItem();
     const named = eventCell(table, row);
     const label = this.labelOf(named.text);
-    const spelled = slot.event ?? label?.event;
-    const otherKind = notASwim(named.text, spelled);
+    const spelled = slot.event ?? (named.text ? label?.event : this.section.event);
+    const otherKind = notASwim(named.text || this.section.heading, spelled);
     if (otherKind) return context.skip(otherKind);
     const time = table.cell(row, slot.time);
+    checkDecimalComma(table, row, time);
     const outcome = readOutcome(table, row, time, isOnlyTime);
     if (typeof outcome === 'string') return context.skip(outcome);
+    if (!spelled && !named.text) {
+      throw new ReadError(
+        'the event is not given, in an Event column or a heading such as 100 Free. Name another column with --column event=Heading',
+        row.place,
+      );
+    }
     if (!spelled || distanceOf(spelled.event) % 25 !== 0)
       throw unreadable(named, 'an event, such as 100 Free');
 
     const { event } = spelled;
     const { timeCs, dq, leadOff } = outcome;
     const stated = [slot.course, outcome.course, courseOfRow(table, row)];
-    const fallback = this.sheetCourse ?? options.course;
+    const fallback = this.section.course ?? options.course;
     // Where only the letter after a time gives the course, a bare DQ has none, and is not worth a refusal.
     if (!timeCs && !fallback && !spelled.course && !stated.some(Boolean))
       return context.skip('DQ in no known course');
@@ -118,7 +124,7 @@ export class RowReader {
     if (!admitSwim(swim, time, context)) return;
     this.swims.push({
       meet: storedText(this.cell(row, slot.meet)) || (options.meet ?? ''),
-      swimmer: readSwimmer({ table, row, options }, label?.sex ?? this.sectionSex, date, this.readDate),
+      swimmer: readSwimmer({ table, row, options }, label?.sex ?? this.section.sex, date, this.readDate),
       localId: table.text(row, 'localId'),
       swim,
     });

@@ -78,5 +78,8 @@ export function slotsOf(table: TimesTable): Slot[] {
     return slots.length > 0 && !table.has('time') ? slots : timeColumns(table);
   }
   const hasRowSubject = (['name', 'familyName', 'meet', 'date'] as const).some((field) => table.has(field));
-  return hasRowSubject ? eventColumns(table) : [];
+  const slots = hasRowSubject ? eventColumns(table) : [];
+  // With no event in the header, the events are headings between the rows.
+  const hasSwimmer = table.has('name') || table.has('familyName');
+  return slots.length === 0 && hasSwimmer && table.has('time') ? timeColumns(table) : slots;
 }

@@ -121,6 +121,35 @@ describe('layouts', () => {
     }
   });
 
+  test('a section for each event, which a heading that is not understood ends', async () => {
+    const text =
+      'Yards\nName,Time,Date\nGirls 11-12 100 Free\nZoë Marsh,1:05.20,2026-10-17\nEvent 4,Boys 50 Back\nIvo Tidewell,35.10,2026-10-18\n';
+    expect(brief(await swimsIn(text))).toEqual(EXPECTED);
+    await expect(readText(text.replace('Event 4,Boys 50 Back', 'Boys 50 Bcak'))).rejects.toThrow(
+      /^line 6: the event is not given/,
+    );
+  });
+
+  test('prelims and finals side by side, where a DQ must say which it was', async () => {
+    const text =
+      'Name,Sex,Event,Date,Prelims,Finals,Notes\nZoë Marsh,F,100 Y Free,2026-10-17,1:05.20,1:03.00';
+    expect(await swimsIn(`${text} DQ`)).toMatchObject([
+      { round: 'prelim', dq: false },
+      { round: 'final', dq: true },
+    ]);
+    await expect(readText(`${text},DQ`)).rejects.toThrow(/^line 2: the row holds several times/);
+  });
+
+  test('a relay leg is never a swim, and an unquoted decimal comma never loses its hundredths', async () => {
+    const options = { swimmer: 'Zoë Marsh', sex: 'F', date: '2026-10-17' };
+    expect(await swimsIn('Event,Time,Relay\n50 Y Free,28.20,Yes\n50 Y Free,29.20,No', options)).toMatchObject(
+      [{ timeCs: 2920 }],
+    );
+    await expect(readText('Event,Time\n100 Y Free,1:05,20', options)).rejects.toThrow(
+      /more cells than the header/,
+    );
+  });
+
   test('rounds, places, DQs and rows that are not swims', async () => {
     const rows = [
       'Event,Time,Round,Place,Notes',
