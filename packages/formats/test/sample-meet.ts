@@ -1,6 +1,6 @@
 // One made-up meet, which hy3.ts, sdif.ts and lenex.ts each write in their format.
 
-export const OTTERS = { code: 'OTTR', name: 'Otter Swim Club', lsc: 'PC' };
+const OTTERS = { code: 'OTTR', name: 'Otter Swim Club', lsc: 'PC' };
 
 /** `status` is 'dq' or 'no-show'; `splits` are the cumulative times at each 50; `round` is 'prelim' or 'final'. */
 export const swim = (event, timeCs, more = {}) => ({ event, timeCs, round: 'final', splits: [], ...more });

@@ -3,7 +3,7 @@ import { swimDateFault } from '../meet/dates.ts';
 import { tooFast } from '../meet/times.ts';
 import { quoted } from '../read-error.ts';
 
-export interface FeedFault {
+interface FeedFault {
   path: PropertyKey[];
   message: string;
 }

@@ -39,9 +39,9 @@ test('JSON Lines on disk is a batch a line, and can be walked twice', async () =
   }
 });
 
-test('objects are found wherever the chunks end', () => {
+test('objects are found wherever the chunks end', async () => {
   const objects = fc.array(fc.dictionary(fc.string(), fc.jsonValue({ maxDepth: 3 })));
-  fc.assert(
+  await fc.assert(
     fc.property(objects, fc.integer({ min: 1, max: 20 }), (written, size) => {
       const splitter = new ObjectSplitter();
       const chunks = jsonLines(...written).match(new RegExp(`.{1,${size}}`, 'gs')) ?? [];

@@ -1,5 +1,5 @@
 import type { Course } from '@swimtrack/core/event';
-import { parseCourse, parseEvent, type SpelledEvent } from '@swimtrack/core/event-spelling';
+import { parseCourse } from '@swimtrack/core/event-spelling';
 import type { EventSex } from '@swimtrack/core/sex';
 import { isValidTime, parseTime } from '@swimtrack/core/time';
 import { quoted, ReadError } from '../read-error.ts';
@@ -31,12 +31,6 @@ export function readCourse(cell: Cell): Course {
   const course = parseCourse(cell.text);
   if (!course) throw unreadable(cell, 'a course (SCY, SCM or LCM)');
   return course;
-}
-
-export function readEvent(cell: Cell): SpelledEvent {
-  const event = parseEvent(cell.text);
-  if (!event) throw unreadable(cell, 'an event, such as 100 Free');
-  return event;
 }
 
 /** Also reads what spreadsheets make of a time: 0:01:05.200, :28.31, 1.05.20 and a fraction of a day. */

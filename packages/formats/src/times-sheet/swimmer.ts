@@ -18,7 +18,7 @@ const USA_SWIMMING_ID = /^[a-z\d*]{14}$/i;
 // What a spreadsheet leaves of a long id that looked like a number.
 const ROUNDED_ID = /^\d([.,]\d+)?e\+\d+$/i;
 
-export interface SwimmerRow {
+interface SwimmerRow {
   table: TimesTable;
   row: Row;
   options: ReadOptions;
