@@ -1,3 +1,4 @@
+import { hasSharedFiles, sharedPath } from '../test/shared-files.ts';
 import { choose, expect, shot, test } from './support/test.ts';
 
 const SQUAD = [
@@ -18,7 +19,7 @@ const swimOf = (index, event, timeCs) => ({
   event,
   course: 'SCY',
   timeCs,
-  date: '2023-11-11',
+  date: '2015-11-11',
   age: 12,
 });
 
@@ -27,12 +28,12 @@ const swimOf = (index, event, timeCs) => ({
 const crowd = Array.from({ length: TEAM_SIZE - SQUAD.length }, (_, index) => index + SQUAD.length);
 const FEED = {
   teams: [{ id: 'ranked-team', name: 'Ranked Rays', lsc: 'PC' }],
-  meets: [{ id: 'ranked-meet', name: 'Ranking Day', startDate: '2023-11-11', course: 'SCY' }],
+  meets: [{ id: 'ranked-meet', name: 'Ranking Day', startDate: '2015-11-11', course: 'SCY' }],
   swimmers: [...SQUAD, ...crowd.map((index) => `Crowd Number${index}`)].map((name, index) => ({
     id: idOf(index),
     name,
     sex: 'F',
-    birthYear: 2011,
+    birthYear: 2003,
     teamId: 'ranked-team',
   })),
   swims: [
@@ -49,7 +50,7 @@ const FEED = {
       scope: 'national',
       rank: 812,
       ageGroup: '11-12',
-      season: '2023-2024',
+      season: '2015-2016',
     },
   ],
 };
@@ -162,4 +163,30 @@ test('acceptance check 12: two swimmers compare on the free plan, and five with 
   await expect(page.getByText('You can compare up to 5 swimmers')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(compared).toHaveCount(5);
+});
+
+test('a real meet leads from a team record to its holder, their rank and a comparison', async ({
+  page,
+  signIn,
+  server,
+  api,
+}) => {
+  test.skip(!hasSharedFiles, 'Needs the real results files');
+  await server.swimtrack('import', sharedPath('meets/zip/2025-06-pc-scsc-blue-gold.zip'));
+  await signIn({ premium: true });
+  const { items: found } = await api('GET', '/swimmers?q=a&lsc=PC');
+  const { teamId } = found.find((swimmer) => swimmer.teamId && swimmer.teamId !== 'ranked-team');
+
+  await page.goto(`/swimmers/team/${teamId}?view=records`);
+  await page.getByTestId('team-record').first().click();
+  await page.getByRole('tab', { name: 'Rankings' }).click();
+  await page
+    .getByRole('button', { name: /^Team (T-)?1st of/ })
+    .first()
+    .click();
+  await expect(page.getByTestId('leaderboard-row').first()).toBeVisible();
+
+  const { items: leaders } = await api('GET', `/leaderboard${new URL(page.url()).search}`);
+  await page.goto(`/swimmers/compare?ids=${leaders[0].swimmerId},${leaders[1].swimmerId}`);
+  await expect(page.getByRole('group', { name: /, (fastest|tied)$/ }).first()).toBeVisible();
 });

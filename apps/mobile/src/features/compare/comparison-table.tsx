@@ -11,6 +11,8 @@ import { PinnedTable } from '@/ui/pinned-table';
 import { Text, Time } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 
+const TEN_MINUTES_CS = 60_000;
+
 interface CellProps {
   row: ComparisonRow<AccountSwim>;
   best: ComparedBest<AccountSwim> | null;
@@ -62,6 +64,10 @@ export function ComparisonTable({
   const styles = useStyles();
   const today = useToday();
   const compact = profiles.length > 3;
+  const hasLongTimes = rows.some(({ bests }) =>
+    bests.some((best) => best && best.swim.timeCs >= TEN_MINUTES_CS),
+  );
+  const compactWidth = hasLongTimes ? 68 : 61;
   const headings = profiles.map((profile, column) => {
     const [given, ...family] = profile.swimmer.name.split(' ');
     const age = ageOf(profile, today);
@@ -90,7 +96,7 @@ export function ComparisonTable({
         headingHeight={80}
         rowHeight={50}
         pinnedWidth={compact ? 56 : 96}
-        minCellWidth={compact ? 61 : 84}
+        minCellWidth={compact ? compactWidth : 84}
         rows={rows.map((row) => ({
           key: row.event,
           pinned: (

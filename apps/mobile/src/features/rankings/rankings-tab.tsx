@@ -71,7 +71,7 @@ function Headline({ ranks, sex }: { ranks: Ranking[]; sex: Sex }) {
     <Card tone="accent" onPress={() => openLeaderboard(best, sex)}>
       <Column gap="xs">
         <Text variant="heading" tone="onAccent">
-          Strongest event: {eventName(best.event)}
+          Highest ranked: {eventName(best.event)}
         </Text>
         <Text tone="onAccent">
           {joinFacts(`${placeName(best)} ${fieldSize(best.of)} on this server`, topShare(best.percentile))}

@@ -71,6 +71,14 @@ const listOf = (rank) =>
   [rank.season, rank.event, rank.ageGroup, rank.scope, rank.place ?? rank.within ?? ''].join();
 const describeRank = (rank) => `${listOf(rank)} ${rank.swimmerId} ${rank.timeCs} ${rank.rank}/${rank.of}`;
 
+async function wholeLeaderboard(db, query) {
+  const { items, of, next } = await readLeaderboard(db, query);
+  return {
+    of,
+    items: next ? [...items, ...(await wholeLeaderboard(db, { ...query, cursor: next })).items] : items,
+  };
+}
+
 async function apply(database, prefix, step) {
   const idOf = (index) => `${prefix}-${index}`;
   if (step.swims) {
@@ -132,7 +140,7 @@ test('ranks kept by increments equal a window query through transfers, birthdays
 
     for (const rank of ranks.filter((_, index) => index % 7 === 0)) {
       const listed = expected.filter((other) => listOf(other) === listOf(rank));
-      const { items, of } = await readLeaderboard(db, { ...rank, sex: 'F' });
+      const { items, of } = await wholeLeaderboard(db, { ...rank, sex: 'F' });
       expect(items.map((entry) => describeRank({ ...rank, ...entry, of })).sort()).toEqual(
         listed.map(describeRank).sort(),
       );
