@@ -74,7 +74,6 @@ export class RowReader {
   private readSlot(row: Row, slot: Slot, isOnlyTime: boolean): void {
     const { table, context } = this;
     const { options } = context;
-    context.countItem();
     const named = eventCell(table, row);
     const label = this.labelOf(named.text);
     const spelled = slot.event ?? (named.text ? label?.event : this.section.event);

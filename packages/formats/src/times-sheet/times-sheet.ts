@@ -28,6 +28,9 @@ export const timesSheet: SheetKind<Field> = {
   read(tables, context) {
     const swims = tables.flatMap((table) => {
       const slots = slotsOf(table);
+      // Counted first, so that a sheet past the limit is refused before the slow part.
+      for (const row of table.rows)
+        for (const { time } of slots) if (table.text(row, time)) context.countItem();
       noteUnreadTimes(table, slots, context);
       const reader = new RowReader(table, slots, context);
       for (const row of table.rows) reader.read(row);
