@@ -7,6 +7,7 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
     .addColumn('name', text, (column) => column.notNull())
     .addColumn('nameKey', text)
     .addColumn('code', text)
+    .addColumn('fromFile', 'integer', (column) => column.notNull().defaultTo(0))
     .addColumn('lsc', text)
     .execute();
 

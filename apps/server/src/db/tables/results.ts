@@ -4,7 +4,15 @@ import type { Round } from '@swimtrack/core/swim';
 import type { Generated } from 'kysely';
 
 export interface ResultTables {
-  teams: { id: string; name: string; nameKey: string | null; code: string | null; lsc: string | null };
+  teams: {
+    id: string;
+    name: string;
+    nameKey: string | null;
+    code: string | null;
+    lsc: string | null;
+    /** Such a team lasts only while something refers to it. */
+    fromFile: Generated<0 | 1>;
+  };
   swimmers: {
     id: string;
     name: string;

@@ -21,6 +21,9 @@ interface Candidate {
   verdict: Verdict;
 }
 
+/** Someone known only from a relay is often a second entry of a swimmer in the same file. */
+const racesAlone = ({ swims }: Entrant) => swims.some(({ leadOff }) => !leadOff);
+
 /** Decides, for one transaction, which swimmer each entrant is. */
 export class Roster {
   /** Meets whose swims have to be worked out anew, because two swimmers there turned out to be one. */
@@ -45,7 +48,7 @@ export class Roster {
       return meet.entrants.flatMap((entrant, index) => {
         const id = ids[position]?.[index];
         const known = id && this.#pool.get(id);
-        if (known) field.add(known);
+        if (known && racesAlone(entrant)) field.add(known);
         return id && !known ? { id, entrant, meet, field } : [];
       });
     });
@@ -79,12 +82,12 @@ export class Roster {
     const certainty = (newcomer: Newcomer) => firstLook.get(newcomer)?.[0]?.verdict ?? 0;
     const added = [];
     for (const newcomer of newcomers.toSorted((a, b) => certainty(b) - certainty(a))) {
-      const { row, field } = newcomer;
+      const { row, entrant, field } = newcomer;
       if (this.#pool.get(row.id)) continue;
       row.swimmerId = row.homeId =
         (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ?? this.#newId();
       this.#pool.add(row);
-      field.add(row);
+      if (racesAlone(entrant)) field.add(row);
       added.push(row);
     }
     await this.#writer.writeDerived('entrants', ['id'], { added, changed: [], removed: [] });
@@ -101,8 +104,8 @@ export class Roster {
   }
 
   /** A results file lists a swimmer once, unless it gives the very same name and id under two teams. */
-  #isTaken({ row, meet, field }: Newcomer, swimmerId: string): boolean {
-    if (meet.coverage === 'some-rows') return false;
+  #isTaken({ row, entrant, meet, field }: Newcomer, swimmerId: string): boolean {
+    if (meet.coverage === 'some-rows' || !racesAlone(entrant)) return false;
     const isRepeat = (other: EntrantRow) =>
       row.idKey !== null && other.idKey === row.idKey && other.name === row.name;
     return this.#pool.of(swimmerId).some((other) => field.has(other) && !isRepeat(other));

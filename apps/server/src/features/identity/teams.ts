@@ -53,7 +53,7 @@ export async function matchTeams(writer: Writer, teams: EntrantTeam[]): Promise<
   for (const { text, ...team } of written) {
     const fits = known.filter((other) => isSameTeam(team, other));
     const match = fits.find(({ lsc }) => lsc === team.lsc) ?? (fits.length === 1 ? fits[0] : undefined);
-    const row = match ?? { id: newId(), ...team };
+    const row = match ?? { id: newId(), ...team, fromFile: 1 };
     if (!match) known.push(row);
     else if ((team.code && !match.code) || (team.lsc && !match.lsc)) {
       Object.assign(match, { code: match.code ?? team.code, lsc: match.lsc ?? team.lsc });

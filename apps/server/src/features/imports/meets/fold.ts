@@ -8,7 +8,7 @@ const sameRound = (a: Held, b: Held) => a.swim.round === b.swim.round;
 const sameKind = (a: Held, b: Held) => a.swim.leadOff === b.swim.leadOff;
 
 /** A poorer format has the last word on the result, and the fuller one on all that the poorer cannot say. */
-function withDetail(poorer: Held, fuller: Held): Held {
+function withDetail(poorer: Held, fuller: Held, keepsPlace: boolean): Held {
   const { swim } = fuller;
   const isUnchanged = sameResult(poorer, fuller);
   return {
@@ -20,10 +20,21 @@ function withDetail(poorer: Held, fuller: Held): Held {
       date: swim.date,
       round: swim.round,
       timeCs: poorer.swim.timeCs ?? swim.timeCs,
-      place: poorer.swim.place ?? (isUnchanged ? swim.place : null),
+      place: keepsPlace ? (swim.place ?? poorer.swim.place) : poorer.swim.place,
       splits: isUnchanged ? (swim.splits ?? poorer.swim.splits) : poorer.swim.splits,
     },
   };
+}
+
+/** The events in which a result came, went or changed, so that the earlier places no longer hold. */
+function amendedEvents(incoming: Held[], earlier: Held[], twins: Map<Held, Held>): Set<string> {
+  if (earlier.length === 0) return new Set();
+  const unchanged = new Set([...twins].filter(([a, b]) => sameResult(a, b)).flat());
+  return new Set(
+    [...incoming, ...earlier]
+      .filter((held) => !unchanged.has(held) && !held.swim.leadOff)
+      .map(({ swim }) => swim.event),
+  );
 }
 
 function applyResults(held: Held[], source: Source): Held[] {
@@ -39,9 +50,10 @@ function applyResults(held: Held[], source: Source): Held[] {
   const keepsLeadOffs = !incoming.some(({ swim }) => swim.leadOff);
   for (const old of fuller) if (keepsLeadOffs && old.swim.leadOff) replaced.delete(old);
 
+  const amended = amendedEvents(incoming, fuller, twins);
   const enriched = incoming.map((swim) => {
     const twin = twins.get(swim);
-    return twin ? withDetail(swim, twin) : swim;
+    return twin ? withDetail(swim, twin, !amended.has(swim.swim.event)) : swim;
   });
   return [...held.filter((old) => !replaced.has(old)), ...enriched];
 }

@@ -67,6 +67,21 @@ async function unused(writer: Writer, table: Table, rows: AnyRow[]): Promise<Any
   return left;
 }
 
+/** A team that an undone file brought can outlive it, until the last file that names it is undone too. */
+export async function removeUnusedTeams(writer: Writer, ids: Set<string>): Promise<void> {
+  const teams = await writer.db
+    .selectFrom('teams')
+    .selectAll()
+    .where(writer.engine.isIn('id', ids))
+    .where('fromFile', '=', 1)
+    .execute();
+  await writer.writeDerived('teams', ['id'], {
+    added: [],
+    changed: [],
+    removed: await unused(writer, 'teams', teams),
+  });
+}
+
 /** A swimmer may have been merged since their rows were put aside. */
 async function afterMerges({ db, engine }: Writer, { table, previousRows }: Step): Promise<AnyRow[]> {
   if (table !== 'swims' && table !== 'entrants') return previousRows;

@@ -6,7 +6,7 @@ import { resettle } from '../meets/settle.ts';
 import { unpack } from '../meets/source.ts';
 import { amend } from '../transaction.ts';
 import { addCounts, type Counts, type Writer } from '../writer.ts';
-import { reverseStep } from './reverse-step.ts';
+import { removeUnusedTeams, reverseStep } from './reverse-step.ts';
 import { laterImportOver, readStep, stepNumbers } from './steps.ts';
 
 /** Enough for any one transaction of an import, so that what went in whole comes out whole. */
@@ -29,7 +29,7 @@ async function checkUndoable({ db }: Database, importId: number) {
     );
 }
 
-/** Forgets how a file wrote its swimmers, except where a swim or the operator's decision rests on that. */
+/** Forgets how a file wrote its swimmers, except where a swim or the operator's decision rests on that. Gives their teams. */
 async function forgetEntrants(writer: Writer, ids: string[]) {
   const removed = await writer.db
     .selectFrom('entrants')
@@ -72,6 +72,7 @@ async function forgetEntrants(writer: Writer, ids: string[]) {
     )
     .execute();
   await writer.writeDerived('entrants', ['id'], { added: [], changed: [], removed });
+  return removed.flatMap(({ teamId }) => teamId ?? []);
 }
 
 async function reverse(writer: Writer, importId: number, steps: number[]) {
@@ -104,7 +105,7 @@ async function reverse(writer: Writer, importId: number, steps: number[]) {
     new Roster(writer),
     [...sources, ...withFiles].map(({ meetId }) => meetId),
   );
-  await forgetEntrants(
+  return forgetEntrants(
     writer,
     sources.flatMap(({ content }) => entrantIds(unpack(content).meet)),
   );
@@ -117,15 +118,20 @@ export async function undoImport(database: Database, importId: number): Promise<
   const numbers = (ofTeams: boolean) =>
     steps.filter(({ tableName }) => (tableName === 'teams') === ofTeams).map(({ step }) => step);
   const counts: Counts = {};
+  const teamIds = new Set<string>();
   const rest = numbers(false);
   do {
     const next = rest.splice(0, STEPS_AT_A_TIME);
-    addCounts(counts, await amend(database, (writer) => reverse(writer, importId, next)));
+    const work = async (writer: Writer) => {
+      for (const id of await reverse(writer, importId, next)) teamIds.add(id);
+    };
+    addCounts(counts, await amend(database, work));
   } while (rest.length > 0);
 
   // Teams go last, once the swimmers who named them have been worked out anew.
   const last = await amend(database, async (writer) => {
     await reverse(writer, importId, numbers(true));
+    await removeUnusedTeams(writer, teamIds);
     await writer.db
       .updateTable('imports')
       .set({ undoneAt: new Date().toISOString() })
