@@ -53,7 +53,7 @@ export async function buildWeb(): Promise<void> {
   const hash = hashSources();
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
   console.error('Building the web app, which takes about a minute');
-  run('expo', ['export', '--platform', 'web'], { cwd: MOBILE_DIR });
+  run('expo', ['export', '--platform', 'web'], { cwd: MOBILE_DIR, toStderr: true });
   copyFonts();
   await writeServiceWorker();
   writeFileSync(STAMP, hash);

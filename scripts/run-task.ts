@@ -17,19 +17,28 @@ function test(): void {
   if (!hasSharedFiles)
     console.log('Skipped: tests on real meets and published figures, which need ../shared.');
   if (!process.env.TEST_DATABASE_URL) console.log('Skipped: PostgreSQL, which needs TEST_DATABASE_URL.');
-  console.log('Not part of this run: the browser journeys (npm run e2e).');
+  console.log('Not part of this run: npm run e2e, test:operations and test:package.');
 }
+
+const testSlowly = (project: string, args: string[]) =>
+  run('vitest', ['run', '--config', 'vitest.slow.config.ts', '--project', project, ...args]);
 
 const TASKS: Record<string, (args: string[]) => void | Promise<void>> = {
   swimtrack,
   start: (args) => swimtrack(['serve', ...args]),
   demo: (args) => swimtrack(['demo', ...args]),
   test,
+  'test:operations': (args) => testSlowly('operations', args),
+  'test:package': (args) => testSlowly('package', args),
   e2e: async (args) => {
     await buildWeb();
     run('playwright', ['test', ...args]);
   },
   bench: (args) => run('node', ['bench/main.ts', ...args]),
+  prepare: async () => {
+    await buildWeb();
+    run('tsdown', ['--log-level', 'warn'], { toStderr: true });
+  },
   check: () => {
     run('tsc', []);
     run('tsc', [], { cwd: MOBILE_DIR });

@@ -5,10 +5,10 @@ export const ROOT = path.resolve(import.meta.dirname, '..');
 export const MOBILE_DIR = path.join(ROOT, 'apps/mobile');
 
 /** Runs a tool to its end, and ends this process too if it fails. */
-export function run(command: string, args: string[], { cwd = ROOT, env = {} } = {}): void {
+export function run(command: string, args: string[], { cwd = ROOT, env = {}, toStderr = false } = {}): void {
   const { status, error } = spawnSync(command, args, {
     cwd,
-    stdio: 'inherit',
+    stdio: ['inherit', toStderr ? process.stderr : 'inherit', 'inherit'],
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
   if (error) throw error;

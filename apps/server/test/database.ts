@@ -7,6 +7,8 @@ import { onTestFinished } from 'vitest';
 import { openDatabase } from '../src/db/database.ts';
 
 export const onPostgres = process.env.TEST_ENGINE === 'postgres';
+/** For a test that runs once and covers each engine that is at hand. */
+export const onPostgresToo = process.env.TEST_DATABASE_URL ? [false, true] : [false];
 
 async function administer(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);

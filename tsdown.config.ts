@@ -1,0 +1,14 @@
+import { defineConfig } from 'tsdown';
+
+// Node does not run TypeScript under node_modules, so the packaged command is a bundle. It holds its libraries
+// too, apart from the native one that the root package depends on.
+export default defineConfig({
+  entry: 'apps/server/src/main.ts',
+  outDir: 'apps/server/dist',
+  target: 'node24',
+  fixedExtension: false,
+  shims: true,
+  dts: false,
+  report: false,
+  deps: { onlyBundle: false },
+});
