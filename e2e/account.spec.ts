@@ -62,3 +62,15 @@ test("a forgotten password is reset with the operator's link", async ({ page, se
   await page.keyboard.press('Enter');
   await expect(page.getByRole('heading', { name: 'Swimmers' })).toBeVisible();
 });
+
+test('on the web, the upgrade sheet says where Premium is sold', async ({ page, signIn }) => {
+  await page.route('**/api/purchases/offer', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), local: false, apple: ['yearly'] } });
+  });
+  await signIn();
+  await page.goto('/account');
+  await press(page, 'Upgrade');
+  await expect(page.getByRole('dialog')).toContainText('Premium is sold in the iPhone app');
+  await expect(page.getByRole('button', { name: /Subscribe|Restore/ })).toHaveCount(0);
+});

@@ -137,6 +137,17 @@ test('an ended session keeps unsent writes until the account signs in again', as
   expect(saves.mock.calls[0][0].request.headers.get('Authorization')).toBe('Bearer new-token');
 });
 
+test('an account that was deleted elsewhere can be removed from the device', async () => {
+  await loadThenLoseSignal();
+  Object.assign(network, { isUp: true, instead: () => refusal(401, 'signed_out', 'Sign in to continue') });
+  await pass(11);
+  expect(storedKeys('/swims/ada')).toHaveLength(1);
+  await press('Remove my data from this device');
+  await press('Remove');
+  await waitFor(() => expect(storedKeys(USER.id)).toEqual([]));
+  expect(screen.queryByText(/You were signed out/)).toBeNull();
+});
+
 test("signing out asks about unsent writes, clears the device's copy, and tells the server later", async () => {
   keychain.set('session-token', 'token');
   await typeTimeOffline();
@@ -159,6 +170,14 @@ test("signing out asks about unsent writes, clears the device's copy, and tells 
   network.isUp = true;
   await pass(30);
   expect(signOuts).toHaveBeenCalledTimes(1);
+});
+
+test('a swimmer who was only looked at leaves the device at the next launch', async () => {
+  await loadThenLoseSignal();
+  const [saved] = storedKeys('/swims/ada');
+  deviceItems.set(saved.replace('ada', 'rival'), deviceItems.get(saved));
+  await relaunch('/account');
+  await waitFor(() => expect(storedKeys('/swims/')).toEqual([saved]));
 });
 
 test('Premium holds for three days without the server, and returns with it', async () => {

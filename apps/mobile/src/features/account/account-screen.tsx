@@ -1,13 +1,13 @@
 import type { User } from '@swimtrack/api/account';
-import { getDefaultStore } from 'jotai';
+import { getDefaultStore, useAtomValue } from 'jotai';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { endSession } from '@/data/account';
+import { endSession, forgetAccount } from '@/data/account';
 import { outboxAtom } from '@/data/outbox';
-import { useUser } from '@/data/session';
+import { lapsedUserAtom, useUser } from '@/data/session';
 import { SignedInOnly } from '@/shell/gates';
 import { Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
@@ -41,6 +41,12 @@ async function askToDelete({ id, email }: User) {
   if (!(await confirm(question))) return;
   await deleteAccount(id);
   toast('Your account is deleted.');
+}
+
+async function askToForget({ id, email }: User) {
+  const message = `This removes the saved copy of ${email} from this device, with any changes that were not sent.`;
+  if (await confirm({ title: 'Remove from this device?', message, action: 'Remove' }))
+    await forgetAccount(id);
 }
 
 const report = (action: string) => (error: Error) => toast(`Couldn't ${action}. ${error.message}`);
@@ -93,11 +99,19 @@ function AccountDetails({ user }: { user: User }) {
 
 export function AccountScreen() {
   const user = useUser();
+  const lapsedUser = useAtomValue(lapsedUserAtom);
   return (
     <Screen title="Account" subtitle={user?.email} back="/" narrow>
       <SignedInOnly reason="An account keeps your swimmers, standards and goals on every device.">
         {user && <AccountDetails user={user} />}
       </SignedInOnly>
+      {lapsedUser && (
+        <Button
+          kind="quiet"
+          label="Remove my data from this device"
+          onPress={() => void askToForget(lapsedUser)}
+        />
+      )}
     </Screen>
   );
 }
