@@ -2,20 +2,21 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { WEB_DIR } from '../paths.ts';
 
-const HASHED_FILES = '/_expo/static/*';
+/** Scripts and pictures, whose names change with their contents. */
+const HASHED_FILES = ['/_expo/static/*', '/assets/*'];
+
+const files = (cacheControl: string, path?: string) =>
+  serveStatic({
+    root: WEB_DIR,
+    path,
+    precompressed: true,
+    onFound: (_, http) => http.header('Cache-Control', cacheControl),
+  });
 
 /** The exported web app. Any path that is not a file is one of its screens. */
 export function createWebApp(): Hono {
   return new Hono()
-    .use(async (http, next) => {
-      await next();
-      if (!http.res.headers.has('Cache-Control')) http.header('Cache-Control', 'no-cache');
-    })
-    .get(HASHED_FILES, async (http, next) => {
-      await next();
-      if (http.res.ok) http.header('Cache-Control', 'public, max-age=31536000, immutable');
-    })
-    .get('*', serveStatic({ root: WEB_DIR }))
-    .get(HASHED_FILES, (http) => http.notFound())
-    .get('*', serveStatic({ root: WEB_DIR, path: 'index.html' }));
+    .on('GET', HASHED_FILES, files('public, max-age=31536000, immutable'), (http) => http.notFound())
+    .get('/fonts/*', files('public, max-age=604800'))
+    .get('*', files('no-cache'), files('no-cache', 'index.html'));
 }

@@ -92,7 +92,7 @@ export function SwimmerCard({ swimmer, editions, isSelected, onPress }: SwimmerC
       </Row>
       <Column gap="none">
         {nearest && (
-          <Text>
+          <Text testID="nearest-cut">
             <Text bold>{formatTime(nearest.gapCs)}</Text> from {nearest.level} in the{' '}
             {eventName(nearest.event)} {nearest.course}
           </Text>
