@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { accountCommand } from './cli/account.ts';
+import { coachCommand } from './cli/coach.ts';
 import { demoCommand } from './cli/demo.ts';
 import { exportCommand } from './cli/export.ts';
 import { importCommand } from './cli/import.ts';
@@ -17,6 +18,7 @@ program.addCommand(importsCommand);
 program.addCommand(exportCommand);
 program.addCommand(swimmersCommand);
 program.addCommand(accountCommand);
+program.addCommand(coachCommand);
 
 try {
   await program.parseAsync();

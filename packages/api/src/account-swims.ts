@@ -39,13 +39,14 @@ const asSwim = ({ meetName, ...time }: OwnTime, born: BirthWindow | null): Accou
 
 /** A swimmer as one account sees them, the same in the app and on the server: official and typed together. */
 export function accountSwims(
-  swimmer: Pick<SavedSwimmer, 'birthYear'> & Partial<Pick<SavedSwimmer, 'enteredBirthday'>>,
+  swimmer: Pick<SavedSwimmer, 'birthYear'> &
+    Partial<Pick<SavedSwimmer, 'enteredBirthday' | 'rosterBirthday'>>,
   official: readonly Swim[],
   typed: readonly OwnTime[],
 ): AccountSwims {
   const meetAges = new Map(official.map(({ meetStartDate, age }) => [meetStartDate, age]));
   const born = birthWindow({
-    birthDate: swimmer.enteredBirthday,
+    birthDate: swimmer.enteredBirthday ?? swimmer.rosterBirthday,
     birthYear: swimmer.birthYear,
     sightings: [...meetAges].flatMap(([date, age]) => (age === null ? [] : { date, age })),
   });

@@ -11,6 +11,8 @@ export const savedSwimmer = swimmer.extend({
   isPrivate: z.boolean(),
   /** As this account entered it. */
   enteredBirthday: field.date.nullable(),
+  /** From the results, and only for a coach whom the operator has granted the swimmer's team. */
+  rosterBirthday: field.date.optional(),
 });
 export type SavedSwimmer = z.infer<typeof savedSwimmer>;
 

@@ -1,15 +1,21 @@
 import { Command } from 'commander';
 import type { Database } from '../db/database.ts';
+import type { Db } from '../db/tables.ts';
 import { OperatorError } from '../operator-error.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 
-async function openAccount(database: Database, email: string) {
-  const user = await database.db
+export async function requireUser(db: Db, email: string) {
+  const user = await db
     .selectFrom('user')
     .select(['id', 'email'])
     .where('email', '=', email.trim().toLowerCase())
     .executeTakeFirst();
   if (!user) throw new OperatorError(`No account has the email ${email}. "account list" shows them all.`);
+  return user;
+}
+
+async function openAccount(database: Database, email: string) {
+  const user = await requireUser(database.db, email);
   const { openAccounts } = await import('../features/accounts/accounts.ts');
   return { user, accounts: await openAccounts(database) };
 }

@@ -1,5 +1,6 @@
 import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
+import type { CoachTables } from './tables/coach.ts';
 import type { GoalTables } from './tables/goals.ts';
 import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
@@ -19,6 +20,7 @@ export type Tables = ResultTables &
   SavedSwimmerTables &
   StandardTables &
   SeasonTables &
+  CoachTables &
   RecordTables &
   RankingTables &
   OwnTimeTables &

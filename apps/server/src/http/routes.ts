@@ -1,4 +1,5 @@
 import { accountRoutes } from '../features/accounts/routes.ts';
+import { coachRoutes } from '../features/coach/routes.ts';
 import { goalRoutes } from '../features/goals/routes.ts';
 import { compareRoutes } from '../features/compare/routes.ts';
 import { healthRoutes } from '../features/health/routes.ts';
@@ -22,6 +23,7 @@ export const ROUTES: Route[] = [
   ...purchaseRoutes,
   ...standardRoutes,
   ...seasonRoutes,
+  ...coachRoutes,
   ...recordRoutes,
   ...swimmerRoutes,
   ...rankingRoutes,

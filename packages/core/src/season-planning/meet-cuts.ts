@@ -3,7 +3,7 @@ import type { Sex } from '../sex.ts';
 import { tableFor, type Cut } from '../standards/cuts.ts';
 import { isBonusLevel } from '../standards/levels.ts';
 import { remember } from '../standards/remember.ts';
-import type { TargetMeet } from './meet.ts';
+import { courseOf, type TargetMeet } from './meet.ts';
 
 /** The way into an event with a time from one course. */
 export interface EntryCut {
@@ -14,8 +14,7 @@ export interface EntryCut {
   isAccepted: boolean;
 }
 
-export const eventAtMeet = ({ courses }: TargetMeet, event: string): string =>
-  pairedEvent(event, courses[0] ?? 'SCY');
+export const eventAtMeet = (meet: TargetMeet, event: string): string => pairedEvent(event, courseOf(meet));
 
 function buildEntryCuts(meet: TargetMeet, sex: Sex, age: number): Map<string, EntryCut[]> {
   const { publication, courses, level } = meet;

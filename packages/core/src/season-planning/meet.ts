@@ -30,6 +30,9 @@ export interface TargetMeet {
   startsBetween: { from: string; to: string };
 }
 
+/** The course in which the meet is swum. */
+export const courseOf = ({ courses }: TargetMeet): Course => courses[0] ?? 'SCY';
+
 const yearEndOf = (publication: PublicationFacts) => {
   const year = lastYearOf(publication);
   return year === null ? null : `${year}-12-31`;

@@ -10,6 +10,7 @@ import { createRankings } from './008-rankings.ts';
 import { createOwnTimes } from './009-own-times.ts';
 import { createGoals } from './010-goals.ts';
 import { createSeason } from './011-season.ts';
+import { createCoach } from './012-coach.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -24,4 +25,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '009-own-times': createOwnTimes,
   '010-goals': createGoals,
   '011-season': createSeason,
+  '012-coach': createCoach,
 };

@@ -12,6 +12,8 @@ export const ATTACHED_TABLES: AttachedTable[] = [
   { table: 'timeGoals' },
   { table: 'imxGoals' },
   { table: 'ownTimes' },
+  { table: 'meetEntries', onePer: ['planId'] },
+  { table: 'relayLegs' },
 ];
 
 /** Moves a saved swimmer, with all that is attached, to another id: for one account, or for every account. */

@@ -1,5 +1,6 @@
 import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import type { Db } from '../../db/tables.ts';
+import { selectCoachedSwimmers } from '../coach/grants.ts';
 import type { AccountChange } from '../plans/plan.ts';
 import { noSuchSwimmer, remainingId, requireSwimmer, selectSwimmers } from '../swimmers/swimmers.ts';
 
@@ -10,6 +11,10 @@ export async function readSavedSwimmers(db: Db, userId: string, onlyId?: string)
   const rows = await saved.selectAll().orderBy('addedAt').orderBy('swimmerId').execute();
   const imported = await selectSwimmers(db).where('swimmers.id', 'in', saved.select('swimmerId')).execute();
   const importedById = new Map(imported.map((swimmer) => [swimmer.id, swimmer]));
+  const coached = await selectCoachedSwimmers(db, userId)
+    .where('swimmers.id', 'in', saved.select('swimmerId'))
+    .execute();
+  const birthDates = new Map(coached.map(({ id, birthDate }) => [id, birthDate]));
 
   return rows.flatMap(({ swimmerId, addedAt, enteredBirthday, privateName, privateSex }) => {
     if (privateName && privateSex && enteredBirthday) {
@@ -17,7 +22,8 @@ export async function readSavedSwimmers(db: Db, userId: string, onlyId?: string)
       return asSavedPrivateSwimmer(swimmerId, details, addedAt);
     }
     const swimmer = importedById.get(swimmerId);
-    return swimmer ? { ...asSavedSwimmer(swimmer, addedAt), enteredBirthday } : [];
+    const rosterBirthday = birthDates.get(swimmerId) ?? undefined;
+    return swimmer ? { ...asSavedSwimmer(swimmer, addedAt), enteredBirthday, rosterBirthday } : [];
   });
 }
 

@@ -1,0 +1,22 @@
+import type { EventSex } from '@swimtrack/core/sex';
+
+interface OfMeet {
+  userId: string;
+  planId: string;
+}
+
+export interface CoachTables {
+  coachGrants: { userId: string; teamId: string };
+  entryLimits: OfMeet & { eventLimit: number };
+  /** `events` is a list with commas, such as "50 FR,100 BK". */
+  meetEntries: OfMeet & { swimmerId: string; events: string };
+  /** Relays and legs count from 0. */
+  relayLegs: OfMeet & {
+    swimmerId: string;
+    event: string;
+    sex: EventSex;
+    ages: string;
+    relay: number;
+    leg: number;
+  };
+}

@@ -1,0 +1,96 @@
+import type { AccountSwim } from '@swimtrack/api/account-swims';
+import type { EntriesFile } from '@swimtrack/api/coach';
+import { formatAgeRange } from '@swimtrack/core/age';
+import { eventName } from '@swimtrack/core/event';
+import { slugOf } from '@swimtrack/core/names';
+import { legEvents } from '@swimtrack/core/relays/relay';
+import { ageAtMeet, qualify } from '@swimtrack/core/season-planning/qualification';
+import { reasonFor, STATUS_NAMES } from '@swimtrack/core/season-planning/reason';
+import type { Standing } from '@swimtrack/core/swim';
+import { formatTime } from '@swimtrack/core/time';
+import { entryNotes, noteAbout, relayProof, type EntryList, type ListedSwimmer } from './entry-list.ts';
+
+/** Headings with their widths in characters. */
+const SWIMMER = { 'Family name': 18, 'Given name': 16, Sex: 5, Age: 9 };
+const PROOF = { Time: 10, Course: 8, Source: 24, 'Swum at': 36, Date: 12, Round: 15 };
+const INDIVIDUAL = { ...SWIMMER, Team: 24, Event: 12, ...PROOF, Status: 25, Cut: 10, Reason: 120 };
+const RELAYS = { Relay: 32, Letter: 7, 'Entry time': 22, Leg: 14, ...SWIMMER, ...PROOF };
+
+const timeText = (timeCs: number | null) => (timeCs === null ? 'NT' : formatTime(timeCs));
+
+function swimmerCells({ meet }: EntryList, swimmer: ListedSwimmer | undefined): string[] {
+  if (!swimmer) return ['No swimmer', '', '', ''];
+  const age = ageAtMeet(meet, swimmer);
+  return [swimmer.familyName, swimmer.givenName, swimmer.sex, age ? formatAgeRange(age) : ''];
+}
+
+function proofCells(swim: Standing<AccountSwim> | null | undefined): string[] {
+  if (!swim) return ['NT', '', '', '', '', ''];
+  const source = swim.unofficial ? 'UNOFFICIAL (typed in)' : 'Meet results';
+  const round = swim.leadOff ? 'relay lead-off' : (swim.round ?? '');
+  return [formatTime(swim.timeCs), swim.course, source, swim.meetName, swim.date, round];
+}
+
+function individualRows(list: EntryList): string[][] {
+  const { meet, swimmers, today } = list;
+  return swimmers.flatMap((swimmer) =>
+    swimmer.events.map((event) => {
+      const standing = qualify(meet, swimmer, event);
+      const verdict = standing
+        ? [
+            STATUS_NAMES[standing.status],
+            formatTime(standing.cut.timeCs),
+            reasonFor(standing, meet, swimmer, today),
+          ]
+        : ['Not offered', '', 'The meet has no cut in this event for this swimmer.'];
+      const race = [swimmer.swimmer.teamName ?? '', eventName(standing?.event ?? event)];
+      return [...swimmerCells(list, swimmer), ...race, ...proofCells(standing?.counting), ...verdict];
+    }),
+  );
+}
+
+const relayRows = (list: EntryList): string[][] =>
+  list.relays.flatMap((relay) => {
+    const { swims, totalCs } = relayProof(list.meet, relay);
+    const total = timeText(totalCs) + (swims.some((swim) => swim?.unofficial) ? ' UNOFFICIAL' : '');
+    return legEvents(relay.event).map((event, leg) => [
+      `${relay.sex} ${relay.ages} ${eventName(relay.event)}`,
+      relay.letter,
+      total,
+      `${leg + 1}: ${eventName(event)}`,
+      ...swimmerCells(list, relay.legs[leg]),
+      ...proofCells(swims[leg]),
+    ]);
+  });
+
+/** Every cell is typed and formatted as text, so that no name becomes a formula and no time a time of day. */
+const sheetOf = (sheet: string, widths: Record<string, number>, rows: string[][]) => ({
+  sheet,
+  stickyRowsCount: 1,
+  columns: Object.values(widths).map((width) => ({ width })),
+  data: [Object.keys(widths), ...rows].map((row, index) =>
+    row.map((value) => ({
+      value,
+      type: String,
+      format: '@',
+      ...(index === 0 && { fontWeight: 'bold' as const }),
+    })),
+  ),
+});
+
+export async function entriesSpreadsheet(list: EntryList): Promise<EntriesFile> {
+  const { default: writeWorkbook } = await import('write-excel-file/node');
+  const sheets = [sheetOf('Entries', INDIVIDUAL, individualRows(list))];
+  if (list.relays.length > 0) sheets.push(sheetOf('Relays', RELAYS, relayRows(list)));
+  const restsOnTyped = (swimmer: ListedSwimmer) =>
+    swimmer.events.some((event) => qualify(list.meet, swimmer, event)?.counting?.unofficial);
+  return {
+    name: `${slugOf(list.meet.name)}-entries.xlsx`,
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    base64: (await writeWorkbook(sheets).toBuffer()).toString('base64'),
+    notes: [
+      ...entryNotes(list),
+      ...noteAbout(list.swimmers.filter(restsOnTyped), 'Entered on an unofficial time'),
+    ],
+  };
+}
