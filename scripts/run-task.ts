@@ -37,7 +37,7 @@ const TASKS: Record<string, (args: string[]) => void | Promise<void>> = {
   bench: (args) => run('node', ['bench/main.ts', ...args]),
   prepare: async () => {
     await buildWeb();
-    run('tsdown', ['--log-level', 'warn'], { toStderr: true });
+    run('tsdown', ['--log-level', 'warn'], { quiet: true });
   },
   check: () => {
     run('tsc', []);
