@@ -31,6 +31,8 @@ const hasRow = (rows: Sql) => sql`(select 1 from ${rows} limit 1) is not null`;
 const hasOtherWord = (condition: Sql) =>
   hasRow(sql`"nameWords" as other where other."swimmerId" = found."swimmerId" and ${condition}`);
 
+const isAmong = (ids: Sql) => sql`(found."swimmerId" in (${ids})) is true`;
+
 async function countUpTo(db: Db, most: number, rows: Sql): Promise<number> {
   const query = sql<{ count: number }>`
     select count(*) as count from (select 1 from ${rows} limit ${most}) as counted`;
@@ -47,7 +49,7 @@ async function scopeConditions(db: Db, { teamIds, lsc }: Scope, candidates: numb
   const members = sql`swimmers where ${all(filters)}`;
   const most = candidates * IDS_PER_LOOKUP;
   return (await countUpTo(db, most, members)) < most
-    ? [sql`(found."swimmerId" in (select id from ${members})) is true`]
+    ? [isAmong(sql`select id from ${members}`)]
     : [hasRow(sql`${members} and id = found."swimmerId"`)];
 }
 
@@ -69,8 +71,11 @@ export async function matchingIds(db: Db, terms: Term[], scope: Scope, limit: nu
   );
   if (!rarest?.count) return [];
 
+  // Two rare words seldom meet, so the page never fills: reading the second beats looking it up each time.
+  const rare = others.filter(({ count }) => count < Math.min(COUNTED_WORDS, rarest.count * IDS_PER_LOOKUP));
   const conditions = [
     fits('found.word', rarest.term),
+    ...rare.map(({ term }) => isAmong(sql`select "swimmerId" from "nameWords" where ${fits('word', term)}`)),
     ...(await scopeConditions(db, scope, rarest.count)),
     ...others.map(({ term }) => hasOtherWord(sql`${fits('other.word', term)} and other.word <> found.word`)),
     // Mary Martin is found once by "mar".
