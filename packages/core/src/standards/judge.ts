@@ -36,7 +36,7 @@ export interface Verdict<S extends SwimResult> {
 
 export const meetsCut = (timeCs: number, cutCs: number): boolean => timeCs <= cutCs;
 
-const isInWindow = (date: string, { from, to }: QualifyingWindow): boolean =>
+export const isInWindow = (date: string, { from, to }: QualifyingWindow): boolean =>
   date >= (from ?? date) && date <= (to ?? date);
 
 /** Of a swim that is in the window: whether it is known to count. */
