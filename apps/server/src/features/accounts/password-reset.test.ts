@@ -77,6 +77,7 @@ test('with no mail settings, the operator makes the link, and can delete the acc
   await visitor.post('/auth/reset-password', { token, password: NEW_PASSWORD });
   const signIn = async () => (await visitor.post('/auth/signin', { email, password: NEW_PASSWORD })).status;
 
+  expect((await account('list')).stdout).toMatch(new RegExp(`^${email}\t\\d{4}-\\d\\d-\\d\\d\n$`));
   await expect(account('delete', email)).rejects.toThrow('Add --yes');
   expect(await signIn()).toBe(200);
   await account('delete', email, '--yes');
