@@ -19,7 +19,10 @@ export async function openData(
   { data }: DataOptions,
   databaseUrl = process.env.DATABASE_URL,
 ): Promise<Database> {
-  const database = await openDatabase({ dataDir: data, databaseUrl });
+  const database = await openDatabase({ dataDir: data, databaseUrl }, async (old, version) => {
+    const { backUpBeforeUpgrade } = await import('../features/backup/before-upgrade.ts');
+    await backUpBeforeUpgrade(old, version, data);
+  });
   await loadBundle(database);
   return database;
 }

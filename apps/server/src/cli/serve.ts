@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import type { Address } from '../http/listen.ts';
 import { dataCommand, openData, type DataOptions } from './data-command.ts';
@@ -17,14 +18,21 @@ export const withAddressOptions = (command: Command, defaultPort: number) =>
     )
     .option('--host <address>', 'the address to listen on', '127.0.0.1');
 
+function commandAsTyped(): string {
+  if (process.env.npm_lifecycle_event === 'npx') return 'npx swimtrack';
+  return process.env.npm_package_name === 'swimtrack' ? 'npm run -s swimtrack --' : 'swimtrack';
+}
+
 export const serveCommand = withAddressOptions(dataCommand('serve'), 3000)
   .description('serve the API and the web app')
-  .action(async (options: DataOptions & Address) => {
+  .action(async (options: DataOptions & Address, serve: Command) => {
     const [{ listen }, database] = await Promise.all([import('../http/listen.ts'), openData(options)]);
     const url = await listen(database, { demo: false, localPurchases: false }, options);
-    const command = process.env.npm_lifecycle_event ? 'npm run -s swimtrack --' : 'swimtrack';
+    const sameData = serve.getOptionValueSource('data') === 'cli' ? ` --data "${options.data}"` : '';
+    const place = database.engine.name === 'sqlite' ? path.resolve(options.data) : 'PostgreSQL';
     console.error(`Swimming Standards Tracker is at ${url}
+Its data is in ${place}
 
 Next: open it, create an account and add a swimmer.
-To load meet results, in another terminal:  ${command} import FILE_OR_FOLDER`);
+To load meet results, in another terminal:  ${commandAsTyped()} import FILE_OR_FOLDER${sameData}`);
   });

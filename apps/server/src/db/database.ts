@@ -1,7 +1,6 @@
-import { mkdir } from 'node:fs/promises';
 import { Kysely } from 'kysely';
 import { createEngine, type DatabaseLocation, type Engine } from './engine.ts';
-import { migrate } from './migrate.ts';
+import { migrate, type BeforeUpgrade } from './migrate.ts';
 import type { Db, Tables } from './tables.ts';
 
 export interface Database {
@@ -9,16 +8,22 @@ export interface Database {
   engine: Engine;
 }
 
+export const databaseOn = (engine: Engine): Database => ({
+  db: new Kysely<Tables>({ dialect: engine.dialect }),
+  engine,
+});
+
 /** Connects, creating the database or bringing its tables up to date. */
-export async function openDatabase(location: DatabaseLocation): Promise<Database> {
-  await mkdir(location.dataDir, { recursive: true, mode: 0o700 });
-  const engine = await createEngine(location);
-  const db = new Kysely<Tables>({ dialect: engine.dialect });
+export async function openDatabase(
+  location: DatabaseLocation,
+  beforeUpgrade?: BeforeUpgrade,
+): Promise<Database> {
+  const database = databaseOn(await createEngine(location));
   try {
-    await migrate(db, engine);
+    await migrate(database, beforeUpgrade);
   } catch (error) {
-    await db.destroy();
+    await database.db.destroy();
     throw error;
   }
-  return { db, engine };
+  return database;
 }

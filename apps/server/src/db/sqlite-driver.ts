@@ -46,6 +46,16 @@ class Handle {
     if (statement.reader) return { rows: statement.all(parameters) as Row[] };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
+
+  *stream<Row>({ sql, parameters }: CompiledQuery, size: number): Generator<QueryResult<Row>> {
+    let rows: Row[] = [];
+    for (const row of this.prepare(sql).iterate(parameters)) {
+      if (rows.push(row as Row) < size) continue;
+      yield { rows };
+      rows = [];
+    }
+    if (rows.length > 0) yield { rows };
+  }
 }
 
 interface Connection extends DatabaseConnection {
@@ -88,8 +98,9 @@ export class SqliteDriver implements Driver {
   async acquireConnection(): Promise<Connection> {
     const connection: Connection = {
       executeQuery: async (query) => connection.transaction?.handle.run(query) ?? this.#runAlone(query),
-      streamQuery: () => {
-        throw new Error('Read large tables in pages, which works on both engines');
+      streamQuery: async function* <Row>(query: CompiledQuery, size = 1) {
+        if (!connection.transaction) throw new Error('A stream needs a transaction');
+        yield* connection.transaction.handle.stream<Row>(query, size);
       },
     };
     return connection;

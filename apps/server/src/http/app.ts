@@ -8,6 +8,7 @@ import { openStores } from '../features/purchases/stores.ts';
 import { createApi } from './api.ts';
 import { securityHeaders } from './guards.ts';
 import { createRateLimits } from './rate-limits.ts';
+import { logRequests } from './request-log.ts';
 import { createWebApp } from './web-app.ts';
 
 export async function createApp(database: Database, settings: ServerSettings, now = () => new Date()) {
@@ -20,6 +21,7 @@ export async function createApp(database: Database, settings: ServerSettings, no
     limitRate: createRateLimits(),
   };
   return new Hono()
+    .use(logRequests)
     .use(securityHeaders)
     .use(compress())
     .route(API_BASE, createApi(context))

@@ -3,6 +3,7 @@ import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 import type { z } from 'zod';
+import { storageFault } from '../db/storage-fault.ts';
 import { log } from '../log.ts';
 
 export function invalidInput({ issues: [issue] }: z.ZodError): ApiError {
@@ -16,7 +17,13 @@ function toApiError(error: Error, http: Context): ApiError {
     return new ApiError('unsupported_type', 'Send the body with Content-Type: application/json');
   }
   // The route's pattern and the stack alone: a path or a driver's error object can hold personal details.
-  log.error({ method: http.req.method, route: routePath(http), stack: error.stack }, 'request failed');
+  const request = { method: http.req.method, route: routePath(http) };
+  const fault = storageFault(error);
+  if (fault) {
+    log.error({ ...request, fault }, 'storage failed');
+    return new ApiError('unavailable', 'The server cannot use its storage just now. Try again later.');
+  }
+  log.error({ ...request, stack: error.stack }, 'request failed');
   return new ApiError('internal', 'Something went wrong on the server. Try again.');
 }
 

@@ -1,10 +1,10 @@
 import path from 'node:path';
-import { getSystemErrorMap } from 'node:util';
 import type { Reading } from '@swimtrack/formats/batch';
 import type { ReadOptions } from '@swimtrack/formats/options';
 import { ReadError } from '@swimtrack/formats/read-error';
 import { readFile } from '@swimtrack/formats/read-file';
 import type { Database } from '../../../db/database.ts';
+import { systemReason } from '../../../operator-error.ts';
 import { importReading, type ImportResult, type ReadingOptions } from '../import-reading.ts';
 import { isStray, type FoundFile } from './find-files.ts';
 
@@ -17,8 +17,7 @@ export type FileOptions = ReadOptions & Pick<ReadingOptions, 'dryRun' | 'onProgr
 /** What is wrong with the file, or nothing if the fault lies elsewhere. */
 function faultOf(error: unknown): string | undefined {
   if (error instanceof ReadError) return error.message;
-  const { errno, path: file } = error as NodeJS.ErrnoException;
-  return errno && file ? getSystemErrorMap().get(errno)?.[1] : undefined;
+  return (error as NodeJS.ErrnoException).path ? systemReason(error) : undefined;
 }
 
 /** Imports one file, all or nothing. A fault in the file is an outcome; any other is thrown. */
