@@ -10,7 +10,7 @@ export interface ResultTables {
     nameKey: string | null;
     code: string | null;
     lsc: string | null;
-    /** Such a team lasts only while something refers to it. */
+    /** A file brought it and no swim of the feed names it, so it lasts only while an entrant or swimmer does. */
     fromFile: Generated<0 | 1>;
   };
   swimmers: {

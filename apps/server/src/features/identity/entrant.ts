@@ -8,7 +8,7 @@ import { birthDateInId, lookupKeys } from './keys.ts';
 
 export type EntrantRow = Row<'entrants'>;
 
-export const FEED_PREFIX = 'feed:';
+const FEED_PREFIX = 'feed:';
 
 export const feedEntrantId = (swimmerId: string) => FEED_PREFIX + swimmerId;
 export const isFromFile = (entrantId: string | null | undefined) =>

@@ -181,3 +181,24 @@ test("a file's swimmer can be renamed by the feed and given swims, and each can 
   await undoImport(data, file.importId);
   expect(await data.results()).toEqual(['Ada Quill 100 FR 7000']);
 });
+
+test("a file's team goes with the last file that names it, unless a swim of the feed does", async () => {
+  const file = (name, club) =>
+    meet([team([swimmer('Bea Rowan', [swim('50 FR', 3000)])], club)], {
+      name,
+      startDate: `2026-10-0${name.length}`,
+    });
+  const imports = [
+    await data.hy3(file('A')),
+    await data.hy3(file('BB')),
+    await data.hy3(file('CCC', { code: 'SEAL', name: 'Seals' })),
+  ];
+  const { id } = JSON.parse(await data.exported()).teams.find(({ name }) => name === 'Seals');
+  await data.feed({ ...BASE, swims: [race(6520, { teamId: id })] });
+  for (const { importId } of imports) await undoImport(data, importId);
+  expect(
+    JSON.parse(await data.exported())
+      .teams.map(({ name }) => name)
+      .sort(),
+  ).toEqual(['Otters', 'Seals']);
+});

@@ -99,6 +99,14 @@ export async function storeSwims(writer: Writer, { swims = [] }: Feed, seenBy: s
     wanted.delete(before.id);
   }
   await writer.write('swims', ['id'], { ...difference, added: [...wanted.values()] });
+  const written = [...wanted.values(), ...difference.changed.map(({ after }) => after)];
+  const teamIds = new Set(written.flatMap(({ teamId }) => teamId ?? []));
+  await db
+    .updateTable('teams')
+    .set({ fromFile: 0 })
+    .where(engine.isIn('id', teamIds))
+    .where('fromFile', '=', 1)
+    .execute();
   if (unchanged.length > 0)
     await db.updateTable('swims').set({ seenBy }).where(engine.isIn('id', unchanged)).execute();
 }

@@ -59,8 +59,11 @@ async function unused(writer: Writer, table: Table, rows: AnyRow[]): Promise<Any
   let left = rows;
   for (const [user, column] of USERS[table] ?? []) {
     if (left.length === 0) break;
+    // Looking for a team reads every swim. Only the feed's swims can name one without an entrant who does.
+    const open = user === 'swims' ? left.filter((row) => !row.fromFile) : left;
+    if (open.length === 0) continue;
     const query = sql<{ id: string }>`
-      select distinct ${sql.ref(column)} as id from ${sql.table(user)} where ${engine.isIn(column, left.map(idOf))}`;
+      select distinct ${sql.ref(column)} as id from ${sql.table(user)} where ${engine.isIn(column, open.map(idOf))}`;
     const used = new Set((await query.execute(db)).rows.map(({ id }) => id));
     left = left.filter((row) => !used.has(idOf(row)));
   }
@@ -106,7 +109,10 @@ export async function reverseStep(writer: Writer, step: Step): Promise<AnyRow[]>
   const added = previous.filter((row) => !present.has(keyText(key, row)));
   const changed = previous.flatMap((after) => {
     const before = present.get(keyText(key, after));
-    return before ? { before, after } : [];
+    // A team that the feed has named since stays the feed's.
+    return before
+      ? { before, after: table === 'teams' ? { ...after, fromFile: before.fromFile } : after }
+      : [];
   });
   await writer.writeDerived(table, key, { added, changed, removed });
   return [...removed, ...previous];

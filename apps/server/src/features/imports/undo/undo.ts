@@ -1,11 +1,12 @@
 import type { Database } from '../../../db/database.ts';
 import { OperatorError } from '../../../operator-error.ts';
-import { entrantIds, FEED_PREFIX } from '../../identity/entrant.ts';
+import { entrantIds } from '../../identity/entrant.ts';
 import { Roster } from '../../identity/roster.ts';
 import { resettle } from '../meets/settle.ts';
 import { unpack } from '../meets/source.ts';
 import { amend } from '../transaction.ts';
 import { addCounts, type Counts, type Writer } from '../writer.ts';
+import { forgetEntrants } from './forget-entrants.ts';
 import { removeUnusedTeams, reverseStep } from './reverse-step.ts';
 import { laterImportOver, readStep, stepNumbers } from './steps.ts';
 
@@ -27,52 +28,6 @@ async function checkUndoable({ db }: Database, importId: number) {
     throw new OperatorError(
       `Import ${later} has since changed rows of import ${importId}. Undo that one first.`,
     );
-}
-
-/** Forgets how a file wrote its swimmers, except where a swim or the operator's decision rests on that. Gives their teams. */
-async function forgetEntrants(writer: Writer, ids: string[]) {
-  const removed = await writer.db
-    .selectFrom('entrants')
-    .selectAll()
-    .where(writer.engine.isIn('id', ids))
-    .whereRef('homeId', '=', 'swimmerId')
-    .where(({ not, or, exists, selectFrom }) =>
-      not(
-        or([
-          exists(
-            selectFrom('swims')
-              .select('id')
-              .whereRef('swims.swimmerId', '=', 'entrants.swimmerId')
-              .where((swim) =>
-                swim.or([
-                  swim('swims.entrantId', '=', swim.ref('entrants.id')),
-                  swim('swims.entrantId', 'like', `${FEED_PREFIX}%`),
-                ]),
-              ),
-          ),
-          exists(
-            selectFrom('swimmers')
-              .select('id')
-              .whereRef('swimmers.id', '=', 'entrants.swimmerId')
-              .where('hidden', '=', 1),
-          ),
-          exists(selectFrom('swimmers').select('id').whereRef('mergedInto', '=', 'entrants.swimmerId')),
-          exists(
-            selectFrom('swimmersApart')
-              .select('otherId')
-              .whereRef('swimmersApart.swimmerId', '=', 'entrants.swimmerId'),
-          ),
-          exists(
-            selectFrom('savedSwimmers')
-              .select('userId')
-              .whereRef('savedSwimmers.swimmerId', '=', 'entrants.swimmerId'),
-          ),
-        ]),
-      ),
-    )
-    .execute();
-  await writer.writeDerived('entrants', ['id'], { added: [], changed: [], removed });
-  return removed.flatMap(({ teamId }) => teamId ?? []);
 }
 
 async function reverse(writer: Writer, importId: number, steps: number[]) {
