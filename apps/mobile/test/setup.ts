@@ -1,7 +1,9 @@
-import { deviceItems, keychain } from './device';
+import { SERVER, wipeDevice } from './device';
 import { mockFetch, resetApi } from './mock-api';
 
-jest.mock('expo-sqlite/kv-store', () => ({ __esModule: true, default: require('./device').kvStore }));
+process.env.EXPO_PUBLIC_SERVER_URL = SERVER;
+
+jest.mock('expo-sqlite/kv-store', () => require('./device').kvStore);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
@@ -9,6 +11,5 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 beforeEach(() => {
   globalThis.fetch = mockFetch;
   resetApi();
-  deviceItems.clear();
-  keychain.clear();
+  wipeDevice();
 });

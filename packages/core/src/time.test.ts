@@ -16,6 +16,10 @@ test('a formatted time reads back as itself, with or without punctuation', async
 test.each([
   ['10520', 6520],
   ['65.2', 6520],
+  ['1.05.20', 6520],
+  ['1,05,20', 6520],
+  ['1.75.20', null],
+  ['1:05.20.30', null],
   ['1:05,20', 6520],
   ['1:05', 6500],
   ['52', 5200],

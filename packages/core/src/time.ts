@@ -31,10 +31,13 @@ export function parseTime(text: string): number | null {
   return isValidTime(timeCs) ? timeCs : null;
 }
 
-/** Reads a time field, where three or more bare digits read as on a scoreboard: 10520 is 1:05.20. */
+/**
+ * Reads a time field. A phone's keypad has no colon, so 1.05.20 is 1:05.20, and three or more bare digits read
+ * as on a scoreboard: 10520.
+ */
 export function parseTypedTime(text: string): number | null {
   const digits = /^(\d{1,2}(?=\d{4}))?(\d{1,2})(\d{2})$/.exec(text.trim());
-  if (!digits) return parseTime(text);
+  if (!digits) return parseTime(text.replace(/[.,](?=\d\d[.,])/, ':'));
   const [, minutes, seconds, hundredths] = digits;
   return parseTime(`${minutes ? `${minutes}:` : ''}${seconds}.${hundredths}`);
 }

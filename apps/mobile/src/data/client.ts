@@ -5,7 +5,7 @@ import { COOKIES, readToken } from '@/platform/session-token';
 import { startContact } from './connectivity';
 import { currentUser, lapseSession } from './session';
 
-const ANSWER_PATIENCE_MS = 8000;
+export const ANSWER_PATIENCE_MS = 8000;
 const DOWNLOAD_PATIENCE_MS = 60_000;
 
 export class Unreachable extends Error {
@@ -35,7 +35,7 @@ export const forgetAnswers = (): void => lastAnswers.clear();
 async function exchange({ method, path, body }: Call, signal: AbortSignal, onAnswer: () => void) {
   const token = await readToken();
   const known = method === 'get' ? lastAnswers.get(path) : undefined;
-  const response = await fetch(serverAddress() + API_BASE + path, {
+  const response = await fetch(`${serverAddress()}${API_BASE}${path}`, {
     method: method.toUpperCase(),
     signal,
     credentials: COOKIES,
@@ -60,6 +60,7 @@ async function exchange({ method, path, body }: Call, signal: AbortSignal, onAns
 
 /** Throws `ApiError` when our server refuses, and `Unreachable` when nothing, or something else, answers. */
 export async function send(call: Call): Promise<unknown> {
+  if (!serverAddress()) throw new Unreachable();
   const [user, noteContact, abort] = [currentUser(), startContact(), new AbortController()];
   let timer = setTimeout(() => abort.abort(), ANSWER_PATIENCE_MS);
   const answer = await exchange(call, abort.signal, () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { keepToken } from '@/platform/session-token';
 import { deviceItems, keychain } from '../../test/device';
 import { mockFamily } from '../../test/family';
 import { mockApi, network, page, refusal } from '../../test/mock-api';
@@ -149,7 +150,7 @@ test('an account that was deleted elsewhere can be removed from the device', asy
 });
 
 test("signing out asks about unsent writes, clears the device's copy, and tells the server later", async () => {
-  keychain.set('session-token', 'token');
+  await keepToken('token');
   await typeTimeOffline();
   await relaunch('/account');
   await shown('Waiting to be sent');

@@ -1,1 +1,4 @@
-export const serverAddress = (): string => location.origin;
+import type * as Native from './server-address';
+
+export const serverAddress: typeof Native.serverAddress = () => location.origin;
+export const restartOnServer: typeof Native.restartOnServer = null;

@@ -1,6 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
+import { serverKey } from './server-address';
 
-const KEY = 'session-token';
+// Named for its server, because the iOS keychain outlives an uninstall.
+const KEY = `session-token.${serverKey}`;
 
 export const readToken = (): Promise<string | null> => SecureStore.getItemAsync(KEY);
 

@@ -1,14 +1,16 @@
 import { router, type Href } from 'expo-router';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { use, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { refreshEverything } from '@/data/sync';
+import { serverAddress } from '@/platform/server-address';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { space, themedStyles, useIsWide } from '@/ui/theme';
 import { Banners } from './banners';
 
 interface ScreenProps {
@@ -37,21 +39,35 @@ export function usePullToRefresh() {
   return { refreshing, onRefresh };
 }
 
+/** The safe area, less the edge that the tab bar already keeps clear. */
+function useUncoveredInsets() {
+  const insets = useSafeAreaInsets();
+  const edge = useIsWide() ? 'left' : 'bottom';
+  return use(BottomTabBarHeightContext) === undefined ? insets : { ...insets, [edge]: 0 };
+}
+
 export function Screen({ title, subtitle, back, actions, scroll = true, narrow, children }: ScreenProps) {
   const styles = useStyles();
-  const { top, left, right, bottom } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useUncoveredInsets();
   const pullToRefresh = usePullToRefresh();
   const page = [styles.page, narrow && styles.narrow];
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // On iOS the scroll view makes room itself, and brings the field into view.
+      enabled={!(scroll && Platform.OS === 'ios')}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
       <View style={[page, styles.header]}>
         <Row gap="none" style={[styles.titleRow, back ? styles.withBack : null]}>
           {back && <IconButton icon={ChevronLeft} label="Back" tone="accent" onPress={() => goBack(back)} />}
           <Column gap="none" grow>
-            <Text variant={title.length > 18 ? 'figure' : 'title'} role="heading" numberOfLines={2}>
+            <Text
+              variant={title.length > 18 ? 'figure' : 'title'}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
               {title}
             </Text>
             {subtitle ? (
@@ -61,12 +77,16 @@ export function Screen({ title, subtitle, back, actions, scroll = true, narrow, 
             ) : null}
           </Column>
           {actions}
-          {!back && <IconButton icon={CircleUser} label="Account" onPress={() => router.push('/account')} />}
+          {!back && serverAddress() !== null && (
+            <IconButton icon={CircleUser} label="Account" onPress={() => router.push('/account')} />
+          )}
         </Row>
         <Banners />
       </View>
       {scroll ? (
         <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={[page, { paddingBottom: space.xl + bottom }]}
@@ -74,7 +94,7 @@ export function Screen({ title, subtitle, back, actions, scroll = true, narrow, 
           {children}
         </ScrollView>
       ) : (
-        <View style={[page, styles.fill]}>{children}</View>
+        <View style={[page, styles.fill, { paddingBottom: bottom }]}>{children}</View>
       )}
     </KeyboardAvoidingView>
   );

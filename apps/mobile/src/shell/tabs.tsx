@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Flag from 'lucide-react-native/icons/flag';
@@ -5,6 +6,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { serverAddress } from '@/platform/server-address';
 import { FONT_FAMILY, radius, space, useColors, useIsWide } from '@/ui/theme';
 
 const TABS = [
@@ -18,7 +20,8 @@ const TABS = [
 export function AppTabs() {
   const colors = useColors();
   const isWide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left } = useSafeAreaInsets();
+  if (!serverAddress()) return <Redirect href="/server" />;
   return (
     <Tabs
       screenOptions={{
@@ -27,6 +30,7 @@ export function AppTabs() {
         tabBarPosition: isWide ? 'left' : 'bottom',
         tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarHideOnKeyboard: true,
+        tabBarAllowFontScaling: isWide,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: isWide ? colors.accentSoft : undefined,
@@ -34,7 +38,9 @@ export function AppTabs() {
         tabBarLabelStyle: { fontFamily: FONT_FAMILY, fontSize: isWide ? 15 : 11, fontWeight: '600' },
         tabBarStyle: [
           { backgroundColor: colors.surface, borderColor: colors.border },
-          isWide ? { minWidth: 200, width: 200 } : { height: 60 + bottom, paddingTop: space.xs },
+          isWide
+            ? { minWidth: 200 + left, width: 200 + left }
+            : { height: 60 + bottom, paddingTop: space.xs },
         ],
       }}
     >

@@ -3,7 +3,7 @@ import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Column } from './layout';
 import { Text } from './text';
-import { FONT_FAMILY, radius, space, themedStyles, useColors } from './theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, radius, space, themedStyles, useColors } from './theme';
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -30,6 +30,7 @@ export function TextField({ label, hideLabel, hint, error, grow, trailing, style
         <TextInput
           aria-label={label}
           autoCorrect={false}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={useColors().muted}
           {...input}
           style={[
@@ -52,11 +53,11 @@ export function TextField({ label, hideLabel, hint, error, grow, trailing, style
 
 export const TIME_HELP = 'Type a time such as 1:05.20, or just 10520';
 
-/** Holds text that `parseTypedTime` reads, and shows how bare digits were understood. */
+/** Holds text that `parseTypedTime` reads, and shows how it was understood. The keypad has no colon. */
 export function TimeField({ value = '', hint, ...props }: FieldProps) {
   const timeCs = parseTypedTime(value);
   const reading = timeCs && formatTime(timeCs) !== value.trim() ? `Reads as ${formatTime(timeCs)}` : hint;
-  return <TextField inputMode="decimal" placeholder="m:ss.hh" {...props} value={value} hint={reading} />;
+  return <TextField inputMode="decimal" placeholder="m.ss.hh" {...props} value={value} hint={reading} />;
 }
 
 /** Holds text that `parseTypedDate` reads. */

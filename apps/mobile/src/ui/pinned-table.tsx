@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from './card';
-import { space, themedStyles, TOUCH_TARGET } from './theme';
+import { MAX_FONT_SCALE, space, themedStyles, TOUCH_TARGET } from './theme';
 import { Touchable } from './touchable';
 
 export interface TableRow {
@@ -31,7 +31,7 @@ export function PinnedTable({
   headingHeight = TOUCH_TARGET,
 }: PinnedTableProps) {
   const styles = useStyles();
-  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const scale = Math.min(Math.max(1, useWindowDimensions().fontScale), MAX_FONT_SCALE);
   const rowStyle = [styles.row, styles.ruled, { height: rowHeight * scale }];
   const headingStyle = [styles.row, { height: headingHeight * scale }];
   const cellsOf = (cells: ReactNode[]) =>

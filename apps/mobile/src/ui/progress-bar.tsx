@@ -10,7 +10,16 @@ interface ProgressBarProps {
 export function ProgressBar({ label, percent, tone = 'accent' }: ProgressBarProps) {
   const styles = useStyles();
   return (
-    <View role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      // A phone takes whole numbers only.
+      aria-valuenow={Math.round(percent)}
+      style={styles.track}
+    >
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: useColors()[tone] }]} />
     </View>
   );

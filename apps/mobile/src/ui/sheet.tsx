@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '@/platform/overlay';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -17,10 +18,14 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const paddingBottom = space.lg + useSafeAreaInsets().bottom;
+  const { top, bottom } = useSafeAreaInsets();
+  const paddingBottom = space.lg + bottom;
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isWide && styles.centered]}>
+    <Overlay label={title} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top }, isWide && styles.centered]}
+      >
         <View style={[styles.sheet, isWide && styles.floating]}>
           <Row style={styles.header}>
             <Text variant="figure" role="heading" aria-level={2} grow>
@@ -37,7 +42,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,6 @@
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { FONT_FAMILY, useColors } from './theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, useColors } from './theme';
 
 const variants = StyleSheet.create({
   hero: { fontSize: 40, lineHeight: 48, fontWeight: '700', letterSpacing: -0.8 },
@@ -34,7 +34,13 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone = 'text', bold, center, grow, style, ...props }: TextProps) {
   const color = useColors()[tone];
   const options = [bold && styles.bold, center && styles.center, grow && styles.grow];
-  return <NativeText {...props} style={[styles.text, variants[variant], options, { color }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[styles.text, variants[variant], options, { color }, style]}
+    />
+  );
 }
 
 /** A time, or with `gap` a signed difference, right-aligned in equal-width digits. */

@@ -55,6 +55,8 @@ const dark: Colors = {
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 export const TOUCH_TARGET = 44;
+/** Android's largest text. iOS goes on to three times, where a time no longer fits beside its event. */
+export const MAX_FONT_SCALE = 2;
 export const FONT_FAMILY = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
 
 export const useIsDark = (): boolean => useColorScheme() === 'dark';

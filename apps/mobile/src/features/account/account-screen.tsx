@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native';
 import { endSession, forgetAccount } from '@/data/account';
 import { outboxAtom } from '@/data/outbox';
 import { lapsedUserAtom, useUser } from '@/data/session';
+import { ServerRow } from '@/features/server/server-row';
 import { SignedInOnly } from '@/shell/gates';
 import { Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
@@ -105,6 +106,7 @@ export function AccountScreen() {
       <SignedInOnly reason="An account keeps your swimmers, standards and goals on every device.">
         {user && <AccountDetails user={user} />}
       </SignedInOnly>
+      <ServerRow />
       {lapsedUser && (
         <Button
           kind="quiet"

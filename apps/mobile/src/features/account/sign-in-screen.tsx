@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useForm } from 'react-hook-form';
 import { lapsedUserAtom } from '@/data/session';
+import { ServerRow } from '@/features/server/server-row';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
@@ -76,6 +77,7 @@ function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
       {mode === 'signIn' && (
         <Button kind="quiet" label="Forgot password?" onPress={() => router.push('/forgot-password')} />
       )}
+      <ServerRow />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { parseTypedTime } from '@swimtrack/core/time';
 import { TIME_HELP, TimeField, type FieldProps } from '@/ui/field';
 
-const UNFINISHED = /^\s*(0*|\d*:\d?|[\d:]*[.,])\s*$/;
+const UNFINISHED = /^\s*(0*|\d*:\d?|[\d:]*[.,]|\d\d?[.,]\d\d[.,])\s*$/;
 
 /** A time field with nothing to submit: it objects as the user types, but not to a time half typed. */
 export function LiveTimeField({ value = '', ...props }: FieldProps) {

@@ -1,5 +1,5 @@
 import { lazy, Suspense, useRef, useState } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, Text, View, type GestureResponderEvent } from 'react-native';
 import { FONT_FAMILY, useColors } from '@/ui/theme';
 import type { ChartData } from './chart-data';
 import { nearestPoint } from './scale';
@@ -23,6 +23,8 @@ interface TimeChartProps extends ChartData {
 export function TimeChart({ label, height = 260, onSelect, ...data }: TimeChartProps) {
   const [width, setWidth] = useState(0);
   const tap = useRef({ x: 0, y: 0 });
+  const noteTap = ({ nativeEvent }: GestureResponderEvent) =>
+    (tap.current = { x: nativeEvent.locationX, y: nativeEvent.locationY });
   return (
     <View
       accessible
@@ -40,9 +42,9 @@ export function TimeChart({ label, height = 260, onSelect, ...data }: TimeChartP
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPressOut={({ nativeEvent }) =>
-            (tap.current = { x: nativeEvent.locationX, y: nativeEvent.locationY })
-          }
+          // A browser's click has no position, and on a phone a quick tap's press comes before its release.
+          onPressIn={noteTap}
+          onPressOut={noteTap}
           onPress={() => onSelect(nearestPoint(data, { width, height }, tap.current))}
         />
       )}
