@@ -3,9 +3,13 @@ import { MIN_PASSWORD_LENGTH, type Credentials, type Session } from '@swimtrack/
 import { ApiError } from '@swimtrack/api/errors';
 import { betterAuth } from 'better-auth';
 import { isAPIError } from 'better-auth/api';
+import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
+import type { Db } from '../../db/tables.ts';
 import { digestOf, SESSION_SECONDS } from './session.ts';
 
+/** A younger sign-up may still be under way. */
+const SIGN_UP_PATIENCE_MS = 10_000;
 const TOKEN_HEADER = 'session-token';
 const RESET_LINK_SECONDS = 24 * 60 * 60;
 
@@ -19,6 +23,20 @@ function sessionOf(answer: { headers: Headers; response: Pick<Session, 'user'> }
   const token = answer.headers.get(TOKEN_HEADER);
   if (!token) throw new Error('better-auth started no session');
   return { token, user: answer.response.user };
+}
+
+/**
+ * A crash between better-auth's two inserts leaves a user with no password, who could neither sign in nor up.
+ * Its own transaction option would hold SQLite's write lock while the password is hashed.
+ */
+async function removeIfHalfMade(db: Db, userId: string): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('user')
+    .where('id', '=', userId)
+    .where(sql<boolean>`not exists (select 1 from account where "userId" = ${userId})`)
+    .where(sql<boolean>`"createdAt" < ${new Date(Date.now() - SIGN_UP_PATIENCE_MS).toISOString()}`)
+    .executeTakeFirst();
+  return numDeletedRows > 0n;
 }
 
 interface AuthOptions extends Database {
@@ -64,8 +82,10 @@ export function createAuth({ db, engine, secret, onPasswordReset }: AuthOptions)
       try {
         return sessionOf(await api.signUpEmail({ body: { ...credentials, name: '' }, returnHeaders: true }));
       } catch (error) {
-        const taken = await (await $context).internalAdapter.findUserByEmail(credentials.email);
+        const { internalAdapter } = await $context;
+        const taken = await internalAdapter.findUserByEmail(credentials.email);
         if (!taken || !isAPIError(error)) throw error;
+        if (await removeIfHalfMade(db, taken.user.id)) return this.signUp(credentials);
         throw new ApiError('conflict', 'This email already has an account. Sign in instead.');
       }
     },

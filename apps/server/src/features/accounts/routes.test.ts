@@ -141,3 +141,12 @@ test('changing the password needs the current one and signs other devices out', 
   expect([await planStatus(bearer(parent.token)), await planStatus(bearer(tablet))]).toEqual([200, 401]);
   expect([(await signIn(parent)).status, (await signIn(parent, 'new-lane-five')).status]).toEqual([401, 200]);
 });
+
+test('a sign-up that a crash cut short can be made again', async () => {
+  const [cutShort, whole] = await Promise.all([signUp(), signUp()]);
+  await sql`delete from account where "userId" = ${cutShort.user.id}`.execute(db);
+  await db.updateTable('user').set({ createdAt: '2020-01-01T00:00:00.000Z' }).execute();
+  const again = async ({ user }) =>
+    (await visitor.post('/auth/signup', { email: user.email, password: PASSWORD })).status;
+  expect([await again(cutShort), await again(whole)]).toEqual([200, 409]);
+});
