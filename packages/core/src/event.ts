@@ -1,6 +1,9 @@
 export const COURSES = ['SCY', 'SCM', 'LCM'] as const;
 export type Course = (typeof COURSES)[number];
 
+/** As meet programs and heat sheets mark a time. */
+export const COURSE_LETTERS: Record<Course, string> = { SCY: 'Y', SCM: 'S', LCM: 'L' };
+
 export const STROKES = ['FR', 'BK', 'BR', 'FL', 'IM', 'FR-R', 'MED-R'] as const;
 export type Stroke = (typeof STROKES)[number];
 

@@ -2,12 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { queryClient } from '@/data/cache';
+import { useStoredEntries } from '@/data/entries';
 import { useStoredGoals } from '@/data/goals';
 import { useSwimmersOffline } from '@/data/swimmers';
 import { useSync } from '@/data/sync';
 import { useStandardsOffline } from '@/data/target-meets';
 import { usePurchaseSync } from '@/features/account/purchases';
 import { UpgradeSheet } from '@/features/account/upgrade-sheet';
+import { useLastSeen } from '@/features/news/last-seen';
 import { useImportedPointsRows } from '@/features/points/data';
 import { keepAppOffline } from '@/platform/offline-shell';
 import { ScreenStack } from '@/shell/screen-stack';
@@ -20,11 +22,17 @@ export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
 function OfflineCopy() {
   useSync();
   usePurchaseSync();
-  useSwimmersOffline();
   useStoredGoals();
+  useStoredEntries();
   useStandardsOffline();
   useImportedPointsRows();
   useEffect(() => keepAppOffline(), []);
+  return null;
+}
+
+/** Apart from the rest, since each render of it goes through every saved swimmer. */
+function SwimmersCopy() {
+  useLastSeen(useSwimmersOffline());
   return null;
 }
 
@@ -34,6 +42,7 @@ export default function RootLayout() {
       <StatusBar style="auto" />
       <ScreenStack />
       <OfflineCopy />
+      <SwimmersCopy />
       <UpgradeSheet />
       <ConfirmSheet />
       <Toasts />

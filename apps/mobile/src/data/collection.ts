@@ -1,12 +1,21 @@
 import type { Endpoint, InputOf } from '@swimtrack/api/endpoint';
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { callOf } from './client';
 import { withData, type Loadable } from './loadable';
-import { applyWrite, outboxAtom, queueWrite, type Row } from './outbox';
+import { applyWrite, outboxAtom, queueWrite, type QueuedWrite, type Row } from './outbox';
 import { useApiList, type ItemOf, type ListEndpoint } from './query';
 
 type RowOf<List extends ListEndpoint> = ItemOf<List> & Row;
+
+const NO_WRITES: QueuedWrite[] = [];
+
+/** A write to one list leaves the readers of the others alone. */
+const writesTo = (path: string) =>
+  atom((get) => {
+    const writes = get(outboxAtom).filter(({ listPath }) => listPath === path);
+    return writes.length > 0 ? writes : NO_WRITES;
+  });
 
 /**
  * One of the account's own lists, kept on the device, with unsent writes laid over it. A refused write
@@ -14,12 +23,9 @@ type RowOf<List extends ListEndpoint> = ItemOf<List> & Row;
  */
 export function useCollection<List extends ListEndpoint>(list: List, { poll = false } = {}): Loadable<RowOf<List>[]> {
   const query = useApiList(list, {} as InputOf<List>, { offline: true, poll });
-  const outbox = useAtomValue(outboxAtom);
+  const writes = useAtomValue(useMemo(() => writesTo(list.path), [list.path]));
   const stored = query.data as RowOf<List>[] | undefined;
-  const rows = useMemo(
-    () => stored && outbox.filter((write) => write.listPath === list.path).reduce(applyWrite<RowOf<List>>, stored),
-    [stored, outbox, list.path],
-  );
+  const rows = useMemo(() => stored && writes.reduce(applyWrite<RowOf<List>>, stored), [stored, writes]);
   return withData([query], rows);
 }
 

@@ -120,7 +120,7 @@ export async function sendOutbox(): Promise<void> {
   sending ??= deviceStorage
     .exclusively(() => drain(userId))
     .then(
-      () => void queryClient.invalidateQueries({ queryKey: [userId] }),
+      () => void queryClient.invalidateQueries({ queryKey: [userId], predicate: (query) => !query.isDisabled() }),
       () => {},
     )
     .finally(() => (sending = undefined));

@@ -100,13 +100,15 @@ export function useSavedProfiles(): Loadable<SwimmerProfile[]> {
 }
 
 /** Keeps every saved swimmer's swims on the device, and clears out those of swimmers only looked at before. */
-export function useSwimmersOffline(): void {
+export function useSwimmersOffline(): SwimmerProfile[] | undefined {
   const userId = useUser()?.id;
-  const isLoaded = useSavedProfiles().data !== undefined;
+  const profiles = useSavedProfiles().data;
+  const isLoaded = profiles !== undefined;
   useEffect(() => {
     if (!userId || !isLoaded) return;
     void forgetStoredAnswers((owner, path) => owner === userId && path.startsWith('/swims/') && !queryClient.getQueryState(keyOf(owner, path)));
   }, [userId, isLoaded]);
+  return profiles;
 }
 
 /** Any swimmer, saved or not. It stays loading while there is no id. */

@@ -23,6 +23,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Keeps a form or prose to a readable width on a laptop. */
   narrow?: boolean;
+  /** Lets a grid use all of a wide window. */
+  fullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -46,11 +48,20 @@ function useUncoveredInsets() {
   return use(BottomTabBarHeightContext) === undefined ? insets : { ...insets, [edge]: 0 };
 }
 
-export function Screen({ title, subtitle, back, actions, scroll = true, narrow, children }: ScreenProps) {
+export function Screen({
+  title,
+  subtitle,
+  back,
+  actions,
+  scroll = true,
+  narrow,
+  fullWidth,
+  children,
+}: ScreenProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useUncoveredInsets();
   const pullToRefresh = usePullToRefresh();
-  const page = [styles.page, narrow && styles.narrow];
+  const page = [styles.page, narrow && styles.narrow, fullWidth && styles.fullWidth];
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -103,6 +114,7 @@ export function Screen({ title, subtitle, back, actions, scroll = true, narrow, 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   page: { width: '100%', maxWidth: 1080, alignSelf: 'center', paddingHorizontal: 14, gap: space.md },
+  fullWidth: { maxWidth: '100%' },
   narrow: { maxWidth: 600 },
   fill: { flex: 1 },
   header: { paddingTop: space.lg, paddingBottom: space.md, gap: space.sm },

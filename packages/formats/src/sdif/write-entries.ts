@@ -1,6 +1,6 @@
 import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 import type { AgeBand } from '@swimtrack/core/age-group';
-import { distanceOf, strokeOf, STROKES, type Course } from '@swimtrack/core/event';
+import { COURSE_LETTERS, distanceOf, strokeOf, STROKES, type Course } from '@swimtrack/core/event';
 import type { EventSex, Sex } from '@swimtrack/core/sex';
 import { formatTime } from '@swimtrack/core/time';
 import type { Name } from '../meet/names.ts';
@@ -35,8 +35,6 @@ export interface Entries {
   relays: EnteredRelay[];
 }
 
-const COURSE_CODES = { SCY: 'Y', SCM: 'S', LCM: 'L' };
-
 const usDate = (date: string | null, mark = '') =>
   date ? [date.slice(5, 7), date.slice(8, 10), date.slice(0, 4)].join(mark) : '';
 
@@ -46,7 +44,7 @@ const ageCode = (age: number | null, open: string) => (age === null ? open : Str
 const bandCode = ({ ageMin, ageMax }: AgeBand) => ageCode(ageMin, 'UN') + ageCode(ageMax, 'OV');
 
 const seedCode = ({ seed }: Race) =>
-  seed ? right(formatTime(seed.timeCs), 8) + COURSE_CODES[seed.course] : right('NT', 7);
+  seed ? right(formatTime(seed.timeCs), 8) + COURSE_LETTERS[seed.course] : right('NT', 7);
 
 /** The same columns on a swimmer's line and on a relay leg's, from where the name and the birth date start. */
 const swimmerFields = (swimmer: EnteredSwimmer, name: number, birth: number): Fields => ({
@@ -92,7 +90,7 @@ export function writeSdifEntries({ writtenOn, meet, team, swimmers, relays }: En
   const count = (type: string, width: number) => right(body.filter((line) => line[1] === type).length, width);
   const lines: Fields[] = [
     { 1: 'A01V3', 12: '20Meet Entries', 44: 'Swimtrack', 106: usDate(writtenOn) },
-    { 1: 'B11', 12: left(meet.name, 30), 122: usDate(meet.firstDay), 150: COURSE_CODES[meet.course] },
+    { 1: 'B11', 12: left(meet.name, 30), 122: usDate(meet.firstDay), 150: COURSE_LETTERS[meet.course] },
     {
       1: 'C11',
       12: teamCode,

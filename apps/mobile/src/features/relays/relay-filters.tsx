@@ -27,7 +27,7 @@ const AGES = [
   '18 & under',
 ];
 
-export function RelayFilters({ children }: { children: ReactNode }) {
+export function RelayFilters({ offersCourse, children }: { offersCourse: boolean; children: ReactNode }) {
   const { stroke, distance, course, sex, ages, race, choose } = useRelayChoices();
   const sexes = EVENT_SEXES.map((value) => ({ value, label: sexName(value, race.ageMax) }));
   return (
@@ -45,12 +45,14 @@ export function RelayFilters({ children }: { children: ReactNode }) {
           value={distance}
           onChange={(value) => choose({ distance: value })}
         />
-        <SelectChip
-          label="Course"
-          options={plainChoices(COURSES)}
-          value={course}
-          onChange={(value) => choose({ course: value })}
-        />
+        {offersCourse && (
+          <SelectChip
+            label="Course"
+            options={plainChoices(COURSES)}
+            value={course}
+            onChange={(value) => choose({ course: value })}
+          />
+        )}
         <SelectChip label="Sex" options={sexes} value={sex} onChange={(value) => choose({ sex: value })} />
         <SelectChip
           label="Age group"

@@ -1,5 +1,13 @@
+import type { Course } from '@swimtrack/core/event';
 import { buildRelays } from '@swimtrack/core/relays/build-relays';
-import { fitsRelay, legEvents, RELAY_LETTERS, withLock, type RelayLock } from '@swimtrack/core/relays/relay';
+import {
+  fitsRelay,
+  legEvents,
+  RELAY_LETTERS,
+  withLock,
+  type Relay,
+  type RelayLock,
+} from '@swimtrack/core/relays/relay';
 import { meetsCut } from '@swimtrack/core/standards/judge';
 import { formatTime } from '@swimtrack/core/time';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -20,6 +28,9 @@ import { StandardsNote } from './standards-note';
 interface RelayPlannerProps {
   /** With their times in the course of `useRelayChoices`. Keep the array stable. */
   squad: readonly RelayMember[];
+  /** A meet's course, in place of the user's choice. */
+  fixedCourse?: Course;
+  afterRelays?: (relays: Relay[]) => ReactNode;
   actionFor?: (member: RelayMember) => ReactNode;
   /** Under the list of swimmers. */
   children?: ReactNode;
@@ -29,8 +40,9 @@ type Place = Omit<RelayLock, 'swimmerId'>;
 
 const NO_LOCKS: RelayLock[] = [];
 
-export function RelayPlanner({ squad, actionFor, children }: RelayPlannerProps) {
-  const { race, course, count } = useRelayChoices();
+export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, children }: RelayPlannerProps) {
+  const { race, count, course: chosenCourse } = useRelayChoices();
+  const course = fixedCourse ?? chosenCourse;
   const [aim, setAim] = useState(FASTEST_FIRST);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [locksByRace, setLocksByRace] = useState<Record<string, RelayLock[]>>({});
@@ -40,7 +52,7 @@ export function RelayPlanner({ squad, actionFor, children }: RelayPlannerProps) 
   const locks = locksByRace[raceKey] ?? NO_LOCKS;
   const setLocks = (next: RelayLock[]) => setLocksByRace({ ...locksByRace, [raceKey]: next });
   const available = squad.filter((member) => fitsRelay(member, race) && !leftOut.includes(member.id));
-  const standards = useRelayStandards(available);
+  const standards = useRelayStandards(available, course);
   const cutCs = count > 1 ? cutOfAim(aim, standards.cuts) : undefined;
 
   const relays = useMemo(
@@ -59,7 +71,7 @@ export function RelayPlanner({ squad, actionFor, children }: RelayPlannerProps) 
   return (
     <Grid>
       <Column>
-        <RelayFilters>
+        <RelayFilters offersCourse={!fixedCourse}>
           <AimChoices aim={aim} onChange={setAim} standards={standards} />
         </RelayFilters>
         {cutCs !== undefined && (
@@ -86,6 +98,7 @@ export function RelayPlanner({ squad, actionFor, children }: RelayPlannerProps) 
             />
           );
         })}
+        {afterRelays?.(relays.flatMap((relay) => relay ?? []))}
         {locks.length > 0 && <Button kind="quiet" label="Unlock all legs" onPress={() => setLocks([])} />}
         {placed.size > 0 && <StandardsNote standards={standards} />}
         {openLeg && (

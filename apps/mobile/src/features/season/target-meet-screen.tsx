@@ -79,7 +79,8 @@ function MeetEvents({ meet, profile }: MeetProps) {
   );
 
   async function stop() {
-    const message = "It leaves every swimmer's plan, with its dates and the stars on its tables.";
+    const message =
+      "It leaves every swimmer's plan, with its dates, its entries and the stars on its tables.";
     if (!(await confirm({ title: 'Stop aiming for this meet?', message, action: 'Remove meet' }))) return;
     goBack(seasonLink(profile.swimmer.id));
     await stopAimingFor(meet);

@@ -3,6 +3,7 @@ import type { Swimmer } from '@swimtrack/api/swimmers';
 import { router } from 'expo-router';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
+import { NewsBanner } from '@/features/news/news-banner';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
@@ -32,6 +33,7 @@ function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
     <Row gap="xl" grow style={styles.panes}>
       <Column grow={!beside} style={beside && styles.master}>
         <SearchFields search={search} />
+        {!search.isActive && <NewsBanner />}
         {search.isActive ? (
           <SearchResults search={search} onOpen={open} />
         ) : (

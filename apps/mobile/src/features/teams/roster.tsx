@@ -18,6 +18,7 @@ import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useRoster } from './data';
+import { SaveRoster } from './save-roster';
 
 const ALL = 'all';
 
@@ -91,6 +92,7 @@ function RosterList({ roster }: { roster: RosterEntry[] }) {
           )}
         </Row>
       )}
+      {typed.length === 0 && <SaveRoster shown={shown} />}
       {shown.length === 0 ? (
         <EmptyState
           icon={Users}

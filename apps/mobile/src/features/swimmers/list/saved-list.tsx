@@ -45,6 +45,7 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
 
   const shortcuts = (
     <Row wrap style={styles.row}>
+      <Chip label="Squad" onPress={() => router.push('/swimmers/squad')} />
       <Chip label="Compare" onPress={() => router.push('/swimmers/compare')} />
       <Chip label="Add your own" onPress={addByHand} />
       <Chip

@@ -1,0 +1,106 @@
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import { formatDate } from '@swimtrack/core/calendar';
+import type { SwimNews } from '@swimtrack/core/news/news';
+import { MOTIVATIONAL_LEVELS } from '@swimtrack/core/standards/levels';
+import { tableName } from '@swimtrack/core/standards/names';
+import { formatTime } from '@swimtrack/core/time';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { joinFacts } from '@/features/swimmers/describe';
+import { Row } from '@/ui/layout';
+import { useLevelColors } from '@/ui/level-colors';
+import { Text, type TextProps } from '@/ui/text';
+import { LIGHT_COLORS, radius, space } from '@/ui/theme';
+import { raceName } from './describe';
+
+const SIZE = { width: 288, height: 360 };
+const WHITE = LIGHT_COLORS.surface;
+
+const waveAt = (y: number, shift: number) =>
+  `M${-shift} ${y}q36 -14 72 0${'t72 0'.repeat(5)}V${SIZE.height}H${-shift}z`;
+
+/** The picture is the same whatever the device's theme and text size. */
+const Line = ({ style, ...props }: TextProps) => (
+  <Text allowFontScaling={false} numberOfLines={1} {...props} style={[{ color: WHITE }, style]} />
+);
+
+function Rungs({ level, color }: { level: string; color: string }) {
+  const reached = MOTIVATIONAL_LEVELS.findIndex((each) => each === level);
+  return (
+    <Row gap="xs">
+      {MOTIVATIONAL_LEVELS.map((each, index) => (
+        <View key={each} style={[styles.rung, index <= reached && styles.reached]}>
+          <Line bold center style={[styles.rungLabel, index <= reached && { color }]}>
+            {each}
+          </Line>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+export interface CutCardProps {
+  swimmer: Swimmer;
+  news: SwimNews;
+}
+
+export function CutCard({ swimmer, news: { swim, cuts, dropCs } }: CutCardProps) {
+  const levelColors = useLevelColors();
+  const cut = cuts.find(({ isMotivational }) => isMotivational) ?? cuts.at(-1);
+  if (!cut) return null;
+  const color = cut.isMotivational ? levelColors(cut.level).fill : LIGHT_COLORS.accent;
+  const others = cuts.filter((each) => each !== cut).map(({ name }) => name);
+  return (
+    <View testID="cut-card" style={[styles.card, { backgroundColor: color }]}>
+      <View style={StyleSheet.absoluteFill}>
+        <Svg {...SIZE}>
+          <Path d={waveAt(182, 40)} fill={LIGHT_COLORS.text} fillOpacity={0.18} />
+          <Path d={waveAt(194, 0)} fill={LIGHT_COLORS.text} fillOpacity={0.45} />
+        </Svg>
+      </View>
+      <View style={styles.top}>
+        <Line variant="tiny" bold style={styles.kicker}>
+          {joinFacts('New cut', tableName({ ...cut, sex: swimmer.sex })).toUpperCase()}
+        </Line>
+        <Line variant="title" numberOfLines={2} style={cut.name.length <= 4 && styles.level}>
+          {cut.name}
+        </Line>
+        {cut.isMotivational ? <Rungs level={cut.level} color={color} /> : <View />}
+      </View>
+      <View>
+        <Line variant={swimmer.name.length > 20 ? 'heading' : 'figure'}>{swimmer.name}</Line>
+        <Line variant="small">
+          {joinFacts(raceName(swim), others.length > 0 && `also ${others.join(', ')}`)}
+        </Line>
+        <Row spread>
+          <Line variant="hero">{formatTime(swim.timeCs)}</Line>
+          {dropCs !== null && (
+            <View style={styles.drop}>
+              <Line variant="small" bold style={{ color }}>
+                −{formatTime(dropCs)}
+              </Line>
+            </View>
+          )}
+        </Row>
+        <Line variant="tiny">{swim.meetName}</Line>
+        <Line variant="tiny">{joinFacts(formatDate(swim.date), swimmer.teamName)}</Line>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...SIZE, padding: 20, justifyContent: 'space-between', overflow: 'hidden' },
+  top: { height: 136, justifyContent: 'space-between' },
+  kicker: { letterSpacing: 1 },
+  level: { fontSize: 76, lineHeight: 88, fontWeight: '800', letterSpacing: -2 },
+  rung: { flex: 1, paddingVertical: 2, borderRadius: radius.sm, backgroundColor: '#00000033' },
+  reached: { backgroundColor: WHITE },
+  rungLabel: { fontSize: 10, lineHeight: 16 },
+  drop: {
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+    backgroundColor: WHITE,
+  },
+});

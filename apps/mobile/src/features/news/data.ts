@@ -1,0 +1,63 @@
+import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { COURSES } from '@swimtrack/core/event';
+import { imxGoalProgress } from '@swimtrack/core/goals/imx-goal';
+import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
+import { newsOf, type News, type NewsGoal } from '@swimtrack/core/news/news';
+import { nationalTargets } from '@swimtrack/core/season-planning/national-cuts';
+import { useMemo } from 'react';
+import { withData, type Loadable } from '@/data/loadable';
+import { competitorOf, useMotivational, useNationalMeets } from '@/data/standards';
+import type { SwimmerProfile } from '@/data/swimmers';
+import { useTargetMeets } from '@/data/target-meets';
+import { useToday } from '@/data/today';
+import { useGoals, type TrackedGoal } from '@/features/goals/data';
+import type { Unseen } from './last-seen';
+
+export type Story = News<AccountSwim, TrackedGoal & NewsGoal> & { profile: SwimmerProfile; key: string };
+
+const asNewsGoal = (goal: TrackedGoal): TrackedGoal & NewsGoal => ({
+  ...goal,
+  isReachedBy: (swims) =>
+    (goal.kind === 'time'
+      ? timeGoalProgress(goal, swims)
+      : imxGoalProgress(goal.tables, goal, {
+          ...competitorOf(goal.profile),
+          swims: swims.map((swim) => ({ age: null, ...swim })),
+        })
+    ).status === 'achieved',
+});
+
+export const TOPICS = ['correction', 'cut', 'goal', 'best'] as const;
+
+export function topicOf(story: Story): (typeof TOPICS)[number] {
+  if (story.kind === 'swim') return story.cuts.length > 0 ? 'cut' : 'best';
+  return story.kind === 'goal' && story.isReached ? 'goal' : 'correction';
+}
+
+/** Corrections first, since they may change an entry; then cuts, goals and bests. */
+export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
+  const today = useToday();
+  const sources = [useMotivational(), useNationalMeets(), useTargetMeets(), useGoals()] as const;
+  const [{ data: ladder }, { data: national }, { data: planned }, { data: goals }] = sources;
+  const meets = useMemo(
+    () =>
+      national &&
+      planned && [
+        ...COURSES.flatMap((course) => nationalTargets(national, course, today)),
+        ...planned.filter(({ firstDay }) => (firstDay ?? today) >= today),
+      ],
+    [national, planned, today],
+  );
+  const stories = useMemo(() => {
+    if (!ladder || !meets || !goals) return undefined;
+    return unseen
+      .flatMap(({ profile, changes, seenOn }) => {
+        const { id } = profile.swimmer;
+        const own = goals.filter(({ swimmerId }) => swimmerId === id).map(asNewsGoal);
+        const news = newsOf(changes, competitorOf(profile), { ladder, meets, goals: own, seenOn });
+        return news.map((item, index): Story => ({ ...item, profile, key: `${id}/${index}` }));
+      })
+      .sort((a, b) => TOPICS.indexOf(topicOf(a)) - TOPICS.indexOf(topicOf(b)));
+  }, [unseen, ladder, meets, goals]);
+  return withData(sources, stories);
+}

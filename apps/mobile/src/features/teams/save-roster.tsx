@@ -1,0 +1,41 @@
+import { saveRoster } from '@swimtrack/api/coach';
+import { asSavedSwimmer, listSavedSwimmers } from '@swimtrack/api/saved-swimmers';
+import type { Swimmer } from '@swimtrack/api/swimmers';
+import { router } from 'expo-router';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { putRows } from '@/data/collection';
+import { useSavedSwimmers } from '@/data/swimmers';
+import { countOf } from '@/features/swimmers/describe';
+import { Button } from '@/ui/button';
+
+function save(swimmers: Swimmer[]) {
+  const addedAt = new Date().toISOString();
+  return putRows(
+    listSavedSwimmers,
+    swimmers.map((swimmer) => asSavedSwimmer(swimmer, addedAt)),
+    {
+      endpoint: saveRoster,
+      input: { body: { swimmerIds: swimmers.map(({ id }) => id) } },
+      action: 'save the roster',
+    },
+  );
+}
+
+/** Saves everyone whom the roster's filters show, and then leads on to the squad grid. */
+export function SaveRoster({ shown }: { shown: Swimmer[] }) {
+  const saved = useSavedSwimmers().data;
+  if (!saved || shown.length === 0) return null;
+  const savedIds = new Set(saved.map(({ id }) => id));
+  const unsaved = shown.filter(({ id }) => !savedIds.has(id));
+  if (unsaved.length === 0) {
+    return (
+      <Button
+        kind="secondary"
+        label="All saved. Enter a meet"
+        onPress={() => router.push('/swimmers/squad')}
+      />
+    );
+  }
+  const who = countOf(unsaved.length, unsaved.length < shown.length ? 'more swimmer' : 'swimmer');
+  return <Button icon={UserPlus} label={`Save ${who}`} onPress={() => save(unsaved)} />;
+}

@@ -1,0 +1,98 @@
+import { readFile } from 'node:fs/promises';
+import { expect, shot, test } from './support/test.ts';
+
+const ID = 'news-nora';
+const MEETS = {
+  'news-fall': { name: 'Fall Opener', startDate: '2026-10-03' },
+  'news-winter': { name: 'Winter Classic', startDate: '2026-12-12' },
+};
+const swim = (meetId, event, timeCs, dq = false) => ({
+  id: `${meetId}-${event}`,
+  swimmerId: ID,
+  meetId,
+  event,
+  course: 'SCY',
+  timeCs,
+  date: MEETS[meetId].startDate,
+  dq,
+});
+const feedOf = (...swims) => ({
+  teams: [{ id: 'news-team', name: 'Harbor Aquatics', lsc: 'PC' }],
+  swimmers: [{ id: ID, name: 'Nora Newsome', sex: 'F', birthDate: '2014-06-01', teamId: 'news-team' }],
+  meets: Object.entries(MEETS).map(([id, meet]) => ({ id, course: 'SCY', ...meet })),
+  swims: [swim('news-fall', '100 FR', 6500), swim('news-fall', '50 BK', 3500), ...swims],
+});
+
+const seenKeys = (page) =>
+  page.evaluate(async () => {
+    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const store = (await done(indexedDB.open('keyval-store'))).transaction('keyval').objectStore('keyval');
+    return (await done(store.getAllKeys())).filter((key) => key.startsWith('seen/'));
+  });
+
+test('results imported while the app is closed, and a DQ while it is open, are told once', async ({
+  page,
+  server,
+  signIn,
+  api,
+}) => {
+  await server.importFeed(feedOf());
+  await signIn({ saved: [ID] });
+  await api('PUT', `/users/me/timeGoals/${crypto.randomUUID()}`, {
+    swimmerId: ID,
+    event: '100 FR',
+    course: 'SCY',
+    source: 'manual',
+    targetCs: 6400,
+  });
+  const banner = page.getByTestId('whats-new');
+  await page.goto('/swimmers');
+  await expect(page.getByText('Nora Newsome')).toBeVisible();
+  await expect.poll(() => seenKeys(page)).toHaveLength(1);
+  await expect(banner).toBeHidden();
+
+  await page.goto('/api/health');
+  const backstroke = swim('news-winter', '50 BK', 3480);
+  await server.importFeed(feedOf(swim('news-winter', '100 FR', 6350), backstroke));
+  await page.goto('/swimmers');
+  await expect(banner).toContainText('1 new cut · 1 goal reached · 2 new bests');
+  await shot(page, 'news-banner');
+  await banner.getByText('What’s new').click();
+  await expect(page.getByTestId('story')).toContainText([
+    /New A cut in 100 Free SCY.*Dropped 1\.50/,
+    'Goal reached',
+    'New best in 50 Back',
+  ]);
+  await shot(page, 'news-list');
+
+  await page.getByRole('button', { name: /^Share: Nora/ }).click();
+  await shot(page, 'news-share');
+  const started = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share the picture' }).click();
+  const picture = await started;
+  const png = await readFile(await picture.path());
+  expect([picture.suggestedFilename(), png.readUInt32BE(16), png.readUInt32BE(20)]).toEqual([
+    'nora-newsome-100-fr-cut.png',
+    1080,
+    1350,
+  ]);
+  if (process.env.SHOTS) await picture.saveAs(`${process.env.SHOTS}/news-picture.png`);
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(banner).toBeHidden();
+
+  await server.importFeed(feedOf(swim('news-winter', '100 FR', 6350, true), backstroke));
+  await page.clock.fastForward(10_000);
+  await expect(banner).toHaveText('What’s new2 corrections');
+  await banner.getByText('What’s new').click();
+  await expect(page.getByTestId('story')).toContainText([
+    'was changed to a DQ, so the A cut no longer stands',
+    'Goal open again',
+  ]);
+  await shot(page, 'news-correction');
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => seenKeys(page)).toEqual([]);
+});
