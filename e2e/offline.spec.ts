@@ -153,6 +153,7 @@ test('a time and a goal made offline survive a relaunch and are sent once, even 
 
   await page.goto('/swimmers/queued-ada/times?event=100 FR&course=SCY');
   await page.getByLabel('Time', { exact: true }).fill('10410');
+  await button(page, 'Today').click();
   await button(page, 'Save time').click();
   await expect(page.getByTestId('swimmer-queued-ada')).toContainText('Typed times');
   await page.goto('/goals/new');

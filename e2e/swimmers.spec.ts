@@ -156,6 +156,7 @@ test('a family with no imported meets sees a first cut, and later links the offi
   await button(page, 'Next: add a time').click();
   await page.getByLabel('Time', { exact: true }).fill('2831');
   await expect(page.getByTestId('cut-preview')).toContainText('+0.22 to AA (28.09)');
+  await button(page, 'Today').click();
   await shot(page, 'type-time');
   await button(page, 'Save time').click();
   await expect(page.getByRole('button', { name: /50 Free.*28\.31/ })).toContainText('Unofficial');

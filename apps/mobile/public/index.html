@@ -37,6 +37,16 @@
       #root {
         display: flex;
       }
+      /* Drawn inside, where a card's or a list's edge cannot clip it. */
+      :focus-visible {
+        outline: 2px solid light-dark(#0f1b2d, #f1f5f9);
+        outline-offset: -2px;
+      }
+      @media (hover: hover) {
+        :is(button, [role='tab'], [role='checkbox']):hover {
+          filter: brightness(0.96);
+        }
+      }
     </style>
   </head>
   <body>

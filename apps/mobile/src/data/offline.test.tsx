@@ -31,6 +31,7 @@ async function typeTimeOffline() {
   await loadThenLoseSignal();
   await relaunch('/swimmers/ada/times?event=100 FR&course=SCY');
   await type('Time', '10410');
+  await press('Today');
   await press('Save time');
   await waitFor(() => expect(storedKeys('outbox/')).toHaveLength(1));
 }

@@ -7,14 +7,22 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
 });
 
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress?: () => void;
+}
+
 /** Anything that can be tapped: large enough for a thumb, and shows that it was pressed. */
-export function Touchable({
-  style,
-  ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
+export function Touchable({ style, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
+      // The web's Pressable takes Space on buttons alone.
+      onKeyDown={(event) => {
+        if (!props.role || props.role === 'button' || event.nativeEvent.key !== ' ') return;
+        event.preventDefault();
+        props.onPress?.();
+      }}
       {...props}
       style={({ pressed }) => [
         styles.target,

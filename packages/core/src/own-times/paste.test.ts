@@ -13,6 +13,13 @@ const read = (text, more = {}) =>
       [time.event, time.course, formatTime(time.timeCs), time.date, time.meetName].join(' ').trim(),
   );
 
+test('a swim with no date is asked for one', () => {
+  expect(read('100 Free 1:05.20\n50 Fly 31.20 3/14/2026', { date: null })).toEqual([
+    expect.stringContaining('When was it swum?'),
+    '50 FL SCY 31.20 2026-03-14',
+  ]);
+});
+
 test.each([
   '100 Free 1:05.20',
   '100free 1:05.2',

@@ -16,7 +16,10 @@ export interface PastedTime {
 /** One swim of the pasted text: what it means, or why it cannot be saved. */
 export type PastedRow = { text: string } & ({ time: PastedTime } | { problem: string });
 
-export interface PasteDefaults extends Pick<PastedTime, 'course' | 'date'> {
+export interface PasteDefaults {
+  course: Course;
+  /** Never assumed: the date decides whether a swim falls in a qualifying window. */
+  date: string | null;
   today: string;
   birthday: string | null;
 }
@@ -44,11 +47,18 @@ function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaul
   const [timeCs = first, other] = written.filter((time) => !timeProblem(event, course, time));
   if (other) return `Two times, ${formatTime(timeCs)} and ${formatTime(other)}. Keep the one that was swum.`;
 
-  const problem =
-    eventProblem(event, course) ??
-    timeProblem(event, course, timeCs) ??
-    swimDateProblem(date, defaults.today, defaults.birthday);
-  return problem ?? { event, course, timeCs, date, meetName: entry.meetName ?? null };
+  const problem = eventProblem(event, course) ?? timeProblem(event, course, timeCs);
+  if (problem) return problem;
+  if (!date) return 'When was it swum? Add a date to the line, or one for all.';
+  return (
+    swimDateProblem(date, defaults.today, defaults.birthday) ?? {
+      event,
+      course,
+      timeCs,
+      date,
+      meetName: entry.meetName ?? null,
+    }
+  );
 }
 
 const fillFrom = <Line extends Heading>(line: Line, other: Heading): Line => ({

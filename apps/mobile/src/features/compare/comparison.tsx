@@ -7,9 +7,10 @@ import { useMemo } from 'react';
 import { preferenceAtom } from '@/data/preference';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { plainChoices, SelectChip } from '@/ui/chip';
+import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
+import { CourseChip } from '@/ui/race-chips';
 import { ComparisonTable } from './comparison-table';
 import { EVENT_SETS } from './event-sets';
 
@@ -43,10 +44,9 @@ export function Comparison({ profiles }: { profiles: SwimmerProfile[] }) {
           options={EVENT_SETS}
           onChange={(value) => setFilters({ ...filters, eventSet: value })}
         />
-        <SelectChip
-          label="Course"
+        <CourseChip
           value={course}
-          options={plainChoices(COURSES)}
+          among={COURSES}
           onChange={(value) => setFilters({ ...filters, course: value })}
         />
         <SelectChip

@@ -1,20 +1,21 @@
 import { eventName } from '@swimtrack/core/event';
 import { IMX_COURSES, scoreImxTimes, type ImProgram, type ImxEventScore } from '@swimtrack/core/points/imx';
 import { scoredAge } from '@swimtrack/core/points/row';
+import { SEXES } from '@swimtrack/core/sex';
 import { personalBests } from '@swimtrack/core/swim';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCalculatorChoices } from '@/features/points/calculator-choices';
-import { AgeChip, SexChip } from '@/features/points/choice-chips';
+import { AgeChip } from '@/features/points/age-chip';
 import { usePointsTables } from '@/features/points/data';
 import { LiveTimeField } from '@/features/points/live-time-field';
 import { powerPointsNote } from '@/features/points/source-note';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { plainChoices, SelectChip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
+import { CourseChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { ImxTotal, ProgramChoice } from './imx-total';
 
@@ -63,11 +64,15 @@ export function ImxCalculator() {
             <ImxTotal scope={scope} score={score} />
             <Row wrap>
               <ProgramChoice value={program} onChange={setProgram} />
-              <SexChip age={scope.age} value={sex} onChange={(value) => choose({ sex: value })} />
+              <SexChip
+                among={SEXES}
+                age={scope.age}
+                value={sex}
+                onChange={(value) => choose({ sex: value })}
+              />
               <AgeChip value={age} onChange={(value) => choose({ age: value })} />
-              <SelectChip
-                label="Course"
-                options={plainChoices(IMX_COURSES)}
+              <CourseChip
+                among={IMX_COURSES}
                 value={course}
                 onChange={(value) => choose({ course: value })}
               />

@@ -61,7 +61,9 @@ export const timeForm = (profile: SwimmerProfile, today: string, editedId?: stri
       event: field.event,
       course: field.course,
       time: readAs(parseTypedTime, TIME_HELP),
-      date: checkedDate(DATE_HELP, (date) => swimDateProblem(date, today, birthdayOf(profile))),
+      date: checkedDate('Type the day of the swim, such as 3/14/2026', (date) =>
+        swimDateProblem(date, today, birthdayOf(profile)),
+      ),
       meetName: field.text(200).trim(),
     })
     .transform(({ time: timeCs, meetName, ...race }, context) => {

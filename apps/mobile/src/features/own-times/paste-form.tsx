@@ -1,6 +1,6 @@
 import { MAX_TIMES_PER_SAVE } from '@swimtrack/api/own-times';
-import { formatDate, parseTypedDate, toTypedDate } from '@swimtrack/core/calendar';
-import { eventName, type Course } from '@swimtrack/core/event';
+import { formatDate, parseTypedDate } from '@swimtrack/core/calendar';
+import { COURSES, eventName, type Course } from '@swimtrack/core/event';
 import { readPastedTimes, type PastedRow } from '@swimtrack/core/own-times/paste';
 import { randomUUID } from 'expo-crypto';
 import { atom, useAtom } from 'jotai';
@@ -13,16 +13,16 @@ import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { SelectChip } from '@/ui/chip';
-import { DateField, TextField } from '@/ui/field';
+import { TextField } from '@/ui/field';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { CourseChip } from '@/ui/race-chips';
 import { Time } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { saveTimes } from './data';
 import { alreadyThere, birthdayOf, DATE_HELP, swimKey } from './forms';
-import { COURSE_CHOICES } from './time-form';
+import { SwimDateField } from './swim-date-field';
 
 /** Pasted text outlives the screen, so that leaving it to copy more loses nothing. */
 const draftsAtom = atom<Record<string, string>>({});
@@ -82,12 +82,12 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
   const setText = (typed: string) => setDrafts({ ...drafts, [draftKey]: typed });
   const text = useDeferredValue(drafts[draftKey] ?? '');
   const [course, setCourse] = useState(startCourse);
-  const [typedDate, setTypedDate] = useState(toTypedDate(today));
+  const [typedDate, setTypedDate] = useState('');
   const [isSaving, setSaving] = useState(false);
   const date = parseTypedDate(typedDate);
 
   const { rows, problems, fresh } = useMemo(() => {
-    const pasted = date ? readPastedTimes(text, { course, date, today, birthday: birthdayOf(profile) }) : [];
+    const pasted = readPastedTimes(text, { course, date, today, birthday: birthdayOf(profile) });
     return check(pasted, profile);
   }, [text, course, date, today, profile]);
 
@@ -113,16 +113,16 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
         style={styles.text}
       />
       <Row style={styles.defaults}>
-        <DateField
+        <SwimDateField
           grow
           label="Date and course, where a line has none"
           value={typedDate}
           onChangeText={setTypedDate}
         />
-        <SelectChip label="Course" value={course} options={COURSE_CHOICES} onChange={setCourse} />
+        <CourseChip value={course} among={COURSES} onChange={setCourse} />
       </Row>
-      {!date && <Notice tone="danger">{DATE_HELP}</Notice>}
-      {date && text.trim() !== '' && rows.length === 0 && (
+      {!date && typedDate !== '' && <Notice tone="danger">{DATE_HELP}</Notice>}
+      {text.trim() !== '' && rows.length === 0 && (
         <Notice>No times found. Each needs an event and a time, such as 100 Free 1:05.20.</Notice>
       )}
       <Button

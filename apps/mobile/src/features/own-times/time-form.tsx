@@ -14,17 +14,15 @@ import { Ladder, NextCut } from '@/features/standards/ladder';
 import { LevelBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { SelectChip } from '@/ui/chip';
-import { DateField, TimeField } from '@/ui/field';
+import { TimeField } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Row } from '@/ui/layout';
+import { CourseChip, EventChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { saveTimes } from './data';
 import { timeForm } from './forms';
-
-const POOLS: Record<Course, string> = { SCY: '25 yards', SCM: '25 meters', LCM: '50 meters' };
-export const COURSE_CHOICES = COURSES.map((value) => ({ value, label: value, detail: POOLS[value] }));
+import { SwimDateField } from './swim-date-field';
 
 /** The answer, while the time is still being typed. */
 function CutPreview({ profile, race }: { profile: SwimmerProfile; race: RaceTime }) {
@@ -56,7 +54,7 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
       event: start.event,
       course: start.course,
       time: start.timeCs ? formatTime(start.timeCs) : '',
-      date: toTypedDate(start.date ?? today),
+      date: start.date ? toTypedDate(start.date) : '',
       meetName: start.meetName ?? '',
     },
   });
@@ -83,13 +81,8 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
   return (
     <>
       <Row wrap>
-        <SelectChip
-          label="Event"
-          value={event}
-          options={events.map((value) => ({ value, label: eventName(value) }))}
-          onChange={(chosen) => setValue('event', chosen)}
-        />
-        <SelectChip label="Course" value={course} options={COURSE_CHOICES} onChange={chooseCourse} />
+        <EventChip value={event} among={events} onChange={(chosen) => setValue('event', chosen)} />
+        <CourseChip value={course} among={COURSES} onChange={chooseCourse} />
       </Row>
       <FormField
         as={TimeField}
@@ -101,7 +94,7 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
       />
       {timeCs !== null && <CutPreview profile={profile} race={{ event, course, timeCs }} />}
       <FormField
-        as={DateField}
+        as={SwimDateField}
         control={control}
         name="date"
         label="Date swum"

@@ -1,14 +1,14 @@
-import { eventName } from '@swimtrack/core/event';
+import { eventName, individualEvents } from '@swimtrack/core/event';
 import { aquaticsYearOf, type PointsRow } from '@swimtrack/core/points/row';
+import { SEXES } from '@swimtrack/core/sex';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import { useState } from 'react';
 import { useToday } from '@/data/today';
 import { Loaded } from '@/shell/loaded';
-import { plainChoices, SelectChip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
+import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { useCalculatorChoices } from './calculator-choices';
-import { EventChip, SexChip } from './choice-chips';
 import { usePointsTables } from './data';
 import { LiveTimeField } from './live-time-field';
 import { PointsCalculator } from './points-calculator';
@@ -45,14 +45,17 @@ export function FinaCalculator() {
             }
           >
             <Row wrap>
-              <EventChip course={course} value={event} onChange={(value) => choose({ event: value })} />
-              <SelectChip
-                label="Course"
-                options={plainChoices(METRE_COURSES)}
+              <EventChip
+                among={individualEvents(course)}
+                value={event}
+                onChange={(value) => choose({ event: value })}
+              />
+              <CourseChip
+                among={METRE_COURSES}
                 value={course}
                 onChange={(value) => choose({ course: value })}
               />
-              <SexChip value={sex} onChange={(value) => choose({ sex: value })} />
+              <SexChip among={SEXES} value={sex} onChange={(value) => choose({ sex: value })} />
             </Row>
             <LiveTimeField
               label="Base time"

@@ -1,11 +1,12 @@
-import { COURSES, eventName } from '@swimtrack/core/event';
+import { COURSES, eventName, individualEvents } from '@swimtrack/core/event';
 import { POWER_AGES, scoredAge } from '@swimtrack/core/points/row';
+import { SEXES } from '@swimtrack/core/sex';
 import { Loaded } from '@/shell/loaded';
-import { plainChoices, SelectChip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
+import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { useCalculatorChoices } from './calculator-choices';
-import { AgeChip, EventChip, SexChip } from './choice-chips';
+import { AgeChip } from './age-chip';
 import { usePointsTables } from './data';
 import { PointsCalculator } from './points-calculator';
 import { powerPointsNote } from './source-note';
@@ -25,14 +26,13 @@ export function PowerCalculator() {
             noScale={`There is no Power Points table for this event at age ${age}`}
           >
             <Row wrap>
-              <EventChip course={course} value={event} onChange={(value) => choose({ event: value })} />
-              <SelectChip
-                label="Course"
-                options={plainChoices(COURSES)}
-                value={course}
-                onChange={(value) => choose({ course: value })}
+              <EventChip
+                among={individualEvents(course)}
+                value={event}
+                onChange={(value) => choose({ event: value })}
               />
-              <SexChip age={age} value={sex} onChange={(value) => choose({ sex: value })} />
+              <CourseChip among={COURSES} value={course} onChange={(value) => choose({ course: value })} />
+              <SexChip among={SEXES} age={age} value={sex} onChange={(value) => choose({ sex: value })} />
               <AgeChip value={age} onChange={(value) => choose({ age: value })} />
             </Row>
             <Text variant="small" tone="muted">

@@ -21,9 +21,9 @@ import { NotFoundScreen } from '@/shell/not-found-screen';
 import { Screen } from '@/shell/screen';
 import { Tag } from '@/ui/badge';
 import { Button, IconButton } from '@/ui/button';
-import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row } from '@/ui/layout';
+import { CourseChip } from '@/ui/race-chips';
 import { Text, Time } from '@/ui/text';
 import { ProgressionChart } from './chart';
 import { NextCuts } from './next-cuts';
@@ -110,10 +110,9 @@ function Actions({ profile: { swimmer, swims }, event, course }: RaceProps) {
   return (
     <>
       {courses.length > 1 && (
-        <SelectChip
-          label="Course"
+        <CourseChip
           value={course}
-          options={plainChoices(courses)}
+          among={courses}
           onChange={(chosen) => router.setParams({ event: pairedEvent(event, chosen), course: chosen })}
         />
       )}

@@ -1,9 +1,10 @@
 import type { LeaderboardQuery } from '@swimtrack/api/rankings';
-import { eventName, individualEvents } from '@swimtrack/core/event';
+import { individualEvents } from '@swimtrack/core/event';
 import { AGE_GROUP_NAMES, SCOPE_NAMES, SCOPES } from '@swimtrack/core/ranking';
 import { router } from 'expo-router';
 import { plainChoices } from '@/ui/chip';
 import { Row } from '@/ui/layout';
+import { eventChoices } from '@/ui/race-chips';
 import { useRankedSwimmer } from './data';
 import { PremiumChip } from './premium-chip';
 
@@ -35,7 +36,7 @@ export function LeaderboardFilters({ query }: { query: LeaderboardQuery }) {
       <PremiumChip
         label="Event"
         value={query.event}
-        options={individualEvents(query.course).map((event) => ({ value: event, label: eventName(event) }))}
+        options={eventChoices(individualEvents(query.course))}
         onChange={(event) => change({ event })}
       />
     </Row>

@@ -15,6 +15,7 @@ import { Card } from '@/ui/card';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row } from '@/ui/layout';
+import { CourseChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { useRankings } from './data';
 import { openLeaderboard } from './links';
@@ -127,10 +128,9 @@ function SeasonRanks({ profile: { swimmer, swims }, ranks, seasons, onSeason }: 
           options={plainChoices(seasons)}
           onChange={onSeason}
         />
-        <SelectChip
-          label="Course"
+        <CourseChip
           value={course}
-          options={plainChoices(distinct(ranks.map((rank) => rank.course)))}
+          among={distinct(ranks.map((rank) => rank.course))}
           onChange={(chosen) => setFilters({ ...filters, course: chosen })}
         />
         {premiumChip('scope', 'Level', 'All levels', (scope) => SCOPE_NAMES[scope])}

@@ -3,16 +3,16 @@ import { compareEvents, COURSES, eventName, pairedEvent } from '@swimtrack/core/
 import { EVENT_SEXES } from '@swimtrack/core/sex';
 import Scale from 'lucide-react-native/icons/scale';
 import { Loaded } from '@/shell/loaded';
-import { Chip, plainChoices, SelectChip } from '@/ui/chip';
+import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
+import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { SwimmerChip } from '../standards/swimmer-chip';
 import { Comparison } from './comparison';
 import { useSeveralRecordLists } from './data';
-import { eventChoices, sexChoices } from './choices';
 import { distinct, pick, useRecordFilters } from './filters';
 
 const FEWEST_LISTS = 2;
@@ -55,22 +55,11 @@ export function CompareView({ lists }: { lists: RecordList[] }) {
   return (
     <>
       <Row wrap>
-        <SelectChip
-          label="Event"
-          value={event}
-          options={eventChoices(events)}
-          onChange={(value) => choose({ event: value })}
-        />
-        <SelectChip
-          label="Sex"
-          value={sex}
-          options={sexChoices(EVENT_SEXES)}
-          onChange={(value) => choose({ sex: value })}
-        />
-        <SelectChip
-          label="Course"
+        <EventChip value={event} among={events} onChange={(value) => choose({ event: value })} />
+        <SexChip value={sex} among={EVENT_SEXES} onChange={(value) => choose({ sex: value })} />
+        <CourseChip
           value={course}
-          options={plainChoices(COURSES)}
+          among={COURSES}
           onChange={(value) => choose({ course: value, comparedIds: undefined })}
         />
         <SwimmerChip />

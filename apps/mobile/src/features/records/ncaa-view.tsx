@@ -7,9 +7,9 @@ import { Loaded } from '@/shell/loaded';
 import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row } from '@/ui/layout';
+import { EventChip, SexChip } from '@/ui/race-chips';
 import { useChaser } from './chaser';
 import { usePerformerLists, useRecordList } from './data';
-import { eventChoices, sexChoices } from './choices';
 import { distinct, pick, useRecordFilters } from './filters';
 import { Progression } from './progression';
 import { RecordCard } from './record-card';
@@ -31,18 +31,8 @@ function NcaaEvent({ listId }: { listId: string }) {
         return (
           <>
             <Row wrap>
-              <SelectChip
-                label="Event"
-                value={event}
-                options={eventChoices(events)}
-                onChange={(value) => choose({ event: value })}
-              />
-              <SelectChip
-                label="Sex"
-                value={sex}
-                options={sexChoices(SEXES)}
-                onChange={(value) => choose({ sex: value })}
-              />
+              <EventChip value={event} among={events} onChange={(value) => choose({ event: value })} />
+              <SexChip value={sex} among={SEXES} onChange={(value) => choose({ sex: value })} />
               <SelectChip
                 label="Season"
                 value={season?.id}

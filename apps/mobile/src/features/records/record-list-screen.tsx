@@ -9,10 +9,10 @@ import { Screen } from '@/shell/screen';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Grid, Row } from '@/ui/layout';
+import { CourseChip, SexChip } from '@/ui/race-chips';
 import { SwimmerChip } from '../standards/swimmer-chip';
 import { useChaser } from './chaser';
 import { useRecordList, type FullRecordList } from './data';
-import { sexChoices } from './choices';
 import { distinct, pick, useRecordFilters } from './filters';
 import { ListWarning, SourceNote } from './list-status';
 import { RecordCard } from './record-card';
@@ -36,10 +36,10 @@ function RecordsByEvent({ list }: { list: FullRecordList }) {
     <>
       <Row wrap>
         {sex && (
-          <SelectChip
-            label="Sex"
+          <SexChip
             value={sex}
-            options={sexChoices(sexes, records[0]?.ageMax)}
+            among={sexes}
+            age={records[0]?.ageMax}
             onChange={(value) => choose({ sex: value })}
           />
         )}
@@ -52,12 +52,7 @@ function RecordsByEvent({ list }: { list: FullRecordList }) {
           />
         )}
         {list.courses.length > 1 && (
-          <SelectChip
-            label="Course"
-            value={course}
-            options={plainChoices(list.courses)}
-            onChange={(value) => choose({ course: value })}
-          />
+          <CourseChip value={course} among={list.courses} onChange={(value) => choose({ course: value })} />
         )}
         <SwimmerChip />
       </Row>

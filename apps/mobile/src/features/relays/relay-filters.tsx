@@ -1,9 +1,10 @@
 import { COURSES } from '@swimtrack/core/event';
 import { RELAY_DISTANCES } from '@swimtrack/core/relays/relay';
-import { EVENT_SEXES, sexName } from '@swimtrack/core/sex';
+import { EVENT_SEXES } from '@swimtrack/core/sex';
 import type { ReactNode } from 'react';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
+import { CourseChip, SexChip } from '@/ui/race-chips';
 import { Segmented } from '@/ui/segmented';
 import { useRelayChoices } from './relay-choices';
 
@@ -29,7 +30,6 @@ const AGES = [
 
 export function RelayFilters({ offersCourse, children }: { offersCourse: boolean; children: ReactNode }) {
   const { stroke, distance, course, sex, ages, race, choose } = useRelayChoices();
-  const sexes = EVENT_SEXES.map((value) => ({ value, label: sexName(value, race.ageMax) }));
   return (
     <>
       <Segmented
@@ -46,14 +46,14 @@ export function RelayFilters({ offersCourse, children }: { offersCourse: boolean
           onChange={(value) => choose({ distance: value })}
         />
         {offersCourse && (
-          <SelectChip
-            label="Course"
-            options={plainChoices(COURSES)}
-            value={course}
-            onChange={(value) => choose({ course: value })}
-          />
+          <CourseChip among={COURSES} value={course} onChange={(value) => choose({ course: value })} />
         )}
-        <SelectChip label="Sex" options={sexes} value={sex} onChange={(value) => choose({ sex: value })} />
+        <SexChip
+          among={EVENT_SEXES}
+          age={race.ageMax}
+          value={sex}
+          onChange={(value) => choose({ sex: value })}
+        />
         <SelectChip
           label="Age group"
           options={plainChoices(AGES)}

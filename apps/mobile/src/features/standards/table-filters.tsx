@@ -2,7 +2,7 @@ import type { PublicationSummary } from '@swimtrack/api/standards';
 import { bandName, compareBands } from '@swimtrack/core/age-group';
 import { COURSES } from '@swimtrack/core/event';
 import type { Home } from '@swimtrack/core/season-planning/suggestions';
-import { EVENT_SEXES, sexName } from '@swimtrack/core/sex';
+import { EVENT_SEXES } from '@swimtrack/core/sex';
 import { isLadderEdition } from '@swimtrack/core/standards/editions';
 import {
   STANDARD_TYPES,
@@ -11,7 +11,8 @@ import {
   type StandardType,
 } from '@swimtrack/core/standards/publication';
 import { useToday } from '@/data/today';
-import { plainChoices, SelectChip } from '@/ui/chip';
+import { SelectChip } from '@/ui/chip';
+import { CourseChip, SexChip } from '@/ui/race-chips';
 import { choiceOf, newestFirst, seriesOf, seriesOfType, type TableChoice } from './table-choice';
 
 const TYPE_NAMES: Record<StandardType, string> = {
@@ -78,22 +79,16 @@ export function SetFilters({ publication: { sets }, set, age, onChange }: SetFil
   const sexes = EVENT_SEXES.filter((sex) => sets.some((each) => each.sex === sex));
   return (
     <>
-      <SelectChip
-        label="Sex"
-        value={set.sex}
-        options={sexes.map((value) => ({ value, label: sexName(value, set.ageMax) }))}
-        onChange={(sex) => onChange({ sex })}
-      />
+      <SexChip value={set.sex} among={sexes} age={set.ageMax} onChange={(sex) => onChange({ sex })} />
       <SelectChip
         label="Age group"
         value={set.id}
         options={bands.map((band) => ({ value: band.id, label: bandName(band) }))}
         onChange={(id) => onChange(choiceOf(bands.find((band) => band.id === id) ?? set, age))}
       />
-      <SelectChip
-        label="Course"
+      <CourseChip
         value={set.course}
-        options={plainChoices(COURSES.filter((course) => ofSex.some((each) => each.course === course)))}
+        among={COURSES.filter((course) => ofSex.some((each) => each.course === course))}
         onChange={(course) => onChange({ course })}
       />
     </>

@@ -71,6 +71,9 @@ test('a time typed with no signal survives a relaunch and is sent once', async (
   await fireEvent.changeText(await screen.findByLabelText('Time'), '520');
   network.isUp = false;
   await press('Save time');
+  expect(await screen.findByText(/^Type the day of the swim/)).toBeOnTheScreen();
+  await press('Today');
+  await press('Save time');
   expect(await screen.findByText('5.20 is too fast for a 100 Free')).toBeOnTheScreen();
   await fireEvent.changeText(screen.getByLabelText('Time'), '10430');
   await press('Save time');

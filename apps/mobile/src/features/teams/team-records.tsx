@@ -3,7 +3,7 @@ import { parseBand } from '@swimtrack/core/age-group';
 import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES, eventName, type Course } from '@swimtrack/core/event';
 import { AGE_GROUP_NAMES } from '@swimtrack/core/ranking';
-import { sexName, SEXES, type Sex } from '@swimtrack/core/sex';
+import { SEXES, type Sex } from '@swimtrack/core/sex';
 import { useAtom } from 'jotai';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { preferenceAtom } from '@/data/preference';
@@ -17,6 +17,7 @@ import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { CourseChip, SexChip } from '@/ui/race-chips';
 import { Text, Time } from '@/ui/text';
 import { useTeamRecords } from './data';
 
@@ -51,10 +52,10 @@ function RecordList({ all }: { all: TeamRecord[] }) {
   return (
     <>
       <Row wrap>
-        <SelectChip
-          label="Sex"
+        <SexChip
           value={sex.value}
-          options={SEXES.filter(sex.isOffered).map((value) => ({ value, label: sexName(value, ageMax) }))}
+          among={SEXES.filter(sex.isOffered)}
+          age={ageMax}
           onChange={(value) => setFilters({ ...filters, sex: value })}
         />
         <SelectChip
@@ -63,10 +64,9 @@ function RecordList({ all }: { all: TeamRecord[] }) {
           options={plainChoices(ageGroups.filter(ageGroup.isOffered))}
           onChange={(value) => setFilters({ ...filters, ageGroup: value })}
         />
-        <SelectChip
-          label="Course"
+        <CourseChip
           value={course.value}
-          options={plainChoices(COURSES.filter(course.isOffered))}
+          among={COURSES.filter(course.isOffered)}
           onChange={(value) => setFilters({ ...filters, course: value })}
         />
       </Row>

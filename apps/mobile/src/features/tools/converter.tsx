@@ -4,19 +4,20 @@ import {
   convertTime,
   type Conversion,
 } from '@swimtrack/core/conversion/convert';
-import { COURSES, eventName, pairedEvent, type Course } from '@swimtrack/core/event';
+import { COURSES, eventName, individualEvents, pairedEvent, type Course } from '@swimtrack/core/event';
+import { SEXES } from '@swimtrack/core/sex';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import { useAtom } from 'jotai';
 import { useState } from 'react';
 import { preferenceAtom } from '@/data/preference';
 import { AnswerCard } from '@/features/points/answer-card';
 import { useCalculatorChoices } from '@/features/points/calculator-choices';
-import { EventChip, SexChip } from '@/features/points/choice-chips';
 import { LiveTimeField } from '@/features/points/live-time-field';
 import { Card } from '@/ui/card';
 import { plainChoices, SelectChip, type ChoiceProps } from '@/ui/chip';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { EventChip, SexChip } from '@/ui/race-chips';
 import { Segmented } from '@/ui/segmented';
 import { Text, Time } from '@/ui/text';
 
@@ -112,14 +113,20 @@ export function Converter() {
         <CourseChoice label="To" value={to} onChange={(course) => setOptions({ ...options, to: course })} />
       </Row>
       <Row wrap>
-        <EventChip course={from} value={event} onChange={(value) => choose({ event: value })} />
+        <EventChip
+          among={individualEvents(from)}
+          value={event}
+          onChange={(value) => choose({ event: value })}
+        />
         <SelectChip
           label="Method"
           options={METHODS}
           value={method}
           onChange={(value) => setOptions({ ...options, method: value })}
         />
-        {method !== 'colorado' && <SexChip value={sex} onChange={(value) => choose({ sex: value })} />}
+        {method !== 'colorado' && (
+          <SexChip among={SEXES} value={sex} onChange={(value) => choose({ sex: value })} />
+        )}
         <SelectChip label="Altitude" options={ALTITUDES} value={elevationFeet} onChange={setElevationFeet} />
       </Row>
       {timeCs !== null && <OtherCourses timeCs={timeCs} conversion={conversion} />}

@@ -12,9 +12,10 @@ import { usePointsTables } from '@/features/points/data';
 import { SwimmerChip } from '@/features/standards/swimmer-chip';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
-import { plainChoices, SelectChip } from '@/ui/chip';
+import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
+import { CourseChip } from '@/ui/race-chips';
 import type { TrackedGoal } from '../data';
 import { WithGoals } from '../with-goals';
 import { ImxPlanForm } from './imx-plan-form';
@@ -41,7 +42,7 @@ function NewPlan({ profile, tables, goals }: NewPlanProps) {
     <>
       <Row wrap>
         <SwimmerChip />
-        <SelectChip label="Course" value={course} options={plainChoices(IMX_COURSES)} onChange={setCourse} />
+        <CourseChip value={course} among={IMX_COURSES} onChange={setCourse} />
         {age !== undefined && (
           <SelectChip
             label="Age"

@@ -15,6 +15,7 @@ import { TextField, TIME_HELP, TimeField } from '@/ui/field';
 import { Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { CourseChip } from '@/ui/race-chips';
 import { Segmented } from '@/ui/segmented';
 import { Text, Time } from '@/ui/text';
 import type { TrackedGoal } from '../data';
@@ -95,10 +96,9 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
             options={eventChoices}
             onChange={(event) => setRace({ ...race, event })}
           />
-          <SelectChip
-            label="Course"
+          <CourseChip
             value={race.course}
-            options={plainChoices(COURSES)}
+            among={COURSES}
             onChange={(course) => setRace({ course, event: pairedEvent(race.event, course) })}
           />
         </Row>

@@ -1,5 +1,5 @@
 import { lscName } from '@swimtrack/core/lsc';
-import { router } from 'expo-router';
+import { Link, router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { isPrivate, isSaved, type SwimmerProfile } from '@/data/swimmers';
@@ -19,15 +19,11 @@ export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
   return (
     <>
       {age && `${age} · `}
-      <Text
-        variant="small"
-        tone="accent"
-        bold
-        role="link"
-        onPress={() => router.push({ pathname: '/swimmers/team/[teamId]', params: { teamId } })}
-      >
-        {teamName}
-      </Text>
+      <Link href={{ pathname: '/swimmers/team/[teamId]', params: { teamId } }}>
+        <Text variant="small" tone="accent" bold>
+          {teamName}
+        </Text>
+      </Link>
       {region && ` · ${region}`}
     </>
   );
