@@ -1,5 +1,6 @@
 import { hasSharedFiles } from '../test/shared-files.ts';
 import { buildWeb } from './build-web.ts';
+import { checkPhone } from './check-phone.ts';
 import { MOBILE_DIR, ROOT, run } from './shell.ts';
 
 /** In this process, so that signals reach the server directly. */
@@ -34,6 +35,7 @@ const TASKS: Record<string, (args: string[]) => void | Promise<void>> = {
     await buildWeb();
     run('playwright', ['test', ...args]);
   },
+  phone: checkPhone,
   bench: (args) => run('node', ['bench/main.ts', ...args]),
   prepare: async () => {
     await buildWeb();

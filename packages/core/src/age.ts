@@ -1,4 +1,4 @@
-import { addDays, addYears, yearOf } from './calendar.ts';
+import { addDays, addYears, compareDates, yearOf } from './calendar.ts';
 
 /** Whole years on a date. Someone born on 29 February ages up on 1 March in other years. */
 export const ageOn = (birthDate: string, date: string): number =>
@@ -37,7 +37,7 @@ export function birthWindow(known: {
   const { birthDate, birthYear, sightings = [] } = known;
   if (birthDate) return { earliest: birthDate, latest: birthDate };
   let window = birthYear ? { earliest: `${birthYear}-01-01`, latest: `${birthYear}-12-31` } : null;
-  for (const sighting of [...sightings].sort((a, b) => b.date.localeCompare(a.date))) {
+  for (const sighting of [...sightings].sort((a, b) => compareDates(b.date, a.date))) {
     if (window && ageOn(window.earliest, sighting.date) === ageOn(window.latest, sighting.date)) continue;
     const seen = windowOfSighting(sighting);
     const earliest: string = window && window.earliest > seen.earliest ? window.earliest : seen.earliest;

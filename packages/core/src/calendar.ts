@@ -6,6 +6,9 @@ const ISO_DATE = 'YYYY-MM-DD';
 /** The calendar date of a moment, where the device is. */
 export const dateOf = (moment: Date | number): string => dayjs(moment).format(ISO_DATE);
 
+/** Earlier first. `localeCompare` would cross into Java for each pair on Android. */
+export const compareDates = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
 export const yearOf = (date: string): number => Number(date.slice(0, 4));
 
 export const isCalendarDate = (text: string): boolean =>

@@ -2,7 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/ui/theme';
-import { usePullToRefresh } from './screen';
+import { usePullToRefresh } from './scroller';
 
 interface LongListProps<Item> {
   items: readonly Item[];

@@ -2,16 +2,16 @@ import { router, type Href } from 'expo-router';
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleUser from 'lucide-react-native/icons/circle-user';
-import { use, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { refreshEverything } from '@/data/sync';
 import { serverAddress } from '@/platform/server-address';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles, useIsWide } from '@/ui/theme';
 import { Banners } from './banners';
+import { Scroller } from './scroller';
 
 interface ScreenProps {
   title: string;
@@ -30,16 +30,6 @@ interface ScreenProps {
 
 export const goBack = (fallback: Href): void =>
   router.canGoBack() ? router.back() : router.replace(fallback);
-
-/** Pull to refresh, as props for a `RefreshControl` or a list. */
-export function usePullToRefresh() {
-  const [refreshing, setRefreshing] = useState(false);
-  const onRefresh = () => {
-    setRefreshing(true);
-    void refreshEverything().finally(() => setRefreshing(false));
-  };
-  return { refreshing, onRefresh };
-}
 
 /** The safe area, less the edge that the tab bar already keeps clear. */
 function useUncoveredInsets() {
@@ -60,7 +50,6 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useUncoveredInsets();
-  const pullToRefresh = usePullToRefresh();
   const page = [styles.page, narrow && styles.narrow, fullWidth && styles.fullWidth];
   return (
     <KeyboardAvoidingView
@@ -95,15 +84,12 @@ export function Screen({
         <Banners />
       </View>
       {scroll ? (
-        <ScrollView
+        <Scroller
           automaticallyAdjustKeyboardInsets
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          refreshControl={<RefreshControl {...pullToRefresh} />}
           contentContainerStyle={[page, { paddingBottom: space.xl + bottom }]}
         >
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         <View style={[page, styles.fill, { paddingBottom: bottom }]}>{children}</View>
       )}

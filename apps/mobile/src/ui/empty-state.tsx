@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Column } from './layout';
 import { Text } from './text';
 import { radius, space, themedStyles, useColors } from './theme';
@@ -16,7 +16,9 @@ interface EmptyStateProps {
 export function EmptyState({ icon: Icon, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
   return (
-    <Column style={styles.state}>
+    // Scrolls only where it does not fit: with large text, on a screen that does not scroll itself.
+<ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.frame}>
+<Column style={styles.state}>
       <View style={styles.halo}>
         <Icon size={28} color={useColors().accent} />
       </View>
@@ -29,11 +31,12 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
         </Text>
       ) : null}
       {children}
-    </Column>
+</Column></ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  frame: { flexGrow: 0 },
   state: { alignSelf: 'center', width: '100%', maxWidth: 340, paddingVertical: space.xxl },
   halo: {
     alignSelf: 'center',

@@ -1,3 +1,4 @@
+import { compareDates } from '../calendar.ts';
 import type { Course } from '../event.ts';
 import { fastestFirst } from '../standards/competitor.ts';
 import type { Standing, SwimResult } from '../swim.ts';
@@ -69,7 +70,7 @@ export function timeGoalProgress<S extends SwimResult>(
   const currentCs = since[0]?.timeCs ?? baselineCs;
 
   const updates: Standing<S>[] = [];
-  for (const swim of [...since].sort((a, b) => a.date.localeCompare(b.date) || b.timeCs - a.timeCs)) {
+  for (const swim of [...since].sort((a, b) => compareDates(a.date, b.date) || b.timeCs - a.timeCs)) {
     if (swim.timeCs < (updates.at(-1)?.timeCs ?? baselineCs)) updates.push(swim);
   }
 

@@ -1,3 +1,4 @@
+import { compareDates } from '../calendar.ts';
 import { pairedEvent, type Course } from '../event.ts';
 import { seasonOf } from '../season.ts';
 import type { Sex } from '../sex.ts';
@@ -103,7 +104,7 @@ const isImxCourse = (course: Course): course is ImxCourse => course !== 'SCM';
 /** Each season, course and age in which the swimmer raced, the most recently raced first. */
 export function imxPeriods(swims: readonly AgedSwim[]): ImxPeriod[] {
   const periods = new Map<string, ImxPeriod>();
-  for (const { date, course, age } of swims.filter(stands).sort((a, b) => b.date.localeCompare(a.date))) {
+  for (const { date, course, age } of swims.filter(stands).sort((a, b) => compareDates(b.date, a.date))) {
     if (age === null || age > IMX_MAX_AGE || !isImxCourse(course)) continue;
     const season = seasonOf(date);
     periods.set(season + course + age, { season, course, age });

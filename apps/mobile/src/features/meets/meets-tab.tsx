@@ -10,7 +10,7 @@ import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { meetLink } from '@/features/swimmers/links';
-import { usePullToRefresh } from '@/shell/screen';
+import { usePullToRefresh } from '@/shell/scroller';
 import { Tag } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';

@@ -9,6 +9,7 @@ import { useToday } from '@/data/today';
 import { deleteSwimmer } from '@/features/swimmers/data';
 import { linkSwimmerLink, profileLink } from '@/features/swimmers/links';
 import { goBack } from '@/shell/screen';
+import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { DateField } from '@/ui/field';
@@ -24,8 +25,9 @@ function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: 
     resolver: zodResolver(birthdayForm(useToday())),
     defaultValues: { birthday: enteredBirthday ? toTypedDate(enteredBirthday) : '' },
   });
+  const markSaved = useDiscardGuard(formState.isDirty);
   const save = (birthday: string | null) =>
-    saveBirthday(swimmer, birthday).then(() => goBack(profileLink(swimmer.id)));
+    saveBirthday(swimmer, birthday).then(markSaved).then(() => goBack(profileLink(swimmer.id)));
   const submit = handleSubmit(async ({ birthday }) => {
     const official = profile.swims.filter((swim) => !swim.unofficial);
     const message = birthdayConflict(birthday, swimmer.birthYear, official);
@@ -55,7 +57,7 @@ function PrivateDetails({ swimmer: { id, name, sex, enteredBirthday, addedAt } }
       <PrivateSwimmerForm
         start={{ name, sex, birthday: enteredBirthday ?? undefined }}
         action="Save changes"
-        onSave={(details) => savePrivateSwimmer(id, details, addedAt).then(() => goBack(profileLink(id)))}
+        onSave={(details, markSaved) => savePrivateSwimmer(id, details, addedAt).then(markSaved).then(() => goBack(profileLink(id)))}
       />
       <Button
         kind="secondary"

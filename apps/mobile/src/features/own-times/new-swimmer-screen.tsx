@@ -13,10 +13,11 @@ export function NewSwimmerScreen() {
   const { name } = useLocalSearchParams<{ name?: string }>();
   const hasRoom = useHasRoomForSwimmer();
 
-  async function add(details: PrivateSwimmer) {
+  async function add(details: PrivateSwimmer, markSaved: () => void) {
     if (!hasRoom()) return;
     const id = randomUUID();
     await savePrivateSwimmer(id, details);
+    markSaved();
     // The profile goes beneath the form, so that the first time saved lands on its cuts.
     router.replace(profileLink(id));
     router.push(addTimesLink(id));

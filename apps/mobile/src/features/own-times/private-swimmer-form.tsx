@@ -3,6 +3,7 @@ import type { PrivateSwimmer } from '@swimtrack/api/saved-swimmers';
 import { toTypedDate } from '@swimtrack/core/calendar';
 import { useController, useForm } from 'react-hook-form';
 import { useToday } from '@/data/today';
+import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
@@ -19,7 +20,8 @@ const SEX_CHOICES = [
 interface PrivateSwimmerFormProps {
   start: Partial<PrivateSwimmer>;
   action: string;
-  onSave: (details: PrivateSwimmer) => Promise<void>;
+  /** Calls `markSaved` before it leaves the screen. */
+  onSave: (details: PrivateSwimmer, markSaved: () => void) => Promise<void>;
 }
 
 export function PrivateSwimmerForm({ start, action, onSave }: PrivateSwimmerFormProps) {
@@ -32,7 +34,8 @@ export function PrivateSwimmerForm({ start, action, onSave }: PrivateSwimmerForm
     },
   });
   const sex = useController({ control, name: 'sex' });
-  const submit = handleSubmit(onSave);
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const submit = handleSubmit((details) => onSave(details, markSaved));
   return (
     <>
       <FormField control={control} name="name" label="Name" autoCapitalize="words" maxLength={200} />

@@ -11,6 +11,7 @@ import { competitorOf, useMotivational } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { Ladder, NextCut } from '@/features/standards/ladder';
+import { useDiscardGuard } from '@/shell/discard-guard';
 import { LevelBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -69,7 +70,8 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
 
   const save = async (values: Omit<TypedTime, 'id'>) =>
     saveTimes(profile.swimmer.id, [{ ...values, id: start.id ?? randomUUID() }]);
-  const saveAndClose = handleSubmit((values) => save(values).then(onDone));
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const saveAndClose = handleSubmit((values) => save(values).then(markSaved).then(onDone));
   const saveAndStay = handleSubmit(async (values) => {
     await save(values);
     toast(`Saved ${eventName(values.event)} ${formatTime(values.timeCs)}`);

@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
-import { Keyboard, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Loaded } from '@/shell/loaded';
-import { Screen, usePullToRefresh } from '@/shell/screen';
+import { Screen } from '@/shell/screen';
+import { Scroller } from '@/shell/scroller';
 import { Button } from '@/ui/button';
 import { TextField } from '@/ui/field';
 import { Row } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
-import { space } from '@/ui/theme';
 import { CompareView } from './compare-view';
 import { useRecordLists } from './data';
 import { ListCatalogue } from './list-catalogue';
@@ -32,14 +32,9 @@ function Browse({ view }: { view: string | undefined }) {
         options={VIEWS}
         onChange={(next) => router.setParams({ view: next })}
       />
-      <ScrollView
-        key={value}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={<RefreshControl {...usePullToRefresh()} />}
-        contentContainerStyle={styles.content}
-      >
+      <Scroller key={value}>
         <Loaded from={useRecordLists()}>{(lists) => <Content lists={lists} />}</Loaded>
-      </ScrollView>
+      </Scroller>
     </>
   );
 }
@@ -77,5 +72,3 @@ export function RecordsScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: space.md, paddingBottom: space.xl } });

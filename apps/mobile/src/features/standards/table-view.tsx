@@ -2,11 +2,12 @@ import { eventName } from '@swimtrack/core/event';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
+import { Scroller } from '@/shell/scroller';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, useIsWide } from '@/ui/theme';
+import { useIsWide } from '@/ui/theme';
 import { EventDetail, eventCutsOf } from './event-detail';
 import { MultiCheckLink } from './saved-sets';
 import { SourceNote, WindowNote } from './source-note';
@@ -41,16 +42,16 @@ export function TableView({ publication, set, profile }: TableViewProps) {
     eventCutsOf(publication, set, chosen) ?? eventCutsOf(publication, set, set.times[0]?.event ?? '');
   return (
     <Row grow gap="lg" style={styles.panes}>
-      <ScrollView style={styles.table} contentContainerStyle={styles.pane}>
+      <Scroller style={styles.table}>
         {table}
-      </ScrollView>
+      </Scroller>
       {detail && (
-        <ScrollView style={styles.detail} contentContainerStyle={styles.pane}>
+        <Scroller style={styles.detail}>
           <Text variant="figure" role="heading" aria-level={2}>
             {eventName(detail.event)}
           </Text>
           <EventDetail table={detail} />
-        </ScrollView>
+        </Scroller>
       )}
     </Row>
   );
@@ -60,5 +61,4 @@ const styles = StyleSheet.create({
   panes: { alignItems: 'stretch' },
   table: { flex: 1 },
   detail: { flexGrow: 0, width: 300 },
-  pane: { gap: space.md, paddingBottom: space.xl },
 });

@@ -15,6 +15,7 @@ import { useState } from 'react';
 import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { goBack } from '@/shell/screen';
+import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { TextField, TimeField } from '@/ui/field';
@@ -48,6 +49,9 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
   const [targetText, setTargetText] = useState(String(earlier?.targetScore ?? ''));
   const [editedTexts, setEditedTexts] = useState(asTexts(earlier?.neededTimes));
   const [isSaving, setSaving] = useState(false);
+  const typed = JSON.stringify([targetText, editedTexts]);
+  const [typedAtFirst] = useState(typed);
+  const markSaved = useDiscardGuard(typed !== typedAtFirst);
 
   const soFar = imxScoreSoFar(tables, period, competitorOf(profile));
   const baselineScore = earlier?.baselineScore ?? soFar.subtotal;
@@ -79,6 +83,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
     if (!hasRoom(goal.status, earlier?.status)) return;
     setSaving(true);
     await saveImxGoal(goal).finally(() => setSaving(false));
+    markSaved();
     if (earlier) goBack(goalLink(goal.id));
     else router.replace(goalLink(goal.id));
   }

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { SwimmerChip } from '@/features/standards/swimmer-chip';
+import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { plainChoices, SelectChip } from '@/ui/chip';
@@ -54,6 +55,7 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
     typed: '',
   });
   const [attempt, setAttempt] = useState<'none' | 'refused' | 'saving'>('none');
+  const markSaved = useDiscardGuard([typedBaseline, entry.margin, entry.typed].some(Boolean));
   const edit = (change: Partial<TargetEntry>) => setEntry({ ...entry, ...change });
 
   const best = bestSwim(swims, race.event, race.course);
@@ -75,7 +77,7 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
     if (!baseline || !target || 'problem' in target) return setAttempt('refused');
     setAttempt('saving');
     const terms = { ...target, ...race, ...baseline, swimmerId: swimmer.id, source: entry.source };
-    await create(terms, profile).finally(() => setAttempt('none'));
+    await create(terms, profile, markSaved).finally(() => setAttempt('none'));
   }
 
   const eventChoices = [...new Set([...individualEvents(race.course), race.event])].map((event) => {

@@ -15,7 +15,7 @@ const isSameGoal = (goal: TrackedGoal, terms: TimeGoalInput) =>
 export function useCreateGoal(goals: readonly TrackedGoal[]) {
   const hasRoom = useHasRoomForGoal(goals);
   const saveSwimmer = useSaveSwimmer();
-  return async (terms: TimeGoalInput & Baseline, profile: SwimmerProfile): Promise<boolean> => {
+  return async (terms: TimeGoalInput & Baseline, profile: SwimmerProfile, markSaved?: () => void): Promise<boolean> => {
     const existing = goals.find((goal) => isSameGoal(goal, terms));
     const goal = draftTimeGoal(terms, profile);
     if (!existing) {
@@ -23,6 +23,7 @@ export function useCreateGoal(goals: readonly TrackedGoal[]) {
       if (!isSaved(profile.swimmer) && !(await saveSwimmer(profile.swimmer))) return false;
       await saveTimeGoal(goal);
     }
+    markSaved?.();
     router.replace(goalLink((existing ?? goal).id));
     return true;
   };

@@ -6,7 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMotivational } from '@/data/standards';
-import { usePullToRefresh } from '@/shell/screen';
+import { usePullToRefresh } from '@/shell/scroller';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -60,6 +60,7 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
     <LegendList
       {...pullToRefresh}
       testID="saved-swimmers"
+      keyboardShouldPersistTaps="handled"
       data={byName}
       extraData={rowState}
       keyExtractor={({ id }) => id}

@@ -1,13 +1,11 @@
 import type { ComponentType } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { BestsTab } from '@/features/bests/bests-tab';
 import { ImxTab } from '@/features/imx/imx-tab';
 import { MeetsTab } from '@/features/meets/meets-tab';
 import { RankingsTab } from '@/features/rankings/rankings-tab';
-import { usePullToRefresh } from '@/shell/screen';
+import { Scroller } from '@/shell/scroller';
 import { Segmented } from '@/ui/segmented';
-import { space } from '@/ui/theme';
 import { BirthdayNotice } from './birthday-notice';
 
 interface ProfileTab {
@@ -31,7 +29,6 @@ interface ProfileTabsProps {
 }
 
 export default function ProfileTabs({ profile, tab, onTab }: ProfileTabsProps) {
-  const pullToRefresh = usePullToRefresh();
   const { value, Content, scrollsItself } = TABS.find((known) => known.value === tab) ?? TABS[0];
   const key = value + profile.swimmer.id;
   return (
@@ -40,17 +37,11 @@ export default function ProfileTabs({ profile, tab, onTab }: ProfileTabsProps) {
       {scrollsItself ? (
         <Content key={key} profile={profile} />
       ) : (
-        <ScrollView
-          key={key}
-          refreshControl={<RefreshControl {...pullToRefresh} />}
-          contentContainerStyle={styles.content}
-        >
+        <Scroller key={key}>
           <BirthdayNotice profile={profile} />
           <Content profile={profile} />
-        </ScrollView>
+        </Scroller>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: space.md, paddingBottom: space.xl } });

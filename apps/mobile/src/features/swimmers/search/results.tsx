@@ -1,16 +1,17 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { nameWords, startsWords } from '@swimtrack/core/names';
 import { router } from 'expo-router';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { isPrivate, useSavedSwimmers } from '@/data/swimmers';
 import { Loaded } from '@/shell/loaded';
+import { Scroller } from '@/shell/scroller';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { themedStyles } from '@/ui/theme';
 import { useSaveSwimmer } from '../data';
 import { searchFacts } from '../describe';
 import { newSwimmerLink } from '../links';
@@ -44,11 +45,7 @@ export function SearchResults({ search, onOpen }: SearchResultsProps) {
   const name = typed.q.trim();
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.results}
-    >
+    <Scroller keyboardDismissMode="on-drag">
       <Card flush testID="search-results">
         {swimmers.map((swimmer, at) => (
           <Row
@@ -102,12 +99,11 @@ export function SearchResults({ search, onOpen }: SearchResultsProps) {
           />
         </Column>
       )}
-    </ScrollView>
+    </Scroller>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  results: { gap: space.md, paddingBottom: space.xl },
   row: { paddingRight: 14 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   name: { flex: 1 },
