@@ -2,6 +2,7 @@ import type { Database } from './db/database.ts';
 import type { Accounts } from './features/accounts/accounts.ts';
 import type { Stores } from './features/purchases/stores.ts';
 import type { LimitRate } from './http/rate-limits.ts';
+import type { SharedAnswers } from './http/shared-answers.ts';
 import type { OperatorSettings } from './settings.ts';
 
 export interface ServerSettings extends OperatorSettings {
@@ -16,6 +17,7 @@ export interface ServerContext extends Database {
   accounts: Accounts;
   stores: Stores;
   limitRate: LimitRate;
+  sharedAnswers: SharedAnswers;
   settings: ServerSettings;
   now: () => Date;
 }

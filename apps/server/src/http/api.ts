@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { API_BASE, API_HEADER } from '@swimtrack/api/endpoint';
 import { ApiError } from '@swimtrack/api/errors';
+import { compress } from 'hono/compress';
 import { etag } from 'hono/etag';
 import type { ServerContext } from '../context.ts';
 import { errorResponse, invalidInput } from './errors.ts';
@@ -18,11 +19,11 @@ export function createApi(context: ServerContext): OpenAPIHono<ApiEnv> {
     await next();
     http.res.headers.set(API_HEADER, '1');
   });
-  api.get('*', etag());
   api.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', refuseCrossSite(context.settings), limitBody);
   for (const route of ROUTES) mountRoute(api, context, route);
 
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
+  api.get('/openapi.json', compress(), etag());
   api.doc31('/openapi.json', {
     openapi: '3.1.0',
     info: { title: 'Swimming Standards Tracker', version: '1' },

@@ -1,6 +1,5 @@
 import { API_BASE } from '@swimtrack/api/endpoint';
 import { Hono } from 'hono';
-import { compress } from 'hono/compress';
 import type { ServerContext, ServerSettings } from '../context.ts';
 import type { Database } from '../db/database.ts';
 import { openAccounts } from '../features/accounts/accounts.ts';
@@ -9,6 +8,7 @@ import { createApi } from './api.ts';
 import { securityHeaders } from './guards.ts';
 import { createRateLimits } from './rate-limits.ts';
 import { logRequests } from './request-log.ts';
+import { createSharedAnswers } from './shared-answers.ts';
 import { createWebApp } from './web-app.ts';
 
 export async function createApp(database: Database, settings: ServerSettings, now = () => new Date()) {
@@ -19,11 +19,11 @@ export async function createApp(database: Database, settings: ServerSettings, no
     accounts: await openAccounts(database),
     stores: await openStores(settings),
     limitRate: createRateLimits(),
+    sharedAnswers: createSharedAnswers(database.db),
   };
   return new Hono()
     .use(logRequests)
     .use(securityHeaders)
-    .use(compress())
     .route(API_BASE, createApi(context))
     .route('/', createWebApp());
 }

@@ -2,10 +2,11 @@ import type { OpenAPIHono } from '@hono/zod-openapi';
 import type { User } from '@swimtrack/api/account';
 import { errorBody } from '@swimtrack/api/errors';
 import { createMiddleware } from 'hono/factory';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { ServerContext } from '../context.ts';
 import { requireUser } from '../features/accounts/session.ts';
 import { requirePremium } from '../features/plans/plan.ts';
+import { Answer } from './answer.ts';
 import { clientAddress } from './client-address.ts';
 import type { Route } from './route.ts';
 
@@ -15,8 +16,10 @@ export interface ApiEnv {
 
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
-export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, { endpoint, handle }: Route) {
+export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, route: Route) {
+  const { endpoint, handle, isShared } = route;
   const { method, path, summary, access, rateLimit, params, query, body, response } = endpoint;
+  let compiledResponse: z.ZodType | undefined;
 
   const checkAccess = createMiddleware<ApiEnv>(async (http, next) => {
     if (access !== 'public') {
@@ -46,10 +49,16 @@ export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, { e
     async (http) => {
       const valid = (part: string): unknown => http.req.valid(part as never);
       const input = { params: valid('param'), query: valid('query'), body: valid('json') };
-      const result = await handle({ ...context, ...input, user: http.get('user'), http } as never);
+      const makeAnswer = async () => {
+        const result = await handle({ ...context, ...input, user: http.get('user'), http } as never);
+        // Parsing drops whatever the contract does not name, so a stray column cannot leak.
+        return new Answer((compiledResponse ??= z.compile(response)).parse(result));
+      };
+      const answer = await (isShared
+        ? context.sharedAnswers(path + JSON.stringify(input), makeAnswer)
+        : makeAnswer());
       http.header('Cache-Control', access === 'public' && method === 'get' ? 'no-cache' : 'no-store');
-      // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-      return http.json(response.parse(result) as never, 200);
+      return answer.send(http) as never;
     },
   );
 }

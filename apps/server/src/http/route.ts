@@ -11,6 +11,7 @@ export type RouteRequest<E extends Endpoint> = ServerContext & {
 export interface Route {
   endpoint: Endpoint;
   handle: (request: never) => Promise<unknown>;
+  isShared?: true;
 }
 
 /** The handler runs once access and input are checked. It refuses by throwing an `ApiError`. */
@@ -18,6 +19,12 @@ export const route = <E extends Endpoint>(
   endpoint: E,
   handle: (request: RouteRequest<E>) => Promise<ResponseOf<E>>,
 ): Route => ({ endpoint, handle });
+
+/** A public route whose answer follows from its input and shared data alone, and so is kept until that changes. */
+export const sharedRoute = <E extends Endpoint & { method: 'get'; access: 'public' }>(
+  endpoint: E,
+  handle: (request: Omit<RouteRequest<E>, 'now' | 'http'>) => Promise<ResponseOf<E>>,
+): Route => ({ endpoint, handle, isShared: true });
 
 export const DONE = { ok: true } as const;
 

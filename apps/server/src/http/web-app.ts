@@ -1,5 +1,6 @@
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
+import { compress } from 'hono/compress';
 import { WEB_DIR } from '../paths.ts';
 
 /** Scripts and pictures, whose names change with their contents. */
@@ -16,6 +17,7 @@ const files = (cacheControl: string, path?: string) =>
 /** The exported web app. Any path that is not a file is one of its screens. */
 export function createWebApp(): Hono {
   return new Hono()
+    .use(compress())
     .on('GET', HASHED_FILES, files('public, max-age=31536000, immutable'), (http) => http.notFound())
     .get('/fonts/*', files('public, max-age=604800'))
     .get('*', files('no-cache'), files('no-cache', 'index.html'));

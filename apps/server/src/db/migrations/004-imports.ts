@@ -71,4 +71,9 @@ export const createImports: Migration = async (schema, { text }) => {
     .addColumn('otherId', text, required)
     .addPrimaryKeyConstraint('swimmersApartKey', ['swimmerId', 'otherId'])
     .execute();
+
+  await schema
+    .createTable('sharedRevision')
+    .addColumn('revision', text, (column) => column.primaryKey())
+    .execute();
 };

@@ -61,4 +61,6 @@ export interface ImportTables {
   };
   /** Swimmers whom the operator has split, so that no import joins them or lists them as a pair. */
   swimmersApart: { swimmerId: string; otherId: string };
+  /** One row, which changes whenever an import, an undo or the operator changes shared data. */
+  sharedRevision: { revision: string };
 }

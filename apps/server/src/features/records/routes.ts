@@ -6,18 +6,18 @@ import {
   listTopPerformers,
   type Performer,
 } from '@swimtrack/api/records';
-import { onlyPage, route } from '../../http/route.ts';
+import { onlyPage, sharedRoute } from '../../http/route.ts';
 import { readList, readLists } from './queries.ts';
 import { findRecords } from './search.ts';
 
 export const recordRoutes = [
-  route(listOrSearchRecords, async ({ db, query: { q, cursor } }) =>
+  sharedRoute(listOrSearchRecords, async ({ db, query: { q, cursor } }) =>
     q === undefined ? onlyPage(await readLists(db)) : findRecords(db, q, cursor),
   ),
 
-  route(getRecordList, ({ db, params }) => readList(db, params.listId)),
+  sharedRoute(getRecordList, ({ db, params }) => readList(db, params.listId)),
 
-  route(listTopPerformers, async ({ db }) =>
+  sharedRoute(listTopPerformers, async ({ db }) =>
     onlyPage(
       await db
         .selectFrom('performerLists')
@@ -28,7 +28,7 @@ export const recordRoutes = [
     ),
   ),
 
-  route(getTopPerformers, async ({ db, params: { listId } }) => {
+  sharedRoute(getTopPerformers, async ({ db, params: { listId } }) => {
     const list = await db
       .selectFrom('performerLists')
       .selectAll()

@@ -9,7 +9,7 @@ import {
 } from '@swimtrack/api/standards';
 import type { Db } from '../../db/tables.ts';
 import { readPage } from '../../http/paging.ts';
-import { DONE, onlyPage, route } from '../../http/route.ts';
+import { DONE, onlyPage, route, sharedRoute } from '../../http/route.ts';
 import { describeSet, listSummaries, readPublication, readSet, selectSets } from './queries.ts';
 
 const PAGE_SIZE = 200;
@@ -21,11 +21,11 @@ const selectSaved = (db: Db, userId: string) =>
     .where('userId', '=', userId);
 
 export const standardRoutes = [
-  route(listPublications, async ({ db }) => onlyPage(await listSummaries(db))),
+  sharedRoute(listPublications, async ({ db }) => onlyPage(await listSummaries(db))),
 
-  route(getPublication, ({ db, params }) => readPublication(db, params.publicationId)),
+  sharedRoute(getPublication, ({ db, params }) => readPublication(db, params.publicationId)),
 
-  route(listStandardSets, ({ db, query: { cursor, age, type, course, sex, season } }) =>
+  sharedRoute(listStandardSets, ({ db, query: { cursor, age, type, course, sex, season } }) =>
     readPage(cursor, PAGE_SIZE, async ({ offset, limit }) => {
       let sets = selectSets(db).where((eb) => eb.and({ type, course, sex, season }));
       if (age !== undefined) {
@@ -43,7 +43,7 @@ export const standardRoutes = [
     }),
   ),
 
-  route(getStandardSet, ({ db, params }) => readSet(db, params.setId)),
+  sharedRoute(getStandardSet, ({ db, params }) => readSet(db, params.setId)),
 
   route(listSavedStandards, async ({ db, user }) =>
     onlyPage(await selectSaved(db, user.id).orderBy('addedAt').orderBy('setId').execute()),

@@ -1,5 +1,6 @@
 import type { Writer } from '../writer.ts';
 import { SWIM_LISTENERS } from './listeners.ts';
+import { reviseShared } from './revision.ts';
 import { refreshSwimmers } from './swimmers.ts';
 
 const SWIMMERS_AT_A_TIME = 5000;
@@ -23,6 +24,7 @@ async function spreadToSwimmers({ db, engine, touched }: Writer) {
 /** The one place that keeps derived data current. Every change to shared data ends here. */
 export async function refreshDerived(writer: Writer): Promise<void> {
   const { touched } = writer;
+  if (Object.keys(writer.counts).length > 0) await reviseShared(writer.db);
   await spreadToSwimmers(writer);
   const ids = [...touched.swimmers];
   const hidden = new Set<string>();

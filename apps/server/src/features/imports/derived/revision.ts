@@ -1,0 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import type { Db } from '../../../db/tables.ts';
+
+/** Random, so that a restored database never repeats a revision with other data. */
+export async function reviseShared(transaction: Db): Promise<void> {
+  await transaction.deleteFrom('sharedRevision').execute();
+  await transaction.insertInto('sharedRevision').values({ revision: randomUUID() }).execute();
+}
+
+export async function readSharedRevision(db: Db): Promise<string | undefined> {
+  return (await db.selectFrom('sharedRevision').select('revision').executeTakeFirst())?.revision;
+}
