@@ -77,6 +77,8 @@ export class SqliteDriver implements Driver {
     this.#writer = new Handle(file);
     // Bulk statements would spill their journals to files, and a meet fills the default log many times over.
     this.#writer.sqlite.exec('pragma temp_store = memory; pragma wal_autocheckpoint = 25000');
+    // The log grows for as long as a backup reads, and would otherwise keep that size.
+    this.#writer.sqlite.exec(`pragma journal_size_limit = ${256 * 2 ** 20}`);
     this.#reader = new Handle(file);
   }
 
