@@ -16,6 +16,9 @@ export const isCalendarDate = (text: string): boolean =>
 
 export const addDays = (date: string, days: number): string => dayjs(date).add(days, 'day').format(ISO_DATE);
 
+/** The latest date that it can be for a user, who may be a day ahead of the server. */
+export const latestToday = (now: Date): string => addDays(dateOf(now), 1);
+
 /** 29 February becomes the 28th in a year without it. */
 export const addYears = (date: string, years: number): string =>
   dayjs(date).add(years, 'year').format(ISO_DATE);

@@ -8,6 +8,8 @@ const ZERO = 48;
 const RETURN = 13;
 const POINT = 46;
 const COLON = 58;
+/** How Windows databases write a date that was never set. */
+const ZERO_DATE = 12_30_1899;
 
 /**
  * A cursor over the lines of an HY3 or SDIF file. Columns are 1-based and inclusive, as in the formats'
@@ -139,7 +141,7 @@ export class Records {
   /** The date of a meet or swim, which may be blank but must not be impossible. */
   swimDate(from: number): string | null {
     const digits = this.integer(from, from + 7);
-    if (digits === 0) return null;
+    if (digits === 0 || digits === ZERO_DATE) return null;
     const known = this.swimDates.get(digits);
     if (known) return known;
     const date = this.date(from);

@@ -6,7 +6,6 @@ import { birthOf, statedAge } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
 import { initialOf } from '../meet/names.ts';
 import type { Affiliation } from '../meet/team.ts';
-import type { ReadError } from '../read-error.ts';
 
 /** From the A1 line, whose time is like " 6:15 PM". */
 export function readWrittenAt(records: Records): string | null {
@@ -26,7 +25,7 @@ export function readMeet(records: Records, writtenAt: string | null): OpenMeet {
   return {
     name,
     startDate,
-    endDate: records.swimDate(101),
+    endDate: records.date(101),
     course: undefined,
     ageDate: records.date(109) ?? startDate,
     altitudeFeet: records.integer(117, 121) || null,
@@ -36,17 +35,12 @@ export function readMeet(records: Records, writtenAt: string | null): OpenMeet {
   };
 }
 
-/** From a D1 line. A fault is returned, since it matters only if a swim turns out to be this swimmer's. */
-export function readEntrant(
-  records: Records,
-  { team, lsc }: Affiliation,
-  meetDate: string,
-): Entrant | ReadError {
+/** From a D1 line. Null without a name or a sex. */
+export function readEntrant(records: Records, { team, lsc }: Affiliation, meetDate: string): Entrant | null {
   const sex = sexAt(records, 3);
   const familyName = records.text(9, 28);
   const givenName = records.text(29, 48);
-  if (!sex) return records.unreadable('sex', 3);
-  if (!familyName && !givenName) return records.unreadable('name', 9, 48);
+  if (!sex || !(familyName || givenName)) return null;
   const written = records.date(89);
   const { birthDate, birthYear } = birthOf(written, meetDate);
   return {

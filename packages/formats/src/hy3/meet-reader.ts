@@ -5,11 +5,11 @@ import { closeMeet, type OpenMeet } from '../fixed-width/open-meet.ts';
 import type { Records } from '../fixed-width/records.ts';
 import { eventOf, FIRST_STROKES } from '../meet/event.ts';
 import { addLeadOff, type Relay } from '../meet/lead-off.ts';
+import { skipUnknownSwimmer } from '../meet/notes.ts';
 import { soundSplits } from '../meet/splits.ts';
 import { affiliationOf, NO_TEAM } from '../meet/team.ts';
 import { admitSwim } from '../meet/times.ts';
 import type { ReadContext } from '../read-context.ts';
-import { ReadError } from '../read-error.ts';
 import { readEntrant } from './header.ts';
 import { readEntry, readOutcome, type Entry } from './race.ts';
 import { readSplits, scaleSplits } from './splits.ts';
@@ -17,19 +17,24 @@ import { readSplits, scaleSplits } from './splits.ts';
 const LEG_SLOTS = 8;
 const LEG_SLOT_WIDTH = 13;
 
+interface Athlete {
+  entrant: Entrant | null;
+  line: number;
+}
+
 /** Reads the lines that follow a B1. */
 export class MeetReader {
   private readonly records: Records;
   private readonly meet: OpenMeet;
   private readonly context: ReadContext;
-  private readonly athletes = new Map<number, Entrant | ReadError>();
+  private readonly athletes = new Map<number, Athlete>();
   /** Legs are athlete numbers until the end, since a relay can name a swimmer who is listed later. */
   private readonly relays: { relay: Relay; legs: number[] }[] = [];
   private readonly splitSwims: { swim: EntrantSwim; distance: number; splits: Split[] }[] = [];
   private affiliation = NO_TEAM;
   private entry: Entry | undefined;
   /** Who the entry belongs to: nobody, for a relay. */
-  private entrant: Entrant | undefined;
+  private athlete: Athlete | undefined;
   private relayEvent = { legCount: 4, isMixedEvent: false };
   private swim: EntrantSwim | undefined;
   private splits: Split[] | undefined;
@@ -57,8 +62,8 @@ export class MeetReader {
         return this.readSplits();
       case 'D1': {
         const entrant = readEntrant(records, this.affiliation, meet.startDate);
-        this.athletes.set(records.integer(4, 8), entrant);
-        if (!(entrant instanceof ReadError)) meet.entrants.push(entrant);
+        this.athletes.set(records.integer(4, 8), { entrant, line: records.line });
+        if (entrant) meet.entrants.push(entrant);
         this.entry = undefined;
         return;
       }
@@ -84,12 +89,8 @@ export class MeetReader {
     }
     for (const { relay, legs } of this.relays) {
       relay.splits = scaleSplits(relay.splits, relay.legDistance * relay.legCount, relay.timeCs);
-      const swimmers = Array.from(legs, (athlete) => this.athletes.get(athlete));
-      addLeadOff(
-        relay,
-        swimmers.map((each) => (each instanceof ReadError ? undefined : each)),
-        this.context,
-      );
+      const swimmers = Array.from(legs, (athlete) => this.athletes.get(athlete)?.entrant ?? undefined);
+      addLeadOff(relay, swimmers, this.context);
     }
     return closeMeet(this.meet);
   }
@@ -102,27 +103,26 @@ export class MeetReader {
     }
     this.isAwaitingResult = true;
     this.entry = readEntry(records);
-    this.entrant = this.swim = this.splits = this.legs = undefined;
+    this.athlete = this.swim = this.splits = this.legs = undefined;
     if (records.type === 'F1') {
       const isMixedEvent = records.char(14) === 'X' || records.char(15) === 'X';
       this.relayEvent = { legCount: records.integer(85, 85) || 4, isMixedEvent };
       return;
     }
-    const entrant =
-      this.athletes.get(records.integer(4, 8)) ??
-      records.fault('the entry is for a swimmer who has no D1 line above it');
-    if (entrant instanceof ReadError) throw entrant;
-    this.entrant = entrant;
+    this.athlete = this.athletes.get(records.integer(4, 8));
+    if (!this.athlete) throw records.fault('the entry is for a swimmer who has no D1 line above it');
   }
 
   private readResult(): void {
-    const { records, entry, entrant, context, meet } = this;
-    if (!entry || (records.type === 'E2') !== (entrant !== undefined)) {
+    const { records, entry, athlete, context, meet } = this;
+    if (!entry || (records.type === 'E2') !== (athlete !== undefined)) {
       throw records.fault('the result has no entry line (E1 or F1) above it');
     }
     this.isAwaitingResult = false;
     this.hasResults = true;
     this.swim = this.splits = this.legs = undefined;
+    const entrant = athlete?.entrant;
+    if (athlete && !entrant) return skipUnknownSwimmer(`line ${athlete.line}`, context);
     const event = eventOf(entry.distance, entry.stroke);
     if (!event) return context.skip(entry.isDiving ? 'diving' : 'novelty event');
     const outcome = readOutcome(records, entry, meet.course);

@@ -4,7 +4,7 @@ import { courseAt, distanceAt } from '../fixed-width/fields.ts';
 import type { Records } from '../fixed-width/records.ts';
 
 const STROKES: Record<string, Stroke> = { A: 'FR', B: 'BK', C: 'BR', D: 'FL', E: 'IM' };
-const ROUNDS: Record<string, Round> = { P: 'prelim', F: 'final', S: 'swim-off' };
+const ROUNDS: Record<string, Round> = { P: 'prelim', F: 'final', T: 'final', S: 'swim-off' };
 const EVENT_ROUNDS: Record<string, Round> = { T: 'time-trial', S: 'swim-off' };
 const NOT_SWUM: Record<string, string> = { R: 'no-show', F: 'no-show', D: 'did not finish' };
 

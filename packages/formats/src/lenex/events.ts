@@ -3,6 +3,7 @@ import type { Round } from '@swimtrack/core/swim';
 import { swimDateFault } from '../meet/dates.ts';
 import { eventOf } from '../meet/event.ts';
 import type { ReadContext } from '../read-context.ts';
+import type { ReadError } from '../read-error.ts';
 import { childrenOf, faultAt, type Element } from './document.ts';
 import { parseCourse, parseDate, textOf } from './values.ts';
 
@@ -35,16 +36,24 @@ export interface LenexEvent {
   legCount: number;
   isMixedEvent: boolean;
   course: Course | undefined;
-  date: string;
+  /** A fault matters only if the session has a swim: a file can be written during the meet. */
+  date: string | ReadError;
   round: Round | null;
   /** By result id. Someone ranked in several age groups has the place of the first one listed. */
   places: Map<string, number>;
 }
 
-export function sessionDate(session: Element): string {
-  const date = parseDate(textOf(session, 'date'));
-  const fault = date ? swimDateFault(date) : 'the date is not a day of the calendar (YYYY-MM-DD)';
-  if (fault || !date) throw faultAt(session, fault ?? '');
+export const sessionDate = (session: Element): string | null => parseDate(textOf(session, 'date'));
+
+function dateOfSwims(session: Element): string | ReadError {
+  const date = sessionDate(session);
+  if (!date) return faultAt(session, 'the date is not a day of the calendar (YYYY-MM-DD)');
+  const fault = swimDateFault(date);
+  return fault ? faultAt(session, fault) : date;
+}
+
+export function dateOfRace({ date }: LenexEvent): string {
+  if (typeof date !== 'string') throw date;
   return date;
 }
 
@@ -52,15 +61,16 @@ export function sessionDate(session: Element): string {
 export function readEvents(meet: Element, context: ReadContext): Map<string, LenexEvent> {
   const events = new Map<string, LenexEvent>();
   for (const session of childrenOf(meet, 'SESSION')) {
-    const date = sessionDate(session);
+    const date = dateOfSwims(session);
     const course = textOf(session, 'course') || textOf(meet, 'course') || context.options.course;
     if (!course) throw faultAt(session, 'the file names no course. Add --course SCY, SCM or LCM');
     for (const element of childrenOf(session, 'EVENT')) {
       const [style] = childrenOf(element, 'SWIMSTYLE');
-      if (!style) throw faultAt(element, 'the event has no SWIMSTYLE');
+      // Breaks and ceremonies are listed among the events.
+      if (!style) continue;
       const stroke = textOf(style, 'technique') ? undefined : STROKES.get(textOf(style, 'stroke'));
       const distance = Number(textOf(style, 'distance'));
-      if (stroke && !/^\d{1,5}$/.test(textOf(style, 'distance')))
+      if (stroke && !/^\d{0,5}$/.test(textOf(style, 'distance')))
         throw faultAt(style, 'the distance is not a number');
       events.set(textOf(element, 'eventid'), {
         event: eventOf(distance, stroke),

@@ -1,11 +1,11 @@
 import type { Entrant, MeetResults } from '../batch.ts';
 import { birthOf } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
-import { ENTRIES_NOTE } from '../meet/notes.ts';
+import { ENTRIES_NOTE, skipUnknownSwimmer } from '../meet/notes.ts';
 import { affiliationOf, NO_TEAM, type Affiliation } from '../meet/team.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { childrenOf, faultAt, parseDocument, type Element } from './document.ts';
+import { childrenOf, faultAt, parseDocument, placeOf, type Element } from './document.ts';
 import { readEvents, sessionDate } from './events.ts';
 import { eventOfResult, readRelay, readSwim } from './results.ts';
 import { parseCourse, parseDate, textOf } from './values.ts';
@@ -32,9 +32,15 @@ function readMeet(meet: Element, writtenAt: string | null, context: ReadContext)
     context.note(ENTRIES_NOTE);
     return null;
   }
-  const dates = childrenOf(meet, 'SESSION').map(sessionDate).sort();
+  const dates = childrenOf(meet, 'SESSION')
+    .flatMap((session) => sessionDate(session) ?? [])
+    .sort();
   const [startDate] = dates;
-  if (!name || !startDate) throw faultAt(meet, `the meet has no ${name ? 'SESSION' : 'name'}`);
+  if (!name || !startDate)
+    throw faultAt(
+      meet,
+      `the meet has no ${name ? 'SESSION with a day of the calendar (YYYY-MM-DD)' : 'name'}`,
+    );
   const events = readEvents(meet, context);
   const clubs = childrenOf(meet, 'CLUB');
   const entrants: Entrant[] = [];
@@ -42,7 +48,7 @@ function readMeet(meet: Element, writtenAt: string | null, context: ReadContext)
   for (const club of clubs) {
     const affiliation = readClub(club);
     for (const athlete of childrenOf(club, 'ATHLETE')) {
-      const entrant = readEntrant(athlete, affiliation, startDate);
+      const entrant = readEntrant(athlete, affiliation, startDate, context);
       if (!entrant) continue;
       entrants.push(entrant);
       athletes.set(textOf(athlete, 'athleteid'), entrant);
@@ -83,12 +89,17 @@ function readClub(club: Element): Affiliation {
   return affiliationOf(textOf(club, 'code'), textOf(club, 'name'), lsc);
 }
 
-function readEntrant(athlete: Element, { team, lsc }: Affiliation, meetDate: string): Entrant | null {
+function readEntrant(
+  athlete: Element,
+  { team, lsc }: Affiliation,
+  meetDate: string,
+  context: ReadContext,
+): Entrant | null {
   const sex = textOf(athlete, 'gender');
   const givenName = textOf(athlete, 'firstname');
   const familyName = `${textOf(athlete, 'nameprefix')} ${textOf(athlete, 'lastname')}`.trim();
   if ((sex !== 'F' && sex !== 'M') || !(givenName || familyName)) {
-    if (hasResult(athlete)) throw faultAt(athlete, 'the athlete needs a name, and a gender of F or M');
+    childrenOf(athlete, 'RESULT').forEach(() => skipUnknownSwimmer(placeOf(athlete), context));
     return null;
   }
   const { birthDate, birthYear } = birthOf(parseDate(textOf(athlete, 'birthdate')), meetDate);

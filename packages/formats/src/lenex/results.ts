@@ -6,7 +6,7 @@ import { soundSplits } from '../meet/splits.ts';
 import { admitSwim } from '../meet/times.ts';
 import type { ReadContext } from '../read-context.ts';
 import { childrenOf, faultAt, placeOf, type Element } from './document.ts';
-import type { LenexEvent } from './events.ts';
+import { dateOfRace, type LenexEvent } from './events.ts';
 import { parseSwimTime, textOf, timeOf } from './values.ts';
 
 const NOT_SWUM = new Map([
@@ -35,20 +35,22 @@ export function eventOfResult(result: Element, events: Map<string, LenexEvent>):
 
 /** Adds an athlete's RESULT to their swims, or counts why it is not one. */
 export function readSwim(result: Element, race: LenexEvent, entrant: Entrant, context: ReadContext): void {
-  const { event, course, date, round } = race;
+  const { event, course, round } = race;
   if (!event) return context.skip('novelty event');
   if (race.legCount > 1) return context.skip('relay result');
   if (!course) return context.skip('open water or a pool of unusual length');
   const status = textOf(result, 'status');
   const dq = status === 'DSQ';
   if (!dq && !stands(status)) return context.skip(NOT_SWUM.get(status) ?? 'unknown status');
+  const timeCs = timeOf(result);
+  if (timeCs === 0 && !dq) return context.skip('no time');
   const place = dq ? null : (race.places.get(textOf(result, 'resultid')) ?? null);
   const swim: EntrantSwim = {
     event,
     course,
-    timeCs: timeOf(result),
+    timeCs,
     dq,
-    date,
+    date: dateOfRace(race),
     round,
     leadOff: false,
     place,
@@ -66,8 +68,10 @@ export function readRelay(
   athletes: Map<string, Entrant>,
   context: ReadContext,
 ): void {
-  const { course, date, round, legCount, isMixedEvent, stroke } = race;
+  const { course, round, legCount, isMixedEvent, stroke } = race;
   if (!course || legCount < 2 || !stands(textOf(result, 'status'))) return context.skip('relay result');
+  const timeCs = timeOf(result);
+  if (timeCs === 0) return context.skip('relay result');
   const positions = childrenOf(result, 'RELAYPOSITION').filter(
     ({ attributes }) => Number(attributes.number) >= 1,
   );
@@ -78,6 +82,6 @@ export function readRelay(
     (position) => position && athletes.get(textOf(position, 'athleteid')),
   );
   const firstStroke = (stroke && FIRST_STROKES[stroke]) ?? null;
-  const relay = { legDistance: race.distance, legCount, firstStroke, isMixedEvent, course, date, round };
-  addLeadOff({ ...relay, timeCs: timeOf(result), splits: splitsOf(result) }, legs, context);
+  const relay = { legDistance: race.distance, legCount, firstStroke, isMixedEvent, course, round, timeCs };
+  addLeadOff({ ...relay, date: dateOfRace(race), splits: splitsOf(result) }, legs, context);
 }

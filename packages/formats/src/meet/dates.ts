@@ -1,5 +1,5 @@
 import { ageOn } from '@swimtrack/core/age';
-import { addYears, dateOf, isCalendarDate, yearOf } from '@swimtrack/core/calendar';
+import { isCalendarDate, latestToday, yearOf } from '@swimtrack/core/calendar';
 
 const FIRST_YEAR = 1900;
 const OLDEST_AGE = 110;
@@ -14,14 +14,13 @@ export function calendarDate(year: number, month: number, day: number): string |
   return day <= 28 || isCalendarDate(date) ? date : null;
 }
 
-// A year's grace, so that no wrong clock refuses today's results.
-const latestSwimDate = addYears(dateOf(Date.now()), 1);
+// Spares reading the clock for each swim. Only a later date needs a fresh look.
+const latestAtStart = latestToday(new Date());
 
 /** Why nobody can have swum on a date, if that is so. */
 export function swimDateFault(date: string): string | null {
   if (yearOf(date) < FIRST_YEAR) return `the date is before ${FIRST_YEAR}`;
-  if (date <= latestSwimDate || date <= addYears(dateOf(Date.now()), 1)) return null;
-  return 'the date is more than a year in the future';
+  return date <= latestAtStart || date <= latestToday(new Date()) ? null : 'the date is in the future';
 }
 
 export const isPossibleBirthYear = (year: number, meetDate: string): boolean =>

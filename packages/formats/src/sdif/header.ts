@@ -12,7 +12,7 @@ export function readMeet(records: Records, writtenAt: string | null): OpenMeet {
   return {
     name,
     startDate,
-    endDate: records.swimDate(130),
+    endDate: records.date(130),
     course: courseAt(records, 150),
     ageDate: startDate,
     altitudeFeet: records.integer(138, 141) || null,

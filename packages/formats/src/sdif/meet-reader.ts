@@ -6,6 +6,7 @@ import { closeMeet, type OpenMeet } from '../fixed-width/open-meet.ts';
 import type { Records } from '../fixed-width/records.ts';
 import { eventOf } from '../meet/event.ts';
 import { addLeadOff, type Relay } from '../meet/lead-off.ts';
+import { skipUnknownSwimmer } from '../meet/notes.ts';
 import { soundSplits } from '../meet/splits.ts';
 import { NO_TEAM } from '../meet/team.ts';
 import { admitSwim } from '../meet/times.ts';
@@ -81,6 +82,7 @@ export class MeetReader {
     const strokeCode = records.char(72);
     // Someone who swam only in relays has a D0 without an event.
     if (strokeCode === ' ' || strokeCode === '0') return;
+    if (!entrant) return skipUnknownSwimmer(records.place, context);
     const stroke = STROKES[strokeCode];
     const distance = stroke ? distanceAt(records, 68, 71) : 0;
     const event = eventOf(distance, stroke);
@@ -126,8 +128,7 @@ export class MeetReader {
 
   private readLeg(): void {
     const { records } = this;
-    const isNamed = records.text(23, 50).length > 1 && sexAt(records, 76);
-    this.entrant = isNamed ? this.roster.entrantOn(records, F0_SWIMMER) : undefined;
+    this.entrant = sexAt(records, 76) ? this.roster.entrantOn(records, F0_SWIMMER) : undefined;
     if (this.entrant) completeEntrant(this.entrant, records, 93);
     for (const race of this.races) {
       if ('swim' in race) continue;

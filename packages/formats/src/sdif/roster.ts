@@ -23,21 +23,22 @@ export class Roster {
     this.affiliation = affiliation;
   }
 
-  entrantOn(records: Records, at: typeof D0_SWIMMER): Entrant {
+  /** Nobody, without a name or a sex. */
+  entrantOn(records: Records, at: typeof D0_SWIMMER): Entrant | undefined {
     const who = records.text(at.name, at.name + 39);
     const birth = records.text(at.birth, at.birth + 10);
     if (this.last?.who === who && this.last.birth === birth) return this.last.entrant;
     // The age tells namesakes apart only where nothing better does, since a relay leg can state another.
     const key = `${who}|${records.text(at.birth, at.birth + 7) || (who.length > 28 ? '' : birth)}|${birth.slice(-1)}`;
     const entrant = this.entrants.get(key) ?? this.add(key, records, at);
-    this.last = { who, birth, entrant };
+    if (entrant) this.last = { who, birth, entrant };
     return entrant;
   }
 
-  private add(key: string, records: Records, at: typeof D0_SWIMMER): Entrant {
+  private add(key: string, records: Records, at: typeof D0_SWIMMER): Entrant | undefined {
     const name = records.text(at.name, at.name + 27);
     const sex = sexAt(records, at.birth + 10);
-    if (!name) throw records.unreadable('name', at.name, at.name + 27);
+    if (!/[^\s,]/.test(name) || ' XU'.includes(records.char(at.birth + 10))) return undefined;
     if (!sex) throw records.unreadable('sex', at.birth + 10);
     const { givenName, familyName, middleInitial } = parseFamilyFirst(name);
     const written = records.date(at.birth);

@@ -1,8 +1,7 @@
 import { ApiError } from '@swimtrack/api/errors';
 import type { TimeGoal, TimeGoalInput } from '@swimtrack/api/goals';
-import { dateOf } from '@swimtrack/core/calendar';
+import { dateOf, latestToday } from '@swimtrack/core/calendar';
 import { baselineFor, targetProblem } from '@swimtrack/core/goals/time-goal';
-import { latestToday } from '../own-times/latest-today.ts';
 import { refuseIf, requireSame, type GoalWrite } from './goal-write.ts';
 
 export async function storeTimeGoal({

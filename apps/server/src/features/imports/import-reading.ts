@@ -1,14 +1,14 @@
 import path from 'node:path';
 import { feed as feedSchema, type Feed } from '@swimtrack/api/feed/feed';
+import { latestToday } from '@swimtrack/core/calendar';
 import type { Batch, MeetResults, Reading } from '@swimtrack/formats/batch';
 import { ReadError } from '@swimtrack/formats/read-error';
 import type { z } from 'zod';
 import type { Database } from '../../db/database.ts';
-import { latestToday } from '../own-times/latest-today.ts';
 import { feedChecker } from './feed/check.ts';
 import { storeFeed } from './feed/stores.ts';
 import { idMaker } from './ids.ts';
-import { checkMeetDates, storeMeetResults } from './meets/store-meets.ts';
+import { storeMeetResults } from './meets/store-meets.ts';
 import { Import, type ImportOptions } from './transaction.ts';
 import { undoImport } from './undo/undo.ts';
 import type { Counts } from './writer.ts';
@@ -34,15 +34,13 @@ const rowsIn = (feed: Feed) => Object.values(feed).reduce((sum, rows) => sum + r
 
 /** Walks the whole file once. A feed is kept only if it fits one transaction; a longer one is read again. */
 async function checkWhole(database: Database, reading: Reading) {
-  const latestDate = latestToday(new Date());
-  const checkFeed = feedChecker(database, latestDate);
+  const checkFeed = feedChecker(database, latestToday(new Date()));
   const meets: MeetResults[] = [];
   let feeds: Batch[] | undefined = [];
   let rows = 0;
   let swimsRead = 0;
   for await (const batch of reading.batches()) {
     if (batch.kind === 'meet') {
-      checkMeetDates(batch.meet, latestDate);
       meets.push(batch.meet);
       for (const { swims } of batch.meet.entrants) swimsRead += swims.length;
     } else {

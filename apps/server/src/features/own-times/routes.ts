@@ -1,11 +1,11 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { deleteOwnTime, listOwnTimes, MAX_OWN_TIMES, putOwnTimes } from '@swimtrack/api/own-times';
+import { latestToday } from '@swimtrack/core/calendar';
 import { eventProblem, swimDateProblem, timeProblem } from '@swimtrack/core/own-times/checks';
 import { DONE, onlyPage, route } from '../../http/route.ts';
 import { changeAccount } from '../plans/plan.ts';
 import { ensureSaved } from '../saved-swimmers/saved-swimmers.ts';
 import { selectOwnTimes } from './account-swims.ts';
-import { latestToday } from './latest-today.ts';
 
 export const ownTimeRoutes = [
   route(listOwnTimes, async ({ db, user }) => onlyPage(await selectOwnTimes(db, user.id).execute())),

@@ -7,9 +7,9 @@ import {
   saveSwimmer,
   setBirthday,
 } from '@swimtrack/api/saved-swimmers';
+import { latestToday } from '@swimtrack/core/calendar';
 import { birthdayProblem } from '@swimtrack/core/own-times/checks';
 import { DONE, onlyPage, route } from '../../http/route.ts';
-import { latestToday } from '../own-times/latest-today.ts';
 import { changeAccount } from '../plans/plan.ts';
 import { remainingId, requireSwimmer } from '../swimmers/swimmers.ts';
 import { moveSavedSwimmer } from './move-swimmer.ts';

@@ -49,9 +49,6 @@ export function feedChecker({ db, engine }: Database, latestDate: string) {
       throw refuse(`${id} is not among the ${to} stored or given so far`, `${from}[${index}].${field}`);
     }
 
-    for (const [index, { date }] of (feed.swims ?? []).entries()) {
-      if (date > latestDate) throw refuse(`the date ${date} is in the future`, `swims[${index}].date`);
-    }
     for (const [index, { birthDate }] of (feed.swimmers ?? []).entries()) {
       if (birthDate && birthDate > latestDate)
         throw refuse('the birth date is in the future', `swimmers[${index}].birthDate`);

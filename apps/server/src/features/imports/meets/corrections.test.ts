@@ -1,4 +1,7 @@
+import { zipSync } from 'fflate';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { toBytes } from '../../../../../../packages/formats/test/fixed-width.ts';
+import { hy3File, hy3Lines } from '../../../../../../packages/formats/test/hy3.ts';
 import {
   meet,
   SAMPLE_MEET,
@@ -101,6 +104,66 @@ describe('results files', () => {
     expect(await data.meets()).toHaveLength(1);
   });
 
+  describe('of a dozen swimmers', () => {
+    const NAMES = 'Ada Bea Cleo Di Eve Flo Gus Hattie Ida Joy Kit Lux'.split(' ');
+    const issue = (count, timeCs, more) =>
+      meet(
+        [
+          team(
+            NAMES.slice(-count).map((name, index) =>
+              swimmer(`${name} ${name}son`, [swim('100 FR', timeCs + index)]),
+            ),
+          ),
+        ],
+        { name: LONG_NAME, ...more },
+      );
+
+    test('time trials under the same cut-off name add to the meet, and can be corrected', async () => {
+      const trials = (timeCs, day) => issue(3, timeCs, { name: LONG_NAME.slice(0, 30), ...written(day) });
+      for (const day of ['03', '05']) {
+        await inBothOrders(
+          () => data.hy3(issue(12, 7000)),
+          () => data.sdif(trials(6800, day)),
+          async () => expect(await data.results()).toHaveLength(15),
+        );
+      }
+      await data.sdif(trials(6790, '06'));
+      expect((await data.results()).filter((text) => text.startsWith('Joy'))).toEqual([
+        'Joy Joyson 100 FR 6790',
+        'Joy Joyson 100 FR 7009',
+      ]);
+    });
+
+    test('time trials whose name only adds to a whole name are a meet of their own', async () => {
+      await data.hy3(issue(12, 7000));
+      await data.hy3(issue(3, 6800, { name: `${LONG_NAME} TT`, ...written('05') }));
+      expect([(await data.meets()).length, (await data.results()).length]).toEqual([2, 15]);
+    });
+
+    test('a reissue can mend every time', async () => {
+      await data.hy3(issue(12, 7000));
+      await data.hy3(issue(12, 7100, written('05')));
+      expect((await data.swims()).map(({ timeCs }) => timeCs >= 7100)).toEqual(NAMES.map(() => true));
+    });
+
+    test('a copy that lost its end removes nothing', async () => {
+      const lines = hy3Lines(issue(12, 7000));
+      await data.file(toBytes(lines));
+      await data.file(toBytes(lines.slice(0, -9)));
+      expect(await data.results()).toHaveLength(12);
+    });
+  });
+
+  test('a zip that holds a meet and its extract holds one meet', async () => {
+    const extract = meet([team([ada(swim('100 FR', 6510))])], written('06'));
+    const zip = zipSync({ 'a.hy3': hy3File(extract), 'b.hy3': hy3File(FIRST) });
+    const { importId } = await data.file(zip);
+    expect(await data.results()).toEqual(['Ada Quill 100 FR 6510', 'Cy Thistle 50 FL 3200']);
+    expect(await data.file(zip)).toMatchObject({ importId: null });
+    await undoImport(data, importId);
+    expect([await data.meets(), await data.swimmers()]).toEqual([[], []]);
+  });
+
   test.each(['04', '09'])('an SDIF twin written on the %sth loses no detail', async (day) => {
     const full = { ...SAMPLE_MEET, name: LONG_NAME };
     await data.hy3(full);
@@ -181,7 +244,7 @@ describe('results files', () => {
   test('a swim in the future is refused with its place', async () => {
     const date = new Date(Date.now() + 30 * 864e5).toISOString().slice(0, 10);
     await expect(data.hy3(meet([team([ada(swim('100 FR', 6520))])], { startDate: date }))).rejects.toThrow(
-      /Ada Quill, 100 FR: the date .* is in the future/,
+      /^line \d+: .*the date is in the future/,
     );
     expect(await data.meets()).toEqual([]);
   });

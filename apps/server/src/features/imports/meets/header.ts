@@ -7,11 +7,11 @@ export type MeetRow = Row<'meets'>;
 
 export const meetKey = (name: string) => plainName(name).replaceAll(' ', '');
 
-// SDIF and USA Swimming's reports cut a name at 30 characters, of which the last may have been a space.
-const CUT_OFF_LENGTH = 28;
+// SDIF and USA Swimming's reports cut a name at 30 characters and HY3 at 45. The last may have been spaces.
+const CUT_OFF_LENGTHS = new Set([28, 29, 30, 43, 44, 45]);
 
 export const isCutFrom = (short: string, long: string) =>
-  short.length >= CUT_OFF_LENGTH && long.length > short.length && meetKey(long).startsWith(meetKey(short));
+  CUT_OFF_LENGTHS.has(short.length) && long.length > short.length && meetKey(long).startsWith(meetKey(short));
 
 export function lastDayOf(meet: MeetResults): string {
   let last = meet.endDate ?? meet.startDate;

@@ -1,4 +1,4 @@
-import type { EntrantTeam } from '@swimtrack/formats/batch';
+import type { Entrant, EntrantTeam } from '@swimtrack/formats/batch';
 import { nameKeyOf } from '../../identity/keys.ts';
 import { comparableTeam, isSameTeam, teamText } from '../../identity/teams.ts';
 import { eventOf, swimsOf, type Held } from './held.ts';
@@ -47,17 +47,58 @@ function isOtherSession(later: Source, incoming: Held[], held: Held[]): boolean 
   return incoming.length > 0 && !held.some((old) => dates.has(old.swim.date) || events.has(eventOf(old)));
 }
 
+const entryOf = ({ entrant, swim }: Held) => `${entrant.swimmerId} ${swim.event} ${swim.round}`;
+const timeOf = ({ entrant, swim }: Held) => `${entrant.swimmerId} ${swim.event} ${swim.timeCs}`;
 const raceOf = (held: Held) => `${eventOf(held)} ${held.swim.round} ${held.swim.leadOff} ${held.swim.date}`;
+
+function alsoIn(others: Held[], swims: Held[], keyOf: (held: Held) => string): Held[] {
+  const keys = new Set(others.map(keyOf));
+  return swims.filter((swim) => keys.has(keyOf(swim)));
+}
+
+const FEWEST_SWIMS_TO_COMPARE = 10;
+
+/**
+ * A reissue repeats most of the times, or at least most of the entries. A meet's time trials do neither, though
+ * their file can have the same swimmers, days and cut-off name.
+ */
+function holdsOtherRaces(later: Source, earlier: Source): boolean {
+  const ours = spokenFor(earlier, later, swimsOf(later));
+  const theirs = spokenFor(later, earlier, swimsOf(earlier));
+  const most = Math.max(ours.length, theirs.length);
+  return (
+    most >= FEWEST_SWIMS_TO_COMPARE &&
+    alsoIn(theirs, ours, timeOf).length * 2 < Math.min(ours.length, theirs.length) &&
+    alsoIn(theirs, ours, entryOf).length * 2 < most
+  );
+}
+
+const clubOf = ({ team }: Entrant) => team && teamText(team);
+
+/** HY3 has no end record, so a copy that lost its end is known only beside the whole file of the same minute. */
+function clubsCutFrom({ format, meet: copy }: Source, { meet: whole }: Source): Set<string | null> {
+  const lost = whole.entrants.slice(copy.entrants.length);
+  const isCopy = format === 'hy3' && copy.writtenAt !== null && copy.writtenAt === whole.writtenAt;
+  // One swimmer fewer is more likely a correction by hand.
+  const isCut =
+    isCopy &&
+    lost.length > 1 &&
+    [...copy.entrants, ...lost].map(nameOf).join() === whole.entrants.map(nameOf).join();
+  return new Set(isCut ? lost.map(clubOf) : []);
+}
 
 /** The swims held so far that a later results file takes the place of. */
 export function replacedBy(later: Source, held: Held[]): Set<Held> {
   if (held.length === 0) return new Set();
   const incoming = swimsOf(later);
-  const races = new Set(incoming.map(raceOf));
   return new Set(
     [...Map.groupBy(held, ({ source }) => source)].flatMap(([earlier, own]) => {
       const scope = spokenFor(later, earlier, own);
-      return isOtherSession(later, incoming, scope) ? scope.filter((old) => races.has(raceOf(old))) : scope;
+      const sameRaces = alsoIn(incoming, scope, raceOf);
+      if (isOtherSession(later, incoming, scope)) return sameRaces;
+      if (holdsOtherRaces(later, earlier)) return alsoIn(incoming, scope, timeOf);
+      const cutOff = clubsCutFrom(later, earlier);
+      return [...sameRaces, ...scope.filter(({ written }) => !cutOff.has(clubOf(written)))];
     }),
   );
 }

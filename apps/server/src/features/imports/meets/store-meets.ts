@@ -1,24 +1,12 @@
 import type { Format, MeetResults } from '@swimtrack/formats/batch';
-import { ReadError } from '@swimtrack/formats/read-error';
 import { Roster } from '../../identity/roster.ts';
 import { idMaker } from '../ids.ts';
 import type { Writer } from '../writer.ts';
 import { foldSources } from './fold.ts';
 import { recogniseMeets } from './recognise.ts';
 import { resettle, settle } from './settle.ts';
-import { isSheet, pack, type Source } from './source.ts';
+import { isSheet, pack, type Source, type Statement } from './source.ts';
 import { readSources } from './stored-sources.ts';
-
-export function checkMeetDates(meet: MeetResults, latestDate: string): void {
-  for (const { givenName, familyName, swims } of meet.entrants) {
-    const swim = swims.find(({ date }) => date > latestDate);
-    if (swim)
-      throw new ReadError(
-        `the date ${swim.date} is in the future`,
-        `${meet.name}, ${givenName} ${familyName}, ${swim.event}`,
-      );
-  }
-}
 
 const outcomeOf = (sources: Source[]) =>
   foldSources(sources)
@@ -26,17 +14,10 @@ const outcomeOf = (sources: Source[]) =>
     .sort()
     .join();
 
-/** Stores what one file says of its meets, and works their swims out anew. */
-export async function storeMeetResults(
-  writer: Writer,
-  meets: MeetResults[],
-  format: Format,
-  fileName: string,
-) {
-  const statements = meets.map((meet) => ({ format, sheetName: isSheet({ meet }) ? fileName : null, meet }));
+async function storeStatements(writer: Writer, statements: Statement[], firstPosition: number) {
   const packing = statements.map(pack);
   const roster = new Roster(writer);
-  const entrants = await roster.identify(meets);
+  const entrants = await roster.identify(statements.map(({ meet }) => meet));
   const incoming = statements.map((statement, index) => ({
     ...statement,
     importId: writer.importId,
@@ -71,7 +52,25 @@ export async function storeMeetResults(
   if (news.size > 0) await settle(writer, roster, sources, news);
 
   const contents = await Promise.all(packing);
-  const added = rows.map((row) => ({ ...row, content: contents[row.position] }));
+  const added = rows.map((row) => ({
+    ...row,
+    position: firstPosition + row.position,
+    content: contents[row.position],
+  }));
   await writer.writeDerived('meetSources', ['importId', 'position'], { added, changed: [], removed: [] });
   await resettle(writer, roster);
+}
+
+/** Stores what one file says of its meets, and works their swims out anew. */
+export async function storeMeetResults(
+  writer: Writer,
+  meets: MeetResults[],
+  format: Format,
+  fileName: string,
+) {
+  const statements = meets.map((meet) => ({ format, sheetName: isSheet({ meet }) ? fileName : null, meet }));
+  if (statements.every(isSheet)) return storeStatements(writer, statements, 0);
+  // A zip can hold one meet twice, as a reissue or a club's extract, so each has to meet those before it.
+  for (const [position, statement] of statements.entries())
+    await storeStatements(writer, [statement], position);
 }
