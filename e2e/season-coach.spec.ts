@@ -56,7 +56,9 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
   await expect(page.getByRole('alert')).toContainText('The file needs a connection');
   await press('Close');
   await context.setOffline(false);
-  await expect.poll(async () => (await api('GET', '/users/me/meetEntries')).items.length).toBeGreaterThan(50);
+  await expect
+    .poll(async () => (await api('GET', '/users/me/meetEntries')).items.length)
+    .toBeGreaterThan(100);
 
   await press('Sort by 100 Free');
   await shot(page, 'coach-picked');

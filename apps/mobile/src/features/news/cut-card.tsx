@@ -73,10 +73,13 @@ export function CutCard({ swimmer, news: { swim, cuts, dropCs } }: CutCardProps)
           {joinFacts(raceName(swim), others.length > 0 && `also ${others.join(', ')}`)}
         </Line>
         <Row spread>
-          <Line variant="hero">{formatTime(swim.timeCs)}</Line>
+          {/* A browser's picture cuts short any text that only just fits its box. */}
+          <Line variant="hero" grow>
+            {formatTime(swim.timeCs)}
+          </Line>
           {dropCs !== null && (
             <View style={styles.drop}>
-              <Line variant="small" bold style={{ color }}>
+              <Line variant="small" bold numberOfLines={undefined} style={{ color }}>
                 −{formatTime(dropCs)}
               </Line>
             </View>

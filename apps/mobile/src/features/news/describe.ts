@@ -3,7 +3,7 @@ import { eventName } from '@swimtrack/core/event';
 import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutList } from '@swimtrack/core/news/wording';
 import { formatTime } from '@swimtrack/core/time';
-import { goalTitle } from '@/features/goals/describe';
+import { goalFigures, goalTitle } from '@/features/goals/describe';
 import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { topicOf, TOPICS, type Story } from './data';
 
@@ -17,7 +17,10 @@ export function describe(story: Story, today: string): { title: string; detail: 
   if (story.kind === 'correction')
     return { title: `${raceName(story.was)} corrected`, detail: correctionText(story) };
   if (story.kind === 'goal') {
-    return { title: story.isReached ? 'Goal reached' : 'Goal open again', detail: goalTitle(story.goal) };
+    return {
+      title: story.isReached ? 'Goal reached' : 'Goal open again',
+      detail: joinFacts(goalTitle(story.goal), `target ${goalFigures(story.goal).target}`),
+    };
   }
   const { swim, cuts } = story;
   return {

@@ -7,6 +7,8 @@ import { renderApp } from '../../../test/render-app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/cut.png' }));
+// The real list draws no row until it has been measured.
+jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }));
 
 const STATE = publicationOf(
   { id: 'state', name: 'State', validFrom: '2026-06-01' },
@@ -49,6 +51,7 @@ test('a granted birthday decides the cut, and entries picked with no signal surv
   await press('Auto-pick');
   await screen.findByText('1 swimmer in 1 swim');
 
+  await screen.unmount();
   await renderApp('/swimmers/squad', { premium: true });
   await screen.findByText('1 swimmer in 1 swim');
 });
@@ -60,6 +63,7 @@ test('a new cut is told after a relaunch, and its picture goes to the share shee
   expect(screen.getByText('You are up to date')).toBeOnTheScreen();
 
   serve(swim(6350, '2026-11-14'), swim(6500, '2026-10-03'));
+  await screen.unmount();
   await renderApp('/swimmers', { now: '2027-01-07T12:00:00' });
   await fireEvent.press(await screen.findByText('1 new cut · 1 new best', {}, { timeout: 5000 }));
   await press('Share: Ada Test, New State cut in 100 Free SCY');
