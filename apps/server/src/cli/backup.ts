@@ -5,6 +5,7 @@ import { createEngine, sqliteFile } from '../db/engine.ts';
 import type { RowCounts } from '../features/backup/backup-file.ts';
 import { OperatorError } from '../operator-error.ts';
 import { dataCommand, type DataOptions } from './data-command.ts';
+import { keepHeapSmall } from './heap.ts';
 
 interface BackupOptions extends DataOptions {
   force?: boolean;
@@ -15,6 +16,7 @@ async function withDataAsItIs<T>(
   { data }: DataOptions,
   work: (database: Database) => Promise<T>,
 ): Promise<T> {
+  keepHeapSmall();
   const database = databaseOn(await createEngine({ dataDir: data, databaseUrl: process.env.DATABASE_URL }));
   return work(database).finally(() => database.db.destroy());
 }

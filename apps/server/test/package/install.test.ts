@@ -16,7 +16,8 @@ const ROOT = path.resolve(import.meta.dirname, '../../../..');
 const env = {
   ...Object.fromEntries(
     Object.entries(process.env).filter(
-      ([name]) => !/^(npm_(package|lifecycle)|VITEST|NODE_|SWIMTRACK|INIT_CWD)/.test(name),
+      ([name]) =>
+        !/^(npm_(package|lifecycle)|VITEST|NODE_ENV|NODE_COMPILE_CACHE|SWIMTRACK|INIT_CWD)/.test(name),
     ),
   ),
   PATH: process.env.PATH.split(path.delimiter)

@@ -14,7 +14,7 @@ const body = z.union([run, trailer]);
 
 async function* linesOf(file: string): AsyncGenerator<unknown, void> {
   const gunzip = createGunzip({ chunkSize: 2 ** 20 });
-  const lines = split({ maxLength: MAX_LINE_LENGTH, readableHighWaterMark: 1 });
+  const lines = split('\n', { maxLength: MAX_LINE_LENGTH, readableHighWaterMark: 1 });
   for await (const line of pipeline(createReadStream(file), gunzip, lines, () => {})) yield JSON.parse(line);
 }
 

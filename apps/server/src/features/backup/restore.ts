@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE } from 'kysely/migration';
 import { insertRows } from '../../db/bulk.ts';
 import type { Database } from '../../db/database.ts';
@@ -26,7 +28,7 @@ async function dropTables(transaction: Database, force: boolean): Promise<void> 
   refuseNewer(version, 'The database');
   const tables = (await tablesAt(version)).map(({ name }) => name).toReversed();
   for (const table of [...tables, DEFAULT_MIGRATION_TABLE, DEFAULT_MIGRATION_LOCK_TABLE]) {
-    await transaction.db.schema.dropTable(table).execute();
+    await transaction.db.schema.dropTable(table).ifExists().execute();
   }
 }
 
@@ -51,7 +53,7 @@ function rowOf(columns: string[], cells: unknown[]) {
  */
 export async function restore(database: Database, file: string, { force = false } = {}) {
   // Reading is far quicker than storing, so a damaged file is refused before anything is locked.
-  for await (const _line of readBackup(file));
+  await finished(Readable.from(readBackup(file), { highWaterMark: 1 }).resume());
 
   return changeSchema(database, async (transaction) => {
     await dropTables(transaction, force);
