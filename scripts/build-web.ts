@@ -9,7 +9,7 @@ const DIST_DIR = path.join(MOBILE_DIR, 'dist');
 const STAMP = path.join(DIST_DIR, '.sources-hash');
 const SOURCES = [
   'apps/mobile/{src,public,assets}/**/*.*',
-  'apps/mobile/*.{js,json}',
+  'apps/mobile/*.{ts,js,json}',
   'packages/{core,api}/src/**/*.*',
   'data/**/*.json',
   'scripts/build-web.ts',

@@ -19,7 +19,7 @@ export async function startServer({ demo = false } = {}) {
   const exited = once(child, 'exit');
 
   let output = '';
-  const url = await new Promise((resolve, reject) => {
+  const url = await new Promise<string>((resolve, reject) => {
     child.stderr.on('data', (chunk) => {
       const address = /http:\/\/127\.0\.0\.1:\d+/.exec((output += chunk));
       if (address) resolve(address[0]);
@@ -27,13 +27,13 @@ export async function startServer({ demo = false } = {}) {
     exited.then(() => reject(new Error(`The server stopped:\n${output}`)));
   });
 
-  const swimtrack = (...words) =>
+  const swimtrack = (...words: string[]) =>
     promisify(execFile)(process.execPath, [COMMAND, ...words, '--data', dataDir], { env });
 
   return {
     url,
     swimtrack,
-    async importFeed(feed) {
+    async importFeed(feed: object) {
       const file = path.join(scratch, `${randomUUID()}.json`);
       await writeFile(file, JSON.stringify(feed));
       await swimtrack('import', file);

@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { queryClient } from '@/data/cache';
 import { useStoredEntries } from '@/data/entries';
 import { useStoredGoals } from '@/data/goals';
+import { useHasLaunched } from '@/data/launched';
 import { useSwimmersOffline } from '@/data/swimmers';
 import { useSync } from '@/data/sync';
 import { useStandardsOffline } from '@/data/target-meets';
@@ -11,7 +12,7 @@ import { usePurchaseSync } from '@/features/account/purchases';
 import { UpgradeSheet } from '@/features/account/upgrade-sheet';
 import { useLastSeen } from '@/features/news/last-seen';
 import { useImportedPointsRows } from '@/features/points/data';
-import { keepAppOffline } from '@/platform/offline-shell';
+import { keepAppOffline, loadEveryScreen } from '@/platform/offline-shell';
 import { ScreenStack } from '@/shell/screen-stack';
 import { ConfirmSheet } from '@/ui/confirm';
 import { Toasts } from '@/ui/toast';
@@ -20,13 +21,12 @@ export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
 
 /** Loads whatever must be on the device before the signal goes, whether or not it has been opened. */
 function OfflineCopy() {
-  useSync();
   usePurchaseSync();
   useStoredGoals();
   useStoredEntries();
   useStandardsOffline();
   useImportedPointsRows();
-  useEffect(() => keepAppOffline(), []);
+  useEffect(() => void loadEveryScreen().catch(() => null), []);
   return null;
 }
 
@@ -36,13 +36,20 @@ function SwimmersCopy() {
   return null;
 }
 
+function Sync() {
+  useSync();
+  useEffect(() => keepAppOffline(), []);
+  return null;
+}
+
+const AfterLaunch = ({ children }: { children: ReactNode }) => useHasLaunched() && children;
+
 export default function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
       <ScreenStack />
-      <OfflineCopy />
-      <SwimmersCopy />
+      <Sync /><AfterLaunch><OfflineCopy /><SwimmersCopy /></AfterLaunch>
       <UpgradeSheet />
       <ConfirmSheet />
       <Toasts />

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useUser } from '@/data/session';
+import { homeFor } from '@/shell/home';
 
 export default function Home() {
-  return <Redirect href={useUser() ? '/swimmers' : '/standards'} />;
+  return <Redirect href={homeFor(useUser())} />;
 }

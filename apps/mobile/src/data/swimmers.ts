@@ -61,13 +61,14 @@ export function useProfiles(
   const userId = useUser()?.id;
   const ownTimes = useOwnTimes();
   const imported = useMemo(() => swimmers?.filter((swimmer) => !isPrivate(swimmer)) ?? [], [swimmers]);
-  const official = useQueries({
-    queries: imported.map(({ id, revision }) => {
+  const queries = useMemo(() => imported.map(({ id, revision }) => {
       const input = { params: { swimmerId: id }, query: {} };
       return revisionedQuery(keyOf(userId, pathOf(listSwims, input)), revision, () =>
         requestAll(listSwims, input),
       );
-    }),
+    }), [imported, userId]);
+  const official = useQueries({
+    queries,
     combine: useCallback(
       (results: Loadable<{ value: Swim[] }>[]) => {
         if (!results.every((result) => result.data)) return withData(results, undefined);

@@ -1,7 +1,22 @@
 import { Children, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Gradually } from './gradually';
 import { Text } from './text';
 import { space, useIsWide } from './theme';
+
+// Registered styles become CSS classes on the web, where inline ones are worked out at each render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
+  half: { width: '50%', padding: space.md / 2 },
+});
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -9,7 +24,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', grow, style, ...props }: StackProps) {
-  return <View {...props} style={[gap !== 'none' && { gap: space[gap] }, grow && { flex: 1 }, style]} />;
+  return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({
@@ -20,28 +35,23 @@ export function Row({
   ...props
 }: StackProps & { spread?: boolean; wrap?: boolean }) {
   return (
-    <Column
-      {...props}
-      gap={gap}
-      style={[
-        { flexDirection: 'row', alignItems: 'center' },
-        spread && { justifyContent: 'space-between' },
-        wrap && { flexWrap: 'wrap' },
-        style,
-      ]}
-    />
+    <Column {...props} gap={gap} style={[styles.row, spread && styles.spread, wrap && styles.wrap, style]} />
   );
 }
 
 /** One column on a phone and two on a wide screen. */
 export function Grid({ children }: { children: ReactNode }) {
-  if (!useIsWide()) return <Column>{children}</Column>;
+  if (!useIsWide())
+    return (
+      <Column>
+        <Gradually first={4}>{children}</Gradually>
+      </Column>
+    );
   return (
-    <View style={{ flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 }}>
-      {Children.map(
-        children,
-        (child) => child && <View style={{ width: '50%', padding: space.md / 2 }}>{child}</View>,
-      )}
+    <View style={styles.grid}>
+      <Gradually first={12}>
+        {Children.map(children, (child) => child && <View style={styles.half}>{child}</View>)}
+      </Gradually>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { FONT_FAMILY, MAX_FONT_SCALE, useColors } from './theme';
+import { FONT_FAMILY, MAX_FONT_SCALE, themedStyles } from './theme';
 
 const variants = StyleSheet.create({
   hero: { fontSize: 40, lineHeight: 48, fontWeight: '700', letterSpacing: -0.8 },
@@ -20,7 +20,17 @@ const styles = StyleSheet.create({
   time: { fontVariant: ['tabular-nums'], textAlign: 'right' },
 });
 
-export type Tone = 'text' | 'muted' | 'accent' | 'onAccent' | 'success' | 'warning' | 'danger';
+const useTones = themedStyles((colors) => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  onAccent: { color: colors.onAccent },
+  success: { color: colors.success },
+  warning: { color: colors.warning },
+  danger: { color: colors.danger },
+}));
+
+export type Tone = keyof ReturnType<typeof useTones>;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
@@ -32,13 +42,13 @@ export interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', bold, center, grow, style, ...props }: TextProps) {
-  const color = useColors()[tone];
+  const color = useTones()[tone];
   const options = [bold && styles.bold, center && styles.center, grow && styles.grow];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[styles.text, variants[variant], options, { color }, style]}
+      style={[styles.text, variants[variant], options, color, style]}
     />
   );
 }

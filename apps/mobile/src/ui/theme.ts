@@ -1,7 +1,8 @@
+import { useSyncExternalStore } from 'react';
 import {
+  Appearance,
   Platform,
   StyleSheet,
-  useColorScheme,
   useWindowDimensions,
   type TextStyle,
   type ViewStyle,
@@ -59,7 +60,23 @@ export const TOUCH_TARGET = 44;
 export const MAX_FONT_SCALE = 2;
 export const FONT_FAMILY = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
 
-export const useIsDark = (): boolean => useColorScheme() === 'dark';
+// Every text asks, so one listener serves all: `useColorScheme` would query the browser for each.
+let isDark = Appearance.getColorScheme() === 'dark';
+const schemeListeners = new Set<() => void>();
+
+Appearance.addChangeListener(({ colorScheme }) => {
+  isDark = colorScheme === 'dark';
+  schemeListeners.forEach((listener) => listener());
+});
+
+function watchScheme(listener: () => void) {
+  schemeListeners.add(listener);
+  return () => schemeListeners.delete(listener);
+}
+
+const readIsDark = () => isDark;
+
+export const useIsDark = (): boolean => useSyncExternalStore(watchScheme, readIsDark);
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 
 /** True on a tablet or laptop, where navigation moves to the side. */

@@ -7,6 +7,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/ui/card';
+import { Gradually } from '@/ui/gradually';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { useColors } from '@/ui/theme';
@@ -41,35 +42,37 @@ export function SquadList({ squad, race, leftOut, onLeftOut, actionFor }: SquadL
   const fittingFirst = [...squad].sort((a, b) => Number(fitsRelay(b, race)) - Number(fitsRelay(a, race)));
   return (
     <Card flush>
-      {fittingFirst.map((member, index) => {
-        const { id, name } = member;
-        const isIn = !leftOut.includes(id);
-        const toggle = () => onLeftOut(isIn ? [...leftOut, id] : leftOut.filter((other) => other !== id));
-        return (
-          <ListRow
-            key={id}
-            first={index === 0}
-            title={name}
-            subtitle={isIn ? describe(member, race) : 'Left out'}
-            trailing={
-              <Row gap="none">
-                {actionFor?.(member)}
-                {fitsRelay(member, race) && (
-                  <Touchable
-                    role="checkbox"
-                    aria-checked={isIn}
-                    aria-label={`${name} is available`}
-                    onPress={toggle}
-                    style={styles.tick}
-                  >
-                    {isIn ? <SquareCheck size={26} color={accent} /> : <Square size={26} color={muted} />}
-                  </Touchable>
-                )}
-              </Row>
-            }
-          />
-        );
-      })}
+      <Gradually first={8}>
+        {fittingFirst.map((member, index) => {
+          const { id, name } = member;
+          const isIn = !leftOut.includes(id);
+          const toggle = () => onLeftOut(isIn ? [...leftOut, id] : leftOut.filter((other) => other !== id));
+          return (
+            <ListRow
+              key={id}
+              first={index === 0}
+              title={name}
+              subtitle={isIn ? describe(member, race) : 'Left out'}
+              trailing={
+                <Row gap="none">
+                  {actionFor?.(member)}
+                  {fitsRelay(member, race) && (
+                    <Touchable
+                      role="checkbox"
+                      aria-checked={isIn}
+                      aria-label={`${name} is available`}
+                      onPress={toggle}
+                      style={styles.tick}
+                    >
+                      {isIn ? <SquareCheck size={26} color={accent} /> : <Square size={26} color={muted} />}
+                    </Touchable>
+                  )}
+                </Row>
+              }
+            />
+          );
+        })}
+      </Gradually>
     </Card>
   );
 }

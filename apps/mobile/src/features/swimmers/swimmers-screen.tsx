@@ -1,6 +1,7 @@
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { router } from 'expo-router';
+import { lazy, Suspense } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
 import { NewsBanner } from '@/features/news/news-banner';
@@ -10,9 +11,11 @@ import { Screen } from '@/shell/screen';
 import { Column, Row } from '@/ui/layout';
 import { profileLink } from './links';
 import { SavedList } from './list/saved-list';
-import { ProfilePane } from './profile/profile-pane';
 import { SearchResults } from './search/results';
 import { SearchFields, useSearch } from './search/search';
+
+// The list is in the web's first download, and a phone never shows a profile beside it.
+const ProfilePane = lazy(() => import('./profile/profile-pane'));
 
 /** Room for the side navigation, the list, and a profile's two columns of cards. */
 const TWO_PANE_WIDTH = 1180;
@@ -42,7 +45,9 @@ function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
       </Column>
       {beside && (
         <Column grow>
-          <ProfilePane swimmer={beside} />
+          <Suspense>
+            <ProfilePane swimmer={beside} />
+          </Suspense>
         </Column>
       )}
     </Row>

@@ -1,10 +1,10 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import { slugOf } from '@swimtrack/core/names';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { useMotivational } from '@/data/standards';
 import { usePullToRefresh } from '@/shell/scroller';
 import { Button, IconButton } from '@/ui/button';
@@ -22,12 +22,19 @@ interface SavedListProps {
   onOpen: (swimmer: SavedSwimmer) => void;
 }
 
+/** Not by `localeCompare`, whose first use is a twentieth of a launch. */
+const inNameOrder = (saved: SavedSwimmer[]) =>
+  saved
+    .map((swimmer) => ({ swimmer, key: slugOf(swimmer.name) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ swimmer }) => swimmer);
+
 export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
   const editions = useMotivational().data;
   const pullToRefresh = usePullToRefresh();
   const hasRoom = useHasRoomForSwimmer();
   const [isEditing, setEditing] = useState(false);
-  const byName = useMemo(() => [...saved].sort((a, b) => a.name.localeCompare(b.name)), [saved]);
+  const byName = useMemo(() => inNameOrder(saved), [saved]);
   const rowState = useMemo(() => ({ editions, selectedId, isEditing }), [editions, selectedId, isEditing]);
   const addByHand = () => hasRoom() && router.push(newSwimmerLink());
 
@@ -57,15 +64,16 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
     </Row>
   );
   return (
-    <LegendList
+    // Not LegendList, which would be an eighth of the web's first download.
+    <FlatList
       {...pullToRefresh}
       testID="saved-swimmers"
       keyboardShouldPersistTaps="handled"
       data={byName}
       extraData={rowState}
       keyExtractor={({ id }) => id}
-      estimatedItemSize={128}
-      recycleItems
+      initialNumToRender={6}
+      windowSize={5}
       ListHeaderComponent={shortcuts}
       style={styles.list}
       renderItem={({ item: swimmer }) => (

@@ -1,26 +1,18 @@
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
-import { lazy, Suspense, type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { isPrivate, isSaved } from '@/data/swimmers';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { addTimesLink } from '../links';
 import { LinkNotice } from './link-notice';
-
-// The list and the profile both show the tabs, which would otherwise put them in the first download.
-const ProfileTabs = lazy(() => import('./tabs'));
+import { ProfileTabs } from './tabs';
 
 type ProfileBodyProps = ComponentProps<typeof ProfileTabs>;
 
 function Results(props: ProfileBodyProps) {
   const { swimmer, swims } = props.profile;
-  if (swims.length > 0) {
-    return (
-      <Suspense>
-        <ProfileTabs {...props} />
-      </Suspense>
-    );
-  }
+  if (swims.length > 0) return <ProfileTabs {...props} />;
   return (
     <EmptyState
       icon={Timer}

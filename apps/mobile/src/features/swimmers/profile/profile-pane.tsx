@@ -8,7 +8,7 @@ import { ProfileBody } from './body';
 import { ProfileActions, ProfileFacts } from './header';
 
 /** A profile beside the list. The tab stays as the swimmer changes, for running down a squad. */
-export function ProfilePane({ swimmer }: { swimmer: SavedSwimmer }) {
+export default function ProfilePane({ swimmer }: { swimmer: SavedSwimmer }) {
   const [tab, setTab] = useState<string>();
   return (
     <Loaded from={useProfileOf(swimmer)}>

@@ -28,7 +28,7 @@ interface ProfileTabsProps {
   onTab: (tab: string) => void;
 }
 
-export default function ProfileTabs({ profile, tab, onTab }: ProfileTabsProps) {
+export function ProfileTabs({ profile, tab, onTab }: ProfileTabsProps) {
   const { value, Content, scrollsItself } = TABS.find((known) => known.value === tab) ?? TABS[0];
   const key = value + profile.swimmer.id;
   return (

@@ -1,0 +1,2 @@
+import './src/launch';
+import 'expo-router/entry';

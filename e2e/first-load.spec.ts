@@ -1,0 +1,46 @@
+import { gzipSync } from 'node:zlib';
+import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '../apps/server/src/features/demo/cast.ts';
+import { expect, test } from './support/test.ts';
+
+test.use({ demo: true });
+
+const BUDGET_BYTES = 450_000;
+
+async function gzippedScriptFor(page, firstScreen) {
+  const scripts = [];
+  page.on('response', (response) => response.request().resourceType() === 'script' && scripts.push(response));
+  await page.goto('/');
+  await expect(firstScreen).toBeVisible();
+  expect(scripts.length).toBeGreaterThan(0);
+  const bodies = await Promise.all(scripts.map((script) => script.body()));
+  return bodies.reduce((sum, body) => sum + gzipSync(body, { level: 9 }).length, 0);
+}
+
+test('the first screen takes under 450 kB of script, signed out and signed in', async ({ page, signIn }) => {
+  expect(await gzippedScriptFor(page, page.getByTestId('cells-100 FR'))).toBeLessThan(BUDGET_BYTES);
+  await signIn({ email: DEMO_PARENT, password: DEMO_PASSWORD });
+  const nearestCut = page.getByTestId(`swimmer-${CAST.agingUp.id}`).getByTestId('nearest-cut');
+  expect(await gzippedScriptFor(page, nearestCut)).toBeLessThan(BUDGET_BYTES);
+});
+
+test('scripts come ready compressed and are kept for good, while pages are always asked for', async ({
+  request,
+}) => {
+  const screen = await request.get('/swimmers/anyone');
+  expect(screen.headers()['cache-control']).toBe('no-cache');
+  const [, script] = /src="(\/_expo[^"]+)"/.exec(await screen.text());
+
+  for (const encoding of ['br', 'gzip']) {
+    const headers = (await request.get(script, { headers: { 'Accept-Encoding': encoding } })).headers();
+    // What is compressed on the way out has no length.
+    expect(Number(headers['content-length'])).toBeGreaterThan(0);
+    expect(headers).toMatchObject({
+      'content-encoding': encoding,
+      'cache-control': 'public, max-age=31536000, immutable',
+    });
+  }
+
+  const gone = await request.get('/_expo/static/js/web/an-earlier-release.js');
+  expect(gone.status()).toBe(404);
+  expect(gone.headers()['cache-control']).toBeUndefined();
+});
