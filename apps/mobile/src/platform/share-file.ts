@@ -5,12 +5,14 @@ export interface SharedFile {
   name: string;
   mimeType: string;
   content: string | Uint8Array;
+  /** Of text content. */
+  encoding?: 'utf8' | 'base64';
 }
 
 /** Opens the share sheet on a phone, and downloads the file on the web. */
-export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+export async function shareFile({ name, mimeType, content, encoding = 'utf8' }: SharedFile): Promise<void> {
   const file = new File(Paths.cache, name.replace(/[/\\:]/g, '-'));
   file.create({ overwrite: true });
-  await file.write(content);
+  await file.write(content, { encoding });
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }

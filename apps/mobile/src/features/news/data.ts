@@ -37,8 +37,14 @@ export function topicOf(story: Story): (typeof TOPICS)[number] {
 /** Corrections first, since they may change an entry; then cuts, goals and bests. */
 export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
   const today = useToday();
-  const sources = [useMotivational(), useNationalMeets(), useTargetMeets(), useGoals()] as const;
-  const [{ data: ladder }, { data: national }, { data: planned }, { data: goals }] = sources;
+  const editions = useMotivational();
+  const nationalMeets = useNationalMeets();
+  const targetMeets = useTargetMeets();
+  const tracked = useGoals();
+  const ladder = editions.data;
+  const national = nationalMeets.data;
+  const planned = targetMeets.data;
+  const goals = tracked.data;
   const meets = useMemo(
     () =>
       national &&
@@ -59,5 +65,5 @@ export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
       })
       .sort((a, b) => TOPICS.indexOf(topicOf(a)) - TOPICS.indexOf(topicOf(b)));
   }, [unseen, ladder, meets, goals]);
-  return withData(sources, stories);
+  return withData([editions, nationalMeets, targetMeets, tracked], stories);
 }

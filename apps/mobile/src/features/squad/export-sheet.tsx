@@ -27,7 +27,7 @@ function Export({ planId, team }: ExportProps) {
     setOutcome({ isBusy: true });
     try {
       const { base64, notes, ...file } = await fetchEntriesFile(planId, team?.id);
-      await shareFile({ ...file, content: Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0)) });
+      await shareFile({ ...file, content: base64, encoding: 'base64' });
       setOutcome({ notes });
     } catch (error) {
       setOutcome({ failure: failureOf(error) });

@@ -8,7 +8,9 @@ import { renderApp } from '../../../test/render-app';
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/cut.png' }));
 // The real list draws no row until it has been measured.
-jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('react-native').FlatList }));
+jest.mock('@legendapp/list/react-native', () => ({
+  LegendList: jest.requireActual('react-native').FlatList,
+}));
 
 const STATE = publicationOf(
   { id: 'state', name: 'State', validFrom: '2026-06-01' },

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
-import { dumpTables, operationsOf, seedWalk } from '../../../test/api-walk.ts';
+import { dumpTables, operationsOf, ROW_ID, seedWalk } from '../../../test/api-walk.ts';
 import { PASSWORD, testServer } from '../../../test/server.ts';
 import { openAccounts } from './accounts.ts';
 
@@ -23,7 +23,7 @@ async function fill(account) {
 
   const dump = await dumpTables(db);
   for (const { name: table, columns } of userTables.filter(({ name }) => !dump[name].includes(id))) {
-    const references = { userId: id, swimmerId: 'ada', teamId: 'walk-team' };
+    const references = { userId: id, swimmerId: 'ada', teamId: 'walk-team', planId: ROW_ID };
     const values = columns.map(
       ({ name, dataType }) => references[name] ?? (/int/i.test(dataType) ? 1 : '[]'),
     );
