@@ -11,14 +11,34 @@ const forbidImports = (files, message, ...patterns) => ({
 
 // What React Native and Expo provide of a browser's globals.
 const ON_A_PHONE = new Set([
-  ...['setTimeout', 'clearTimeout', 'setInterval', 'clearInterval', 'requestAnimationFrame', 'cancelAnimationFrame'],
-  ...['queueMicrotask', 'console', 'performance', 'structuredClone', 'TextEncoder'],
+  ...[
+    'setTimeout',
+    'clearTimeout',
+    'setInterval',
+    'clearInterval',
+    'requestAnimationFrame',
+    'cancelAnimationFrame',
+  ],
+  ...['queueMicrotask', 'console', 'performance', 'structuredClone', 'TextEncoder', 'atob'],
   ...['fetch', 'AbortController', 'URL', 'URLSearchParams'],
 ]);
 
 const NOT_IN_HERMES = [
-  ...['Object.groupBy', 'Map.groupBy', 'Array.fromAsync', 'Promise.withResolvers', 'Promise.try', 'RegExp.escape'],
-  ...['Intl.PluralRules', 'Intl.ListFormat', 'Intl.RelativeTimeFormat', 'Intl.DisplayNames', 'Intl.Segmenter'],
+  ...[
+    'Object.groupBy',
+    'Map.groupBy',
+    'Array.fromAsync',
+    'Promise.withResolvers',
+    'Promise.try',
+    'RegExp.escape',
+  ],
+  ...[
+    'Intl.PluralRules',
+    'Intl.ListFormat',
+    'Intl.RelativeTimeFormat',
+    'Intl.DisplayNames',
+    'Intl.Segmenter',
+  ],
   ...['.toSorted', '.union', '.intersection', '.difference', '.symmetricDifference'],
   ...['.isSubsetOf', '.isSupersetOf', '.isDisjointFrom', '.toArray', '.toBase64', '.fromBase64'],
 ];
@@ -32,13 +52,20 @@ const runsOnAPhone = {
       'error',
       ...[...Object.keys(globals.browser), 'Buffer', 'Iterator']
         .filter((name) => !ON_A_PHONE.has(name))
-        .map((name) => ({ name, message: 'A phone lacks it. Use a module of platform/ with a .web sibling.' })),
+        .map((name) => ({
+          name,
+          message: 'A phone lacks it. Use a module of platform/ with a .web sibling.',
+        })),
     ],
     'no-restricted-properties': [
       'error',
       ...NOT_IN_HERMES.map((name) => {
         const [object, property] = name.split('.');
-        return { ...(object && { object }), property, message: 'Hermes cannot be relied on to have it.' };
+        return {
+          ...(object ? { object } : { allowObjects: ['z'] }),
+          property,
+          message: 'Hermes cannot be relied on to have it.',
+        };
       }),
     ],
     'no-restricted-syntax': [

@@ -8,7 +8,7 @@ const savedSwimmer = (id, name) => ({
   ...nulls('teamId', 'teamName', 'lsc', 'zone'),
 });
 
-const swimOf = (swimmerId) => ({
+export const swimOf = (swimmerId) => ({
   ...{ id: `${swimmerId}-swim`, swimmerId, event: '100 FR', course: 'SCY', timeCs: 6520, age: 12 },
   ...{ meetId: 'fall', meetName: 'Fall Classic', meetStartDate: '2026-11-14', date: '2026-11-14' },
   ...{

@@ -12,7 +12,7 @@ interface Question {
 
 const questionAtom = atom<(Question & { answer: (yes: boolean) => void }) | null>(null);
 
-/** Asks before something that cannot be undone. */
+/** Asks before something that cannot be undone. Call it from a screen: iOS shows one sheet at a time. */
 export const confirm = (question: Question): Promise<boolean> =>
   new Promise((answer) => getDefaultStore().set(questionAtom, { ...question, answer }));
 

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Overlay } from '@/platform/overlay';
 import { IconButton } from './button';
 import { Row } from './layout';
+import { useSheetTurn } from './sheet-turn';
 import { Text } from './text';
 import { space, themedStyles, useIsWide } from './theme';
 
@@ -21,10 +21,19 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const { top, bottom } = useSafeAreaInsets();
   const paddingBottom = space.lg + bottom;
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Modal
+      visible={useSheetTurn()}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: top }, isWide && styles.centered]}
+        onAccessibilityEscape={onClose}
       >
         <View style={[styles.sheet, isWide && styles.floating]}>
           <Row style={styles.header}>
@@ -42,7 +51,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
-    </Overlay>
+    </Modal>
   );
 }
 

@@ -90,6 +90,7 @@ export const GridRow = memo(function GridRow({
             aria-checked={isEntered}
             aria-disabled={!isOpen}
             aria-label={`${name}, ${eventName(event)}, ${standing ? statusLine(standing) : 'not offered'}`}
+            maxFontSizeMultiplier={1.3}
             {...NO_TAB_STOP}
             onPress={isOpen ? () => onToggle(member, event) : undefined}
             style={[styles.cell, isDense && styles.dense, styles[lookOf(standing, isEntered)]]}

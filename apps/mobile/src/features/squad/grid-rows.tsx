@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { usePullToRefresh } from '@/shell/scroller';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { NO_EVENTS, type Entered } from './data';
@@ -29,6 +30,7 @@ export const GridRows = memo(function GridRows(props: GridRowsProps) {
   useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [order]);
   return (
     <LegendList
+      {...usePullToRefresh()}
       ref={list}
       data={rows}
       extraData={props}
