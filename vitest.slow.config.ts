@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 /** Tests of real processes, which `npm test` leaves out. */
 export default defineConfig({
   test: {
+    // They mostly wait for other processes, so two at a time suits even two cores.
+    maxWorkers: 2,
     projects: [
       {
         test: {
