@@ -42,11 +42,6 @@
         outline: 2px solid light-dark(#0f1b2d, #f1f5f9);
         outline-offset: -2px;
       }
-      @media (hover: hover) {
-        :is(button, [role='tab'], [role='checkbox']):hover {
-          filter: brightness(0.96);
-        }
-      }
     </style>
   </head>
   <body>

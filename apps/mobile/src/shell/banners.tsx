@@ -7,7 +7,19 @@ import { useIsDemo } from '@/data/sync';
 import { useToday } from '@/data/today';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { space, useColors } from '@/ui/theme';
 import { askToSignIn } from './gates';
+
+export function DemoStrip() {
+  const backgroundColor = useColors().sunken;
+  if (!useIsDemo()) return null;
+  return (
+    <Text variant="tiny" tone="muted" bold center style={{ backgroundColor, padding: space.xs }}>
+      Demo data: made-up swimmers, real cuts and records
+    </Text>
+  );
+}
 
 export function Banners() {
   const isOffline = useAtomValue(isOfflineAtom);
@@ -17,7 +29,6 @@ export function Banners() {
   const today = useToday();
   return (
     <>
-      {useIsDemo() && <Notice tone="muted">Demo data: swimmers, clubs and results are made up</Notice>}
       {lapsedUser && !isSigningIn && (
         <Notice action={<Button kind="quiet" label="Sign in" onPress={askToSignIn} />}>
           You were signed out. Nothing is lost.

@@ -5,12 +5,13 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePageTitle } from '@/platform/page-title';
 import { serverAddress } from '@/platform/server-address';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles, useIsWide } from '@/ui/theme';
-import { Banners } from './banners';
+import { Banners, DemoStrip } from './banners';
 import { Scroller } from './scroller';
 
 interface ScreenProps {
@@ -50,14 +51,17 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useUncoveredInsets();
+  usePageTitle(title);
   const page = [styles.page, narrow && styles.narrow, fullWidth && styles.fullWidth];
   return (
     <KeyboardAvoidingView
+      role="main"
       behavior="padding"
       // On iOS the scroll view makes room itself, and brings the field into view.
       enabled={!(scroll && Platform.OS === 'ios')}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
+      <DemoStrip />
       <View style={[page, styles.header]}>
         <Row gap="none" style={[styles.titleRow, back ? styles.withBack : null]}>
           {back && <IconButton icon={ChevronLeft} label="Back" tone="accent" onPress={() => goBack(back)} />}
@@ -104,6 +108,6 @@ const useStyles = themedStyles((colors) => ({
   narrow: { maxWidth: 600 },
   fill: { flex: 1 },
   header: { paddingTop: space.lg, paddingBottom: space.md, gap: space.sm },
-  titleRow: { marginRight: -space.sm, minHeight: 44 },
+  titleRow: { marginRight: -space.sm, minHeight: 52 },
   withBack: { marginLeft: -14 },
 }));

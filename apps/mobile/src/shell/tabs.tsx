@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { serverAddress } from '@/platform/server-address';
 import { FONT_FAMILY, radius, space, useColors, useIsWide } from '@/ui/theme';
@@ -16,6 +17,13 @@ const TABS = [
   { name: 'goals', title: 'Goals', Icon: Flag },
   { name: 'tools', title: 'Tools', Icon: Calculator },
 ];
+
+const styles = StyleSheet.create({
+  label: { fontFamily: FONT_FAMILY, fontWeight: '600' },
+  beside: { fontSize: 15 },
+  // The smallest phones need the tab's padding too.
+  below: { fontSize: 11, marginHorizontal: -space.xs, maxWidth: 80 },
+});
 
 export function AppTabs() {
   const colors = useColors();
@@ -35,7 +43,7 @@ export function AppTabs() {
         tabBarInactiveTintColor: colors.muted,
         tabBarActiveBackgroundColor: isWide ? colors.accentSoft : undefined,
         tabBarItemStyle: isWide && { borderRadius: radius.md, marginBottom: space.xs },
-        tabBarLabelStyle: { fontFamily: FONT_FAMILY, fontSize: isWide ? 15 : 11, fontWeight: '600' },
+        tabBarLabelStyle: [styles.label, isWide ? styles.beside : styles.below],
         tabBarStyle: [
           { backgroundColor: colors.surface, borderColor: colors.border },
           isWide

@@ -2,11 +2,12 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Card } from './card';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
 import { Text } from './text';
-import { radius, space, themedStyles, useColors } from './theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipProps {
@@ -28,12 +29,14 @@ export function Chip({ label, onPress, selected, icon: Icon, spokenLabel }: Chip
       aria-checked={selected}
       aria-label={spokenLabel}
       onPress={onPress}
-      style={[styles.chip, selected && styles.selected]}
+      style={styles.target}
     >
-      <Text variant="small" tone={tone} bold numberOfLines={1} style={styles.label}>
-        {label}
-      </Text>
-      {Icon && <Icon size={14} color={color} strokeWidth={2.5} />}
+      <View style={[styles.chip, Icon && styles.withIcon, selected && styles.selected]}>
+        <Text variant="small" tone={tone} bold numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {Icon && <Icon size={14} color={color} strokeWidth={2.5} />}
+      </View>
     </Touchable>
   );
 }
@@ -75,7 +78,7 @@ export function SelectChip<Value extends string | number>({
       <Chip
         label={short ?? chosen ?? label}
         spokenLabel={chosen ? `${label}: ${chosen}` : label}
-        icon={short ? undefined : ChevronDown}
+        icon={short && !chosen ? undefined : ChevronDown}
         onPress={() => setOpen(true)}
       />
       {isOpen && (
@@ -102,18 +105,22 @@ export function SelectChip<Value extends string | number>({
 }
 
 const useStyles = themedStyles((colors) => ({
+  // The pill is slimmer than its target, which reaches into the gaps above and below.
+  target: { justifyContent: 'center', maxWidth: '100%', marginVertical: -space.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    maxWidth: '100%',
+    gap: 2,
+    minHeight: TOUCH_TARGET - 2 * space.xs,
+    marginVertical: space.xs,
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withIcon: { paddingRight: space.sm },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
 }));

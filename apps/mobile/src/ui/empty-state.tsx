@@ -17,27 +17,31 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
   const styles = useStyles();
   return (
     // Scrolls only where it does not fit: with large text, on a screen that does not scroll itself.
-<ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.frame}>
-<Column style={styles.state}>
-      <View style={styles.halo}>
-        <Icon size={28} color={useColors().accent} />
-      </View>
-      <Text variant="heading" center>
-        {title}
-      </Text>
-      {message ? (
-        <Text tone="muted" center>
-          {message}
-        </Text>
-      ) : null}
-      {children}
-</Column></ScrollView>
+    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.frame}>
+      <Column style={styles.state}>
+        <View style={styles.halo}>
+          <Icon size={28} color={useColors().accent} />
+        </View>
+        <Column gap="xs" style={styles.words}>
+          <Text variant="heading" center>
+            {title}
+          </Text>
+          {message ? (
+            <Text tone="muted" center>
+              {message}
+            </Text>
+          ) : null}
+        </Column>
+        {children}
+      </Column>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   frame: { flexGrow: 0 },
   state: { alignSelf: 'center', width: '100%', maxWidth: 340, paddingVertical: space.xxl },
+  words: { marginBottom: space.sm },
   halo: {
     alignSelf: 'center',
     padding: space.lg,

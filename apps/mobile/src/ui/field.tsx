@@ -1,4 +1,5 @@
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Column } from './layout';
@@ -12,13 +13,25 @@ export interface FieldProps extends TextInputProps {
   hint?: string;
   error?: string;
   grow?: boolean;
+  icon?: LucideIcon;
   /** An icon button inside the box. */
   trailing?: ReactNode;
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function TextField({ label, hideLabel, hint, error, grow, trailing, style, ...input }: FieldProps) {
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  grow,
+  icon: Icon,
+  trailing,
+  style,
+  ...input
+}: FieldProps) {
   const styles = useStyles();
+  const { muted } = useColors();
   return (
     <Column gap="xs" grow={grow}>
       {!hideLabel && (
@@ -31,15 +44,21 @@ export function TextField({ label, hideLabel, hint, error, grow, trailing, style
           aria-label={label}
           autoCorrect={false}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={useColors().muted}
+          placeholderTextColor={muted}
           {...input}
           style={[
             styles.input,
             Boolean(error) && styles.invalid,
+            Icon && styles.afterIcon,
             Boolean(trailing) && styles.beforeTrailing,
             style,
           ]}
         />
+        {Icon && (
+          <View style={styles.icon}>
+            <Icon size={18} color={muted} />
+          </View>
+        )}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {(error ?? hint) ? (
@@ -77,6 +96,15 @@ const useStyles = themedStyles((colors) => ({
     color: colors.text,
     fontFamily: FONT_FAMILY,
     fontSize: 16,
+  },
+  afterIcon: { paddingLeft: 40 },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 14,
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   beforeTrailing: { paddingRight: 48 },
   trailing: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },

@@ -9,6 +9,7 @@ export interface TableRow {
   /** Stays in view while the cells scroll sideways. */
   pinned: ReactNode;
   cells: ReactNode[];
+  highlighted?: boolean;
   onPress?: () => void;
 }
 
@@ -44,16 +45,20 @@ export function PinnedTable({
     <Card flush style={styles.row}>
       <View style={{ width: pinnedWidth * scale }}>
         <View style={headingStyle} />
-        {rows.map(({ key, pinned, onPress }) => {
+        {rows.map(({ key, pinned, highlighted, onPress }) => {
           const Container = onPress ? Touchable : View;
           return (
-            <Container key={key} {...(onPress && { onPress })} style={[rowStyle, styles.pinned]}>
+            <Container
+              key={key}
+              {...(onPress && { onPress })}
+              style={[rowStyle, styles.pinned, highlighted && styles.highlighted]}
+            >
               {pinned}
             </Container>
           );
         })}
       </View>
-      <ScrollView horizontal contentContainerStyle={styles.grow}>
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
         <View style={styles.grow}>
           <View style={headingStyle}>{cellsOf(headings)}</View>
           {rows.map(({ key, cells, onPress }) => (
@@ -78,6 +83,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
   pinned: { alignItems: 'center', paddingLeft: space.sm + 2 },
+  highlighted: { backgroundColor: colors.accentSoft },
   cell: { flexGrow: 1, justifyContent: 'center' },
   grow: { flexGrow: 1 },
   pressed: { opacity: 0.6 },

@@ -44,6 +44,6 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.sunken,
   },
-  chosen: { backgroundColor: colors.surface },
+  chosen: { backgroundColor: colors.raised },
   label: { fontSize: 14 },
 }));

@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
     borderTopLeftRadius: 24,
     borderTopRightRadius: 24,
   },
-  floating: { borderRadius: 24 },
+  floating: { borderRadius: 24, borderWidth: 1, borderColor: colors.border },
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md, paddingBottom: space.xs },
   body: { paddingHorizontal: space.lg, paddingTop: space.xs, gap: space.md },
 }));

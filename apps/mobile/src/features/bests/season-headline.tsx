@@ -3,7 +3,6 @@ import { nextAgeUp } from '@swimtrack/core/season-planning/birthday';
 import { aimName, closestCuts } from '@swimtrack/core/season-planning/closest-cuts';
 import { formatTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
@@ -11,17 +10,13 @@ import { useToday } from '@/data/today';
 import { useChases } from '@/features/season/data';
 import { seasonLink } from '@/features/season/links';
 import { countOf, joinFacts } from '@/features/swimmers/describe';
-import { Card } from '@/ui/card';
-import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
+import { HeadlineLink } from '@/ui/headline-link';
 
 const AGE_UP_NOTICE_DAYS = 180;
 
 /** The nearest cut in a course, and an age-up that is coming. */
 export function SeasonHeadline({ profile, course }: { profile: SwimmerProfile; course: Course }) {
   const today = useToday();
-  const { onAccent } = useColors();
   const chases = useChases(profile).data;
   const closest = useMemo(
     () =>
@@ -32,16 +27,10 @@ export function SeasonHeadline({ profile, course }: { profile: SwimmerProfile; c
   const { age, days = null } = (profile.birth && nextAgeUp(profile.birth, today)) ?? {};
   const ageUp = days !== null && days <= AGE_UP_NOTICE_DAYS && `turns ${age} in ${countOf(days, 'day')}`;
   return (
-    <Card tone="accent" onPress={() => router.push(seasonLink(profile.swimmer.id, 'closest'))}>
-      <Row>
-        <Column gap="none" grow>
-          <Text variant="heading" tone="onAccent">
-            Closest cut: {eventName(closest.cut.event)} {aimName(closest)}
-          </Text>
-          <Text tone="onAccent">{joinFacts(`${formatTime(closest.gapCs)} to go`, ageUp)}</Text>
-        </Column>
-        <ChevronRight size={20} color={onAccent} />
-      </Row>
-    </Card>
+    <HeadlineLink
+      title={`Closest cut: ${eventName(closest.cut.event)} ${aimName(closest)}`}
+      detail={joinFacts(`${formatTime(closest.gapCs)} to go`, ageUp)}
+      onPress={() => router.push(seasonLink(profile.swimmer.id, 'closest'))}
+    />
   );
 }

@@ -5,8 +5,8 @@ import { useSwimmerSearch } from '@/features/swimmers/data';
 import { searchFacts } from '@/features/swimmers/describe';
 import { Loaded } from '@/shell/loaded';
 import { Card } from '@/ui/card';
-import { TextField } from '@/ui/field';
 import { ListRow } from '@/ui/list-row';
+import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
@@ -42,9 +42,8 @@ export function AddSwimmerSheet({ chosenIds, onAdd, onClose }: AddSwimmerProps) 
 
   return (
     <Sheet title="Add a swimmer" onClose={onClose}>
-      <TextField
+      <SearchField
         label="Swimmer's name"
-        hideLabel
         placeholder="Search any swimmer by name"
         value={text}
         onChangeText={setText}

@@ -17,7 +17,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
-import { space } from '@/ui/theme';
+import { space, useIsWide } from '@/ui/theme';
 import { useHasRoomForGoal, type TrackedGoal } from './data';
 import { goalLink } from './describe';
 import { GoalCard } from './goal-card';
@@ -27,7 +27,7 @@ const SHELVES = {
   Active: {
     icon: Flag,
     title: 'No goals yet',
-    message: 'Set one here, or tap any cut that is still to get.',
+    message: 'Set one here, or tap the flag beside any cut.',
   },
   Archived: { icon: Archive, title: 'Nothing archived', message: 'Archive a goal to keep it as a record.' },
 };
@@ -62,6 +62,8 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
   const [shelf, setShelf] = useState<keyof typeof SHELVES>('Active');
   const [isAdding, setAdding] = useState(false);
   const hasRoom = useHasRoomForGoal(goals);
+  const columns = useIsWide() ? 2 : 1;
+  const shelved = goals.filter(({ archived }) => archived === (shelf === 'Archived'));
   return (
     <>
       <Segmented
@@ -70,9 +72,13 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
         options={plainChoices(['Active', 'Archived'] as const)}
         onChange={setShelf}
       />
+      {shelved.length === 0 && <EmptyState {...SHELVES[shelf]} />}
       <LegendList
+        key={columns}
+        numColumns={columns}
+        columnWrapperStyle={{ columnGap: space.md }}
         {...usePullToRefresh()}
-        data={goals.filter(({ archived }) => archived === (shelf === 'Archived'))}
+        data={shelved}
         extraData={showSwimmers}
         keyExtractor={({ id }) => id}
         estimatedItemSize={150}
@@ -82,10 +88,9 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
             <GoalCard goal={item} showSwimmer={showSwimmers} onPress={() => router.push(goalLink(item.id))} />
           </View>
         )}
-        ListEmptyComponent={<EmptyState {...SHELVES[shelf]} />}
         style={{ flex: 1 }}
       />
-      <View style={{ paddingBottom: space.md }}>
+      <View style={[{ paddingBottom: space.md }, columns > 1 && { alignItems: 'flex-end' }]}>
         <Button icon={Plus} label="New goal" onPress={() => setAdding(hasRoom('active'))} />
       </View>
       {isAdding && <NewGoalSheet onClose={() => setAdding(false)} />}
@@ -96,7 +101,7 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
 export function GoalsScreen() {
   const saved = useSavedSwimmers().data ?? [];
   return (
-    <Screen title="Goals" subtitle={saved.length === 1 && saved[0]?.name} scroll={false} narrow>
+    <Screen title="Goals" subtitle={saved.length === 1 && saved[0]?.name} scroll={false}>
       <WithGoals>{(goals) => <GoalList goals={goals} showSwimmers={saved.length > 1} />}</WithGoals>
     </Screen>
   );

@@ -7,7 +7,7 @@ import { Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { Column } from '@/ui/layout';
+import { Column, Grid } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
 import { joinFacts } from '../swimmers/describe';
 import { ChaseCard } from './chase-card';
@@ -49,10 +49,16 @@ function RecordDetail({ record, list }: { record: SwimRecord; list: FullRecordLi
   return (
     <>
       <ListWarning list={list} />
-      <Headline record={record} />
-      {best && <ChaseCard record={record} best={best} />}
-      {sex && <Button kind="secondary" label="Compare with other lists" onPress={compare} />}
-      <Progression record={record} asOf={list.asOf} />
+      <Grid>
+        <Column>
+          <Headline record={record} />
+          {best && <ChaseCard record={record} best={best} />}
+          {sex && <Button kind="secondary" label="Compare with other lists" onPress={compare} />}
+        </Column>
+        <Column>
+          <Progression record={record} asOf={list.asOf} />
+        </Column>
+      </Grid>
       <SourceNote
         publisher={list.publisher}
         note={[`${asOfText(list)}.`, list.note].filter(Boolean).join(' ')}
@@ -73,7 +79,6 @@ export function RecordScreen() {
   });
   return (
     <Screen
-      narrow
       title={record ? `${eventName(record.event)} ${record.course}` : 'Record'}
       subtitle={joinFacts(record && groupName(record), list.data?.name)}
       back={{ pathname: '/records/[listId]', params: { listId: link.listId } }}

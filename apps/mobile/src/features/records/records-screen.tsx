@@ -5,8 +5,8 @@ import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { Scroller } from '@/shell/scroller';
 import { Button } from '@/ui/button';
-import { TextField } from '@/ui/field';
 import { Row } from '@/ui/layout';
+import { SearchField } from '@/ui/search-field';
 import { Segmented } from '@/ui/segmented';
 import { CompareView } from './compare-view';
 import { useRecordLists } from './data';
@@ -46,14 +46,12 @@ export function RecordsScreen() {
   return (
     <Screen title="Records" scroll={false}>
       <Row>
-        <TextField
+        <SearchField
           grow
           label="Search records"
-          hideLabel
           placeholder="Search a holder or an event"
           inputMode="search"
           autoCapitalize="none"
-          maxLength={100}
           value={text}
           onChangeText={setText}
         />

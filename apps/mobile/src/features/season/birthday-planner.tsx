@@ -9,7 +9,7 @@ import {
 } from '@swimtrack/core/season-planning/birthday';
 import type { Ladder } from '@swimtrack/core/standards/ladder';
 import { sourceLine } from '@swimtrack/core/standards/names';
-import { formatGap, formatTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Cake from 'lucide-react-native/icons/cake';
@@ -18,6 +18,7 @@ import { competitorOf, useMotivational } from '@/data/standards';
 import { isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { GoalButton } from '@/features/standards/goal-button';
+import { NextCut } from '@/features/standards/ladder';
 import { countOf } from '@/features/swimmers/describe';
 import { editSwimmerLink } from '@/features/swimmers/links';
 import { Loaded } from '@/shell/loaded';
@@ -25,7 +26,7 @@ import { LevelBadge, Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
-import { Column, Row, Section } from '@/ui/layout';
+import { Column, Grid, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -76,7 +77,6 @@ function WithinReach({ events, swimmerId }: { events: EventAtAgeUp[]; swimmerId:
   const cuts = events
     .flatMap((event) => (event.withinReach ? { event, cut: event.withinReach } : []))
     .sort((a, b) => a.cut.gapCs / a.cut.timeCs - b.cut.gapCs / b.cut.timeCs);
-  if (cuts.length === 0) return null;
   return (
     <Section title={`Within reach before the day (${cuts.length})`}>
       <Card flush>
@@ -85,12 +85,11 @@ function WithinReach({ events, swimmerId }: { events: EventAtAgeUp[]; swimmerId:
             key={raceName(event)}
             first={index === 0}
             title={raceName(event)}
-            subtitle={`${formatGap(cut.gapCs)} to ${formatTime(cut.timeCs)}`}
+            subtitle={formatTime(event.best.timeCs)}
             trailing={
-              <Row gap="none">
-                <LevelBadge level={cut.level} />
-                <GoalButton swimmerId={swimmerId} cut={cut} publication={event.now.publication} />
-              </Row>
+              <GoalButton swimmerId={swimmerId} cut={cut} publication={event.now.publication}>
+                <NextCut ladder={{ next: cut }} />
+              </GoalButton>
             }
           />
         ))}
@@ -152,6 +151,7 @@ export function BirthdayPlanner({ profile }: { profile: SwimmerProfile }) {
           const events = eventsAtAgeUp(publications, competitorOf(profile), ageUp, today).filter(
             ({ best }) => best.course === course,
           );
+          const reachable = events.filter((event) => event.withinReach).length;
           const having = (outcome: EventAtAgeUp['outcome']) =>
             events.filter((event) => event.outcome === outcome);
           return (
@@ -159,14 +159,17 @@ export function BirthdayPlanner({ profile }: { profile: SwimmerProfile }) {
               <Row spread wrap>
                 <CourseChips profile={profile} />
                 <Text variant="small" bold>
-                  {having('kept').length} kept · {having('lost').length} lost ·{' '}
-                  {events.filter((event) => event.withinReach).length} within reach
+                  {having('kept').length} kept · {having('lost').length} lost · {reachable} within reach
                 </Text>
               </Row>
-              <WithinReach events={events} swimmerId={swimmer.id} />
-              <Changes title="Level lost" events={having('lost')} />
-              <Changes title="Level kept" events={having('kept')} />
-              <Changes title="Other events" events={having(null)} />
+              <Grid>
+                {reachable > 0 && <WithinReach events={events} swimmerId={swimmer.id} />}
+                <Column>
+                  <Changes title="Level lost" events={having('lost')} />
+                  <Changes title="Level kept" events={having('kept')} />
+                  <Changes title="Other events" events={having(null)} />
+                </Column>
+              </Grid>
               {events[0] && (
                 <Text variant="small" tone="muted">
                   Today’s bests, at {bandName(ageUp.from)} and then at {bandName(ageUp.to)}.{' '}

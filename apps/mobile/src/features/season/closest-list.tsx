@@ -85,7 +85,7 @@ function CloseCard({ close, swimmerId }: { close: CloseCut; swimmerId: string })
         <Figure value={`${Math.max(0.1, share * 100).toFixed(1)}%`} label="to drop" />
         <Figure value={formatTime(perLengthCs)} label="a length" />
         <Figure
-          value={recentDropCs === null ? 'No trend' : formatTime(recentDropCs)}
+          value={recentDropCs === null ? '–' : formatTime(recentDropCs)}
           label="dropped in 6 months"
           isGood={(recentDropCs ?? 0) >= gapCs}
         />

@@ -7,8 +7,8 @@ import { useState } from 'react';
 import { useCatalogue } from '@/data/standards';
 import { Loaded } from '@/shell/loaded';
 import { Card } from '@/ui/card';
-import { TextField } from '@/ui/field';
 import { ListRow } from '@/ui/list-row';
+import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 
@@ -38,9 +38,8 @@ export function MeetPicker({ home, onPick, onClose }: MeetPickerProps) {
   const [search, setSearch] = useState('');
   return (
     <Sheet title="Which cuts does it use?" onClose={onClose}>
-      <TextField
+      <SearchField
         label="Search meets"
-        hideLabel
         placeholder="Search, such as Futures or Texas"
         value={search}
         onChangeText={setSearch}

@@ -35,7 +35,7 @@ export function EventSwimmerCard({
   const age = birth ? `Age ${formatAgeRange(ageRangeOn(birth, today))}` : 'Age unknown';
   const lines = [
     best
-      ? joinFacts(best.meetName, formatDate(best.date, today), best.unofficial && 'unofficial')
+      ? joinFacts(formatDate(best.date, today), best.meetName, best.unofficial && 'unofficial')
       : `No ${set.course} time yet`,
     fitOf(set, competitorOf(profile), today) !== 'own' && `${age}: for comparison only`,
   ];

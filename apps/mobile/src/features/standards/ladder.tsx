@@ -46,7 +46,7 @@ export function Ladder({ ladder }: { ladder: LadderFacts }) {
 }
 
 /** "+0.31 to A (1:03.99)". */
-export function NextCut({ ladder: { next } }: { ladder: LadderFacts }) {
+export function NextCut({ ladder: { next } }: { ladder: Pick<LadderFacts, 'next'> }) {
   if (!next)
     return (
       <Text variant="small" tone="success" bold>

@@ -10,6 +10,7 @@ import { Screen } from '@/shell/screen';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { useIsWide } from '@/ui/theme';
+import { FirstSwimmerInvite } from './first-swimmer-invite';
 import { SavedSetsChip, SaveStar } from './saved-sets';
 import { SwimmerChip } from './swimmer-chip';
 import { choiceOf, nearestSet, useTableChoice } from './table-choice';
@@ -39,8 +40,9 @@ export function StandardsScreen() {
       subtitle={shown && sourceLine(shown)}
       actions={table && <SaveStar {...table} />}
     >
+      <FirstSwimmerInvite />
       {shown && (
-        <Row wrap gap="xs">
+        <Row wrap style={{ columnGap: 6 }}>
           <EditionFilters catalogue={editions} shown={shown} home={home} onChange={choose} />
 
           {table && <SetFilters {...table} age={choice.age} onChange={choose} />}

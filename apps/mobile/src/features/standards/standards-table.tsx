@@ -49,11 +49,13 @@ interface StandardsTableProps {
   publication: Publication;
   set: StandardSet;
   profile: SwimmerProfile | undefined;
+  /** The event that is open beside the table. */
+  openEvent?: string;
   onOpen: (event: string) => void;
 }
 
 /** A row for each event and a column for each level, shaded where the swimmer has the time. */
-export function StandardsTable({ publication, set, profile, onOpen }: StandardsTableProps) {
+export function StandardsTable({ publication, set, profile, openEvent, onOpen }: StandardsTableProps) {
   const today = useToday();
   const window = useWindowOf(publication);
   const fit = profile && fitOf(set, competitorOf(profile), today);
@@ -67,7 +69,7 @@ export function StandardsTable({ publication, set, profile, onOpen }: StandardsT
     return {
       key: event,
       pinned: (
-        <Text variant={isDense ? 'tiny' : 'body'} bold grow>
+        <Text variant={isDense ? 'tiny' : 'body'} tone={event === openEvent ? 'accent' : 'text'} bold grow>
           {isDense ? eventName(event).replace(' ', '\n') : eventName(event)}
         </Text>
       ),
@@ -75,6 +77,7 @@ export function StandardsTable({ publication, set, profile, onOpen }: StandardsT
         const cell = judged.find(({ cut }) => cut.level === level);
         return cell && <CutCell key={level} judged={cell} isDense={isDense} />;
       }),
+      highlighted: event === openEvent,
       onPress: () => onOpen(event),
     };
   });
@@ -96,8 +99,8 @@ export function StandardsTable({ publication, set, profile, onOpen }: StandardsT
               key={part[0].key}
               rows={part}
               headings={headings}
-              pinnedWidth={isDense ? 56 : 104}
-              minCellWidth={isDense ? 50 : levels.length > 2 ? 80 : 100}
+              pinnedWidth={isDense ? 50 : 104}
+              minCellWidth={isDense ? 47 : levels.length > 2 ? 80 : 100}
             />
           ),
       )}

@@ -28,9 +28,18 @@ export function TableView({ publication, set, profile }: TableViewProps) {
       pathname: '/standards/event',
       params: { publicationId: publication.id, setId: set.id, event },
     });
+  const detail = isWide
+    ? (eventCutsOf(publication, set, chosen) ?? eventCutsOf(publication, set, set.times[0]?.event ?? ''))
+    : undefined;
   const table = (
     <>
-      <StandardsTable publication={publication} set={set} profile={profile} onOpen={isWide ? choose : open} />
+      <StandardsTable
+        publication={publication}
+        set={set}
+        profile={profile}
+        openEvent={detail?.event}
+        onOpen={isWide ? choose : open}
+      />
       <WindowNote publication={publication} />
       <SourceNote publication={publication} />
       <MultiCheckLink />
@@ -38,13 +47,9 @@ export function TableView({ publication, set, profile }: TableViewProps) {
   );
   if (!isWide) return table;
 
-  const detail =
-    eventCutsOf(publication, set, chosen) ?? eventCutsOf(publication, set, set.times[0]?.event ?? '');
   return (
     <Row grow gap="lg" style={styles.panes}>
-      <Scroller style={styles.table}>
-        {table}
-      </Scroller>
+      <Scroller style={styles.table}>{table}</Scroller>
       {detail && (
         <Scroller style={styles.detail}>
           <Text variant="figure" role="heading" aria-level={2}>

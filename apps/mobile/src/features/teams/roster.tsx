@@ -13,9 +13,9 @@ import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { TextField } from '@/ui/field';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
 import { useRoster } from './data';
 import { SaveRoster } from './save-roster';
@@ -55,9 +55,8 @@ function RosterList({ roster }: { roster: RosterEntry[] }) {
 
   return (
     <>
-      <TextField
+      <SearchField
         label="Find on this roster"
-        hideLabel
         placeholder="Find on this roster"
         value={search}
         onChangeText={setSearch}

@@ -9,7 +9,7 @@ const TODAY = '2027-01-06';
 
 const countsOf = ({ db }) =>
   Promise.all(
-    ['swims', 'user', 'savedSwimmers', 'savedStandards'].map(
+    ['swims', 'user', 'savedSwimmers', 'savedStandards', 'timeGoals'].map(
       async (table) =>
         (await db.selectFrom(table).select(db.fn.countAll().as('rows')).executeTakeFirst()).rows,
     ),
@@ -24,7 +24,7 @@ test.skipIf(onPostgres)(
     const first = await openDemo(dataDir, TODAY);
     const counts = await countsOf(first);
     expect(counts[0]).toBeGreaterThan(20_000);
-    expect(counts.slice(1)).toEqual([2, 12, 6]);
+    expect(counts.slice(1)).toEqual([2, 12, 6, 3]);
     await first.db.destroy();
 
     await rm(path.join(dataDir, 'demo-ready.txt'));

@@ -44,16 +44,19 @@ const asTimes = (texts: Record<string, string>): NeededTimes =>
     }),
   );
 
+/** A round score 100 to 200 points on, so that the form opens on a plan. */
+const firstTarget = (total: number | null) => (total === null ? '' : Math.ceil(total / 100 + 1) * 100);
+
 export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlanFormProps) {
   const hasRoom = useHasRoomForGoal(goals);
-  const [targetText, setTargetText] = useState(String(earlier?.targetScore ?? ''));
+  const soFar = imxScoreSoFar(tables, period, competitorOf(profile));
+  const [targetText, setTargetText] = useState(String(earlier?.targetScore ?? firstTarget(soFar.total)));
   const [editedTexts, setEditedTexts] = useState(asTexts(earlier?.neededTimes));
   const [isSaving, setSaving] = useState(false);
   const typed = JSON.stringify([targetText, editedTexts]);
   const [typedAtFirst] = useState(typed);
   const markSaved = useDiscardGuard(typed !== typedAtFirst);
 
-  const soFar = imxScoreSoFar(tables, period, competitorOf(profile));
   const baselineScore = earlier?.baselineScore ?? soFar.subtotal;
   const targetScore = Number(targetText.replace(/\D/g, ''));
   const tooLow = imxTargetProblem(targetScore, baselineScore);

@@ -110,7 +110,7 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
           <ListRow
             first
             title="Starting from"
-            subtitle={`${best.meetName} · ${formatDate(best.date, today)}`}
+            subtitle={`${formatDate(best.date, today)} · ${best.meetName}`}
             trailing={<Time cs={best.timeCs} variant="figure" />}
           />
         </Card>

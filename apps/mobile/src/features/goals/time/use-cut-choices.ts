@@ -3,6 +3,7 @@ import { cutsByEvent, type Cut } from '@swimtrack/core/standards/cuts';
 import { ladderOn } from '@swimtrack/core/standards/ladder';
 import { cutName, editionName, tableName } from '@swimtrack/core/standards/names';
 import type { Publication } from '@swimtrack/core/standards/publication';
+import { fitOf } from '@swimtrack/core/standards/set-check';
 import { competitorOf, useMotivational, usePublicationsById, useSavedStandards } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
@@ -13,15 +14,16 @@ export interface CutChoice extends Target {
   table: string;
 }
 
-/** The cuts still to get, nearest first: the swimmer's own ladder, and the saved sets for their sex. */
+/** The cuts still to get, nearest first: the swimmer's own ladder, and the saved sets that they have not outgrown. */
 export function useCutChoices(
   profile: SwimmerProfile,
   race: { event: string; course: Course; timeCs: number },
 ): CutChoice[] {
   const { sex } = profile.swimmer;
+  const today = useToday();
   const saved = useSavedStandards().data ?? [];
   const publications = usePublicationsById(saved.map(({ publicationId }) => publicationId)).data ?? [];
-  const ladder = ladderOn(useMotivational().data ?? [], competitorOf(profile), race, useToday());
+  const ladder = ladderOn(useMotivational().data ?? [], competitorOf(profile), race, today);
 
   const choices = new Map<string, CutChoice>();
   function offer(publication: Publication, cuts: readonly Cut[] = []) {
@@ -38,8 +40,10 @@ export function useCutChoices(
   if (ladder) offer(ladder.publication, ladder.rungs);
   for (const publication of publications) {
     for (const set of publication.sets) {
-      const isWanted = set.sex === sex && set.course === race.course && saved.some(({ id }) => id === set.id);
-      if (isWanted) offer(publication, cutsByEvent([set]).get(race.event));
+      const isSaved = set.course === race.course && saved.some(({ id }) => id === set.id);
+      const fit = fitOf(set, competitorOf(profile), today);
+      if (isSaved && fit !== 'other-sex' && fit !== 'behind')
+        offer(publication, cutsByEvent([set]).get(race.event));
     }
   }
   return [...choices.values()].sort((a, b) => b.targetCs - a.targetCs);

@@ -13,6 +13,7 @@ import { competitorOf } from '@/data/standards';
 import { useProfileOf, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { summaryOf } from '@/features/meets/history';
+import { Ladder } from '@/features/standards/ladder';
 import { LevelBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
@@ -25,8 +26,8 @@ function latestMeetOf({ swims }: SwimmerProfile, today: string): string {
   if (!latest) return 'No results yet';
   const { name, startDate, bestTimes } = summaryOf(latest, new Map(), today);
   return joinFacts(
-    formatDate(startDate, today),
     bestTimes > 0 ? `${countOf(bestTimes, 'best')} at ${name}` : name,
+    formatDate(startDate, today),
   );
 }
 
@@ -40,7 +41,10 @@ function glanceAt(profile: SwimmerProfile, editions: readonly Publication[], tod
   const level = MOTIVATIONAL_LEVELS.filter(holding).at(-1);
   const [nearest] = ladders
     .filter(({ best }) => best.course === profile.swims[0]?.course)
-    .flatMap(({ next, best }) => (next ? { ...next, share: shareToDrop(best.timeCs, next.timeCs) } : []))
+    .flatMap((ladder) => {
+      const { next, best } = ladder;
+      return next ? { ...next, ladder, share: shareToDrop(best.timeCs, next.timeCs) } : [];
+    })
     .sort((a, b) => a.share - b.share);
   return {
     top: level && { level, events: holding(level) },
@@ -90,17 +94,18 @@ export function SwimmerCard({ swimmer, editions, isSelected, onPress }: SwimmerC
           </>
         )}
       </Row>
-      <Column gap="none">
-        {nearest && (
+      {nearest && (
+        <Column gap="xs">
           <Text testID="nearest-cut">
             <Text bold>{formatTime(nearest.gapCs)}</Text> from {nearest.level} in the{' '}
             {eventName(nearest.event)} {nearest.course}
           </Text>
-        )}
-        <Text variant="small" tone="muted" numberOfLines={1}>
-          {latestMeet ?? ' '}
-        </Text>
-      </Column>
+          <Ladder ladder={nearest.ladder} />
+        </Column>
+      )}
+      <Text variant="small" tone="muted" numberOfLines={2}>
+        {latestMeet ?? ' '}
+      </Text>
     </Card>
   );
 }

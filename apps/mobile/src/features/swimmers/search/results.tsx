@@ -1,6 +1,7 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { nameWords, startsWords } from '@swimtrack/core/names';
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { isPrivate, useSavedSwimmers } from '@/data/swimmers';
 import { Loaded } from '@/shell/loaded';
@@ -67,7 +68,8 @@ export function SearchResults({ search, onOpen }: SearchResultsProps) {
               <Tag label="Saved" tone="success" />
             ) : (
               <Button
-                kind="secondary"
+                kind="quiet"
+                icon={Plus}
                 label="Save"
                 spokenLabel={`Save ${swimmer.name}`}
                 onPress={() => save(swimmer)}

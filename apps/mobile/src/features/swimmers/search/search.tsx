@@ -4,6 +4,7 @@ import { Button } from '@/ui/button';
 import { SelectChip } from '@/ui/chip';
 import { TextField } from '@/ui/field';
 import { Column, Row } from '@/ui/layout';
+import { SearchField } from '@/ui/search-field';
 import { useSwimmerSearch } from '../data';
 
 /** Short enough to feel live, and long enough to skip most letters of a quickly typed name. */
@@ -40,14 +41,11 @@ export function SearchFields({ search: { typed, change, clear, isActive } }: { s
   return (
     <Column gap="sm">
       <Row gap="xs">
-        <TextField
+        <SearchField
           grow
-          hideLabel
           label="Search by name"
           placeholder="Search by name"
           autoCapitalize="words"
-          enterKeyHint="search"
-          maxLength={100}
           value={typed.q}
           onChangeText={(q) => change({ q })}
         />
