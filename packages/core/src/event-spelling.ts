@@ -35,7 +35,7 @@ export interface SpelledEvent {
 
 /** Reads an event as people write it: "100 Free", "100 FR SCY", "50 Y Back", "4x100 Medley Relay". */
 export function parseEvent(text: string): SpelledEvent | null {
-  const words = toWords(text.replace('×', 'x'));
+  const words = toWords(text.replace('×', 'x').replace(/^1,(?=\d00|650)/, '1'));
   const [course, courseSpelling] = COURSE_SPELLINGS.find(([, spelling]) => spelling.test(words)) ?? [];
   const bare = toWords(words.replace(courseSpelling ?? '', '').replace(METRES, ''));
   const [, relayLegs, distance, strokeWords = ''] = /^(4 x )?([1-9]\d{1,3}) (.+)$/.exec(bare) ?? [];

@@ -16,6 +16,10 @@ export interface ApiEnv {
 
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
+/** `?age=` asks for any age, as a form with an empty field does. An empty search is still a search. */
+const withoutBlanks = (query: object) =>
+  Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== '' || name === 'q'));
+
 export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, route: Route) {
   const { endpoint, handle, isShared } = route;
   const { method, path, summary, access, rateLimit, params, query, body, response } = endpoint;
@@ -40,7 +44,11 @@ export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, rou
       'x-access': access,
       security: access === 'public' ? [] : [{ bearer: [] }],
       middleware: checkAccess,
-      request: { params, query, body: body && { required: true, content: json(body) } },
+      request: {
+        params,
+        query: query && z.preprocess(withoutBlanks, query),
+        body: body && { required: true, content: json(body) },
+      },
       responses: {
         200: { description: summary, content: json(response) },
         default: { description: 'A refusal or failure', content: json(errorBody) },

@@ -38,7 +38,10 @@ export const feedSwim = z
     lsc: field.text(20).nullish(),
     event: field.event,
     course: field.course,
-    timeCs: field.timeCs.nullish(),
+    /** Programs with no null write a DQ's missing time as 0. */
+    timeCs: z
+      .preprocess((timeCs?: number | null) => (timeCs === 0 ? null : timeCs), field.timeCs.nullish())
+      .optional(),
     date: field.date,
     dq: z.boolean().default(false),
     round: field.round.nullish(),

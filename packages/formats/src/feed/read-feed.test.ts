@@ -53,6 +53,12 @@ test('objects are found wherever the chunks end', async () => {
   );
 });
 
+test('a time of zero is no time, which only a DQ may have', async () => {
+  const read = (dq) => readMeets(Buffer.from(jsonLines({ swims: [{ ...swim, timeCs: 0, dq }] })));
+  expect((await read(true)).batches[0].feed.swims).toMatchObject([{ timeCs: null }]);
+  await expect(read(false)).rejects.toThrow('Only a DQ may have no time');
+});
+
 test.each([
   [
     jsonLines({ swimmers }, { swims: [...Array(700).fill(swim), { ...swim, course: 'yards' }] }),

@@ -12,7 +12,7 @@ const SEX_SPELLINGS: [EventSex, RegExp][] = [
 ];
 
 const DAY_CS = 24 * 60 * 60 * 100;
-const EXCEL_TENTHS = /^\d\d:\d\d[.,]\d$/;
+const EXCEL_TENTHS = /^(00?:)?\d\d:\d\d[.,]\d$/;
 
 /** Whether a cell is empty, or holds one of the marks that people put in an empty one. */
 export const isBlank = (text: string): boolean => /^([-–—.?]*|n\/?a|#n\/a|null|none|nan)$/i.test(text);

@@ -16,7 +16,11 @@ const MONTH_FIRST = /^(?<month>[a-z]{3,})\.?[-/ ](?<day>\d\d?)(st|nd|rd|th)?,?[-
 const DAY_FIRST = /^(?<day>\d\d?)(st|nd|rd|th|\.)?[-/ ]?(?<month>[a-z]{3,})\.?,?[-/ ]?(?<year>\d{4}|\d\d)$/i;
 const EXCEL_SERIAL = /^[1-6]\d{4}(\.\d+)?$/;
 
-const withoutTime = (text: string) => text.replace(WEEKDAY, '').replace(TIME_OF_DAY, '');
+/** The end of a meet's days, as in "Oct 3-4, 2026". */
+const LAST_DAY = /(?<=^[a-z]{3,}\.? \d\d?) ?[-–] ?\d\d?(?=,? \d{4}$)/i;
+
+const withoutTime = (text: string) =>
+  text.replace(WEEKDAY, '').replace(LAST_DAY, '').replace(TIME_OF_DAY, '');
 
 /** A two-digit year is the latest one that is not far ahead. */
 function fullYear(text = ''): number {

@@ -25,6 +25,7 @@ const ROUND_SPELLINGS: [Round, RegExp][] = [
 const REMARKS = ['status', 'round', 'place', 'notes'] as const;
 const NO = /^(no?|false|0)$/i;
 const DQ = /(?<!\bnot? )\b(dq|dsq|disqualified)\b/i;
+const PRAISE = /(?<=\d) ?(\*+|!+|\(?(pb|pr)\)?)$/i;
 const LEAD_OFF = /\blead.?off\b/i;
 const NOT_A_FLAT_START = /^(relay|split)$|\brelay (split|leg)|\bflying start|\bconverted\b/i;
 
@@ -75,7 +76,7 @@ export function readOutcome(table: TimesTable, row: Row, time: Cell, isOnlyTime:
   const dq = texts.some((text) => DQ.test(text));
   const isLeadOff = texts.some((text) => LEAD_OFF.test(text));
   const round = ROUND_SPELLINGS.find(([, spelling]) => spelling.test(table.text(row, 'round')))?.[0] ?? null;
-  const written = time.text.replace(DQ, '').replace(/\(\)/, '').trim();
+  const written = time.text.replace(DQ, '').replace(PRAISE, '').replace(/\(\)/, '').trim();
   const notSwum = NOT_SWUM.find(
     ([, spelling]) => spelling.test(written) || (isOnlyTime && spelling.test(table.text(row, 'status'))),
   )?.[0];

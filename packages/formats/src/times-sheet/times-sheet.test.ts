@@ -202,6 +202,19 @@ test.each([
   expect(brief(await swimsIn(text, options))).toEqual([EXPECTED[0]]);
 });
 
+test.each([
+  ['35.10', '35.10*'],
+  ['35.10', '35.10 (PB)'],
+  ['2026-10-18', '"Oct 18-19, 2026"'],
+])('reads %j written as %j', async (plain, written) => {
+  expect(await swimsIn(CLEAN.replace(plain, written))).toEqual(await swimsIn(CLEAN));
+});
+
+test('reads a distance with a comma in it', async () => {
+  const text = 'Name,Sex,Event,Time,Date\nZoë Marsh,F,"1,650 Free SCY",19:05.20,2026-10-17';
+  expect(await swimsIn(text)).toMatchObject([{ event: '1650 FR' }]);
+});
+
 test('asks whether the month or the day comes first', async () => {
   const text = `${HEADER}\n${ROWS[0].replace('2026-10-17', '3/4/2026')}`;
   await expect(readText(text)).rejects.toThrow(/^line 2, column "Date": .*--date-order/);
@@ -212,6 +225,7 @@ test.each([
   ['35.10', '9.00', /^line 3, column "Time": 9.00 is impossibly fast/],
   ['35.10', '3510', /^line 3, column "Time": 58:30.00 is impossibly slow/],
   ['35.10', '00:35.1', /^line 3, column "Time": .*rounded to tenths/],
+  ['35.10', '0:00:35.1', /^line 3, column "Time": .*rounded to tenths/],
   ['35.10', '35.10L', /^line 3: the row names two courses/],
   ['35.10', '3/9/2014', /^line 3, column "Time": the value is not a time/],
   ['50 Back', '50m Back', /^line 3: the event is in metres/],

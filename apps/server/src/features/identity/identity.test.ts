@@ -122,6 +122,20 @@ test('a reissue that mends a name keeps the swimmer', async () => {
   expect(await findSwimmers(data, 'mya')).toEqual([]);
 });
 
+test.each([
+  ['Madison Quil', 'Madison Quill'],
+  ['Madisen Quill', 'Madison Quill'],
+])(
+  '%s, mended to %s in a file without ids or birth dates, stays one swimmer, and hidden',
+  async (wrong, right) => {
+    await data.hy3(meetOf(0, { name: wrong, birthDate: null }));
+    const [{ id }] = await data.swimmers();
+    await setHidden(data, id, true);
+    await data.hy3(meetOf(0, { name: right, birthDate: null }));
+    expect(await data.swimmers()).toMatchObject([{ id, name: right, hidden: 1 }]);
+  },
+);
+
 test('a code names one team within an LSC, and two across LSCs', async () => {
   await data.hy3(meetOf(0, {}, { name: 'Bea Rowan', club: { lsc: 'NE' } }));
   await data.hy3(meetOf(1, { club: { name: 'Otters' } }));

@@ -45,15 +45,15 @@ export class Pool {
       this.add(row);
   }
 
-  /** Reads all the entrants of every swimmer who may be one of these. */
-  async loadLike({ db, engine }: Database, entrants: EntrantRow[]) {
+  /** Reads all the entrants of every swimmer who may be one of these, and of the `others`. */
+  async loadLike({ db, engine }: Database, entrants: EntrantRow[], others: string[]) {
     const sharing = (key: (typeof LOOKUP_KEYS)[number]) =>
       db
         .selectFrom('entrants')
         .select('swimmerId')
         .where(engine.isIn(key, new Set(entrants.flatMap((entrant) => entrant[key] ?? []))));
     const like = await sharing('nameKey').union(sharing('birthKey')).union(sharing('idKey')).execute();
-    const swimmerIds = like.map(({ swimmerId }) => swimmerId);
+    const swimmerIds = [...like.map(({ swimmerId }) => swimmerId), ...others];
     const rows = await db
       .selectFrom('entrants')
       .selectAll()

@@ -5,7 +5,7 @@ import { compareSwimmers, contradict, VERDICT, type Verdict } from './compare.ts
 import { entrantIds, entrantOfFile, isFromFile, type EntrantRow } from './entrant.ts';
 import { areKnownApart, joinSwimmers } from './join.ts';
 import { Pool } from './pool.ts';
-import { swimmersWithSameSwim } from './same-swim.ts';
+import { holdersOfTimes, swimmersWithSameSwim } from './same-swim.ts';
 import { matchTeams, teamText } from './teams.ts';
 
 export interface Newcomer {
@@ -31,6 +31,7 @@ export class Roster {
   readonly #writer: Writer;
   readonly #pool = new Pool();
   readonly #newId = idMaker();
+  #holdersOfTimes = new Map<Newcomer, string[]>();
 
   constructor(writer: Writer) {
     this.#writer = writer;
@@ -65,9 +66,11 @@ export class Roster {
   }
 
   async #admit(newcomers: Newcomer[]) {
+    this.#holdersOfTimes = await holdersOfTimes(this.#writer, newcomers);
     await this.#pool.loadLike(
       this.#writer,
       newcomers.map(({ row }) => row),
+      [...this.#holdersOfTimes.values()].flat(),
     );
     const firstLook = new Map(newcomers.map((newcomer) => [newcomer, this.#candidates(newcomer)]));
     const inDoubt = [...firstLook].map(([newcomer, candidates]) => ({
@@ -95,8 +98,11 @@ export class Roster {
 
   #candidates(newcomer: Newcomer): Candidate[] {
     const { row } = newcomer;
-    return this.#pool
-      .swimmersLike(row)
+    const swimmerIds = new Set([
+      ...this.#pool.swimmersLike(row),
+      ...(this.#holdersOfTimes.get(newcomer) ?? []),
+    ]);
+    return [...swimmerIds]
       .filter((swimmerId) => !this.#isTaken(newcomer, swimmerId))
       .map((swimmerId) => ({ swimmerId, verdict: compareSwimmers([row], this.#pool.of(swimmerId)) }))
       .filter(({ verdict }) => verdict > VERDICT.unrelated)

@@ -1,5 +1,6 @@
 import { addDays } from '@swimtrack/core/calendar';
 import type { Database } from '../../db/database.ts';
+import { areNamedAlike } from '../imports/meets/header.ts';
 import type { Newcomer } from './roster.ts';
 
 /** One race can be dated differently: SDIF and sheets may give any day of the meet. */
@@ -22,6 +23,41 @@ export async function swimsAround({ db, engine }: Database, swimmerIds: Iterable
     .where('date', '>=', addDays(first, -SAME_RACE_DAYS))
     .where('date', '<=', addDays(last, SAME_RACE_DAYS))
     .execute();
+}
+
+/** Who has each newcomer's times in an earlier file of their meet. No lookup key finds a mended spelling. */
+export async function holdersOfTimes(
+  { db, engine }: Database,
+  newcomers: Newcomer[],
+): Promise<Map<Newcomer, string[]>> {
+  const meets = [...new Set(newcomers.map(({ meet }) => meet))];
+  const startDates = new Set(meets.map(({ startDate }) => startDate));
+  const stored = await db
+    .selectFrom('meets')
+    .select(['id', 'name', 'startDate'])
+    .where(engine.isIn('startDate', startDates))
+    .execute();
+  const byDay = Map.groupBy(stored, ({ startDate }) => startDate);
+  const meetIds = meets.flatMap(({ name, startDate }) =>
+    (byDay.get(startDate) ?? []).flatMap((other) => (areNamedAlike(name, other.name) ? other.id : [])),
+  );
+  if (meetIds.length === 0) return new Map();
+  const swims = await db
+    .selectFrom('swims')
+    .select(['swimmerId', 'event', 'timeCs'])
+    .where(engine.isIn('meetId', meetIds))
+    .where('timeCs', 'is not', null)
+    .execute();
+  const keyOf = ({ event, timeCs }: { event: string; timeCs: number | null }) => `${event} ${timeCs}`;
+  const byTime = Map.groupBy(swims, keyOf);
+  return new Map(
+    newcomers.map((newcomer) => [
+      newcomer,
+      newcomer.entrant.swims
+        .flatMap((swim) => byTime.get(keyOf(swim)) ?? [])
+        .map(({ swimmerId }) => swimmerId),
+    ]),
+  );
 }
 
 /**

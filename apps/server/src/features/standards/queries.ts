@@ -3,6 +3,7 @@ import type { PublicationSummary } from '@swimtrack/api/standards';
 import { bandName, compareBands } from '@swimtrack/core/age-group';
 import { COURSES } from '@swimtrack/core/event';
 import type { Publication, StandardTime } from '@swimtrack/core/standards/publication';
+import { sql } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 import { digestOf } from '../../digest.ts';
 
@@ -60,6 +61,13 @@ export const selectSets = (db: Db) =>
     .select(['sets.id', 'publicationId', 'course', 'sex', 'ageMin', 'ageMax', 'name', 'series', 'shortName'])
     .select(['type', 'season', 'publisher', 'confirmed', 'validFrom', 'validTo', 'meetStart'])
     .select(['entryDeadline', 'zone', 'lsc', 'note']);
+
+/** The edition of 2024-2028 is among those of 2026-2027. */
+export function coversSeason(season: string) {
+  const [, first, last] = /^(\d{4})-(\d{4})$/.exec(season) ?? [];
+  if (!first) return sql<boolean>`season = ${season}`;
+  return sql<boolean>`(season like '____-____' and substr(season, 1, 4) <= ${first} and substr(season, 6) >= ${last})`;
+}
 
 export const describeSet = <Row extends Pick<SetScope, 'ageMin' | 'ageMax'> & { confirmed: number }>({
   confirmed,

@@ -10,7 +10,7 @@ import {
 import type { Db } from '../../db/tables.ts';
 import { readPage } from '../../http/paging.ts';
 import { DONE, onlyPage, route, sharedRoute } from '../../http/route.ts';
-import { describeSet, listSummaries, readPublication, readSet, selectSets } from './queries.ts';
+import { coversSeason, describeSet, listSummaries, readPublication, readSet, selectSets } from './queries.ts';
 
 const PAGE_SIZE = 200;
 
@@ -27,7 +27,8 @@ export const standardRoutes = [
 
   sharedRoute(listStandardSets, ({ db, query: { cursor, age, type, course, sex, season } }) =>
     readPage(cursor, PAGE_SIZE, async ({ offset, limit }) => {
-      let sets = selectSets(db).where((eb) => eb.and({ type, course, sex, season }));
+      let sets = selectSets(db).where((eb) => eb.and({ type, course, sex }));
+      if (season) sets = sets.where(coversSeason(season));
       if (age !== undefined) {
         sets = sets
           .where((eb) => eb('ageMin', 'is', null).or('ageMin', '<=', age))

@@ -87,6 +87,16 @@ describe('results files', () => {
     );
   });
 
+  test('a one-club extract leaves what its swimmer swam for another club, until it claims that swim', async () => {
+    const entry = (...swims) => swimmer('Ada Quill', swims, { memberId: 'A1B2C3D4E5F607' });
+    const [free, back] = [swim('100 FR', 6520), swim('50 BK', 3500)];
+    await data.hy3(meet([team([entry(free)]), team([entry(back)], SEALS)]));
+    await data.hy3(meet([team([entry(free)])], written('05')));
+    expect((await data.swims()).map(({ team }) => team).sort()).toEqual(['Otter Swim Club', SEALS.name]);
+    await data.hy3(meet([team([entry(free, back)])], written('06')));
+    expect((await data.swims()).map(({ team }) => team)).toEqual(['Otter Swim Club', 'Otter Swim Club']);
+  });
+
   test('a reissue of the whole meet can drop a club', async () => {
     await data.hy3({
       ...FIRST,

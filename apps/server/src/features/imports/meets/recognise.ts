@@ -1,7 +1,7 @@
 import { addDays } from '@swimtrack/core/calendar';
 import type { Database } from '../../../db/database.ts';
 import { SAME_RACE_DAYS, swimsAround } from '../../identity/same-swim.ts';
-import { isCutFrom, lastDayOf, meetKey, type MeetRow } from './header.ts';
+import { areNamedAlike, lastDayOf, meetKey, type MeetRow } from './header.ts';
 import { swimsOf } from './held.ts';
 import { clubsOf } from './reissue.ts';
 import { isSheet, type Source } from './source.ts';
@@ -80,9 +80,7 @@ async function recognise(
   const { name, startDate } = source.meet;
   const key = meetKey(name);
   const hasName = (meet: MeetRow) => meetKey(meet.name) === key;
-  const alike = nearby.filter(
-    (meet) => hasName(meet) || isCutFrom(name, meet.name) || isCutFrom(meet.name, name),
-  );
+  const alike = nearby.filter((meet) => areNamedAlike(name, meet.name));
   const candidates = onSameDays(source, alike);
   const named = candidates.filter(hasName);
   if (named.length === 1 && candidates.length === 1) return named[0];

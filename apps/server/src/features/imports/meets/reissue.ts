@@ -27,11 +27,11 @@ function spokenFor(later: Source, earlier: Source, held: Held[]): Held[] {
   const isWhole =
     named.size > 1 ? named.size * 2 > earlierClubs.size : named.size === earlierClubs.size && hasUnattached;
   if (isWhole) return held;
-  const swimmers = new Set(later.entrants.map((entrant) => entrant?.swimmerId));
-  return held.filter(
-    ({ written: { team }, entrant }) =>
-      swimmers.has(entrant.swimmerId) || (team && named.has(teamText(team))),
-  );
+  const isOfNamedClub = ({ written: { team } }: Held) => !!team && named.has(teamText(team));
+  // A swimmer who was in none of these clubs has been moved to one. One who was can have swum for another too.
+  const moved = new Set(later.entrants.map((entrant) => entrant?.swimmerId));
+  for (const { entrant } of held.filter(isOfNamedClub)) moved.delete(entrant.swimmerId);
+  return held.filter((swim) => isOfNamedClub(swim) || moved.has(swim.entrant.swimmerId));
 }
 
 /** Files for other sessions of a meet, such as the boys' or the second day's, have other swimmers or other days. */
@@ -98,7 +98,11 @@ export function replacedBy(later: Source, held: Held[]): Set<Held> {
       if (isOtherSession(later, incoming, scope)) return sameRaces;
       if (holdsOtherRaces(later, earlier)) return alsoIn(incoming, scope, timeOf);
       const cutOff = clubsCutFrom(later, earlier);
-      return [...sameRaces, ...scope.filter(({ written }) => !cutOff.has(clubOf(written)))];
+      return [
+        ...sameRaces,
+        ...alsoIn(incoming, own, timeOf),
+        ...scope.filter(({ written }) => !cutOff.has(clubOf(written))),
+      ];
     }),
   );
 }
