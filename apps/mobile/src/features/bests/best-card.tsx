@@ -12,7 +12,6 @@ import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { GoalButton } from '@/features/standards/goal-button';
 import { Ladder, NextCut } from '@/features/standards/ladder';
-import { joinFacts } from '@/features/swimmers/describe';
 import { progressionLink } from '@/features/swimmers/links';
 import { LevelBadge, Tag } from '@/ui/badge';
 import { Card } from '@/ui/card';
@@ -20,6 +19,7 @@ import { Column, Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { joinFacts } from '@/ui/wording';
 import { NationalStatus } from './national-status';
 
 interface BestCardProps {

@@ -9,8 +9,8 @@ import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { useChases } from '@/features/season/data';
 import { seasonLink } from '@/features/season/links';
-import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { HeadlineLink } from '@/ui/headline-link';
+import { countOf, joinFacts } from '@/ui/wording';
 
 const AGE_UP_NOTICE_DAYS = 180;
 

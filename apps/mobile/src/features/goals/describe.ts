@@ -1,6 +1,6 @@
 import { eventName, lengthsIn } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
-import { joinFacts } from '@/features/swimmers/describe';
+import { joinFacts } from '@/ui/wording';
 import type { TrackedGoal, TrackedImxGoal, TrackedTimeGoal } from './data';
 
 export const goalLink = (goalId: string) => `/goals/${goalId}` as const;

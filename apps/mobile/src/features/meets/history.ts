@@ -6,7 +6,7 @@ import { cutsFirstReached } from '@swimtrack/core/standards/history';
 import { useMemo } from 'react';
 import { competitorOf, useMotivational } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
-import { joinFacts } from '@/features/swimmers/describe';
+import { joinFacts } from '@/ui/wording';
 
 export type Meet = MeetVisit<AccountSwim>;
 export type FirstCuts = ReadonlyMap<AccountSwim, Cut[]>;

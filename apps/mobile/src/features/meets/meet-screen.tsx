@@ -6,7 +6,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useMemo } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { editTimeLink, profileLink, progressionLink } from '@/features/swimmers/links';
 import { WithProfile } from '@/features/swimmers/with-profile';
 import { Screen } from '@/shell/screen';
@@ -14,6 +13,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { countOf, joinFacts } from '@/ui/wording';
 import { summaryOf, useFirstCuts } from './history';
 import { SwimResult } from './swim-result';
 

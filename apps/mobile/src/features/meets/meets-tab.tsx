@@ -8,7 +8,6 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { meetLink } from '@/features/swimmers/links';
 import { usePullToRefresh } from '@/shell/scroller';
 import { Tag } from '@/ui/badge';
@@ -16,6 +15,7 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
+import { countOf, joinFacts } from '@/ui/wording';
 import { summaryOf, useFirstCuts } from './history';
 import { NewCuts } from './new-cuts';
 

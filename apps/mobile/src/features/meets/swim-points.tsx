@@ -2,8 +2,8 @@ import type { AccountSwim } from '@swimtrack/api/account-swims';
 import { scoreSwim, type SwimPoints as Score } from '@swimtrack/core/points/score-swim';
 import type { Sex } from '@swimtrack/core/sex';
 import { usePointsTables } from '@/features/points/data';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Text } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 
 function Points({ score: { powerPoints, finaPoints } }: { score: Score }) {
   if (powerPoints === null && finaPoints === null) return null;

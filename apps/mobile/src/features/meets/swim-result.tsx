@@ -5,10 +5,10 @@ import type { Sex } from '@swimtrack/core/sex';
 import type { Cut } from '@swimtrack/core/standards/cuts';
 import { stands, type Round } from '@swimtrack/core/swim';
 import { formatGap } from '@swimtrack/core/time';
-import { joinFacts } from '@/features/swimmers/describe';
 import { LevelBadge, Tag } from '@/ui/badge';
 import { Column, Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 import { Splits } from './splits';
 import { SwimPoints } from './swim-points';
 

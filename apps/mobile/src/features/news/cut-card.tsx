@@ -6,11 +6,11 @@ import { tableName } from '@swimtrack/core/standards/names';
 import { formatTime } from '@swimtrack/core/time';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Row } from '@/ui/layout';
 import { useLevelColors } from '@/ui/level-colors';
 import { Text, type TextProps } from '@/ui/text';
 import { LIGHT_COLORS, radius, space } from '@/ui/theme';
+import { joinFacts } from '@/ui/wording';
 import { raceName } from './describe';
 
 const SIZE = { width: 288, height: 360 };

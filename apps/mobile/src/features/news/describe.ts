@@ -4,7 +4,7 @@ import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutList } from '@swimtrack/core/news/wording';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/features/goals/describe';
-import { countOf, joinFacts } from '@/features/swimmers/describe';
+import { countOf, joinFacts } from '@/ui/wording';
 import { topicOf, TOPICS, type Story } from './data';
 
 export const raceName = ({ event, course }: { event: string; course: string }) =>

@@ -13,7 +13,7 @@ import { request } from '@/data/client';
 import { putRow, putRows, removeRow } from '@/data/collection';
 import { outboxAtom } from '@/data/outbox';
 import { refreshEverything } from '@/data/sync';
-import { countOf } from '@/features/swimmers/describe';
+import { countOf } from '@/ui/wording';
 
 export const saveTimes = (swimmerId: string, times: TypedTime[]) =>
   putRows(

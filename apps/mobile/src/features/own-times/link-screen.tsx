@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { joinFacts, searchFacts } from '@/features/swimmers/describe';
+import { searchFacts } from '@/features/swimmers/describe';
 import { profileLink } from '@/features/swimmers/links';
 import { SearchFields, useSearch } from '@/features/swimmers/search/search';
 import { Loaded } from '@/shell/loaded';
@@ -13,6 +13,7 @@ import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { joinFacts } from '@/ui/wording';
 import { linkSwimmer } from './data';
 import { SavedSwimmerScreen } from './saved-swimmer-screen';
 

@@ -100,7 +100,7 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
         control={control}
         name="date"
         label="Date swum"
-        hint="A meet's cut counts only if swum inside its qualifying window"
+        hint="Meets count only swims inside their window"
       />
       <FormField control={control} name="meetName" label="Meet (optional)" maxLength={200} />
       <Button label="Save time" disabled={formState.isSubmitting} onPress={saveAndClose} />

@@ -12,13 +12,13 @@ import type { ReactNode } from 'react';
 import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { countOf } from '@/features/swimmers/describe';
 import { TimeChart } from '@/platform/chart/time-chart';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { useLevelColors } from '@/ui/level-colors';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
+import { countOf } from '@/ui/wording';
 
 interface ProgressionChartProps {
   profile: SwimmerProfile;

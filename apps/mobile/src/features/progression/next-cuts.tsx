@@ -6,11 +6,11 @@ import { StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { CutRow } from '@/features/standards/cut-row';
 import { openGoalFor } from '@/features/standards/goal-link';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { joinFacts } from '@/ui/wording';
 
 /** The level held and the two after it. */
 export function NextCuts({

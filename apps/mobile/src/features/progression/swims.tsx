@@ -6,13 +6,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { FirstCuts } from '@/features/meets/history';
 import { raceFacts, SwimResult, TimeAndChange } from '@/features/meets/swim-result';
-import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { swimLink } from '@/features/swimmers/links';
 import { LevelBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { countOf, joinFacts } from '@/ui/wording';
 
 const SWIMS_AT_FIRST = 12;
 

@@ -1,9 +1,9 @@
 import type { LeaderboardEntry } from '@swimtrack/api/rankings';
 import { StyleSheet } from 'react-native';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 import { openSwimmer } from './links';
 
 interface RowProps {

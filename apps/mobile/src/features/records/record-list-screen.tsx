@@ -10,6 +10,7 @@ import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Grid, Row } from '@/ui/layout';
 import { CourseChip, SexChip } from '@/ui/race-chips';
+import { joinFacts } from '@/ui/wording';
 import { SwimmerChip } from '../standards/swimmer-chip';
 import { useChaser } from './chaser';
 import { useRecordList, type FullRecordList } from './data';
@@ -77,7 +78,7 @@ export function RecordListScreen() {
   return (
     <Screen
       title={list.data?.name ?? 'Records'}
-      subtitle={list.data && [asOfText(list.data), ...list.data.courses].join(' · ')}
+      subtitle={list.data && joinFacts(asOfText(list.data), ...list.data.courses)}
       back="/records"
     >
       <Loaded from={list}>

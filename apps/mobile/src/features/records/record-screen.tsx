@@ -9,7 +9,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
-import { joinFacts } from '../swimmers/describe';
+import { joinFacts } from '@/ui/wording';
 import { ChaseCard } from './chase-card';
 import { useChaser } from './chaser';
 import { useRecordList, type FullRecordList } from './data';

@@ -9,7 +9,7 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
-import { joinFacts } from '../swimmers/describe';
+import { joinFacts } from '@/ui/wording';
 import { useRecordSearch } from './data';
 import { Holders } from './holders';
 import { openRecord } from './links';

@@ -7,7 +7,7 @@ import { Card } from '@/ui/card';
 import { Column, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
-import { joinFacts } from '../swimmers/describe';
+import { joinFacts } from '@/ui/wording';
 import { usePerformers } from './data';
 import { SourceNote } from './list-status';
 

@@ -3,7 +3,7 @@ import { bandName } from '@swimtrack/core/age-group';
 import { formatDate } from '@swimtrack/core/calendar';
 import { swimmersOf, type Mark, type RecordScope } from '@swimtrack/core/records/record';
 import { sexName } from '@swimtrack/core/sex';
-import { joinFacts } from '../swimmers/describe';
+import { joinFacts } from '@/ui/wording';
 
 export const asOfText = ({ asOf }: RecordList) => (asOf ? `As of ${formatDate(asOf)}` : 'Date not given');
 

@@ -4,13 +4,13 @@ import type { Ladder as LadderFacts } from '@swimtrack/core/standards/ladder';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { Ladder, NextCut } from '@/features/standards/ladder';
-import { joinFacts } from '@/features/swimmers/describe';
 import { LevelBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import { joinFacts } from '@/ui/wording';
 import { mayBeTooOld, type RelayMember } from './member';
 
 interface RelayCardProps {

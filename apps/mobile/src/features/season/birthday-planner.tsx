@@ -19,7 +19,6 @@ import { isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { GoalButton } from '@/features/standards/goal-button';
 import { NextCut } from '@/features/standards/ladder';
-import { countOf } from '@/features/swimmers/describe';
 import { editSwimmerLink } from '@/features/swimmers/links';
 import { Loaded } from '@/shell/loaded';
 import { LevelBadge, Tag } from '@/ui/badge';
@@ -30,6 +29,7 @@ import { Column, Grid, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import { countOf } from '@/ui/wording';
 import { CourseChips, useCourseChoice } from './course-choice';
 
 function Level({ ladder }: { ladder: Ladder | null }) {

@@ -16,7 +16,6 @@ import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { GoalButton } from '@/features/standards/goal-button';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Loaded } from '@/shell/loaded';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -24,6 +23,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row, Section } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 import { useChases } from './data';
 
 interface AimCardProps {

@@ -4,7 +4,7 @@ import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { ageAtMeet, type Qualification } from '@swimtrack/core/season-planning/qualification';
 import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
 import type { SwimmerProfile } from '@/data/swimmers';
-import { countOf, joinFacts } from '@/features/swimmers/describe';
+import { countOf, joinFacts } from '@/ui/wording';
 
 const countIn = (events: Qualification[], status: Qualification['status']) =>
   events.filter((event) => event.status === status).length;

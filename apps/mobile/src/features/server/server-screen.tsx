@@ -5,13 +5,13 @@ import { useForm } from 'react-hook-form';
 import { endSession } from '@/data/account';
 import { outboxAtom } from '@/data/outbox';
 import { currentUser } from '@/data/session';
-import { countOf } from '@/features/swimmers/describe';
 import { restartOnServer, serverAddress } from '@/platform/server-address';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { FormField } from '@/ui/form-field';
 import { Text } from '@/ui/text';
+import { countOf } from '@/ui/wording';
 import { serverForm } from './address';
 import { problemWithServer } from './data';
 

@@ -1,12 +1,12 @@
 import { pickEvents } from '@swimtrack/core/season-planning/entries';
 import { router } from 'expo-router';
 import { memo, useState } from 'react';
-import { countOf, joinFacts } from '@/features/swimmers/describe';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
+import { countOf, joinFacts } from '@/ui/wording';
 import { NO_EVENTS, saveEntries, type Entered } from './data';
 import { ExportSheet } from './export-sheet';
 import type { Member } from './members';

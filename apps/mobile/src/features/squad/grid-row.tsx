@@ -6,10 +6,10 @@ import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { memo } from 'react';
 import { Text as NativeText, View, type TextStyle } from 'react-native';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Text } from '@/ui/text';
 import { FONT_FAMILY, radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { joinFacts } from '@/ui/wording';
 import type { Member, Standing } from './members';
 
 export const ROW_HEIGHT = TOUCH_TARGET + 6;

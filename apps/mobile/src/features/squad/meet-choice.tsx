@@ -11,9 +11,9 @@ import type { PlannedMeet } from '@/data/target-meets';
 import { meetDetailsLink } from '@/features/season/links';
 import { MeetPicker } from '@/features/season/meet-picker';
 import { editMeet } from '@/features/season/meet-rules';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Button } from '@/ui/button';
 import { SelectChip } from '@/ui/chip';
+import { joinFacts } from '@/ui/wording';
 
 const [ADD, EDIT] = ['/add', '/edit'];
 const NO_HOME = { lsc: null, zone: null };

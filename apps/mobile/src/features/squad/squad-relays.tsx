@@ -10,11 +10,11 @@ import { useMemo } from 'react';
 import { memberOf } from '@/features/relays/member';
 import { useRelayChoices } from '@/features/relays/relay-choices';
 import { RelayPlanner } from '@/features/relays/relay-planner';
-import { countOf } from '@/features/swimmers/describe';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { countOf } from '@/ui/wording';
 import { saveRelays } from './data';
 import type { SquadProps } from './squad-entries';
 

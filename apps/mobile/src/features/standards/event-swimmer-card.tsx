@@ -8,10 +8,10 @@ import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useWindowOf } from '@/data/target-meets';
 import { useToday } from '@/data/today';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Time } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 import { CutRow } from './cut-row';
 
 export interface EventCuts {

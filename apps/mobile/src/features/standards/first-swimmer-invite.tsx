@@ -10,7 +10,7 @@ export function FirstSwimmerInvite() {
   if (user && saved?.length !== 0) return null;
   return (
     <HeadlineLink
-      title="Which cuts does your swimmer have?"
+      title="See your swimmer’s cuts"
       detail="Find them, or type one time"
       onPress={() => router.navigate('/swimmers')}
     />

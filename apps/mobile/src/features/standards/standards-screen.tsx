@@ -9,7 +9,7 @@ import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
-import { useIsWide } from '@/ui/theme';
+import { space, useIsWide } from '@/ui/theme';
 import { FirstSwimmerInvite } from './first-swimmer-invite';
 import { SavedSetsChip, SaveStar } from './saved-sets';
 import { SwimmerChip } from './swimmer-chip';
@@ -42,7 +42,7 @@ export function StandardsScreen() {
     >
       <FirstSwimmerInvite />
       {shown && (
-        <Row wrap style={{ columnGap: 6 }}>
+        <Row wrap style={{ columnGap: space.xs }}>
           <EditionFilters catalogue={editions} shown={shown} home={home} onChange={choose} />
 
           {table && <SetFilters {...table} age={choice.age} onChange={choose} />}

@@ -28,7 +28,10 @@ function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
         aria-label={`${level} ${formatTime(timeCs)}${isMet ? ', reached' : ''}`}
         variant={isDense ? 'tiny' : 'body'}
         bold={isMet}
-        style={[isDense && timeCs >= TEN_MINUTES_CS && styles.tight, isMet && { color: ink }]}
+        style={[
+          isDense && (timeCs < TEN_MINUTES_CS ? styles.tight : styles.tighter),
+          isMet && { color: ink },
+        ]}
       />
     </View>
   );
@@ -119,5 +122,6 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'flex-end', paddingRight: space.xs },
   cell: { flex: 1, justifyContent: 'center', paddingRight: space.xs },
   roomy: { paddingRight: space.md },
-  tight: { letterSpacing: -0.5 },
+  tight: { letterSpacing: -0.2 },
+  tighter: { fontSize: 10, letterSpacing: -0.6 },
 });

@@ -1,12 +1,7 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { ageRangeOn, formatAgeRange } from '@swimtrack/core/age';
 import type { SwimmerProfile } from '@/data/swimmers';
-
-export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
-  facts.filter(Boolean).join(' · ');
-
-/** "1 swim", "3 swims". */
-export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+import { joinFacts } from '@/ui/wording';
 
 export const ageOf = ({ birth }: SwimmerProfile, today: string): string | null =>
   birth && formatAgeRange(ageRangeOn(birth, today));

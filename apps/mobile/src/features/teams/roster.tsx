@@ -8,7 +8,6 @@ import { useMemo, useState } from 'react';
 import { preferenceAtom } from '@/data/preference';
 import { openSwimmer } from '@/features/rankings/links';
 import { groupName } from '@/features/rankings/wording';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
 import { plainChoices, SelectChip } from '@/ui/chip';
@@ -17,6 +16,7 @@ import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 import { useRoster } from './data';
 import { SaveRoster } from './save-roster';
 

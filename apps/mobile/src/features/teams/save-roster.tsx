@@ -5,8 +5,8 @@ import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { putRows } from '@/data/collection';
 import { useSavedSwimmers } from '@/data/swimmers';
-import { countOf } from '@/features/swimmers/describe';
 import { Button } from '@/ui/button';
+import { countOf } from '@/ui/wording';
 
 function save(swimmers: Swimmer[]) {
   const addedAt = new Date().toISOString();

@@ -9,7 +9,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { preferenceAtom } from '@/data/preference';
 import { useSelectedSwimmer } from '@/data/swimmers';
 import { openSwimmer } from '@/features/rankings/links';
-import { joinFacts } from '@/features/swimmers/describe';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
 import { Tag } from '@/ui/badge';
@@ -19,6 +18,7 @@ import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { CourseChip, SexChip } from '@/ui/race-chips';
 import { Text, Time } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 import { useTeamRecords } from './data';
 
 const filtersAtom = preferenceAtom<{ sex?: Sex; ageGroup?: string; course?: Course }>(

@@ -1,7 +1,7 @@
 import { formatDate } from '@swimtrack/core/calendar';
-import { joinFacts } from '@/features/swimmers/describe';
 import { PAGE, type Box, type Label, type PdfPage } from '@/platform/pdf/page';
 import { LIGHT_COLORS as ink } from '@/ui/theme';
+import { joinFacts } from '@/ui/wording';
 import type { TrackedImxGoal } from '../data';
 import { whatIsLeft } from '../describe';
 import { planRows } from './plan-rows';

@@ -3,13 +3,13 @@ import { targetSplits } from '@swimtrack/core/goals/target-splits';
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { useToday } from '@/data/today';
 import { Splits } from '@/features/meets/splits';
-import { joinFacts } from '@/features/swimmers/describe';
 import { TimeChart } from '@/platform/chart/time-chart';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import { joinFacts } from '@/ui/wording';
 import type { TrackedTimeGoal } from '../data';
 
 function History({ goal }: { goal: TrackedTimeGoal }) {

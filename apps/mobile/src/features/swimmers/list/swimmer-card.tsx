@@ -19,15 +19,16 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
-import { ageOf, countOf, joinFacts } from '../describe';
+import { countOf, joinFacts } from '@/ui/wording';
+import { ageOf } from '../describe';
 
 function latestMeetOf({ swims }: SwimmerProfile, today: string): string {
   const [latest] = meetHistory(swims);
   if (!latest) return 'No results yet';
   const { name, startDate, bestTimes } = summaryOf(latest, new Map(), today);
   return joinFacts(
-    bestTimes > 0 ? `${countOf(bestTimes, 'best')} at ${name}` : name,
     formatDate(startDate, today),
+    bestTimes > 0 ? `${countOf(bestTimes, 'best')} at ${name}` : name,
   );
 }
 

@@ -6,8 +6,9 @@ import { isPrivate, isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { Button, IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
 import { useSaveSwimmer } from '../data';
-import { ageOf, joinFacts } from '../describe';
+import { ageOf } from '../describe';
 import { addTimesLink, editSwimmerLink } from '../links';
 
 /** "12 · Demo Aquatics · Pacific", to sit inside a line of text. */

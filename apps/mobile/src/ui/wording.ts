@@ -1,0 +1,6 @@
+/** "Fall Classic · Nov 14", leaving out what is missing. */
+export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
+  facts.filter(Boolean).join(' · ');
+
+/** "1 swim", "3 swims". */
+export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
