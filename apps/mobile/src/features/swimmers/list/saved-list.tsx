@@ -73,6 +73,7 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
       extraData={rowState}
       keyExtractor={({ id }) => id}
       initialNumToRender={6}
+      maxToRenderPerBatch={4}
       windowSize={5}
       ListHeaderComponent={shortcuts}
       style={styles.list}

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import { memo, useDeferredValue, type ComponentType } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { BestsTab } from '@/features/bests/bests-tab';
 import { ImxTab } from '@/features/imx/imx-tab';
@@ -22,6 +22,16 @@ const TABS: [ProfileTab, ...ProfileTab[]] = [
   { value: 'imx', label: 'IMX', Content: ImxTab },
 ];
 
+const TabContent = memo(function TabContent({ tab, profile }: { tab: ProfileTab; profile: SwimmerProfile }) {
+  if (tab.scrollsItself) return <tab.Content profile={profile} />;
+  return (
+    <Scroller>
+      <BirthdayNotice profile={profile} />
+      <tab.Content profile={profile} />
+    </Scroller>
+  );
+});
+
 interface ProfileTabsProps {
   profile: SwimmerProfile;
   tab: string | undefined;
@@ -29,19 +39,13 @@ interface ProfileTabsProps {
 }
 
 export function ProfileTabs({ profile, tab, onTab }: ProfileTabsProps) {
-  const { value, Content, scrollsItself } = TABS.find((known) => known.value === tab) ?? TABS[0];
-  const key = value + profile.swimmer.id;
+  const chosen = TABS.find((known) => known.value === tab) ?? TABS[0];
+  // The control answers the tap at once, and the content follows.
+  const shown = useDeferredValue(chosen);
   return (
     <>
-      <Segmented label="Profile" value={value} options={TABS} onChange={onTab} />
-      {scrollsItself ? (
-        <Content key={key} profile={profile} />
-      ) : (
-        <Scroller key={key}>
-          <BirthdayNotice profile={profile} />
-          <Content profile={profile} />
-        </Scroller>
-      )}
+      <Segmented label="Profile" value={chosen.value} options={TABS} onChange={onTab} />
+      <TabContent key={shown.value + profile.swimmer.id} tab={shown} profile={profile} />
     </>
   );
 }
