@@ -8,6 +8,7 @@ import { ActivityIndicator } from 'react-native';
 import { endSession, forgetAccount } from '@/data/account';
 import { outboxAtom } from '@/data/outbox';
 import { lapsedUserAtom, useUser } from '@/data/session';
+import { useAction } from '@/data/use-action';
 import { ServerRow } from '@/features/server/server-row';
 import { SignedInOnly } from '@/shell/gates';
 import { Screen } from '@/shell/screen';
@@ -21,7 +22,6 @@ import { ChangePasswordSheet } from './change-password-sheet';
 import { deleteAccount, downloadMyData } from './data';
 import { PlanCard } from './plan-card';
 import { UnsentChanges } from './unsent-changes';
-import { useAction } from './use-action';
 
 async function askToSignOut({ id }: User) {
   const unsent = getDefaultStore().get(outboxAtom).length;

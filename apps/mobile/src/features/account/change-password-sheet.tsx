@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import * as api from '@swimtrack/api/account';
 import { useForm } from 'react-hook-form';
+import { useAction } from '@/data/use-action';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Sheet } from '@/ui/sheet';
@@ -8,7 +9,6 @@ import { toast } from '@/ui/toast';
 import { changePassword } from './data';
 import { Failure } from './failure';
 import { NewPasswordField, PasswordField } from './fields';
-import { useAction } from './use-action';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {
   const { control, handleSubmit } = useForm({

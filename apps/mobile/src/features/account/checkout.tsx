@@ -1,5 +1,6 @@
 import type { Offer } from '@swimtrack/api/purchases';
 import { Linking } from 'react-native';
+import { useAction } from '@/data/use-action';
 import type { Product, PurchaseService } from '@/platform/purchases/purchase-service';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
@@ -9,7 +10,6 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { Failure } from './failure';
 import { NOTHING_TO_RESTORE, redeem, restorePurchases, useProducts, useShop } from './purchases';
-import { useAction } from './use-action';
 
 interface CheckoutProps {
   userId: string;

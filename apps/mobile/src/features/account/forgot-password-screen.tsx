@@ -3,6 +3,7 @@ import * as api from '@swimtrack/api/account';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useForm } from 'react-hook-form';
+import { useAction } from '@/data/use-action';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -11,7 +12,6 @@ import { Text } from '@/ui/text';
 import { requestPasswordReset } from './data';
 import { Failure } from './failure';
 import { EmailField } from './fields';
-import { useAction } from './use-action';
 
 const outcomeOf = (canMail: boolean, email: string) =>
   canMail

@@ -6,6 +6,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ActivityIndicator, Linking } from 'react-native';
 import { usePlanStatus } from '@/data/plan';
 import { offerUpgrade } from '@/data/upgrade-offer';
+import { useAction } from '@/data/use-action';
 import type { PurchaseService } from '@/platform/purchases/purchase-service';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
@@ -14,7 +15,6 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { NOTHING_TO_RESTORE, restorePurchases, useShop } from './purchases';
-import { useAction } from './use-action';
 
 const FREE_LIMITS = `${limitOf('savedSwimmers', 'free')} saved swimmers, ${limitOf('activeGoals', 'free')} active goals, and every standard, record and calculator.`;
 

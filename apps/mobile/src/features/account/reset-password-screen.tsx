@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import * as api from '@swimtrack/api/account';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
+import { useAction } from '@/data/use-action';
 import { Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
@@ -9,7 +10,6 @@ import { toast } from '@/ui/toast';
 import { resetPassword } from './data';
 import { Failure } from './failure';
 import { NewPasswordField } from './fields';
-import { useAction } from './use-action';
 
 function onSuccess() {
   toast('Password changed. Sign in with the new one.');

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useForm } from 'react-hook-form';
 import { lapsedUserAtom } from '@/data/session';
+import { useAction } from '@/data/use-action';
 import { ServerRow } from '@/features/server/server-row';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
@@ -12,7 +13,6 @@ import { Text } from '@/ui/text';
 import { signIn, signUp } from './data';
 import { Failure } from './failure';
 import { EmailField, NewPasswordField, PasswordField } from './fields';
-import { useAction } from './use-action';
 
 const MODES = {
   signIn: {

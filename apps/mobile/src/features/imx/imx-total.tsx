@@ -1,6 +1,6 @@
 import { eventName } from '@swimtrack/core/event';
 import { IM_PROGRAMS, type ImProgram, type ImxScope, type ImxScore } from '@swimtrack/core/points/imx';
-import { AnswerCard } from '@/features/points/answer-card';
+import { AnswerCard } from '@/features/calculator/answer-card';
 import { SelectChip } from '@/ui/chip';
 
 const PROGRAM_DETAILS = {

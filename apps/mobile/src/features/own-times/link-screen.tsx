@@ -6,7 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { searchFacts } from '@/features/swimmers/describe';
 import { profileLink } from '@/features/swimmers/links';
-import { SearchFields, useSearch } from '@/features/swimmers/search/search';
+import { SearchFields, useSearch } from '@/features/swimmers/search';
 import { Loaded } from '@/shell/loaded';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';

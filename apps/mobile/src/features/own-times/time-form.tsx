@@ -10,7 +10,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { competitorOf, useMotivational } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { Ladder, NextCut } from '@/features/standards/ladder';
+import { Ladder, NextCut } from '@/features/cuts/ladder';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { LevelBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';

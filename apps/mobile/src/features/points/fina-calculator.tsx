@@ -4,13 +4,13 @@ import { SEXES } from '@swimtrack/core/sex';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import { useState } from 'react';
 import { useToday } from '@/data/today';
+import { useCalculatorChoices } from '@/features/calculator/calculator-choices';
 import { Loaded } from '@/shell/loaded';
 import { Row } from '@/ui/layout';
+import { LiveTimeField } from '@/ui/live-time-field';
 import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
-import { useCalculatorChoices } from './calculator-choices';
 import { usePointsTables } from './data';
-import { LiveTimeField } from './live-time-field';
 import { PointsCalculator } from './points-calculator';
 
 const METRE_COURSES = ['LCM', 'SCM'] as const;

@@ -1,14 +1,14 @@
 import { pointsFor, timeFor, type PointsScale } from '@swimtrack/core/points/scale';
 import { formatTime, MAX_TIME_CS, parseTypedTime } from '@swimtrack/core/time';
 import { useState, type ReactNode } from 'react';
+import { AnswerCard } from '@/features/calculator/answer-card';
 import { Card } from '@/ui/card';
 import { TextField } from '@/ui/field';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { LiveTimeField } from '@/ui/live-time-field';
 import { Segmented } from '@/ui/segmented';
 import { Time } from '@/ui/text';
-import { AnswerCard } from './answer-card';
-import { LiveTimeField } from './live-time-field';
 
 const DIRECTIONS = [
   { value: 'points', label: 'Time to points' },

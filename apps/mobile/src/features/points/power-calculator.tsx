@@ -1,12 +1,12 @@
 import { COURSES, eventName, individualEvents } from '@swimtrack/core/event';
 import { POWER_AGES, scoredAge } from '@swimtrack/core/points/row';
 import { SEXES } from '@swimtrack/core/sex';
+import { AgeChip } from '@/features/calculator/age-chip';
+import { useCalculatorChoices } from '@/features/calculator/calculator-choices';
 import { Loaded } from '@/shell/loaded';
 import { Row } from '@/ui/layout';
 import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
-import { useCalculatorChoices } from './calculator-choices';
-import { AgeChip } from './age-chip';
 import { usePointsTables } from './data';
 import { PointsCalculator } from './points-calculator';
 import { powerPointsNote } from './source-note';

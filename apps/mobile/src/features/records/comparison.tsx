@@ -4,6 +4,7 @@ import { formatGap } from '@swimtrack/core/time';
 import { View } from 'react-native';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
+import { RuledRow } from '@/ui/ruled-row';
 import { Text, Time } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { ChaseStrip } from './chase-strip';
@@ -12,7 +13,6 @@ import type { FullRecordList } from './data';
 import { Holders } from './holders';
 import { openRecord } from './links';
 import { ListStatus } from './list-status';
-import { RuledRow } from './ruled-row';
 import { groupName } from './wording';
 
 export interface Contender {

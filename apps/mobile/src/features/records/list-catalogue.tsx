@@ -3,11 +3,11 @@ import { RECORD_CATEGORIES, type RecordCategory } from '@swimtrack/core/records/
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Card } from '@/ui/card';
 import { Column, Grid, Row, Section } from '@/ui/layout';
+import { RuledRow } from '@/ui/ruled-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { openList } from './links';
 import { ListStatus } from './list-status';
-import { RuledRow } from './ruled-row';
 
 const CATEGORY_NAMES: Record<RecordCategory, string> = {
   national: 'National',

@@ -8,12 +8,12 @@ import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
+import { RuledRow } from '@/ui/ruled-row';
 import { Text, Time } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { useRecordSearch } from './data';
 import { Holders } from './holders';
 import { openRecord } from './links';
-import { RuledRow } from './ruled-row';
 import { groupName } from './wording';
 
 function Standing({ current, listOutOfDate }: RecordMatch) {

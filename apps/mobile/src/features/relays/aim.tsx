@@ -1,9 +1,9 @@
 import type { Cut } from '@swimtrack/core/standards/cuts';
 import { editionName, sourceLine } from '@swimtrack/core/standards/names';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
-import { LiveTimeField } from '@/features/points/live-time-field';
 import { SelectChip } from '@/ui/chip';
 import { Column } from '@/ui/layout';
+import { LiveTimeField } from '@/ui/live-time-field';
 import type { RelayStandards } from './data';
 import { useRelayChoices } from './relay-choices';
 

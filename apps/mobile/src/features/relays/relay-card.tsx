@@ -3,7 +3,7 @@ import type { Relay, RelayRace } from '@swimtrack/core/relays/relay';
 import type { Ladder as LadderFacts } from '@swimtrack/core/standards/ladder';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
-import { Ladder, NextCut } from '@/features/standards/ladder';
+import { Ladder, NextCut } from '@/features/cuts/ladder';
 import { LevelBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';

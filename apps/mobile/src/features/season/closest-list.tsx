@@ -15,7 +15,7 @@ import { StyleSheet } from 'react-native';
 import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { GoalButton } from '@/features/standards/goal-button';
+import { GoalButton } from '@/features/cuts/goal-button';
 import { Loaded } from '@/shell/loaded';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';

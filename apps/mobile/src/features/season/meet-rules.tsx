@@ -1,7 +1,7 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import { router } from 'expo-router';
 import type { PlannedMeet } from '@/data/target-meets';
-import { windowLine } from '@/features/standards/source-note';
+import { windowLine } from '@/features/cuts/source-note';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Section } from '@/ui/layout';

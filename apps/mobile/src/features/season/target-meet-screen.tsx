@@ -9,7 +9,8 @@ import { competitorOf } from '@/data/standards';
 import { isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { stopAimingFor, useTargetMeets, type PlannedMeet } from '@/data/target-meets';
 import { useToday } from '@/data/today';
-import { SourceNote } from '@/features/standards/source-note';
+import { QualificationRow } from '@/features/cuts/qualification-row';
+import { SourceNote } from '@/features/cuts/source-note';
 import { editSwimmerLink } from '@/features/swimmers/links';
 import { WithProfile } from '@/features/swimmers/with-profile';
 import { Loaded } from '@/shell/loaded';
@@ -24,7 +25,6 @@ import { Text } from '@/ui/text';
 import { seasonLink } from './links';
 import { editMeet, MeetRules } from './meet-rules';
 import { meetTally, meetVerdict, meetWhen } from './meet-summary';
-import { QualificationRow } from './qualification-row';
 
 interface MeetProps {
   meet: PlannedMeet;

@@ -5,7 +5,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useDeferredValue, useState } from 'react';
 import { useToday } from '@/data/today';
-import { StatusTag } from '@/features/season/status-tag';
+import { StatusTag } from '@/features/cuts/status-tag';
 import { Tag } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';

@@ -7,6 +7,8 @@ import type { PublicationFacts } from '@swimtrack/core/standards/publication';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogue } from '@/data/standards';
+import { verdictWords } from '@/features/cuts/cut-row';
+import { openGoalFor } from '@/features/cuts/goal-link';
 import { Loaded } from '@/shell/loaded';
 import { Column, Row } from '@/ui/layout';
 import { useLevelColors } from '@/ui/level-colors';
@@ -14,9 +16,7 @@ import { PinnedTable } from '@/ui/pinned-table';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { verdictWords } from './cut-row';
 import { useStandardsCheck } from './data';
-import { openGoalFor } from './goal-link';
 import { useSavedSetName } from './saved-sets';
 
 type Cell = ResponseOf<typeof checkStandards>['rows'][number]['cells'][number];

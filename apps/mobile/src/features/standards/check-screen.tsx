@@ -3,15 +3,16 @@ import { CHECKED_SETS } from '@swimtrack/api/season';
 import type { SavedStandard } from '@swimtrack/api/standards';
 import { bandName } from '@swimtrack/core/age-group';
 import { router } from 'expo-router';
+import { useAtom } from 'jotai';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Star from 'lucide-react-native/icons/star';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useAtom } from 'jotai';
 import { useState } from 'react';
 import { allOf } from '@/data/loadable';
 import { preferenceAtom } from '@/data/preference';
 import { useSavedStandards } from '@/data/standards';
 import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
+import { SwimmerChip } from '@/features/swimmers/swimmer-chip';
 import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { goBack, Screen } from '@/shell/screen';
@@ -23,7 +24,6 @@ import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { CheckGrid } from './check-grid';
 import { CHECK_PITCH, useSavedSetName } from './saved-sets';
-import { SwimmerChip } from './swimmer-chip';
 
 /** The sets left out are remembered, so that a newly starred one joins in. */
 const leftOutAtom = preferenceAtom<string[]>('standards-check-left-out', []);

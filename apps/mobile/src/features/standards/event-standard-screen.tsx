@@ -3,12 +3,12 @@ import { editionName, tableName } from '@swimtrack/core/standards/names';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { usePublication } from '@/data/standards';
+import { SourceNote, WindowNote } from '@/features/cuts/source-note';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { EmptyState } from '@/ui/empty-state';
 import { EventDetail, eventCutsOf } from './event-detail';
 import { SaveStar } from './saved-sets';
-import { SourceNote, WindowNote } from './source-note';
 
 export function EventStandardScreen() {
   const {

@@ -8,11 +8,11 @@ import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useWindowOf } from '@/data/target-meets';
 import { useToday } from '@/data/today';
+import { CutRow } from '@/features/cuts/cut-row';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Time } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
-import { CutRow } from './cut-row';
 
 export interface EventCuts {
   publication: Publication;

@@ -4,13 +4,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
+import { SourceNote, WindowNote } from '@/features/cuts/source-note';
 import { Scroller } from '@/shell/scroller';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { EventDetail, eventCutsOf } from './event-detail';
 import { MultiCheckLink } from './saved-sets';
-import { SourceNote, WindowNote } from './source-note';
 import { StandardsTable } from './standards-table';
 
 interface TableViewProps {

@@ -9,7 +9,7 @@ import { allOf } from '@/data/loadable';
 import { useProfile, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { usePointsTables } from '@/features/points/data';
-import { SwimmerChip } from '@/features/standards/swimmer-chip';
+import { SwimmerChip } from '@/features/swimmers/swimmer-chip';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { SelectChip } from '@/ui/chip';

@@ -7,7 +7,7 @@ import { formatTime, MAX_TIME_CS, parseTypedTime } from '@swimtrack/core/time';
 import { useState } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { SwimmerChip } from '@/features/standards/swimmer-chip';
+import { SwimmerChip } from '@/features/swimmers/swimmer-chip';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

@@ -1,8 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { isSaved, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
+import { WithProfile } from '@/features/swimmers/with-profile';
 import { Screen } from '@/shell/screen';
-import { WithProfile } from '../with-profile';
 import { ProfileBody } from './body';
 import { ProfileActions, ProfileFacts } from './header';
 

@@ -5,7 +5,7 @@ import { SelectChip } from '@/ui/chip';
 import { TextField } from '@/ui/field';
 import { Column, Row } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
-import { useSwimmerSearch } from '../data';
+import { useSwimmerSearch } from './data';
 
 /** Short enough to feel live, and long enough to skip most letters of a quickly typed name. */
 const TYPING_PAUSE_MS = 100;

@@ -3,10 +3,10 @@ import { ageGroupOf, bandName } from '@swimtrack/core/age-group';
 import { router } from 'expo-router';
 import { isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { useSaveSwimmer } from '@/features/swimmers/data';
+import { editSwimmerLink } from '@/features/swimmers/links';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { useSaveSwimmer } from '../data';
-import { editSwimmerLink } from '../links';
 
 /** Asks for the birthday only where not knowing it could show the wrong age group's cuts. */
 export function BirthdayNotice({ profile: { swimmer, birth } }: { profile: SwimmerProfile }) {

@@ -5,17 +5,17 @@ import { lazy, Suspense } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
 import { NewsBanner } from '@/features/news/news-banner';
+import { profileLink } from '@/features/swimmers/links';
+import { SearchFields, useSearch } from '@/features/swimmers/search';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { Column, Row } from '@/ui/layout';
-import { profileLink } from './links';
-import { SavedList } from './list/saved-list';
-import { SearchResults } from './search/results';
-import { SearchFields, useSearch } from './search/search';
+import { SavedList } from './saved-list';
+import { SearchResults } from './search-results';
 
 // The list is in the web's first download, and a phone never shows a profile beside it.
-const ProfilePane = lazy(() => import('./profile/profile-pane'));
+const ProfilePane = lazy(() => import('@/features/profile/profile-pane'));
 
 /** Room for the side navigation, the list, and a profile's two columns of cards. */
 const TWO_PANE_WIDTH = 1180;

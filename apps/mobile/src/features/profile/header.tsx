@@ -4,12 +4,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { isPrivate, isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { useSaveSwimmer } from '@/features/swimmers/data';
+import { ageOf } from '@/features/swimmers/describe';
+import { addTimesLink, editSwimmerLink } from '@/features/swimmers/links';
 import { Button, IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
-import { useSaveSwimmer } from '../data';
-import { ageOf } from '../describe';
-import { addTimesLink, editSwimmerLink } from '../links';
 
 /** "12 · Demo Aquatics · Pacific", to sit inside a line of text. */
 export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {

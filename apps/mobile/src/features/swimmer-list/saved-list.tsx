@@ -6,14 +6,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useMotivational } from '@/data/standards';
+import { deleteSwimmer, useHasRoomForSwimmer } from '@/features/swimmers/data';
+import { newSwimmerLink } from '@/features/swimmers/links';
 import { usePullToRefresh } from '@/shell/scroller';
 import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { space } from '@/ui/theme';
-import { deleteSwimmer, useHasRoomForSwimmer } from '../data';
-import { newSwimmerLink } from '../links';
 import { SwimmerCard } from './swimmer-card';
 
 interface SavedListProps {

@@ -6,12 +6,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
-import { GoalButton } from '@/features/standards/goal-button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { joinFacts } from '@/ui/wording';
+import { GoalButton } from './goal-button';
 import { StatusTag } from './status-tag';
 
 interface QualificationRowProps {

@@ -1,5 +1,5 @@
 import { parseTypedTime } from '@swimtrack/core/time';
-import { TIME_HELP, TimeField, type FieldProps } from '@/ui/field';
+import { TIME_HELP, TimeField, type FieldProps } from './field';
 
 const UNFINISHED = /^\s*(0*|\d*:\d?|[\d:]*[.,]|\d\d?[.,]\d\d[.,])\s*$/;
 

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ComponentProps } from 'react';
 import { isPrivate, isSaved } from '@/data/swimmers';
+import { addTimesLink } from '@/features/swimmers/links';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { addTimesLink } from '../links';
 import { LinkNotice } from './link-notice';
 import { ProfileTabs } from './tabs';
 

@@ -4,6 +4,10 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
 import { isPrivate, useSavedSwimmers } from '@/data/swimmers';
+import { useSaveSwimmer } from '@/features/swimmers/data';
+import { searchFacts } from '@/features/swimmers/describe';
+import { newSwimmerLink } from '@/features/swimmers/links';
+import type { Search } from '@/features/swimmers/search';
 import { Loaded } from '@/shell/loaded';
 import { Scroller } from '@/shell/scroller';
 import { Tag } from '@/ui/badge';
@@ -13,10 +17,6 @@ import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
-import { useSaveSwimmer } from '../data';
-import { searchFacts } from '../describe';
-import { newSwimmerLink } from '../links';
-import type { Search } from './search';
 
 /** Saved swimmers are matched on the device too, so that a squad can be searched with no signal. */
 function savedMatches(saved: readonly Swimmer[], { q, team, lsc }: Search['typed']): Swimmer[] {

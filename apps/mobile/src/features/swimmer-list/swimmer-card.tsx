@@ -12,15 +12,15 @@ import { useMemo } from 'react';
 import { competitorOf } from '@/data/standards';
 import { useProfileOf, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { Ladder } from '@/features/cuts/ladder';
 import { summaryOf } from '@/features/meets/history';
-import { Ladder } from '@/features/standards/ladder';
+import { ageOf } from '@/features/swimmers/describe';
 import { LevelBadge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { countOf, joinFacts } from '@/ui/wording';
-import { ageOf } from '../describe';
 
 function latestMeetOf({ swims }: SwimmerProfile, today: string): string {
   const [latest] = meetHistory(swims);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { space, themedStyles } from './theme';
+import { Touchable } from './touchable';
 
 interface RuledRowProps {
   first: boolean;

@@ -1,9 +1,9 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { router } from 'expo-router';
+import { useSwimmerSearch } from '@/features/swimmers/data';
+import { linkSwimmerLink } from '@/features/swimmers/links';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { useSwimmerSearch } from '../data';
-import { linkSwimmerLink } from '../links';
 
 /** Tells the keeper of a private swimmer when someone very like them has been imported. */
 export function LinkNotice({ swimmer }: { swimmer: Swimmer }) {
