@@ -45,6 +45,7 @@ const TASKS: Record<string, (args: string[]) => void | Promise<void>> = {
     run('tsc', []);
     run('tsc', [], { cwd: MOBILE_DIR });
     run('eslint', ['--max-warnings', '0']);
+    run('knip', ['--no-progress', '--treat-config-hints-as-errors']);
     run('prettier', ['--check', '--log-level', 'warn', '.']);
   },
 };

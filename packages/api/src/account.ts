@@ -15,10 +15,10 @@ const anyPassword = z.string().max(128, 'Use at most 128 characters');
 const knownPassword = anyPassword.min(1, 'Enter your password');
 const newPassword = anyPassword.min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters`);
 
-export const credentials = z.object({ email, password: newPassword });
+const credentials = z.object({ email, password: newPassword });
 export type Credentials = z.infer<typeof credentials>;
 
-export const user = z.object({ id: z.string(), email: z.string() });
+const user = z.object({ id: z.string(), email: z.string() });
 export type User = z.infer<typeof user>;
 
 const session = z.object({ token: z.string(), user });

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
 
-export const MAX_SQUAD = 2000;
+const MAX_SQUAD = 2000;
 
 const tooMany = `At most ${MAX_SQUAD} swimmers fit in one step`;
 const isDistinct = (values: unknown[]) => new Set(values).size === values.length;

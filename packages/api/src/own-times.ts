@@ -6,7 +6,7 @@ import { swimmerParams } from './swimmers.ts';
 export const MAX_TIMES_PER_SAVE = 500;
 export const MAX_OWN_TIMES = 20_000;
 
-export const typedTime = z.object({
+const typedTime = z.object({
   id: z.uuid(),
   event: field.event,
   course: field.course,
@@ -16,7 +16,7 @@ export const typedTime = z.object({
 });
 export type TypedTime = z.infer<typeof typedTime>;
 
-export const ownTime = typedTime.extend({ swimmerId: field.id });
+const ownTime = typedTime.extend({ swimmerId: field.id });
 export type OwnTime = z.infer<typeof ownTime>;
 
 export const listOwnTimes = endpoint({

@@ -4,7 +4,7 @@ import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
 import { swimmer, swimmerParams, type Swimmer } from './swimmers.ts';
 
-export const savedSwimmer = swimmer.extend({
+const savedSwimmer = swimmer.extend({
   swimmerId: field.id,
   addedAt: field.timestamp,
   /** Added by this account and unknown to any other. */

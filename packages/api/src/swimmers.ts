@@ -18,7 +18,7 @@ export const swimmer = z.object({
 });
 export type Swimmer = z.infer<typeof swimmer>;
 
-export const swim = z.object({
+const swim = z.object({
   id: field.id,
   swimmerId: field.id,
   meetId: field.id,

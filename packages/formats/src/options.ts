@@ -5,7 +5,7 @@ export const DATE_ORDERS = ['mdy', 'dmy'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** Facts about a sheet of standards or records. */
-export interface ReferenceOptions {
+interface ReferenceOptions {
   /** The name of the standards, which also says that the sheet holds standards. */
   standards?: string;
   /** The name of the record list, likewise. */

@@ -13,7 +13,7 @@ const NAMES = ['Ada', 'Bea', 'Cleo', 'Dot', 'Eve'].flatMap((given) =>
 );
 const SWIMS_PER_MEET = EVENTS.length * NAMES.length;
 
-export const meetName = (number) => `Meet ${1000 + number}`;
+const meetName = (number) => `Meet ${1000 + number}`;
 
 /** The same swimmers swim each meet faster than the last, in a new order, so that each one moves every rank. */
 async function writeMeet(folder, number) {

@@ -15,5 +15,3 @@ export const feedRanking = z
     season: z.string().regex(/^\d{4}(-\d{4})?$/, 'Expected a season such as 2026-2027'),
   })
   .refine(({ rank, of }) => rank <= (of ?? rank), { path: ['of'], error: 'Must be at least the rank' });
-
-export type FeedRanking = z.output<typeof feedRanking>;

@@ -4,8 +4,7 @@ import type { Sex } from '../sex.ts';
 import { isValidTime } from '../time.ts';
 
 /** `ncaa` is the rules book; Division I publishes its own factors, for short course metres only. */
-export const CONVERSION_METHODS = ['colorado', 'ncaa', 'ncaa-d1'] as const;
-export type ConversionMethod = (typeof CONVERSION_METHODS)[number];
+type ConversionMethod = 'colorado' | 'ncaa' | 'ncaa-d1';
 
 export interface Conversion {
   /** As raced in either course. */

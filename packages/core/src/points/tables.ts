@@ -3,7 +3,7 @@ import type { EventSex } from '../sex.ts';
 import { BUNDLED_POINTS_ROWS } from './bundled.ts';
 import { aquaticsYearOf, scoredAge, type PointsKind, type PointsRow } from './row.ts';
 
-export interface Race {
+interface Race {
   event: string;
   course: Course;
   sex: EventSex;

@@ -63,7 +63,7 @@ export const lockedChoice = <S extends RelaySwimmer>(leg: RelayLeg<S>): Choice<S
   implied: NOBODY,
 });
 
-export const NO_LINEUP: Lineup<never> = {
+const NO_LINEUP: Lineup<never> = {
   legs: [],
   totalCs: Infinity,
   rankSum: 0,

@@ -21,7 +21,7 @@ export interface EnteredSwimmer extends Name {
   races: Race[];
 }
 
-export interface EnteredRelay extends Race {
+interface EnteredRelay extends Race {
   letter: string;
   sex: EventSex;
   legs: (EnteredSwimmer | null)[];

@@ -79,7 +79,7 @@ function withoutOneId(a: EntrantRow, b: EntrantRow, { given, family, birth }: Fa
   return sameTeam && !kind ? VERDICT.likely : VERDICT.unsure;
 }
 
-export function compareEntrants(a: EntrantRow, b: EntrantRow): Verdict {
+function compareEntrants(a: EntrantRow, b: EntrantRow): Verdict {
   const birth = compareBirths(a, b);
   const isSameName = a.name === b.name || ((a.idKey === b.idKey || birth === 'same') && haveSameWords(a, b));
   const facts: Facts = isSameName

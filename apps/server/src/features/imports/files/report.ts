@@ -18,7 +18,7 @@ const NOUNS: [table: keyof Counts, noun: string][] = [
 
 const MOST_MEETS_NAMED = 2;
 
-export const counted = (count: number, noun: string) =>
+const counted = (count: number, noun: string) =>
   `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
 
 export const shownCounts = (counts: Counts): Counts =>

@@ -1,0 +1,22 @@
+import type { KnipConfig } from 'knip';
+
+export default {
+  // Packages have no barrels and export every file, so only an import counts as a use.
+  includeEntryExports: true,
+  ignoreBinaries: ['micromamba', 'mount', 'umount', 'pdftotext'],
+  // Metro and Jest put these files in the place of others, so no import names them.
+  ignoreIssues: { '**/*.web.{ts,tsx}': ['exports'], 'apps/mobile/test/device.ts': ['exports'] },
+  workspaces: {
+    '.': {
+      entry: ['scripts/run-task.ts', 'bench/main.ts'],
+      vitest: { config: ['vitest*.config.ts'] },
+      // The packaged command loads the first, and the scripts reach the others by name.
+      ignoreDependencies: ['better-sqlite3', 'prettier', '@fontsource-variable/inter'],
+    },
+    'apps/mobile': {
+      entry: ['src/**/*.web.{ts,tsx}'],
+      // Named in metro.config.js and jest.config.js.
+      ignoreDependencies: ['lucide-react', '@babel/plugin-transform-dynamic-import', 'babel-jest'],
+    },
+  },
+} satisfies KnipConfig;
