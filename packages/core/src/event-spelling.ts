@@ -1,4 +1,5 @@
 import type { Course, Stroke } from './event.ts';
+import type { Round } from './swim.ts';
 
 const STROKE_SPELLINGS: [Stroke, RegExp][] = [
   ['MED-R', /^(medley|med|im) (relay|r)$|^mr$/],
@@ -16,6 +17,14 @@ const COURSE_SPELLINGS: [Course, RegExp][] = [
   ['SCM', /\b(scm|(sc|short course) met(er|re)s?|s)\b/],
 ];
 
+const ROUND_SPELLINGS: [Round, RegExp][] = [
+  ['prelim', /^(p|pre|prelim(s|inary|inaries)?|heats?)$/i],
+  ['semi', /^semi(s|.?finals?)?$/i],
+  ['swim-off', /^(so|swim.?off)$/i],
+  ['final', /^(f|tf|fin|(timed.|[abc] )?finals?)$/i],
+  ['time-trial', /^(tt|time.?trial)$/i],
+];
+
 const METRES = /\b(met(er|re)s?|m)\b(?<!\bi m)/;
 
 const toWords = (text: string) => (text.toLowerCase().match(/\d+|[a-z]+/g) ?? []).join(' ');
@@ -25,6 +34,10 @@ export function parseCourse(text: string): Course | null {
   const words = toWords(text);
   return COURSE_SPELLINGS.find(([, spelling]) => spelling.exec(words)?.[0] === words)?.[0] ?? null;
 }
+
+/** Reads a round such as "Prelims" or "F". */
+export const parseRound = (text: string): Round | null =>
+  ROUND_SPELLINGS.find(([, spelling]) => spelling.test(text))?.[0] ?? null;
 
 export interface SpelledEvent {
   event: string;

@@ -204,6 +204,12 @@ describe('Lenex', () => {
     );
   });
 
+  test.each(['0:01:04.07', '01:04.07', '00:01:04,07', '00:01:04.070'])('reads the time %s', async (time) => {
+    expect(await swimsIn(Buffer.from(xml.replaceAll('00:01:04.07', time)))).toEqual(
+      await swimsIn(Buffer.from(xml)),
+    );
+  });
+
   test('never expands an entity', async () => {
     const declared = xml
       .replace('<LENEX', '<!DOCTYPE LENEX [<!ENTITY a "aaaa">]><LENEX')
@@ -257,6 +263,14 @@ describe('zip', () => {
     );
     expect(meets.map(({ name }) => name)).toEqual([SAMPLE_MEET.name, 'Second', 'Third']);
   });
+
+  test.each(['/meets/a.hy3', 'C:\\swmeets\\a.hy3'])(
+    'reads the member %s, past padding after the zip',
+    async (name) => {
+      const zip = Buffer.concat([zipSync({ [name]: hy3File(SAMPLE_MEET) }), Buffer.from('\r\n\0\0')]);
+      expect(await swimsIn(zip)).toEqual(await swimsIn(hy3File(SAMPLE_MEET)));
+    },
+  );
 
   test('names the member that has a fault', async () => {
     const zip = zipSync({ 'Results.hy3': hy3File(SAMPLE_MEET).subarray(0, 700) });

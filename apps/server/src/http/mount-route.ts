@@ -17,8 +17,8 @@ export interface ApiEnv {
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
 /** `?age=` asks for any age, as a form with an empty field does. An empty search is still a search. */
-const withoutBlanks = (query: object) =>
-  Object.fromEntries(Object.entries(query).filter(([name, value]) => value !== '' || name === 'q'));
+const withoutBlanks = (query: unknown) =>
+  Object.fromEntries(Object.entries(Object(query)).filter(([name, value]) => value !== '' || name === 'q'));
 
 export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, route: Route) {
   const { endpoint, handle, isShared } = route;
@@ -46,7 +46,7 @@ export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, rou
       middleware: checkAccess,
       request: {
         params,
-        query: query && z.preprocess(withoutBlanks, query),
+        query: query && z.preprocess<unknown, z.ZodType>(withoutBlanks, query),
         body: body && { required: true, content: json(body) },
       },
       responses: {

@@ -1,3 +1,4 @@
+import { parseRound } from '@swimtrack/core/event-spelling';
 import { z } from 'zod';
 import * as field from '../fields.ts';
 
@@ -44,7 +45,7 @@ export const feedSwim = z
       .optional(),
     date: field.date,
     dq: z.boolean().default(false),
-    round: field.round.nullish(),
+    round: z.string().transform(parseRound).pipe(field.round).nullish(),
     leadOff: z.boolean().nullish(),
     age: field.age.nullish(),
     place: z.int().positive().nullish(),

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
+import { ROUNDS } from '@swimtrack/core/swim';
 import { readMeets, readText } from '../../test/read.ts';
 import { readFile } from '../read-file.ts';
 import { ObjectSplitter } from './split-objects.ts';
@@ -51,6 +52,14 @@ test('objects are found wherever the chunks end', async () => {
       );
     }),
   );
+});
+
+test('a round is read as people spell it', async () => {
+  const read = (...rounds) =>
+    readMeets(Buffer.from(jsonLines({ swims: rounds.map((round) => ({ ...swim, round })) })));
+  const [{ feed }] = (await read('Prelims', 'F', 'timed-final', ...ROUNDS)).batches;
+  expect(feed.swims.map(({ round }) => round)).toEqual(['prelim', 'final', 'final', ...ROUNDS]);
+  await expect(read('warm-up')).rejects.toThrow(/round: .*"prelim"/);
 });
 
 test('a time of zero is no time, which only a DQ may have', async () => {

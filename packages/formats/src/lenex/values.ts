@@ -6,7 +6,7 @@ import { quoted } from '../read-error.ts';
 import { faultAt, placeOf, type Element } from './document.ts';
 
 const SWIM_TIME = /^\d\d:[0-5]\d:[0-5]\d\.\d\d$/;
-const SHORT_TIME = /^(\d?\d:)?\d\d\.\d\d$/;
+const LOOSE_TIME = /^(?:00?:(?=\d\d:))?((?:\d?\d:)?\d\d[.,]\d\d)0?$/;
 
 export function textOf(element: Element, attribute: string): string {
   const text = element.attributes[attribute]?.trim() ?? '';
@@ -17,7 +17,10 @@ export function textOf(element: Element, attribute: string): string {
 /** Hundredths: zero for no time, and NaN for text that is not a time. */
 export function parseSwimTime(text = ''): number {
   if (text === '' || text === 'NT') return 0;
-  if (!SWIM_TIME.test(text)) return SHORT_TIME.test(text) ? (parseTime(text) ?? 0) : NaN;
+  if (!SWIM_TIME.test(text)) {
+    const time = LOOSE_TIME.exec(text)?.[1];
+    return time ? (parseTime(time) ?? 0) : NaN;
+  }
   const pair = (index: number) => (text.charCodeAt(index) - 48) * 10 + text.charCodeAt(index + 1) - 48;
   return ((pair(0) * 60 + pair(3)) * 60 + pair(6)) * 100 + pair(9);
 }

@@ -1,5 +1,5 @@
 import type { Course } from '@swimtrack/core/event';
-import { parseCourse } from '@swimtrack/core/event-spelling';
+import { parseCourse, parseRound } from '@swimtrack/core/event-spelling';
 import type { Round } from '@swimtrack/core/swim';
 import { ReadError } from '../read-error.ts';
 import { isBlank, readTime } from '../sheet/cells.ts';
@@ -12,14 +12,6 @@ const NOT_SWUM: [string, RegExp][] = [
   ['did not finish', /^dnf$/i],
   ['scratch', /^(scr|scratch(ed)?|wdr?|withdrawn)$/i],
   ['no time', /^(nt|no time|[0:.,]+)$/i],
-];
-
-const ROUND_SPELLINGS: [Round, RegExp][] = [
-  ['prelim', /^(p|pre|prelim(s|inary|inaries)?|heats?)$/i],
-  ['semi', /^semi(s|.?finals?)?$/i],
-  ['swim-off', /^(so|swim.?off)$/i],
-  ['final', /^(f|tf|fin|(timed |[abc] )?finals?)$/i],
-  ['time-trial', /^(tt|time.?trial)$/i],
 ];
 
 const REMARKS = ['status', 'round', 'place', 'notes'] as const;
@@ -75,7 +67,7 @@ export function readOutcome(table: TimesTable, row: Row, time: Cell, isOnlyTime:
   const texts = [time.text, ...(isOnlyTime ? remarks.filter(Boolean) : [])];
   const dq = texts.some((text) => DQ.test(text));
   const isLeadOff = texts.some((text) => LEAD_OFF.test(text));
-  const round = ROUND_SPELLINGS.find(([, spelling]) => spelling.test(table.text(row, 'round')))?.[0] ?? null;
+  const round = parseRound(table.text(row, 'round'));
   const written = time.text.replace(DQ, '').replace(PRAISE, '').replace(/\(\)/, '').trim();
   const notSwum = NOT_SWUM.find(
     ([, spelling]) => spelling.test(written) || (isOnlyTime && spelling.test(table.text(row, 'status'))),

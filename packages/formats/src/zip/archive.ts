@@ -15,16 +15,28 @@ const DEFLATED = 8;
 
 const damaged = () => new ReadError('the zip is damaged or cut short. Download or copy it again');
 
+const END_RECORD = { mark: 'PK\x05\x06', length: 22 };
+
+/** Mail programs and web servers can leave a line end or padding after a zip. */
+function withoutPadding(zip: Buffer): Buffer {
+  const end = zip.lastIndexOf(END_RECORD.mark) + END_RECORD.length;
+  const commentLength = zip.readUInt16LE(end - 2);
+  return zip.subarray(0, end + commentLength);
+}
+
 /** Lists a zip's files without unzipping any. No member is ever let grow past the size that it declares. */
 export async function listMembers(bytes: Uint8Array): Promise<Member[]> {
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const members: Member[] = [];
   try {
-    const zip = await yauzl.fromBufferPromise(buffer);
+    const zip = await yauzl.fromBufferPromise(withoutPadding(buffer), { decodeStrings: false });
     if (zip.entryCount > LIMITS.zipMembers)
       throw pastLimit('the number of files in the zip', LIMITS.zipMembers);
     for await (const entry of zip.eachEntry()) {
-      const name = entry.fileName.replace(/\p{Cc}/gu, ' ');
+      // Nothing is written to disk, so a name such as C:\swmeets\a.hy3, which yauzl would refuse, does no harm.
+      const name = yauzl
+        .getFileNameLowLevel(entry.generalPurposeBitFlag, entry.fileNameRaw, entry.extraFields, false)
+        .replace(/\p{Cc}/gu, ' ');
       members.push({ name, size: entry.uncompressedSize, bytes: () => unzip(buffer, zip, entry) });
     }
   } catch (error) {
