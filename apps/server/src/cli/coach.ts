@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import type { Db } from '../db/tables.ts';
-import { grantTeam } from '../features/coach/grants.ts';
+import { grantTeam } from '../features/teams/coach-grants.ts';
 import { OperatorError } from '../operator-error.ts';
 import { requireUser } from './account.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { Command, Option } from 'commander';
-import { openDatabase, type Database } from '../db/database.ts';
-import { loadBundle } from '../features/bundle/load-bundle.ts';
+import type { Database } from '../db/database.ts';
+import { openData } from '../features/data-folder/open-data.ts';
 
 export interface DataOptions {
   data: string;
@@ -14,18 +14,6 @@ export const dataCommand = (name: string, defaultDir = 'swimtrack-data') =>
       path.join(process.env.SWIMTRACK_HOME ?? '', defaultDir),
     ),
   );
-
-export async function openData(
-  { data }: DataOptions,
-  databaseUrl = process.env.DATABASE_URL,
-): Promise<Database> {
-  const database = await openDatabase({ dataDir: data, databaseUrl }, async (old, version) => {
-    const { backUpBeforeUpgrade } = await import('../features/backup/before-upgrade.ts');
-    await backUpBeforeUpgrade(old, version, data);
-  });
-  await loadBundle(database);
-  return database;
-}
 
 export async function withData<T>(
   options: DataOptions,

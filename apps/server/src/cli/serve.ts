@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import { openData } from '../features/data-folder/open-data.ts';
 import type { Address } from '../http/listen.ts';
-import { dataCommand, openData, type DataOptions } from './data-command.ts';
+import { dataCommand, type DataOptions } from './data-command.ts';
 
 function parsePort(text: string): number {
   if (!/^\d{1,5}$/.test(text) || Number(text) > 65535) throw new InvalidArgumentError('Use 0 to 65535.');

@@ -1,10 +1,10 @@
 import { Command } from 'commander';
-import type { Described } from '../features/identity/lookup.ts';
+import type { Described } from '../features/curation/lookup.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 import { print, type PrintOptions } from './print.ts';
 
-const decisions = () => import('../features/identity/decisions.ts');
-const lookup = () => import('../features/identity/lookup.ts');
+const decisions = () => import('../features/curation/decisions.ts');
+const lookup = () => import('../features/curation/lookup.ts');
 
 const listed = (...facts: unknown[]) => facts.filter(Boolean).join(', ');
 
@@ -44,7 +44,7 @@ const duplicates = dataCommand('duplicates')
   .option('--json', 'write JSON')
   .action((options: DataOptions & PrintOptions) =>
     withData(options, async (database) => {
-      const { findDoubtfulPairs } = await import('../features/identity/duplicates.ts');
+      const { findDoubtfulPairs } = await import('../features/curation/duplicates.ts');
       const found = await findDoubtfulPairs(database);
       const described = await (
         await lookup()

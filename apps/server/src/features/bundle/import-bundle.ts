@@ -1,7 +1,7 @@
 import { feed } from '@swimtrack/api/feed/feed';
 import { readBundle } from '@swimtrack/formats/bundle/read-bundle';
 import type { Database } from '../../db/database.ts';
-import { storeFeed } from '../imports/feed/stores.ts';
+import { storeFeed } from '../imports/feed/store-feed.ts';
 import { Import } from '../imports/transaction.ts';
 
 /** The digest is stored in the same transaction, so an interrupted load is simply done again. */

@@ -1,9 +1,9 @@
 import readWorkbook from 'read-excel-file/node';
 import { afterAll, expect, test } from 'vitest';
 import { testServer } from '../../../test/server.ts';
-import { mergeSwimmers } from '../identity/decisions.ts';
+import { mergeSwimmers } from '../curation/decisions.ts';
 import { importFeed } from '../imports/import-reading.ts';
-import { grantTeam } from './grants.ts';
+import { grantTeam } from '../teams/coach-grants.ts';
 
 const EVENTS = ['50 FR', '100 FR', '200 FR'];
 const person = (id, name, teamId = 'ours') => ({

@@ -16,6 +16,7 @@ import type { Db } from '../../db/tables.ts';
 import { DONE, onlyPage, route } from '../../http/route.ts';
 import { changeAccount } from '../plans/plan.ts';
 import { selectSwimmers } from '../swimmers/swimmers.ts';
+import { selectCoachedTeams } from '../teams/coach-grants.ts';
 import {
   ensurePlan,
   readMeetEntries,
@@ -25,7 +26,6 @@ import {
   type AccountMeet,
 } from './entries.ts';
 import { readEntryList } from './entry-list.ts';
-import { selectCoachedTeams } from './grants.ts';
 import { entriesSdif } from './sdif-file.ts';
 import { entriesSpreadsheet } from './spreadsheet.ts';
 

@@ -6,9 +6,9 @@ import { courseOf, type TargetMeet } from '@swimtrack/core/season-planning/meet'
 import { ageAtMeet, qualify } from '@swimtrack/core/season-planning/qualification';
 import { writeSdifEntries, type EnteredSwimmer } from '@swimtrack/formats/sdif/write-entries';
 import type { Db } from '../../db/tables.ts';
+import { selectCoachedSwimmers, selectCoachedTeams } from '../teams/coach-grants.ts';
 import type { AccountMeet } from './entries.ts';
 import { entryNotes, noteAbout, readEntryList, relayProof, type ListedSwimmer } from './entry-list.ts';
-import { selectCoachedSwimmers, selectCoachedTeams } from './grants.ts';
 
 const OPEN = { ageMin: null, ageMax: null };
 

@@ -3,7 +3,7 @@ import { birthWindow } from '@swimtrack/core/age';
 import { yearOf } from '@swimtrack/core/calendar';
 import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
 import type { Row } from '../../db/tables.ts';
-import { digest } from '../imports/ids.ts';
+import { digest } from '../../shared-data/ids.ts';
 import { birthDateInId, lookupKeys } from './keys.ts';
 
 export type EntrantRow = Row<'entrants'>;

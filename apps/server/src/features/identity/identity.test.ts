@@ -2,10 +2,10 @@ import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { meet, swim, swimmer, team } from '../../../../../packages/formats/test/sample-meet.ts';
 import { importing } from '../../../test/imports.ts';
 import { testServer } from '../../../test/server.ts';
+import { mergeSwimmers, setHidden, splitSwimmer } from '../curation/decisions.ts';
+import { findDoubtfulPairs } from '../curation/duplicates.ts';
+import { entriesOf, findSwimmers } from '../curation/lookup.ts';
 import { undoImport } from '../imports/undo/undo.ts';
-import { mergeSwimmers, setHidden, splitSwimmer } from './decisions.ts';
-import { findDoubtfulPairs } from './duplicates.ts';
-import { entriesOf, findSwimmers } from './lookup.ts';
 
 const server = await testServer({ cleanUp: afterAll });
 const data = importing(server);

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database.ts';
-import type { Writer } from '../imports/writer.ts';
+import type { Writer } from '../../shared-data/writer.ts';
 import { moveSavedSwimmer } from '../saved-swimmers/move-swimmer.ts';
 import { areNear } from './same-swim.ts';
 

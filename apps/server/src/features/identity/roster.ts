@@ -1,6 +1,6 @@
 import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
-import { idMaker } from '../imports/ids.ts';
-import type { Writer } from '../imports/writer.ts';
+import { idMaker } from '../../shared-data/ids.ts';
+import type { Writer } from '../../shared-data/writer.ts';
 import { compareSwimmers, contradict, VERDICT, type Verdict } from './compare.ts';
 import { entrantIds, entrantOfFile, isFromFile, type EntrantRow } from './entrant.ts';
 import { areKnownApart, joinSwimmers } from './join.ts';

@@ -1,6 +1,6 @@
 import { addDays } from '@swimtrack/core/calendar';
 import type { Database } from '../../db/database.ts';
-import { areNamedAlike } from '../imports/meets/header.ts';
+import { areNamedAlike } from './meet-names.ts';
 import type { Newcomer } from './roster.ts';
 
 /** One race can be dated differently: SDIF and sheets may give any day of the meet. */

@@ -1,7 +1,7 @@
 import type { EntrantTeam } from '@swimtrack/formats/batch';
 import type { Row } from '../../db/tables.ts';
-import { idMaker } from '../imports/ids.ts';
-import type { Writer } from '../imports/writer.ts';
+import { idMaker } from '../../shared-data/ids.ts';
+import type { Writer } from '../../shared-data/writer.ts';
 import { plainName } from './keys.ts';
 
 type Team = Pick<Row<'teams'>, 'code' | 'lsc' | 'nameKey'>;

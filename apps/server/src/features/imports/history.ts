@@ -1,5 +1,5 @@
 import type { Db, Row } from '../../db/tables.ts';
-import type { Counts } from './writer.ts';
+import type { Counts } from '../../shared-data/writer.ts';
 
 export type ImportRecord = Omit<Row<'imports'>, 'bundled' | 'counts'> & { counts: Counts };
 

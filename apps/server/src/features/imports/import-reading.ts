@@ -5,13 +5,13 @@ import type { Batch, MeetResults, Reading } from '@swimtrack/formats/batch';
 import { ReadError } from '@swimtrack/formats/read-error';
 import type { z } from 'zod';
 import type { Database } from '../../db/database.ts';
+import { idMaker } from '../../shared-data/ids.ts';
+import type { Counts } from '../../shared-data/writer.ts';
 import { feedChecker } from './feed/check.ts';
-import { storeFeed } from './feed/stores.ts';
-import { idMaker } from './ids.ts';
+import { storeFeed } from './feed/store-feed.ts';
 import { storeMeetResults } from './meets/store-meets.ts';
 import { Import, type ImportOptions } from './transaction.ts';
 import { undoImport } from './undo/undo.ts';
-import type { Counts } from './writer.ts';
 
 export interface ImportResult {
   /** Null when nothing changed, and in a dry run. */

@@ -1,6 +1,6 @@
 import { ageOn } from '@swimtrack/core/age';
 import type { Row } from '../../db/tables.ts';
-import { differs } from './writer.ts';
+import { differs } from '../../shared-data/writer.ts';
 
 export type SwimRow = Row<'swims'>;
 

@@ -1,8 +1,8 @@
 import type { Format } from '@swimtrack/formats/batch';
 import { insertRows } from '../../db/bulk.ts';
 import type { Database } from '../../db/database.ts';
+import { addCounts, Writer, type Counts } from '../../shared-data/writer.ts';
 import { refreshDerived } from './derived/refresh.ts';
-import { addCounts, Writer, type Counts } from './writer.ts';
 
 export interface ImportOptions {
   /** The file's name, or another word on where the data came from. */

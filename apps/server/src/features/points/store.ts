@@ -1,4 +1,4 @@
-import type { FeedStore } from '../imports/feed/stores.ts';
+import type { FeedStore } from '../../shared-data/feed-store.ts';
 
 export const storePointsRows: FeedStore = async (writer, { pointsTables }) => {
   if (!pointsTables) return;

@@ -1,8 +1,8 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { appleNotification, getOffer, googleNotification, submitReceipt } from '@swimtrack/api/purchases';
 import { DONE, route } from '../../http/route.ts';
-import { recordLocalPurchase } from '../plans/local-purchase.ts';
 import { readPlan } from '../plans/plan.ts';
+import { recordLocalPurchase } from './local-purchase.ts';
 
 function notSetUp(): never {
   throw new ApiError('forbidden', 'This server does not sell Premium through that store');

@@ -1,5 +1,5 @@
 import type { Db, Tables } from '../../db/tables.ts';
-import type { FeedStore } from '../imports/feed/stores.ts';
+import type { FeedStore } from '../../shared-data/feed-store.ts';
 
 export type OfficialRank = Tables['officialRanks'];
 

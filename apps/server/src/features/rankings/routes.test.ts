@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { testServer } from '../../../test/server.ts';
-import { mergeSwimmers, setHidden } from '../identity/decisions.ts';
+import { mergeSwimmers, setHidden } from '../curation/decisions.ts';
 import { importFeed } from '../imports/import-reading.ts';
 
 const server = await testServer({ cleanUp: afterAll });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { testDatabase } from '../../../test/database.ts';
-import { mergeSwimmers, remainingSwimmer, setHidden } from '../identity/decisions.ts';
+import { mergeSwimmers, remainingSwimmer, setHidden } from '../curation/decisions.ts';
 import { importFeed } from '../imports/import-reading.ts';
 import { amend } from '../imports/transaction.ts';
 import { undoImport } from '../imports/undo/undo.ts';

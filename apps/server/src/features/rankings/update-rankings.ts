@@ -1,10 +1,17 @@
 import { deleteRows, findRows, upsertRows } from '../../db/bulk.ts';
 import type { Database } from '../../db/database.ts';
+import type { Row } from '../../db/tables.ts';
 import type { SeasonBest } from '../../db/tables/rankings.ts';
-import type { SwimChanges } from '../imports/derived/listeners.ts';
-import { differs } from '../imports/writer.ts';
+import { differs } from '../../shared-data/writer.ts';
 import { recountSeconds } from './bests-per-second.ts';
 import { contenderOf, selectBests, SWIM_COLUMNS, SWIMMER_COLUMNS, type RankedSwim } from './season-bests.ts';
+
+interface SwimChanges {
+  /** New swims of swimmers who are neither hidden nor in `rebuild`. */
+  added: Row<'swims'>[];
+  /** Swimmers who lost a swim or had one changed, were hidden, shown, merged, split or deleted, or whose sex, birth year, LSC, zone or stated age group changed. */
+  rebuild: string[];
+}
 
 const KEY = ['swimmerId', 'board', 'position'];
 const VALUES = ['timeCs', 'scopes', 'zone', 'lsc', 'teamId', 'meetId', 'date', 'age'];

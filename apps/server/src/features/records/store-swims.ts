@@ -5,8 +5,8 @@ import { holderKey, scopeKey } from '@swimtrack/core/records/record';
 import { ReadError } from '@swimtrack/formats/read-error';
 import type { Tables } from '../../db/tables.ts';
 import { digestOf } from '../../digest.ts';
-import { rowsToWrite, withdrawnRows } from '../bundle/ownership.ts';
-import type { Writer } from '../imports/writer.ts';
+import { rowsToWrite, withdrawnRows } from '../../shared-data/ownership.ts';
+import type { Writer } from '../../shared-data/writer.ts';
 
 type StoredSwim = Tables['recordSwims'];
 type SwimRow = Omit<StoredSwim, 'bundled'>;

@@ -3,8 +3,8 @@ import type { FeedRecordList, FeedTopPerformers } from '@swimtrack/api/feed/reco
 import { zoneOf } from '@swimtrack/core/lsc';
 import { slugOf } from '@swimtrack/core/names';
 import type { Tables } from '../../db/tables.ts';
-import { rowsToWrite, withdrawnRows } from '../bundle/ownership.ts';
-import type { Writer } from '../imports/writer.ts';
+import { rowsToWrite, withdrawnRows } from '../../shared-data/ownership.ts';
+import type { Writer } from '../../shared-data/writer.ts';
 import { storeRecordSwims } from './store-swims.ts';
 
 const ID = ['id'] as const;

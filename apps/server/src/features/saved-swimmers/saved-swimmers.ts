@@ -1,8 +1,8 @@
 import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import type { Db } from '../../db/tables.ts';
-import { selectCoachedSwimmers } from '../coach/grants.ts';
 import type { AccountChange } from '../plans/plan.ts';
 import { noSuchSwimmer, remainingId, requireSwimmer, selectSwimmers } from '../swimmers/swimmers.ts';
+import { selectCoachedSwimmers } from '../teams/coach-grants.ts';
 
 /** An account's swimmers in the order saved, or just one. A hidden swimmer is left out and takes no place. */
 export async function readSavedSwimmers(db: Db, userId: string, onlyId?: string): Promise<SavedSwimmer[]> {

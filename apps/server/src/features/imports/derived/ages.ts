@@ -1,6 +1,6 @@
+import type { Writer } from '../../../shared-data/writer.ts';
 import { isFromFile } from '../../identity/entrant.ts';
 import { ageAtMeet } from '../swim-row.ts';
-import type { Writer } from '../writer.ts';
 
 /** Works out anew the age at each swim of some swimmers, and gives those whose ages changed. */
 export async function updateAges(writer: Writer, birthDates: Map<string, string | null>): Promise<string[]> {

@@ -1,6 +1,6 @@
-import type { Writer } from '../writer.ts';
-import { SWIM_LISTENERS } from './listeners.ts';
-import { reviseShared } from './revision.ts';
+import { reviseShared } from '../../../shared-data/revision.ts';
+import type { Writer } from '../../../shared-data/writer.ts';
+import { updateRankings } from '../../rankings/update-rankings.ts';
 import { refreshSwimmers } from './swimmers.ts';
 
 const SWIMMERS_AT_A_TIME = 5000;
@@ -36,5 +36,5 @@ export async function refreshDerived(writer: Writer): Promise<void> {
     ({ swimmerId }) => !touched.rebuilt.has(swimmerId) && !hidden.has(swimmerId),
   );
   if (added.length + touched.rebuilt.size === 0) return;
-  for (const listener of SWIM_LISTENERS) await listener(writer, { added, rebuild: [...touched.rebuilt] });
+  await updateRankings(writer, { added, rebuild: [...touched.rebuilt] });
 }

@@ -1,5 +1,5 @@
 import type { Database } from '../../../db/database.ts';
-import { digest } from '../ids.ts';
+import { digest } from '../../../shared-data/ids.ts';
 import type { SwimRow } from '../swim-row.ts';
 
 const isSameRace = (a: SwimRow, b: SwimRow) =>

@@ -1,8 +1,8 @@
 import { findRows } from '../../../db/bulk.ts';
+import type { FeedStore } from '../../../shared-data/feed-store.ts';
+import { differs } from '../../../shared-data/writer.ts';
 import { entrantOfFeed } from '../../identity/entrant.ts';
 import { plainName } from '../../identity/keys.ts';
-import { differs } from '../writer.ts';
-import type { FeedStore } from './stores.ts';
 
 const STATED = ['name', 'sex', 'birthDate', 'birthYear', 'memberId', 'ageGroup', 'teamId', 'lsc', 'zone'];
 

@@ -1,4 +1,4 @@
-import { addCounts, type Counts } from '../writer.ts';
+import { addCounts, type Counts } from '../../../shared-data/writer.ts';
 import type { FileOutcome } from './import-file.ts';
 
 /** The tables that the operator knows of, in the order in which they are reported. */

@@ -1,7 +1,8 @@
 import { addDays } from '@swimtrack/core/calendar';
 import type { Database } from '../../../db/database.ts';
+import { areNamedAlike, meetKey } from '../../identity/meet-names.ts';
 import { SAME_RACE_DAYS, swimsAround } from '../../identity/same-swim.ts';
-import { areNamedAlike, lastDayOf, meetKey, type MeetRow } from './header.ts';
+import { lastDayOf, type MeetRow } from './header.ts';
 import { swimsOf } from './held.ts';
 import { clubsOf } from './reissue.ts';
 import { isSheet, type Source } from './source.ts';

@@ -1,7 +1,7 @@
 import { ageRangeOn } from '@swimtrack/core/age';
+import type { Difference } from '../../../shared-data/writer.ts';
 import { isFromFile } from '../../identity/entrant.ts';
 import { ageAtMeet, swimsDiffer, type SwimRow } from '../swim-row.ts';
-import type { Difference } from '../writer.ts';
 import type { MeetRow } from './header.ts';
 import { isSameResult, type Held } from './held.ts';
 import { pairUp } from './pair.ts';

@@ -2,9 +2,9 @@ import { upsertRows } from '../../../db/bulk.ts';
 import { isFromFile } from '../../identity/entrant.ts';
 import type { Roster } from '../../identity/roster.ts';
 
-import { serialIdMaker } from '../ids.ts';
+import { serialIdMaker } from '../../../shared-data/ids.ts';
 import type { SwimRow } from '../swim-row.ts';
-import { differs, type Difference, type Writer } from '../writer.ts';
+import { differs, type Difference, type Writer } from '../../../shared-data/writer.ts';
 import { foldSources } from './fold.ts';
 import { meetRowOf, type MeetRow } from './header.ts';
 import type { Held } from './held.ts';

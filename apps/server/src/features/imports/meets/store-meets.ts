@@ -1,7 +1,7 @@
 import type { Format, MeetResults } from '@swimtrack/formats/batch';
+import { idMaker } from '../../../shared-data/ids.ts';
+import type { Writer } from '../../../shared-data/writer.ts';
 import { Roster } from '../../identity/roster.ts';
-import { idMaker } from '../ids.ts';
-import type { Writer } from '../writer.ts';
 import { foldSources } from './fold.ts';
 import { recogniseMeets } from './recognise.ts';
 import { resettle, settle } from './settle.ts';

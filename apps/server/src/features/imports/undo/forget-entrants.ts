@@ -1,5 +1,5 @@
+import type { Writer } from '../../../shared-data/writer.ts';
 import { isFromFile } from '../../identity/entrant.ts';
-import type { Writer } from '../writer.ts';
 
 /** Of these swimmers, those on whom the operator has decided or whom a user has saved. */
 async function claimed({ db, engine }: Writer, ids: Set<string>): Promise<Set<string | null>> {

@@ -1,5 +1,5 @@
 import type { Db, Tables } from '../../../db/tables.ts';
-import { keyText, type Step } from '../writer.ts';
+import { keyText, type Step } from '../../../shared-data/writer.ts';
 
 export interface StoredStep extends Step {
   importId: number;

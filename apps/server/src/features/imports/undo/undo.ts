@@ -1,11 +1,11 @@
 import type { Database } from '../../../db/database.ts';
 import { OperatorError } from '../../../operator-error.ts';
+import { addCounts, type Counts, type Writer } from '../../../shared-data/writer.ts';
 import { entrantIds } from '../../identity/entrant.ts';
 import { Roster } from '../../identity/roster.ts';
 import { resettle } from '../meets/settle.ts';
 import { unpack } from '../meets/source.ts';
 import { amend } from '../transaction.ts';
-import { addCounts, type Counts, type Writer } from '../writer.ts';
 import { forgetEntrants } from './forget-entrants.ts';
 import { removeUnusedTeams, reverseStep } from './reverse-step.ts';
 import { laterImportOver, readStep, stepNumbers } from './steps.ts';

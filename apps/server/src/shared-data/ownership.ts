@@ -1,6 +1,6 @@
-import type { AnyRow } from '../../db/engine.ts';
-import type { Origin } from '../../db/tables/standards.ts';
-import { differs, type Writer } from '../imports/writer.ts';
+import type { AnyRow } from '../db/engine.ts';
+import type { Origin } from '../db/tables/standards.ts';
+import { differs, type Writer } from './writer.ts';
 
 type OwnedRow = Origin & { id: string };
 

@@ -1,5 +1,5 @@
 import type { Db } from '../../db/tables.ts';
-import { recordPurchase } from '../purchases/purchase.ts';
+import { recordPurchase } from './purchase.ts';
 
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 

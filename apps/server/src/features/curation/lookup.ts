@@ -1,6 +1,6 @@
 import { nameWords, startsWords } from '@swimtrack/core/names';
 import type { Database } from '../../db/database.ts';
-import { isFromFile } from './entrant.ts';
+import { isFromFile } from '../identity/entrant.ts';
 
 const MOST_FOUND = 50;
 const ENTRY_CODE_LENGTH = 8;

@@ -1,9 +1,9 @@
 import type { Insertable } from 'kysely';
-import { deleteRows, findRows, insertRows, upsertRows } from '../../db/bulk.ts';
-import type { Database } from '../../db/database.ts';
-import type { AnyRow, Engine } from '../../db/engine.ts';
-import type { Db, Tables } from '../../db/tables.ts';
-import { Touched } from './derived/touched.ts';
+import { deleteRows, findRows, insertRows, upsertRows } from '../db/bulk.ts';
+import type { Database } from '../db/database.ts';
+import type { AnyRow, Engine } from '../db/engine.ts';
+import type { Db, Tables } from '../db/tables.ts';
+import { Touched } from './touched.ts';
 
 type Table = keyof Tables;
 type Key<T extends Table> = readonly (keyof Tables[T] & string)[];
@@ -82,7 +82,12 @@ export class Writer implements Database {
     const { added, changed, removed } = difference;
     if (added.length + changed.length + removed.length === 0) return;
     await deleteRows(this, table, key, removed);
-    await upsertRows(this, table, key, changed.map(({ after }) => after));
+    await upsertRows(
+      this,
+      table,
+      key,
+      changed.map(({ after }) => after),
+    );
     await insertRows(this, table, added);
     this.touched.note(table, difference);
     this.count(table, { added: added.length, changed: changed.length, removed: removed.length });

@@ -1,13 +1,13 @@
 import type { Database } from '../../db/database.ts';
 import type { Db, Row } from '../../db/tables.ts';
 import { OperatorError } from '../../operator-error.ts';
-import { idMaker } from '../imports/ids.ts';
+import { idMaker } from '../../shared-data/ids.ts';
+import type { Writer } from '../../shared-data/writer.ts';
+import { feedEntrantId, isFromFile, type EntrantRow } from '../identity/entrant.ts';
+import { joinSwimmers, keepApart } from '../identity/join.ts';
+import { Roster } from '../identity/roster.ts';
 import { resettle } from '../imports/meets/settle.ts';
 import { amend } from '../imports/transaction.ts';
-import type { Writer } from '../imports/writer.ts';
-import { feedEntrantId, isFromFile, type EntrantRow } from './entrant.ts';
-import { joinSwimmers, keepApart } from './join.ts';
-import { Roster } from './roster.ts';
 
 async function swimmerRow(db: Db, id: string): Promise<Row<'swimmers'>> {
   const row = await db.selectFrom('swimmers').selectAll().where('id', '=', id).executeTakeFirst();

@@ -1,9 +1,9 @@
 import type { Database } from '../../db/database.ts';
-import { compareSwimmers, VERDICT } from './compare.ts';
-import type { EntrantRow } from './entrant.ts';
-import { areKnownApart, areSplit } from './join.ts';
-import { familyLikeness, givenLikeness } from './names.ts';
-import { LOOKUP_KEYS } from './pool.ts';
+import { compareSwimmers, VERDICT } from '../identity/compare.ts';
+import type { EntrantRow } from '../identity/entrant.ts';
+import { areKnownApart, areSplit } from '../identity/join.ts';
+import { familyLikeness, givenLikeness } from '../identity/names.ts';
+import { LOOKUP_KEYS } from '../identity/pool.ts';
 
 export interface DoubtfulPair {
   ids: [string, string];

@@ -1,14 +1,12 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
+import type { FeedStore } from '../../../shared-data/feed-store.ts';
+import type { Writer } from '../../../shared-data/writer.ts';
 import { storePointsRows } from '../../points/store.ts';
 import { storeOfficialRanks } from '../../rankings/official-ranks.ts';
 import { storeRecords } from '../../records/store.ts';
 import { storeStandards } from '../../standards/store.ts';
-import type { Writer } from '../writer.ts';
 import { storeMeets, storeSwimmers, storeTeams } from './store-results.ts';
 import { storeSwims } from './store-swims.ts';
-
-/** Stores its own arrays of one feed object, through `writer.put` and `writer.remove`. */
-export type FeedStore = (writer: Writer, feed: Feed) => Promise<void>;
 
 /** In order: what is referred to comes first. Swims follow them all. */
 const FEED_STORES: FeedStore[] = [

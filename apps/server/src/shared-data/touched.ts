@@ -1,6 +1,6 @@
-import type { AnyRow } from '../../../db/engine.ts';
-import type { Row, Tables } from '../../../db/tables.ts';
-import type { Difference } from '../writer.ts';
+import type { AnyRow } from '../db/engine.ts';
+import type { Row, Tables } from '../db/tables.ts';
+import type { Difference } from './writer.ts';
 
 /** What a transaction has written that other data is derived from. */
 export class Touched {

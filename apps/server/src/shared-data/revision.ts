@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Db } from '../../../db/tables.ts';
+import type { Db } from '../db/tables.ts';
 
 /** Random, so that a restored database never repeats a revision with other data. */
 export async function reviseShared(transaction: Db): Promise<void> {
