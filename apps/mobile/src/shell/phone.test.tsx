@@ -38,7 +38,7 @@ test('a sheet that opens over another waits its turn on iOS, which would otherwi
 
 test('a quick tap on a chart picks the swim under the finger', async () => {
   const later = { id: 'later', date: '2026-12-12', meetId: 'winter', meetName: 'Winter Open', timeCs: 6400 };
-  mockApi('get', '/swims/ada', page([swimOf('ada', later), swimOf('ada')]));
+  mockApi('get', '/swims/ada', page([{ ...swimOf('ada'), ...later }, swimOf('ada')]));
   await renderApp('/swimmers/ada/progression?event=100%20FR&course=SCY');
   const chart = await screen.findByRole('img', { name: /^Chart of 2 swims/ });
   await fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 340, height: 260 } } });
