@@ -12,7 +12,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import { explainAs, OperatorError, systemReason } from '../operator-error.ts';
-import { ConnectionFault } from './storage-fault.ts';
+import { connectionErrors, ConnectionFault } from './storage-fault.ts';
 import type { Db } from './tables.ts';
 
 export type AnyRow = Readonly<Record<string, unknown>>;
@@ -123,7 +123,9 @@ async function postgresEngine(connectionString: string): Promise<Engine> {
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true });
   // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
-  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  pool
+    .on('error', () => {})
+    .on('connect', (client) => client.on('error', (error) => connectionErrors.add(error)));
   // The URL as a whole would put its password in the log.
   const place = url?.host ? `${url.host}${url.pathname}` : 'DATABASE_URL';
   async function connect() {

@@ -82,9 +82,8 @@ test.skipIf(!POSTGRES_BIN)(
       const importer = swimtrack.start('import', ...(await writeMeets(dataDir, 1 + round * 150, 150)));
       await importer.printed(/added/);
       // Not 401, which would sign the app out, and not a refusal, which would discard its queued write.
-      expect(await statusesOf(await whileWriting([a, b], () => cluster.stop(mode)))).toEqual([
-        503, 503, 503, 503,
-      ]);
+      const refused = await statusesOf(await whileWriting([a, b], () => cluster.stop(mode)));
+      expect(refused, servers.map(({ stderr }) => stderr).join('')).toEqual([503, 503, 503, 503]);
       expect(await health()).toEqual([503, 503]);
       expect(await importer.ended).toMatchObject(failure('PostgreSQL'));
       expect((await swimtrack.run('serve')).stderr).toMatch(
