@@ -94,6 +94,13 @@ describe.each([
     },
   );
 
+  test("takes a club's unattached swimmers as in no team", async () => {
+    const { meets } = await readMeets(
+      write(meet([team([quartet[0]], { code: 'UNOT', name: 'Otters Unattached' })])),
+    );
+    expect(meets[0].entrants).toMatchObject([{ team: null }]);
+  });
+
   test('reads a file that was written while the meet had days to go', async () => {
     const swims = [swim('50 FR', 3000), swim('50 BK', 0, { date: '2926-10-04' })];
     expect(await swimsIn(write({ ...soloMeet(swims), endDate: '2926-10-04' }))).toHaveLength(1);

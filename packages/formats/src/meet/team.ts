@@ -5,7 +5,7 @@ export type Affiliation = Pick<Entrant, 'team' | 'lsc'>;
 export const NO_TEAM: Affiliation = { team: null, lsc: null };
 
 // Not every code that starts with UN: UNAC and UNC are clubs.
-const UNATTACHED = /^(?:un(?:att?)?(?:[- ]([a-z]{2}))?$|unatt(?:ached|\b)|un-attached)/i;
+const UNATTACHED = /^un(?:att?)?(?:[- ]([a-z]{2}))?$|^unatt\b|\bun-?attached/i;
 
 export function affiliationOf(code: string, name: string, lsc: string): Affiliation {
   const unattached = UNATTACHED.exec(code) ?? UNATTACHED.exec(name);

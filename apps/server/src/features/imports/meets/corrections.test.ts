@@ -150,6 +150,35 @@ describe('results files', () => {
       expect([(await data.meets()).length, (await data.results()).length]).toEqual([2, 15]);
     });
 
+    test("one day's or one sex's export corrects its part and leaves the rest", async () => {
+      const part = (keeps, slower, more) =>
+        meet(
+          [
+            team(
+              NAMES.flatMap((name, index) =>
+                ['F', 'M'].flatMap((sex) => {
+                  const swims = [
+                    swim('100 FR', 7000 + index + (index === 0 ? slower : 0)),
+                    swim('50 BK', 4000 + index, { date: '2026-10-04' }),
+                  ];
+                  const kept = swims.filter(({ event }) => keeps(sex, event));
+                  return kept.length > 0
+                    ? swimmer(`${name} ${sex === 'F' ? 'Quill' : 'Thistle'}`, kept, { sex })
+                    : [];
+                }),
+              ),
+            ),
+          ],
+          more,
+        );
+      await data.hy3(part(() => true, 0));
+      await data.hy3(part((_, event) => event === '100 FR', 50, written('05')));
+      await data.hy3(part((sex) => sex === 'F', 90, written('06')));
+      const results = await data.results();
+      expect(results).toHaveLength(48);
+      expect(results).toEqual(expect.arrayContaining(['Ada Quill 100 FR 7090', 'Ada Thistle 100 FR 7050']));
+    });
+
     test('a reissue can mend every time', async () => {
       await data.hy3(issue(12, 7000));
       await data.hy3(issue(12, 7100, written('05')));
@@ -301,6 +330,16 @@ describe('sheets', () => {
     ]);
     await sheet(['Ada Quill,50 Free,30.00,2026-10-03,The Open'], 'other.csv');
     expect((await data.swims()).map((row) => row.meet)).toEqual(['Club Open', 'School Dual']);
+  });
+
+  test('a sheet saved under another name mends the one whose rows it repeats', async () => {
+    const rows = (time) => [
+      'Ada Quill,100 Free,1:05.20,2026-10-03,Dual',
+      `Ada Quill,50 Back,${time},2026-10-03,Dual`,
+    ];
+    await sheet(rows('25.00'));
+    await sheet(rows('35.00'), 'times (1).csv');
+    expect(await data.results()).toEqual(['Ada Quill 100 FR 6520', 'Ada Quill 50 BK 3500']);
   });
 
   test('a sheet saved again mends its own times and removes nothing', async () => {

@@ -1,6 +1,6 @@
 import { eventOf, isSameResult, swimsOf, type Held } from './held.ts';
 import { pairUp } from './pair.ts';
-import { replacedBy } from './reissue.ts';
+import { isNewVersion, replacedBy } from './reissue.ts';
 import { isSheet, oldestFirst, type Source } from './source.ts';
 
 const sameResult = (a: Held, b: Held) => isSameResult(a.swim, b.swim);
@@ -63,11 +63,13 @@ const sameTime = (a: Held, b: Held) => a.swim.timeCs === b.swim.timeCs;
 /** A row takes the place of the same row in an earlier sheet, or of the one that it corrects. */
 function applySheet(held: Held[], source: Source): Held[] {
   const incoming = swimsOf(source);
+  const sheets = [...new Set(held.map((row) => row.source))];
+  const outdated = new Set(sheets.filter((sheet) => isNewVersion(source, sheet)));
   const isCorrection = (a: Held, b: Held) =>
     sameKind(a, b) &&
     sameRound(a, b) &&
     a.swim.date === b.swim.date &&
-    (a.swim.round !== null || source.sheetName === b.source.sheetName);
+    (a.swim.round !== null || outdated.has(b.source));
   const earlier = pairUp(incoming, held, eventOf, [
     (a, b) => sameTime(a, b) && sameRound(a, b),
     sameTime,

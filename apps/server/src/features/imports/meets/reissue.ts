@@ -48,7 +48,8 @@ function isOtherSession(later: Source, incoming: Held[], held: Held[]): boolean 
 }
 
 const entryOf = ({ entrant, swim }: Held) => `${entrant.swimmerId} ${swim.event} ${swim.round}`;
-const timeOf = ({ entrant, swim }: Held) => `${entrant.swimmerId} ${swim.event} ${swim.timeCs}`;
+const timeOf = ({ entrant, swim }: Held) =>
+  `${entrant.swimmerId} ${swim.event} ${swim.timeCs} ${swim.leadOff}`;
 const raceOf = (held: Held) => `${eventOf(held)} ${held.swim.round} ${held.swim.leadOff} ${held.swim.date}`;
 
 function alsoIn(others: Held[], swims: Held[], keyOf: (held: Held) => string): Held[] {
@@ -87,6 +88,27 @@ function clubsCutFrom({ format, meet: copy }: Source, { meet: whole }: Source): 
   return new Set(isCut ? lost.map(clubOf) : []);
 }
 
+/** A file can be exported for one sex or one session, and then says nothing of the swims of the others. */
+function filteredOut(later: Source, earlier: Source, held: Held[]): Held[] {
+  const incoming = swimsOf(later);
+  const sexOf = ({ entrant }: Held) => entrant.sex;
+  const dayOf = ({ swim }: Held) => swim.date;
+  // SDIF dates a final on the day of its prelim, so only files of one format show a missing day.
+  return (later.format === earlier.format ? [sexOf, dayOf] : [sexOf]).flatMap((keyOf) => {
+    const present = new Set(incoming.map(keyOf));
+    const absent = held.filter((old) => !present.has(keyOf(old)));
+    return absent.length >= FEWEST_SWIMS_TO_COMPARE && absent.length < held.length ? absent : [];
+  });
+}
+
+/** A sheet is a new version of one that has its file name, or most of whose rows for the meet it repeats. */
+export function isNewVersion(later: Source, earlier: Source): boolean {
+  const rows = swimsOf(earlier);
+  return (
+    later.sheetName === earlier.sheetName || alsoIn(swimsOf(later), rows, timeOf).length * 2 >= rows.length
+  );
+}
+
 /** The swims held so far that a later results file takes the place of. */
 export function replacedBy(later: Source, held: Held[]): Set<Held> {
   if (held.length === 0) return new Set();
@@ -98,11 +120,9 @@ export function replacedBy(later: Source, held: Held[]): Set<Held> {
       if (isOtherSession(later, incoming, scope)) return sameRaces;
       if (holdsOtherRaces(later, earlier)) return alsoIn(incoming, scope, timeOf);
       const cutOff = clubsCutFrom(later, earlier);
-      return [
-        ...sameRaces,
-        ...alsoIn(incoming, own, timeOf),
-        ...scope.filter(({ written }) => !cutOff.has(clubOf(written))),
-      ];
+      const spared = new Set(filteredOut(later, earlier, scope));
+      const withdrawn = scope.filter((old) => !spared.has(old) && !cutOff.has(clubOf(old.written)));
+      return [...sameRaces, ...alsoIn(incoming, own, timeOf), ...withdrawn];
     }),
   );
 }
