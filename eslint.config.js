@@ -62,7 +62,7 @@ const runsOnAPhone = {
       ...NOT_IN_HERMES.map((name) => {
         const [object, property] = name.split('.');
         return {
-          ...(object ? { object } : { allowObjects: ['z'] }),
+          ...(object ? { object } : { allowObjects: ['z', 'Children'] }),
           property,
           message: 'Hermes cannot be relied on to have it.',
         };

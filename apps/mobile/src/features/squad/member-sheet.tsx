@@ -3,11 +3,12 @@ import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { reasonFor } from '@swimtrack/core/season-planning/reason';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useToday } from '@/data/today';
 import { StatusTag } from '@/features/cuts/status-tag';
 import { Tag } from '@/ui/badge';
 import { Card } from '@/ui/card';
+import { Gradually } from '@/ui/gradually';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -16,8 +17,6 @@ import { Touchable } from '@/ui/touchable';
 import { NO_EVENTS, type Entered } from './data';
 import type { Member } from './members';
 import { toggleEntry } from './toggle-entry';
-
-const FIRST_ROWS = 3;
 
 interface MemberSheetProps {
   member: Member;
@@ -34,7 +33,6 @@ export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps
   const [refusal, setRefusal] = useState<{ event: string; reason: string | null }>();
   const own = entered.events.get(member.id) ?? NO_EVENTS;
   const events = [...new Set([...member.standings.keys(), ...own])].sort(compareEvents);
-  const shown = events.slice(0, useDeferredValue(events.length, FIRST_ROWS));
   return (
     <Sheet title={member.profile.swimmer.name} onClose={onClose}>
       <Text tone="muted">
@@ -43,44 +41,46 @@ export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps
           : 'This meet has no cuts for their age.'}
       </Text>
       <Card flush>
-        {shown.map((event, index) => {
-          const standing = member.standings.get(event);
-          const isEntered = own.includes(event);
-          return (
-            <Touchable
-              key={event}
-              role="checkbox"
-              aria-checked={isEntered}
-              onPress={() => setRefusal({ event, reason: toggleEntry(entered, member, event) })}
-              style={[styles.row, index > 0 && styles.ruled]}
-            >
-              {isEntered ? <SquareCheck size={24} color={accent} /> : <Square size={24} color={muted} />}
-              <Column gap="xs" grow>
-                <Row wrap>
-                  <Text bold grow>
-                    {eventName(event)}
-                  </Text>
-                  {standing?.swim?.unofficial && <Tag label="Unofficial" />}
-                  {standing ? (
-                    <StatusTag qualification={standing} />
-                  ) : (
-                    <Tag label="Not offered" tone="danger" />
+        <Gradually first={3}>
+          {events.map((event, index) => {
+            const standing = member.standings.get(event);
+            const isEntered = own.includes(event);
+            return (
+              <Touchable
+                key={event}
+                role="checkbox"
+                aria-checked={isEntered}
+                onPress={() => setRefusal({ event, reason: toggleEntry(entered, member, event) })}
+                style={[styles.row, index > 0 && styles.ruled]}
+              >
+                {isEntered ? <SquareCheck size={24} color={accent} /> : <Square size={24} color={muted} />}
+                <Column gap="xs" grow>
+                  <Row wrap>
+                    <Text bold grow>
+                      {eventName(event)}
+                    </Text>
+                    {standing?.swim?.unofficial && <Tag label="Unofficial" />}
+                    {standing ? (
+                      <StatusTag qualification={standing} />
+                    ) : (
+                      <Tag label="Not offered" tone="danger" />
+                    )}
+                  </Row>
+                  {standing?.swim && (
+                    <Text variant="small" tone="muted">
+                      {reasonFor(standing, meet, member.profile, today)}
+                    </Text>
                   )}
-                </Row>
-                {standing?.swim && (
-                  <Text variant="small" tone="muted">
-                    {reasonFor(standing, meet, member.profile, today)}
-                  </Text>
-                )}
-                {refusal?.event === event && refusal.reason && (
-                  <Text variant="small" tone="danger" role="alert">
-                    {refusal.reason}
-                  </Text>
-                )}
-              </Column>
-            </Touchable>
-          );
-        })}
+                  {refusal?.event === event && refusal.reason && (
+                    <Text variant="small" tone="danger" role="alert">
+                      {refusal.reason}
+                    </Text>
+                  )}
+                </Column>
+              </Touchable>
+            );
+          })}
+        </Gradually>
       </Card>
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import type { PlannedMeet } from '@/data/target-meets';
 import { editMeet } from '@/features/season/meet-rules';
@@ -26,6 +26,7 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
   const [openId, setOpenId] = useState<string>();
   const members = useMemo(() => profiles.map(memberAt(meet)), [meet, profiles]);
   const shown = useMemo(() => members.filter((member) => passes(filters, member)), [members, filters]);
+  const rows = useDeferredValue(shown);
   const eventList = useMemo(() => eventsOf(members).join(), [members]);
   const events = useMemo(() => eventList.split(',').filter(Boolean), [eventList]);
   const open = members.find(({ id }) => id === openId);
@@ -49,7 +50,7 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
       <Row wrap>
         <FilterChips filters={filters} onChange={setFilters} entered={entered} />
       </Row>
-      <SquadGrid members={shown} {...{ events, entered, onOpen, onToggle }} />
+      <SquadGrid members={rows} {...{ events, entered, onOpen, onToggle }} />
       <EntryBar entered={entered} shown={shown} />
       {open && (
         <MemberSheet member={open} meet={meet} entered={entered} onClose={() => setOpenId(undefined)} />

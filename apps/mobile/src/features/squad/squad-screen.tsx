@@ -1,7 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Users from 'lucide-react-native/icons/users';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
+import { withData } from '@/data/loadable';
 import { useSavedProfiles, type SwimmerProfile } from '@/data/swimmers';
 import { useTargetMeets, type PlannedMeet } from '@/data/target-meets';
 import { PremiumOnly } from '@/shell/gates';
@@ -30,8 +32,11 @@ function Entries({ meet, showsRelays, profiles }: MeetProps & { profiles: Swimme
 }
 
 function Squad(props: MeetProps) {
+  const saved = useSavedProfiles();
+  // The screen opens first, and then the whole squad is judged.
+  const hasOpened = useDeferredValue(true, false);
   return (
-    <Loaded from={useSavedProfiles()}>
+    <Loaded from={withData([saved], hasOpened ? saved.data : undefined)}>
       {(profiles) =>
         profiles.length > 0 ? (
           <Entries {...props} profiles={profiles} />
