@@ -2,6 +2,7 @@ import { defineConfig } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { appLayers } from './eslint.layers.js';
 
 const forbidImports = (files, message, ...patterns) => ({
   files,
@@ -135,11 +136,5 @@ export default defineConfig(
     '@swimtrack/server/*',
     'kysely',
   ),
-  forbidImports(
-    ['apps/mobile/src/**'],
-    'The app reaches the server through the API alone.',
-    '@swimtrack/server/*',
-    '@swimtrack/formats/*',
-    'node:*',
-  ),
+  appLayers,
 );

@@ -32,6 +32,8 @@ const store = getDefaultStore();
 /** The signed-in account's unsent writes, oldest first. */
 export const outboxAtom = atom<QueuedWrite[]>([]);
 
+export const unsentCount = (): number => store.get(outboxAtom).length;
+
 const prefixOf = (userId: string) => `outbox/${userId}/`;
 
 export function applyWrite<R extends Row>(rows: R[], { rowId, row }: Pick<QueuedWrite, 'rowId' | 'row'>): R[] {

@@ -26,7 +26,7 @@ export interface QueryChoices {
 
 export const keyOf = (owner: string | undefined, path: string) => [owner ?? PUBLIC, path] as const;
 
-function identify<E extends Endpoint>(endpoint: E, input: InputOf<E>, userId: string | undefined) {
+export function identify<E extends Endpoint>(endpoint: E, input: InputOf<E>, userId: string | undefined) {
   const isPublic = endpoint.access === 'public';
   return {
     queryKey: keyOf(isPublic ? undefined : userId, pathOf(endpoint, input)),
@@ -34,12 +34,16 @@ function identify<E extends Endpoint>(endpoint: E, input: InputOf<E>, userId: st
   };
 }
 
+export function requestPage<E extends ListEndpoint>(endpoint: E, input: InputOf<E>, cursor: string | undefined): Promise<Page<ItemOf<E>>> {
+const { query } = input as { query?: object };
+return request(endpoint, { ...input, query: { ...query, cursor } });
+}
+
 export async function requestAll<E extends ListEndpoint>(endpoint: E, input: InputOf<E>): Promise<ItemOf<E>[]> {
-  const { query } = input as { query?: object };
   const items: ItemOf<E>[] = [];
   let cursor: string | undefined;
   do {
-    const page: Page<ItemOf<E>> = await request(endpoint, { ...input, query: { ...query, cursor } });
+    const page: Page<ItemOf<E>> = await requestPage(endpoint, input, cursor);
     items.push(...page.items);
     cursor = page.next ?? undefined;
   } while (cursor);
@@ -93,5 +97,7 @@ export const revisionedQuery = <Value>(
     queryFn: async () => ({ revision, value: await fewAtOnce(load) }),
     enabled: (query) => query.state.data?.revision !== revision,
     staleTime: 0,
+// Only while it is behind, as after a failed download or a second import during one.
+refetchInterval: (query) => query.state.data !== undefined && POLL_MS,
     persister: persister.persisterFn,
   });

@@ -8,14 +8,14 @@ interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps 
   as?: ComponentType<FieldProps>;
 }
 
-/** A text, time or date field bound to a form. */
+/** A text, time or date field bound to a form. Enter does nothing while the form is being saved. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,
   as: Field = TextField,
   ...props
 }: FormFieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState, formState } = useController({ control, name });
   const { value, onChange, onBlur, ref } = field;
   return (
     <Field
@@ -24,6 +24,7 @@ export function FormField<Values extends FieldValues, Output>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
+      onSubmitEditing={formState.isSubmitting ? undefined : props.onSubmitEditing}
       error={fieldState.error?.message}
     />
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Column } from './layout';
 import { Text } from './text';
-import { space, themedStyles, useColors } from './theme';
+import { ruleAbove, space, themedStyles, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
@@ -67,5 +67,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   highlighted: { backgroundColor: colors.accentSoft },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  ruled: ruleAbove(colors),
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from './card';
-import { MAX_FONT_SCALE, space, themedStyles, TOUCH_TARGET } from './theme';
+import { MAX_FONT_SCALE, ruleAbove, space, themedStyles, TOUCH_TARGET } from './theme';
 import { Touchable } from './touchable';
 
 export interface TableRow {
@@ -81,7 +81,7 @@ export function PinnedTable({
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  ruled: ruleAbove(colors),
   pinned: { alignItems: 'center', paddingLeft: space.sm + 2 },
   highlighted: { backgroundColor: colors.accentSoft },
   cell: { flexGrow: 1, justifyContent: 'center' },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { space, themedStyles } from './theme';
+import { ruleAbove, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
 interface RuledRowProps {
@@ -22,5 +22,5 @@ export function RuledRow({ first, onPress, children }: RuledRowProps) {
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingHorizontal: 14, paddingVertical: space.md, gap: 2, backgroundColor: colors.surface },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  ruled: ruleAbove(colors),
 }));

@@ -93,3 +93,6 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
     return sheets[useIsDark() ? 'dark' : 'light'];
   };
 }
+
+/** The line between two rows of a card. */
+export const ruleAbove = ({ border }: Colors) => ({ borderTopWidth: 1, borderTopColor: border });

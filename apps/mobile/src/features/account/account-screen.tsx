@@ -1,12 +1,12 @@
 import type { User } from '@swimtrack/api/account';
-import { getDefaultStore, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { endSession, forgetAccount } from '@/data/account';
-import { outboxAtom } from '@/data/outbox';
+import { unsentCount } from '@/data/outbox';
 import { lapsedUserAtom, useUser } from '@/data/session';
 import { useAction } from '@/data/use-action';
 import { ServerRow } from '@/features/server/server-row';
@@ -24,7 +24,7 @@ import { PlanCard } from './plan-card';
 import { UnsentChanges } from './unsent-changes';
 
 async function askToSignOut({ id }: User) {
-  const unsent = getDefaultStore().get(outboxAtom).length;
+  const unsent = unsentCount();
   const question = {
     title: 'Sign out and lose changes?',
     message: `${unsent === 1 ? '1 change has' : `${unsent} changes have`} not reached the server. Stay signed in until you have a connection to keep your work.`,

@@ -2,13 +2,13 @@ import type { Offer } from '@swimtrack/api/purchases';
 import { Linking } from 'react-native';
 import { useAction } from '@/data/use-action';
 import type { Product, PurchaseService } from '@/platform/purchases/purchase-service';
+import { Failure } from '@/shell/failure';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { Failure } from './failure';
 import { NOTHING_TO_RESTORE, redeem, restorePurchases, useProducts, useShop } from './purchases';
 
 interface CheckoutProps {

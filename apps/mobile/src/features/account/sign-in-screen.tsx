@@ -6,12 +6,12 @@ import { useForm } from 'react-hook-form';
 import { lapsedUserAtom } from '@/data/session';
 import { useAction } from '@/data/use-action';
 import { ServerRow } from '@/features/server/server-row';
+import { Failure } from '@/shell/failure';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Text } from '@/ui/text';
 import { signIn, signUp } from './data';
-import { Failure } from './failure';
 import { EmailField, NewPasswordField, PasswordField } from './fields';
 
 const MODES = {
@@ -41,9 +41,7 @@ function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
     defaultValues: { email: mode === 'signIn' ? lapsedEmail : '', password: '' },
   });
   const { mutate, isPending, error } = useAction(send);
-  const submit = handleSubmit(
-    (values) => isPending || mutate(values, { onSuccess: () => goBack('/swimmers') }),
-  );
+  const submit = handleSubmit((values) => mutate(values, { onSuccess: () => goBack('/swimmers') }));
 
   return (
     <Screen title={title} back="/" narrow>

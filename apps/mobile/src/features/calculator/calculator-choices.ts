@@ -1,8 +1,7 @@
 import { ageRangeOn } from '@swimtrack/core/age';
 import { individualEvents, pairedEvent, type Course } from '@swimtrack/core/event';
 import type { Sex } from '@swimtrack/core/sex';
-import { useAtom } from 'jotai';
-import { preferenceAtom } from '@/data/preference';
+import { swimmerChoices } from '@/data/swimmer-choices';
 import { useProfile, useSelectedSwimmer } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 
@@ -15,19 +14,18 @@ interface Choices {
 
 const DEFAULTS = { event: '100 FR', sex: 'F', age: 12 } as const;
 
-const chosenAtom = preferenceAtom<Partial<Choices> & { swimmerId?: string }>('calculator-choices', {});
+const useChosen = swimmerChoices<Choices>('calculator-choices', ['sex', 'age']);
 
 /**
  * The race that the calculators share. Sex and age are the selected swimmer's until they are changed, and
  * again when another swimmer is selected.
  */
 export function useCalculatorChoices<C extends Course>(courses: readonly [C, ...C[]]) {
-  const [stored, store] = useAtom(chosenAtom);
   const [swimmer] = useSelectedSwimmer();
+  const [chosen, choose] = useChosen(swimmer?.id);
   const profile = useProfile(swimmer?.id).data;
   const today = useToday();
 
-  const chosen = stored.swimmerId === swimmer?.id ? stored : { event: stored.event, course: stored.course };
   const course = courses.find((each) => each === chosen.course) ?? courses[0];
   const event = pairedEvent(chosen.event ?? DEFAULTS.event, course);
   return {
@@ -36,6 +34,6 @@ export function useCalculatorChoices<C extends Course>(courses: readonly [C, ...
     sex: chosen.sex ?? swimmer?.sex ?? DEFAULTS.sex,
     age: chosen.age ?? (profile?.birth ? ageRangeOn(profile.birth, today).min : DEFAULTS.age),
     profile,
-    choose: (change: Partial<Choices>) => store({ ...chosen, ...change, swimmerId: swimmer?.id }),
+    choose,
   };
 }

@@ -2,10 +2,8 @@ import type { Swimmer } from '@swimtrack/api/swimmers';
 import { useDeferredValue, useState } from 'react';
 import { useSavedSwimmers } from '@/data/swimmers';
 import { useSwimmerSearch } from '@/features/swimmers/data';
-import { searchFacts } from '@/features/swimmers/describe';
+import { SwimmerPicks } from '@/features/swimmers/swimmer-picks';
 import { Loaded } from '@/shell/loaded';
-import { Card } from '@/ui/card';
-import { ListRow } from '@/ui/list-row';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -25,19 +23,7 @@ export function AddSwimmerSheet({ chosenIds, onAdd, onClose }: AddSwimmerProps) 
   function choices(swimmers: readonly Swimmer[], whenNone: string) {
     const others = swimmers.filter(({ id }) => !chosenIds.includes(id));
     if (others.length === 0) return <Text tone="muted">{whenNone}</Text>;
-    return (
-      <Card flush>
-        {others.map((swimmer, index) => (
-          <ListRow
-            key={swimmer.id}
-            first={index === 0}
-            title={swimmer.name}
-            subtitle={searchFacts(swimmer)}
-            onPress={() => onAdd(swimmer.id)}
-          />
-        ))}
-      </Card>
-    );
+    return <SwimmerPicks swimmers={others} onPick={({ id }) => onAdd(id)} />;
   }
 
   return (

@@ -7,7 +7,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { View } from 'react-native';
 import { LevelBadge } from '@/ui/badge';
 import { Text, Time } from '@/ui/text';
-import { space, themedStyles, useColors } from '@/ui/theme';
+import { ruleAbove, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { openGoalFor } from './goal-link';
 
@@ -72,8 +72,7 @@ const useStyles = themedStyles((colors) => ({
     gap: space.md,
     minHeight: 44,
     paddingHorizontal: 14,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
+    ...ruleAbove(colors),
   },
   level: { minWidth: 50 },
   verdict: { textAlign: 'right', fontVariant: ['tabular-nums'] },

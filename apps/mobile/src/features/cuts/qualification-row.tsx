@@ -8,7 +8,7 @@ import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { ruleAbove, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { joinFacts } from '@/ui/wording';
 import { GoalButton } from './goal-button';
@@ -89,7 +89,7 @@ export function QualificationRow({
 }
 
 const useStyles = themedStyles((colors) => ({
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  ruled: ruleAbove(colors),
   row: { flexDirection: 'row', alignItems: 'center' },
   summary: {
     flex: 1,

@@ -1,14 +1,12 @@
 import { eventName, lengthsIn } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
-import { joinFacts } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 import type { TrackedGoal, TrackedImxGoal, TrackedTimeGoal } from './data';
 
 export const goalLink = (goalId: string) => `/goals/${goalId}` as const;
 
 export const goalTitle = (goal: TrackedGoal): string =>
-  goal.kind === 'time'
-    ? joinFacts(`${eventName(goal.event)} ${goal.course}`, goal.label)
-    : `IMX ${goal.course} · age ${goal.age}`;
+  goal.kind === 'time' ? joinFacts(raceName(goal), goal.label) : `IMX ${goal.course} · age ${goal.age}`;
 
 export function goalFigures(goal: TrackedGoal): Record<'from' | 'now' | 'target', string> {
   return goal.kind === 'time'

@@ -2,7 +2,7 @@ import type { Split } from '@swimtrack/core/swim';
 import { formatTime } from '@swimtrack/core/time';
 import { Column, Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { ruleAbove, space, themedStyles } from '@/ui/theme';
 
 /** Each part of a race, with the running time beneath it. */
 export function Splits({ splits }: { splits: readonly Split[] }) {
@@ -33,6 +33,6 @@ export function Splits({ splits }: { splits: readonly Split[] }) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  splits: { alignItems: 'flex-start', borderTopWidth: 1, borderTopColor: colors.border },
+  splits: { alignItems: 'flex-start', ...ruleAbove(colors) },
   split: { minWidth: '25%', alignItems: 'flex-start', paddingTop: space.sm, paddingRight: space.sm },
 }));

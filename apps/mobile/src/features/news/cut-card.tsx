@@ -10,8 +10,7 @@ import { Row } from '@/ui/layout';
 import { useLevelColors } from '@/ui/level-colors';
 import { Text, type TextProps } from '@/ui/text';
 import { LIGHT_COLORS, radius, space } from '@/ui/theme';
-import { joinFacts } from '@/ui/wording';
-import { raceName } from './describe';
+import { joinFacts, raceName } from '@/ui/wording';
 
 const SIZE = { width: 288, height: 360 };
 const WHITE = LIGHT_COLORS.surface;

@@ -1,14 +1,10 @@
 import { formatDate } from '@swimtrack/core/calendar';
-import { eventName } from '@swimtrack/core/event';
 import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutList } from '@swimtrack/core/news/wording';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/features/goals/describe';
-import { countOf, joinFacts } from '@/ui/wording';
+import { countOf, joinFacts, raceName } from '@/ui/wording';
 import { topicOf, TOPICS, type Story } from './data';
-
-export const raceName = ({ event, course }: { event: string; course: string }) =>
-  `${eventName(event)} ${course}`;
 
 export const dropLine = ({ isBest, dropCs }: SwimNews): string | null =>
   dropCs ? `Dropped ${formatTime(dropCs)}` : isBest ? 'First swim' : null;

@@ -1,7 +1,8 @@
 import { slugOf } from '@swimtrack/core/names';
 import Share from 'lucide-react-native/icons/share';
-import { useRef, useState, type ComponentRef } from 'react';
+import { useRef, type ComponentRef } from 'react';
 import { View } from 'react-native';
+import { useAction } from '@/data/use-action';
 import { shareImage } from '@/platform/share-image';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -11,19 +12,8 @@ import { CutCard, type CutCardProps } from './cut-card';
 
 export function ShareSheet({ onClose, ...card }: CutCardProps & { onClose: () => void }) {
   const picture = useRef<ComponentRef<typeof View>>(null);
-  const [state, setState] = useState<'ready' | 'busy' | 'failed'>('ready');
-
-  async function share() {
-    if (!picture.current) return;
-    setState('busy');
-    const name = slugOf(`${card.swimmer.name} ${card.news.swim.event} cut`);
-    setState(
-      await shareImage(picture.current, name).then(
-        () => 'ready' as const,
-        () => 'failed' as const,
-      ),
-    );
-  }
+  const name = slugOf(`${card.swimmer.name} ${card.news.swim.event} cut`);
+  const share = useAction((view: ComponentRef<typeof View>) => shareImage(view, name));
 
   return (
     <Sheet title="Share the cut" onClose={onClose}>
@@ -32,8 +22,13 @@ export function ShareSheet({ onClose, ...card }: CutCardProps & { onClose: () =>
           <CutCard {...card} />
         </View>
       </View>
-      {state === 'failed' && <Notice tone="danger">Couldn’t make the picture. Try again.</Notice>}
-      <Button icon={Share} label="Share the picture" busy={state === 'busy'} onPress={share} />
+      {share.error && <Notice tone="danger">Couldn’t make the picture. Try again.</Notice>}
+      <Button
+        icon={Share}
+        label="Share the picture"
+        busy={share.isPending}
+        onPress={() => picture.current && share.mutate(picture.current)}
+      />
     </Sheet>
   );
 }

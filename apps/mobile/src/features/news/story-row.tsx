@@ -12,7 +12,7 @@ import { LevelBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, themedStyles, useColors } from '@/ui/theme';
+import { ruleAbove, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { topicOf, type Story } from './data';
 import { describe } from './describe';
@@ -68,7 +68,7 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.xs,
     backgroundColor: colors.surface,
   },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  ruled: ruleAbove(colors),
   open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   mark: { minWidth: 42, alignItems: 'center' },
 }));

@@ -8,10 +8,9 @@ import {
   type PrivateSwimmer,
   type SavedSwimmer,
 } from '@swimtrack/api/saved-swimmers';
-import { getDefaultStore } from 'jotai';
 import { request } from '@/data/client';
 import { putRow, putRows, removeRow } from '@/data/collection';
-import { outboxAtom } from '@/data/outbox';
+import { unsentCount } from '@/data/outbox';
 import { refreshEverything } from '@/data/sync';
 import { countOf } from '@/ui/wording';
 
@@ -53,7 +52,7 @@ export const saveBirthday = (swimmer: SavedSwimmer, birthday: string | null) =>
 
 /** Needs a connection, and waits for unsent writes, which would find the private swimmer gone. */
 export async function linkSwimmer(swimmerId: string, toSwimmerId: string): Promise<void> {
-  if (getDefaultStore().get(outboxAtom).length > 0) {
+  if (unsentCount() > 0) {
     throw new Error('Your latest changes are still being sent. Try again in a moment.');
   }
   await request(linkPrivateSwimmer, { params: { swimmerId }, body: { toSwimmerId } });

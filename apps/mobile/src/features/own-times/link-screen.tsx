@@ -3,15 +3,14 @@ import type { Swimmer } from '@swimtrack/api/swimmers';
 import { router } from 'expo-router';
 import Link from 'lucide-react-native/icons/link';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useAction } from '@/data/use-action';
 import { searchFacts } from '@/features/swimmers/describe';
 import { profileLink } from '@/features/swimmers/links';
 import { SearchFields, useSearch } from '@/features/swimmers/search';
+import { SwimmerPicks } from '@/features/swimmers/swimmer-picks';
 import { Loaded } from '@/shell/loaded';
-import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
-import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { joinFacts } from '@/ui/wording';
 import { linkSwimmer } from './data';
@@ -26,24 +25,19 @@ const warningFor = (own: SavedSwimmer, { sex, birthYear }: Swimmer) => {
 
 function LinkSearch({ swimmer }: { swimmer: SavedSwimmer }) {
   const search = useSearch(swimmer.name);
-  const [failure, setFailure] = useState<string>();
 
-  async function link(imported: Swimmer) {
+  const link = useAction(async (imported: Swimmer) => {
     const message = `${joinFacts(imported.name, searchFacts(imported))}. ${warningFor(swimmer, imported)}Your times, goals and the birthday move to them. This cannot be undone.`;
     if (!(await confirm({ title: 'Is this the same swimmer?', message, action: 'Link' }))) return;
-    try {
-      await linkSwimmer(swimmer.id, imported.id);
-      router.dismissTo('/swimmers');
-      router.push(profileLink(imported.id));
-    } catch (error) {
-      setFailure(`Couldn't link. ${error instanceof Error ? error.message : ''}`);
-    }
-  }
+    await linkSwimmer(swimmer.id, imported.id);
+    router.dismissTo('/swimmers');
+    router.push(profileLink(imported.id));
+  });
 
   return (
     <>
       <SearchFields search={search} />
-      {failure && <Notice tone="danger">{failure}</Notice>}
+      {link.error && <Notice tone="danger">{`Couldn't link. ${link.error.message}`}</Notice>}
       {search.isActive && (
         <Loaded from={search.found}>
           {({ items }) =>
@@ -54,17 +48,7 @@ function LinkSearch({ swimmer }: { swimmer: SavedSwimmer }) {
                 message="Try the last name alone, or look again after their next meet."
               />
             ) : (
-              <Card flush>
-                {items.map((found, at) => (
-                  <ListRow
-                    key={found.id}
-                    first={at === 0}
-                    title={found.name}
-                    subtitle={searchFacts(found)}
-                    onPress={() => link(found)}
-                  />
-                ))}
-              </Card>
+              <SwimmerPicks swimmers={items} onPick={link.mutate} />
             )
           }
         </Loaded>

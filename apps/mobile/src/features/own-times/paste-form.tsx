@@ -1,6 +1,6 @@
 import { MAX_TIMES_PER_SAVE } from '@swimtrack/api/own-times';
 import { formatDate, parseTypedDate } from '@swimtrack/core/calendar';
-import { COURSES, eventName, type Course } from '@swimtrack/core/event';
+import { COURSES, type Course } from '@swimtrack/core/event';
 import { readPastedTimes, type PastedRow } from '@swimtrack/core/own-times/paste';
 import { randomUUID } from 'expo-crypto';
 import { atom, useAtom } from 'jotai';
@@ -19,7 +19,7 @@ import { Notice } from '@/ui/notice';
 import { CourseChip } from '@/ui/race-chips';
 import { Time } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { countOf, joinFacts } from '@/ui/wording';
+import { countOf, joinFacts, raceName } from '@/ui/wording';
 import { saveTimes } from './data';
 import { alreadyThere, birthdayOf, DATE_HELP, swimKey } from './forms';
 import { SwimDateField } from './swim-date-field';
@@ -62,7 +62,7 @@ function PreviewRow({ row, first }: { row: CheckedRow; first: boolean }) {
   return (
     <ListRow
       first={first}
-      title={`${eventName(event)} ${course}`}
+      title={raceName({ event, course })}
       subtitle={row.skipped ?? joinFacts(formatDate(date), meetName)}
       trailing={<Time cs={timeCs} variant="heading" tone={row.skipped ? 'muted' : 'text'} />}
     />

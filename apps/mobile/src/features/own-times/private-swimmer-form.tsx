@@ -7,9 +7,7 @@ import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { DateField } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
-import { Column } from '@/ui/layout';
-import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
+import { ChoiceField } from '@/ui/labelled';
 import { privateSwimmerForm } from './forms';
 
 const SEX_CHOICES = [
@@ -39,22 +37,13 @@ export function PrivateSwimmerForm({ start, action, onSave }: PrivateSwimmerForm
   return (
     <>
       <FormField control={control} name="name" label="Name" autoCapitalize="words" maxLength={200} />
-      <Column gap="xs">
-        <Text variant="small" bold>
-          Competes as
-        </Text>
-        <Segmented
-          label="Competes as"
-          value={sex.field.value}
-          options={SEX_CHOICES}
-          onChange={sex.field.onChange}
-        />
-        {sex.fieldState.error && (
-          <Text variant="small" tone="danger" role="alert">
-            {sex.fieldState.error.message}
-          </Text>
-        )}
-      </Column>
+      <ChoiceField
+        label="Competes as"
+        value={sex.field.value}
+        options={SEX_CHOICES}
+        onChange={sex.field.onChange}
+        error={sex.fieldState.error?.message}
+      />
       <FormField
         as={DateField}
         control={control}

@@ -1,4 +1,4 @@
-import { eventName, individualEvents } from '@swimtrack/core/event';
+import { individualEvents } from '@swimtrack/core/event';
 import { aquaticsYearOf, type PointsRow } from '@swimtrack/core/points/row';
 import { SEXES } from '@swimtrack/core/sex';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
@@ -10,6 +10,7 @@ import { Row } from '@/ui/layout';
 import { LiveTimeField } from '@/ui/live-time-field';
 import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
+import { raceName } from '@/ui/wording';
 import { usePointsTables } from './data';
 import { PointsCalculator } from './points-calculator';
 
@@ -35,7 +36,7 @@ export function FinaCalculator() {
     <Loaded from={usePointsTables()}>
       {(tables) => {
         const row = tables.aquatics({ event, course, sex }, today);
-        const race = `${eventName(event)} ${course}${row ? ` · ${tableName(row)}` : ''}`;
+        const race = `${raceName({ event, course })}${row ? ` · ${tableName(row)}` : ''}`;
         return (
           <PointsCalculator
             caption={hasOwnBase ? 'Against your base time' : race}

@@ -1,4 +1,4 @@
-import { COURSES, eventName, individualEvents } from '@swimtrack/core/event';
+import { COURSES, individualEvents } from '@swimtrack/core/event';
 import { POWER_AGES, scoredAge } from '@swimtrack/core/points/row';
 import { SEXES } from '@swimtrack/core/sex';
 import { AgeChip } from '@/features/calculator/age-chip';
@@ -7,6 +7,7 @@ import { Loaded } from '@/shell/loaded';
 import { Row } from '@/ui/layout';
 import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
+import { raceName } from '@/ui/wording';
 import { usePointsTables } from './data';
 import { PointsCalculator } from './points-calculator';
 import { powerPointsNote } from './source-note';
@@ -14,7 +15,7 @@ import { powerPointsNote } from './source-note';
 export function PowerCalculator() {
   const { event, course, sex, age: anyAge, choose } = useCalculatorChoices(COURSES);
   const age = scoredAge(anyAge);
-  const race = `${eventName(event)} ${course}`;
+  const race = raceName({ event, course });
   return (
     <Loaded from={usePointsTables()}>
       {(tables) => {

@@ -1,10 +1,11 @@
 import type { LeaderboardEntry } from '@swimtrack/api/rankings';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { profileLink } from '@/features/swimmers/links';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
-import { openSwimmer } from './links';
 
 interface RowProps {
   entry: LeaderboardEntry;
@@ -39,7 +40,7 @@ export function LeaderboardRow({ entry, own, showsMeet, first }: RowProps) {
           {own && !isOwn && <Time variant="small" tone="muted" gap cs={entry.timeCs - own.timeCs} />}
         </Column>
       }
-      onPress={() => openSwimmer(entry.swimmerId)}
+      onPress={() => router.push(profileLink(entry.swimmerId))}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { leaderboardQuery, type LeaderboardQuery } from '@swimtrack/api/rankings';
-import { eventName } from '@swimtrack/core/event';
 import { ordinal } from '@swimtrack/core/ranking';
 import { router, useLocalSearchParams } from 'expo-router';
 import Medal from 'lucide-react-native/icons/medal';
 import { ActivityIndicator } from 'react-native';
+import { groupName } from '@/features/swimmers/group-name';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
@@ -13,11 +13,11 @@ import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
-import { joinFacts } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 import { useLeaderboard } from './data';
 import { LeaderboardFilters } from './leaderboard-filters';
 import { LeaderboardRow } from './leaderboard-row';
-import { COVERAGE_NOTE, groupName, listName } from './wording';
+import { COVERAGE_NOTE, listName } from './wording';
 
 /** A swimmer placed this high is in view from the top. */
 const PLACES_IN_VIEW = 7;
@@ -104,7 +104,7 @@ export function LeaderboardScreen() {
       narrow
       scroll={false}
       back="/swimmers"
-      title={`${eventName(query.event)} ${query.course}`}
+      title={raceName(query)}
       subtitle={joinFacts(groupName(query.sex, query.ageGroup), query.season)}
     >
       <SignedInOnly reason="Leaderboards name swimmers, so they need an account.">

@@ -1,7 +1,6 @@
 import type { Ranking } from '@swimtrack/api/rankings';
 import type { Sex } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
-import { profileLink } from '@/features/swimmers/links';
 
 export function openLeaderboard(
   { season, course, event, ageGroup, scope, within, swimmerId }: Ranking,
@@ -12,5 +11,3 @@ export function openLeaderboard(
     params: { season, course, event, sex, ageGroup, scope, swimmerId, ...(within && { within }) },
   });
 }
-
-export const openSwimmer = (swimmerId: string): void => router.push(profileLink(swimmerId));

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { usePlan } from '@/data/plan';
 import { preferenceAtom } from '@/data/preference';
 import { isPrivate, type SwimmerProfile } from '@/data/swimmers';
+import { groupName } from '@/features/swimmers/group-name';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -21,7 +22,7 @@ import { useRankings } from './data';
 import { openLeaderboard } from './links';
 import { PremiumChip } from './premium-chip';
 import { RankCard } from './rank-card';
-import { COVERAGE_NOTE, fieldSize, groupName, listName, placeName, topShare } from './wording';
+import { COVERAGE_NOTE, fieldSize, listName, placeName, topShare } from './wording';
 
 const FILTERS = ['course', 'scope', 'ageGroup', 'event'] as const;
 const ALL = 'all';

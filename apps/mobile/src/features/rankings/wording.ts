@@ -1,7 +1,5 @@
 import type { Ranking } from '@swimtrack/api/rankings';
-import { parseBand } from '@swimtrack/core/age-group';
-import { ordinal, UNKNOWN_AGE, type Scope } from '@swimtrack/core/ranking';
-import { sexName, type Sex } from '@swimtrack/core/sex';
+import { ordinal, type Scope } from '@swimtrack/core/ranking';
 
 export const COVERAGE_NOTE =
   'Season bests among the results on this server, by age group and team at the swim. Meets that were not imported are not counted.';
@@ -21,7 +19,3 @@ export function listName(scope: Scope, withinName: string | null): string {
   if (scope === 'zone') return withinName ? `${withinName} Zone` : 'Zone';
   return withinName ?? (scope === 'lsc' ? 'LSC' : 'Team');
 }
-
-/** "Girls 11-12". */
-export const groupName = (sex: Sex, ageGroup: string): string =>
-  `${sexName(sex, parseBand(ageGroup)?.ageMax ?? null)}${ageGroup === UNKNOWN_AGE ? ', age unknown' : ` ${ageGroup}`}`;

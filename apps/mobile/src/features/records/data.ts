@@ -1,16 +1,16 @@
-import { pathOf, type Page, type ResponseOf } from '@swimtrack/api/endpoint';
+import type { ResponseOf } from '@swimtrack/api/endpoint';
 import {
   getRecordList,
   getTopPerformers,
   listRecordLists,
   listTopPerformers,
   searchRecords,
-  type RecordMatch,
 } from '@swimtrack/api/records';
-import { keepPreviousData, useInfiniteQuery, useQueries } from '@tanstack/react-query';
-import { request } from '@/data/client';
+import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { withData, type Loadable } from '@/data/loadable';
-import { keyOf, offlineQuery, useApi, useApiList } from '@/data/query';
+import { usePages } from '@/data/pages';
+import { offlineQuery, useApi, useApiList } from '@/data/query';
 
 export type FullRecordList = ResponseOf<typeof getRecordList>;
 
@@ -27,23 +27,10 @@ export function useSeveralRecordLists(listIds: string[]): Loadable<FullRecordLis
   return withData(results, lists.length === results.length ? lists : undefined);
 }
 
-const matchesOf = ({ pages }: { pages: Page<RecordMatch>[] }) => pages.flatMap(({ items }) => items);
-
 /** The pages of matches read so far. The last answer stays while the next loads. */
 export function useRecordSearch(q: string) {
-  const result = useInfiniteQuery({
-    queryKey: keyOf(undefined, pathOf(searchRecords, { query: { q } })),
-    queryFn: ({ pageParam }) => request(searchRecords, { query: { q, cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ next }) => next,
-    placeholderData: keepPreviousData,
-    select: matchesOf,
-  });
-  return {
-    ...withData([result], result.data),
-    hasMore: result.hasNextPage,
-    loadMore: () => void result.fetchNextPage({ cancelRefetch: false }),
-  };
+  const { data: pages, ...paging } = usePages(searchRecords, { query: { q } }, { keepPrevious: true });
+  return { ...paging, data: useMemo(() => pages?.flatMap(({ items }) => items), [pages]) };
 }
 
 export const usePerformerLists = () => useApiList(listTopPerformers, {}, { offline: true });

@@ -1,7 +1,6 @@
 import type { Course } from '@swimtrack/core/event';
 import type { EventSex } from '@swimtrack/core/sex';
-import { useAtom } from 'jotai';
-import { preferenceAtom } from '@/data/preference';
+import { swimmerChoices } from '@/data/swimmer-choices';
 import { useSelectedSwimmer } from '@/data/swimmers';
 
 export interface RecordFilters {
@@ -16,15 +15,13 @@ export interface RecordFilters {
   performerListId?: string;
 }
 
-const filtersAtom = preferenceAtom<RecordFilters & { swimmerId?: string }>('record-filters', {});
+const useChosen = swimmerChoices<RecordFilters>('record-filters', ['sex', 'ages']);
 
 /** The remembered choices. Sex and ages go back to the swimmer's own when another is selected. */
 export function useRecordFilters(): [RecordFilters, (change: RecordFilters) => void] {
-  const [{ swimmerId, ...stored }, store] = useAtom(filtersAtom);
   const [swimmer] = useSelectedSwimmer();
-  const chosen = swimmerId === swimmer?.id ? stored : { ...stored, sex: undefined, ages: undefined };
-  const filters = { ...chosen, sex: chosen.sex ?? swimmer?.sex };
-  return [filters, (change) => store({ ...chosen, ...change, swimmerId: swimmer?.id })];
+  const [chosen, choose] = useChosen(swimmer?.id);
+  return [{ ...chosen, sex: chosen.sex ?? swimmer?.sex }, choose];
 }
 
 /** The first wish that is on offer, or else the first offer. */

@@ -1,4 +1,3 @@
-import { eventName } from '@swimtrack/core/event';
 import { standingMarks, type SwimRecord } from '@swimtrack/core/records/record';
 import { router, useLocalSearchParams } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -9,7 +8,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
-import { joinFacts } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 import { ChaseCard } from './chase-card';
 import { useChaser } from './chaser';
 import { useRecordList, type FullRecordList } from './data';
@@ -79,7 +78,7 @@ export function RecordScreen() {
   });
   return (
     <Screen
-      title={record ? `${eventName(record.event)} ${record.course}` : 'Record'}
+      title={record ? raceName(record) : 'Record'}
       subtitle={joinFacts(record && groupName(record), list.data?.name)}
       back={{ pathname: '/records/[listId]', params: { listId: link.listId } }}
     >

@@ -1,5 +1,4 @@
 import type { RecordMatch } from '@swimtrack/api/records';
-import { eventName } from '@swimtrack/core/event';
 import { scopeKey } from '@swimtrack/core/records/record';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { Loaded } from '@/shell/loaded';
@@ -10,7 +9,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { RuledRow } from '@/ui/ruled-row';
 import { Text, Time } from '@/ui/text';
-import { joinFacts } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 import { useRecordSearch } from './data';
 import { Holders } from './holders';
 import { openRecord } from './links';
@@ -30,7 +29,7 @@ function Match({ match, first }: { match: RecordMatch; first: boolean }) {
     <RuledRow first={first} onPress={() => openRecord(match)}>
       <Row>
         <Text variant="heading" grow>
-          {eventName(match.event)} {match.course}
+          {raceName(match)}
         </Text>
         <Standing {...match} />
         <Time cs={match.timeCs} variant="heading" />

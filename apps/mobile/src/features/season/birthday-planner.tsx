@@ -44,7 +44,7 @@ function Level({ ladder }: { ladder: Ladder | null }) {
   );
 }
 
-const raceName = ({ best }: EventAtAgeUp) => eventName(best.event);
+const nameOf = ({ best }: EventAtAgeUp) => eventName(best.event);
 
 function Changes({ title, events }: { title: string; events: EventAtAgeUp[] }) {
   const { muted } = useColors();
@@ -54,10 +54,10 @@ function Changes({ title, events }: { title: string; events: EventAtAgeUp[] }) {
       <Card flush>
         {events.map((event, index) => (
           <ListRow
-            key={raceName(event)}
-            testID={`age-up-${raceName(event)}`}
+            key={nameOf(event)}
+            testID={`age-up-${nameOf(event)}`}
             first={index === 0}
-            title={raceName(event)}
+            title={nameOf(event)}
             subtitle={formatTime(event.best.timeCs)}
             trailing={
               <Row>
@@ -82,9 +82,9 @@ function WithinReach({ events, swimmerId }: { events: EventAtAgeUp[]; swimmerId:
       <Card flush>
         {cuts.map(({ event, cut }, index) => (
           <ListRow
-            key={raceName(event)}
+            key={nameOf(event)}
             first={index === 0}
-            title={raceName(event)}
+            title={nameOf(event)}
             subtitle={formatTime(event.best.timeCs)}
             trailing={
               <GoalButton swimmerId={swimmerId} cut={cut} publication={event.now.publication}>

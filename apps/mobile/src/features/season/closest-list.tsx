@@ -1,5 +1,4 @@
 import { bandName } from '@swimtrack/core/age-group';
-import { eventName } from '@swimtrack/core/event';
 import {
   aimName,
   closestCuts,
@@ -23,7 +22,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row, Section } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
-import { joinFacts } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 import { useChases } from './data';
 
 interface AimCardProps {
@@ -40,7 +39,7 @@ function AimCard({ aim, swimmerId, figure, children }: AimCardProps) {
       <Row gap="xs">
         <Column gap="none" grow>
           <Text variant="heading">
-            {eventName(cut.event)} {cut.course} · {aimName(aim)}
+            {raceName(cut)} · {aimName(aim)}
           </Text>
           <Text variant="small" tone="muted">
             {joinFacts(

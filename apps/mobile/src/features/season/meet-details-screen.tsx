@@ -21,9 +21,8 @@ import { Chip, plainChoices } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { DateField } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
-import { Column, Row } from '@/ui/layout';
-import { Segmented } from '@/ui/segmented';
-import { Text } from '@/ui/text';
+import { ChoiceField, Labelled } from '@/ui/labelled';
+import { Row } from '@/ui/layout';
 import { targetMeetLink } from './links';
 import { formValuesOf, meetDetailsForm } from './meet-details-form';
 
@@ -74,17 +73,12 @@ function MeetDetailsForm({
     <>
       <FormField control={control} name="name" label="Name (optional)" placeholder="Spring Championships" />
       {asksForLevel && (
-        <Column gap="xs">
-          <Text variant="small" bold>
-            Level needed
-          </Text>
-          <Segmented
-            label="Level needed"
-            value={level.value ?? undefined}
-            options={plainChoices(levels)}
-            onChange={level.onChange}
-          />
-        </Column>
+        <ChoiceField
+          label="Level needed"
+          value={level.value ?? undefined}
+          options={plainChoices(levels)}
+          onChange={level.onChange}
+        />
       )}
       <FormField
         {...dateField}
@@ -110,10 +104,7 @@ function MeetDetailsForm({
         label="Window closes"
         hint="Only if it differs from the entry deadline"
       />
-      <Column gap="xs">
-        <Text variant="small" bold>
-          Courses accepted
-        </Text>
+      <Labelled label="Courses accepted" error={coursesState.error?.message}>
         <Row wrap>
           {published.courses.map((course) => (
             <Chip
@@ -124,24 +115,14 @@ function MeetDetailsForm({
             />
           ))}
         </Row>
-        {coursesState.error && (
-          <Text variant="small" tone="danger" role="alert">
-            {coursesState.error.message}
-          </Text>
-        )}
-      </Column>
+      </Labelled>
       {courses.value.length > 1 && (
-        <Column gap="xs">
-          <Text variant="small" bold>
-            Swum in
-          </Text>
-          <Segmented
-            label="Swum in"
-            value={courses.value[0]}
-            options={plainChoices(published.courses.filter((each) => courses.value.includes(each)))}
-            onChange={(own) => courses.onChange([own, ...courses.value.filter((each) => each !== own)])}
-          />
-        </Column>
+        <ChoiceField
+          label="Swum in"
+          value={courses.value[0]}
+          options={plainChoices(published.courses.filter((each) => courses.value.includes(each)))}
+          onChange={(own) => courses.onChange([own, ...courses.value.filter((each) => each !== own)])}
+        />
       )}
       <Button label="Save meet" busy={formState.isSubmitting} onPress={save} />
     </>

@@ -1,9 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Redirect } from 'expo-router';
-import { getDefaultStore } from 'jotai';
 import { useForm } from 'react-hook-form';
 import { endSession } from '@/data/account';
-import { outboxAtom } from '@/data/outbox';
+import { unsentCount } from '@/data/outbox';
 import { currentUser } from '@/data/session';
 import { restartOnServer, serverAddress } from '@/platform/server-address';
 import { goBack, Screen } from '@/shell/screen';
@@ -19,7 +18,7 @@ import { problemWithServer } from './data';
 async function leaveAccount(): Promise<boolean> {
   const user = currentUser();
   if (!user) return true;
-  const unsent = getDefaultStore().get(outboxAtom).length;
+  const unsent = unsentCount();
   const question =
     unsent > 0
       ? {
@@ -53,7 +52,7 @@ function ServerForm({ restartOn }: { restartOn: (address: string) => Promise<voi
       refuse("Couldn't save the address. This device may be out of storage.");
     }
   });
-  const submit = () => void (formState.isSubmitting || connect());
+
   return (
     <>
       <Text tone="muted">
@@ -69,9 +68,9 @@ function ServerForm({ restartOn }: { restartOn: (address: string) => Promise<voi
         autoCapitalize="none"
         enterKeyHint="go"
         maxLength={2000}
-        onSubmitEditing={submit}
+        onSubmitEditing={() => connect()}
       />
-      <Button label="Connect" busy={formState.isSubmitting} onPress={submit} />
+      <Button label="Connect" busy={formState.isSubmitting} onPress={connect} />
     </>
   );
 }

@@ -15,13 +15,12 @@ import {
   type SwimmerEvents,
 } from '@swimtrack/api/coach';
 import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
-import { getDefaultStore } from 'jotai';
 import { useMemo } from 'react';
 import { request, Unreachable } from '@/data/client';
 import { putRow, putRows } from '@/data/collection';
 import { useStoredEntries } from '@/data/entries';
 import { withData, type Loadable } from '@/data/loadable';
-import { outboxAtom, sendOutbox } from '@/data/outbox';
+import { sendOutbox, unsentCount } from '@/data/outbox';
 
 export interface Entered {
   planId: string;
@@ -83,7 +82,7 @@ export const saveLimit = (planId: string, eventLimit: number) =>
 /** A spreadsheet, or with a team its SDIF file. The server writes it, so every change must reach it first. */
 export async function fetchEntriesFile(planId: string, teamId?: string): Promise<EntriesFile> {
   await sendOutbox();
-  if (getDefaultStore().get(outboxAtom).length > 0) throw new Unreachable();
+  if (unsentCount() > 0) throw new Unreachable();
   return teamId
     ? request(getEntriesSdif, { params: { planId, teamId } })
     : request(getEntriesSpreadsheet, { params: { planId } });

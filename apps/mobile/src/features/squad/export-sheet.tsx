@@ -1,8 +1,8 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
-import { useState } from 'react';
-import { Unreachable } from '@/data/client';
+import { useAction } from '@/data/use-action';
 import { shareFile } from '@/platform/share-file';
+import { Failure } from '@/shell/failure';
 import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -15,24 +15,12 @@ interface ExportProps {
   team?: Entered['grantedTeams'][number];
 }
 
-const failureOf = (error: unknown) =>
-  error instanceof Unreachable
-    ? 'The file needs a connection. Your entries are safe on this device.'
-    : (error as Error).message;
-
 function Export({ planId, team }: ExportProps) {
-  const [outcome, setOutcome] = useState<{ isBusy?: true; failure?: string; notes?: string[] }>({});
-
-  async function run() {
-    setOutcome({ isBusy: true });
-    try {
-      const { base64, notes, ...file } = await fetchEntriesFile(planId, team?.id);
-      await shareFile({ ...file, content: base64, encoding: 'base64' });
-      setOutcome({ notes });
-    } catch (error) {
-      setOutcome({ failure: failureOf(error) });
-    }
-  }
+  const file = useAction(async () => {
+    const { base64, notes, ...named } = await fetchEntriesFile(planId, team?.id);
+    await shareFile({ ...named, content: base64, encoding: 'base64' });
+    return notes;
+  });
 
   return (
     <Column gap="sm">
@@ -40,16 +28,19 @@ function Export({ planId, team }: ExportProps) {
         kind={team ? 'secondary' : 'primary'}
         icon={team ? FileText : FileSpreadsheet}
         label={team ? `SDIF file for ${team.name}` : 'Spreadsheet'}
-        busy={outcome.isBusy}
-        onPress={run}
+        busy={file.isPending}
+        onPress={file.mutate}
       />
       <Text variant="small" tone="muted">
         {team
           ? "For the meet's host only: it holds birth dates and member ids. Official times only, and no event numbers. It has not been tried in Meet Manager, so ask the host to check it."
           : 'Each entry with its time, where and when it was swum, and the cut.'}
       </Text>
-      {outcome.failure && <Notice tone="danger">{outcome.failure}</Notice>}
-      {outcome.notes?.map((note) => (
+      <Failure
+        error={file.error}
+        unreachable="The file needs a connection. Your entries are safe on this device."
+      />
+      {file.data?.map((note) => (
         <Notice key={note}>{note}</Notice>
       ))}
     </Column>

@@ -7,7 +7,7 @@ import { formatGap, formatTime } from '@swimtrack/core/time';
 import { memo } from 'react';
 import { Text as NativeText, View, type TextStyle } from 'react-native';
 import { Text } from '@/ui/text';
-import { FONT_FAMILY, radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { FONT_FAMILY, radius, ruleAbove, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { joinFacts } from '@/ui/wording';
 import type { Member, Standing } from './members';
@@ -112,7 +112,7 @@ const useStyles = themedStyles((colors) => {
     fontWeight: '600',
   });
   return {
-    row: { flexDirection: 'row', gap: 2, padding: 2, borderTopWidth: 1, borderTopColor: colors.border },
+    row: { flexDirection: 'row', gap: 2, padding: 2, ...ruleAbove(colors) },
     name: { width: NAME_WIDTH, justifyContent: 'center', paddingLeft: space.sm + 2 },
     cell: {
       flex: 1,

@@ -12,7 +12,7 @@ import { Gradually } from '@/ui/gradually';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { space, themedStyles, useColors } from '@/ui/theme';
+import { ruleAbove, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { NO_EVENTS, type Entered } from './data';
 import type { Member } from './members';
@@ -88,5 +88,5 @@ export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps
 
 const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', gap: space.md, padding: space.md },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  ruled: ruleAbove(colors),
 }));

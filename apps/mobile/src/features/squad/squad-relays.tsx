@@ -1,15 +1,14 @@
 import type { RelayEntry } from '@swimtrack/api/coach';
-import { parseBand } from '@swimtrack/core/age-group';
 import { eventName } from '@swimtrack/core/event';
 import { fitsRelay, RELAY_LETTERS, type Relay } from '@swimtrack/core/relays/relay';
 import { swimsInWindow } from '@swimtrack/core/season-planning/entries';
 import { courseOf } from '@swimtrack/core/season-planning/meet';
-import { sexName } from '@swimtrack/core/sex';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { memberOf } from '@/features/relays/member';
 import { useRelayChoices } from '@/features/relays/relay-choices';
 import { RelayPlanner } from '@/features/relays/relay-planner';
+import { groupName } from '@/features/swimmers/group-name';
 import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
@@ -18,8 +17,7 @@ import { countOf } from '@/ui/wording';
 import { saveRelays } from './data';
 import type { SquadProps } from './squad-entries';
 
-const raceName = ({ sex, ages, event }: RelayEntry) =>
-  `${sexName(sex, parseBand(ages)?.ageMax ?? null)} ${ages} ${eventName(event)}`;
+const relayName = ({ sex, ages, event }: RelayEntry) => `${groupName(sex, ages)} ${eventName(event)}`;
 
 function EnteredRelays({ entered, profiles }: Omit<SquadProps, 'meet'>) {
   const nameOf = (id: string | null) =>
@@ -32,7 +30,7 @@ function EnteredRelays({ entered, profiles }: Omit<SquadProps, 'meet'>) {
             key={entry.id}
             testID="entered-relay"
             first={index === 0}
-            title={raceName(entry)}
+            title={relayName(entry)}
             subtitle={entry.lineups
               .map((ids, at) => `${RELAY_LETTERS[at]}: ${ids.map(nameOf).join(', ')}`)
               .join('\n')}
@@ -40,7 +38,7 @@ function EnteredRelays({ entered, profiles }: Omit<SquadProps, 'meet'>) {
               <IconButton
                 icon={Trash}
                 tone="danger"
-                label={`Withdraw ${raceName(entry)}`}
+                label={`Withdraw ${relayName(entry)}`}
                 onPress={() => saveRelays(entered.planId, { ...entry, lineups: [] })}
               />
             }

@@ -1,13 +1,12 @@
 import type { PublicationSummary } from '@swimtrack/api/standards';
-import { bandIncludes, bandName, compareBands } from '@swimtrack/core/age-group';
 import { ageRangeOn } from '@swimtrack/core/age';
+import { bandIncludes, bandName, compareBands } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
 import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/suggestions';
 import type { EventSex } from '@swimtrack/core/sex';
 import { lastYearOf, motivationalOn } from '@swimtrack/core/standards/editions';
 import type { Publication, StandardSet, StandardType } from '@swimtrack/core/standards/publication';
-import { useAtom } from 'jotai';
-import { preferenceAtom } from '@/data/preference';
+import { swimmerChoices } from '@/data/swimmer-choices';
 import type { SwimmerProfile } from '@/data/swimmers';
 
 /** What the filters ask for. A publication may not have it, so the nearest table is shown. */
@@ -20,21 +19,18 @@ export interface TableChoice {
   age?: number;
 }
 
-const choiceAtom = preferenceAtom<TableChoice & { swimmerId?: string }>('standards-table', {});
+const useChosen = swimmerChoices<TableChoice>('standards-table', ['sex', 'band', 'age']);
 
 /** The remembered filters. Sex and age go back to the selected swimmer's when that swimmer changes. */
 export function useTableChoice(profile: SwimmerProfile | undefined, today: string) {
-  const [stored, store] = useAtom(choiceAtom);
-  const swimmerId = profile?.swimmer.id ?? stored.swimmerId;
-  const own =
-    stored.swimmerId === swimmerId ? stored : { publicationId: stored.publicationId, course: stored.course };
+  const [own, choose] = useChosen(profile?.swimmer.id);
   const choice: TableChoice = {
     sex: profile?.swimmer.sex,
     age: profile?.birth ? ageRangeOn(profile.birth, today).min : undefined,
     ...own,
     course: own.course ?? profile?.swims[0]?.course,
   };
-  return [choice, (change: TableChoice) => store({ ...own, ...change, swimmerId })] as const;
+  return [choice, choose] as const;
 }
 
 /** The filters that show a set. */

@@ -16,7 +16,7 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
-import { themedStyles } from '@/ui/theme';
+import { ruleAbove, themedStyles } from '@/ui/theme';
 
 /** Saved swimmers are matched on the device too, so that a squad can be searched with no signal. */
 function savedMatches(saved: readonly Swimmer[], { q, team, lsc }: Search['typed']): Swimmer[] {
@@ -107,6 +107,6 @@ export function SearchResults({ search, onOpen }: SearchResultsProps) {
 
 const useStyles = themedStyles((colors) => ({
   row: { paddingRight: 14 },
-  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  ruled: ruleAbove(colors),
   name: { flex: 1 },
 }));

@@ -1,6 +1,5 @@
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { formatDate } from '@swimtrack/core/calendar';
-import { eventName } from '@swimtrack/core/event';
 import { meetHistory } from '@swimtrack/core/progression';
 import { shareToDrop } from '@swimtrack/core/season-planning/reach';
 import { ladderOn } from '@swimtrack/core/standards/ladder';
@@ -20,7 +19,7 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
-import { countOf, joinFacts } from '@/ui/wording';
+import { countOf, joinFacts, raceName } from '@/ui/wording';
 
 function latestMeetOf({ swims }: SwimmerProfile, today: string): string {
   const [latest] = meetHistory(swims);
@@ -98,8 +97,7 @@ export function SwimmerCard({ swimmer, editions, isSelected, onPress }: SwimmerC
       {nearest && (
         <Column gap="xs">
           <Text testID="nearest-cut">
-            <Text bold>{formatTime(nearest.gapCs)}</Text> from {nearest.level} in the{' '}
-            {eventName(nearest.event)} {nearest.course}
+            <Text bold>{formatTime(nearest.gapCs)}</Text> from {nearest.level} in the {raceName(nearest)}
           </Text>
           <Ladder ladder={nearest.ladder} />
         </Column>

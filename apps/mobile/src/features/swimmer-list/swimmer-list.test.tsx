@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { mockApi, network, page, refusal } from '@/../test/mock-api';
-import { renderApp } from '@/../test/render-app';
+import { mockApi, network, page, refusal } from '../../../test/mock-api';
+import { renderApp } from '../../../test/render-app';
 
 const swimmer = (id, name) => ({
   ...{ id, name, sex: 'F', birthYear: 2014, ageGroup: '11-12', revision: 1 },

@@ -1,4 +1,8 @@
+import { saveRoster } from '@swimtrack/api/coach';
+import { asSavedSwimmer, listSavedSwimmers } from '@swimtrack/api/saved-swimmers';
+import type { Swimmer } from '@swimtrack/api/swimmers';
 import { getRoster, getTeam, listTeamRecords } from '@swimtrack/api/teams';
+import { putRows } from '@/data/collection';
 import { useApi, useApiList } from '@/data/query';
 
 export const useTeam = (teamId: string) => useApi(getTeam, { params: { teamId } }, { offline: true });
@@ -8,3 +12,16 @@ export const useRoster = (teamId: string) =>
 
 export const useTeamRecords = (teamId: string) =>
   useApiList(listTeamRecords, { params: { teamId } }, { offline: true });
+
+export function saveSwimmers(swimmers: Swimmer[]) {
+  const addedAt = new Date().toISOString();
+  return putRows(
+    listSavedSwimmers,
+    swimmers.map((swimmer) => asSavedSwimmer(swimmer, addedAt)),
+    {
+      endpoint: saveRoster,
+      input: { body: { swimmerIds: swimmers.map(({ id }) => id) } },
+      action: 'save the roster',
+    },
+  );
+}

@@ -2,12 +2,13 @@ import type { RosterEntry } from '@swimtrack/api/teams';
 import { nameWords, startsWords } from '@swimtrack/core/names';
 import { AGE_GROUP_NAMES } from '@swimtrack/core/ranking';
 import { sexName, SEXES } from '@swimtrack/core/sex';
+import { router } from 'expo-router';
 import { useAtom } from 'jotai';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
 import { preferenceAtom } from '@/data/preference';
-import { openSwimmer } from '@/features/rankings/links';
-import { groupName } from '@/features/rankings/wording';
+import { groupName } from '@/features/swimmers/group-name';
+import { profileLink } from '@/features/swimmers/links';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
 import { plainChoices, SelectChip } from '@/ui/chip';
@@ -121,7 +122,7 @@ function RosterList({ roster }: { roster: RosterEntry[] }) {
                 ageGroup ? groupName(sex, ageGroup) : sexName(sex, null),
                 lastSeason ? lastSeason !== latestSeason && `Last raced in ${lastSeason}` : 'No results yet',
               )}
-              onPress={() => openSwimmer(id)}
+              onPress={() => router.push(profileLink(id))}
             />
           )}
         />

@@ -1,25 +1,10 @@
-import { saveRoster } from '@swimtrack/api/coach';
-import { asSavedSwimmer, listSavedSwimmers } from '@swimtrack/api/saved-swimmers';
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { putRows } from '@/data/collection';
 import { useSavedSwimmers } from '@/data/swimmers';
 import { Button } from '@/ui/button';
 import { countOf } from '@/ui/wording';
-
-function save(swimmers: Swimmer[]) {
-  const addedAt = new Date().toISOString();
-  return putRows(
-    listSavedSwimmers,
-    swimmers.map((swimmer) => asSavedSwimmer(swimmer, addedAt)),
-    {
-      endpoint: saveRoster,
-      input: { body: { swimmerIds: swimmers.map(({ id }) => id) } },
-      action: 'save the roster',
-    },
-  );
-}
+import { saveSwimmers } from './data';
 
 /** Saves everyone whom the roster's filters show, and then leads on to the squad grid. */
 export function SaveRoster({ shown }: { shown: Swimmer[] }) {
@@ -37,5 +22,5 @@ export function SaveRoster({ shown }: { shown: Swimmer[] }) {
     );
   }
   const who = countOf(unsaved.length, unsaved.length < shown.length ? 'more swimmer' : 'swimmer');
-  return <Button icon={UserPlus} label={`Save ${who}`} onPress={() => save(unsaved)} />;
+  return <Button icon={UserPlus} label={`Save ${who}`} onPress={() => saveSwimmers(unsaved)} />;
 }

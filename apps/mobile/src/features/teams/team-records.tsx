@@ -4,11 +4,12 @@ import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES, eventName, type Course } from '@swimtrack/core/event';
 import { AGE_GROUP_NAMES } from '@swimtrack/core/ranking';
 import { SEXES, type Sex } from '@swimtrack/core/sex';
+import { router } from 'expo-router';
 import { useAtom } from 'jotai';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { preferenceAtom } from '@/data/preference';
 import { useSelectedSwimmer } from '@/data/swimmers';
-import { openSwimmer } from '@/features/rankings/links';
+import { profileLink } from '@/features/swimmers/links';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
 import { Tag } from '@/ui/badge';
@@ -88,7 +89,7 @@ function RecordList({ all }: { all: TeamRecord[] }) {
                 {row.isTied && <Tag label="Tied" />}
               </Column>
             }
-            onPress={() => openSwimmer(row.swimmerId)}
+            onPress={() => router.push(profileLink(row.swimmerId))}
           />
         )}
         footer={

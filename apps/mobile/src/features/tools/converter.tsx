@@ -4,7 +4,7 @@ import {
   convertTime,
   type Conversion,
 } from '@swimtrack/core/conversion/convert';
-import { COURSES, eventName, individualEvents, pairedEvent, type Course } from '@swimtrack/core/event';
+import { COURSES, individualEvents, pairedEvent, type Course } from '@swimtrack/core/event';
 import { SEXES } from '@swimtrack/core/sex';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import { useAtom } from 'jotai';
@@ -13,13 +13,14 @@ import { preferenceAtom } from '@/data/preference';
 import { AnswerCard } from '@/features/calculator/answer-card';
 import { useCalculatorChoices } from '@/features/calculator/calculator-choices';
 import { Card } from '@/ui/card';
-import { plainChoices, SelectChip, type ChoiceProps } from '@/ui/chip';
-import { Column, Row } from '@/ui/layout';
+import { plainChoices, SelectChip } from '@/ui/chip';
+import { ChoiceField } from '@/ui/labelled';
+import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { LiveTimeField } from '@/ui/live-time-field';
 import { EventChip, SexChip } from '@/ui/race-chips';
-import { Segmented } from '@/ui/segmented';
 import { Text, Time } from '@/ui/text';
+import { raceName } from '@/ui/wording';
 
 const METHODS = [
   { value: 'colorado', label: 'Colorado', detail: 'Colorado Timing factors, as most clubs use' },
@@ -43,7 +44,7 @@ const optionsAtom = preferenceAtom<Pick<Conversion, 'from' | 'to' | 'method'>>('
   method: 'colorado',
 });
 
-const raceName = (event: string, course: Course) => `${eventName(pairedEvent(event, course))} ${course}`;
+const pairedName = (event: string, course: Course) => raceName({ event: pairedEvent(event, course), course });
 
 function answerTo(timeCs: number | null, conversion: Conversion) {
   if (timeCs === null) return { answer: null, detail: 'Type a time to convert it' };
@@ -60,19 +61,8 @@ function answerTo(timeCs: number | null, conversion: Conversion) {
     allowanceCs > 0
       ? `, less ${formatTime(allowanceCs)} for altitude`
       : ', with no altitude allowance at this distance';
-  const origin = `From ${formatTime(timeCs)} in ${raceName(conversion.event, conversion.from)}`;
+  const origin = `From ${formatTime(timeCs)} in ${pairedName(conversion.event, conversion.from)}`;
   return { answer: formatTime(result.timeCs), detail: conversion.elevationFeet ? origin + altitude : origin };
-}
-
-function CourseChoice(props: Omit<ChoiceProps<Course>, 'options'>) {
-  return (
-    <Column gap="xs" grow>
-      <Text variant="small" bold>
-        {props.label}
-      </Text>
-      <Segmented {...props} options={plainChoices(COURSES)} />
-    </Column>
-  );
 }
 
 function OtherCourses({ timeCs, conversion }: { timeCs: number; conversion: Conversion }) {
@@ -83,7 +73,7 @@ function OtherCourses({ timeCs, conversion }: { timeCs: number; conversion: Conv
       <Card key={to} flush>
         <ListRow
           first
-          title={raceName(conversion.event, to)}
+          title={pairedName(conversion.event, to)}
           subtitle="Estimate"
           trailing={<Time variant="figure" cs={result.timeCs} />}
         />
@@ -106,11 +96,17 @@ export function Converter() {
 
   return (
     <>
-      <AnswerCard caption={raceName(event, to)} unit="estimate" {...answerTo(timeCs, conversion)} />
+      <AnswerCard caption={pairedName(event, to)} unit="estimate" {...answerTo(timeCs, conversion)} />
       <LiveTimeField label="Time" value={time} onChangeText={setTime} />
       <Row gap="md">
-        <CourseChoice label="From" value={from} onChange={convertFrom} />
-        <CourseChoice label="To" value={to} onChange={(course) => setOptions({ ...options, to: course })} />
+        <ChoiceField grow options={plainChoices(COURSES)} label="From" value={from} onChange={convertFrom} />
+        <ChoiceField
+          grow
+          options={plainChoices(COURSES)}
+          label="To"
+          value={to}
+          onChange={(course) => setOptions({ ...options, to: course })}
+        />
       </Row>
       <Row wrap>
         <EventChip

@@ -1,8 +1,8 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import { useState } from 'react';
 import { usePlan } from '@/data/plan';
 import { useToday } from '@/data/today';
 import { offerUpgrade } from '@/data/upgrade-offer';
+import { useAction } from '@/data/use-action';
 import { sharePdf } from '@/platform/pdf/share-pdf';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -17,16 +17,12 @@ import { planRows } from './plan-rows';
 export function ImxGoalDetail({ goal }: { goal: TrackedImxGoal }) {
   const today = useToday();
   const isPremium = usePlan().data === 'premium';
-  const [isExporting, setExporting] = useState(false);
-
-  async function exportPlan() {
-    if (!isPremium) return offerUpgrade('Premium prints an IMX plan to pin on the wall.');
-    setExporting(true);
-    await sharePdf(`IMX plan - ${goal.profile.swimmer.name}`, planPage(goal, today)).catch(() =>
-      toast("Couldn't make the PDF. Try again."),
-    );
-    setExporting(false);
-  }
+  const pdf = useAction(
+    () => sharePdf(`IMX plan - ${goal.profile.swimmer.name}`, planPage(goal, today)),
+    () => toast("Couldn't make the PDF. Try again."),
+  );
+  const exportPlan = () =>
+    isPremium ? pdf.mutate() : offerUpgrade('Premium prints an IMX plan to pin on the wall.');
 
   return (
     <Section title="Times needed">
@@ -53,7 +49,7 @@ export function ImxGoalDetail({ goal }: { goal: TrackedImxGoal }) {
       <Text variant="small" tone="muted">
         Counts {goal.course} swims made at age {goal.age} in {goal.season}. Points are unofficial.
       </Text>
-      <Button icon={FileDown} label="Export PDF" busy={isExporting} onPress={exportPlan} />
+      <Button icon={FileDown} label="Export PDF" busy={pdf.isPending} onPress={exportPlan} />
     </Section>
   );
 }

@@ -19,6 +19,7 @@ import { Notice } from '@/ui/notice';
 import { CourseChip } from '@/ui/race-chips';
 import { Segmented } from '@/ui/segmented';
 import { Text, Time } from '@/ui/text';
+import { raceName } from '@/ui/wording';
 import type { TrackedGoal } from '../data';
 import { CutPicker } from './cut-picker';
 import { readTarget, type TargetEntry } from './target';
@@ -88,7 +89,7 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
   return (
     <>
       {cut ? (
-        <Text variant="heading">{`${eventName(cut.event)} ${cut.course} · ${cut.label} (${formatTime(cut.targetCs)})`}</Text>
+        <Text variant="heading">{`${raceName(cut)} · ${cut.label} (${formatTime(cut.targetCs)})`}</Text>
       ) : (
         <Row wrap>
           <SwimmerChip />
