@@ -1,9 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
+import { tempDir } from '../../../test/temp-dir.ts';
 import { openDatabase } from '../src/db/database.ts';
 
 export const onPostgres = process.env.TEST_ENGINE === 'postgres';
@@ -21,8 +19,7 @@ async function administer(statement) {
  * through `cleanUp` (pass `afterAll` to share it in a file).
  */
 export async function testLocation({ cleanUp = onTestFinished, postgres = onPostgres } = {}) {
-  const dataDir = await mkdtemp(path.join(tmpdir(), 'swimtrack-test-'));
-  cleanUp(() => rm(dataDir, { recursive: true, force: true }));
+  const dataDir = tempDir(cleanUp);
   if (!postgres) return { dataDir, databaseUrl: undefined };
 
   const name = `test_${randomUUID().replaceAll('-', '')}`;

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { serve } from '@hono/node-server';
+import { tempDir } from '../../../test/temp-dir.ts';
 
 /** Serves a Hono app on a free loopback port and gives its address. */
 export async function onLoopback(app, cleanUp) {
@@ -13,8 +13,7 @@ export async function onLoopback(app, cleanUp) {
 }
 
 export async function settingsFile(content, cleanUp) {
-  const folder = await mkdtemp(path.join(tmpdir(), 'swimtrack-test-'));
-  cleanUp(() => rm(folder, { recursive: true }));
+  const folder = tempDir(cleanUp);
   await writeFile(path.join(folder, 'file'), content);
   return path.join(folder, 'file');
 }

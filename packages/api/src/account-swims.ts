@@ -1,4 +1,5 @@
 import { ageRangeOn, birthWindow, type BirthWindow } from '@swimtrack/core/age';
+import { compareDates } from '@swimtrack/core/calendar';
 import { stillUnofficial } from '@swimtrack/core/own-times/give-way';
 import type { OwnTime } from './own-times.ts';
 import type { SavedSwimmer } from './saved-swimmers.ts';
@@ -58,5 +59,5 @@ export function accountSwims(
     })),
     ...stillUnofficial(typed, official).map((time) => asSwim(time, born)),
   ];
-  return { swims: swims.sort((a, b) => (a.date < b.date ? 1 : a.date > b.date ? -1 : 0)), birthWindow: born };
+  return { swims: swims.sort((a, b) => compareDates(b.date, a.date)), birthWindow: born };
 }

@@ -11,8 +11,11 @@ export const text = (maxLength: number) =>
     .max(maxLength)
     .refine((value) => !value.includes('\0'), 'Must not contain a NUL character');
 
+export const MAX_AGE = 120;
+
 export const id = text(200).min(1);
 export const name = text(200).trim().min(1);
+export const optionalText = z.string().nullable();
 export const date = z.iso.date('Expected a date such as 2026-11-14');
 export const timestamp = z.iso.datetime();
 export const season = z.string().regex(/^\d{4}-\d{4}$/, 'Expected a season such as 2026-2027');
@@ -20,7 +23,7 @@ export const course = z.enum(COURSES);
 export const sex = z.enum(SEXES);
 export const eventSex = z.enum(EVENT_SEXES);
 export const round = z.enum(ROUNDS);
-export const age = z.int().min(0).max(120);
+export const age = z.int().min(0).max(MAX_AGE);
 export const event = z.string().regex(EVENT_PATTERN, 'Expected an event such as "100 FR"');
 export const timeCs = z
   .int('A time is a whole number of hundredths')

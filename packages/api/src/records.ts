@@ -3,27 +3,30 @@ import { z } from 'zod';
 import { cursorQuery, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
 
-const optionalText = z.string().nullable();
-
 const recordList = z.object({
   id: field.id,
   name: z.string(),
-  shortName: optionalText,
+  shortName: field.optionalText,
   category: z.enum(RECORD_CATEGORIES),
-  publisher: optionalText,
+  publisher: field.optionalText,
   /** May be a year or a month alone. */
-  asOf: optionalText,
+  asOf: field.optionalText,
   confirmed: z.boolean(),
   /** Newer records are known or likely to be missing. */
   outOfDate: z.boolean(),
-  zone: optionalText,
-  lsc: optionalText,
-  note: optionalText,
+  zone: field.optionalText,
+  lsc: field.optionalText,
+  note: field.optionalText,
   courses: z.array(field.course),
 });
 export type RecordList = z.infer<typeof recordList>;
 
-const swim = { timeCs: z.int(), team: optionalText, date: optionalText, meet: optionalText };
+const swim = {
+  timeCs: z.int(),
+  team: field.optionalText,
+  date: field.optionalText,
+  meet: field.optionalText,
+};
 const mark = z.object({ ...swim, holder: z.string() });
 
 const recordSwim = mark.extend({
@@ -85,8 +88,8 @@ const performerList = z.object({
   id: field.id,
   name: z.string(),
   season: z.string(),
-  publisher: optionalText,
-  note: optionalText,
+  publisher: field.optionalText,
+  note: field.optionalText,
 });
 export type PerformerList = z.infer<typeof performerList>;
 

@@ -3,24 +3,22 @@ import { z } from 'zod';
 import { cursorQuery, done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
 
-const optionalText = z.string().nullable();
-
 const publicationFacts = z.object({
   id: field.id,
   name: z.string(),
-  series: optionalText,
-  shortName: optionalText,
+  series: field.optionalText,
+  shortName: field.optionalText,
   type: z.enum(STANDARD_TYPES),
-  season: optionalText,
-  publisher: optionalText,
+  season: field.optionalText,
+  publisher: field.optionalText,
   confirmed: z.boolean(),
   validFrom: field.date.nullable(),
   validTo: field.date.nullable(),
   meetStart: field.date.nullable(),
   entryDeadline: field.date.nullable(),
-  zone: optionalText,
-  lsc: optionalText,
-  note: optionalText,
+  zone: field.optionalText,
+  lsc: field.optionalText,
+  note: field.optionalText,
 });
 
 const ageBand = z.object({ ageMin: z.int().nullable(), ageMax: z.int().nullable() });

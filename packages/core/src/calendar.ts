@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { twoDigits } from './numbers.ts';
 
 // Dates are calendar dates written YYYY-MM-DD: they sort as text and are the same in every time zone.
 const ISO_DATE = 'YYYY-MM-DD';
@@ -23,7 +24,7 @@ export const latestToday = (now: Date): string => addDays(dateOf(now), 1);
 export const addYears = (date: string, years: number): string =>
   dayjs(date).add(years, 'year').format(ISO_DATE);
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAY_MS = 24 * 60 * 60 * 1000;
 
 export const daysBetween = (from: string, to: string): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
@@ -39,7 +40,7 @@ export function parseTypedDate(text: string): string | null {
   const typed = text.trim();
   const [, month = '', day = '', year] =
     /^(\d\d?)[/.\- ](\d\d?)[/.\- ](\d{4})$/.exec(typed) ?? /^(\d\d)(\d\d)(\d{4})$/.exec(typed) ?? [];
-  const date = year ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}` : typed;
+  const date = year ? `${year}-${twoDigits(month)}-${twoDigits(day)}` : typed;
   return isCalendarDate(date) ? date : null;
 }
 

@@ -1,3 +1,5 @@
+import { DAY_MS } from './calendar.ts';
+
 export const PLANS = ['free', 'premium'] as const;
 export type Plan = (typeof PLANS)[number];
 
@@ -16,7 +18,7 @@ export const canAdd = (limit: Limit, plan: Plan, held: number, adding = 1): bool
   held + adding <= limitOf(limit, plan);
 
 /** How long the last known plan holds while the store or the server cannot be asked. */
-export const PLAN_KEPT_MS = 3 * 24 * 60 * 60 * 1000;
+export const PLAN_KEPT_MS = 3 * DAY_MS;
 
 const LIMIT_NAMES: Record<Limit, string> = {
   savedSwimmers: 'saved swimmers',

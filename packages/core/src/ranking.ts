@@ -1,5 +1,6 @@
 import { ageRangeOn, birthWindow } from './age.ts';
 import { AGE_GROUPS, ageGroupOf, bandName, parseBand } from './age-group.ts';
+import { formatCount } from './numbers.ts';
 
 /** Widest first. */
 export const SCOPES = ['national', 'zone', 'lsc', 'team'] as const;
@@ -48,5 +49,5 @@ const SUFFIXES = ['th', 'st', 'nd', 'rd'];
 /** "1st", "12th", "1,203rd". */
 export function ordinal(place: number): string {
   const isTeen = Math.floor(place / 10) % 10 === 1;
-  return place.toLocaleString('en-US') + (SUFFIXES[isTeen ? 0 : place % 10] ?? 'th');
+  return formatCount(place) + (SUFFIXES[isTeen ? 0 : place % 10] ?? 'th');
 }

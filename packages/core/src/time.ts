@@ -1,10 +1,10 @@
+import { twoDigits } from './numbers.ts';
+
 /** Times are whole hundredths of a second ("Cs"), above zero and under an hour. */
 export const MAX_TIME_CS = 60 * 60 * 100 - 1;
 
 export const isValidTime = (timeCs: number): boolean =>
   Number.isInteger(timeCs) && timeCs > 0 && timeCs <= MAX_TIME_CS;
-
-const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** 6520 is "1:05.20"; 2831 is "28.31". */
 export function formatTime(timeCs: number): string {

@@ -1,3 +1,4 @@
+import { formatCount } from '@swimtrack/core/numbers';
 import { ReadError } from './read-error.ts';
 
 const MB = 1024 * 1024;
@@ -28,4 +29,7 @@ export const LIMITS = {
 export const megabytes = (bytes: number): string => `${bytes / MB} MB`;
 
 export const pastLimit = (what: string, limit: number | string, place: string | null = null): ReadError =>
-  new ReadError(`${what} is past the limit of ${limit.toLocaleString('en-US')}`, place);
+  new ReadError(
+    `${what} is past the limit of ${typeof limit === 'number' ? formatCount(limit) : limit}`,
+    place,
+  );

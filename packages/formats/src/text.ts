@@ -16,7 +16,7 @@ export function decoderFor(head: Uint8Array, encoding: string) {
 }
 
 const placeOf = (mark: string, text: string, firstLine: number) =>
-  `line ${firstLine + countOf('\n', text.slice(0, text.indexOf(mark)))}`;
+  `line ${firstLine + countMarks('\n', text.slice(0, text.indexOf(mark)))}`;
 
 /** The fault of bytes that a decoder refused. Reading on would store garbled names. */
 export const wrongEncoding = (bytes: Uint8Array, encoding: string, firstLine = 1): ReadError =>
@@ -38,7 +38,7 @@ export function decodeText(bytes: Uint8Array, encoding: string): string {
 }
 
 /** Stops counting once past the limit on marks. */
-export function countOf(mark: string, text: string): number {
+export function countMarks(mark: string, text: string): number {
   let count = 0;
   for (let at = text.indexOf(mark); at >= 0 && count <= LIMITS.marks; at = text.indexOf(mark, at + 1))
     count++;
@@ -47,6 +47,6 @@ export function countOf(mark: string, text: string): number {
 
 export function checkMarks(text: string, marks: string): void {
   if (text.length <= LIMITS.marks) return;
-  const count = [...marks].reduce((sum, mark) => sum + countOf(mark, text), 0);
+  const count = [...marks].reduce((sum, mark) => sum + countMarks(mark, text), 0);
   if (count > LIMITS.marks) throw pastLimit('the number of separators and line ends', LIMITS.marks);
 }

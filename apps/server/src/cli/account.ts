@@ -4,7 +4,7 @@ import type { Db } from '../db/tables.ts';
 import { OperatorError } from '../operator-error.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 
-export async function requireUser(db: Db, email: string) {
+export async function requireAccount(db: Db, email: string) {
   const user = await db
     .selectFrom('user')
     .select(['id', 'email'])
@@ -15,7 +15,7 @@ export async function requireUser(db: Db, email: string) {
 }
 
 async function openAccount(database: Database, email: string) {
-  const user = await requireUser(database.db, email);
+  const user = await requireAccount(database.db, email);
   const { openAccounts } = await import('../features/accounts/accounts.ts');
   return { user, accounts: await openAccounts(database) };
 }

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { formatCount } from '@swimtrack/core/numbers';
 import { databaseOn, type Database } from '../db/database.ts';
 import { createEngine, sqliteFile } from '../db/engine.ts';
 import type { RowCounts } from '../features/backup/backup-file.ts';
@@ -24,8 +25,7 @@ async function withDataAsItIs<T>(
 function describe(rowCounts: RowCounts): string {
   const { user = 0, meets = 0, swims = 0 } = rowCounts;
   const all = Object.values(rowCounts).reduce((sum, count) => sum + count, 0);
-  const [rows, ...counts] = [all, user, meets, swims].map((count) => count.toLocaleString('en-US'));
-  return `${rows} rows (accounts: ${counts[0]}, meets: ${counts[1]}, swims: ${counts[2]})`;
+  return `${formatCount(all)} rows (accounts: ${formatCount(user)}, meets: ${formatCount(meets)}, swims: ${formatCount(swims)})`;
 }
 
 export const backupCommand = dataCommand('backup')

@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import type { Db } from '../db/tables.ts';
 import { grantTeam } from '../features/teams/coach-grants.ts';
 import { OperatorError } from '../operator-error.ts';
-import { requireUser } from './account.ts';
+import { requireAccount } from './account.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 import { print, type PrintOptions } from './print.ts';
 
@@ -41,7 +41,7 @@ const grant = teamCommand('grant')
   .description("let a coach use a team's birth dates and member ids, for exact ages and entries files")
   .action((email: string, wanted: string, options: DataOptions) =>
     withData(options, async ({ db }) => {
-      const user = await requireUser(db, email);
+      const user = await requireAccount(db, email);
       const team = pickTeam(await readTeams(db), wanted);
       await grantTeam(db, user.id, team.id);
       console.error(`${user.email} now has the birth dates and member ids of ${team.name}.`);
@@ -52,7 +52,7 @@ const revoke = teamCommand('revoke')
   .description('take a team away from a coach')
   .action((email: string, wanted: string, options: DataOptions) =>
     withData(options, async ({ db }) => {
-      const user = await requireUser(db, email);
+      const user = await requireAccount(db, email);
       const team = pickTeam(await readTeams(db), wanted);
       const { numDeletedRows } = await db
         .deleteFrom('coachGrants')

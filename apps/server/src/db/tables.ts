@@ -2,15 +2,15 @@ import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
 import type { CoachTables } from './tables/coach.ts';
 import type { GoalTables } from './tables/goals.ts';
+import type { ImportTables } from './tables/imports.ts';
 import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
-import type { RecordTables } from './tables/records.ts';
-import type { ImportTables } from './tables/imports.ts';
 import type { RankingTables } from './tables/rankings.ts';
+import type { RecordTables } from './tables/records.ts';
 import type { ResultTables } from './tables/results.ts';
+import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 import type { SeasonTables } from './tables/season.ts';
 import type { StandardTables } from './tables/standards.ts';
-import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 
 // Dates and timestamps are ISO text and flags are 0 or 1, so that both engines give the same rows.
 export type Tables = ResultTables &

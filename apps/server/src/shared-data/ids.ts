@@ -1,4 +1,3 @@
-import { hash } from 'node:crypto';
 import { customAlphabet } from 'nanoid';
 
 // Letters and digits only, so that an id never reads as a command line option.
@@ -16,5 +15,3 @@ export function serialIdMaker(): () => string {
   let count = 36 ** 3;
   return () => prefix + (count++).toString(36);
 }
-
-export const digest = (text: string, length: number): string => hash('sha256', text, 'hex').slice(0, length);

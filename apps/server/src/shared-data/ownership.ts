@@ -1,6 +1,7 @@
+import { differs } from '../db/compare-rows.ts';
 import type { AnyRow } from '../db/engine.ts';
 import type { Origin } from '../db/tables/standards.ts';
-import { differs, type Writer } from './writer.ts';
+import type { Writer } from './writer.ts';
 
 type OwnedRow = Origin & { id: string };
 

@@ -1,5 +1,6 @@
 import type { Insertable } from 'kysely';
 import { deleteRows, findRows, insertRows, upsertRows } from '../db/bulk.ts';
+import { differs, keyText } from '../db/compare-rows.ts';
 import type { Database } from '../db/database.ts';
 import type { AnyRow, Engine } from '../db/engine.ts';
 import type { Db, Tables } from '../db/tables.ts';
@@ -22,11 +23,6 @@ export interface Step {
   addedKeys: unknown[][];
   previousRows: AnyRow[];
 }
-
-export const keyText = (key: readonly string[], row: AnyRow) => key.map((column) => row[column]).join('\0');
-
-export const differs = (before: AnyRow, after: AnyRow, columns: readonly string[]) =>
-  columns.some((column) => before[column] !== after[column]);
 
 /**
  * The one way in which shared data is written. It lasts for one transaction, skips unchanged rows, counts

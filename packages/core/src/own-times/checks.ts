@@ -1,10 +1,8 @@
-import { ageOn } from '../age.ts';
+import { ageOn, OLDEST_AGE } from '../age.ts';
 import { formatDate, yearOf } from '../calendar.ts';
 import { distanceOf, eventName, individualEvents, type Course } from '../event.ts';
 import { fastestPlausibleCs } from '../plausible-time.ts';
 import { formatTime } from '../time.ts';
-
-const OLDEST_AGE = 110;
 
 /** Why a date cannot be a swimmer's birthday, or null. */
 export function birthdayProblem(birthday: string, today: string): string | null {

@@ -1,6 +1,7 @@
 import { isCalendarDate, yearOf } from '../calendar.ts';
 import type { Course } from '../event.ts';
 import { parseCourse, parseEvent, type SpelledEvent } from '../event-spelling.ts';
+import { twoDigits } from '../numbers.ts';
 import { parseTime, parseTypedTime } from '../time.ts';
 
 /** What one line of pasted text says, before it is known which lines belong together. */
@@ -62,7 +63,7 @@ function isMeetName(cell: string): boolean {
 
 function dateFrom({ year, month = '', day = '' }: Record<string, string | undefined>, today: string): string {
   const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
-  const monthDay = `${String(monthNumber).padStart(2, '0')}-${day.padStart(2, '0')}`;
+  const monthDay = `${twoDigits(monthNumber)}-${twoDigits(day)}`;
   if (year) return `${year.padStart(4, '20')}-${monthDay}`;
   return `${yearOf(today) - (monthDay > today.slice(5) ? 1 : 0)}-${monthDay}`;
 }

@@ -1,4 +1,5 @@
 import { bandName, compareBands, type AgeBand } from '../age-group.ts';
+import { compareDates } from '../calendar.ts';
 import { compareEvents, COURSES, isRelay, type Course } from '../event.ts';
 import { nameWords } from '../names.ts';
 import { EVENT_SEXES, type EventSex } from '../sex.ts';
@@ -44,7 +45,7 @@ export const compareScopes = (a: RecordScope, b: RecordScope): number =>
   compareBands(a, b) ||
   compareEvents(a.event, b.event);
 
-const compareDates = (a: Mark, b: Mark) => (a.date ?? '').localeCompare(b.date ?? '', 'en');
+const oldestFirst = (a: Mark, b: Mark) => compareDates(a.date ?? '', b.date ?? '');
 const toMark = ({ timeCs, holder, team, date, meet }: Mark): Mark => ({ timeCs, holder, team, date, meet });
 
 /** The same for "Lee, Ann" and "Ann Lee". */
@@ -68,13 +69,13 @@ export function withoutRepeats<Swim extends RecordScope & Mark>(swims: Swim[]): 
 /** The fastest swim of each event is its record, whatever order the swims were stored in. */
 export function recordsOf(swims: (RecordScope & Mark)[]): SwimRecord[] {
   const records = new Map<string, SwimRecord>();
-  for (const swim of withoutRepeats(swims).sort((a, b) => a.timeCs - b.timeCs || compareDates(a, b))) {
+  for (const swim of withoutRepeats(swims).sort((a, b) => a.timeCs - b.timeCs || oldestFirst(a, b))) {
     const record = records.get(scopeKey(swim));
     if (!record) records.set(scopeKey(swim), { ...swim, tiedWith: [], previous: [] });
     else (swim.timeCs === record.timeCs ? record.tiedWith : record.previous).push(toMark(swim));
   }
   for (const { previous } of records.values()) {
-    previous.sort((a, b) => a.timeCs - b.timeCs || compareDates(b, a));
+    previous.sort((a, b) => a.timeCs - b.timeCs || oldestFirst(b, a));
   }
   return [...records.values()].sort(compareScopes);
 }

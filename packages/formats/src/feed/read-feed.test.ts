@@ -1,9 +1,9 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import * as fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { ROUNDS } from '@swimtrack/core/swim';
+import { tempDir } from '../../../../test/temp-dir.ts';
 import { readMeets, readText } from '../../test/read.ts';
 import { readFile } from '../read-file.ts';
 import { ObjectSplitter } from './split-objects.ts';
@@ -26,8 +26,7 @@ test('one object on many lines is one batch', async () => {
 });
 
 test('JSON Lines on disk is a batch a line, and can be walked twice', async () => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'feed-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const folder = tempDir();
   const file = path.join(folder, 'feed');
   writeFileSync(file, `${jsonLines({ swimmers })}\r\n${jsonLines({ swims: Array(20_000).fill(swim) })}`);
   const reading = await readFile(file);

@@ -1,3 +1,4 @@
+import { twoDigits } from '@swimtrack/core/numbers';
 import type { Entrant } from '../batch.ts';
 import { ageAt, sexAt } from '../fixed-width/fields.ts';
 import type { OpenMeet } from '../fixed-width/open-meet.ts';
@@ -13,7 +14,7 @@ export function readWrittenAt(records: Records): string | null {
   const [, hour, minute, half] = /^(\d\d?):([0-5]\d) ?([AP])?/i.exec(records.text(67, 75)) ?? [];
   if (!date || !hour) return date;
   const hours = half ? (Number(hour) % 12) + (half.toUpperCase() === 'P' ? 12 : 0) : Number(hour);
-  return hours < 24 ? `${date}T${String(hours).padStart(2, '0')}:${minute}` : date;
+  return hours < 24 ? `${date}T${twoDigits(hours)}:${minute}` : date;
 }
 
 /** From a B1 line. */

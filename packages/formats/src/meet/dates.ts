@@ -1,11 +1,9 @@
-import { ageOn } from '@swimtrack/core/age';
+import { ageOn, OLDEST_AGE } from '@swimtrack/core/age';
 import { isCalendarDate, latestToday, yearOf } from '@swimtrack/core/calendar';
+import { twoDigits } from '@swimtrack/core/numbers';
 
 const FIRST_YEAR = 1900;
-const OLDEST_AGE = 110;
 const PLACEHOLDER_BIRTH_DATE = '1970-01-01';
-
-const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** Null when the calendar has no such day. */
 export function calendarDate(year: number, month: number, day: number): string | null {

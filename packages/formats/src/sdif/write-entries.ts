@@ -1,6 +1,7 @@
 import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 import type { AgeBand } from '@swimtrack/core/age-group';
 import { COURSE_LETTERS, distanceOf, strokeOf, STROKES, type Course } from '@swimtrack/core/event';
+import { twoDigits } from '@swimtrack/core/numbers';
 import type { EventSex, Sex } from '@swimtrack/core/sex';
 import { formatTime } from '@swimtrack/core/time';
 import type { Name } from '../meet/names.ts';
@@ -40,7 +41,7 @@ const usDate = (date: string | null, mark = '') =>
 
 const eventCode = (event: string) => right(distanceOf(event), 4) + (STROKES.indexOf(strokeOf(event)) + 1);
 
-const ageCode = (age: number | null, open: string) => (age === null ? open : String(age).padStart(2, '0'));
+const ageCode = (age: number | null, open: string) => (age === null ? open : twoDigits(age));
 const bandCode = ({ ageMin, ageMax }: AgeBand) => ageCode(ageMin, 'UN') + ageCode(ageMax, 'OV');
 
 const seedCode = ({ seed }: Race) =>

@@ -3,7 +3,7 @@ import type { Batch } from '../batch.ts';
 import { LIMITS, pastLimit } from '../limits.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { checkMarks, countOf, decodeText } from '../text.ts';
+import { checkMarks, countMarks, decodeText } from '../text.ts';
 import { addRow, type Grid } from './grid.ts';
 import { readGrids } from './read-grids.ts';
 
@@ -74,7 +74,7 @@ function parseGrid(text: string, delimiter: string): Grid {
           place,
         );
         if (cells.length > 1) widths.push(cells.length);
-        line += cells.reduce((sum, cell) => sum + countOf('\n', cell), 1);
+        line += cells.reduce((sum, cell) => sum + countMarks('\n', cell), 1);
       });
     },
     complete() {

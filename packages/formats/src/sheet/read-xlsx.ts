@@ -1,3 +1,4 @@
+import { DAY_MS } from '@swimtrack/core/calendar';
 import { formatTime } from '@swimtrack/core/time';
 import readWorkbook from 'read-excel-file/universal';
 import type { Batch } from '../batch.ts';
@@ -9,7 +10,6 @@ import { addRow, type Grid } from './grid.ts';
 import { readGrids } from './read-grids.ts';
 import { checkWorkbookSize } from './workbook-size.ts';
 
-const DAY_MS = 86_400_000;
 // A time is a date on day zero, which depends on whether the workbook counts from 1900 or 1904.
 const DAY_ZEROS = ['1899-12-30', '1899-12-31', '1904-01-01'];
 

@@ -1,4 +1,4 @@
-import { addDays } from '@swimtrack/core/calendar';
+import { addDays, compareDates } from '@swimtrack/core/calendar';
 import type { Entrant, EntrantSwim, MeetResults } from '../batch.ts';
 
 export interface SheetSwim {
@@ -17,9 +17,7 @@ const LONGEST_GAP_DAYS = 5;
 /** Rows under one name are one meet while their dates run on, so that each year's edition is its own. */
 export function groupMeets(rows: SheetSwim[]): MeetResults[] {
   const meets: MeetResults[] = [];
-  const byDate = rows.toSorted((a, b) =>
-    a.swim.date < b.swim.date ? -1 : a.swim.date > b.swim.date ? 1 : 0,
-  );
+  const byDate = rows.toSorted((a, b) => compareDates(a.swim.date, b.swim.date));
   for (const named of Map.groupBy(byDate, ({ meet }) => meet.toLowerCase()).values()) {
     let open: { meet: MeetResults; entrants: Map<string, Entrant> } | undefined;
     for (const row of named) {

@@ -1,10 +1,11 @@
 import type { Migration } from '../migration.ts';
+import { primaryKey, required } from './columns.ts';
 
 export const createResults: Migration = async (schema, { text }, { clustered }) => {
   await schema
     .createTable('teams')
-    .addColumn('id', text, (column) => column.primaryKey())
-    .addColumn('name', text, (column) => column.notNull())
+    .addColumn('id', text, primaryKey)
+    .addColumn('name', text, required)
     .addColumn('nameKey', text)
     .addColumn('code', text)
     .addColumn('fromFile', 'integer', (column) => column.notNull().defaultTo(0))
@@ -13,9 +14,9 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
 
   await schema
     .createTable('swimmers')
-    .addColumn('id', text, (column) => column.primaryKey())
-    .addColumn('name', text, (column) => column.notNull())
-    .addColumn('sex', text, (column) => column.notNull())
+    .addColumn('id', text, primaryKey)
+    .addColumn('name', text, required)
+    .addColumn('sex', text, required)
     .addColumn('birthYear', 'integer')
     .addColumn('birthDate', text)
     .addColumn('memberId', text)
@@ -38,8 +39,8 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
 
   await schema
     .createTable('nameWords')
-    .addColumn('word', text, (column) => column.notNull())
-    .addColumn('swimmerId', text, (column) => column.notNull())
+    .addColumn('word', text, required)
+    .addColumn('swimmerId', text, required)
     .addPrimaryKeyConstraint('nameWordsKey', ['word', 'swimmerId'])
     .modifyEnd(clustered)
     .execute();
@@ -47,10 +48,10 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
 
   await schema
     .createTable('meets')
-    .addColumn('id', text, (column) => column.primaryKey())
-    .addColumn('name', text, (column) => column.notNull())
-    .addColumn('startDate', text, (column) => column.notNull())
-    .addColumn('course', text, (column) => column.notNull())
+    .addColumn('id', text, primaryKey)
+    .addColumn('name', text, required)
+    .addColumn('startDate', text, required)
+    .addColumn('course', text, required)
     .addColumn('endDate', text)
     .addColumn('origin', text, (column) => column.notNull().defaultTo('feed'))
     .execute();
@@ -58,18 +59,18 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
 
   await schema
     .createTable('swims')
-    .addColumn('id', text, (column) => column.primaryKey())
-    .addColumn('swimmerId', text, (column) => column.notNull())
-    .addColumn('meetId', text, (column) => column.notNull())
+    .addColumn('id', text, primaryKey)
+    .addColumn('swimmerId', text, required)
+    .addColumn('meetId', text, required)
     .addColumn('teamId', text)
     .addColumn('lsc', text)
-    .addColumn('event', text, (column) => column.notNull())
-    .addColumn('course', text, (column) => column.notNull())
+    .addColumn('event', text, required)
+    .addColumn('course', text, required)
     .addColumn('timeCs', 'integer')
-    .addColumn('date', text, (column) => column.notNull())
-    .addColumn('dq', 'integer', (column) => column.notNull())
+    .addColumn('date', text, required)
+    .addColumn('dq', 'integer', required)
     .addColumn('round', text)
-    .addColumn('leadOff', 'integer', (column) => column.notNull())
+    .addColumn('leadOff', 'integer', required)
     .addColumn('age', 'integer')
     .addColumn('place', 'integer')
     .addColumn('splits', text)

@@ -1,14 +1,11 @@
-import type { ColumnDefinitionBuilder } from 'kysely';
 import type { Migration } from '../migration.ts';
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
-const owner = (column: ColumnDefinitionBuilder) => column.notNull().references('user.id').onDelete('cascade');
+import { ownedByUser, primaryKey, required } from './columns.ts';
 
 export const createAccounts: Migration = async (schema, { text, timestamp, boolean }) => {
   const betterAuthTable = (name: string) =>
     schema
       .createTable(name)
-      .addColumn('id', text, (column) => column.primaryKey())
+      .addColumn('id', text, primaryKey)
       .addColumn('createdAt', timestamp, required)
       .addColumn('updatedAt', timestamp, required);
 
@@ -20,7 +17,7 @@ export const createAccounts: Migration = async (schema, { text, timestamp, boole
     .execute();
 
   await betterAuthTable('session')
-    .addColumn('userId', text, owner)
+    .addColumn('userId', text, ownedByUser)
     .addColumn('token', text, (column) => column.notNull().unique())
     .addColumn('expiresAt', timestamp, required)
     .addColumn('ipAddress', text)
@@ -28,7 +25,7 @@ export const createAccounts: Migration = async (schema, { text, timestamp, boole
     .execute();
 
   await betterAuthTable('account')
-    .addColumn('userId', text, owner)
+    .addColumn('userId', text, ownedByUser)
     .addColumn('accountId', text, required)
     .addColumn('providerId', text, required)
     .addColumn('password', text)
@@ -43,13 +40,13 @@ export const createAccounts: Migration = async (schema, { text, timestamp, boole
   await betterAuthTable('verification')
     .addColumn('identifier', text, required)
     // Only password resets are kept here, and their value is the user's id.
-    .addColumn('value', text, owner)
+    .addColumn('value', text, ownedByUser)
     .addColumn('expiresAt', timestamp, required)
     .execute();
 
   await schema
     .createTable('secrets')
-    .addColumn('name', text, (column) => column.primaryKey())
+    .addColumn('name', text, primaryKey)
     .addColumn('value', text, required)
     .execute();
 
@@ -57,7 +54,7 @@ export const createAccounts: Migration = async (schema, { text, timestamp, boole
     .createTable('purchases')
     .addColumn('store', text, required)
     .addColumn('purchaseId', text, required)
-    .addColumn('userId', text, owner)
+    .addColumn('userId', text, ownedByUser)
     .addColumn('expiresAt', text, required)
     .addColumn('statedAt', text, required)
     .addColumn('renews', 'integer', required)
@@ -66,7 +63,7 @@ export const createAccounts: Migration = async (schema, { text, timestamp, boole
 
   await schema
     .createTable('attempts')
-    .addColumn('id', text, (column) => column.primaryKey())
+    .addColumn('id', text, primaryKey)
     .addColumn('kind', text, required)
     .addColumn('email', text, required)
     .addColumn('address', text, required)

@@ -1,11 +1,12 @@
 import type { Migration } from '../migration.ts';
+import { ownedByUser, required } from './columns.ts';
 
 export const createSavedSwimmers: Migration = async (schema, { text }) => {
   await schema
     .createTable('savedSwimmers')
-    .addColumn('userId', text, (column) => column.notNull().references('user.id').onDelete('cascade'))
-    .addColumn('swimmerId', text, (column) => column.notNull())
-    .addColumn('addedAt', text, (column) => column.notNull())
+    .addColumn('userId', text, ownedByUser)
+    .addColumn('swimmerId', text, required)
+    .addColumn('addedAt', text, required)
     .addColumn('enteredBirthday', text)
     .addColumn('privateName', text)
     .addColumn('privateSex', text)

@@ -1,12 +1,10 @@
-import type { ColumnDefinitionBuilder } from 'kysely';
 import type { Migration } from '../migration.ts';
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
+import { primaryKey, required } from './columns.ts';
 
 export const createImports: Migration = async (schema, { text }) => {
   await schema
     .createTable('imports')
-    .addColumn('id', 'integer', (column) => column.primaryKey())
+    .addColumn('id', 'integer', primaryKey)
     .addColumn('source', text, required)
     .addColumn('format', text, required)
     .addColumn('bundled', 'integer', required)
@@ -31,7 +29,6 @@ export const createImports: Migration = async (schema, { text }) => {
     .addColumn('meetId', text, required)
     .addColumn('importId', 'integer', required)
     .addColumn('position', 'integer', required)
-
     .addColumn('content', text, required)
     .addPrimaryKeyConstraint('meetSourcesKey', ['importId', 'position'])
     .execute();
@@ -39,7 +36,7 @@ export const createImports: Migration = async (schema, { text }) => {
 
   await schema
     .createTable('entrants')
-    .addColumn('id', text, (column) => column.primaryKey())
+    .addColumn('id', text, primaryKey)
     .addColumn('swimmerId', text, required)
     .addColumn('homeId', text, required)
     .addColumn('name', text, required)
@@ -72,8 +69,5 @@ export const createImports: Migration = async (schema, { text }) => {
     .addPrimaryKeyConstraint('swimmersApartKey', ['swimmerId', 'otherId'])
     .execute();
 
-  await schema
-    .createTable('sharedRevision')
-    .addColumn('revision', text, (column) => column.primaryKey())
-    .execute();
+  await schema.createTable('sharedRevision').addColumn('revision', text, primaryKey).execute();
 };

@@ -1,16 +1,17 @@
 import type { Migration } from '../migration.ts';
+import { ownedByUser, primaryKey, required } from './columns.ts';
 
 export const createStandards: Migration = async (schema, { text }) => {
   await schema
     .createTable('publications')
-    .addColumn('id', text, (column) => column.primaryKey())
-    .addColumn('name', text, (column) => column.notNull())
+    .addColumn('id', text, primaryKey)
+    .addColumn('name', text, required)
     .addColumn('series', text)
     .addColumn('shortName', text)
-    .addColumn('type', text, (column) => column.notNull())
+    .addColumn('type', text, required)
     .addColumn('season', text)
     .addColumn('publisher', text)
-    .addColumn('confirmed', 'integer', (column) => column.notNull())
+    .addColumn('confirmed', 'integer', required)
     .addColumn('validFrom', text)
     .addColumn('validTo', text)
     .addColumn('meetStart', text)
@@ -18,35 +19,32 @@ export const createStandards: Migration = async (schema, { text }) => {
     .addColumn('zone', text)
     .addColumn('lsc', text)
     .addColumn('note', text)
-    .addColumn('bundled', 'integer', (column) => column.notNull())
+    .addColumn('bundled', 'integer', required)
     .execute();
 
   await schema
     .createTable('standardSets')
-    .addColumn('id', text, (column) => column.primaryKey())
-    .addColumn('publicationId', text, (column) => column.notNull())
-    .addColumn('course', text, (column) => column.notNull())
-    .addColumn('sex', text, (column) => column.notNull())
+    .addColumn('id', text, primaryKey)
+    .addColumn('publicationId', text, required)
+    .addColumn('course', text, required)
+    .addColumn('sex', text, required)
     .addColumn('ageMin', 'integer')
     .addColumn('ageMax', 'integer')
-    .addColumn('bundled', 'integer', (column) => column.notNull())
-    .addColumn('timesDigest', text, (column) => column.notNull())
-    .addColumn('hasRelays', 'integer', (column) => column.notNull())
-    .addColumn('times', text, (column) => column.notNull())
+    .addColumn('bundled', 'integer', required)
+    .addColumn('timesDigest', text, required)
+    .addColumn('hasRelays', 'integer', required)
+    .addColumn('times', text, required)
     .execute();
   await schema.createIndex('standardSetsByPublication').on('standardSets').column('publicationId').execute();
 
   await schema
     .createTable('savedStandards')
-    .addColumn('userId', text, (column) => column.notNull().references('user.id').onDelete('cascade'))
-    .addColumn('setId', text, (column) => column.notNull())
-    .addColumn('addedAt', text, (column) => column.notNull())
+    .addColumn('userId', text, ownedByUser)
+    .addColumn('setId', text, required)
+    .addColumn('addedAt', text, required)
     .addPrimaryKeyConstraint('savedStandardsKey', ['userId', 'setId'])
     .execute();
   await schema.createIndex('savedStandardsBySet').on('savedStandards').column('setId').execute();
 
-  await schema
-    .createTable('loadedBundle')
-    .addColumn('digest', text, (column) => column.primaryKey())
-    .execute();
+  await schema.createTable('loadedBundle').addColumn('digest', text, primaryKey).execute();
 };

@@ -1,7 +1,5 @@
-import type { ColumnDefinitionBuilder } from 'kysely';
 import type { Migration } from '../migration.ts';
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
+import { required } from './columns.ts';
 
 export const createRankings: Migration = async (schema, { text }, { clustered }) => {
   await schema

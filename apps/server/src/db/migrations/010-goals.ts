@@ -1,13 +1,11 @@
-import type { ColumnDefinitionBuilder } from 'kysely';
 import type { Migration } from '../migration.ts';
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
+import { attachedToSavedSwimmer, ownedByUser, required } from './columns.ts';
 
 export const createGoals: Migration = async (schema, { text }) => {
   const goalTable = (name: string) =>
     schema
       .createTable(name)
-      .addColumn('userId', text, (column) => column.notNull().references('user.id').onDelete('cascade'))
+      .addColumn('userId', text, ownedByUser)
       .addColumn('id', text, required)
       .addColumn('swimmerId', text, required)
       .addColumn('course', text, required)
@@ -15,13 +13,7 @@ export const createGoals: Migration = async (schema, { text }) => {
       .addColumn('createdAt', text, required)
       .addColumn('updatedAt', text, required)
       .addPrimaryKeyConstraint(`${name}Key`, ['userId', 'id'])
-      .addForeignKeyConstraint(
-        `${name}Swimmer`,
-        ['userId', 'swimmerId'],
-        'savedSwimmers',
-        ['userId', 'swimmerId'],
-        (key) => key.onDelete('cascade'),
-      );
+      .$call(attachedToSavedSwimmer(name));
 
   await goalTable('timeGoals')
     .addColumn('event', text, required)

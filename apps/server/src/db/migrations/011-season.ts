@@ -1,11 +1,12 @@
 import type { Migration } from '../migration.ts';
+import { ownedByUser, required } from './columns.ts';
 
 export const createSeason: Migration = async (schema, { text }) => {
   await schema
     .createTable('meetPlans')
-    .addColumn('userId', text, (column) => column.notNull().references('user.id').onDelete('cascade'))
-    .addColumn('id', text, (column) => column.notNull())
-    .addColumn('publicationId', text, (column) => column.notNull())
+    .addColumn('userId', text, ownedByUser)
+    .addColumn('id', text, required)
+    .addColumn('publicationId', text, required)
     .addColumn('name', text)
     .addColumn('firstDay', text)
     .addColumn('entryDeadline', text)

@@ -1,50 +1,40 @@
 import type { Migration } from '../migration.ts';
+import { attachedToSavedSwimmer, ownedByUser, required } from './columns.ts';
 
 export const createCoach: Migration = async (schema, { text }) => {
-  const accountTable = (name: string) =>
-    schema
-      .createTable(name)
-      .addColumn('userId', text, (column) => column.notNull().references('user.id').onDelete('cascade'));
+  const accountTable = (name: string) => schema.createTable(name).addColumn('userId', text, ownedByUser);
 
   const meetTable = (name: string) =>
     accountTable(name)
-      .addColumn('planId', text, (column) => column.notNull())
+      .addColumn('planId', text, required)
       .addForeignKeyConstraint(`${name}Plan`, ['userId', 'planId'], 'meetPlans', ['userId', 'id'], (key) =>
         key.onDelete('cascade'),
       );
 
   const swimmerTable = (name: string) =>
-    meetTable(name)
-      .addColumn('swimmerId', text, (column) => column.notNull())
-      .addForeignKeyConstraint(
-        `${name}Swimmer`,
-        ['userId', 'swimmerId'],
-        'savedSwimmers',
-        ['userId', 'swimmerId'],
-        (key) => key.onDelete('cascade'),
-      );
+    meetTable(name).addColumn('swimmerId', text, required).$call(attachedToSavedSwimmer(name));
 
   await accountTable('coachGrants')
-    .addColumn('teamId', text, (column) => column.notNull())
+    .addColumn('teamId', text, required)
     .addPrimaryKeyConstraint('coachGrantsKey', ['userId', 'teamId'])
     .execute();
 
   await meetTable('entryLimits')
-    .addColumn('eventLimit', 'integer', (column) => column.notNull())
+    .addColumn('eventLimit', 'integer', required)
     .addPrimaryKeyConstraint('entryLimitsKey', ['userId', 'planId'])
     .execute();
 
   await swimmerTable('meetEntries')
-    .addColumn('events', text, (column) => column.notNull())
+    .addColumn('events', text, required)
     .addPrimaryKeyConstraint('meetEntriesKey', ['userId', 'planId', 'swimmerId'])
     .execute();
 
   await swimmerTable('relayLegs')
-    .addColumn('event', text, (column) => column.notNull())
-    .addColumn('sex', text, (column) => column.notNull())
-    .addColumn('ages', text, (column) => column.notNull())
-    .addColumn('relay', 'integer', (column) => column.notNull())
-    .addColumn('leg', 'integer', (column) => column.notNull())
+    .addColumn('event', text, required)
+    .addColumn('sex', text, required)
+    .addColumn('ages', text, required)
+    .addColumn('relay', 'integer', required)
+    .addColumn('leg', 'integer', required)
     .addPrimaryKeyConstraint('relayLegsKey', ['userId', 'planId', 'event', 'sex', 'ages', 'relay', 'leg'])
     .execute();
 

@@ -6,7 +6,7 @@ import { isAPIError } from 'better-auth/api';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database.ts';
 import type { Db } from '../../db/tables.ts';
-import { digestOf, SESSION_SECONDS } from './session.ts';
+import { hashToken, SESSION_SECONDS } from './session.ts';
 
 /** A younger sign-up may still be under way. */
 const SIGN_UP_PATIENCE_MS = 10_000;
@@ -67,7 +67,7 @@ export function createAuth({ db, engine, secret, onPasswordReset }: AuthOptions)
           // Only the digest is stored, so a copy of the database signs nobody in.
           before: async ({ token }, call) => {
             call?.setHeader(TOKEN_HEADER, token);
-            return { data: { token: digestOf(token) } };
+            return { data: { token: hashToken(token) } };
           },
         },
       },

@@ -11,7 +11,7 @@ export const SESSION_SECONDS = 365 * DAY_SECONDS;
 
 type SessionContext = Pick<ServerContext, 'db' | 'settings'>;
 
-export const digestOf = (token: string): string => hash('sha256', token, 'base64url');
+export const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 
 const inSeconds = (seconds: number) => new Date(Date.now() + seconds * 1000).toISOString();
 
@@ -45,7 +45,7 @@ export async function requireUser(context: SessionContext, http: Context): Promi
     .selectFrom('session')
     .innerJoin('user', 'user.id', 'session.userId')
     .select(['user.id', 'user.email'])
-    .where('token', '=', digestOf(tokenOf(context, http)))
+    .where('token', '=', hashToken(tokenOf(context, http)))
     .where('expiresAt', '>', inSeconds(0))
     .executeTakeFirst();
   if (!user) throw new ApiError('signed_out', 'Sign in to continue');
@@ -58,7 +58,7 @@ export async function extendSession(context: SessionContext, http: Context): Pro
   const due = await db
     .selectFrom('session')
     .select('token')
-    .where('token', '=', digestOf(token))
+    .where('token', '=', hashToken(token))
     .where('expiresAt', '<', inSeconds(SESSION_SECONDS - DAY_SECONDS))
     .executeTakeFirst();
   if (!due) return;
@@ -70,7 +70,7 @@ export async function extendSession(context: SessionContext, http: Context): Pro
 export async function endSession(context: SessionContext, http: Context): Promise<void> {
   await context.db
     .deleteFrom('session')
-    .where('token', '=', digestOf(tokenOf(context, http)))
+    .where('token', '=', hashToken(tokenOf(context, http)))
     .execute();
   clearSessionCookie(context, http);
 }
@@ -83,6 +83,6 @@ export async function endOtherSessions(
   await context.db
     .deleteFrom('session')
     .where('userId', '=', userId)
-    .where('token', '!=', digestOf(tokenOf(context, http)))
+    .where('token', '!=', hashToken(tokenOf(context, http)))
     .execute();
 }

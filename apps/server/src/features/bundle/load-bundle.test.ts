@@ -1,12 +1,12 @@
-import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { bandName } from '@swimtrack/core/age-group';
 import { progressionOf } from '@swimtrack/core/records/record';
 import { formatTime } from '@swimtrack/core/time';
 import { readFile as readImport } from '@swimtrack/formats/read-file';
-import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { hasSharedFiles, readSharedCsv, sharedPath } from '../../../../../test/shared-files.ts';
+import { tempDir } from '../../../../../test/temp-dir.ts';
 import { testServer } from '../../../test/server.ts';
 import { BUNDLED_DATA_DIR } from '../../paths.ts';
 import { importFeed, importReading } from '../imports/import-reading.ts';
@@ -162,8 +162,7 @@ describe.skipIf(!hasSharedFiles)('against the compiled figures', () => {
 
 /** Three publications and a record list, which a test can revise. */
 async function smallBundle() {
-  const dir = await mkdtemp(path.join(tmpdir(), 'swimtrack-bundle-'));
-  onTestFinished(() => rm(dir, { recursive: true }));
+  const dir = tempDir();
   await cp(BUNDLED_DATA_DIR, dir, { recursive: true });
   const edit = async (file, change) =>
     writeFile(path.join(dir, file), change(await readFile(path.join(dir, file), 'utf8')));

@@ -15,7 +15,7 @@ import type { ServerContext } from '../../context.ts';
 import type { Db } from '../../db/tables.ts';
 import { DONE, onlyPage, route } from '../../http/route.ts';
 import { changeAccount } from '../plans/plan.ts';
-import { selectSwimmers } from '../swimmers/swimmers.ts';
+import { saveSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 import { selectCoachedTeams } from '../teams/coach-grants.ts';
 import {
   ensurePlan,
@@ -44,18 +44,7 @@ export const coachRoutes = [
   route(saveRoster, async ({ user, body: { swimmerIds }, ...context }) => {
     if (swimmerIds.length === 0) return DONE;
     return changeAccount(context, user.id, async ({ db }) => {
-      const remaining = db
-        .selectFrom('swimmers as asked')
-        .select(({ fn }) => fn.coalesce('asked.mergedInto', 'asked.id').as('id'))
-        .where('asked.id', 'in', swimmerIds);
-      const swimmers = await selectSwimmers(db).where('swimmers.id', 'in', remaining).execute();
-      if (swimmers.length === 0) return DONE;
-      const addedAt = context.now().toISOString();
-      await db
-        .insertInto('savedSwimmers')
-        .values(swimmers.map(({ id }) => ({ userId: user.id, swimmerId: id, addedAt })))
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+      await saveSwimmers(db, user.id, swimmerIds, context.now());
       return DONE;
     });
   }),

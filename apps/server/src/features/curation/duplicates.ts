@@ -1,3 +1,4 @@
+import { chunksOf } from '../../chunks.ts';
 import type { Database } from '../../db/database.ts';
 import { compareSwimmers, VERDICT } from '../identity/compare.ts';
 import type { EntrantRow } from '../identity/entrant.ts';
@@ -22,8 +23,8 @@ async function* groupsAlike({ db, engine }: Database): AsyncGenerator<string[][]
       .groupBy(column)
       .having(({ fn }) => fn.count('swimmerId').distinct(), '>', 1)
       .execute();
-    for (let start = 0; start < shared.length; start += GROUPS_AT_A_TIME) {
-      const values = shared.slice(start, start + GROUPS_AT_A_TIME).flatMap(({ value }) => value ?? []);
+    for (const chunk of chunksOf(shared, GROUPS_AT_A_TIME)) {
+      const values = chunk.flatMap(({ value }) => value ?? []);
       const rows = await db
         .selectFrom('entrants')
         .select([`${column} as value`, 'swimmerId', 'nameKey'])

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@swimtrack/core/calendar';
 import { distance } from 'fastest-levenshtein';
 import type { EntrantRow } from './entrant.ts';
 import { idKind } from './keys.ts';
@@ -17,7 +18,7 @@ interface Facts {
 }
 
 // A file's ages can be taken on another day than it says, such as the end of the year.
-const AGE_SLACK_MS = 365 * 24 * 60 * 60 * 1000;
+const AGE_SLACK_MS = 365 * DAY_MS;
 
 function compareBirths(a: EntrantRow, b: EntrantRow): Facts['birth'] {
   if (!a.bornFrom || !a.bornTo || !b.bornFrom || !b.bornTo) return 'fits';

@@ -3,7 +3,7 @@ import { birthWindow } from '@swimtrack/core/age';
 import { yearOf } from '@swimtrack/core/calendar';
 import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
 import type { Row } from '../../db/tables.ts';
-import { digest } from '../../shared-data/ids.ts';
+import { digestText } from '../../digest.ts';
 import { birthDateInId, lookupKeys } from './keys.ts';
 
 export type EntrantRow = Row<'entrants'>;
@@ -66,7 +66,7 @@ export function entrantIds(meet: MeetResults): string[] {
     // Namesakes of whom a file says nothing else are told apart by their order in it.
     const earlier = seen.get(text) ?? 0;
     seen.set(text, earlier + 1);
-    return digest(text + earlier, 20);
+    return digestText(text + earlier, 20);
   });
 }
 

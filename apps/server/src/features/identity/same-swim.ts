@@ -1,4 +1,4 @@
-import { addDays } from '@swimtrack/core/calendar';
+import { addDays, daysBetween } from '@swimtrack/core/calendar';
 import type { Database } from '../../db/database.ts';
 import { areNamedAlike } from './meet-names.ts';
 import type { Newcomer } from './roster.ts';
@@ -6,10 +6,7 @@ import type { Newcomer } from './roster.ts';
 /** One race can be dated differently: SDIF and sheets may give any day of the meet. */
 export const SAME_RACE_DAYS = 6;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-export const areNear = (a: string, b: string) =>
-  Math.abs(Date.parse(a) - Date.parse(b)) <= SAME_RACE_DAYS * DAY_MS;
+export const areNear = (a: string, b: string) => Math.abs(daysBetween(a, b)) <= SAME_RACE_DAYS;
 
 /** The stored swims of some swimmers, on or near the given dates. */
 export async function swimsAround({ db, engine }: Database, swimmerIds: Iterable<string>, dates: string[]) {

@@ -1,7 +1,8 @@
+import { DAY_MS } from '@swimtrack/core/calendar';
 import type { Db } from '../../db/tables.ts';
 import { recordPurchase } from './purchase.ts';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 /** A year of premium that counts only on a server with local purchases turned on. */
 export const recordLocalPurchase = (db: Db, userId: string, now: Date): Promise<void> =>

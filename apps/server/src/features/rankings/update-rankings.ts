@@ -1,8 +1,9 @@
+import { chunksOf } from '../../chunks.ts';
 import { deleteRows, findRows, upsertRows } from '../../db/bulk.ts';
+import { differs } from '../../db/compare-rows.ts';
 import type { Database } from '../../db/database.ts';
 import type { Row } from '../../db/tables.ts';
 import type { SeasonBest } from '../../db/tables/rankings.ts';
-import { differs } from '../../shared-data/writer.ts';
 import { recountSeconds } from './bests-per-second.ts';
 import { contenderOf, selectBests, SWIM_COLUMNS, SWIMMER_COLUMNS, type RankedSwim } from './season-bests.ts';
 
@@ -112,7 +113,7 @@ async function rebuildSwimmers(transaction: Database, swimmerIds: string[]): Pro
 /** Keeps season bests and their counts current, at a cost that follows the change and not the database. */
 export async function updateRankings(transaction: Database, { added, rebuild }: SwimChanges): Promise<void> {
   if (added.length > 0) await addSwims(transaction, added);
-  for (let start = 0; start < rebuild.length; start += REBUILT_AT_A_TIME) {
-    await rebuildSwimmers(transaction, rebuild.slice(start, start + REBUILT_AT_A_TIME));
+  for (const swimmerIds of chunksOf(rebuild, REBUILT_AT_A_TIME)) {
+    await rebuildSwimmers(transaction, swimmerIds);
   }
 }

@@ -1,5 +1,6 @@
 import type { Page } from '@swimtrack/api/endpoint';
 import type { RecordMatch } from '@swimtrack/api/records';
+import { compareDates } from '@swimtrack/core/calendar';
 import { compareEvents } from '@swimtrack/core/event';
 import { queryMatches, readRecordQuery, type RecordQuery } from '@swimtrack/core/records/query';
 import { compareScopes, withoutRepeats } from '@swimtrack/core/records/record';
@@ -66,7 +67,7 @@ export async function findRecords(db: Db, text: string, cursor?: string): Promis
     .sort(
       (a, b) =>
         Number(b.current) - Number(a.current) ||
-        (a.current ? 0 : (b.date ?? '').localeCompare(a.date ?? '', 'en')) ||
+        (a.current ? 0 : compareDates(b.date ?? '', a.date ?? '')) ||
         compareEvents(a.event, b.event) ||
         listOrder(a) - listOrder(b) ||
         compareScopes(a, b) ||

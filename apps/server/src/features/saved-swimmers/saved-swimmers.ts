@@ -64,3 +64,19 @@ export async function ensureSaved(
   await db.insertInto('savedSwimmers').values({ userId, swimmerId: swimmer.id, addedAt }).execute();
   return asSavedSwimmer(swimmer, addedAt);
 }
+
+/** Saves those of many imported swimmers who can be shown, following merges. It checks no plan limit. */
+export async function saveSwimmers(db: Db, userId: string, swimmerIds: string[], now: Date): Promise<void> {
+  const remaining = db
+    .selectFrom('swimmers as asked')
+    .select(({ fn }) => fn.coalesce('asked.mergedInto', 'asked.id').as('id'))
+    .where('asked.id', 'in', swimmerIds);
+  const swimmers = await selectSwimmers(db).where('swimmers.id', 'in', remaining).execute();
+  if (swimmers.length === 0) return;
+  const addedAt = now.toISOString();
+  await db
+    .insertInto('savedSwimmers')
+    .values(swimmers.map(({ id }) => ({ userId, swimmerId: id, addedAt })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}

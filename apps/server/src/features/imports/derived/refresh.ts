@@ -1,3 +1,4 @@
+import { chunksOf } from '../../../chunks.ts';
 import { reviseShared } from '../../../shared-data/revision.ts';
 import type { Writer } from '../../../shared-data/writer.ts';
 import { updateRankings } from '../../rankings/update-rankings.ts';
@@ -28,9 +29,8 @@ export async function refreshDerived(writer: Writer): Promise<void> {
   await spreadToSwimmers(writer);
   const ids = [...touched.swimmers];
   const hidden = new Set<string>();
-  for (let start = 0; start < ids.length; start += SWIMMERS_AT_A_TIME) {
-    for (const id of await refreshSwimmers(writer, ids.slice(start, start + SWIMMERS_AT_A_TIME)))
-      hidden.add(id);
+  for (const someIds of chunksOf(ids, SWIMMERS_AT_A_TIME)) {
+    for (const id of await refreshSwimmers(writer, someIds)) hidden.add(id);
   }
   const added = touched.addedSwims.filter(
     ({ swimmerId }) => !touched.rebuilt.has(swimmerId) && !hidden.has(swimmerId),

@@ -1,7 +1,8 @@
 import { nameWords } from '@swimtrack/core/names';
 import { insertRows, upsertRows } from '../../../db/bulk.ts';
+import { differs } from '../../../db/compare-rows.ts';
 import type { Row } from '../../../db/tables.ts';
-import { differs, type Writer } from '../../../shared-data/writer.ts';
+import type { Writer } from '../../../shared-data/writer.ts';
 import { updateAges } from './ages.ts';
 import { gatherEvidence, latestSwims } from './evidence.ts';
 import { profileOf } from './profile.ts';

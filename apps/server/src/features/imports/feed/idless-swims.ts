@@ -1,5 +1,5 @@
 import type { Database } from '../../../db/database.ts';
-import { digest } from '../../../shared-data/ids.ts';
+import { digestText } from '../../../digest.ts';
 import type { SwimRow } from '../swim-row.ts';
 
 const isSameRace = (a: SwimRow, b: SwimRow) =>
@@ -33,7 +33,7 @@ export async function numberIdlessSwims(
   const groups = Map.groupBy(rows, (row, index) =>
     row.id
       ? ''
-      : `${digest(row.meetId, 6)}${digest([row.meetId, written[index]?.swimmerId, row.event].join('\0'), 16)}`,
+      : `${digestText(row.meetId, 6)}${digestText([row.meetId, written[index]?.swimmerId, row.event].join('\0'), 16)}`,
   );
   groups.delete('');
   const earlier = await storedGroups(database, [...groups.keys()]);

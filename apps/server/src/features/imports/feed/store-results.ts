@@ -1,6 +1,6 @@
 import { findRows } from '../../../db/bulk.ts';
+import { differs } from '../../../db/compare-rows.ts';
 import type { FeedStore } from '../../../shared-data/feed-store.ts';
-import { differs } from '../../../shared-data/writer.ts';
 import { entrantOfFeed } from '../../identity/entrant.ts';
 import { plainName } from '../../identity/keys.ts';
 

@@ -1,3 +1,4 @@
+import { countOf, formatCount } from '@swimtrack/core/numbers';
 import { addCounts, type Counts } from '../../../shared-data/writer.ts';
 import type { FileOutcome } from './import-file.ts';
 
@@ -18,9 +19,6 @@ const NOUNS: [table: keyof Counts, noun: string][] = [
 
 const MOST_MEETS_NAMED = 2;
 
-const counted = (count: number, noun: string) =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
-
 export const shownCounts = (counts: Counts): Counts =>
   Object.fromEntries(NOUNS.flatMap(([table]) => (counts[table] ? [[table, counts[table]]] : [])));
 
@@ -28,7 +26,7 @@ export const shownCounts = (counts: Counts): Counts =>
 export function describeCounts(counts: Counts): string {
   const parts = (['added', 'changed', 'removed'] as const).flatMap((verb) => {
     const things = NOUNS.flatMap(([table, noun]) =>
-      counts[table]?.[verb] ? counted(counts[table][verb], noun) : [],
+      counts[table]?.[verb] ? countOf(counts[table][verb], noun) : [],
     );
     return things.length > 0 ? `${verb} ${things.join(', ')}` : [];
   });
@@ -42,15 +40,13 @@ export function describeOutcome(outcome: FileOutcome): string {
       : `${outcome.file}: left alone, as it is not a file to import (${outcome.error})`;
   }
   const { file, meets, counts, importId, swimsRead, skipped, notes } = outcome;
-  const title = meets.length > MOST_MEETS_NAMED ? counted(meets.length, 'meet') : meets.join(', ');
+  const title = meets.length > MOST_MEETS_NAMED ? countOf(meets.length, 'meet') : meets.join(', ');
   const held = swimsRead - (counts.swims?.added ?? 0) - (counts.swims?.changed ?? 0);
-  const reasons = Object.entries(skipped).map(
-    ([reason, count]) => `${reason} ${count.toLocaleString('en-US')}`,
-  );
+  const reasons = Object.entries(skipped).map(([reason, count]) => `${reason} ${formatCount(count)}`);
   return [
     `${file}${title && `: ${title}`}`,
     `${importId ? `import ${importId}: ` : ''}${describeCounts(counts)}`,
-    held > 0 && `${counted(held, 'swim')} already stored, from this or a newer or fuller file`,
+    held > 0 && `${countOf(held, 'swim')} already stored, from this or a newer or fuller file`,
     reasons.length > 0 && `skipped: ${reasons.join(', ')}`,
     ...notes,
   ]
@@ -76,8 +72,8 @@ export function summaryOf(outcomes: FileOutcome[], dryRun: boolean) {
 export function describeSummary({ dryRun, files, totals, failed }: ReturnType<typeof summaryOf>): string {
   const bad = files.filter(({ status }) => status === 'failed').map(({ file }) => `\n  ${file}`);
   return [
-    files.length > 1 && `${counted(files.length, 'file')}: ${describeCounts(totals)}.`,
-    files.length > 1 && failed > 0 && `${counted(failed, 'file')} could not be imported:${bad.join('')}`,
+    files.length > 1 && `${countOf(files.length, 'file')}: ${describeCounts(totals)}.`,
+    files.length > 1 && failed > 0 && `${countOf(failed, 'file')} could not be imported:${bad.join('')}`,
     dryRun && 'This was a dry run: nothing was stored.',
   ]
     .filter(Boolean)

@@ -1,3 +1,4 @@
+import { compareDates } from '@swimtrack/core/calendar';
 import type { MeetResults } from '@swimtrack/formats/batch';
 import type { Row } from '../../../db/tables.ts';
 import { isCutFrom } from '../../identity/meet-names.ts';
@@ -15,7 +16,7 @@ export function lastDayOf(meet: MeetResults): string {
 export function meetRowOf(id: string, sources: Statement[]): MeetRow | undefined {
   const results = oldestFirst(sources.filter((source) => !isSheet(source)));
   const meets = (results.length > 0 ? results : sources).map(({ meet }) => meet);
-  const top = results.at(-1)?.meet ?? meets.toSorted((a, b) => a.startDate.localeCompare(b.startDate))[0];
+  const top = results.at(-1)?.meet ?? meets.toSorted((a, b) => compareDates(a.startDate, b.startDate))[0];
   if (!top) return undefined;
   return {
     id,

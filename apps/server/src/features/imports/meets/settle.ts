@@ -1,10 +1,10 @@
 import { upsertRows } from '../../../db/bulk.ts';
+import { differs } from '../../../db/compare-rows.ts';
+import { serialIdMaker } from '../../../shared-data/ids.ts';
+import type { Difference, Writer } from '../../../shared-data/writer.ts';
 import { isFromFile } from '../../identity/entrant.ts';
 import type { Roster } from '../../identity/roster.ts';
-
-import { serialIdMaker } from '../../../shared-data/ids.ts';
 import type { SwimRow } from '../swim-row.ts';
-import { differs, type Difference, type Writer } from '../../../shared-data/writer.ts';
 import { foldSources } from './fold.ts';
 import { meetRowOf, type MeetRow } from './header.ts';
 import type { Held } from './held.ts';

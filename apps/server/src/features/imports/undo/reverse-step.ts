@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { findRows } from '../../../db/bulk.ts';
+import { keyText } from '../../../db/compare-rows.ts';
 import type { AnyRow } from '../../../db/engine.ts';
 import type { Tables } from '../../../db/tables.ts';
-import { keyText, type Step, type Writer } from '../../../shared-data/writer.ts';
+import type { Step, Writer } from '../../../shared-data/writer.ts';
 import { addedRows } from './steps.ts';
 
 type Table = keyof Tables;

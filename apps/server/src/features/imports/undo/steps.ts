@@ -1,5 +1,6 @@
+import { keyText } from '../../../db/compare-rows.ts';
 import type { Db, Tables } from '../../../db/tables.ts';
-import { keyText, type Step } from '../../../shared-data/writer.ts';
+import type { Step } from '../../../shared-data/writer.ts';
 
 export interface StoredStep extends Step {
   importId: number;
