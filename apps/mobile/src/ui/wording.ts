@@ -4,9 +4,6 @@ import { eventName, type Course } from '@swimtrack/core/event';
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
   facts.filter(Boolean).join(' · ');
 
-/** "1 swim", "3 swims". */
-export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 /** "100 Free SCY". */
 export const raceName = ({ event, course }: { event: string; course: Course }): string =>
   `${eventName(event)} ${course}`;

@@ -1,4 +1,5 @@
 import { eventName, type Course } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import { nextAgeUp } from '@swimtrack/core/season-planning/birthday';
 import { aimName, closestCuts } from '@swimtrack/core/season-planning/closest-cuts';
 import { formatTime } from '@swimtrack/core/time';
@@ -10,7 +11,7 @@ import { useToday } from '@/data/today';
 import { useChases } from '@/features/season/data';
 import { seasonLink } from '@/features/season/links';
 import { HeadlineLink } from '@/ui/headline-link';
-import { countOf, joinFacts } from '@/ui/wording';
+import { joinFacts } from '@/ui/wording';
 
 const AGE_UP_NOTICE_DAYS = 180;
 

@@ -1,4 +1,5 @@
 import { eventName } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import { meetHistory } from '@swimtrack/core/progression';
 import { formatTime } from '@swimtrack/core/time';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -13,7 +14,7 @@ import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { countOf, joinFacts } from '@/ui/wording';
+import { joinFacts } from '@/ui/wording';
 import { summaryOf, useFirstCuts } from './history';
 import { SwimResult } from './swim-result';
 

@@ -1,4 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
+import { countOf } from '@swimtrack/core/numbers';
 import { meetHistory } from '@swimtrack/core/progression';
 import { seasonOf } from '@swimtrack/core/season';
 import { formatTime } from '@swimtrack/core/time';
@@ -15,7 +16,7 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
-import { countOf, joinFacts } from '@/ui/wording';
+import { joinFacts } from '@/ui/wording';
 import { summaryOf, useFirstCuts } from './history';
 import { NewCuts } from './new-cuts';
 

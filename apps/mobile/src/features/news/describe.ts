@@ -1,9 +1,10 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutList } from '@swimtrack/core/news/wording';
+import { countOf } from '@swimtrack/core/numbers';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/features/goals/describe';
-import { countOf, joinFacts, raceName } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 import { topicOf, TOPICS, type Story } from './data';
 
 export const dropLine = ({ isBest, dropCs }: SwimNews): string | null =>

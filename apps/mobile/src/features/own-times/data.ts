@@ -12,7 +12,7 @@ import { request } from '@/data/client';
 import { putRow, putRows, removeRow } from '@/data/collection';
 import { unsentCount } from '@/data/outbox';
 import { refreshEverything } from '@/data/sync';
-import { countOf } from '@/ui/wording';
+import { countOf } from '@swimtrack/core/numbers';
 
 export const saveTimes = (swimmerId: string, times: TypedTime[]) =>
   putRows(

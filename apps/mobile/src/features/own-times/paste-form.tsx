@@ -1,6 +1,7 @@
 import { MAX_TIMES_PER_SAVE } from '@swimtrack/api/own-times';
 import { formatDate, parseTypedDate } from '@swimtrack/core/calendar';
 import { COURSES, type Course } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import { readPastedTimes, type PastedRow } from '@swimtrack/core/own-times/paste';
 import { randomUUID } from 'expo-crypto';
 import { atom, useAtom } from 'jotai';
@@ -19,7 +20,7 @@ import { Notice } from '@/ui/notice';
 import { CourseChip } from '@/ui/race-chips';
 import { Time } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { countOf, joinFacts, raceName } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 import { saveTimes } from './data';
 import { alreadyThere, birthdayOf, DATE_HELP, swimKey } from './forms';
 import { SwimDateField } from './swim-date-field';

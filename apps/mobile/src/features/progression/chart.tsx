@@ -1,6 +1,7 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import { bandName } from '@swimtrack/core/age-group';
 import { eventName } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import type { Step } from '@swimtrack/core/progression';
 import { cutPeriods } from '@swimtrack/core/standards/history';
 import type { Ladder } from '@swimtrack/core/standards/ladder';
@@ -18,7 +19,6 @@ import { Row } from '@/ui/layout';
 import { useLevelColors } from '@/ui/level-colors';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
-import { countOf } from '@/ui/wording';
 
 interface ProgressionChartProps {
   profile: SwimmerProfile;

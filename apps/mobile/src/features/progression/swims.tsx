@@ -1,5 +1,6 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import { formatDate } from '@swimtrack/core/calendar';
+import { countOf } from '@swimtrack/core/numbers';
 import type { Step } from '@swimtrack/core/progression';
 import type { Sex } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
@@ -12,7 +13,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { countOf, joinFacts } from '@/ui/wording';
+import { joinFacts } from '@/ui/wording';
 
 const SWIMS_AT_FIRST = 12;
 

@@ -1,6 +1,7 @@
 import { bandName } from '@swimtrack/core/age-group';
 import { formatDate } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import {
   eventsAtAgeUp,
   nextAgeUp,
@@ -29,7 +30,6 @@ import { Column, Grid, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { countOf } from '@/ui/wording';
 import { CourseChips, useCourseChoice } from './course-choice';
 
 function Level({ ladder }: { ladder: Ladder | null }) {

@@ -1,10 +1,11 @@
 import { formatAgeRange } from '@swimtrack/core/age';
 import { daysBetween, formatDate } from '@swimtrack/core/calendar';
+import { countOf } from '@swimtrack/core/numbers';
 import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { ageAtMeet, type Qualification } from '@swimtrack/core/season-planning/qualification';
 import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
 import type { SwimmerProfile } from '@/data/swimmers';
-import { countOf, joinFacts } from '@/ui/wording';
+import { joinFacts } from '@/ui/wording';
 
 const countIn = (events: Qualification[], status: Qualification['status']) =>
   events.filter((event) => event.status === status).length;

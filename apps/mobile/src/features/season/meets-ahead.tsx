@@ -1,3 +1,4 @@
+import { countOf } from '@swimtrack/core/numbers';
 import { qualifications } from '@swimtrack/core/season-planning/qualification';
 
 import type { PublicationFacts } from '@swimtrack/core/standards/publication';
@@ -16,7 +17,7 @@ import { Column, Grid, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { countOf, joinFacts } from '@/ui/wording';
+import { joinFacts } from '@/ui/wording';
 import { useSuggestions } from './data';
 import { meetDetailsLink, targetMeetLink } from './links';
 import { MeetPicker } from './meet-picker';

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { countOf } from '@swimtrack/core/numbers';
 import { Redirect } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { endSession } from '@/data/account';
@@ -10,7 +11,6 @@ import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { FormField } from '@/ui/form-field';
 import { Text } from '@/ui/text';
-import { countOf } from '@/ui/wording';
 import { serverForm } from './address';
 import { problemWithServer } from './data';
 

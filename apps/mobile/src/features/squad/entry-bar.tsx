@@ -1,3 +1,4 @@
+import { countOf } from '@swimtrack/core/numbers';
 import { pickEvents } from '@swimtrack/core/season-planning/entries';
 import { router } from 'expo-router';
 import { memo, useState } from 'react';
@@ -6,7 +7,7 @@ import { confirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
-import { countOf, joinFacts } from '@/ui/wording';
+import { joinFacts } from '@/ui/wording';
 import { NO_EVENTS, saveEntries, type Entered } from './data';
 import { ExportSheet } from './export-sheet';
 import type { Member } from './members';

@@ -1,8 +1,8 @@
 import { AGE_GROUPS, bandName } from '@swimtrack/core/age-group';
+import { countOf } from '@swimtrack/core/numbers';
 import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
 import { sexName, SEXES } from '@swimtrack/core/sex';
 import { plainChoices, SelectChip } from '@/ui/chip';
-import { countOf } from '@/ui/wording';
 import { saveLimit, type Entered } from './data';
 import type { Member } from './members';
 

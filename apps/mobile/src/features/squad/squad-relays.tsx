@@ -1,5 +1,6 @@
 import type { RelayEntry } from '@swimtrack/api/coach';
 import { eventName } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import { fitsRelay, RELAY_LETTERS, type Relay } from '@swimtrack/core/relays/relay';
 import { swimsInWindow } from '@swimtrack/core/season-planning/entries';
 import { courseOf } from '@swimtrack/core/season-planning/meet';
@@ -13,7 +14,6 @@ import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { countOf } from '@/ui/wording';
 import { saveRelays } from './data';
 import type { SquadProps } from './squad-entries';
 

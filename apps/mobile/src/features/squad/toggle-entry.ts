@@ -1,6 +1,6 @@
 import { compareEvents, eventName } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import { fitsLimit } from '@swimtrack/core/season-planning/entries';
-import { countOf } from '@/ui/wording';
 import { NO_EVENTS, saveEntries, type Entered } from './data';
 import type { Member } from './members';
 

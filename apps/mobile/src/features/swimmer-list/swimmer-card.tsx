@@ -1,5 +1,6 @@
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { formatDate } from '@swimtrack/core/calendar';
+import { countOf } from '@swimtrack/core/numbers';
 import { meetHistory } from '@swimtrack/core/progression';
 import { shareToDrop } from '@swimtrack/core/season-planning/reach';
 import { ladderOn } from '@swimtrack/core/standards/ladder';
@@ -19,7 +20,7 @@ import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
-import { countOf, joinFacts, raceName } from '@/ui/wording';
+import { joinFacts, raceName } from '@/ui/wording';
 
 function latestMeetOf({ swims }: SwimmerProfile, today: string): string {
   const [latest] = meetHistory(swims);

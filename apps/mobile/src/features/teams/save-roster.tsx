@@ -1,9 +1,9 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
+import { countOf } from '@swimtrack/core/numbers';
 import { router } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useSavedSwimmers } from '@/data/swimmers';
 import { Button } from '@/ui/button';
-import { countOf } from '@/ui/wording';
 import { saveSwimmers } from './data';
 
 /** Saves everyone whom the roster's filters show, and then leads on to the squad grid. */

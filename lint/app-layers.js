@@ -34,7 +34,7 @@ function directionFrom(folder, allowed) {
   const names = others.map((other) => other.replace('features/', '(features/)?'));
   return {
     regex: `^@/(?!${allowed.join('|')})|^(\\.\\./)+(${names.join('|')})/`,
-    message: `${folder} may not import this. See the order in eslint.layers.js.`,
+    message: `${folder} may not import this. See the order in lint/app-layers.js.`,
   };
 }
 
@@ -55,6 +55,6 @@ function rulesFor(folder, below) {
 
 export const appLayers = [
   restrict('**'),
-  restrict('*/**', { regex: '^@/', message: 'Give this folder a place in eslint.layers.js.' }),
+  restrict('*/**', { regex: '^@/', message: 'Give this folder a place in lint/app-layers.js.' }),
   ...ORDER.flatMap((line, at) => line.flatMap((folder) => rulesFor(folder, ORDER.slice(0, at).flat()))),
 ];
