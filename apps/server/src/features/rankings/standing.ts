@@ -36,6 +36,12 @@ export function countFaster(list: List, timeCs: Expression<number>): RawBuilder<
   return sql`(${sumSeconds(list, sql`counts.second < ${timeCs} / 100`)} + ${countBests(list, inOwnSecond)})`;
 }
 
+export function countSlower(list: List, timeCs: Expression<number>): RawBuilder<number> {
+  if (!isLong(list)) return countBests(list, sql`listed."timeCs" > ${timeCs}`);
+  const inOwnSecond = sql`listed."timeCs" > ${timeCs} and listed."timeCs" < ${timeCs} / 100 * 100 + 100`;
+  return sql`(${sumSeconds(list, sql`counts.second > ${timeCs} / 100`)} + ${countBests(list, inOwnSecond)})`;
+}
+
 export const countEqual = (list: List, timeCs: Expression<number>): RawBuilder<number> =>
   countBests(list, sql`listed."timeCs" = ${timeCs}`);
 

@@ -7,7 +7,7 @@ import { boardOf, seasonBoards } from './board.ts';
 import { withinName } from './list-name.ts';
 import { readOfficialRanks, type OfficialRank } from './official-ranks.ts';
 import { SCOPE_BITS, SCOPE_COLUMNS } from './season-bests.ts';
-import { countAll, countEqual, countFaster } from './standing.ts';
+import { countEqual, countFaster, countSlower } from './standing.ts';
 
 async function derivedRanks(db: Db, swimmerId: string, season: string, scope: Scope): Promise<Ranking[]> {
   const [firstBoard, nextSeason] = seasonBoards(season);
@@ -22,7 +22,7 @@ async function derivedRanks(db: Db, swimmerId: string, season: string, scope: Sc
     .select([
       countFaster(list, timeCs).as('faster'),
       countEqual(list, timeCs).as('equal'),
-      countAll(list).as('of'),
+      countSlower(list, timeCs).as('slower'),
     ])
     .where('own.swimmerId', '=', swimmerId)
     .where('own.board', '>=', firstBoard)
@@ -32,13 +32,13 @@ async function derivedRanks(db: Db, swimmerId: string, season: string, scope: Sc
     .orderBy('own.position')
     .execute();
 
-  return rows.map(({ board, timeCs, teamName, within, faster, equal, of }) => ({
+  return rows.map(({ board, timeCs, teamName, within, faster, equal, slower }) => ({
     ...boardOf(board),
     swimmerId,
     scope,
     rank: faster + 1,
-    of,
-    percentile: percentileOf(faster + 1, of),
+    of: faster + equal + slower,
+    percentile: percentileOf(faster + 1, faster + equal + slower),
     tied: equal > 1,
     official: false,
     within,
