@@ -61,7 +61,7 @@ export async function expectWholeMeets({ db }) {
     sorted(fastest.map((best) => [best.swimmerId, best.event, best.timeCs])),
   );
 
-  const seconds = await db.selectFrom('bestsPerSecond').selectAll().where('zone', '=', '').execute();
+  const seconds = await db.selectFrom('bestsPerSecond').selectAll().where('within', '=', '').execute();
   expect(sorted(seconds.flatMap(({ board, second, count }) => Array(count).fill([board, second])))).toEqual(
     sorted(bests.map(({ board, timeCs }) => [board, Math.floor(timeCs / 100)])),
   );

@@ -31,11 +31,12 @@ export const createRankings: Migration = async (schema, { text }, { clustered })
 
   await schema
     .createTable('bestsPerSecond')
+    .addColumn('scope', 'integer', required)
+    .addColumn('within', text, required)
     .addColumn('board', 'bigint', required)
     .addColumn('second', 'integer', required)
-    .addColumn('zone', text, required)
     .addColumn('count', 'integer', required)
-    .addPrimaryKeyConstraint('bestsPerSecondKey', ['board', 'zone', 'second'])
+    .addPrimaryKeyConstraint('bestsPerSecondKey', ['scope', 'within', 'board', 'second'])
     .modifyEnd(clustered)
     .execute();
 

@@ -21,8 +21,8 @@ export type SeasonBest = {
 
 export interface RankingTables {
   seasonBests: SeasonBest;
-  /** How many of a board's bests fall in each whole second. The nation's rows have an empty zone. */
-  bestsPerSecond: { board: number; second: number; zone: string; count: number };
+  /** How many bests fall in each whole second. `scope` is its bit, and `within` a zone, an LSC or empty for the nation. */
+  bestsPerSecond: { scope: number; within: string; board: number; second: number; count: number };
   officialRanks: {
     swimmerId: string;
     season: string;

@@ -21,13 +21,14 @@ export function isListed({ scope, board, within }: List): RawBuilder<SqlBool> {
 const countBests = (list: List, condition: Expression<unknown>) =>
   sql<number>`(select count(*) from "seasonBests" listed where ${isListed(list)} and ${condition})`;
 
-// A national or zone list can hold tens of thousands, so its whole seconds are added up from running counts.
-const isLong = ({ scope }: List) => scope === 'national' || scope === 'zone';
+// Any list but a team's can hold thousands, so its whole seconds are added up from running counts.
+const isLong = ({ scope }: List) => scope !== 'team';
 
 function sumSeconds({ scope, board, within }: List, condition: Expression<unknown>) {
-  const zone = scope === 'zone' ? within : sql.lit(WHOLE_NATION);
+  const place = scope === 'national' ? sql.lit(WHOLE_NATION) : within;
   return sql<number>`(select coalesce(sum(counts.count), 0) from "bestsPerSecond" counts
-    where counts.board = ${board} and counts.zone = ${zone} and ${condition})`;
+    where counts.scope = ${sql.lit(SCOPE_BITS[scope])} and counts.within = ${place}
+      and counts.board = ${board} and ${condition})`;
 }
 
 export function countFaster(list: List, timeCs: Expression<number>): RawBuilder<number> {
