@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { button } from './support/page.ts';
 import { choose, expect, shot, test } from './support/test.ts';
 
 const MEETS = [
@@ -9,7 +10,7 @@ const swimmer = (id, name) => ({ id, name, sex: 'F', birthDate: '2014-06-01' });
 const swim = (swimmerId, meet, event, timeCs, more = {}) => ({
   ...{ swimmerId, meetId: meet.id, date: meet.startDate, course: 'SCY', event, timeCs, ...more },
 });
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+
 const card = (page) => page.getByTestId('goal-card').filter({ visible: true });
 
 test.beforeAll(({ server }) =>

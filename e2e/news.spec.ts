@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { storedKeys } from './support/page.ts';
 import { expect, shot, test } from './support/test.ts';
 
 const ID = 'news-nora';
@@ -23,12 +24,7 @@ const feedOf = (...swims) => ({
   swims: [swim('news-fall', '100 FR', 6500), swim('news-fall', '50 BK', 3500), ...swims],
 });
 
-const seenKeys = (page) =>
-  page.evaluate(async () => {
-    const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const store = (await done(indexedDB.open('keyval-store'))).transaction('keyval').objectStore('keyval');
-    return (await done(store.getAllKeys())).filter((key) => key.startsWith('seen/'));
-  });
+const seenKeys = async (page) => (await storedKeys(page)).filter((key) => key.startsWith('seen/'));
 
 test('results imported while the app is closed, and a DQ while it is open, are told once', async ({
   page,

@@ -1,3 +1,4 @@
+import { button, storedKeys } from './support/page.ts';
 import { expect, shot, test } from './support/test.ts';
 
 test.use({ serviceWorkers: 'allow' });
@@ -12,7 +13,6 @@ const EVENTS = {
   '200 IM': 16500,
 };
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
 
 /** A meet a month, back from November 2026, at which each swimmer swims six events a little slower. */
@@ -43,14 +43,6 @@ function feedOf(ids, meetCount) {
   );
   return { meets, swimmers, swims };
 }
-
-const storedKeys = (page) =>
-  page.evaluate(async () => {
-    const resultOf = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await resultOf(indexedDB.open('keyval-store'));
-    return resultOf(database.transaction('keyval').objectStore('keyval').getAllKeys());
-  });
 
 /** Gives a function that waits until the page has had no request under way for a moment. */
 function watchRequests(page) {

@@ -1,12 +1,10 @@
-import { readFile } from 'node:fs/promises';
-import { addDays, dateOf, toTypedDate } from '@swimtrack/core/calendar';
 import { CAST, DEMO_COACH, DEMO_TEAM } from '@swimtrack/server/features/demo/cast';
+import { readFile } from 'node:fs/promises';
 import readWorkbook from 'read-excel-file/node';
+import { inDays } from './support/page.ts';
 import { choose, expect, shot, test } from './support/test.ts';
 
 test.use({ demo: true });
-
-const inDays = (days) => toTypedDate(addDays(dateOf(Date.now()), days));
 
 async function download(page, name) {
   const started = page.waitForEvent('download');

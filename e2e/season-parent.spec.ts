@@ -1,10 +1,8 @@
-import { addDays, dateOf, toTypedDate } from '@swimtrack/core/calendar';
 import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '@swimtrack/server/features/demo/cast';
+import { inDays } from './support/page.ts';
 import { expect, shot, test } from './support/test.ts';
 
 test.use({ demo: true });
-
-const inDays = (days) => toTypedDate(addDays(dateOf(Date.now()), days));
 
 test('a parent learns that an A time will not hold at a meet two weeks after the birthday', async ({
   page,

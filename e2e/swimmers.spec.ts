@@ -1,3 +1,4 @@
+import { button } from './support/page.ts';
 import { expect, shot, test } from './support/test.ts';
 
 const swimmer = (id, name, more = {}) => ({ id, name, sex: 'F', birthYear: 2014, teamId: 'otters', ...more });
@@ -48,7 +49,6 @@ test.beforeAll(({ server }) =>
   }),
 );
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const visible = (locator) => locator.filter({ visible: true });
 
 test('acceptance check 2: a fourth swimmer opens the upgrade sheet and the list stays at three', async ({

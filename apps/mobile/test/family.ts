@@ -2,13 +2,14 @@ import { mockApi, page } from './mock-api';
 
 const nulls = (...names) => Object.fromEntries(names.map((name) => [name, null]));
 
-const savedSwimmer = (id, name) => ({
+export const savedSwimmer = (id, name, more = {}) => ({
   ...{ id, swimmerId: id, name, sex: 'F', birthYear: 2014, ageGroup: '11-12', revision: 1 },
   ...{ addedAt: '2027-01-01T00:00:00.000Z', isPrivate: false, enteredBirthday: '2014-06-01' },
   ...nulls('teamId', 'teamName', 'lsc', 'zone'),
+  ...more,
 });
 
-export const swimOf = (swimmerId) => ({
+export const swimOf = (swimmerId, more = {}) => ({
   ...{ id: `${swimmerId}-swim`, swimmerId, event: '100 FR', course: 'SCY', timeCs: 6520, age: 12 },
   ...{ meetId: 'fall', meetName: 'Fall Classic', meetStartDate: '2026-11-14', date: '2026-11-14' },
   ...{
@@ -16,7 +17,12 @@ export const swimOf = (swimmerId) => ({
     leadOff: false,
     ...nulls('teamId', 'round', 'place', 'splits', 'powerPoints', 'finaPoints'),
   },
+  ...more,
 });
+
+/** Alone at a meet of that day. */
+export const swimOn = (swimmerId, id, date, timeCs) =>
+  swimOf(swimmerId, { id, meetId: id, meetName: `Meet ${id}`, meetStartDate: date, date, timeCs });
 
 const SCOPE = { id: 'champs-girls', course: 'SCY', sex: 'F', ageMin: 11, ageMax: 12 };
 const CHAMPS = {

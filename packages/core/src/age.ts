@@ -55,6 +55,10 @@ export const ageRangeOn = (window: BirthWindow, date: string): AgeRange => ({
   max: ageOn(window.earliest, date),
 });
 
+/** While the birthday leaves two ages open, the younger one is assumed. */
+export const assumedAge = (birth: BirthWindow | null | undefined, date: string): number | null =>
+  birth ? ageRangeOn(birth, date).min : null;
+
 /** "12", or "12 or 13" while the birthday is unknown. */
 export const formatAgeRange = ({ min, max }: AgeRange): string =>
   min === max ? String(min) : `${min} or ${max}`;

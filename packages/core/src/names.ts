@@ -26,3 +26,6 @@ export const slugOf = (name: string): string => nameWords(name).join('-');
 /** Whether each typed word starts one of a name's words, in any order. */
 export const startsWords = (typed: readonly string[], words: readonly string[]): boolean =>
   typed.every((start) => words.some((word) => word.startsWith(start)));
+
+/** Sorts by family name, as on a heat sheet. Takes `nameWords`. */
+export const heatSheetKey = (words: readonly string[]): string => [words.at(-1), ...words].join(' ');

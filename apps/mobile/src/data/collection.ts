@@ -1,10 +1,12 @@
 import type { Endpoint, InputOf } from '@swimtrack/api/endpoint';
-import { atom, useAtomValue } from 'jotai';
+import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
+import { queryClient } from './cache';
 import { callOf } from './client';
 import { withData, type Loadable } from './loadable';
 import { applyWrite, outboxAtom, queueWrite, type QueuedWrite, type Row } from './outbox';
-import { useApiList, type ItemOf, type ListEndpoint } from './query';
+import { keyOf, useApiList, type ItemOf, type ListEndpoint } from './query';
+import { currentUser } from './session';
 
 type RowOf<List extends ListEndpoint> = ItemOf<List> & Row;
 
@@ -27,6 +29,12 @@ export function useCollection<List extends ListEndpoint>(list: List, { poll = fa
   const stored = query.data as RowOf<List>[] | undefined;
   const rows = useMemo(() => stored && writes.reduce(applyWrite<RowOf<List>>, stored), [stored, writes]);
   return withData([query], rows);
+}
+
+/** The same rows as of now, for a change that builds on one which the screen may not have drawn yet. */
+export function currentRows<List extends ListEndpoint>(list: List): RowOf<List>[] {
+  const stored = queryClient.getQueryData<RowOf<List>[]>(keyOf(currentUser()?.id, list.path)) ?? [];
+  return getDefaultStore().get(writesTo(list.path)).reduce(applyWrite<RowOf<List>>, stored);
 }
 
 interface Change<E extends Endpoint> {

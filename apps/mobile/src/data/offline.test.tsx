@@ -1,17 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { keepToken } from '@/platform/session-token';
 import { deviceItems, keychain } from '../../test/device';
 import { mockFamily } from '../../test/family';
 import { mockApi, network, page, refusal } from '../../test/mock-api';
 import { renderApp, USER } from '../../test/render-app';
+import { pass, pressTopmost, type } from '../../test/user';
 
 const BANNER = 'Offline – showing saved data from Jan 6';
 const NEXT_DAY = '2027-01-07T09:00:00';
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const shown = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
-const pass = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const storedKeys = (part) => [...deviceItems.keys()].filter((key) => key.includes(part));
 
 /** Opens the app once with a signal, on a screen that shows none of what must be kept. */
@@ -31,8 +29,8 @@ async function typeTimeOffline() {
   await loadThenLoseSignal();
   await relaunch('/swimmers/ada/times?event=100 FR&course=SCY');
   await type('Time', '10410');
-  await press('Today');
-  await press('Save time');
+  await pressTopmost('Today');
+  await pressTopmost('Save time');
   await waitFor(() => expect(storedKeys('outbox/')).toHaveLength(1));
 }
 
@@ -134,7 +132,7 @@ test('an ended session keeps unsent writes until the account signs in again', as
   mockApi('post', '/auth/signin', { token: 'new-token', user: USER });
   await relaunch('/sign-in', { signedIn: false });
   await type('Password', 'lane-four-finals');
-  await press('Sign in');
+  await pressTopmost('Sign in');
   await waitFor(() => expect(saves).toHaveBeenCalledTimes(1));
   expect(saves.mock.calls[0][0].request.headers.get('Authorization')).toBe('Bearer new-token');
 });
@@ -144,8 +142,8 @@ test('an account that was deleted elsewhere can be removed from the device', asy
   Object.assign(network, { isUp: true, instead: () => refusal(401, 'signed_out', 'Sign in to continue') });
   await pass(11);
   expect(storedKeys('/swims/ada')).toHaveLength(1);
-  await press('Remove my data from this device');
-  await press('Remove');
+  await pressTopmost('Remove my data from this device');
+  await pressTopmost('Remove');
   await waitFor(() => expect(storedKeys(USER.id)).toEqual([]));
   expect(screen.queryByText(/You were signed out/)).toBeNull();
 });
@@ -155,13 +153,13 @@ test("signing out asks about unsent writes, clears the device's copy, and tells 
   await typeTimeOffline();
   await relaunch('/account');
   await shown('Waiting to be sent');
-  await press(/^Sign out/);
+  await pressTopmost(/^Sign out/);
   await shown(/^1 change has not reached the server/);
-  await press('Cancel');
+  await pressTopmost('Cancel');
   expect(storedKeys('outbox/')).toHaveLength(1);
 
-  await press(/^Sign out/);
-  await press('Sign out anyway');
+  await pressTopmost(/^Sign out/);
+  await pressTopmost('Sign out anyway');
   await shown('Sign in to continue');
   await pass(11);
   expect(JSON.stringify([...deviceItems])).not.toMatch(/user-1|pat@|ada|Rungley/);
@@ -190,9 +188,9 @@ test('Premium holds for three days without the server, and returns with it', asy
   expect(screen.queryByText('Part of Premium')).toBeNull();
 
   await relaunch('/standards/check', { now: '2027-01-09T12:05:00' });
-  await press('See Premium');
+  await pressTopmost('See Premium');
   await shown(/has not been confirmed for 3 days/);
-  await press('Close');
+  await pressTopmost('Close');
   network.isUp = true;
   await pass(11);
   expect(screen.queryByText('Part of Premium')).toBeNull();

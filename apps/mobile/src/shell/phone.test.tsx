@@ -5,8 +5,8 @@ import { offerUpgrade } from '@/data/upgrade-offer';
 import { mockFamily, swimOf } from '../../test/family';
 import { mockApi, page } from '../../test/mock-api';
 import { renderApp } from '../../test/render-app';
+import { press } from '../../test/user';
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const heading = (name) => screen.findByRole('heading', { name });
 
 beforeEach(mockFamily);

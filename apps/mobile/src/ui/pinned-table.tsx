@@ -4,7 +4,7 @@ import { Card } from './card';
 import { MAX_FONT_SCALE, ruleAbove, space, themedStyles, TOUCH_TARGET } from './theme';
 import { Touchable } from './touchable';
 
-export interface TableRow {
+interface TableRow {
   key: string;
   /** Stays in view while the cells scroll sideways. */
   pinned: ReactNode;

@@ -53,6 +53,9 @@ export function Text({ variant = 'body', tone = 'text', bold, center, grow, styl
   );
 }
 
+/** From here a time has one more digit than narrow columns allow for. */
+export const TEN_MINUTES_CS = 60_000;
+
 /** A time, or with `gap` a signed difference, right-aligned in equal-width digits. */
 export function Time({ cs, gap, style, ...props }: TextProps & { cs: number; gap?: boolean }) {
   return (

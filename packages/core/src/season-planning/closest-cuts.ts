@@ -1,5 +1,5 @@
 import { bandName } from '../age-group.ts';
-import { ageRangeOn } from '../age.ts';
+import { assumedAge } from '../age.ts';
 import { isRelay, lengthsIn } from '../event.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
 import { cutsByEvent, cutsFor, tableFor, type Cut } from '../standards/cuts.ts';
@@ -33,7 +33,7 @@ export interface Chase {
 function motivationalChases({ ladder, saved }: CutSources, swimmer: Competitor, today: string): Chase[] {
   const { sex, birth } = swimmer;
   const courses = new Set(['SCY', 'LCM', ...swimmer.swims.map((swim) => swim.course)] as const);
-  const age = birth && ageRangeOn(birth, today).min;
+  const age = assumedAge(birth, today);
   const chasesIn = (publication: Publication, table: ReadonlyMap<string, readonly Cut[]>, isAhead = false) =>
     [...table].flatMap(([event, cuts]) =>
       isRelay(event) ? [] : { publication, meet: null, cuts, window: ANY_TIME, isAhead },

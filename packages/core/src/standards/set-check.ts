@@ -1,6 +1,6 @@
-import { ageRangeOn } from '../age.ts';
-import { fastestFirst, type Competitor, type CutSwim } from './competitor.ts';
+import { assumedAge } from '../age.ts';
 import { compareEvents, isRelay, pairedEvent } from '../event.ts';
+import { fastestFirst, type Competitor, type CutSwim } from './competitor.ts';
 import { bandApplies, cutsByEvent, type Cut } from './cuts.ts';
 import { judgeCut, type QualifyingWindow, type Verdict } from './judge.ts';
 import type { StandardSet } from './publication.ts';
@@ -30,7 +30,7 @@ export function fitOf(
   today: string,
 ): 'own' | 'ahead' | 'behind' | 'other-sex' | 'age-unknown' {
   if (set.sex !== sex) return 'other-sex';
-  const age = birth && ageRangeOn(birth, today).min;
+  const age = assumedAge(birth, today);
   if (bandApplies(set, age)) return 'own';
   if (age === null) return 'age-unknown';
   return age < (set.ageMin ?? 0) ? 'ahead' : 'behind';

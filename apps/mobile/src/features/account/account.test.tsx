@@ -1,3 +1,4 @@
+import { requestPasswordReset } from '@swimtrack/api/account';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as iap from 'expo-iap';
 import { Platform } from 'react-native';
@@ -5,6 +6,7 @@ import { deviceItems, keychain } from '../../../test/device';
 import { mockApi, network, refusal } from '../../../test/mock-api';
 import { renderApp, USER } from '../../../test/render-app';
 import { store, SUBSCRIPTION } from '../../../test/store';
+import { pass, pressTopmost, type } from '../../../test/user';
 
 jest.mock('expo-iap', () => jest.requireActual('../../../test/store').mockIap);
 
@@ -17,7 +19,6 @@ const OFFER = {
 const PURCHASE = { productId: SUBSCRIPTION, purchaseState: 'purchased', purchaseToken: 'signed' };
 const SUBSCRIBE = 'Subscribe for 24,99 € per year';
 
-const press = async (name) => fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const shown = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const receipts = jest.fn();
 
@@ -37,11 +38,11 @@ test('signing in says when the server is out of reach, and then keeps the token 
   await renderApp('/sign-in', { signedIn: false });
   await fireEvent.changeText(screen.getByLabelText('Email'), USER.email);
   await fireEvent.changeText(screen.getByLabelText('Password'), 'lane-four-finals');
-  await press('Sign in');
+  await pressTopmost('Sign in');
   await shown("Can't sign in, try again");
 
   network.isUp = true;
-  await press('Sign in');
+  await pressTopmost('Sign in');
   expect(await screen.findByRole('heading', { name: 'Swimmers' })).toBeOnTheScreen();
   expect([...keychain.values()]).toEqual(['secret-token']);
   expect([...deviceItems.values()].join()).not.toContain('secret-token');
@@ -49,12 +50,12 @@ test('signing in says when the server is out of reach, and then keeps the token 
 
 test('a cancelled, failed or pending purchase grants nothing, and an approval that comes later does', async () => {
   await renderApp('/account');
-  await press('Upgrade');
+  await pressTopmost('Upgrade');
   await shown(/renews at the same price until you cancel/);
   await shown('Terms of use');
 
   iap.requestPurchase.mockImplementationOnce(async () => store.fail({ code: 'user-cancelled' }));
-  await press(SUBSCRIBE);
+  await pressTopmost(SUBSCRIBE);
   await waitFor(() => expect(screen.getByRole('button', { name: SUBSCRIBE })).toBeEnabled());
   expect(screen.queryByRole('alert')).toBeNull();
   expect(iap.requestPurchase.mock.calls[0][0].request[STORE_NAME]).toEqual(
@@ -69,7 +70,7 @@ test('a cancelled, failed or pending purchase grants nothing, and an approval th
   );
 
   iap.requestPurchase.mockRejectedValueOnce({ code: 'network-error', message: 'The store is not answering' });
-  await press(SUBSCRIBE);
+  await pressTopmost(SUBSCRIBE);
   await shown('The store is not answering');
 
   iap.requestPurchase.mockImplementationOnce(async () =>
@@ -77,11 +78,11 @@ test('a cancelled, failed or pending purchase grants nothing, and an approval th
       ? store.fail({ code: 'deferred-payment' })
       : store.report({ ...PURCHASE, purchaseState: 'pending' }),
   );
-  await press(SUBSCRIBE);
+  await pressTopmost(SUBSCRIBE);
   await shown(/waiting for approval or payment/);
   expect(receipts).not.toHaveBeenCalled();
 
-  await press('Close');
+  await pressTopmost('Close');
   await act(async () => store.report(PURCHASE));
   await shown('Active until Jan 6, 2028');
   expect(receipts.mock.calls).toEqual([[{ store: STORE_NAME, token: 'signed' }]]);
@@ -89,13 +90,13 @@ test('a cancelled, failed or pending purchase grants nothing, and an approval th
 
 test('a purchase is finished only once the server has it, which the next launch sees to', async () => {
   await renderApp('/account');
-  await press('Upgrade');
+  await pressTopmost('Upgrade');
   iap.requestPurchase.mockImplementationOnce(async () => {
     network.isUp = false;
     store.owned = [PURCHASE];
     store.report(PURCHASE);
   });
-  await press(SUBSCRIBE);
+  await pressTopmost(SUBSCRIBE);
   await shown(/Your purchase is safe with the store/);
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 
@@ -108,24 +109,38 @@ test('a purchase is finished only once the server has it, which the next launch 
 
 test('restoring says when there is nothing, or it belongs to another account, and else brings Premium back', async () => {
   await renderApp('/account');
-  await press('Restore purchases');
+  await pressTopmost('Restore purchases');
   await shown('There is no active subscription to restore.');
 
   store.owned = [PURCHASE];
   mockApi('post', '/users/me/plan', () => refusal(403, 'forbidden', 'It was bought with another account.'));
-  await press('Restore purchases');
+  await pressTopmost('Restore purchases');
   await shown("Couldn't restore purchases. It was bought with another account.");
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 
   mockApi('post', '/users/me/plan', PREMIUM);
-  await press('Restore purchases');
+  await pressTopmost('Restore purchases');
   await shown('Active until Jan 6, 2028');
 });
 
 test("with this phone's store not set up, the sheet says what to do", async () => {
   mockApi('get', '/purchases/offer', { ...OFFER, [STORE_NAME]: [] });
   await renderApp('/account');
-  await press('Upgrade');
+  await pressTopmost('Upgrade');
   await shown(new RegExp(`sold in the ${STORE_NAME === 'apple' ? 'Android' : 'iPhone'} app`));
   expect(iap.initConnection).not.toHaveBeenCalled();
+});
+
+test('Enter, pressed again while a reset link is being asked for, asks once', async () => {
+  const asked = jest.fn(() => new Promise((answer) => setTimeout(answer, 5000, { canMail: true })));
+  mockApi('post', requestPasswordReset.path, asked);
+  await renderApp('/forgot-password', { signedIn: false });
+  await type('Email', USER.email);
+  for (let presses = 0; presses < 2; presses++) {
+    await fireEvent(screen.getByLabelText('Email'), 'submitEditing');
+    await pass(1);
+  }
+  await pass(5);
+  await shown('Check your email');
+  expect(asked).toHaveBeenCalledTimes(1);
 });

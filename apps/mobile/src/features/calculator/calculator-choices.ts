@@ -1,4 +1,4 @@
-import { ageRangeOn } from '@swimtrack/core/age';
+import { assumedAge } from '@swimtrack/core/age';
 import { individualEvents, pairedEvent, type Course } from '@swimtrack/core/event';
 import type { Sex } from '@swimtrack/core/sex';
 import { swimmerChoices } from '@/data/swimmer-choices';
@@ -32,7 +32,7 @@ export function useCalculatorChoices<C extends Course>(courses: readonly [C, ...
     course,
     event: individualEvents(course).includes(event) ? event : DEFAULTS.event,
     sex: chosen.sex ?? swimmer?.sex ?? DEFAULTS.sex,
-    age: chosen.age ?? (profile?.birth ? ageRangeOn(profile.birth, today).min : DEFAULTS.age),
+    age: chosen.age ?? assumedAge(profile?.birth, today) ?? DEFAULTS.age,
     profile,
     choose,
   };

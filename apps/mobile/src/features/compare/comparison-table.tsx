@@ -8,10 +8,8 @@ import { useToday } from '@/data/today';
 import { ageOf } from '@/features/swimmers/describe';
 import { Column } from '@/ui/layout';
 import { PinnedTable } from '@/ui/pinned-table';
-import { Text, Time } from '@/ui/text';
+import { TEN_MINUTES_CS, Text, Time } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
-
-const TEN_MINUTES_CS = 60_000;
 
 interface CellProps {
   row: ComparisonRow<AccountSwim>;

@@ -2,18 +2,18 @@ import { goalStatus } from '@swimtrack/core/goals/status';
 import { router, useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Flag from 'lucide-react-native/icons/flag';
+
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { deleteGoal, setArchived, useGoals, useHasRoomForGoal, type TrackedGoal } from './data';
 import { goalTitle } from './describe';
 import { GoalCard } from './goal-card';
 import { ImxGoalDetail } from './imx/imx-goal-detail';
+import { NoSuchGoal } from './no-such-goal';
 import { EditTargetSheet } from './time/edit-target-sheet';
 import { TimeGoalDetail } from './time/time-goal-detail';
 import { WithGoals } from './with-goals';
@@ -77,7 +77,7 @@ export function GoalScreen() {
               <GoalActions goal={goal} goals={goals} />
             </>
           ) : (
-            <EmptyState icon={Flag} title="No such goal" message="It was deleted, or could not be saved." />
+            <NoSuchGoal />
           )
         }
       </WithGoals>

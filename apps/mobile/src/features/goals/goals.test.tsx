@@ -1,30 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { savedSwimmer } from '../../../test/family';
 import { mockApi, network, page } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
+import { press, type } from '../../../test/user';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: 'file:///plan.pdf' })) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const SWIMMER = {
-  ...{
-    id: 'zoe',
-    swimmerId: 'zoe',
-    name: 'Zoë <b>Łęcka',
-    sex: 'F',
-    birthYear: 2014,
-    ageGroup: '11-12',
-    revision: 0,
-  },
-  ...{ teamId: null, teamName: null, lsc: null, zone: null },
-  ...{ addedAt: '2027-01-01T00:00:00.000Z', isPrivate: true, enteredBirthday: '2014-06-01' },
-};
+const SWIMMER = savedSwimmer('zoe', 'Zoë <b>Łęcka', { revision: 0, isPrivate: true });
 
 beforeEach(() => mockApi('get', '/users/me/savedSwimmers', page([SWIMMER])));
-
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
 test('a time goal made with no signal starts from a typed time and must be faster than it', async () => {
   await renderApp('/goals/new');
@@ -62,4 +49,9 @@ test('an IMX plan is printed with the name as text, and shared', async () => {
   for (const text of ['>2000<', '>500 Free<', `>${needed}<`, 'Zoë &#60;b&#62;Łęcka'])
     expect(html).toContain(text);
   expect(html).not.toContain('<b>');
+});
+
+test('a link to edit an IMX goal that is gone says so', async () => {
+  await renderApp('/goals/imx?goalId=gone');
+  expect(await screen.findByText('No such goal')).toBeOnTheScreen();
 });

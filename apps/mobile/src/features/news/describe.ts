@@ -7,7 +7,7 @@ import { goalFigures, goalTitle } from '@/features/goals/describe';
 import { joinFacts, raceName } from '@/ui/wording';
 import { topicOf, TOPICS, type Story } from './data';
 
-export const dropLine = ({ isBest, dropCs }: SwimNews): string | null =>
+const dropLine = ({ isBest, dropCs }: SwimNews): string | null =>
   dropCs ? `Dropped ${formatTime(dropCs)}` : isBest ? 'First swim' : null;
 
 export function describe(story: Story, today: string): { title: string; detail: string } {

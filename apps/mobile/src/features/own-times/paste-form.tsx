@@ -2,7 +2,7 @@ import { MAX_TIMES_PER_SAVE } from '@swimtrack/api/own-times';
 import { formatDate, parseTypedDate } from '@swimtrack/core/calendar';
 import { COURSES, type Course } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
-import { readPastedTimes, type PastedRow } from '@swimtrack/core/own-times/paste';
+import { readPastedTimes } from '@swimtrack/core/own-times/paste';
 import { randomUUID } from 'expo-crypto';
 import { atom, useAtom } from 'jotai';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -10,6 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useUser } from '@/data/session';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { useAction } from '@/data/use-action';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -21,31 +22,15 @@ import { CourseChip } from '@/ui/race-chips';
 import { Time } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { joinFacts, raceName } from '@/ui/wording';
+import { checkPaste, type CheckedRow } from './check-paste';
 import { saveTimes } from './data';
-import { alreadyThere, birthdayOf, DATE_HELP, swimKey } from './forms';
+import { birthdayOf, DATE_HELP } from './forms';
 import { SwimDateField } from './swim-date-field';
 
 /** Pasted text outlives the screen, so that leaving it to copy more loses nothing. */
 const draftsAtom = atom<Record<string, string>>({});
 
 const SHOWN_ROWS = 60;
-
-type CheckedRow = PastedRow & { skipped?: string | null };
-
-/** Lines to mend come first. A swim that is already here is skipped, so pasting twice is harmless. */
-function check(rows: PastedRow[], profile: SwimmerProfile) {
-  const problems = rows.filter((row) => 'problem' in row);
-  const seen = new Set<string>();
-  const read = rows
-    .filter((row) => 'time' in row)
-    .map((row) => {
-      const isRepeat = seen.has(swimKey(row.time));
-      seen.add(swimKey(row.time));
-      return { ...row, skipped: isRepeat ? 'Listed twice' : alreadyThere(row.time, profile) };
-    });
-  const fresh = read.flatMap(({ time, skipped }) => (skipped ? [] : time));
-  return { rows: [...problems, ...read], problems, fresh };
-}
 
 function PreviewRow({ row, first }: { row: CheckedRow; first: boolean }) {
   if ('problem' in row) {
@@ -84,23 +69,23 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
   const text = useDeferredValue(drafts[draftKey] ?? '');
   const [course, setCourse] = useState(startCourse);
   const [typedDate, setTypedDate] = useState('');
-  const [isSaving, setSaving] = useState(false);
+
   const date = parseTypedDate(typedDate);
 
   const { rows, problems, fresh } = useMemo(() => {
     const pasted = readPastedTimes(text, { course, date, today, birthday: birthdayOf(profile) });
-    return check(pasted, profile);
+    return checkPaste(pasted, profile);
   }, [text, course, date, today, profile]);
 
-  async function save() {
+  const save = useAction(async () => {
     const times = fresh.slice(0, MAX_TIMES_PER_SAVE).map((time) => ({ ...time, id: randomUUID() }));
-    setSaving(true);
-    await saveTimes(profile.swimmer.id, times).finally(() => setSaving(false));
+
+    await saveTimes(profile.swimmer.id, times);
     toast(`Saved ${countOf(times.length, 'time')}`);
     if (problems.length > 0 || times.length < fresh.length) return;
     setText('');
     onDone();
-  }
+  });
 
   return (
     <>
@@ -132,8 +117,8 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
             ? `Save ${countOf(Math.min(fresh.length, MAX_TIMES_PER_SAVE), 'time')}`
             : 'Save times'
         }
-        disabled={fresh.length === 0 || isSaving}
-        onPress={save}
+        disabled={fresh.length === 0 || save.isPending}
+        onPress={save.mutate}
       />
       <Card flush>
         {rows.slice(0, SHOWN_ROWS).map((row, at) => (

@@ -1,6 +1,6 @@
 import type { Ranking } from '@swimtrack/api/rankings';
 import { eventName, type Course } from '@swimtrack/core/event';
-import { SCOPE_NAMES, SCOPES, type Scope } from '@swimtrack/core/ranking';
+import { SCOPE_NAMES, SCOPES } from '@swimtrack/core/ranking';
 import type { Sex } from '@swimtrack/core/sex';
 import { useAtom } from 'jotai';
 import Medal from 'lucide-react-native/icons/medal';
@@ -20,44 +20,14 @@ import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { useRankings } from './data';
 import { openLeaderboard } from './links';
+import { ALL, byCard, narrow, type Filters } from './narrow';
 import { PremiumChip } from './premium-chip';
 import { RankCard } from './rank-card';
 import { COVERAGE_NOTE, fieldSize, listName, placeName, topShare } from './wording';
 
-const FILTERS = ['course', 'scope', 'ageGroup', 'event'] as const;
-const ALL = 'all';
-
-type Filters = { course?: Course; scope?: Scope | typeof ALL; ageGroup?: string; event?: string };
-
 const filtersAtom = preferenceAtom<Filters>('ranking-filters', {});
 
 const distinct = <Value,>(values: Value[]) => [...new Set(values)];
-
-/** Narrows by each choice in turn. One that this swimmer has nothing for is passed over, never left empty. */
-function narrow(ranks: Ranking[], wanted: Filters) {
-  const applied: Filters = {};
-  const offered = { course: ranks, scope: ranks, ageGroup: ranks, event: ranks };
-  let shown = ranks;
-  for (const name of FILTERS) {
-    offered[name] = shown;
-    const matching = shown.filter((rank) => rank[name] === wanted[name]);
-    if (matching.length === 0) continue;
-    shown = matching;
-    Object.assign(applied, { [name]: wanted[name] });
-  }
-  return { shown, applied, offered };
-}
-
-function byCard(ranks: Ranking[]) {
-  const cards = new Map<string, [Ranking, ...Ranking[]]>();
-  for (const rank of ranks) {
-    const key = `${rank.event} ${rank.ageGroup}`;
-    const card = cards.get(key);
-    if (card) card.push(rank);
-    else cards.set(key, [rank]);
-  }
-  return [...cards];
-}
 
 function Headline({ ranks, sex }: { ranks: Ranking[]; sex: Sex }) {
   const [best] = ranks

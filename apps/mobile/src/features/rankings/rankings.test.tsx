@@ -1,44 +1,10 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { savedSwimmer, swimOf } from '../../../test/family';
 import { mockApi, network, page } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
 
-const swimmer = (id, name) => ({
-  id,
-  swimmerId: id,
-  name,
-  sex: 'F',
-  birthYear: 2014,
-  ageGroup: '11-12',
-  teamId: 'seals',
-  teamName: 'Seals',
-  lsc: 'PC',
-  zone: 'Western',
-  revision: 1,
-  addedAt: '2027-01-01T00:00:00.000Z',
-  isPrivate: false,
-  enteredBirthday: '2014-06-01',
-});
-
-const swim = (swimmerId, timeCs) => ({
-  id: `${swimmerId}-1`,
-  swimmerId,
-  meetId: 'fall',
-  meetName: 'Fall Classic',
-  meetStartDate: '2026-11-14',
-  teamId: 'seals',
-  event: '100 FR',
-  course: 'SCY',
-  timeCs,
-  date: '2026-11-14',
-  dq: false,
-  round: 'final',
-  leadOff: false,
-  age: 12,
-  place: 1,
-  splits: null,
-  powerPoints: null,
-  finaPoints: null,
-});
+const swimmer = (id, name) =>
+  savedSwimmer(id, name, { teamId: 'seals', teamName: 'Seals', lsc: 'PC', zone: 'Western' });
 
 const rank = (scope, place, more) => ({
   swimmerId: 'ada',
@@ -60,7 +26,9 @@ const rank = (scope, place, more) => ({
 
 beforeEach(() => {
   mockApi('get', '/users/me/savedSwimmers', page([swimmer('ada', 'Ada Doe'), swimmer('bea', 'Bea Roe')]));
-  mockApi('get', '/swims/:id', ({ params }) => page([swim(params.id, params.id === 'ada' ? 6520 : 6489)]));
+  mockApi('get', '/swims/:id', ({ params }) =>
+    page([swimOf(params.id, { timeCs: params.id === 'ada' ? 6520 : 6489 })]),
+  );
 });
 
 test('ranks name both teams after a transfer, and stay on the device with no signal', async () => {

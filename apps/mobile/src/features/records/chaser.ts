@@ -1,7 +1,7 @@
-import { ageRangeOn } from '@swimtrack/core/age';
+import type { RecordList } from '@swimtrack/api/records';
+import { assumedAge } from '@swimtrack/core/age';
 import { recordApplies, type Chaser } from '@swimtrack/core/records/chase';
 import type { RecordScope } from '@swimtrack/core/records/record';
-import type { RecordList } from '@swimtrack/api/records';
 import { bestSwim } from '@swimtrack/core/swim';
 import { useProfile, useSelectedSwimmer } from '@/data/swimmers';
 import { useToday } from '@/data/today';
@@ -17,14 +17,14 @@ export interface SelectedChaser extends Chaser {
   bestAgainst: (record: RecordScope, list: RecordList) => ChasingSwim | undefined;
 }
 
-/** The selected swimmer. While their age could be either of two, the younger is taken. */
+/** The selected swimmer.  */
 export function useChaser(): SelectedChaser | undefined {
   const [swimmer] = useSelectedSwimmer();
   const profile = useProfile(swimmer?.id).data;
   const today = useToday();
   if (!swimmer) return undefined;
   const { id, name, sex, lsc, zone } = swimmer;
-  const chaser = { id, sex, lsc, zone, age: profile?.birth ? ageRangeOn(profile.birth, today).min : null };
+  const chaser = { id, sex, lsc, zone, age: assumedAge(profile?.birth, today) };
   return {
     ...chaser,
     bestAgainst(record, list) {

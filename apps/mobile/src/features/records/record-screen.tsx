@@ -16,20 +16,21 @@ import { useRecordFilters } from './filters';
 import { recordParams } from './links';
 import { ListWarning, SourceNote } from './list-status';
 import { Progression } from './progression';
-import { asOfText, groupName, holderText, originText } from './wording';
+import { asOfText, groupName, holderLines } from './wording';
 
 function Headline({ record }: { record: SwimRecord }) {
   return (
     <Card tone="accent">
       <Time cs={record.timeCs} variant="hero" tone="onAccent" style={{ textAlign: 'left' }} />
-      {standingMarks(record).map((mark, index) => (
-        <Column key={`${mark.holder} ${mark.date}`} gap="none">
-          <Text variant="heading" tone="onAccent">
-            {index > 0 && 'Tied by '}
-            {holderText(mark, record.event)}
-          </Text>
+      {holderLines(standingMarks(record), record.event).map(({ key, holder, origin, meet }) => (
+        <Column key={key} gap="none">
+          {holder && (
+            <Text variant="heading" tone="onAccent">
+              {holder}
+            </Text>
+          )}
           <Text variant="small" tone="onAccent">
-            {joinFacts(originText(mark), mark.meet)}
+            {joinFacts(origin, meet)}
           </Text>
         </Column>
       ))}

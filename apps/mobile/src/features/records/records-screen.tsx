@@ -40,8 +40,8 @@ function Browse({ view }: { view: string | undefined }) {
 }
 
 export function RecordsScreen() {
-  const { view, q } = useLocalSearchParams<{ view?: string; q?: string }>();
-  const [text, setText] = useState(q ?? '');
+  const { view, q } = useLocalSearchParams<{ view?: string; q?: string | string[] }>();
+  const [text, setText] = useState(String(q ?? ''));
   const searched = useDeferredValue(text.trim());
   return (
     <Screen title="Records" scroll={false}>

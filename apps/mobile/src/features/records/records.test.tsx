@@ -29,7 +29,7 @@ const LISTS = [
   recordList('Seal', [mark(5400, 'Olga Past'), { ...mark(4800, 'Abe Quick'), sex: 'M' }], {
     outOfDate: true,
   }),
-  recordList('Pike', [mark(5300, 'Pia Pike')]),
+  recordList('Pike', [{ ...mark(5300, 'Pia Pike'), tiedWith: [mark(5300, 'Pia Pike', { date: '2025' })] }]),
   recordList('Carp', [{ ...mark(5900, 'Cora Carp'), event: '100 BK' }]),
   recordList('Eel', [mark(5100, 'Eve Eel')], { outOfDate: true }),
   recordList('Yards', [{ ...mark(4600, 'Yara Yard'), course: 'SCY' }], { courses: ['SCY'] }),
@@ -71,4 +71,15 @@ test('compare sets two to four lists of one course and sex against the fastest',
   expect(await within(await screen.findByTestId('gap-bars')).findByText('51.00')).toBeOnTheScreen();
   for (const name of ['Otter', 'Seal', 'Pike']) await toggle(name);
   expect(screen.getByText('Pick at least 2 lists')).toBeOnTheScreen();
+});
+
+test('a holder who equals their own record has tied with nobody', async () => {
+  await renderApp('/records/Pike/100-FR', { signedIn: false });
+  expect(await screen.findByText('Swam the same time again: 2025')).toBeOnTheScreen();
+  expect(screen.queryByText(/Tied by/)).toBeNull();
+});
+
+test('a link that gives the search twice still opens', async () => {
+  await renderApp('/records?q=swift&q=even', { signedIn: false });
+  expect(await screen.findByDisplayValue('swift,even')).toBeOnTheScreen();
 });

@@ -24,3 +24,15 @@ export const holderText = (mark: Mark, event: string) =>
 /** Team and date, without the team where it stands in for the holder. */
 export const originText = ({ holder, team, date }: Mark) =>
   joinFacts(team !== holder && team, date ? formatDate(date) : 'Date not known');
+
+/** Each standing mark in words. A holder who equals their own time has not tied with anyone. */
+export const holderLines = (marks: Mark[], event: string) =>
+  marks.map((mark, index) => {
+    const isEncore = mark.holder === marks[index - 1]?.holder;
+    return {
+      key: `${mark.holder} ${mark.date}`,
+      meet: mark.meet,
+      holder: isEncore ? null : `${index > 0 ? 'Tied by ' : ''}${holderText(mark, event)}`,
+      origin: isEncore && mark.date ? `Swam the same time again: ${formatDate(mark.date)}` : originText(mark),
+    };
+  });

@@ -2,15 +2,14 @@ import { formatAgeRange } from '@swimtrack/core/age';
 import { eventName } from '@swimtrack/core/event';
 import { fitsRelay, legEvents, type RelayRace } from '@swimtrack/core/relays/relay';
 import { formatTime } from '@swimtrack/core/time';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/ui/card';
 import { Gradually } from '@/ui/gradually';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { useColors } from '@/ui/theme';
+import { TickBox } from '@/ui/tick-box';
 import { Touchable } from '@/ui/touchable';
 import { mayBeTooOld, type RelayMember } from './member';
 
@@ -38,7 +37,6 @@ function describe(member: RelayMember, race: RelayRace) {
 }
 
 export function SquadList({ squad, race, leftOut, onLeftOut, actionFor }: SquadListProps) {
-  const { accent, muted } = useColors();
   const fittingFirst = [...squad].sort((a, b) => Number(fitsRelay(b, race)) - Number(fitsRelay(a, race)));
   return (
     <Card flush>
@@ -64,7 +62,7 @@ export function SquadList({ squad, race, leftOut, onLeftOut, actionFor }: SquadL
                       onPress={toggle}
                       style={styles.tick}
                     >
-                      {isIn ? <SquareCheck size={26} color={accent} /> : <Square size={26} color={muted} />}
+                      <TickBox isTicked={isIn} />
                     </Touchable>
                   )}
                 </Row>

@@ -1,4 +1,4 @@
-import { ageRangeOn } from '@swimtrack/core/age';
+import { assumedAge } from '@swimtrack/core/age';
 import { chasesOf, type Chase } from '@swimtrack/core/season-planning/closest-cuts';
 import { targetMeet } from '@swimtrack/core/season-planning/meet';
 import { meetsOpenTo, suggestMeets, type Suggestion } from '@swimtrack/core/season-planning/suggestions';
@@ -36,7 +36,7 @@ export function useChases(profile: SwimmerProfile): Loadable<Chase[]> {
 
 export function useSuggestions(profile: SwimmerProfile): Loadable<Suggestion[]> {
   const today = useToday();
-  const age = profile.birth && ageRangeOn(profile.birth, today).min;
+  const age = assumedAge(profile.birth, today);
   const open = usePublications((catalogue) => meetsOpenTo(catalogue, profile.swimmer, age));
   const suggestions = useMemo(
     () =>

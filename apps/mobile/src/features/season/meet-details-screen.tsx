@@ -1,133 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import type { MeetPlan } from '@swimtrack/api/season';
-import { formatDate } from '@swimtrack/core/calendar';
-import type { Course } from '@swimtrack/core/event';
-import { targetMeet } from '@swimtrack/core/season-planning/meet';
-import { isBonusLevel, levelsOf } from '@swimtrack/core/standards/levels';
-import type { Publication } from '@swimtrack/core/standards/publication';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useController, useForm } from 'react-hook-form';
 import { allOf } from '@/data/loadable';
 import { usePublication } from '@/data/standards';
-import { blankPlan, savePlan, useTargetMeets } from '@/data/target-meets';
-import { useToday } from '@/data/today';
-import { useDiscardGuard } from '@/shell/discard-guard';
+import { blankPlan, useTargetMeets } from '@/data/target-meets';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
-import { goBack, Screen } from '@/shell/screen';
-import { Button } from '@/ui/button';
-import { Chip, plainChoices } from '@/ui/chip';
+import { Screen } from '@/shell/screen';
 import { EmptyState } from '@/ui/empty-state';
-import { DateField } from '@/ui/field';
-import { FormField } from '@/ui/form-field';
-import { ChoiceField, Labelled } from '@/ui/labelled';
-import { Row } from '@/ui/layout';
-import { targetMeetLink } from './links';
-import { formValuesOf, meetDetailsForm } from './meet-details-form';
-
-const hintFor = (published: string | null, otherwise: string) =>
-  published ? `Leave empty for the published ${formatDate(published)}` : otherwise;
-
-function MeetDetailsForm({
-  plan,
-  publication,
-  swimmerId,
-}: {
-  plan: MeetPlan;
-  publication: Publication;
-  swimmerId?: string;
-}) {
-  const published = targetMeet(publication, {}, useToday());
-  const levels = levelsOf(publication.sets.flatMap((set) => set.times)).filter(
-    (level) => !isBonusLevel(publication, level),
-  );
-  const asksForLevel = publication.type === 'motivational' || levels.length > 1;
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(meetDetailsForm),
-    defaultValues: formValuesOf(plan, {
-      courses: published.courses,
-      level: asksForLevel ? (levels[0] ?? null) : null,
-    }),
-  });
-  const { field: courses, fieldState: coursesState } = useController({ control, name: 'courses' });
-  const { field: level } = useController({ control, name: 'level' });
-  const toggle = (course: Course) =>
-    courses.onChange(
-      courses.value.includes(course)
-        ? courses.value.filter((each) => each !== course)
-        : [...courses.value, course],
-    );
-
-  const markSaved = useDiscardGuard(formState.isDirty);
-  const save = handleSubmit(async (details) => {
-    const name = details.name ?? (publication.type === 'motivational' ? `${details.level} meet` : null);
-    await savePlan({ ...details, name, id: plan.id });
-    markSaved();
-    if (swimmerId) router.replace(targetMeetLink(swimmerId, plan.id));
-    else goBack('/swimmers');
-  });
-
-  const dateField = { control, as: DateField, onSubmitEditing: () => save() };
-  return (
-    <>
-      <FormField control={control} name="name" label="Name (optional)" placeholder="Spring Championships" />
-      {asksForLevel && (
-        <ChoiceField
-          label="Level needed"
-          value={level.value ?? undefined}
-          options={plainChoices(levels)}
-          onChange={level.onChange}
-        />
-      )}
-      <FormField
-        {...dateField}
-        name="firstDay"
-        label="First day"
-        hint={hintFor(published.firstDay, 'The age on this day decides which cuts apply')}
-      />
-      <FormField
-        {...dateField}
-        name="entryDeadline"
-        label="Entry deadline"
-        hint={hintFor(published.entryDeadline, 'Later swims do not count')}
-      />
-      <FormField
-        {...dateField}
-        name="windowFrom"
-        label="Window opens"
-        hint={hintFor(published.window.from, 'The first day on which a swim counts')}
-      />
-      <FormField
-        {...dateField}
-        name="windowTo"
-        label="Window closes"
-        hint="Only if it differs from the entry deadline"
-      />
-      <Labelled label="Courses accepted" error={coursesState.error?.message}>
-        <Row wrap>
-          {published.courses.map((course) => (
-            <Chip
-              key={course}
-              label={course}
-              selected={courses.value.includes(course)}
-              onPress={() => toggle(course)}
-            />
-          ))}
-        </Row>
-      </Labelled>
-      {courses.value.length > 1 && (
-        <ChoiceField
-          label="Swum in"
-          value={courses.value[0]}
-          options={plainChoices(published.courses.filter((each) => courses.value.includes(each)))}
-          onChange={(own) => courses.onChange([own, ...courses.value.filter((each) => each !== own)])}
-        />
-      )}
-      <Button label="Save meet" busy={formState.isSubmitting} onPress={save} />
-    </>
-  );
-}
+import { MeetDetailsForm } from './meet-details-form';
 
 export function MeetDetailsScreen() {
   const {

@@ -2,7 +2,7 @@ import { formatAgeRange } from '@swimtrack/core/age';
 import { daysBetween, formatDate } from '@swimtrack/core/calendar';
 import { countOf } from '@swimtrack/core/numbers';
 import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
-import { ageAtMeet, type Qualification } from '@swimtrack/core/season-planning/qualification';
+import { ageAtMeet, isMet, type Qualification } from '@swimtrack/core/season-planning/qualification';
 import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { joinFacts } from '@/ui/wording';
@@ -41,3 +41,13 @@ export function meetWhen(meet: TargetMeet, profile: SwimmerProfile, today: strin
     age && `age ${formatAgeRange(age)} on the day`,
   );
 }
+
+/** Events that are in come first, then the rest by how near they are. */
+function distanceOf(event: Qualification): number {
+  const { swim, cut, status } = event;
+  if (isMet(event)) return -Infinity;
+  return swim && status !== 'too-fast' ? swim.timeCs / cut.timeCs : Infinity;
+}
+
+export const nearestFirst = (a: Qualification, b: Qualification): number =>
+  distanceOf(a) - distanceOf(b) || 0;

@@ -1,5 +1,5 @@
 import { eventName } from '@swimtrack/core/event';
-import { isMet, qualifications, type Qualification } from '@swimtrack/core/season-planning/qualification';
+import { qualifications, type Qualification } from '@swimtrack/core/season-planning/qualification';
 import { editionName } from '@swimtrack/core/standards/names';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
@@ -24,7 +24,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { seasonLink } from './links';
 import { editMeet, MeetRules } from './meet-rules';
-import { meetTally, meetVerdict, meetWhen } from './meet-summary';
+import { meetTally, meetVerdict, meetWhen, nearestFirst } from './meet-summary';
 
 interface MeetProps {
   meet: PlannedMeet;
@@ -65,18 +65,9 @@ function WhatToSupply({ meet, profile: { swimmer }, events }: MeetProps & { even
   return null;
 }
 
-/** Events that are in come first, then the rest by how near they are. */
-function distanceOf(event: Qualification): number {
-  const { swim, cut, status } = event;
-  if (isMet(event)) return -Infinity;
-  return swim && status !== 'too-fast' ? swim.timeCs / cut.timeCs : Infinity;
-}
-
 function MeetEvents({ meet, profile }: MeetProps) {
   const today = useToday();
-  const events = qualifications(meet, competitorOf(profile)).sort(
-    (a, b) => distanceOf(a) - distanceOf(b) || 0,
-  );
+  const events = qualifications(meet, competitorOf(profile)).sort(nearestFirst);
 
   async function stop() {
     const message =

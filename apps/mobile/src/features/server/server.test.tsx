@@ -7,6 +7,7 @@ import { deviceStorage } from '@/platform/storage';
 import { deviceItems, keychain, SERVER } from '../../../test/device';
 import { mockFetch, network } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
+import { press } from '../../../test/user';
 import { serverForm } from './address';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
@@ -15,8 +16,6 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { scheme: 'swimtrack', hostUri: '192.168.1.20:8081' } },
 }));
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function connectTo(address) {
   await fireEvent.changeText(await screen.findByLabelText('Server address'), address);

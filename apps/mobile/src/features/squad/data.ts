@@ -17,7 +17,7 @@ import {
 import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
 import { useMemo } from 'react';
 import { request, Unreachable } from '@/data/client';
-import { putRow, putRows } from '@/data/collection';
+import { currentRows, putRow, putRows } from '@/data/collection';
 import { useStoredEntries } from '@/data/entries';
 import { withData, type Loadable } from '@/data/loadable';
 import { sendOutbox, unsentCount } from '@/data/outbox';
@@ -49,6 +49,10 @@ export function useEntered(planId: string): Loadable<Entered> {
   }, [entries, relays, limits, teams, planId]);
   return withData([stored], entered);
 }
+
+export const currentEvents = (planId: string, swimmerId: string): string[] =>
+  currentRows(listMeetEntries).find((entry) => entry.planId === planId && entry.swimmerId === swimmerId)
+    ?.events ?? NO_EVENTS;
 
 export const saveEntries = (planId: string, swimmers: SwimmerEvents[]) =>
   putRows(

@@ -1,8 +1,7 @@
 import { compareEvents, eventName } from '@swimtrack/core/event';
 import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { reasonFor } from '@swimtrack/core/season-planning/reason';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+
 import { useState } from 'react';
 import { useToday } from '@/data/today';
 import { StatusTag } from '@/features/cuts/status-tag';
@@ -12,7 +11,8 @@ import { Gradually } from '@/ui/gradually';
 import { Column, Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { ruleAbove, space, themedStyles, useColors } from '@/ui/theme';
+import { ruleAbove, space, themedStyles } from '@/ui/theme';
+import { TickBox } from '@/ui/tick-box';
 import { Touchable } from '@/ui/touchable';
 import { NO_EVENTS, type Entered } from './data';
 import type { Member } from './members';
@@ -28,7 +28,7 @@ interface MemberSheetProps {
 /** One swimmer's events, each with its reason. */
 export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps) {
   const styles = useStyles();
-  const { accent, muted } = useColors();
+
   const today = useToday();
   const [refusal, setRefusal] = useState<{ event: string; reason: string | null }>();
   const own = entered.events.get(member.id) ?? NO_EVENTS;
@@ -50,10 +50,10 @@ export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps
                 key={event}
                 role="checkbox"
                 aria-checked={isEntered}
-                onPress={() => setRefusal({ event, reason: toggleEntry(entered, member, event) })}
+                onPress={async () => setRefusal({ event, reason: await toggleEntry(entered, member, event) })}
                 style={[styles.row, index > 0 && styles.ruled]}
               >
-                {isEntered ? <SquareCheck size={24} color={accent} /> : <Square size={24} color={muted} />}
+                <TickBox isTicked={isEntered} />
                 <Column gap="xs" grow>
                   <Row wrap>
                     <Text bold grow>

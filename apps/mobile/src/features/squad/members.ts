@@ -2,7 +2,7 @@ import type { AccountSwim } from '@swimtrack/api/account-swims';
 import type { AgeRange } from '@swimtrack/core/age';
 import { ageGroupOf, bandName } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
-import { nameWords } from '@swimtrack/core/names';
+import { heatSheetKey, nameWords } from '@swimtrack/core/names';
 import { marginOf } from '@swimtrack/core/season-planning/entries';
 import { courseOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import {
@@ -42,7 +42,7 @@ export const memberAt = remember((meet: TargetMeet) =>
       id: profile.swimmer.id,
       profile,
       course: courseOf(meet),
-      sortName: [words.at(-1), ...words].join(' '),
+      sortName: heatSheetKey(words),
       age,
       ageGroup: age && bandName(ageGroupOf(age.min)),
       standings: new Map(standings.map((standing) => [standing.event, standing])),

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import type { PlannedMeet } from '@/data/target-meets';
 import { editMeet } from '@/features/season/meet-rules';
@@ -32,13 +32,15 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
   const open = members.find(({ id }) => id === openId);
 
   // The rows keep the same handlers, so that an entry redraws only its own row.
-  const latest = useRef(entered);
-  useEffect(() => void (latest.current = entered), [entered]);
+  const { planId, limit } = entered;
   const onOpen = useCallback(({ id }: Member) => setOpenId(id), []);
-  const onToggle = useCallback((member: Member, event: string) => {
-    const refusal = toggleEntry(latest.current, member, event);
-    if (refusal) toast(refusal);
-  }, []);
+  const onToggle = useCallback(
+    async (member: Member, event: string) => {
+      const refusal = await toggleEntry({ planId, limit }, member, event);
+      if (refusal) toast(refusal);
+    },
+    [planId, limit],
+  );
 
   return (
     <>

@@ -51,6 +51,7 @@ export const SquadGrid = memo(function SquadGrid({
 
   return (
     <Column
+      testID="squad-grid"
       gap="sm"
       grow
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { publicationOf } from '../../../../../packages/core/test/standards';
 import { deviceItems } from '../../../test/device';
+import { savedSwimmer, swimOn } from '../../../test/family';
 import { mockApi, network, page } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
+import { press } from '../../../test/user';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/cache/cut.png' }));
@@ -15,21 +17,13 @@ jest.mock('@legendapp/list/react-native', () => ({
 const STATE = publicationOf(
   { id: 'state', name: 'State', validFrom: '2026-06-01' },
   {
-    'SCY F 11-12': { '100 FR': { Qualifying: '1:04.00' } },
+    'SCY F 11-12': { '50 FR': { Qualifying: '29.00' }, '100 FR': { Qualifying: '1:04.00' } },
     'SCY F 13-14': { '100 FR': { Qualifying: '1:01.00' } },
   },
 );
 const SUMMARY = { ...STATE, revision: '1', courses: ['SCY'], hasRelays: false, sourceUrl: null };
-const ADA = {
-  ...{ id: 'ada', swimmerId: 'ada', name: 'Ada Test', sex: 'F', birthYear: 2014, ageGroup: '11-12' },
-  ...{ teamId: null, teamName: null, lsc: null, zone: null, addedAt: '2027-01-01T00:00:00.000Z' },
-  ...{ isPrivate: false, enteredBirthday: null, rosterBirthday: '2014-03-02' },
-};
-const swim = (timeCs, date) => ({
-  ...{ id: date, swimmerId: 'ada', meetId: date, meetName: 'Open', meetStartDate: date, date, teamId: null },
-  ...{ event: '100 FR', course: 'SCY', timeCs, dq: false, round: null, leadOff: false, age: 12 },
-  ...{ place: null, splits: null, powerPoints: null, finaPoints: null },
-});
+const ADA = savedSwimmer('ada', 'Ada Test', { enteredBirthday: null, rosterBirthday: '2014-03-02' });
+const swim = (timeCs, date) => swimOn('ada', date, date, timeCs);
 
 function serve(...swims) {
   mockApi('get', '/publications', page([SUMMARY]));
@@ -43,8 +37,6 @@ function serve(...swims) {
   mockApi('get', '/swims/ada', page(swims));
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 test('a granted birthday decides the cut, and entries picked with no signal survive a relaunch', async () => {
   serve(swim(6350, '2026-11-14'));
   await renderApp('/swimmers/squad', { premium: true });
@@ -56,6 +48,18 @@ test('a granted birthday decides the cut, and entries picked with no signal surv
   await screen.unmount();
   await renderApp('/swimmers/squad', { premium: true });
   await screen.findByText('1 swimmer in 1 swim');
+});
+
+test('two events tapped in a moment are both entered', async () => {
+  serve(swim(6350, '2026-11-14'));
+  await renderApp('/swimmers/squad', { premium: true });
+  await fireEvent(await screen.findByTestId('squad-grid'), 'layout', {
+    nativeEvent: { layout: { width: 360 } },
+  });
+  const [first, second] = await screen.findAllByRole('checkbox');
+  network.isUp = false;
+  await act(() => [first, second].forEach((cell) => cell.props.onPress()));
+  expect(await screen.findByText('1 swimmer in 2 swims')).toBeOnTheScreen();
 });
 
 test('a new cut is told after a relaunch, and its picture goes to the share sheet', async () => {

@@ -1,17 +1,17 @@
 import { compareEvents, eventName } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { fitsLimit } from '@swimtrack/core/season-planning/entries';
-import { NO_EVENTS, saveEntries, type Entered } from './data';
+import pLimit from 'p-limit';
+import { currentEvents, saveEntries, type Entered } from './data';
 import type { Member } from './members';
 
-/** Enters or withdraws a swimmer in an event, or gives the reason why not. */
-export function toggleEntry(
-  { planId, events, limit }: Entered,
+async function toggle(
+  { planId, limit }: Pick<Entered, 'planId' | 'limit'>,
   member: Member,
   event: string,
-): string | null {
+): Promise<string | null> {
   const { name } = member.profile.swimmer;
-  const before = events.get(member.id) ?? NO_EVENTS;
+  const before = currentEvents(planId, member.id);
   const isEntering = !before.includes(event);
   const after = isEntering ? [...before, event].sort(compareEvents) : before.filter((each) => each !== event);
   if (isEntering && member.standings.get(event)?.status === 'too-fast') {
@@ -20,6 +20,12 @@ export function toggleEntry(
   if (!fitsLimit(after, before, limit))
     return `${name} has the limit of ${countOf(limit, 'event')}. Take one out first.`;
   // The outbox tells the user when the device cannot keep a write.
-  saveEntries(planId, [{ swimmerId: member.id, events: after }]).catch(() => null);
+  await saveEntries(planId, [{ swimmerId: member.id, events: after }]).catch(() => null);
   return null;
 }
+
+// A write holds all of a swimmer's events, so a quick second tap has to wait for the first or it undoes it.
+const inTurn = pLimit(1);
+
+/** Enters or withdraws a swimmer in an event, or gives the reason why not. */
+export const toggleEntry: typeof toggle = (...change) => inTurn(toggle, ...change);

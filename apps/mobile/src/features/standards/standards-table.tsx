@@ -14,7 +14,7 @@ import { useToday } from '@/data/today';
 import { LevelBadge } from '@/ui/badge';
 import { useLevelColors } from '@/ui/level-colors';
 import { PinnedTable } from '@/ui/pinned-table';
-import { Text, Time } from '@/ui/text';
+import { TEN_MINUTES_CS, Text, Time } from '@/ui/text';
 import { space } from '@/ui/theme';
 
 function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
@@ -38,7 +38,6 @@ function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
 }
 
 const ROOMY_WIDTH = 1200;
-const TEN_MINUTES_CS = 60_000;
 
 /** Each part fits a phone's screen, so its level headings stay in sight. */
 const PARTS: Stroke[][] = [

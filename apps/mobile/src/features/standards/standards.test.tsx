@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { MOTIVATIONAL, publicationOf } from '../../../../../packages/core/test/standards';
+import { savedSwimmer, swimOf } from '../../../test/family';
 import { mockApi, network, page, refusal } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
 
@@ -15,40 +16,9 @@ const FUTURES = publicationOf(
   { 'SCY F 18U': { '100 FR': { Qualifying: '51.89' } } },
 );
 
-const ADA = {
-  ...{
-    id: 'ada',
-    swimmerId: 'ada',
-    name: 'Ada Test',
-    sex: 'F',
-    birthYear: 2014,
-    ageGroup: '11-12',
-    revision: 1,
-  },
-  ...{ teamId: null, teamName: null, lsc: null, zone: null, isPrivate: false },
-  ...{ addedAt: '2027-01-01T00:00:00.000Z', enteredBirthday: '2014-02-16' },
-};
+const ADA = savedSwimmer('ada', 'Ada Test', { enteredBirthday: '2014-02-16' });
 
-const SWIM = {
-  ...{
-    id: 's1',
-    swimmerId: 'ada',
-    meetId: 'm1',
-    meetName: 'Fall Classic',
-    meetStartDate: '2026-11-14',
-    teamId: null,
-  },
-  ...{
-    event: '100 FR',
-    course: 'SCY',
-    timeCs: 6350,
-    date: '2026-11-14',
-    dq: false,
-    round: null,
-    leadOff: false,
-  },
-  ...{ age: 12, place: null, splits: null, powerPoints: null, finaPoints: null },
-};
+const SWIM = swimOf('ada', { timeCs: 6350 });
 
 beforeEach(() => {
   const publications = [MOTIVATIONAL, FUTURES].map((each) => ({

@@ -1,5 +1,5 @@
 import type { PublicationSummary } from '@swimtrack/api/standards';
-import { ageRangeOn } from '@swimtrack/core/age';
+import { assumedAge } from '@swimtrack/core/age';
 import { bandIncludes, bandName, compareBands } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
 import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/suggestions';
@@ -26,7 +26,7 @@ export function useTableChoice(profile: SwimmerProfile | undefined, today: strin
   const [own, choose] = useChosen(profile?.swimmer.id);
   const choice: TableChoice = {
     sex: profile?.swimmer.sex,
-    age: profile?.birth ? ageRangeOn(profile.birth, today).min : undefined,
+    age: assumedAge(profile?.birth, today) ?? undefined,
     ...own,
     course: own.course ?? profile?.swims[0]?.course,
   };

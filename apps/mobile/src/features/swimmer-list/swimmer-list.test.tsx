@@ -1,25 +1,22 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { savedSwimmer, swimOn } from '../../../test/family';
 import { mockApi, network, page, refusal } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
+import { pass, press } from '../../../test/user';
 
-const swimmer = (id, name) => ({
-  ...{ id, name, sex: 'F', birthYear: 2014, ageGroup: '11-12', revision: 1 },
-  ...{ teamId: 'otters', teamName: 'Harbor Otters', lsc: 'PC', zone: 'Western' },
-});
-const saved = (found) => ({
-  ...found,
-  ...{ swimmerId: found.id, addedAt: '2027-01-01T00:00:00.000Z', isPrivate: false, enteredBirthday: null },
-});
-const swim = (id, date, timeCs) => ({
-  ...{ id, swimmerId: 'ines', meetId: id, meetName: `Meet ${id}`, meetStartDate: date, teamId: null },
-  ...{ event: '100 FR', course: 'SCY', timeCs, date, dq: false, round: null, leadOff: false, age: 12 },
-  ...{ place: null, splits: null, powerPoints: null, finaPoints: null },
-});
+const swimmer = (id, name) =>
+  savedSwimmer(id, name, {
+    teamId: 'otters',
+    teamName: 'Harbor Otters',
+    lsc: 'PC',
+    zone: 'Western',
+    enteredBirthday: null,
+  });
+const swim = (id, date, timeCs) => swimOn('ines', id, date, timeCs);
 const INES = swimmer('ines', 'Ines Quill');
 
 const layOut = (element) =>
   fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 700 } } });
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => {
   mockApi('get', '/swims/:id', page([]));
@@ -38,7 +35,7 @@ test('a save that the server refuses is rolled back and explained', async () => 
 });
 
 test('a long list mounts only the swimmers in view, and can be searched with no signal', async () => {
-  const squad = Array.from({ length: 60 }, (_, at) => saved(swimmer(`s${at}`, `Swimmer Number${at}`)));
+  const squad = Array.from({ length: 60 }, (_, at) => swimmer(`s${at}`, `Swimmer Number${at}`));
   mockApi('get', '/users/me/savedSwimmers', page(squad));
   await renderApp('/swimmers', { premium: true });
   await layOut(await screen.findByTestId('saved-swimmers'));
@@ -51,7 +48,7 @@ test('a long list mounts only the swimmers in view, and can be searched with no 
 });
 
 test("the phone's chart draws a progression", async () => {
-  mockApi('get', '/users/me/savedSwimmers', page([saved(INES)]));
+  mockApi('get', '/users/me/savedSwimmers', page([INES]));
   await renderApp('/swimmers/ines/progression?event=100 FR&course=SCY');
   expect(await screen.findByText('1.70 faster since Oct 2026')).toBeOnTheScreen();
   const chart = screen.getByRole('img', { name: /^Chart of 2 swims/ });
@@ -62,7 +59,7 @@ test("the phone's chart draws a progression", async () => {
 
 test('a time typed with no signal survives a relaunch and is sent once', async () => {
   const sent = [];
-  mockApi('get', '/users/me/savedSwimmers', page([saved(INES)]));
+  mockApi('get', '/users/me/savedSwimmers', page([INES]));
   mockApi('put', '/users/me/savedSwimmers/ines/ownTimes', async ({ request }) => {
     sent.push(...(await request.json()).times);
     return { ok: true };
@@ -88,4 +85,30 @@ test('a time typed with no signal survives a relaunch and is sent once', async (
   network.isUp = true;
   await act(() => jest.advanceTimersByTimeAsync(11_000));
   expect(sent).toMatchObject([{ event: '100 FR', course: 'SCY', timeCs: 6350, date: '2027-01-06' }]);
+});
+
+test('new results arrive after their first download has failed', async () => {
+  mockApi('get', '/users/me/savedSwimmers', page([INES]));
+  await renderApp('/swimmers/ines/progression?event=100 FR&course=SCY');
+  await screen.findByText('1.70 faster since Oct 2026');
+
+  const busy = jest.fn(() => refusal(503, 'unavailable', 'The server is busy'));
+  mockApi('get', '/users/me/savedSwimmers', page([{ ...INES, revision: 2 }]));
+  mockApi('get', '/swims/ines', busy);
+  await pass(11);
+  await waitFor(() => expect(busy).toHaveBeenCalled());
+
+  mockApi('get', '/swims/ines', page([swim('c', '2027-01-05', 6300), swim('a', '2026-10-03', 6600)]));
+  await pass(11);
+  expect(await screen.findByText('3.00 faster since Oct 2026')).toBeOnTheScreen();
+});
+
+test('a swimmer whose only swim is a DQ with no time can be listed and opened', async () => {
+  mockApi('get', '/users/me/savedSwimmers', page([{ ...INES, birthYear: null, ageGroup: null }]));
+  mockApi('get', '/swims/ines', page([{ ...swim('a', '2026-10-03', null), dq: true, age: null }]));
+  await renderApp('/swimmers');
+  await fireEvent.press(await screen.findByText(/^Meet a/));
+  expect(await screen.findByText('No best times yet')).toBeOnTheScreen();
+  await press('IMX', 'tab');
+  expect(await screen.findByText('No IMX score')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { RosterEntry } from '@swimtrack/api/teams';
-import { nameWords, startsWords } from '@swimtrack/core/names';
+import { heatSheetKey, nameWords, startsWords } from '@swimtrack/core/names';
 import { AGE_GROUP_NAMES } from '@swimtrack/core/ranking';
 import { sexName, SEXES } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
@@ -25,12 +25,11 @@ const ALL = 'all';
 
 const filtersAtom = preferenceAtom('roster-filters', { sex: ALL, ageGroup: ALL, raced: 'lately' });
 
-/** By family name, as on a heat sheet. */
 function indexRoster(roster: RosterEntry[]) {
   return roster
     .map((swimmer) => {
       const words = nameWords(swimmer.name);
-      return { swimmer, words, order: [words.at(-1), ...words].join(' ') };
+      return { swimmer, words, order: heatSheetKey(words) };
     })
     .sort((a, b) => (a.order < b.order ? -1 : 1));
 }

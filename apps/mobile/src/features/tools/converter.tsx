@@ -1,12 +1,7 @@
-import {
-  ALTITUDE_BANDS_FEET,
-  altitudeAllowanceCs,
-  convertTime,
-  type Conversion,
-} from '@swimtrack/core/conversion/convert';
-import { COURSES, individualEvents, pairedEvent, type Course } from '@swimtrack/core/event';
+import { ALTITUDE_BANDS_FEET, convertTime, type Conversion } from '@swimtrack/core/conversion/convert';
+import { COURSES, individualEvents, type Course } from '@swimtrack/core/event';
 import { SEXES } from '@swimtrack/core/sex';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { parseTypedTime } from '@swimtrack/core/time';
 import { useAtom } from 'jotai';
 import { useState } from 'react';
 import { preferenceAtom } from '@/data/preference';
@@ -20,7 +15,7 @@ import { ListRow } from '@/ui/list-row';
 import { LiveTimeField } from '@/ui/live-time-field';
 import { EventChip, SexChip } from '@/ui/race-chips';
 import { Text, Time } from '@/ui/text';
-import { raceName } from '@/ui/wording';
+import { answerTo, pairedName } from './conversion-answer';
 
 const METHODS = [
   { value: 'colorado', label: 'Colorado', detail: 'Colorado Timing factors, as most clubs use' },
@@ -43,27 +38,6 @@ const optionsAtom = preferenceAtom<Pick<Conversion, 'from' | 'to' | 'method'>>('
   to: 'LCM',
   method: 'colorado',
 });
-
-const pairedName = (event: string, course: Course) => raceName({ event: pairedEvent(event, course), course });
-
-function answerTo(timeCs: number | null, conversion: Conversion) {
-  if (timeCs === null) return { answer: null, detail: 'Type a time to convert it' };
-  const result = convertTime(timeCs, conversion);
-  if ('problem' in result) {
-    const detail =
-      result.problem === 'no-factor'
-        ? 'This method has no factor for this event in these courses'
-        : 'That time is out of range for this event';
-    return { answer: null, detail };
-  }
-  const allowanceCs = altitudeAllowanceCs(conversion);
-  const altitude =
-    allowanceCs > 0
-      ? `, less ${formatTime(allowanceCs)} for altitude`
-      : ', with no altitude allowance at this distance';
-  const origin = `From ${formatTime(timeCs)} in ${pairedName(conversion.event, conversion.from)}`;
-  return { answer: formatTime(result.timeCs), detail: conversion.elevationFeet ? origin + altitude : origin };
-}
 
 function OtherCourses({ timeCs, conversion }: { timeCs: number; conversion: Conversion }) {
   return COURSES.filter((course) => course !== conversion.from && course !== conversion.to).map((to) => {

@@ -1,14 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { network } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
+import { press, type } from '../../../test/user';
 
 async function openOffline(url) {
   network.isUp = false;
   await renderApp(url, { signedIn: false });
 }
-
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('points are answered signed out and offline, and only a finished mistake is objected to', async () => {
   await openOffline('/tools/fina-points');

@@ -14,8 +14,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
-import { goBack } from '@/shell/screen';
+import { useAction } from '@/data/use-action';
 import { useDiscardGuard } from '@/shell/discard-guard';
+import { goBack } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { TextField, TimeField } from '@/ui/field';
@@ -52,7 +53,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
   const soFar = imxScoreSoFar(tables, period, competitorOf(profile));
   const [targetText, setTargetText] = useState(String(earlier?.targetScore ?? firstTarget(soFar.total)));
   const [editedTexts, setEditedTexts] = useState(asTexts(earlier?.neededTimes));
-  const [isSaving, setSaving] = useState(false);
+
   const typed = JSON.stringify([targetText, editedTexts]);
   const [typedAtFirst] = useState(typed);
   const markSaved = useDiscardGuard(typed !== typedAtFirst);
@@ -76,7 +77,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
     setTargetText(String(plan.total));
   }
 
-  async function save() {
+  const save = useAction(async () => {
     const goal = draftImxGoal(
       { ...period, targetScore, baselineScore, neededTimes },
       profile,
@@ -84,12 +85,12 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
       earlier,
     );
     if (!hasRoom(goal.status, earlier?.status)) return;
-    setSaving(true);
-    await saveImxGoal(goal).finally(() => setSaving(false));
+
+    await saveImxGoal(goal);
     markSaved();
     if (earlier) goBack(goalLink(goal.id));
     else router.replace(goalLink(goal.id));
-  }
+  });
 
   const missing = soFar.missing.map(eventName).join(', ');
   return (
@@ -142,9 +143,9 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
       )}
       <Button
         label="Save goal"
-        busy={isSaving}
+        busy={save.isPending}
         disabled={'problem' in proposal || planProblem !== null}
-        onPress={save}
+        onPress={save.mutate}
       />
     </>
   );

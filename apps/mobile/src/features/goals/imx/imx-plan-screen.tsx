@@ -1,5 +1,11 @@
-import { ageRangeOn } from '@swimtrack/core/age';
-import { IMX_COURSES, IMX_MAX_AGE, imxPeriods, type ImxCourse } from '@swimtrack/core/points/imx';
+import { assumedAge } from '@swimtrack/core/age';
+import {
+  IMX_COURSES,
+  IMX_MAX_AGE,
+  imxAgesAhead,
+  imxPeriods,
+  type ImxCourse,
+} from '@swimtrack/core/points/imx';
 import type { PointsTables } from '@swimtrack/core/points/tables';
 import { seasonOf } from '@swimtrack/core/season';
 import { useLocalSearchParams } from 'expo-router';
@@ -17,6 +23,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { CourseChip } from '@/ui/race-chips';
 import type { TrackedGoal } from '../data';
+import { NoSuchGoal } from '../no-such-goal';
 import { WithGoals } from '../with-goals';
 import { ImxPlanForm } from './imx-plan-form';
 
@@ -26,16 +33,9 @@ interface NewPlanProps {
   goals: TrackedGoal[];
 }
 
-/** The ages that the swimmer is now or may reach this season: a score belongs to one of them. */
-function agesAhead({ birth }: SwimmerProfile, today: string): number[] {
-  const first = birth ? ageRangeOn(birth, today).min : 7;
-  const count = birth ? 2 : IMX_MAX_AGE;
-  return Array.from({ length: count }, (_, index) => first + index).filter((age) => age <= IMX_MAX_AGE);
-}
-
 function NewPlan({ profile, tables, goals }: NewPlanProps) {
   const today = useToday();
-  const ages = agesAhead(profile, today);
+  const ages = imxAgesAhead(assumedAge(profile.birth, today));
   const [course, setCourse] = useState<ImxCourse>(imxPeriods(profile.swims)[0]?.course ?? 'SCY');
   const [age, setAge] = useState(ages[0]);
   return (
@@ -85,6 +85,7 @@ export function ImxPlanScreen() {
       <WithGoals>
         {(goals) => {
           const goal = goals.find(({ id }) => id === goalId);
+          if (goalId && goal?.kind !== 'imx') return <NoSuchGoal />;
           return goal?.kind === 'imx' ? (
             <ImxPlanForm
               profile={goal.profile}
