@@ -97,7 +97,7 @@ test('acceptance check 4: after a relaunch in airplane mode, bests and saved sta
   await expect(page.getByRole('img', { name: /^Chart of 3 swims/ })).toBeVisible();
 
   await page.goto('/standards');
-  await button(page, 'Saved standards').click();
+  await page.getByRole('button', { name: /^Saved standards/ }).click();
   await page
     .getByRole('dialog')
     .getByText(/Futures/)

@@ -57,7 +57,7 @@ export const test = base.extend({
 
 /** Picks an option from a filter chip, such as `choose(page, 'Course', 'LCM')`. */
 export async function choose(page, chip, option) {
-  await page.getByRole('button', { name: new RegExp(`^${chip}(:|$)`) }).click();
+  await page.getByRole('button', { name: new RegExp(`^${chip}(:| \\(|$)`) }).click();
   await page.getByRole('dialog').getByText(option, { exact: true }).click();
 }
 

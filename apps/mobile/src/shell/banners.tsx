@@ -15,7 +15,14 @@ export function DemoStrip() {
   const backgroundColor = useColors().sunken;
   if (!useIsDemo()) return null;
   return (
-    <Text variant="tiny" tone="muted" bold center style={{ backgroundColor, padding: space.xs }}>
+    <Text
+      variant="tiny"
+      tone="muted"
+      bold
+      center
+      maxFontSizeMultiplier={1.1}
+      style={{ backgroundColor, padding: space.xs }}
+    >
       Demo data: made-up swimmers, real cuts and records
     </Text>
   );

@@ -73,11 +73,13 @@ export function SelectChip<Value extends string | number>({
   const [isOpen, setOpen] = useState(false);
   const { accent } = useColors();
   const chosen = options.find((option) => option.value === value)?.label;
+  // Voice control finds a chip by the words on it, so those are read out too.
+  const spoken = chosen ? `${label}: ${chosen}` : label;
   return (
     <>
       <Chip
         label={short ?? chosen ?? label}
-        spokenLabel={chosen ? `${label}: ${chosen}` : label}
+        spokenLabel={short && !spoken.includes(short) ? `${spoken} (${short})` : spoken}
         icon={short && !chosen ? undefined : ChevronDown}
         onPress={() => setOpen(true)}
       />

@@ -34,7 +34,8 @@ export function Segmented<Value extends string | number>({
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.sunken },
+  // In large text a choice moves down a line, where it would otherwise break inside a word.
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.md, backgroundColor: colors.sunken },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

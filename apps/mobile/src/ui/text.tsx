@@ -46,7 +46,7 @@ export function Text({ variant = 'body', tone = 'text', bold, center, grow, styl
   const options = [bold && styles.bold, center && styles.center, grow && styles.grow];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'hero' || variant === 'title' ? 1.3 : MAX_FONT_SCALE}
       {...props}
       style={[styles.text, variants[variant], options, color, style]}
     />

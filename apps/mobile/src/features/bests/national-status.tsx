@@ -19,6 +19,8 @@ function shortStatus(standing: MeetStanding): string {
   const { meet, cut, status, gapCs } = standing;
   const name = cutName(meet.publication, cut.level);
   const gap = gapCs === null ? '' : formatGap(gapCs);
+  if (status === 'cannot-tell')
+    return `${name}: needs ${standing.needs === 'birthday' ? 'the birthday' : 'the meet’s date'}`;
   if (status === 'qualified') return `✓ ${name} ${gap}`;
   return status === 'not-yet' ? `${name} ${gap}` : `${name}: ${statusLine(standing).toLowerCase()}`;
 }

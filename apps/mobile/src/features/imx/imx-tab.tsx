@@ -15,6 +15,7 @@ import { isSaved, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmer
 import { useToday } from '@/data/today';
 import { usePointsTables } from '@/features/points/data';
 import { powerPointsNote } from '@/features/points/source-note';
+import { progressionLink } from '@/features/swimmers/links';
 import { Loaded } from '@/shell/loaded';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -35,7 +36,10 @@ function EventCard({
 }: ImxEventScore & { swim: SwimmerProfile['swims'][number] | undefined }) {
   const today = useToday();
   return (
-    <Card testID={`imx-${event}`}>
+    <Card
+      testID={`imx-${event}`}
+      onPress={swim && (() => router.push(progressionLink(swim.swimmerId, swim)))}
+    >
       <Row>
         <Text variant="heading" grow>
           {eventName(event)}

@@ -2,9 +2,10 @@ import type { Ranking } from '@swimtrack/api/rankings';
 import { eventName } from '@swimtrack/core/event';
 import { SCOPE_NAMES } from '@swimtrack/core/ranking';
 import type { Sex } from '@swimtrack/core/sex';
+import { router } from 'expo-router';
 import { View } from 'react-native';
+import { progressionLink } from '@/features/swimmers/links';
 import { Card } from '@/ui/card';
-import { Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -54,7 +55,7 @@ function RankTile({ ranking, label, sex }: { ranking: Ranking; label: string; se
 /** The ranks of one event in one age group. */
 export function RankCard({ ranks, sex }: { ranks: [Ranking, ...Ranking[]]; sex: Sex }) {
   const styles = useStyles();
-  const [{ event, ageGroup }] = ranks;
+  const [{ swimmerId, event, course, ageGroup }] = ranks;
   const times = ranks.flatMap(({ timeCs }) => timeCs ?? []);
   // After a transfer there are two ranks of a kind, which only their names tell apart.
   const labelOf = ({ scope, withinName }: Ranking) =>
@@ -63,13 +64,17 @@ export function RankCard({ ranks, sex }: { ranks: [Ranking, ...Ranking[]]; sex: 
       : SCOPE_NAMES[scope];
   return (
     <Card testID={`ranks ${event} ${ageGroup}`}>
-      <Row>
+      <Touchable
+        accessibilityHint="Shows the progression"
+        onPress={() => router.push(progressionLink(swimmerId, { event, course }))}
+        style={styles.race}
+      >
         <Text variant="heading">{eventName(event)}</Text>
         <Text variant="small" tone="muted" grow>
           {ageGroup}
         </Text>
         {times.length > 0 && <Time variant="figure" cs={Math.min(...times)} />}
-      </Row>
+      </Touchable>
       <View style={styles.tiles}>
         {ranks.map((ranking) => (
           <RankTile
@@ -85,6 +90,7 @@ export function RankCard({ ranks, sex }: { ranks: [Ranking, ...Ranking[]]; sex: 
 }
 
 const useStyles = themedStyles((colors) => ({
+  race: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginVertical: -space.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   tile: {
     flexGrow: 1,

@@ -36,14 +36,16 @@ export const SquadGrid = memo(function SquadGrid({
   const [chosenGroup, setGroup] = useState<string>();
 
   const groups = [...new Set(events.map(groupOf))];
-  const cellWidth = (width - NAME_WIDTH) / events.length / fontScale;
+  const cellWidth = (columns: string[]) => (width - NAME_WIDTH) / columns.length / fontScale;
   const group =
-    cellWidth >= CELL_WIDTH.least ? undefined : (groups.find((each) => each === chosenGroup) ?? groups[0]);
+    cellWidth(events) >= CELL_WIDTH.least
+      ? undefined
+      : (groups.find((each) => each === chosenGroup) ?? groups[0]);
   const headings = useMemo(
     () => events.filter((event) => !group || groupOf(event) === group),
     [events, group],
   );
-  const isDense = !group && cellWidth < CELL_WIDTH.roomy;
+  const isDense = cellWidth(headings) < CELL_WIDTH.roomy;
 
   // The heading answers the tap at once, and the rows follow.
   const rowOrder = useDeferredValue(order);
