@@ -36,7 +36,8 @@ export const noSuchSwimmer = () => new ApiError('not_found', 'There is no such s
 
 /** An imported swimmer, whose id differs from the one asked for after a merge. */
 export async function requireSwimmer(db: Db, swimmerId: string): Promise<Swimmer> {
-  return selectSwimmers(db)
-    .where('swimmers.id', '=', await remainingId(db, swimmerId))
-    .executeTakeFirstOrThrow(noSuchSwimmer);
+  const withId = (id: string) => selectSwimmers(db).where('swimmers.id', '=', id);
+  // Merges are rare, so one query is nearly always enough.
+  const unmerged = await withId(swimmerId).executeTakeFirst();
+  return unmerged ?? withId(await remainingId(db, swimmerId)).executeTakeFirstOrThrow(noSuchSwimmer);
 }

@@ -60,10 +60,12 @@ const lengthOf = (term: Term) => ('start' in term ? term.start.length : Number.M
  * rarest term in order, so a whole word comes before the longer words that start with it.
  */
 export async function matchingIds(db: Db, terms: Term[], scope: Scope, limit: number): Promise<string[]> {
+  // A lone term with no scope leaves nothing to choose between.
+  const most = terms.length > 1 || scope.teamIds || scope.lsc ? COUNTED_WORDS : 1;
   const counted = await Promise.all(
     terms.map(async (term) => ({
       term,
-      count: await countUpTo(db, COUNTED_WORDS, sql`"nameWords" where ${fits('word', term)}`),
+      count: await countUpTo(db, most, sql`"nameWords" where ${fits('word', term)}`),
     })),
   );
   const [rarest, ...others] = counted.sort(
