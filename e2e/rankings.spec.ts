@@ -73,7 +73,7 @@ test('a parent reads ranks and the leaderboard behind one, and filters need Prem
   await signIn({ saved: [ADA] });
   await page.goto(`/swimmers/${ADA}?tab=rankings`);
   await expect(page.getByText('2nd of 3 on this server')).toBeVisible();
-  await expect(page.getByTestId('ranks 50 BK 11-12').getByRole('button').first()).toHaveText(
+  await expect(page.getByTestId('ranks 50 BK 11-12').getByRole('button').nth(1)).toHaveText(
     /National.*812th.*Official/,
   );
   await shot(page, 'rankings');
@@ -106,6 +106,7 @@ test('a coach filters ranks, and reads a long roster and the team records', asyn
   await page
     .getByTestId(/^ranks /)
     .getByRole('button')
+    .last()
     .click();
   await expect(page.getByText('Ranked Rays · 156 ranked')).toBeVisible();
   await choose(page, 'Event', '50 Back');

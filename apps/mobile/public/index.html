@@ -37,6 +37,32 @@
       #root {
         display: flex;
       }
+      .slot {
+        display: contents;
+      }
+      #root:empty::before,
+      .slot:empty::before {
+        content: '';
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 3px solid light-dark(#0369a1, #38bdf8);
+        border-top-color: transparent;
+        border-radius: 50%;
+        animation:
+          spin 1s linear infinite,
+          wait 0.3s step-end;
+      }
+      @keyframes spin {
+        to {
+          rotate: 1turn;
+        }
+      }
+      @keyframes wait {
+        from {
+          opacity: 0;
+        }
+      }
       /* Drawn inside, where a card's or a list's edge cannot clip it. */
       :focus-visible {
         outline: 2px solid light-dark(#0f1b2d, #f1f5f9);

@@ -88,7 +88,7 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
             <GoalCard goal={item} showSwimmer={showSwimmers} onPress={() => router.push(goalLink(item.id))} />
           </View>
         )}
-        style={{ flex: 1 }}
+        style={{ flex: 1, marginHorizontal: columns > 1 ? -space.md / 2 : 0 }}
       />
       <View style={[{ paddingBottom: space.md }, columns > 1 && { alignItems: 'flex-end' }]}>
         <Button icon={Plus} label="New goal" onPress={() => setAdding(hasRoom('active'))} />

@@ -69,4 +69,4 @@ export function SwimmersScreen() {
   );
 }
 
-const styles = StyleSheet.create({ panes: { alignItems: 'stretch' }, master: { width: 320 } });
+const styles = StyleSheet.create({ panes: { alignItems: 'stretch' }, master: { width: 336 } });
