@@ -3,8 +3,8 @@ import { readdirSync } from 'node:fs';
 // The server's features in order. Each may import only from the lines above its own.
 const ORDER = [
   ['health', 'accounts', 'plans', 'points', 'standards', 'records', 'backup'],
-  ['purchases', 'swimmers', 'export'],
-  ['rankings'],
+  ['purchases', 'swimmers'],
+  ['rankings', 'export'],
   ['teams'],
   ['saved-swimmers'],
   ['own-times', 'identity'],

@@ -48,6 +48,23 @@ export function importing(database) {
       .orderBy('birthDate')
       .execute();
 
+  /** Quicker than a new database. */
+  const clear = () =>
+    db.transaction().execute(async (transaction) => {
+      for (const table of RESULT_TABLES) await sql`delete from ${sql.table(table)}`.execute(transaction);
+    });
+
+  async function inBothOrders(first, second, check) {
+    for (const order of [
+      [first, second],
+      [second, first],
+    ]) {
+      await clear();
+      for (const step of order) await step();
+      await check();
+    }
+  }
+
   return {
     ...database,
     file,
@@ -63,11 +80,8 @@ export function importing(database) {
     swimmers,
     meets: () => db.selectFrom('meets').selectAll().orderBy('name').execute(),
     exported: async () => (await Array.fromAsync(exportFeed(db))).join(''),
-    /** Quicker than a new database. */
-    clear: () =>
-      db.transaction().execute(async (transaction) => {
-        for (const table of RESULT_TABLES) await sql`delete from ${sql.table(table)}`.execute(transaction);
-      }),
+    clear,
+    inBothOrders,
   };
 }
 

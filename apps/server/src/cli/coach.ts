@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import type { Db } from '../db/tables.ts';
-import { grantTeam } from '../features/teams/coach-grants.ts';
+import { grantTeam, listGrants, revokeTeam } from '../features/teams/coach-grants.ts';
 import { OperatorError } from '../operator-error.ts';
 import { requireAccount } from './account.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
@@ -54,12 +54,8 @@ const revoke = teamCommand('revoke')
     withData(options, async ({ db }) => {
       const user = await requireAccount(db, email);
       const team = pickTeam(await readTeams(db), wanted);
-      const { numDeletedRows } = await db
-        .deleteFrom('coachGrants')
-        .where('userId', '=', user.id)
-        .where('teamId', '=', team.id)
-        .executeTakeFirstOrThrow();
-      if (!numDeletedRows) throw new OperatorError(`${user.email} has not been granted ${team.name}.`);
+      const wasGranted = await revokeTeam(db, user.id, team.id);
+      if (!wasGranted) throw new OperatorError(`${user.email} has not been granted ${team.name}.`);
       console.error(`${user.email} no longer has ${team.name}.`);
     }),
   );
@@ -69,14 +65,7 @@ const list = dataCommand('list')
   .option('--json', 'print JSON')
   .action((options: DataOptions & PrintOptions) =>
     withData(options, async ({ db }) => {
-      const grants = await db
-        .selectFrom('coachGrants')
-        .innerJoin('user', 'user.id', 'coachGrants.userId')
-        .innerJoin('teams', 'teams.id', 'coachGrants.teamId')
-        .select(['user.email', 'teams.id', 'teams.name', 'teams.lsc'])
-        .orderBy('user.email')
-        .orderBy('teams.name')
-        .execute();
+      const grants = await listGrants(db);
       const lines = grants.map((each) => `${each.email}\t${describe(each)}`);
       print(options, grants, lines, 'No coach has been granted a team.');
     }),

@@ -46,9 +46,8 @@ const duplicates = dataCommand('duplicates')
     withData(options, async (database) => {
       const { findDoubtfulPairs } = await import('../features/curation/duplicates.ts');
       const found = await findDoubtfulPairs(database);
-      const described = await (
-        await lookup()
-      ).describeSwimmers(
+      const { describeSwimmers } = await lookup();
+      const described = await describeSwimmers(
         database,
         found.flatMap(({ ids }) => ids),
       );

@@ -27,7 +27,6 @@ export interface ImportTables {
     meetId: string;
     importId: number;
     position: number;
-
     /** Deflated JSON, in base 64. */
     content: string;
   };

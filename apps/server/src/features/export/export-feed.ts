@@ -1,6 +1,6 @@
-import type { Split } from '@swimtrack/core/swim';
 import type { Db } from '../../db/tables.ts';
 import { loadScorer } from '../points/scorer.ts';
+import { parseSplits } from '../swimmers/swims.ts';
 
 const ROWS_PER_LINE = 5000;
 
@@ -70,8 +70,7 @@ async function pagesOf(db: Db): Promise<Record<string, Page>> {
         .execute();
       return rows.map(({ sex, lsc, place, splits, ...row }) => {
         const swim = { ...row, dq: row.dq === 1, leadOff: row.leadOff === 1 };
-        const written: Split[] | null = JSON.parse(splits ?? 'null');
-        return { ...swim, ...score(swim, sex), lsc, place, splits: written };
+        return { ...swim, ...score(swim, sex), lsc, place, splits: parseSplits(splits) };
       });
     },
   };

@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { meet, swim, swimmer, team } from '../../../../../packages/formats/test/sample-meet.ts';
 import { importing } from '../../../test/imports.ts';
+import { SEALS } from '../../../test/small-meet.ts';
 import { testServer } from '../../../test/server.ts';
 import { mergeSwimmers, setHidden, splitSwimmer } from '../curation/decisions.ts';
 import { findDoubtfulPairs } from '../curation/duplicates.ts';
@@ -13,7 +14,6 @@ beforeEach(data.clear);
 
 const NEW_ID = 'A1B2C3D4E5F607';
 const OLD_ID = '030914MADKQUIL';
-const SEALS = { code: 'SEAL', name: 'Seal Rock Aquatics' };
 const UNBORN = { birthDate: null, age: null };
 
 /** A meet of its own, a month after the one before, with one swim of each person. */

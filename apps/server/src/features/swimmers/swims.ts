@@ -3,6 +3,8 @@ import type { Split } from '@swimtrack/core/swim';
 import type { Db } from '../../db/tables.ts';
 import { loadScorer } from '../points/scorer.ts';
 
+export const parseSplits = (stored: string | null): Split[] | null => (stored ? JSON.parse(stored) : null);
+
 /** A swimmer's official swims, newest first. */
 export async function readSwims(
   db: Db,
@@ -39,7 +41,7 @@ export async function readSwims(
     ...row,
     dq: row.dq === 1,
     leadOff: row.leadOff === 1,
-    splits: row.splits ? (JSON.parse(row.splits) as Split[]) : null,
+    splits: parseSplits(row.splits),
     ...score({ ...row, dq: row.dq === 1 }, swimmer.sex),
   }));
 }

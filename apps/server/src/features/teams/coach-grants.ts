@@ -23,3 +23,23 @@ export async function grantTeam(db: Db, userId: string, teamId: string): Promise
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
+
+/** Whether there was such a grant. */
+export async function revokeTeam(db: Db, userId: string, teamId: string): Promise<boolean> {
+  const { numDeletedRows } = await db
+    .deleteFrom('coachGrants')
+    .where('userId', '=', userId)
+    .where('teamId', '=', teamId)
+    .executeTakeFirstOrThrow();
+  return numDeletedRows > 0;
+}
+
+export const listGrants = (db: Db) =>
+  db
+    .selectFrom('coachGrants')
+    .innerJoin('user', 'user.id', 'coachGrants.userId')
+    .innerJoin('teams', 'teams.id', 'coachGrants.teamId')
+    .select(['user.email', 'teams.id', 'teams.name', 'teams.lsc'])
+    .orderBy('user.email')
+    .orderBy('teams.name')
+    .execute();

@@ -6,7 +6,8 @@ import { readFile } from '@swimtrack/formats/read-file';
 import type { Database } from '../../../db/database.ts';
 import { systemReason } from '../../../operator-error.ts';
 import { importReading, type ImportResult, type ReadingOptions } from '../import-reading.ts';
-import { isStray, type FoundFile } from './find-files.ts';
+import type { FoundFile } from './find-files.ts';
+import { isStray } from './stray-files.ts';
 
 export type FileOutcome =
   | ({ file: string; status: 'imported' | 'unchanged' } & ImportResult & Omit<Reading, 'batches'>)

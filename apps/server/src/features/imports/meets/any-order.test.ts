@@ -2,12 +2,11 @@ import * as fc from 'fast-check';
 import { afterAll, describe, expect, test } from 'vitest';
 import { meet, swim, swimmer, team } from '../../../../../../packages/formats/test/sample-meet.ts';
 import { testImporter } from '../../../../test/imports.ts';
+import { SEALS, EELS } from '../../../../test/small-meet.ts';
 import { undoImport } from '../undo/undo.ts';
 
 const data = await testImporter({ cleanUp: afterAll });
 
-const SEALS = { code: 'SEAL', name: 'Seal Rock Aquatics' };
-const EELS = { code: 'EELS', name: 'Eel River Racing' };
 const written = (day) => ({ writtenAt: `2026-10-${day}T18:15` });
 
 describe('any files of one meet', () => {
