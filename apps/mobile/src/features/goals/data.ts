@@ -24,33 +24,48 @@ export type TrackedImxGoal = ImxGoal &
   };
 export type TrackedGoal = TrackedTimeGoal | TrackedImxGoal;
 
-/** Newest first. Progress is worked out here from the swims on the device, so it is right with no signal. */
+/** Newest first. */
+function track(
+  time: TimeGoal[],
+  imx: ImxGoal[],
+  profiles: SwimmerProfile[],
+  tables: PointsTables,
+): TrackedGoal[] {
+  const tracked = profiles.flatMap((profile): TrackedGoal[] => {
+    const isTheirs = ({ swimmerId }: { swimmerId: string }) => swimmerId === profile.swimmer.id;
+    return [
+      ...time.filter(isTheirs).map((goal) => ({
+        ...goal,
+        ...timeGoalProgress(goal, profile.swims),
+        kind: 'time' as const,
+        profile,
+      })),
+      ...imx.filter(isTheirs).map((goal) => ({
+        ...goal,
+        ...imxGoalProgress(tables, goal, competitorOf(profile)),
+        kind: 'imx' as const,
+        profile,
+        tables,
+      })),
+    ];
+  });
+  return tracked.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+}
+
+/** Progress is worked out here from the swims on the device, so it is right with no signal. */
 export function useGoals(): Loadable<TrackedGoal[]> {
-  const sources = [useStoredGoals(), useSavedProfiles(), usePointsTables()] as const;
-  const [{ data: { time, imx } = {} }, { data: profiles }, { data: tables }] = sources;
-  const goals = useMemo(() => {
-    if (!time || !imx || !profiles || !tables) return undefined;
-    const tracked = profiles.flatMap((profile): TrackedGoal[] => {
-      const isTheirs = ({ swimmerId }: { swimmerId: string }) => swimmerId === profile.swimmer.id;
-      return [
-        ...time.filter(isTheirs).map((goal) => ({
-          ...goal,
-          ...timeGoalProgress(goal, profile.swims),
-          kind: 'time' as const,
-          profile,
-        })),
-        ...imx.filter(isTheirs).map((goal) => ({
-          ...goal,
-          ...imxGoalProgress(tables, goal, competitorOf(profile)),
-          kind: 'imx' as const,
-          profile,
-          tables,
-        })),
-      ];
-    });
-    return tracked.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
-  }, [time, imx, profiles, tables]);
-  return withData(sources, goals);
+  const stored = useStoredGoals();
+  const saved = useSavedProfiles();
+  const points = usePointsTables();
+  const time = stored.data?.time;
+  const imx = stored.data?.imx;
+  const profiles = saved.data;
+  const tables = points.data;
+  const goals = useMemo(
+    () => time && imx && profiles && tables && track(time, imx, profiles, tables),
+    [time, imx, profiles, tables],
+  );
+  return withData([stored, saved, points], goals);
 }
 
 /** Gives a check that a goal may go from one status to another. When not, the upgrade sheet opens. */

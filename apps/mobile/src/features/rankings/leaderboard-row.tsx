@@ -1,4 +1,5 @@
 import type { LeaderboardEntry } from '@swimtrack/api/rankings';
+import { formatCount } from '@swimtrack/core/numbers';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { profileLink } from '@/features/swimmers/links';
@@ -26,7 +27,7 @@ export function LeaderboardRow({ entry, own, showsMeet, first }: RowProps) {
       highlighted={isOwn}
       leading={
         <Text variant="heading" tone={tone} center style={styles.rank}>
-          {entry.rank.toLocaleString('en-US')}
+          {formatCount(entry.rank)}
         </Text>
       }
       title={entry.name}

@@ -1,4 +1,5 @@
 import { leaderboardQuery, type LeaderboardQuery } from '@swimtrack/api/rankings';
+import { formatCount } from '@swimtrack/core/numbers';
 import { ordinal } from '@swimtrack/core/ranking';
 import { router, useLocalSearchParams } from 'expo-router';
 import Medal from 'lucide-react-native/icons/medal';
@@ -42,10 +43,7 @@ function Entries({ query, leaderboard }: { query: LeaderboardQuery; leaderboard:
       {({ items, swimmer, of, withinName }) => (
         <>
           <Text bold>
-            {joinFacts(
-              listName(query.scope, withinName),
-              `${of.toLocaleString('en-US')} ranked on this server`,
-            )}
+            {joinFacts(listName(query.scope, withinName), `${formatCount(of)} ranked on this server`)}
           </Text>
           {swimmer && swimmer.rank > PLACES_IN_VIEW && (
             <Segmented

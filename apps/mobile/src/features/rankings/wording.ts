@@ -1,4 +1,5 @@
 import type { Ranking } from '@swimtrack/api/rankings';
+import { formatCount } from '@swimtrack/core/numbers';
 import { ordinal, type Scope } from '@swimtrack/core/ranking';
 
 export const COVERAGE_NOTE =
@@ -7,7 +8,7 @@ export const COVERAGE_NOTE =
 export const placeName = ({ rank, tied }: Pick<Ranking, 'rank' | 'tied'>): string =>
   (tied ? 'T-' : '') + ordinal(rank);
 
-export const fieldSize = (of: number): string => `of ${of.toLocaleString('en-US')}`;
+export const fieldSize = (of: number): string => `of ${formatCount(of)}`;
 
 /** "Top 8%", or nothing for a place with nobody behind it. */
 export const topShare = (percentile: number | null): string | null =>

@@ -53,6 +53,8 @@ function ServerForm({ restartOn }: { restartOn: (address: string) => Promise<voi
     }
   });
 
+  const submit = () => void connect();
+
   return (
     <>
       <Text tone="muted">
@@ -68,9 +70,9 @@ function ServerForm({ restartOn }: { restartOn: (address: string) => Promise<voi
         autoCapitalize="none"
         enterKeyHint="go"
         maxLength={2000}
-        onSubmitEditing={() => connect()}
+        onSubmitEditing={submit}
       />
-      <Button label="Connect" busy={formState.isSubmitting} onPress={connect} />
+      <Button label="Connect" busy={formState.isSubmitting} onPress={submit} />
     </>
   );
 }

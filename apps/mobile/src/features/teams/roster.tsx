@@ -1,5 +1,6 @@
 import type { RosterEntry } from '@swimtrack/api/teams';
 import { heatSheetKey, nameWords, startsWords } from '@swimtrack/core/names';
+import { formatCount } from '@swimtrack/core/numbers';
 import { AGE_GROUP_NAMES } from '@swimtrack/core/ranking';
 import { sexName, SEXES } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
@@ -108,8 +109,8 @@ function RosterList({ roster }: { roster: RosterEntry[] }) {
           keyOf={({ id }) => id}
           header={
             <Text variant="small" tone="muted">
-              {shown.length.toLocaleString('en-US')} of {roster.length.toLocaleString('en-US')} swimmers · age
-              group at their latest swim
+              {formatCount(shown.length)} of {formatCount(roster.length)} swimmers · age group at their latest
+              swim
             </Text>
           }
           renderRow={({ id, name, sex, ageGroup, lastSeason }, index) => (

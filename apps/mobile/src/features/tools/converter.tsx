@@ -1,5 +1,6 @@
 import { ALTITUDE_BANDS_FEET, convertTime, type Conversion } from '@swimtrack/core/conversion/convert';
 import { COURSES, individualEvents, type Course } from '@swimtrack/core/event';
+import { formatCount } from '@swimtrack/core/numbers';
 import { SEXES } from '@swimtrack/core/sex';
 import { parseTypedTime } from '@swimtrack/core/time';
 import { useAtom } from 'jotai';
@@ -23,13 +24,16 @@ const METHODS = [
   { value: 'ncaa-d1', label: 'NCAA Division I', detail: '2025-26, between SCM and yards only' },
 ] as const;
 
-const feet = (value: number) => value.toLocaleString('en-US');
-
 const ALTITUDES = [
   { value: 0, label: 'No altitude' },
   ...ALTITUDE_BANDS_FEET.map((value, index) => {
     const next = ALTITUDE_BANDS_FEET[index + 1];
-    return { value, label: next ? `${feet(value)}–${feet(next - 1)} ft` : `Above ${feet(value - 1)} ft` };
+    return {
+      value,
+      label: next
+        ? `${formatCount(value)}–${formatCount(next - 1)} ft`
+        : `Above ${formatCount(value - 1)} ft`,
+    };
   }),
 ];
 

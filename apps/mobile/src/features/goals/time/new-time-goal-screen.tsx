@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { tappedCutAtom } from '@/data/goals';
 import { useProfile, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { useAction } from '@/data/use-action';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import type { TrackedGoal } from '../data';
@@ -22,13 +23,13 @@ interface FromCutProps {
 function FromCut({ cut, profile, goals }: FromCutProps) {
   const create = useCreateGoal(goals);
   const baseline = baselineFor(cut, profile.swims, useToday());
-  const [isSaving, setSaving] = useState(
-    baseline !== null && !targetProblem(cut.targetCs, baseline.baselineCs),
+  const [terms] = useState(
+    baseline && !targetProblem(cut.targetCs, baseline.baselineCs) && { ...cut, ...baseline },
   );
-  const save = useEffectEvent(async () => {
-    if (isSaving && baseline) setSaving(await create({ ...cut, ...baseline }, profile));
-  });
-  useEffect(() => void save(), []);
+  const saving = useAction(async () => terms && create(terms, profile));
+  const save = useEffectEvent(() => saving.mutate());
+  useEffect(() => save(), []);
+  const isSaving = terms && saving.data !== false && !saving.error;
   return isSaving ? null : <TimeGoalForm profile={profile} goals={goals} cut={cut} />;
 }
 
