@@ -2,6 +2,7 @@ import { meet, swim, swimmer, team } from '../../../packages/formats/test/sample
 
 export const SEALS = { code: 'SEAL', name: 'Seal Rock Aquatics' };
 export const EELS = { code: 'EELS', name: 'Eel River Racing' };
+export const LONG_NAME = 'Harvest Moon Age Group Invitational North';
 
 export const ada = (...swims) => swimmer('Ada Quill', swims);
 export const bea = (...swims) => swimmer('Bea Rowan', swims);

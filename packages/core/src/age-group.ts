@@ -4,6 +4,8 @@ export interface AgeBand {
   ageMax: number | null;
 }
 
+export const OPEN_BAND: Readonly<AgeBand> = { ageMin: null, ageMax: null };
+
 export const bandIncludes = ({ ageMin, ageMax }: AgeBand, age: number): boolean =>
   age >= (ageMin ?? 0) && age <= (ageMax ?? Infinity);
 
@@ -21,7 +23,7 @@ export function bandName({ ageMin, ageMax }: AgeBand): string {
 /** Reads a band's name and its usual short forms ("10U", "15+", "Senior"). */
 export function parseBand(text: string): AgeBand | null {
   const name = text.trim().toLowerCase();
-  if (/^(open|senior|all( ages)?)$/.test(name)) return { ageMin: null, ageMax: null };
+  if (/^(open|senior|all( ages)?)$/.test(name)) return OPEN_BAND;
   const [, first, rest = ''] = /^(\d\d?)\s*(.*)$/.exec(name) ?? [];
   if (!first) return null;
   const age = Number(first);

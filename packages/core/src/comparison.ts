@@ -1,4 +1,4 @@
-import { compareEvents, COURSES, type Course } from './event.ts';
+import { compareRaces, type Course } from './event.ts';
 import { personalBests, type Standing, type SwimResult } from './swim.ts';
 
 export interface ComparedBest<S extends SwimResult> {
@@ -36,5 +36,5 @@ export function compareBests<S extends SwimResult>(
       );
       return { event, course, bests };
     })
-    .sort((a, b) => COURSES.indexOf(a.course) - COURSES.indexOf(b.course) || compareEvents(a.event, b.event));
+    .sort(compareRaces);
 }

@@ -31,6 +31,17 @@ export const eventName = (event: string): string => `${distanceOf(event)} ${STRO
 export const compareEvents = (a: string, b: string): number =>
   STROKES.indexOf(strokeOf(a)) - STROKES.indexOf(strokeOf(b)) || distanceOf(a) - distanceOf(b);
 
+export interface Race {
+  event: string;
+  course: Course;
+}
+
+export const compareCourses = (a: Course, b: Course): number => COURSES.indexOf(a) - COURSES.indexOf(b);
+
+/** By course, and then in programme order. */
+export const compareRaces = (a: Race, b: Race): number =>
+  compareCourses(a.course, b.course) || compareEvents(a.event, b.event);
+
 export const poolLength = (course: Course): number => (course === 'LCM' ? 50 : 25);
 export const lengthsIn = (event: string, course: Course): number => distanceOf(event) / poolLength(course);
 

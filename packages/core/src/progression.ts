@@ -1,3 +1,4 @@
+import { compareDates } from './calendar.ts';
 import { ROUNDS, stands, type Round, type SwimResult } from './swim.ts';
 
 type HistorySwim = SwimResult & { round?: Round | null };
@@ -15,11 +16,7 @@ const roundOrder = ({ round }: HistorySwim) => ROUNDS.indexOf(round ?? 'final');
 
 /** By day, then round. Where neither tells two swims apart, the slower is taken to be the earlier. */
 export const inOrderSwum = (a: HistorySwim, b: HistorySwim): number =>
-  a.date === b.date
-    ? roundOrder(a) - roundOrder(b) || (b.timeCs ?? 0) - (a.timeCs ?? 0)
-    : a.date < b.date
-      ? -1
-      : 1;
+  compareDates(a.date, b.date) || roundOrder(a) - roundOrder(b) || (b.timeCs ?? 0) - (a.timeCs ?? 0);
 
 /** Every swim, oldest first, with the time that it dropped or added. */
 export function progressionOf<S extends HistorySwim>(swims: readonly S[]): Step<S>[] {

@@ -1,4 +1,4 @@
-import { compareEvents, COURSES, type Course } from './event.ts';
+import { compareRaces, type Course } from './event.ts';
 
 export const ROUNDS = ['prelim', 'semi', 'swim-off', 'final', 'time-trial'] as const;
 export type Round = (typeof ROUNDS)[number];
@@ -47,7 +47,5 @@ export function personalBests<S extends SwimResult>(swims: readonly S[]): Standi
     const key = swim.event + swim.course;
     if (stands(swim) && beats(swim, bests.get(key))) bests.set(key, swim);
   }
-  return [...bests.values()].sort(
-    (a, b) => COURSES.indexOf(a.course) - COURSES.indexOf(b.course) || compareEvents(a.event, b.event),
-  );
+  return [...bests.values()].sort(compareRaces);
 }

@@ -1,9 +1,8 @@
-import { eventName, type Course } from '@swimtrack/core/event';
+import { eventName, type Race } from '@swimtrack/core/event';
 
 /** "Fall Classic · Nov 14", leaving out what is missing. */
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
   facts.filter(Boolean).join(' · ');
 
 /** "100 Free SCY". */
-export const raceName = ({ event, course }: { event: string; course: Course }): string =>
-  `${eventName(event)} ${course}`;
+export const raceName = ({ event, course }: Race): string => `${eventName(event)} ${course}`;

@@ -1,5 +1,5 @@
 import { compareDates } from '../calendar.ts';
-import type { Course } from '../event.ts';
+import type { Race } from '../event.ts';
 import { fastestFirst } from '../standards/competitor.ts';
 import type { Standing, SwimResult } from '../swim.ts';
 import { formatTime } from '../time.ts';
@@ -7,11 +7,6 @@ import { goalStatus, percentDone, type GoalStatus } from './status.ts';
 
 export const TARGET_SOURCES = ['best', 'standard', 'manual'] as const;
 export type TargetSource = (typeof TARGET_SOURCES)[number];
-
-interface Race {
-  event: string;
-  course: Course;
-}
 
 export interface Baseline {
   baselineCs: number;

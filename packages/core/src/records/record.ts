@@ -1,6 +1,6 @@
 import { bandName, compareBands, type AgeBand } from '../age-group.ts';
 import { compareDates } from '../calendar.ts';
-import { compareEvents, COURSES, isRelay, type Course } from '../event.ts';
+import { compareCourses, compareEvents, isRelay, type Course } from '../event.ts';
 import { nameWords } from '../names.ts';
 import { EVENT_SEXES, type EventSex } from '../sex.ts';
 
@@ -40,7 +40,7 @@ export const scopeKey = (scope: RecordScope): string =>
 const sexOrder = ({ sex }: RecordScope) => (sex ? EVENT_SEXES.indexOf(sex) : -1);
 
 export const compareScopes = (a: RecordScope, b: RecordScope): number =>
-  COURSES.indexOf(a.course) - COURSES.indexOf(b.course) ||
+  compareCourses(a.course, b.course) ||
   sexOrder(a) - sexOrder(b) ||
   compareBands(a, b) ||
   compareEvents(a.event, b.event);

@@ -1,6 +1,6 @@
 import { ageOn, birthdayAt } from '../age.ts';
 import { addDays } from '../calendar.ts';
-import type { Course } from '../event.ts';
+import type { Race } from '../event.ts';
 import { inOrderSwum } from '../progression.ts';
 import { stands } from '../swim.ts';
 import { ageAtSwim, type Competitor, type CutSwim } from './competitor.ts';
@@ -50,7 +50,7 @@ export interface CutPeriod {
 export function cutPeriods(
   publications: readonly Publication[],
   { sex, birth }: Pick<Competitor, 'sex' | 'birth'>,
-  { event, course }: { event: string; course: Course },
+  { event, course }: Race,
   span: { from: string; to: string },
 ): CutPeriod[] {
   if (!birth) return [];

@@ -1,5 +1,5 @@
-import type { AgeBand } from '@swimtrack/core/age-group';
-import type { Course } from '@swimtrack/core/event';
+import { OPEN_BAND, type AgeBand } from '@swimtrack/core/age-group';
+import type { Race } from '@swimtrack/core/event';
 import type { EventSex } from '@swimtrack/core/sex';
 import type { Batch } from '../batch.ts';
 import { checkFeed } from '../feed/check-feed.ts';
@@ -31,15 +31,11 @@ export function requireSwimmers({ sex, band }: Scope, titles: string, row: Row):
       row.place,
     );
   }
-  return { sex, ageMin: null, ageMax: null, ...band };
+  return { sex, ...OPEN_BAND, ...band };
 }
 
 /** Null for a cell with no time, or with an impossible one that the operator asked to leave out. */
-export function readRaceTime(
-  cell: Cell,
-  race: () => { event: string; course: Course },
-  context: ReadContext,
-): number | null {
+export function readRaceTime(cell: Cell, race: () => Race, context: ReadContext): number | null {
   if (isBlank(cell.text) || /^(nt|ns|x+|tb[ad]|vacant)$/i.test(cell.text)) return null;
   const timeCs = readTime({ text: cell.text.replace(/ ?\*$/, ''), place: cell.place });
   const { event, course } = race();

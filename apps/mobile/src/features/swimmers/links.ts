@@ -1,5 +1,5 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
-import type { Course } from '@swimtrack/core/event';
+import type { Race } from '@swimtrack/core/event';
 import type { Href } from 'expo-router';
 
 const under = (swimmerId: string, screen: string, params: Record<string, string | undefined> = {}): Href => ({
@@ -12,11 +12,11 @@ export const profileLink = (swimmerId: string, tab?: 'bests' | 'meets' | 'rankin
 
 export const meetLink = (swimmerId: string, meetId: string) => under(swimmerId, '/meet', { meetId });
 
-export const progressionLink = (swimmerId: string, { event, course }: { event: string; course: Course }) =>
+export const progressionLink = (swimmerId: string, { event, course }: Race) =>
   under(swimmerId, '/progression', { event, course });
 
 /** Typing or pasting times, optionally starting on one event. */
-export const addTimesLink = (swimmerId: string, race?: { event: string; course: Course }) =>
+export const addTimesLink = (swimmerId: string, race?: Race) =>
   under(swimmerId, '/times', race && { event: race.event, course: race.course });
 
 export const editTimeLink = (swimmerId: string, timeId: string) => under(swimmerId, '/times', { timeId });

@@ -1,6 +1,6 @@
 import type { EntriesFile } from '@swimtrack/api/coach';
 import { ApiError } from '@swimtrack/api/errors';
-import { parseBand } from '@swimtrack/core/age-group';
+import { OPEN_BAND, parseBand } from '@swimtrack/core/age-group';
 import { slugOf } from '@swimtrack/core/names';
 import { courseOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { ageAtMeet, qualify } from '@swimtrack/core/season-planning/qualification';
@@ -9,8 +9,6 @@ import type { Db } from '../../db/tables.ts';
 import { selectCoachedSwimmers, selectCoachedTeams } from '../teams/coach-grants.ts';
 import type { AccountMeet } from './entries.ts';
 import { entryNotes, noteAbout, readEntryList, relayProof, type ListedSwimmer } from './entry-list.ts';
-
-const OPEN = { ageMin: null, ageMax: null };
 
 /** SDIF has no way to mark a time as unofficial, so typed times stay out of it. */
 const officialOnly = (swimmer: ListedSwimmer): ListedSwimmer => ({
@@ -28,7 +26,7 @@ function asEntered(meet: TargetMeet, listed: ListedSwimmer, memberId: string | n
     age: age && age.min === age.max ? age.min : null,
     races: events.map((event) => {
       const standing = qualify(meet, listed, event);
-      const { ageMin, ageMax } = standing?.cut ?? OPEN;
+      const { ageMin, ageMax } = standing?.cut ?? OPEN_BAND;
       return { event: standing?.event ?? event, ageMin, ageMax, seed: standing?.counting ?? null };
     }),
   };
@@ -66,7 +64,7 @@ export async function entriesSdif(
     const seed = totalCs === null ? null : { timeCs: totalCs, course };
     return {
       ...relay,
-      ...(parseBand(relay.ages) ?? OPEN),
+      ...(parseBand(relay.ages) ?? OPEN_BAND),
       seed,
       legs: legs.map((leg) => (leg ? enter(leg) : null)),
     };

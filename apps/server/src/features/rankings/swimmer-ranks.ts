@@ -1,5 +1,5 @@
 import type { Ranking } from '@swimtrack/api/rankings';
-import { compareEvents, COURSES } from '@swimtrack/core/event';
+import { compareCourses, compareEvents } from '@swimtrack/core/event';
 import { percentileOf, SCOPES, type Scope } from '@swimtrack/core/ranking';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
@@ -84,7 +84,7 @@ export async function readRanks(db: Db, swimmerId: string, askedSeason?: string)
     official.filter((rank) => rank.season === season),
   ).sort(
     (a, b) =>
-      COURSES.indexOf(a.course) - COURSES.indexOf(b.course) ||
+      compareCourses(a.course, b.course) ||
       compareEvents(a.event, b.event) ||
       b.ageGroup.localeCompare(a.ageGroup) ||
       SCOPES.indexOf(a.scope) - SCOPES.indexOf(b.scope),

@@ -9,13 +9,11 @@ import {
   team,
 } from '../../../../../../packages/formats/test/sample-meet.ts';
 import { testImporter } from '../../../../test/imports.ts';
-import { ada, cy, EELS, FIRST, SEALS, written } from '../../../../test/small-meet.ts';
+import { ada, cy, EELS, FIRST, LONG_NAME, SEALS, written } from '../../../../test/small-meet.ts';
 import { undoImport } from '../undo/undo.ts';
 
 const data = await testImporter({ cleanUp: afterAll });
 beforeEach(data.clear);
-
-const LONG_NAME = 'Harvest Moon Age Group Invitational North';
 
 test('the newest issue wins in either order, DQs and removals included', async () => {
   const reissue = meet(

@@ -4,12 +4,11 @@ import { hy3File, hy3Lines } from '../../../../../../packages/formats/test/hy3.t
 import { meet, swim, swimmer, team } from '../../../../../../packages/formats/test/sample-meet.ts';
 import { sdifFile } from '../../../../../../packages/formats/test/sdif.ts';
 import { testImporter } from '../../../../test/imports.ts';
+import { LONG_NAME, written } from '../../../../test/small-meet.ts';
 
 const data = await testImporter({ cleanUp: afterAll });
 beforeEach(data.clear);
 
-const LONG_NAME = 'Harvest Moon Age Group Invitational North';
-const written = (day) => ({ writtenAt: `2026-10-${day}T18:15` });
 const NAMES = 'Ada Bea Cleo Di Eve Flo Gus Hattie Ida Joy Kit Lux'.split(' ');
 const issue = (count, timeCs, more) =>
   meet(
