@@ -1,5 +1,6 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { MOTIVATIONAL, publicationOf } from '../../../../../packages/core/test/standards';
+import { deviceItems } from '../../../test/device';
 import { savedSwimmer, swimOf } from '../../../test/family';
 import { mockApi, network, page, refusal } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
@@ -46,6 +47,7 @@ test("the table opens on the swimmer's age group, and a refused star is rolled b
 test('bests show the ladder and national cuts offline, without having been opened', async () => {
   await renderApp('/standards');
   await screen.findByLabelText('A 1:03.99, reached');
+  await waitFor(() => expect([...deviceItems.keys()].join()).toContain('/publications/futures'));
   network.isUp = false;
   await renderApp('/swimmers/ada');
   expect(await screen.findByLabelText('A reached, 2.11 from AA')).toBeOnTheScreen();

@@ -107,7 +107,7 @@ test('a swimmer whose only swim is a DQ with no time can be listed and opened', 
   mockApi('get', '/users/me/savedSwimmers', page([{ ...INES, birthYear: null, ageGroup: null }]));
   mockApi('get', '/swims/ines', page([{ ...swim('a', '2026-10-03', null), dq: true, age: null }]));
   await renderApp('/swimmers');
-  await fireEvent.press(await screen.findByText(/^Meet a/));
+  await fireEvent.press(await screen.findByText(/Meet a$/));
   expect(await screen.findByText('No best times yet')).toBeOnTheScreen();
   await press('IMX', 'tab');
   expect(await screen.findByText('No IMX score')).toBeOnTheScreen();
