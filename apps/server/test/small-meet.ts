@@ -5,7 +5,7 @@ export const EELS = { code: 'EELS', name: 'Eel River Racing' };
 export const LONG_NAME = 'Harvest Moon Age Group Invitational North';
 
 export const ada = (...swims) => swimmer('Ada Quill', swims);
-export const bea = (...swims) => swimmer('Bea Rowan', swims);
+const bea = (...swims) => swimmer('Bea Rowan', swims);
 export const cy = (...swims) => swimmer('Cy Thistle', swims, { sex: 'M' });
 export const written = (day, time = '18:15') => ({ writtenAt: `2026-10-${day}T${time}` });
 
