@@ -47,7 +47,8 @@ async function scopeConditions(db: Db, { teamIds, lsc }: Scope, candidates: numb
   ];
   if (filters.length === 0) return [];
   const members = sql`swimmers where ${all(filters)}`;
-  const most = candidates * IDS_PER_LOOKUP;
+  // In a large scope the page fills after a few lookups.
+  const most = Math.min(candidates * IDS_PER_LOOKUP, COUNTED_WORDS);
   return (await countUpTo(db, most, members)) < most
     ? [isAmong(sql`select id from ${members}`)]
     : [hasRow(sql`${members} and id = found."swimmerId"`)];
@@ -73,8 +74,11 @@ export async function matchingIds(db: Db, terms: Term[], scope: Scope, limit: nu
   );
   if (!rarest?.count) return [];
 
-  // Two rare words seldom meet, so the page never fills: reading the second beats looking it up each time.
-  const rare = others.filter(({ count }) => count < Math.min(COUNTED_WORDS, rarest.count * IDS_PER_LOOKUP));
+  // Two words seldom meet, so the page fills slowly or never: reading the second beats looking it up each time.
+  // Only a single letter fits so many names that it does not.
+  const rare = others.filter(
+    ({ term, count }) => lengthOf(term) > 1 && count < rarest.count * IDS_PER_LOOKUP,
+  );
   const conditions = [
     fits('found.word', rarest.term),
     ...rare.map(({ term }) => isAmong(sql`select "swimmerId" from "nameWords" where ${fits('word', term)}`)),
