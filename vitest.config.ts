@@ -4,6 +4,9 @@ const engines = process.env.TEST_DATABASE_URL ? ['sqlite', 'postgres'] : ['sqlit
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which is half of a small machine.
+    maxWorkers: '100%',
+    silent: 'passed-only',
     projects: [
       {
         test: {

@@ -9,7 +9,6 @@ import { securityHeaders } from './guards.ts';
 import { createRateLimits } from './rate-limits.ts';
 import { logRequests } from './request-log.ts';
 import { createSharedAnswers } from './shared-answers.ts';
-import { createWebApp } from './web-app.ts';
 
 export async function createApp(database: Database, settings: ServerSettings, now = () => new Date()) {
   const context: ServerContext = {
@@ -21,9 +20,5 @@ export async function createApp(database: Database, settings: ServerSettings, no
     limitRate: createRateLimits(),
     sharedAnswers: createSharedAnswers(database.db),
   };
-  return new Hono()
-    .use(logRequests)
-    .use(securityHeaders)
-    .route(API_BASE, createApi(context))
-    .route('/', createWebApp());
+  return new Hono().use(logRequests).use(securityHeaders).route(API_BASE, createApi(context));
 }

@@ -8,6 +8,7 @@ import { log } from '../log.ts';
 import { explainAs, OperatorError } from '../operator-error.ts';
 import { readSettings } from '../settings.ts';
 import { createApp } from './app.ts';
+import { createWebApp } from './web-app.ts';
 
 export interface Address {
   host: string;
@@ -36,6 +37,7 @@ async function shutDown(server: Server, { db }: Database): Promise<void> {
 /** Serves the API and the web app until the process is told to stop, and gives the address. */
 export async function listen(database: Database, settings: ServerSettings, { host, port }: Address) {
   const app = await createApp(database, { ...readSettings(process.env), ...settings });
+  app.route('/', createWebApp());
   const server = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS },
     getRequestListener(app.fetch, { hostname: host }),

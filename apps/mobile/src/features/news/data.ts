@@ -8,7 +8,7 @@ import { useMemo } from 'react';
 import { withData, type Loadable } from '@/data/loadable';
 import { competitorOf, useMotivational, useNationalMeets } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
-import { useTargetMeets } from '@/data/target-meets';
+import { useMeetPlans, useTargetMeets } from '@/data/target-meets';
 import { useToday } from '@/data/today';
 import { useGoals, type TrackedGoal } from '@/features/goals/data';
 import type { Unseen } from './last-seen';
@@ -41,6 +41,7 @@ export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
   const nationalMeets = useNationalMeets();
   const targetMeets = useTargetMeets();
   const tracked = useGoals();
+  const plans = useMeetPlans().data;
   const ladder = editions.data;
   const national = nationalMeets.data;
   const planned = targetMeets.data;
@@ -49,10 +50,10 @@ export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
     () =>
       national &&
       planned && [
-        ...COURSES.flatMap((course) => nationalTargets(national, course, today)),
+        ...COURSES.flatMap((course) => nationalTargets(national, course, today, plans)),
         ...planned.filter(({ firstDay }) => (firstDay ?? today) >= today),
       ],
-    [national, planned, today],
+    [national, planned, plans, today],
   );
   const stories = useMemo(() => {
     if (!ladder || !meets || !goals) return undefined;
