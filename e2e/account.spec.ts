@@ -48,6 +48,7 @@ test("a forgotten password is reset with the operator's link", async ({ page, se
   await press(page, 'Sign out');
   await press(page, 'Sign in');
   await press(page, 'Forgot password?');
+  await expect(page.getByRole('heading', { name: 'Forgot password' })).toBeVisible();
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await press(page, 'Send link');
   await expect(page.getByText('This server does not send email')).toBeVisible();

@@ -71,6 +71,7 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
   await press('Close');
 
   await press('Relays');
+  await expect(page.getByRole('heading', { name: 'Relays', level: 1 })).toBeVisible();
   await choose(page, 'Age group', '13-14');
   await press('Enter 1 relay');
   await expect(page.getByTestId('entered-relay')).toContainText('13-14 200 Medley Relay');

@@ -29,7 +29,8 @@ function readOne(pattern: string, cwd: string): string {
   return text;
 }
 
-const captured = (text: string, pattern: RegExp) => [...text.matchAll(pattern)].flatMap(([, part]) => part ?? []);
+const captured = (text: string, pattern: RegExp) =>
+  [...text.matchAll(pattern)].flatMap(([, part]) => part ?? []);
 
 /** Without bytecode, the map comes in sections. */
 type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
@@ -41,19 +42,31 @@ function checkBundles(output: string): void {
   // Hermes's compiler is not published for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  run('expo', ['export', ...platforms, '--source-maps', '--output-dir', output, ...bytecode], { cwd: MOBILE_DIR });
+  run('expo', ['export', ...platforms, '--source-maps', '--output-dir', output, ...bytecode], {
+    cwd: MOBILE_DIR,
+  });
   for (const platform of ['ios', 'android']) {
     const sources = sourcesOf(JSON.parse(readOne(`_expo/static/js/${platform}/*.map`, output)) as SourceMap);
-    assert.ok(sources.some((file) => file.endsWith('/platform/storage.ts')), `The ${platform} source map lacks the app`);
+    assert.ok(
+      sources.some((file) => file.endsWith('/platform/storage.ts')),
+      `The ${platform} source map lacks the app`,
+    );
     const strays = sources.filter((file) => NOT_FOR_A_PHONE.some((pattern) => pattern.test(file)));
-    assert.deepEqual(strays, [], `The ${platform} bundle holds modules for the web or Node:\n${strays.join('\n')}`);
+    assert.deepEqual(
+      strays,
+      [],
+      `The ${platform} bundle holds modules for the web or Node:\n${strays.join('\n')}`,
+    );
     console.log(`${platform}: ${sources.length} modules, none for the web or Node`);
   }
 }
 
 /** Gradle adds each library's permissions to the app's, less those that the app removes. */
 function androidPermissions(manifest: string): string[] {
-  const libraries = readAll('{,apps/mobile/}node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml', ROOT);
+  const libraries = readAll(
+    '{,apps/mobile/}node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml',
+    ROOT,
+  );
   const asked = captured([manifest, ...libraries].join(), /<uses-permission\s+android:name="([^"]+)"/g);
   const removed = captured(manifest, /<uses-permission android:name="([^"]+)" tools:node="remove"/g);
   return [...new Set(asked).difference(new Set(removed))].sort();
@@ -61,7 +74,9 @@ function androidPermissions(manifest: string): string[] {
 
 function checkAndroid(project: string): void {
   const manifest = readOne('android/app/src/main/AndroidManifest.xml', project);
-  assert.deepEqual(captured(readOne('android/app/build.gradle', project), /applicationId '(.+)'/g), [app.expo.android.package]);
+  assert.deepEqual(captured(readOne('android/app/build.gradle', project), /applicationId '(.+)'/g), [
+    app.expo.android.package,
+  ]);
   assert.deepEqual(androidPermissions(manifest), ANDROID_PERMISSIONS);
   assert.match(manifest, /<data android:scheme="swimtrack"/);
   assert.match(manifest, /android:allowBackup="false"/);
@@ -73,7 +88,10 @@ function checkIos(project: string): void {
   const info = readOne('ios/*/Info.plist', project);
   const xcode = readOne('ios/*.xcodeproj/project.pbxproj', project);
   const privacy = readOne('ios/*/PrivacyInfo.xcprivacy', project);
-  assert.ok(xcode.includes(`PRODUCT_BUNDLE_IDENTIFIER = "${app.expo.ios.bundleIdentifier}"`), 'No bundle identifier');
+  assert.ok(
+    xcode.includes(`PRODUCT_BUNDLE_IDENTIFIER = "${app.expo.ios.bundleIdentifier}"`),
+    'No bundle identifier',
+  );
   assert.match(xcode, /PrivacyInfo\.xcprivacy in Resources/);
   assert.deepEqual(captured(info, /<key>(\w+)UsageDescription</g), ['NSLocalNetwork']);
   assert.match(info, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>swimtrack</);

@@ -49,7 +49,11 @@ export default function RootLayout() {
     <QueryClientProvider client={queryClient}>
       <StatusBar style="auto" />
       <ScreenStack />
-      <Sync /><AfterLaunch><OfflineCopy /><SwimmersCopy /></AfterLaunch>
+      <Sync />
+      <AfterLaunch>
+        <OfflineCopy />
+        <SwimmersCopy />
+      </AfterLaunch>
       <UpgradeSheet />
       <ConfirmSheet />
       <Toasts />

@@ -27,7 +27,9 @@ function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: 
   });
   const markSaved = useDiscardGuard(formState.isDirty);
   const save = (birthday: string | null) =>
-    saveBirthday(swimmer, birthday).then(markSaved).then(() => goBack(profileLink(swimmer.id)));
+    saveBirthday(swimmer, birthday)
+      .then(markSaved)
+      .then(() => goBack(profileLink(swimmer.id)));
   const submit = handleSubmit(async ({ birthday }) => {
     const official = profile.swims.filter((swim) => !swim.unofficial);
     const message = birthdayConflict(birthday, swimmer.birthYear, official);
@@ -57,7 +59,11 @@ function PrivateDetails({ swimmer: { id, name, sex, enteredBirthday, addedAt } }
       <PrivateSwimmerForm
         start={{ name, sex, birthday: enteredBirthday ?? undefined }}
         action="Save changes"
-        onSave={(details, markSaved) => savePrivateSwimmer(id, details, addedAt).then(markSaved).then(() => goBack(profileLink(id)))}
+        onSave={(details, markSaved) =>
+          savePrivateSwimmer(id, details, addedAt)
+            .then(markSaved)
+            .then(() => goBack(profileLink(id)))
+        }
       />
       <Button
         kind="secondary"

@@ -15,7 +15,11 @@ const isSameGoal = (goal: TrackedGoal, terms: TimeGoalInput) =>
 export function useCreateGoal(goals: readonly TrackedGoal[]) {
   const hasRoom = useHasRoomForGoal(goals);
   const saveSwimmer = useSaveSwimmer();
-  return async (terms: TimeGoalInput & Baseline, profile: SwimmerProfile, markSaved?: () => void): Promise<boolean> => {
+  return async (
+    terms: TimeGoalInput & Baseline,
+    profile: SwimmerProfile,
+    markSaved?: () => void,
+  ): Promise<boolean> => {
     const existing = goals.find((goal) => isSameGoal(goal, terms));
     const goal = draftTimeGoal(terms, profile);
     if (!existing) {

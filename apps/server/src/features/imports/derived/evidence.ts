@@ -4,21 +4,27 @@ import type { Evidence, LatestSwim } from './profile.ts';
 
 /** Each swimmer's latest swim, by one look into the index. */
 export async function latestSwims({ db, engine }: Database, ids: string[]): Promise<Map<string, LatestSwim>> {
-  const swimmers = db.selectFrom('entrants').select('swimmerId').distinct().where(engine.isIn('swimmerId', ids));
+  const swimmers = db
+    .selectFrom('entrants')
+    .select('swimmerId')
+    .distinct()
+    .where(engine.isIn('swimmerId', ids));
   const swims = await db
     .selectFrom('swims')
     .select(['swimmerId', 'teamId', 'lsc', 'age', 'entrantId'])
     .where('id', 'in', (query) =>
-      query.selectFrom(swimmers.as('swimmer')).select((swimmer) =>
-        swimmer
-          .selectFrom('swims as own')
-          .select('own.id')
-          .whereRef('own.swimmerId', '=', 'swimmer.swimmerId')
-          .orderBy('own.date', 'desc')
-          .orderBy('own.id', 'desc')
-          .limit(1)
-          .as('id'),
-      ),
+      query
+        .selectFrom(swimmers.as('swimmer'))
+        .select((swimmer) =>
+          swimmer
+            .selectFrom('swims as own')
+            .select('own.id')
+            .whereRef('own.swimmerId', '=', 'swimmer.swimmerId')
+            .orderBy('own.date', 'desc')
+            .orderBy('own.id', 'desc')
+            .limit(1)
+            .as('id'),
+        ),
     )
     .execute();
   return new Map(swims.map((swim) => [swim.swimmerId, swim]));
@@ -26,7 +32,8 @@ export async function latestSwims({ db, engine }: Database, ids: string[]): Prom
 
 const disagree = (entrants: EntrantRow[]) =>
   (['name', 'sex', 'birthDate', 'birthYear', 'memberId'] as const).some(
-    (column) => new Set(entrants.map((entrant) => entrant[column]).filter((value) => value !== null)).size > 1,
+    (column) =>
+      new Set(entrants.map((entrant) => entrant[column]).filter((value) => value !== null)).size > 1,
   );
 
 /** What each swimmer's row is worked out from. */
@@ -46,12 +53,19 @@ export async function gatherEvidence(database: Database, ids: string[]): Promise
   const lastDates = new Map(uses.map(({ entrantId, date }) => [entrantId, date]));
 
   const teamIds = new Set([...rows, ...latest.values()].flatMap(({ teamId }) => teamId ?? []));
-  const teams = await db.selectFrom('teams').select(['id', 'lsc']).where(engine.isIn('id', teamIds)).execute();
+  const teams = await db
+    .selectFrom('teams')
+    .select(['id', 'lsc'])
+    .where(engine.isIn('id', teamIds))
+    .execute();
   const lscs = new Map(teams.map(({ id, lsc }) => [id, lsc]));
 
   const lastSwumAs = (entrantId: string) => lastDates.get(entrantId);
   const lscOfTeam = (teamId: string) => lscs.get(teamId) ?? null;
   return new Map(
-    ids.map((id) => [id, { entrants: entrants.get(id) ?? [], latest: latest.get(id), lastSwumAs, lscOfTeam }]),
+    ids.map((id) => [
+      id,
+      { entrants: entrants.get(id) ?? [], latest: latest.get(id), lastSwumAs, lscOfTeam },
+    ]),
   );
 }
