@@ -26,6 +26,8 @@ function hashSources(): string {
 
 function copyFonts(): void {
   mkdirSync(path.join(DIST_DIR, 'fonts'), { recursive: true });
+  const licence = import.meta.resolve('@fontsource-variable/inter/LICENSE');
+  copyFileSync(fileURLToPath(licence), path.join(DIST_DIR, 'fonts/LICENSE.txt'));
   for (const subset of ['latin', 'latin-ext']) {
     const source = import.meta.resolve(`@fontsource-variable/inter/files/inter-${subset}-wght-normal.woff2`);
     copyFileSync(fileURLToPath(source), path.join(DIST_DIR, `fonts/inter-${subset}.woff2`));
