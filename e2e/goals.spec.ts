@@ -18,7 +18,7 @@ test.beforeAll(({ server }) =>
     meets: MEETS,
     swimmers: [
       ...['halfway', 'reached', 'tapped'].map((id) => swimmer(`goals-${id}`, 'Nora Kestrel')),
-      swimmer('goals-imx', 'Zoë <b>Muñárez'),
+      swimmer('goals-imx', 'Zoë <b>Peñalósa'),
     ],
     swims: [
       ...['halfway', 'reached', 'tapped'].map((id) =>
@@ -125,5 +125,5 @@ test('acceptance check 10: a premium user exports an IMX plan as a PDF', async (
   const text = execFileSync('pdftotext', [file, '-'], { encoding: 'utf8' });
   const events = ['500 Free', '100 Back', '100 Breast', '100 Fly', '200 IM'];
   expect(needed).toHaveLength(5);
-  for (const words of ['Zoë <b>Muñárez', '2500', ...events, ...needed]) expect(text).toContain(words);
+  for (const words of ['Zoë <b>Peñalósa', '2500', ...events, ...needed]) expect(text).toContain(words);
 });

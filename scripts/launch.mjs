@@ -41,7 +41,8 @@ function noteInstall() {
 
 /**
  * For `npm install --global GIT_URL`, npm links the global package to its temporary clone, unpacks through
- * that link and then deletes the clone. A real folder in the link's place receives the package.
+ * that link and then deletes the clone. A real folder in the link's place receives the package. The link also
+ * displaces any dependency that npm had unpacked there, which is why the package bundles its only one.
  */
 function replaceLinkToClone() {
   if (!/[\\/]_cacache[\\/]tmp[\\/]git-clone/.test(root)) return;

@@ -95,7 +95,7 @@ async function expectMainJobDone(swimtrack, results) {
   const text = async (file) => (await fetch(`${server.url}/${file}`)).text();
   const page = await text('');
   const files = [...(await text('sw.js')).matchAll(/url:"([^"]+)"/g)].map(([, file]) => file);
-  expect(files).toContain(/src="\/([^"]+entry[^"]+)"/.exec(page)[1]);
+  expect(files).toContain(/<script src="\/([^"]+)"/.exec(page)[1]);
   for (const file of files) expect((await text(file)) === page, file).toBe(file === 'index.html');
 
   expect((await server.stop('SIGTERM')).status).toBe(0);
