@@ -10,8 +10,8 @@ export default {
     '.': {
       entry: ['scripts/run-task.ts', 'bench/main.ts'],
       vitest: { config: ['vitest*.config.ts'] },
-      // The packaged command loads the first, and the scripts reach the others by name.
-      ignoreDependencies: ['better-sqlite3', 'prettier', '@fontsource-variable/inter'],
+      // The packaged command loads the first, and the scripts run the second by name.
+      ignoreDependencies: ['better-sqlite3', 'prettier'],
     },
     'apps/mobile': {
       entry: ['src/**/*.web.{ts,tsx}'],
