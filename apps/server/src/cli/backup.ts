@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { formatCount } from '@swimtrack/core/numbers';
+import { createEngine } from '../db/create-engine.ts';
 import { databaseOn, type Database } from '../db/database.ts';
-import { createEngine, sqliteFile } from '../db/engine.ts';
+import { sqliteFile } from '../db/sqlite/file.ts';
 import type { RowCounts } from '../features/backup/backup-file.ts';
 import { OperatorError } from '../operator-error.ts';
 import { dataCommand, type DataOptions } from './data-command.ts';

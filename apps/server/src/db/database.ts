@@ -1,5 +1,6 @@
 import { Kysely } from 'kysely';
-import { createEngine, type DatabaseLocation, type Engine } from './engine.ts';
+import { createEngine } from './create-engine.ts';
+import type { DatabaseLocation, Engine } from './engine.ts';
 import { migrate, type BeforeUpgrade } from './migrate.ts';
 import type { Db, Tables } from './tables.ts';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { databaseOn } from '../../db/database.ts';
-import { sqliteEngine } from '../../db/engine.ts';
 import { changeSchema, migrateTo, type SchemaVersion } from '../../db/migrate.ts';
+import { sqliteEngine } from '../../db/sqlite/engine.ts';
 import type { Db, Tables } from '../../db/tables.ts';
 
 export interface TableShape {
@@ -37,7 +37,7 @@ async function describeTables(db: Db): Promise<TableShape[]> {
  * memory, so a new table needs no mention here, and other programs' tables in the same database are left alone.
  */
 export async function tablesAt(version: SchemaVersion): Promise<TableShape[]> {
-  const scratch = databaseOn(await sqliteEngine(':memory:'));
+  const scratch = databaseOn(sqliteEngine(':memory:'));
   return changeSchema(scratch, async (transaction) => {
     await migrateTo(transaction, version);
     return describeTables(transaction.db);

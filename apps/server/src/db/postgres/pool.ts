@@ -1,0 +1,32 @@
+import type { PostgresPool } from 'kysely';
+import pg from 'pg';
+import { OperatorError, systemReason } from '../../operator-error.ts';
+import { connectionErrors, ConnectionFault } from '../storage-fault.ts';
+
+export function createPool(connectionString: string): PostgresPool {
+  const url = URL.parse(connectionString);
+  if (!/^(postgres(ql)?|socket):|^\//.test(connectionString)) {
+    throw new OperatorError('DATABASE_URL must look like postgres://user:password@host/database.');
+  }
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true });
+  // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
+  pool
+    .on('error', () => {})
+    .on('connect', (client) => client.on('error', (error) => connectionErrors.add(error)));
+  // The URL as a whole would put its password in the log.
+  const place = url?.host ? `${url.host}${url.pathname}` : 'DATABASE_URL';
+  async function connect() {
+    try {
+      return await pool.connect();
+    } catch (error) {
+      const first: Error = error instanceof AggregateError ? error.errors[0] : error;
+      throw new ConnectionFault(
+        `Cannot connect to PostgreSQL at ${place}: ${systemReason(first) ?? first.message}.`,
+      );
+    }
+  }
+  return { connect, end: () => pool.end(), options: pool.options };
+}
