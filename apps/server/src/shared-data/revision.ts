@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 import type { Db } from '../db/tables.ts';
 
 /** Random, so that a restored database never repeats a revision with other data. */
@@ -10,3 +10,9 @@ export async function reviseShared(transaction: Db): Promise<void> {
 export async function readSharedRevision(db: Db): Promise<string | undefined> {
   return (await db.selectFrom('sharedRevision').select('revision').executeTakeFirst())?.revision;
 }
+
+/**
+ * Where a swimmer's revisions start to count. A device may hold revisions that a restore or an undo has since
+ * taken back, so a count that began in the same place would name other swims by the same number.
+ */
+export const firstRevision = (): number => randomInt(2 ** 30);

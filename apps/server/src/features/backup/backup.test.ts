@@ -45,6 +45,28 @@ test('a backup is private, and restoring it gives back every row, session and pa
   ).toBe(200);
 });
 
+test('after a restore, no revision that a device may hold comes back with other swims', async () => {
+  const data = importing(await testDatabase());
+  const earlier = path.join(folder, 'earlier.backup');
+  const swimmer = (id) => ({ id, name: `Ada ${id}`, sex: 'F', birthYear: 2013 });
+  const results = (timeCs) => ({
+    swimmers: [swimmer('kept'), swimmer('later')],
+    meets: [{ id: 'm', name: 'Open', startDate: '2026-07-11', course: 'SCY' }],
+    swims: ['kept', 'later'].map((swimmerId) => ({
+      ...{ swimmerId, meetId: 'm', event: '100 FR', course: 'SCY', timeCs, date: '2026-07-11', dq: false },
+    })),
+  });
+  const revisions = async () => (await data.swimmers()).map(({ id, revision }) => `${id} ${revision}`);
+
+  await data.feed({ swimmers: [swimmer('kept')] });
+  await backUp(data, earlier);
+  await data.feed(results(6100));
+  const held = await revisions();
+  await restore(data, earlier, { force: true });
+  await data.feed(results(6900));
+  expect(new Set([...held, ...(await revisions())]).size).toBe(4);
+});
+
 test('a backup is of one moment, and holds up no write', async () => {
   const { db, engine } = source;
   onTestFinished(() => db.deleteFrom('teams').where('name', '=', 'Late').execute());

@@ -6,6 +6,7 @@ import type { Database } from '../../db/database.ts';
 import { changeSchema, latestVersion, migrateTo, refuseNewer, versionOf } from '../../db/migrate.ts';
 import type { Db, Tables } from '../../db/tables.ts';
 import { OperatorError } from '../../operator-error.ts';
+import { firstRevision } from '../../shared-data/revision.ts';
 import type { RowCounts, Run } from './backup-file.ts';
 import { readBackup } from './read-backup.ts';
 import { tablesAt, type TableShape } from './tables-at.ts';
@@ -75,6 +76,7 @@ export async function restore(database: Database, file: string, { force = false 
       }
     }
     await migrateTo(transaction, latestVersion());
+    await transaction.db.updateTable('swimmers').set({ revision: firstRevision() }).execute();
     return { madeAt, rowCounts };
   });
 }

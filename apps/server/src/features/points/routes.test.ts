@@ -17,6 +17,9 @@ test("the operator's rows are served to visitors, replace their like, and score 
   await importFeed(server, results);
   expect(await scored()).toMatchObject({ finaPoints: 498, powerPoints: expect.any(Number) });
 
+  const revision = async () => (await parent.get('/swimmers/s1')).body.revision;
+  const held = await revision();
+
   const curve = { zeroRatio: 1.7766, exponent: 1.461 };
   await importFeed(server, { pointsTables: [{ kind: 'power', ...race, age: 12, baseCs: 6000 }] });
   await importFeed(server, {
@@ -27,6 +30,7 @@ test("the operator's rows are served to visitors, replace their like, and score 
     ],
   });
   expect(await scored()).toMatchObject({ finaPoints: 1000, powerPoints: 125 });
+  expect(await revision(), 'so that devices fetch the new points').toBeGreaterThan(held);
   expect((await server.visitor.get('/points?source=imported')).body.items).toMatchObject([
     { kind: 'fina', year: 2026, baseCs: 6520 },
     { kind: 'imx', age: null, curve },

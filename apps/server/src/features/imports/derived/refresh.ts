@@ -22,10 +22,18 @@ async function spreadToSwimmers({ db, engine, touched }: Writer) {
   for (const { id } of await members.execute()) touched.revise(id);
 }
 
+/** A swim shows its points too. */
+const reviseAllSwimmers = ({ db }: Writer) =>
+  db
+    .updateTable('swimmers')
+    .set((column) => ({ revision: column('revision', '+', 1) }))
+    .execute();
+
 /** The one place that keeps derived data current. Every change to shared data ends here. */
 export async function refreshDerived(writer: Writer): Promise<void> {
   const { touched } = writer;
   if (Object.keys(writer.counts).length > 0) await reviseShared(writer.db);
+  if (writer.counts.pointsRows) await reviseAllSwimmers(writer);
   await spreadToSwimmers(writer);
   const ids = [...touched.swimmers];
   const hidden = new Set<string>();

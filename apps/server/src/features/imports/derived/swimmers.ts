@@ -2,6 +2,7 @@ import { nameWords } from '@swimtrack/core/names';
 import { insertRows, upsertRows } from '../../../db/bulk.ts';
 import { differs } from '../../../db/compare-rows.ts';
 import type { Row } from '../../../db/tables.ts';
+import { firstRevision } from '../../../shared-data/revision.ts';
 import type { Writer } from '../../../shared-data/writer.ts';
 import { updateAges } from './ages.ts';
 import { gatherEvidence, latestSwims } from './evidence.ts';
@@ -85,7 +86,7 @@ export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<st
         touched.rebuilt.add(id);
     } else if (profile) {
       count.added++;
-      written.push({ id, hidden: 0, mergedInto: null, revision: 1, ...profile });
+      written.push({ id, hidden: 0, mergedInto: null, revision: firstRevision(), ...profile });
     }
   }
   await upsertRows(writer, 'swimmers', ['id'], written);

@@ -43,12 +43,13 @@ test("a swim takes its team from the swimmer, and its age from the meet's first 
   expect(await data.swimmers()).toMatchObject([
     { id: 's1', ageGroup: '9-10', lsc: 'PC', zone: 'Western', birthYear: 2013 },
   ]);
+  const [{ revision }] = await data.swimmers();
   await data.feed({ swims: [race(6520)] });
   expect(await data.swims()).toMatchObject([{ team: 'Otters', age: 12 }]);
   await data.feed({ meets: [{ ...MEET, startDate: '2026-07-13' }] });
-  expect(await data.swimmers()).toMatchObject([{ ageGroup: '13-14', revision: 3 }]);
+  expect(await data.swimmers()).toMatchObject([{ ageGroup: '13-14', revision: revision + 2 }]);
   await data.feed({ teams: [{ id: 't1', name: 'Sea Otters', lsc: 'PC' }] });
-  expect(await data.swimmers()).toMatchObject([{ revision: 4 }]);
+  expect(await data.swimmers()).toMatchObject([{ revision: revision + 3 }]);
 });
 
 test('swims without ids replace the earlier such swims of their event, and no others', async () => {
