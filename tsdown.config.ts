@@ -3,7 +3,7 @@ import { defineConfig } from 'tsdown';
 // Node does not run TypeScript under node_modules, so the packaged command is a bundle. It holds its libraries
 // too, apart from the native one that the root package depends on.
 export default defineConfig({
-  entry: 'apps/server/src/main.ts',
+  entry: { main: 'apps/server/src/main.ts', 'writer-thread': 'apps/server/src/db/sqlite/writer-thread.ts' },
   outDir: 'apps/server/dist',
   target: 'node24',
   fixedExtension: false,

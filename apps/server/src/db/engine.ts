@@ -31,6 +31,8 @@ export interface Engine {
     rows: readonly AnyRow[],
     ending: string,
   ) => Iterable<CompiledQuery>;
+  /** From now on no write blocks the event loop, at some cost to bulk writes. */
+  startServing: () => Promise<void>;
 }
 
 export interface DatabaseLocation {

@@ -46,6 +46,7 @@ export async function listen(database: Database, settings: ServerSettings, { hos
     if (error.code !== 'EADDRINUSE') explainAs(`Cannot listen on ${host}, port ${port}`)(error);
     throw new OperatorError(`Port ${port} is in use. Stop what is using it, or choose another with --port.`);
   });
+  await database.engine.startServing();
 
   // Under npm one Ctrl+C arrives several times, so a repeat must not cut the shutdown short.
   let stopping: Promise<void> | undefined;

@@ -37,5 +37,6 @@ export function postgresEngine(connectionString: string): Engine {
         [JSON.stringify(rows)],
       ),
     ],
+    startServing: async () => {},
   };
 }

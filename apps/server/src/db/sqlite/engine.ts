@@ -30,10 +30,11 @@ const sqliteInserts: Engine['inserts'] = function* (table, columns, rows, ending
 };
 
 export function sqliteEngine(file: string): Engine {
+  const driver = new SqliteDriver(file);
   return {
     name: 'sqlite',
     dialect: {
-      createDriver: () => new SqliteDriver(file),
+      createDriver: () => driver,
       createAdapter: () => new TransactionalSqliteAdapter(),
       createQueryCompiler: () => new SqliteQueryCompiler(),
       createIntrospector: (db) => new SqliteIntrospector(db),
@@ -57,5 +58,6 @@ export function sqliteEngine(file: string): Engine {
       for await (const { rows } of transaction.getExecutor().stream(query, size)) yield rows;
     },
     inserts: sqliteInserts,
+    startServing: () => driver.moveWritesToThread(),
   };
 }
