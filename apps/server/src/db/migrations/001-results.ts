@@ -41,10 +41,18 @@ export const createResults: Migration = async (schema, { text }, { clustered }) 
     .createTable('nameWords')
     .addColumn('word', text, required)
     .addColumn('swimmerId', text, required)
-    .addPrimaryKeyConstraint('nameWordsKey', ['word', 'swimmerId'])
+    .addColumn('otherWords', text, required)
+    .addColumn('teamId', text)
+    .addColumn('lsc', text)
+    .addPrimaryKeyConstraint('nameWordsKey', ['swimmerId', 'word'])
     .modifyEnd(clustered)
     .execute();
-  await schema.createIndex('nameWordsBySwimmer').on('nameWords').columns(['swimmerId', 'word']).execute();
+  // It holds all that a search filters by, so that a search never visits a table.
+  await schema
+    .createIndex('nameWordsByWord')
+    .on('nameWords')
+    .columns(['word', 'swimmerId', 'otherWords', 'teamId', 'lsc'])
+    .execute();
 
   await schema
     .createTable('meets')

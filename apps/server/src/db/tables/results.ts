@@ -31,7 +31,14 @@ export interface ResultTables {
     revision: Generated<number>;
   };
   /** The search index. Hidden and merged swimmers have no words. */
-  nameWords: { word: string; swimmerId: string };
+  nameWords: {
+    word: string;
+    swimmerId: string;
+    /** The rest of the name, with a space on each side of each word. */
+    otherWords: string;
+    teamId: string | null;
+    lsc: string | null;
+  };
   meets: {
     id: string;
     name: string;

@@ -67,6 +67,18 @@ test.each(['mary matrin', 'mary marin', 'mary marttin', 'nary mart'])(
   },
 );
 
+test('a swimmer who transfers is found with the new team and LSC alone', async () => {
+  const joins = (teamId, lsc) =>
+    importFeed(server, { swimmers: [{ id: 'mover', name: 'Zora Quill', sex: 'F', teamId, lsc }] });
+  await joins('otters', 'PC');
+  await joins('pike', 'PC');
+  expect(await names({ q: 'quill', team: 'pike' })).toEqual(['Zora Quill']);
+  expect(await names({ q: 'quill', team: 'otters' })).toEqual([]);
+  await joins('pike', 'IL');
+  expect(await names({ q: 'zo qu', lsc: 'IL' })).toEqual(['Zora Quill']);
+  expect(await names({ q: 'zo qu', lsc: 'PC' })).toEqual([]);
+});
+
 test('pages hold every match once, with the exact name first', async () => {
   const found = [];
   for (let cursor = '0'; cursor;) {

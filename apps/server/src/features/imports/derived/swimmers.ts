@@ -1,9 +1,9 @@
-import { nameWords } from '@swimtrack/core/names';
-import { insertRows, upsertRows } from '../../../db/bulk.ts';
+import { upsertRows } from '../../../db/bulk.ts';
 import { differs } from '../../../db/compare-rows.ts';
 import type { Row } from '../../../db/tables.ts';
 import { firstRevision } from '../../../shared-data/revision.ts';
 import type { Writer } from '../../../shared-data/writer.ts';
+import { isSoughtAlike, updateNameWords } from '../../swimmers/search/name-words.ts';
 import { updateAges } from './ages.ts';
 import { gatherEvidence, latestSwims } from './evidence.ts';
 import { profileOf } from './profile.ts';
@@ -53,16 +53,6 @@ async function deleteUnused({ db, engine }: Writer, swimmers: Swimmer[]): Promis
   return ids;
 }
 
-async function updateNameWords(writer: Writer, swimmers: Swimmer[]) {
-  if (swimmers.length === 0) return;
-  const ids = swimmers.map(({ id }) => id);
-  await writer.db.deleteFrom('nameWords').where(writer.engine.isIn('swimmerId', ids)).execute();
-  const words = swimmers
-    .filter(({ hidden, mergedInto }) => !hidden && !mergedInto)
-    .flatMap(({ id, name }) => [...new Set(nameWords(name))].map((word) => ({ word, swimmerId: id })));
-  await insertRows(writer, 'nameWords', words);
-}
-
 /** Brings some swimmers' rows up to date, and gives those who are hidden. */
 export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<string[]> {
   const { db, engine, touched } = writer;
@@ -90,8 +80,10 @@ export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<st
     }
   }
   await upsertRows(writer, 'swimmers', ['id'], written);
-  const renamed = written.filter(({ id, name }) => stored.get(id)?.name !== name || touched.rebuilt.has(id));
-  await updateNameWords(writer, renamed);
+  const moved = written.filter(
+    (row) => !isSoughtAlike(row, stored.get(row.id)) || touched.rebuilt.has(row.id),
+  );
+  await updateNameWords(writer, moved);
   writer.count('swimmers', count);
   return rows.filter((row) => row.hidden).map((row) => row.id);
 }
