@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { prepared } from '../db/prepared.ts';
 import type { Db } from '../db/tables.ts';
 
 /** Random, so that a restored database never repeats a revision with other data. */
@@ -7,8 +8,10 @@ export async function reviseShared(transaction: Db): Promise<void> {
   await transaction.insertInto('sharedRevision').values({ revision: randomUUID() }).execute();
 }
 
+const findRevision = prepared((db) => db.selectFrom('sharedRevision').select('revision'));
+
 export async function readSharedRevision(db: Db): Promise<string | undefined> {
-  return (await db.selectFrom('sharedRevision').select('revision').executeTakeFirst())?.revision;
+  return (await findRevision(db))[0]?.revision;
 }
 
 /**

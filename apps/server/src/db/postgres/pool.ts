@@ -1,7 +1,15 @@
-import type { PostgresPool } from 'kysely';
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { OperatorError, systemReason } from '../../operator-error.ts';
+import { statementNames } from '../prepared.ts';
 import { connectionErrors, ConnectionFault } from '../storage-fault.ts';
+
+/** Kysely has no way to name a statement. Its other use of `query`, for cursors, is not set up. */
+function namingStatements(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]) =>
+    client.query({ text, values, name: statementNames.get(text) });
+  return { query: query as never, release: (destroy) => client.release(destroy) };
+}
 
 export function createPool(connectionString: string): PostgresPool {
   const url = URL.parse(connectionString);
@@ -20,7 +28,7 @@ export function createPool(connectionString: string): PostgresPool {
   const place = url?.host ? `${url.host}${url.pathname}` : 'DATABASE_URL';
   async function connect() {
     try {
-      return await pool.connect();
+      return namingStatements(await pool.connect());
     } catch (error) {
       const first: Error = error instanceof AggregateError ? error.errors[0] : error;
       throw new ConnectionFault(

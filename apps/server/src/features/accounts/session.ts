@@ -5,6 +5,7 @@ import { ApiError } from '@swimtrack/api/errors';
 import type { Context } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
 import type { ServerContext } from '../../context.ts';
+import { prepared, type Slots } from '../../db/prepared.ts';
 
 const DAY_SECONDS = 24 * 60 * 60;
 export const SESSION_SECONDS = 365 * DAY_SECONDS;
@@ -39,15 +40,19 @@ export function clearSessionCookie(context: SessionContext, http: Context): void
   deleteCookie(http, cookieName(context), { path: API_BASE });
 }
 
-/** One indexed read and no write, since nearly every request passes through here. */
-export async function requireUser(context: SessionContext, http: Context): Promise<User> {
-  const user = await context.db
+const findSessionUser = prepared((db, { tokenHash, now }: Slots<{ tokenHash: string; now: string }>) =>
+  db
     .selectFrom('session')
     .innerJoin('user', 'user.id', 'session.userId')
     .select(['user.id', 'user.email'])
-    .where('token', '=', hashToken(tokenOf(context, http)))
-    .where('expiresAt', '>', inSeconds(0))
-    .executeTakeFirst();
+    .where('token', '=', tokenHash)
+    .where('expiresAt', '>', now),
+);
+
+/** One indexed read and no write, since nearly every request passes through here. */
+export async function requireUser(context: SessionContext, http: Context): Promise<User> {
+  const tokenHash = hashToken(tokenOf(context, http));
+  const [user] = await findSessionUser(context.db, { tokenHash, now: inSeconds(0) });
   if (!user) throw new ApiError('signed_out', 'Sign in to continue');
   return user;
 }

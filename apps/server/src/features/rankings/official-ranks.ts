@@ -1,5 +1,7 @@
-import type { Db, Tables } from '../../db/tables.ts';
+import { prepared } from '../../db/prepared.ts';
+import type { Tables } from '../../db/tables.ts';
 import type { FeedStore } from '../../shared-data/feed-store.ts';
+import type { OfSwimmer } from '../swimmers/swimmers.ts';
 
 export type OfficialRank = Tables['officialRanks'];
 
@@ -13,11 +15,8 @@ export const storeOfficialRanks: FeedStore = (writer, { rankings = [] }) =>
   );
 
 /** Ranks stay under the id that the feed gave, so that they follow a merge and come back with a split. */
-export function readOfficialRanks(db: Db, swimmerId: string): Promise<OfficialRank[]> {
+export const findOfficialRanks = prepared((db, { swimmerId }: OfSwimmer) => {
   const merged = db.selectFrom('swimmers').select('id').where('mergedInto', '=', swimmerId);
-  const ranks = db.selectFrom('officialRanks').selectAll();
-  return ranks
-    .where('swimmerId', 'in', merged)
-    .unionAll(ranks.where('swimmerId', '=', swimmerId))
-    .execute();
-}
+  const ranks = db.selectFrom('officialRanks').select([...KEY, 'rank', 'of']);
+  return ranks.where('swimmerId', 'in', merged).unionAll(ranks.where('swimmerId', '=', swimmerId));
+});

@@ -2,24 +2,31 @@ import type { Ranking } from '@swimtrack/api/rankings';
 import { compareCourses, compareEvents } from '@swimtrack/core/event';
 import { percentileOf, SCOPES, type Scope } from '@swimtrack/core/ranking';
 import { sql } from 'kysely';
+import { prepared, type Slots } from '../../db/prepared.ts';
 import type { Db } from '../../db/tables.ts';
+import type { OfSwimmer } from '../swimmers/swimmers.ts';
 import { boardOf, seasonBoards } from './board.ts';
 import { withinName } from './list-name.ts';
-import { readOfficialRanks, type OfficialRank } from './official-ranks.ts';
+import { findOfficialRanks, type OfficialRank } from './official-ranks.ts';
 import { SCOPE_BITS, SCOPE_COLUMNS } from './season-bests.ts';
 import { countEqual, countFaster, countSlower } from './standing.ts';
 
-async function derivedRanks(db: Db, swimmerId: string, season: string, scope: Scope): Promise<Ranking[]> {
-  const [firstBoard, nextSeason] = seasonBoards(season);
+type InSeason = Slots<{ swimmerId: string; firstBoard: number; nextSeason: number }>;
+
+function selectStandings(db: Db, { swimmerId, firstBoard, nextSeason }: InSeason, scope: Scope) {
   const within =
     scope === 'national' ? sql<string | null>`null` : sql.ref<string | null>(`own.${SCOPE_COLUMNS[scope]}`);
   const list = { scope, board: sql.ref<number>('own.board'), within };
   const timeCs = sql.ref<number>('own.timeCs');
-  const rows = await db
+  const teamName =
+    scope === 'team' ? sql<string | null>`(select name from teams where id = ${within})` : sql<null>`null`;
+  return db
     .selectFrom('seasonBests as own')
-    .leftJoin('teams', 'teams.id', 'own.teamId')
-    .select(['own.board', 'own.timeCs', 'teams.name as teamName', within.as('within')])
+    .select(['own.board', 'own.position', 'own.timeCs'])
     .select([
+      sql.lit(scope).as('scope'),
+      within.as('within'),
+      teamName.as('teamName'),
       countFaster(list, timeCs).as('faster'),
       countEqual(list, timeCs).as('equal'),
       countSlower(list, timeCs).as('slower'),
@@ -27,12 +34,24 @@ async function derivedRanks(db: Db, swimmerId: string, season: string, scope: Sc
     .where('own.swimmerId', '=', swimmerId)
     .where('own.board', '>=', firstBoard)
     .where('own.board', '<', nextSeason)
-    .where(sql`own.scopes & ${sql.lit(SCOPE_BITS[scope])}`, '>', 0)
-    .orderBy('own.board')
-    .orderBy('own.position')
-    .execute();
+    .where(sql`own.scopes & ${sql.lit(SCOPE_BITS[scope])}`, '>', 0);
+}
 
-  return rows.map(({ board, timeCs, teamName, within, faster, equal, slower }) => ({
+const findStandings = prepared((db, season: InSeason) =>
+  SCOPES.map((scope) => selectStandings(db, season, scope))
+    .reduce((all, more) => all.unionAll(more))
+    .orderBy('board')
+    .orderBy('position'),
+);
+
+const findBoards = prepared((db, { swimmerId }: OfSwimmer) =>
+  db.selectFrom('seasonBests').select('board').where('swimmerId', '=', swimmerId),
+);
+
+async function derivedRanks(db: Db, swimmerId: string, season: string): Promise<Ranking[]> {
+  const [firstBoard, nextSeason] = seasonBoards(season);
+  const rows = await findStandings(db, { swimmerId, firstBoard, nextSeason });
+  return rows.map(({ board, scope, timeCs, teamName, within, faster, equal, slower }) => ({
     ...boardOf(board),
     swimmerId,
     scope,
@@ -65,22 +84,16 @@ function withOfficial(swimmerId: string, derived: Ranking[], official: OfficialR
 
 /** A swimmer's ranks in a season, by default their latest, by course and event with the newest age group first. */
 export async function readRanks(db: Db, swimmerId: string, askedSeason?: string) {
-  const official = await readOfficialRanks(db, swimmerId);
-  const boards = await db
-    .selectFrom('seasonBests')
-    .select('board')
-    .where('swimmerId', '=', swimmerId)
-    .execute();
+  const official = await findOfficialRanks(db, { swimmerId });
+  const boards = await findBoards(db, { swimmerId });
   const swumSeasons = new Set(boards.map(({ board }) => boardOf(board).season));
   const seasons = [...new Set([...swumSeasons, ...official.map(({ season }) => season)])].sort().reverse();
   const season = askedSeason ?? seasons[0] ?? '';
 
-  const derived = swumSeasons.has(season)
-    ? await Promise.all(SCOPES.map((scope) => derivedRanks(db, swimmerId, season, scope)))
-    : [];
+  const derived = swumSeasons.has(season) ? await derivedRanks(db, swimmerId, season) : [];
   const ranks = withOfficial(
     swimmerId,
-    derived.flat(),
+    derived,
     official.filter((rank) => rank.season === season),
   ).sort(
     (a, b) =>

@@ -1,20 +1,43 @@
 import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import { prepared, type Slots } from '../../db/prepared.ts';
 import type { Db } from '../../db/tables.ts';
 import type { AccountChange } from '../plans/plan.ts';
 import { noSuchSwimmer, remainingId, requireSwimmer, selectSwimmers } from '../swimmers/swimmers.ts';
 import { selectCoachedSwimmers } from '../teams/coach-grants.ts';
 
+type OfAccount = Slots<{ userId: string; onlyId: string | null }>;
+
+const selectSaved = (db: Db, { userId, onlyId }: OfAccount) =>
+  db
+    .selectFrom('savedSwimmers')
+    .where('savedSwimmers.userId', '=', userId)
+    .where('swimmerId', '=', ({ fn }) => fn.coalesce(onlyId, 'swimmerId'));
+
+const findSaved = prepared((db, account: OfAccount) =>
+  selectSaved(db, account)
+    .select(['swimmerId', 'addedAt', 'enteredBirthday', 'privateName', 'privateSex'])
+    .orderBy('addedAt')
+    .orderBy('swimmerId'),
+);
+
+const findImported = prepared((db, account: OfAccount) =>
+  selectSwimmers(db).where('swimmers.id', 'in', selectSaved(db, account).select('swimmerId')),
+);
+
+const findCoached = prepared((db, account: OfAccount) =>
+  selectCoachedSwimmers(db, account.userId).where(
+    'swimmers.id',
+    'in',
+    selectSaved(db, account).select('swimmerId'),
+  ),
+);
+
 /** An account's swimmers in the order saved, or just one. A hidden swimmer is left out and takes no place. */
 export async function readSavedSwimmers(db: Db, userId: string, onlyId?: string): Promise<SavedSwimmer[]> {
-  const all = db.selectFrom('savedSwimmers').where('userId', '=', userId);
-  const saved = onlyId === undefined ? all : all.where('swimmerId', '=', onlyId);
-  const rows = await saved.selectAll().orderBy('addedAt').orderBy('swimmerId').execute();
-  const imported = await selectSwimmers(db).where('swimmers.id', 'in', saved.select('swimmerId')).execute();
-  const importedById = new Map(imported.map((swimmer) => [swimmer.id, swimmer]));
-  const coached = await selectCoachedSwimmers(db, userId)
-    .where('swimmers.id', 'in', saved.select('swimmerId'))
-    .execute();
-  const birthDates = new Map(coached.map(({ id, birthDate }) => [id, birthDate]));
+  const account = { userId, onlyId: onlyId ?? null };
+  const rows = await findSaved(db, account);
+  const importedById = new Map((await findImported(db, account)).map((swimmer) => [swimmer.id, swimmer]));
+  const birthDates = new Map((await findCoached(db, account)).map(({ id, birthDate }) => [id, birthDate]));
 
   return rows.flatMap(({ swimmerId, addedAt, enteredBirthday, privateName, privateSex }) => {
     if (privateName && privateSex && enteredBirthday) {

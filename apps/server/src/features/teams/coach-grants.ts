@@ -1,3 +1,4 @@
+import type { Expression } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 
 export const selectCoachedTeams = (db: Db, userId: string) =>
@@ -9,7 +10,7 @@ export const selectCoachedTeams = (db: Db, userId: string) =>
     .orderBy('teams.name');
 
 /** The one way by which birth dates and member ids leave the server: to a coach granted the swimmer's team. */
-export const selectCoachedSwimmers = (db: Db, userId: string) =>
+export const selectCoachedSwimmers = (db: Db, userId: string | Expression<string>) =>
   db
     .selectFrom('coachGrants')
     .innerJoin('swimmers', 'swimmers.teamId', 'coachGrants.teamId')

@@ -1,0 +1,42 @@
+import { sql, type Compilable, type CompiledQuery, type Expression } from 'kysely';
+import type { Db } from './tables.ts';
+
+/** Stands for the values of a prepared query while it is built. */
+export type Slots<Values> = { [Name in keyof Values]: Expression<Values[Name]> };
+
+class Slot {
+  readonly name: PropertyKey;
+
+  constructor(name: PropertyKey) {
+    this.name = name;
+  }
+}
+
+const SLOTS = new Proxy({}, { get: (_target, name) => sql.val(new Slot(name)) });
+
+/** By their text. PostgreSQL keeps the plan of a statement that has a name. */
+export const statementNames = new Map<string, string>();
+
+/**
+ * A query that many requests make. It is built once, and planned once on each connection, which together cost
+ * more than running it. It must name its columns, since a kept plan fails when `*` comes to mean more.
+ */
+export function prepared<Row, Values = void>(build: (db: Db, slots: Slots<Values>) => Compilable<Row>) {
+  const byEngine = new WeakMap<object, CompiledQuery<Row>>();
+
+  function compiledFor(db: Db): CompiledQuery<Row> {
+    const { adapter } = db.getExecutor();
+    const query = byEngine.get(adapter) ?? build(db, SLOTS as Slots<Values>).compile();
+    byEngine.set(adapter, query);
+    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `swimtrack${statementNames.size}`);
+    return query;
+  }
+
+  return async (db: Db, values: Values): Promise<Row[]> => {
+    const query = compiledFor(db);
+    const parameters = query.parameters.map((value) =>
+      value instanceof Slot ? values[value.name as keyof Values] : value,
+    );
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
