@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -5,6 +6,9 @@ const config = getDefaultConfig(__dirname);
 
 // Points tables and the list of LSCs ship inside the app.
 config.watchFolders.push(path.resolve(__dirname, '../../data'));
+
+// Left to itself, Metro uses one core of two.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 4));
 
 // A module runs when it is first used, so that a launch runs only what its screen needs.
 config.transformer.getTransformOptions = async () => ({
