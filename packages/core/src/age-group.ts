@@ -30,6 +30,7 @@ export function parseBand(text: string): AgeBand | null {
   if (rest === '') return { ageMin: age, ageMax: age };
   if (/^(&|and|-|\/)?\s*(u|un|under|younger)$/.test(rest)) return { ageMin: null, ageMax: age };
   if (/^(\+|(&|and|-|\/)?\s*(o|ov|over|up|older))$/.test(rest)) return { ageMin: age, ageMax: null };
+  if (Number(/^(?:&|and)\s*(\d\d?)$/.exec(rest)?.[1]) === age + 1) return { ageMin: age, ageMax: age + 1 };
   const last = Number(/^(?:-|–|\/|to)\s*(\d\d?)$/.exec(rest)?.[1]);
   return last >= age ? { ageMin: age, ageMax: last } : null;
 }

@@ -1,23 +1,31 @@
 import { parseBand } from '@swimtrack/core/age-group';
+import type { Course } from '@swimtrack/core/event';
 import type { ReadContext } from '../read-context.ts';
 import { quoted, ReadError } from '../read-error.ts';
+import { coursesMentioned } from '../sheet/cells.ts';
 import type { Row } from '../sheet/grid.ts';
 import { headingKey, unreadable } from '../sheet/table.ts';
+import { titleText } from './facts.ts';
 import { plainScope, readBanner, readHeadings, readLabel, type Scope } from './labels.ts';
 import { raceOf, type Race } from './race.ts';
 import { parseEventCell, rowScopeReader, type ScopedTable } from './scope-cells.ts';
 
+function courseInTitle(table: ScopedTable): Course | undefined {
+  const [course, other] = coursesMentioned(titleText(table));
+  return other ? undefined : course;
+}
+
 function sheetScope(table: ScopedTable, { options: { sex, course, ages } }: ReadContext): Scope {
   const band = ages === undefined ? undefined : parseBand(ages);
   if (band === null) throw new ReadError('expected an age group such as 11-12, 10U or Open', '--ages');
-  return { sex, course, band, ...plainScope(table.name ?? '') };
+  return { sex, course: course ?? courseInTitle(table), band, ...plainScope(table.name ?? '') };
 }
 
 /** A footnote is passed over. A label that was only half understood would put times in the wrong table. */
 function passOver(row: Row, context: ReadContext): void {
   const text = row.cells.at(-1) ?? '';
-  const { sex, course, band } = readLabel(text).scope;
-  if ((sex ?? course ?? band?.ageMin ?? band?.ageMax) && !text.endsWith('.')) {
+  const { sex, course, courses, band } = readLabel(text).scope;
+  if ((sex ?? course ?? courses ?? band?.ageMin ?? band?.ageMax) && !text.endsWith('.')) {
     throw new ReadError(`${quoted(text)} is not a plain label, such as Girls 11-12`, row.place);
   }
   context.note(`${row.place} holds only text and was not read.`);
@@ -36,7 +44,7 @@ export function* eventRows(
   const fallback = sheetScope(table, context);
   const scopeOfRow = rowScopeReader(table);
 
-  let headings = readHeadings(table.header.cells);
+  let headings = readHeadings(table.header.cells, columns, eventColumn);
   let banners = byColumn(() => ({}));
   const takeBanner = ({ cells }: Row) => {
     const banner = readBanner(cells, eventColumn);
@@ -45,11 +53,12 @@ export function* eventRows(
   };
   table.titles.forEach(takeBanner);
 
-  let eventText = '';
+  // A merged cell is empty in all but its first row.
+  let [distance, named] = ['', ''];
   for (const row of table.rowsAndHeaders) {
     const written = table.text(row, 'event');
     if (written && headingKey(written) === eventHeading) {
-      headings = readHeadings(row.cells);
+      headings = readHeadings(row.cells, columns, eventColumn);
       continue;
     }
     if (takeBanner(row)) continue;
@@ -62,7 +71,9 @@ export function* eventRows(
       continue;
     }
 
-    if (written) eventText = `${table.text(row, 'distance')} ${written}`.trim();
+    named = written || named;
+    distance = table.text(row, 'distance') || (/\d/.test(written) ? '' : distance);
+    const eventText = `${distance} ${named}`.trim();
     const spelled = parseEventCell(eventText);
     if (!spelled) throw unreadable(table.cell(row, 'event'), 'an event, such as 100 Free');
     const own: Scope = {
@@ -75,7 +86,7 @@ export function* eventRows(
     yield {
       row,
       raceAt: (column) =>
-        raceOf(event, { fallback, banner: banners.get(column), own, heading: headings[column] }),
+        raceOf(event, { fallback, banner: banners.get(column), own, heading: headings.get(column) }),
     };
   }
 }

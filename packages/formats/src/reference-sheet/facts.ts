@@ -34,9 +34,12 @@ export function requireSwimmers({ sex, band }: Scope, titles: string, row: Row):
   return { sex, ...OPEN_BAND, ...band };
 }
 
+export const holdsNoTime = (text: string): boolean =>
+  isBlank(text) || /^(nt|ns|x+|tb[ad]|vacant)$/i.test(text);
+
 /** Null for a cell with no time, or with an impossible one that the operator asked to leave out. */
 export function readRaceTime(cell: Cell, race: () => Race, context: ReadContext): number | null {
-  if (isBlank(cell.text) || /^(nt|ns|x+|tb[ad]|vacant)$/i.test(cell.text)) return null;
+  if (holdsNoTime(cell.text)) return null;
   const timeCs = readTime({ text: cell.text.replace(/ ?\*$/, ''), place: cell.place });
   const { event, course } = race();
   const fault = tooFast(event, course, timeCs);

@@ -2,7 +2,7 @@ import { parseBand, type AgeBand } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
 import { parseCourse } from '@swimtrack/core/event-spelling';
 import type { EventSex } from '@swimtrack/core/sex';
-import { parseSex } from '../sheet/cells.ts';
+import { parseSex, YEARS } from '../sheet/cells.ts';
 import { readLevel } from './levels.ts';
 
 /** What some times are for, as far as a heading or cell says. */
@@ -19,6 +19,14 @@ export interface Scope {
 const LONGEST_PHRASE = 4;
 const MOST_WORDS = 12;
 const FILLER = /\b(age group|ages?|y(ea)?rs?( olds?)?|division|events?)\b/gi;
+
+// Spreadsheets turn 11-12 into the 12th of November, or the 11th of December.
+const AGES_AS_DATE: [string, RegExp][] = [
+  ['5-6', /^(\d{4}-(05-06|06-05)|0?6-may|may-0?6|0?5-jun)$/i],
+  ['7-8', /^(\d{4}-(07-08|08-07)|0?8-jul|jul-0?8|0?7-aug)$/i],
+  ['9-10', /^(\d{4}-(09-10|10-09)|10-sep|sep-10|0?9-oct)$/i],
+  ['11-12', /^(\d{4}-(11-12|12-11)|12-nov|nov-12|11-dec)$/i],
+];
 
 const PARTIAL_COURSES: [Course[], RegExp][] = [
   [['SCY', 'SCM'], /^(sc|short course)$/i],
@@ -52,8 +60,9 @@ function merge(meanings: Scope[]): Scope {
 /** Reads a label such as "Girls 11-12 SCY Bonus". Whatever is not sex, ages or course is its level. */
 export function readLabel(text: string): { scope: Scope; isPlain: boolean } {
   const words =
-    text
+    (AGES_AS_DATE.find(([, date]) => date.test(text))?.[0] ?? text)
       .replace(/’/g, "'")
+      .replace(YEARS, ' ')
       .replace(FILLER, ' ')
       .match(/[^\s(),:_]+/g) ?? [];
   if (words.length > MOST_WORDS) return { scope: { level: text }, isPlain: false };
@@ -73,10 +82,30 @@ export function readLabel(text: string): { scope: Scope; isPlain: boolean } {
   };
 }
 
-/** Reads a row of headings. M stands for metres, unless another column is headed F. */
-export function readHeadings(cells: string[]): Scope[] {
+interface PlacedLabel {
+  column: number;
+  scope: Scope;
+}
+
+/** Each label is for the columns up to the next, on its own side of the events. */
+function labelOver(labels: PlacedLabel[], column: number, eventColumn: number): Scope | undefined {
+  const side = labels.filter((label) => label.column > eventColumn === column > eventColumn);
+  return (side.findLast((label) => label.column <= column) ?? side[0])?.scope;
+}
+
+/**
+ * Reads the headings of some columns. One without its own shares a merged cell with a neighbour. M stands for
+ * metres, unless another column is headed F.
+ */
+export function readHeadings(cells: string[], columns: number[], eventColumn: number) {
   const hasF = cells.some((text) => /\b[FW]\b/.test(text));
-  return cells.map((text) => readLabel(hasF ? text.replace(/\bM\b/, 'Male') : text).scope);
+  const labels = columns
+    .toSorted((a, b) => a - b)
+    .flatMap((column) => {
+      const text = cells[column];
+      return text ? { column, scope: readLabel(hasF ? text.replace(/\bM\b/, 'Male') : text).scope } : [];
+    });
+  return new Map(columns.map((column) => [column, labelOver(labels, column, eventColumn)]));
 }
 
 /** The scope of a label that holds nothing unknown. */
@@ -87,15 +116,12 @@ export function plainScope(text: string): Scope | null {
 
 /**
  * Reads a row of labels over the columns; null for any other row. A lone label, or one over the events, is for
- * every column. Of several, each is for the columns up to the next, on its own side of the events.
+ * every column.
  */
 export function readBanner(cells: string[], eventColumn: number): ((column: number) => Scope) | null {
   if (cells.some((text) => text && !plainScope(text))) return null;
   const labels = cells.flatMap((text, column) => (text ? { column, scope: readLabel(text).scope } : []));
   const general = labels.length === 1 ? labels[0] : labels.find(({ column }) => column === eventColumn);
-  const sides = Map.groupBy(labels, ({ column }) => column > eventColumn);
-  return (column) => {
-    const side = sides.get(column > eventColumn)?.filter((label) => label !== general) ?? [];
-    return { ...general?.scope, ...(side.findLast((label) => label.column <= column) ?? side[0])?.scope };
-  };
+  const others = labels.filter((label) => label !== general);
+  return (column) => ({ ...general?.scope, ...labelOver(others, column, eventColumn) });
 }

@@ -4,7 +4,7 @@ import type { Batch } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 import { isBlank } from '../sheet/cells.ts';
-import { dateReader } from '../sheet/dates.ts';
+import { dateReader, parseMonth } from '../sheet/dates.ts';
 import type { Row } from '../sheet/grid.ts';
 import { headingKey, unreadable, type Cell, type SheetKind, type Table } from '../sheet/table.ts';
 import { eventRows } from './event-rows.ts';
@@ -44,7 +44,11 @@ function partialDateReader(table: RecordsTable, { options }: ReadContext) {
   const texts = table.rows.flatMap((row) => [table.text(row, 'date'), table.text(row, 'asOf')]);
   const readDate = dateReader([...texts, options.asOf ?? ''], options.dateOrder);
   return (cell: Cell) =>
-    isBlank(cell.text) ? undefined : PARTIAL_DATE.test(cell.text) ? cell.text : readDate(cell);
+    isBlank(cell.text)
+      ? undefined
+      : PARTIAL_DATE.test(cell.text)
+        ? cell.text
+        : (parseMonth(cell.text) ?? readDate(cell));
 }
 
 function listOf(

@@ -56,6 +56,20 @@ All times must be provable.`,
       'single letters, and times with a star': `Ages,Event,F Y,F L,M Y
 11-12,500 Free,5:45.99 *,5:10.09,5:41.19
 13-14,50 Free,26.00,,`,
+      'merged headings over a second row of them, and ages that became dates': `Event,Girls,,,Boys
+,2026-11-12,12-Nov,13 & 14,11 & 12
+,SCY,LCM,SCY,SCY
+400/500 Free,5:45.99,5:10.09,,5:41.19
+50 Free,,,26.00,`,
+      'no heading over the events': `Girls,,11 and 12,Boys,
+LCM,SCY,,SCY,LCM
+5:10.09,5:45.99,400/500 Freestyle,5:41.19,NT
+Girls,,13 & 14,Boys,
+,26.00,50 Freestyle,,`,
+      'a merged stroke, and the course in the title': `Otter Champs 2027 - Short Course Yards
+Stroke,Distance,Girls 11-12,Girls 13-14,Boys 11-12,Girls 11-12 LCM
+Free,50,,26.00,,
+,500,5:45.99,,5:41.19,5:10.09`,
       'sections headed anew': `Ages 11-12
 Event,Girls SCY,Girls LCM
 500 Free,5:45.99,5:10.09
@@ -148,6 +162,9 @@ Otter Regionals,100 Free,1:08.09,1:02.09,,,,`,
     ['Event,SCY\n50 Free,28.09\n100 Free,1:O2.09', GIRLS, /line 3, column "SCY".*not a time/],
     ['Event,SCY\n50 Free,28.09\n100 Fre,1:02.09', GIRLS, /line 3.*not an event/],
     ['Event,SCY\n50 Free,28.09\nBoys Upper\n50 Fly,30.09', GIRLS, /line 3.*not a plain label/],
+    ['Event,2026-11-14\n50 Free SCY,28.09', GIRLS, /the heading is a date/],
+    ['LCM\nEvent,Time\n50 Free,31.09\nShort course from now\n50 Fly,30.09', GIRLS, /line 4.*plain label/],
+    ['Cuts in yards and meters\nEvent,Time\n50 Free,28.09', GIRLS, /which course/],
     ['Event,SCY,Meters\n50 Free,28.09,31.09', { ...GIRLS, course: 'SCY' }, /Head it SCM or LCM/],
     ['Event,Girls SCY\n50 Free,28.09\nBoys\n50 Fly,30.09', NAMED, /line 4.*agree on the sex/],
     ['Girls & Boys\nEvent,SCY\n50 Free,28.09', NAMED, /which sex/],
@@ -178,7 +195,7 @@ Event,Time,Name,Club,Date
 100 Fly,,,,
 Boys 13-14 LCM
 200 Free Relay,1:40.00,"A Fox, B Fox, C Fox, D Fox",Foxes,1998
-200 Medley Relay,1:55.00,,Foxes,`,
+200 Medley Relay,1:55.00,,Foxes,Mar-19`,
       { lsc: 'PC', asOf: '2026-12' },
     );
     expect(reading.skipped).toEqual({ 'event without a record': 1 });
@@ -196,7 +213,7 @@ Boys 13-14 LCM
           holder: 'A Fox; B Fox; C Fox; D Fox',
           date: '1998',
         },
-        { event: '200 MED-R', holder: 'Foxes', team: 'Foxes' },
+        { event: '200 MED-R', holder: 'Foxes', team: 'Foxes', date: '2019-03' },
       ],
     });
   });

@@ -16,15 +16,8 @@ export const SCOPE_COLUMNS = {
 };
 export type ScopedTable = Table<keyof typeof SCOPE_COLUMNS>;
 
-// Spreadsheets turn 11-12 into the 12th of November.
-const AGES_AS_DATE: [RegExp, string][] = [
-  [/^(\d{4}-07-08|0?8-jul|jul-0?8)$/i, '7-8'],
-  [/^(\d{4}-09-10|10-sep|sep-10)$/i, '9-10'],
-  [/^(\d{4}-11-12|12-nov|nov-12)$/i, '11-12'],
-];
-
 function readAges(cell: Cell): Scope {
-  const scope = plainScope(AGES_AS_DATE.find(([date]) => date.test(cell.text))?.[1] ?? cell.text);
+  const scope = plainScope(cell.text);
   if (!scope?.band) throw unreadable(cell, 'an age group, such as 11-12, 10 & under or Open');
   return scope;
 }

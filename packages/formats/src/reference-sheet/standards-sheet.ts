@@ -22,6 +22,7 @@ import { readLabel } from './labels.ts';
 import { readLevel } from './levels.ts';
 import { SCOPE_COLUMNS } from './scope-cells.ts';
 import { timeColumns } from './time-columns.ts';
+import { withEventHeading } from './unheaded-events.ts';
 
 const COLUMNS = {
   ...SCOPE_COLUMNS,
@@ -43,6 +44,7 @@ type StandardsTable = Table<keyof typeof COLUMNS>;
 
 const DATE_FIELDS = ['qualifyFrom', 'qualifyTo', 'meetDate', 'entryDeadline'] as const;
 const TITLE = /standard|\bcuts?\b|qualifying|motivational/i;
+const DATE = /^(\d{4}-\d\d-\d\d|\d\d?-[a-z]{3}|[a-z]{3}-\d\d)$/i;
 const OF_A_SWIM = /name|swimmer|athlete|holder|^(first|last)$|date|best|^pb$/i;
 
 /** Reads the facts of the publication that a row belongs to. */
@@ -95,6 +97,12 @@ function* figuresOf(table: StandardsTable, context: ReadContext): Generator<Figu
       if (timeCs === null) continue;
       const { event, course, ...scope } = raceAt(column);
       const swimmers = requireSwimmers(scope, titles + facts.name, row);
+      if (DATE.test(scope.level ?? '')) {
+        throw new ReadError(
+          'the heading is a date. Type an age group as text, such as Ages 11-14',
+          cell.place,
+        );
+      }
       const isCeiling = scope.isCeiling ?? column === table.indexOf('ceiling');
       const unnamed = /bonus/i.test(facts.name) && !/qualif/i.test(facts.name) ? 'Bonus' : 'Qualifying';
       yield {
@@ -166,9 +174,8 @@ function recognises(table: StandardsTable, options: ReadOptions): boolean {
   if (options.standards) return true;
   const isOfSwims = table.otherColumns.some(({ heading }) => OF_A_SWIM.test(heading));
   const isCutColumn = (column: number) =>
-    column !== table.indexOf('time') &&
-    Boolean(table.header.cells[column]) &&
-    readLabel(table.header.cells[column] ?? '').isPlain;
+    !/^(time)?$/i.test(table.text(table.header, column)) &&
+    readLabel(table.text(table.header, column)).isPlain;
   return (
     !isOfSwims && (table.has('level') || columns.some(isCutColumn) || titleOf(table, TITLE) !== undefined)
   );
@@ -178,5 +185,6 @@ export const standardsSheet: SheetKind<keyof typeof COLUMNS> = {
   needs: 'standards need Event and a column of times for each level or course',
   columns: COLUMNS,
   recognises,
+  withHeader: withEventHeading,
   read,
 };

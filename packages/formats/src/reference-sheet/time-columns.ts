@@ -1,6 +1,6 @@
 import type { Table } from '../sheet/table.ts';
 
-const WRITTEN_TIME = /^[\d:']*\d[.,:]\d/;
+export const WRITTEN_TIME = /^[\d:']*\d[.,:]\d/;
 
 /** The columns that hold times: those headed as such, and any that is no other field's and has a time in it. */
 export function timeColumns(table: Table): number[] {

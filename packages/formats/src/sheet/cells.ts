@@ -11,6 +11,17 @@ const SEX_SPELLINGS: [EventSex, RegExp][] = [
   ['X', /^(x|mixed)$/i],
 ];
 
+/** A year or a season within a label, as in "Long Course 2026-27". */
+export const YEARS = /(?<![\d/.-])20\d\d([-–/](20)?\d\d)?(?![\d/.-])/g;
+
+const COURSE_MENTIONS: [Course[], RegExp][] = [
+  [['SCY'], /\b(scy|yards?)\b/i],
+  [['SCM'], /\b(scm|short course met(er|re)s?)\b/i],
+  [['LCM'], /\b(lcm?|long course)\b/i],
+  [['SCY', 'SCM'], /\b(sc|short course)\b(?! (yards?|met(er|re)s?))/i],
+  [['SCM', 'LCM'], /(?<!course )\bmet(er|re)s?\b/i],
+];
+
 const DAY_CS = 24 * 60 * 60 * 100;
 const EXCEL_TENTHS = /^(00?:)?\d\d:\d\d[.,]\d$/;
 
@@ -19,6 +30,11 @@ export const isBlank = (text: string): boolean => /^([-–—.?]*|n\/?a|#n\/a|nu
 
 export const parseSex = (text: string): EventSex | null =>
   SEX_SPELLINGS.find(([, spelling]) => spelling.test(text))?.[0] ?? null;
+
+/** The courses that some free text, such as a title, could be speaking of. */
+export const coursesMentioned = (text: string): Course[] => [
+  ...new Set(COURSE_MENTIONS.flatMap(([courses, mention]) => (mention.test(text) ? courses : []))),
+];
 
 /** X is mixed. */
 export function readSex(cell: Cell): EventSex {

@@ -14,6 +14,7 @@ const YEAR_FIRST = /^(\d{4})[-/. ](\d\d?)[-/. ](\d\d?)$|^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const MONTH_FIRST = /^(?<month>[a-z]{3,})\.?[-/ ](?<day>\d\d?)(st|nd|rd|th)?,?[-/ ](?<year>\d{4}|\d\d)$/i;
 const DAY_FIRST = /^(?<day>\d\d?)(st|nd|rd|th|\.)?[-/ ]?(?<month>[a-z]{3,})\.?,?[-/ ]?(?<year>\d{4}|\d\d)$/i;
+const MONTH_AND_YEAR = /^([a-z]{3,}|\d\d?)\.?,?[-/ ](\d{4}|(?<=[a-z]-)\d\d)$/i;
 const EXCEL_SERIAL = /^[1-6]\d{4}(\.\d+)?$/;
 
 /** The end of a meet's days, as in "Oct 3-4, 2026". */
@@ -29,6 +30,8 @@ function fullYear(text = ''): number {
   return year > yearOf(dateOf(Date.now())) + 5 ? year - 100 : year;
 }
 
+const monthOf = (name: string) => MONTHS.findIndex((each) => each.startsWith(name.toLowerCase())) + 1;
+
 function parseDate(text: string, order: DateOrder): string | null {
   const [year, month, day] = YEAR_FIRST.exec(text)?.slice(1).filter(Boolean) ?? [];
   if (year) return calendarDate(Number(year), Number(month), Number(day));
@@ -41,13 +44,13 @@ function parseDate(text: string, order: DateOrder): string | null {
     );
   if (EXCEL_SERIAL.test(text)) return addDays('1899-12-30', parseInt(text, 10));
   const named = (MONTH_FIRST.exec(text) ?? DAY_FIRST.exec(text))?.groups;
-  const name = named?.month?.toLowerCase();
-  if (!name) return null;
-  return calendarDate(
-    fullYear(named?.year),
-    MONTHS.findIndex((each) => each.startsWith(name)) + 1,
-    Number(named?.day),
-  );
+  return named?.month ? calendarDate(fullYear(named.year), monthOf(named.month), Number(named.day)) : null;
+}
+
+/** "March 2019", "3/2019" and a spreadsheet's "Mar-19" all give 2019-03. */
+export function parseMonth(text: string): string | null {
+  const [, month, year] = MONTH_AND_YEAR.exec(text) ?? [];
+  return (month && calendarDate(fullYear(year), Number(month) || monthOf(month), 1)?.slice(0, 7)) || null;
 }
 
 /** The order that a sheet's dates show, such as by a 13 or more in one of them. Null if none does, or both. */

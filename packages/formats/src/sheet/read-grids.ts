@@ -3,18 +3,27 @@ import type { ReadContext } from '../read-context.ts';
 import { quoted, ReadError } from '../read-error.ts';
 import type { Grid } from './grid.ts';
 import { SHEET_KINDS } from './kinds.ts';
-import { headingKey, Table } from './table.ts';
+import { headingKey, Table, type SheetKind } from './table.ts';
 
 const MOST_TITLE_ROWS = 30;
 
-function recognise(grid: Grid, context: ReadContext) {
+function findHeader(grid: Grid, kinds: SheetKind[], context: ReadContext) {
   for (let index = 0; index < Math.min(grid.rows.length, MOST_TITLE_ROWS); index++) {
-    for (const kind of SHEET_KINDS) {
+    for (const kind of kinds) {
       const table = new Table(grid, index, kind.columns, context.options.columns);
       if (kind.recognises(table, context.options)) return { kind, table };
     }
   }
   return null;
+}
+
+function recognise(grid: Grid, context: ReadContext) {
+  let found = findHeader(grid, SHEET_KINDS, context);
+  for (const kind of SHEET_KINDS) {
+    const headed = !found && kind.withHeader?.(grid, MOST_TITLE_ROWS);
+    if (headed) found = findHeader(headed, [kind], context);
+  }
+  return found;
 }
 
 /** A mistyped --column would otherwise be passed over, and the wrong column read. */

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@swimtrack/core/calendar';
-import { formatTime } from '@swimtrack/core/time';
+import { formatTime, MAX_TIME_CS } from '@swimtrack/core/time';
 import readWorkbook from 'read-excel-file/universal';
 import type { Batch } from '../batch.ts';
 import { LIMITS, pastLimit } from '../limits.ts';
@@ -19,7 +19,10 @@ function cellText(value: unknown): string {
   const rounded = new Date(Math.round(value.getTime() / 10) * 10);
   if (Number.isNaN(rounded.getTime())) return '#VALUE!';
   const day = rounded.toISOString().slice(0, 10);
-  return DAY_ZEROS.includes(day) ? formatTime((((rounded.getTime() % DAY_MS) + DAY_MS) % DAY_MS) / 10) : day;
+  if (!DAY_ZEROS.includes(day)) return day;
+  const timeCs = (((rounded.getTime() % DAY_MS) + DAY_MS) % DAY_MS) / 10;
+  // A typed 6:05 became hours and minutes, and a refusal should quote what the operator sees.
+  return timeCs > MAX_TIME_CS ? rounded.toISOString().slice(11, 19) : formatTime(timeCs);
 }
 
 export async function readXlsx(bytes: Uint8Array, members: Member[], context: ReadContext): Promise<Batch[]> {

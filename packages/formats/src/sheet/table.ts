@@ -19,6 +19,8 @@ export interface SheetKind<Field extends string = string> {
   columns: Record<Field, string[]>;
   /** Called with each early row as the header, until one is recognised. */
   recognises(table: Table<Field>, options: ReadOptions): boolean;
+  /** Supplies the header that such a sheet can lack, among its first rows. Tried when no row is recognised. */
+  withHeader?(grid: Grid, within: number): Grid | null;
   /** Given every sheet of the file that is of this kind. */
   read(tables: Table<Field>[], context: ReadContext): Batch[];
 }

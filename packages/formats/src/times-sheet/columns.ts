@@ -29,7 +29,7 @@ export const COLUMNS = {
   prelimTime: ['prelim time', 'prelims time', 'prelim', 'prelims'],
   finalTime: ['final time', 'finals time', 'final', 'finals'],
   date: ['swim date', 'date', 'date swum', 'date of swim', 'event date', 'meet date', 'date achieved'],
-  meet: ['meet', 'meet name', 'competition', 'gala'],
+  meet: ['meet', 'meet name', 'swim meet', 'competition', 'gala'],
   round: ['round', 'p/f', 'p/f/t', 'swim type', 'type'],
   place: ['place', 'pl', 'position', 'pos'],
   status: ['status'],
@@ -41,3 +41,6 @@ export const COLUMNS = {
 
 export type Field = keyof typeof COLUMNS;
 export type TimesTable = Table<Field>;
+
+export const namesSwimmers = (table: TimesTable): boolean =>
+  table.has('name') || table.has('familyName') || table.has('givenName');

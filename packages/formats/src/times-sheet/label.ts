@@ -13,7 +13,7 @@ const EVENT_NUMBER = /^(event |#)#?\d+[a-z]?[:.]? /i;
 
 /** Reads a heading as a programme prints it: "Girls", "Boys 9-10", "#3 Women 13 & Over 100 Yard Free". */
 export function parseLabel(text: string): Label | null {
-  const words = text.replace(EVENT_NUMBER, '').split(' ');
+  const words: string[] = text.replace(EVENT_NUMBER, '').match(/[^ ()]+/g) ?? [];
   if (words.length > MOST_WORDS) return null;
   const sexAt = words.findIndex((word) => (word.length > 1 || words.length === 1) && parseSex(word));
   const sex = sexAt < 0 ? null : parseSex(words.splice(sexAt, 1).join());

@@ -17,7 +17,7 @@ const NOT_SWUM: [string, RegExp][] = [
 const REMARKS = ['status', 'round', 'place', 'notes'] as const;
 const NO = /^(no?|false|0)$/i;
 const DQ = /(?<!\bnot? )\b(dq|dsq|disqualified)\b/i;
-const PRAISE = /(?<=\d) ?(\*+|!+|\(?(pb|pr)\)?)$/i;
+const PRAISE = /(?<=\d) ?(\*+|!+|\(?(pb|pr|q)\)?)$/i;
 const LEAD_OFF = /\blead.?off\b/i;
 const NOT_A_FLAT_START = /^(relay|split)$|\brelay (split|leg)|\bflying start|\bconverted\b/i;
 

@@ -81,5 +81,8 @@ export function slotsOf(table: TimesTable): Slot[] {
   const slots = hasRowSubject ? eventColumns(table) : [];
   // With no event in the header, the events are headings between the rows.
   const hasSwimmer = table.has('name') || table.has('familyName');
-  return slots.length === 0 && hasSwimmer && table.has('time') ? timeColumns(table) : slots;
+  const hasTime = (['time', 'bestTime', 'prelimTime', 'finalTime'] as const).some((field) =>
+    table.has(field),
+  );
+  return slots.length === 0 && hasSwimmer && hasTime ? timeColumns(table) : slots;
 }

@@ -11,7 +11,7 @@ import { ReadError } from '../read-error.ts';
 import { isBlank, readSex, readWholeNumber } from '../sheet/cells.ts';
 import type { Row } from '../sheet/grid.ts';
 import { unreadable, type Cell } from '../sheet/table.ts';
-import type { Field, TimesTable } from './columns.ts';
+import { namesSwimmers, type Field, type TimesTable } from './columns.ts';
 import { parseLabel } from './label.ts';
 
 const USA_SWIMMING_ID = /^[a-z\d*]{14}$/i;
@@ -37,7 +37,7 @@ function readName({ table, row, options }: SwimmerRow): Name {
   if (familyName && (table.has('givenName') || !givenName.includes(familyName))) {
     return { givenName, familyName, middleInitial };
   }
-  const hasColumn = table.has('name') || table.has('familyName') || table.has('givenName');
+  const hasColumn = namesSwimmers(table);
   const written = text('name') || givenName || (hasColumn ? '' : options.swimmer?.trim());
   if (!written && !hasColumn) {
     throw new ReadError(

@@ -238,3 +238,31 @@ test.each([
 ])('refuses %j written as %j', async (right, wrong, message) => {
   await expect(readText(CLEAN.replace(right, wrong))).rejects.toThrow(message);
 });
+
+test("a programme's headings, with ages in brackets and a qualifier's mark", async () => {
+  const sheet = `Place,Name,Seed Time,Finals Time
+Female (11-12) 100 Yard Freestyle
+1,"Marsh, Zoë",1:06.00,1:05.20 q`;
+  expect(brief(await swimsIn(sheet, { date: '2026-10-17' }))).toEqual([EXPECTED[0]]);
+});
+
+test('a heading that speaks of another course ends the one before it', async () => {
+  const sheet = (heading) => `Name,Sex,Event,Time,Date
+Long Course Season 2026
+Zoë Marsh,F,100 Free,1:14.00,2026-07-17
+${heading}
+Zoë Marsh,F,100 Free,1:05.20,2026-10-17`;
+  expect((await swimsIn(sheet('SCY 2026-27'))).map(({ course }) => course)).toEqual(['LCM', 'SCY']);
+  await expect(readText(sheet('Short course this fall'))).rejects.toThrow(/line 5.*course is not given/);
+});
+
+test('of a sheet for each swimmer, only the named one is read', async () => {
+  const times = (time) => [
+    ['Event', 'Time', 'Date'],
+    ['100 Free SCY', time, '2026-10-17'],
+  ];
+  const file = await workbook({ 'Ivo Marsh': times('55.00'), 'Zoe M': times('1:05.20') });
+  const { meets, notes } = await readMeets(file, { swimmer: 'Zoë Marsh', sex: 'F' });
+  expect(brief(swimsOf(meets))).toEqual([EXPECTED[0]]);
+  expect(notes).toEqual([expect.stringContaining('"Ivo Marsh"')]);
+});

@@ -1,7 +1,8 @@
+import { nameWords } from '@swimtrack/core/names';
 import type { ReadContext } from '../read-context.ts';
 import { quoted } from '../read-error.ts';
 import type { SheetKind } from '../sheet/table.ts';
-import { COLUMNS, type Field, type TimesTable } from './columns.ts';
+import { COLUMNS, namesSwimmers, type Field, type TimesTable } from './columns.ts';
 import { groupMeets } from './group-meets.ts';
 import { RowReader } from './row-reader.ts';
 import { slotsOf, type Slot } from './slots.ts';
@@ -20,13 +21,28 @@ function noteUnreadTimes(table: TimesTable, slots: Slot[], context: ReadContext)
   }
 }
 
+/** In a workbook with a sheet for each swimmer, `--swimmer` must not take everyone's times. */
+function sheetsOfSwimmer(tables: TimesTable[], context: ReadContext): TimesTable[] {
+  const swimmer = nameWords(context.options.swimmer ?? '');
+  const isTheirs = ({ name }: TimesTable) => {
+    const [first = '', ...rest] = nameWords(name ?? '');
+    return swimmer.includes(first) && rest.every((word) => swimmer.some((part) => part.startsWith(word)));
+  };
+  if (!tables.some(isTheirs)) return tables;
+  return tables.filter((table) => {
+    if (isTheirs(table) || namesSwimmers(table)) return true;
+    context.note(`The sheet ${quoted(table.name ?? '')} is not named for the swimmer and was not read.`);
+    return false;
+  });
+}
+
 /** Swims: one to a row, or a column for each event or each meet. */
 export const timesSheet: SheetKind<Field> = {
   needs: 'times need an Event and a Time column, or a column for each event (a roster holds no times)',
   columns: COLUMNS,
   recognises: (table) => slotsOf(table).length > 0,
   read(tables, context) {
-    const swims = tables.flatMap((table) => {
+    const swims = sheetsOfSwimmer(tables, context).flatMap((table) => {
       const slots = slotsOf(table);
       // Counted first, so that a sheet past the limit is refused before the slow part.
       for (const row of table.rows)
