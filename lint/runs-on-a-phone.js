@@ -41,15 +41,19 @@ export const runsOnAPhone = {
   rules: {
     'no-restricted-globals': [
       'error',
-      ...[...Object.keys(globals.browser), 'Buffer', 'Iterator']
-        .filter((name) => !ON_A_PHONE.has(name))
-        .map((name) => ({
-          name,
-          message: 'A phone lacks it. Use a module of platform/ with a .web sibling.',
-        })),
+      {
+        checkGlobalObject: true,
+        globals: [...Object.keys(globals.browser), 'Buffer', '__dirname', '__filename', 'Iterator']
+          .filter((name) => !ON_A_PHONE.has(name))
+          .map((name) => ({
+            name,
+            message: 'A phone lacks it. Use a module of platform/ with a .web sibling.',
+          })),
+      },
     ],
     'no-restricted-properties': [
       'error',
+      { object: 'process', allowProperties: ['env'], message: 'A phone has only process.env.' },
       ...NOT_IN_HERMES.map((name) => {
         const [object, property] = name.split('.');
         return {

@@ -3,7 +3,7 @@ import { cpSync, globSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import app from '../apps/mobile/app.json' with { type: 'json' };
-import { MOBILE_DIR, ROOT, run } from './shell.ts';
+import { MOBILE_DIR, ROOT, run, spawnTool } from './shell.ts';
 
 const NOT_FOR_A_PHONE = [
   /\.(web|test)\.[jt]sx?$/,
@@ -61,6 +61,17 @@ function checkBundles(output: string): void {
   }
 }
 
+function checkPlainHttpIsRefused(output: string): void {
+  const { status, stderr } = spawnTool('expo', ['export', '--platform', 'android', '--output-dir', output], {
+    cwd: MOBILE_DIR,
+    quiet: true,
+    env: { EXPO_PUBLIC_SERVER_URL: 'http://swim.example' },
+  });
+  assert.notEqual(status, 0, 'A release was built for a server without HTTPS');
+  assert.match(String(stderr), /a release build needs an https/);
+  console.log('A release for a plain http server is refused');
+}
+
 /** Gradle adds each library's permissions to the app's, less those that the app removes. */
 function androidPermissions(manifest: string): string[] {
   const libraries = readAll(
@@ -80,6 +91,8 @@ function checkAndroid(project: string): void {
   assert.deepEqual(androidPermissions(manifest), ANDROID_PERMISSIONS);
   assert.match(manifest, /<data android:scheme="swimtrack"/);
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
+  assert.match(readOne('android/app/src/debug/AndroidManifest.xml', project), /usesCleartextTraffic="true"/);
   assert.match(readOne('android/**/mipmap-anydpi-v26/ic_launcher.xml', project), /<monochrome /);
   readOne('android/**/drawable-night-*/splashscreen_logo.png', project);
 }
@@ -120,5 +133,6 @@ export function checkPhone(): void {
   const scratch = mkdtempSync(path.join(tmpdir(), 'swimtrack-phone-'));
   process.on('exit', () => rmSync(scratch, { recursive: true, force: true }));
   checkNativeProjects(path.join(scratch, 'project'));
+  checkPlainHttpIsRefused(path.join(scratch, 'refused'));
   checkBundles(path.join(scratch, 'bundles'));
 }

@@ -4,16 +4,19 @@ import path from 'node:path';
 export const ROOT = path.resolve(import.meta.dirname, '..');
 export const MOBILE_DIR = path.join(ROOT, 'apps/mobile');
 
-/** Runs a tool to its end, and ends this process too if it fails. A quiet one is heard only then. */
-export function run(command: string, args: string[], { cwd = ROOT, env = {}, quiet = false } = {}): void {
-  const { status, error, output } = spawnSync(command, args, {
+export const spawnTool = (command: string, args: string[], { cwd = ROOT, env = {}, quiet = false } = {}) =>
+  spawnSync(command, args, {
     cwd,
     stdio: quiet ? 'pipe' : 'inherit',
     maxBuffer: Infinity,
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
+
+/** Runs a tool to its end, and ends this process too if it fails. A quiet one is heard only then. */
+export function run(...[command, args, options]: Parameters<typeof spawnTool>): void {
+  const { status, error, output } = spawnTool(command, args, options);
   if (error) throw error;
   if (status === 0) return;
-  if (quiet) console.error(output.join(''));
+  if (options?.quiet) console.error(output.join(''));
   process.exit(status ?? 1);
 }

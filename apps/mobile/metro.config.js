@@ -10,10 +10,20 @@ config.watchFolders.push(path.resolve(__dirname, '../../data'));
 // Left to itself, Metro uses one core of two.
 config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 4));
 
-// A module runs when it is first used, so that a launch runs only what its screen needs.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+function refusePlainHttp() {
+  const address = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!address || (URL.canParse(address) && new URL(address).protocol === 'https:')) return;
+  throw new Error(
+    `EXPO_PUBLIC_SERVER_URL is ${address}, but a release build needs an https:// address, which keeps passwords private.`,
+  );
+}
+
+config.transformer.getTransformOptions = async (_entries, { dev, platform }) => {
+  // Every release bundle passes through here, whether EAS, Xcode or Gradle asks for it.
+  if (!dev && platform !== 'web') refusePlainHttp();
+  // A module runs when it is first used, so that a launch runs only what its screen needs.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 
 // Metro keeps all that zod exports: messages in fifty languages, and tools that turn schemas into code or JSON.
 const UNUSED_ZOD = /\/(locales\/index|compile|(de)?serialize|from-json-schema|json-schema-generator)\.js$/;

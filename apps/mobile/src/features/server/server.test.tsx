@@ -41,7 +41,7 @@ afterEach(() => {
   process.env.EXPO_PUBLIC_SERVER_URL = SERVER;
 });
 
-test('an address is read as people type or paste it, and plain http is for local servers alone', () => {
+test('an address is read as people type or paste it, and plain http is for local development alone', () => {
   const read = (address) => serverForm.safeParse({ address }).data?.address ?? 'refused';
   const expected = {
     ' Swim.Example ': 'https://swim.example',
@@ -60,6 +60,12 @@ test('an address is read as people type or paste it, and plain http is for local
     '': 'refused',
   };
   expect(Object.fromEntries(Object.keys(expected).map((text) => [text, read(text)]))).toEqual(expected);
+
+  jest.replaceProperty(globalThis, '__DEV__', false);
+  expect(['http://192.168.1.20:3000', 'deck-laptop.local'].map(read)).toEqual([
+    'refused',
+    'https://deck-laptop.local',
+  ]);
 });
 
 test("the chosen server comes before the build's, and that before the development computer", async () => {
