@@ -40,6 +40,7 @@ const TASKS: Record<string, (args: string[]) => void | Promise<void>> = {
   prepare: async () => {
     await buildWeb();
     run('tsdown', ['--log-level', 'warn'], { quiet: true });
+    await (await import('./write-notices.ts')).writeNotices();
   },
   check: () => {
     run('tsc', []);

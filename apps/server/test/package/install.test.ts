@@ -1,4 +1,4 @@
-import { globSync } from 'node:fs';
+import { globSync, readFileSync, realpathSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -101,6 +101,23 @@ async function expectMainJobDone(swimtrack, results) {
   expect((await server.stop('SIGTERM')).status).toBe(0);
 }
 
+function expectNoticesIn(installed) {
+  const read = (file) => readFileSync(path.join(installed, file), 'utf8');
+  const notices = read('THIRD-PARTY-NOTICES.txt');
+  // The bundler marks where each of the server's modules came from.
+  const bundle = globSync('apps/server/dist/*.js', { cwd: installed }).map(read).join('\n');
+  const bundled = [...bundle.matchAll(/^\/\/#region .*node_modules\/((?:@[^/]+\/)?[^/]+)/gm)].map(
+    ([, name]) => name,
+  );
+  expect(bundled).toContain('hono');
+  const inWebApp = ['react', 'react-native-web', 'expo-router', 'echarts', 'workbox-core'];
+  expect([...new Set([...bundled, ...inWebApp])].filter((name) => !notices.includes(`\n${name}@`))).toEqual(
+    [],
+  );
+  for (const file of ['hono/LICENSE', 'echarts/NOTICE'])
+    expect(notices).toContain(readFileSync(path.join(ROOT, 'node_modules', file), 'utf8').trim());
+}
+
 // A git install builds everything, so the default run does only the harder of its two.
 const INSTALLS = [
   ['tarball', 'project'],
@@ -121,6 +138,7 @@ test.each(INSTALLS)(
       path.basename(path.dirname(file)),
     );
     expect(packages.sort()).toEqual(['better-sqlite3', 'node-addon-api', 'swimtrack']);
+    expectNoticesIn(path.resolve(realpathSync(command), '../..'));
 
     const results = path.join(scratch, 'results');
     await writeResults(results);
