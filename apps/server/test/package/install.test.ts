@@ -106,7 +106,7 @@ function expectNoticesIn(installed) {
   const notices = read('THIRD-PARTY-NOTICES.txt');
   // The bundler marks where each of the server's modules came from.
   const bundle = globSync('apps/server/dist/*.js', { cwd: installed }).map(read).join('\n');
-  const bundled = [...bundle.matchAll(/^\/\/#region .*node_modules\/((?:@[^/]+\/)?[^/]+)/gm)].map(
+  const bundled = [...bundle.matchAll(/^\/\/ \S*node_modules\/((?:@[^/]+\/)?[^/]+)/gm)].map(
     ([, name]) => name,
   );
   expect(bundled).toContain('hono');
