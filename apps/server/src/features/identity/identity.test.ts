@@ -113,6 +113,18 @@ test('twins in one file stay two, each with her own swims, and are not listed', 
   expect(await data.swimmers()).toHaveLength(2);
 });
 
+test('namesakes in one club, of whom nothing else is known, are told apart by their times', async () => {
+  const results = meet([
+    team([6500, 7000].map((timeCs) => swimmer('Madison Quill', [swim('100 FR', timeCs)], UNBORN))),
+  ]);
+  await data.hy3(results);
+  const exported = await data.exported();
+  await data.clear();
+  await data.file(exported);
+  await data.hy3(results);
+  expect(await data.exported()).toBe(exported);
+});
+
 test('a reissue that mends a name keeps the swimmer', async () => {
   await data.hy3(meetOf(0, { name: 'Mya Quill' }));
   const [{ id }] = await data.swimmers();
@@ -143,6 +155,24 @@ test('a code names one team within an LSC, and two across LSCs', async () => {
     { lsc: 'NE' },
     { lsc: 'PC' },
   ]);
+});
+
+test.each([
+  ['DART Swimming', 'Dart Swimming'],
+  ['Otter Swim Club', 'OTTER SWIM CLUB'],
+])('a team is %s, before or after a file that has %s', async (...names) => {
+  const [first, second] = names.map((name, number) => () => data.hy3(meetOf(number, { club: { name } })));
+  await data.inBothOrders(first, second, async () =>
+    expect(await data.db.selectFrom('teams').select('name').execute()).toEqual([{ name: names[0] }]),
+  );
+});
+
+test('new capitals in a team revise those who swam for it and have left', async () => {
+  await data.hy3(meetOf(0, { club: { name: 'OTTER SWIM CLUB' } }));
+  await data.hy3(meetOf(1, { club: SEALS }));
+  const [{ revision }] = await data.swimmers();
+  await data.hy3(meetOf(2, { name: 'Uma Sedgeley' }));
+  expect((await data.swimmers())[0].revision).toBeGreaterThan(revision);
 });
 
 describe("the operator's decisions", () => {

@@ -10,6 +10,8 @@ interface Written {
 
 export const plainName = (name: string) => nameWords(name).join(' ');
 
+export const isMixedCase = (name: string) => name !== name.toUpperCase() && name !== name.toLowerCase();
+
 const SUFFIXES = new Set(['jr', 'sr', 'ii', 'iii', 'iv']);
 
 export function familyWords(familyName: string): string[] {

@@ -21,6 +21,9 @@ interface Candidate {
   verdict: Verdict;
 }
 
+const idsOf = (candidates: Candidate[]) => candidates.map(({ swimmerId }) => swimmerId);
+const isMatch = ({ verdict }: Candidate) => verdict >= VERDICT.likely;
+
 /** Someone known only from a relay is often a second entry of a swimmer in the same file. */
 const racesAlone = ({ swims }: Entrant) => swims.some(({ leadOff }) => !leadOff);
 
@@ -73,11 +76,12 @@ export class Roster {
       [...this.#holdersOfTimes.values()].flat(),
     );
     const firstLook = new Map(newcomers.map((newcomer) => [newcomer, this.#candidates(newcomer)]));
+    // Times decide a weak match, and between several good ones.
     const inDoubt = [...firstLook].map(([newcomer, candidates]) => ({
       newcomer,
-      swimmerIds: candidates
-        .filter(({ verdict }) => verdict < VERDICT.likely)
-        .map(({ swimmerId }) => swimmerId),
+      swimmerIds: idsOf(
+        candidates.filter(isMatch).length > 1 ? candidates : candidates.filter((one) => !isMatch(one)),
+      ),
     }));
     const sharers = await swimmersWithSameSwim(this.#writer, inDoubt);
 
@@ -120,17 +124,21 @@ export class Roster {
   async #choose(newcomer: Newcomer, sharers: string[]): Promise<string | undefined> {
     const { row } = newcomer;
     const matches = this.#candidates(newcomer).filter(
-      ({ swimmerId, verdict }) => verdict >= VERDICT.likely || sharers.includes(swimmerId),
+      (candidate) => isMatch(candidate) || sharers.includes(candidate.swimmerId),
     );
     const [best] = matches;
     if (!best || matches.length === 1) return best?.swimmerId;
 
-    const ids = matches.map(({ swimmerId }) => swimmerId);
-    if (await this.#canBeOne(ids, sharers)) return this.#join(ids);
+    if (await this.#canBeOne(matches)) return this.#join(idsOf(matches));
     const fit = ({ swimmerId, verdict }: Candidate) => {
       const has = (column: 'name' | 'teamId') =>
         this.#pool.of(swimmerId).some((other) => other[column] === row[column]);
-      return verdict * 4 + Number(has('name')) * 2 + Number(has('teamId'));
+      return (
+        verdict * 8 +
+        Number(sharers.includes(swimmerId)) * 4 +
+        Number(has('name')) * 2 +
+        Number(has('teamId'))
+      );
     };
     const [first = best, second = best] = matches.toSorted((a, b) => fit(b) - fit(a));
     // Of equally good matches, an id still names one of them; a name alone does not.
@@ -138,10 +146,11 @@ export class Roster {
   }
 
   /** An entrant can link swimmers whom nothing linked before, as it would have done had it come first. */
-  async #canBeOne(ids: string[], sharers: string[]): Promise<boolean> {
+  async #canBeOne(matches: Candidate[]): Promise<boolean> {
+    const ids = idsOf(matches);
     const written = ids.map((id) => this.#pool.of(id));
     const fromFeed = written.filter((entrants) => entrants.some(({ id }) => !isFromFile(id)));
-    const firm = written.filter((_, index) => !sharers.includes(ids[index] ?? ''));
+    const firm = idsOf(matches.filter(isMatch)).map((id) => this.#pool.of(id));
     const differ = firm.some((a, index) => firm.slice(index + 1).some((b) => contradict(a, b)));
     return fromFeed.length < 2 && !differ && !(await areKnownApart(this.#writer, ids));
   }

@@ -1,8 +1,9 @@
 import type { EntrantTeam } from '@swimtrack/formats/batch';
+import { differs } from '../../db/compare-rows.ts';
 import type { Row } from '../../db/tables.ts';
 import { idMaker } from '../../shared-data/ids.ts';
 import type { Writer } from '../../shared-data/writer.ts';
-import { plainName } from './keys.ts';
+import { isMixedCase, plainName } from './keys.ts';
 
 type Team = Pick<Row<'teams'>, 'code' | 'lsc' | 'nameKey'>;
 
@@ -28,6 +29,21 @@ export function isSameTeam(a: Team, b: Team): boolean {
   return sameName || a.nameKey === b.code?.toLowerCase() || b.nameKey === a.code?.toLowerCase();
 }
 
+/** SDIF gives "Dart Swimming" for "DART Swimming", and some clubs write in capitals alone. */
+function hasBetterCapitals(name: string, other: string): boolean {
+  const merit = (text: string) => (isMixedCase(text) ? (text.match(/\p{Lu}/gu)?.length ?? 0) : 0);
+  return (
+    name.toLowerCase() === other.toLowerCase() && (merit(name) - merit(other) || Number(name < other)) > 0
+  );
+}
+
+/** What a stored team lacks that a file can give. The feed's word on a name stands. */
+const completed = (stored: Row<'teams'>, { name, code, lsc }: Team & { name: string }) => ({
+  name: stored.fromFile && hasBetterCapitals(name, stored.name) ? name : stored.name,
+  code: stored.code ?? code,
+  lsc: stored.lsc ?? lsc,
+});
+
 /** The id of each team as written, by `teamText`. Teams that are new are stored. */
 export async function matchTeams(writer: Writer, teams: EntrantTeam[]): Promise<Map<string, string>> {
   const { db, engine } = writer;
@@ -48,19 +64,17 @@ export async function matchTeams(writer: Writer, teams: EntrantTeam[]): Promise<
 
   const newId = idMaker();
   const known = [...stored];
-  const completed = new Set<Row<'teams'>>();
+  const changed = new Set<Row<'teams'>>();
   const ids = new Map<string, string>();
   for (const { text, ...team } of written) {
     const fits = known.filter((other) => isSameTeam(team, other));
     const match = fits.find(({ lsc }) => lsc === team.lsc) ?? (fits.length === 1 ? fits[0] : undefined);
     const row = match ?? { id: newId(), ...team, fromFile: 1 };
     if (!match) known.push(row);
-    else if ((team.code && !match.code) || (team.lsc && !match.lsc)) {
-      Object.assign(match, { code: match.code ?? team.code, lsc: match.lsc ?? team.lsc });
-      completed.add(match);
-    }
+    else if (differs(match, completed(match, team), ['name', 'code', 'lsc']))
+      changed.add(Object.assign(match, completed(match, team)));
     ids.set(text, row.id);
   }
-  await writer.put('teams', ['id'], [...known.slice(stored.length), ...completed]);
+  await writer.put('teams', ['id'], [...known.slice(stored.length), ...changed]);
   return ids;
 }

@@ -108,7 +108,7 @@ describe.skipIf(!hasSharedFiles)('real files', () => {
       for (const order of [[hy3], [sdif, hy3, sdif]]) {
         await data.clear();
         for (const bytes of order) await data.file(bytes);
-        // A team keeps the capitals that it was first given, which SDIF changes.
+        // With both files, a team has the better capitals of the two.
         const swims = (await data.swims()).map((swim) =>
           JSON.stringify({ ...swim, team: swim.team?.toLowerCase() }),
         );

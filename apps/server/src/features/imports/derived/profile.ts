@@ -3,6 +3,7 @@ import { yearOf } from '@swimtrack/core/calendar';
 import { zoneOf } from '@swimtrack/core/lsc';
 import type { Row } from '../../../db/tables.ts';
 import { feedEntrantId, isFromFile, type EntrantRow } from '../../identity/entrant.ts';
+import { isMixedCase } from '../../identity/keys.ts';
 
 export type Profile = Omit<Row<'swimmers'>, 'id' | 'hidden' | 'mergedInto' | 'revision'>;
 export type LatestSwim = Pick<Row<'swims'>, 'teamId' | 'lsc' | 'age' | 'entrantId'>;
@@ -14,8 +15,6 @@ export interface Evidence {
   latest: LatestSwim | undefined;
   lscOfTeam: (teamId: string) => string | null;
 }
-
-const isMixedCase = (name: string) => name !== name.toUpperCase() && name !== name.toLowerCase();
 
 /** The feed's word first, then the most recent swim's. Ties never depend on the order of imports. */
 function byAuthority(id: string, { entrants, lastSwumAs }: Evidence): EntrantRow[] {
