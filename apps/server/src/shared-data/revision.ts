@@ -19,3 +19,6 @@ export async function readSharedRevision(db: Db): Promise<string | undefined> {
  * taken back, so a count that began in the same place would name other swims by the same number.
  */
 export const firstRevision = (): number => randomInt(2 ** 30);
+
+export const raiseRevisions = (transaction: Db) =>
+  transaction.updateTable('swimmers').set((column) => ({ revision: column('revision', '+', 1) }));

@@ -25,7 +25,7 @@ export interface Step {
 }
 
 /**
- * The one way in which shared data is written. It lasts for one transaction, skips unchanged rows, counts
+ * The one way in which shared data is written. It lasts for one import's part in a transaction, skips unchanged rows, counts
  * the rest, and notes both how to undo them and what has to be derived anew.
  */
 export class Writer implements Database {
@@ -44,6 +44,10 @@ export class Writer implements Database {
     this.engine = engine;
     this.importId = importId;
     this.bundled = bundled;
+  }
+
+  get hasChanges(): boolean {
+    return Object.keys(this.counts).length > 0;
   }
 
   /** Adds or replaces rows by their primary key. All rows have the same columns, and the last of a key wins. */

@@ -1,6 +1,9 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
+import { chunksOf } from '../../src/chunks.ts';
 import { openDatabase } from '../../src/db/database.ts';
 import { seededRandom } from '../../src/features/demo/random.ts';
 import { onPostgresToo, testLocation } from '../database.ts';
@@ -11,6 +14,7 @@ const KILLS = 100;
 // Each round kills one server and one importer.
 const ROUNDS = KILLS / 2 / onPostgresToo.length;
 const MEETS_PER_ROUND = 40;
+const MEETS_PER_TRANSACTION = 2;
 
 async function inspect(location, look) {
   const database = await openDatabase(location);
@@ -43,6 +47,12 @@ test.concurrent.for(onPostgresToo)(
     const swimmerId = await anySwimmer(setUp.as(token));
     await setUp.stop();
 
+    // A feed ends the transaction of the files before it, so that kills fall around many commits.
+    const feed = path.join(location.dataDir, 'feed.json');
+    await writeFile(feed, '{"teams": []}');
+    const inSmallRuns = (files) =>
+      [...chunksOf(files, MEETS_PER_TRANSACTION)].flatMap((run) => [...run, feed]);
+
     const acknowledged = [];
     let meets = [];
     let importsCutShort = 0;
@@ -50,7 +60,7 @@ test.concurrent.for(onPostgresToo)(
       const files = await writeMeets(location.dataDir, Math.max(1, meets.length), MEETS_PER_ROUND);
       const [serverLife, importerLife] = [random.fraction() * 150, random.fraction() * 250];
       const server = await swimtrack.serve();
-      const importer = swimtrack.start('import', ...files);
+      const importer = swimtrack.start('import', ...inSmallRuns(files));
 
       // Each one's time runs from its first write, so that on any machine it dies while writing.
       await Promise.all([importer.printed(/added/), server.as(token).get('/users/me/plan')]);

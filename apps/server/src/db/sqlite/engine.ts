@@ -20,11 +20,14 @@ const sqliteInserts: Engine['inserts'] = function* (table, columns, rows, ending
   let next = 0;
   for (const size of ROWS_PER_STATEMENT) {
     if (rows.length - next < size) continue;
-    const text = `insert into "${table}" (${columnList(columns)}) values ${Array(size).fill(slots).join()} ${ending}`;
+    // "or fail" spares SQLite a copy of each page that the statement changes. The transaction undoes a failure.
+    const query = CompiledQuery.raw(
+      `insert or fail into "${table}" (${columnList(columns)}) values ${Array(size).fill(slots).join()} ${ending}`,
+    );
     for (; rows.length - next >= size; next += size) {
       const values = [];
       for (const row of rows.slice(next, next + size)) for (const column of columns) values.push(row[column]);
-      yield { ...CompiledQuery.raw(text), parameters: values };
+      yield { ...query, parameters: values };
     }
   }
 };

@@ -7,7 +7,7 @@ import { feedEntrantId, isFromFile, type EntrantRow } from '../identity/entrant.
 import { joinSwimmers, keepApart } from '../identity/join.ts';
 import { Roster } from '../identity/roster.ts';
 import { resettle } from '../imports/meets/settle.ts';
-import { amend } from '../imports/transaction.ts';
+import { amend } from '../imports/turn.ts';
 
 async function swimmerRow(db: Db, id: string): Promise<Row<'swimmers'>> {
   const row = await db.selectFrom('swimmers').selectAll().where('id', '=', id).executeTakeFirst();

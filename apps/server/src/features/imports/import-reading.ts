@@ -1,16 +1,17 @@
 import path from 'node:path';
 import { feed as feedSchema, type Feed } from '@swimtrack/api/feed/feed';
 import { latestToday } from '@swimtrack/core/calendar';
-import type { Batch, MeetResults, Reading } from '@swimtrack/formats/batch';
+import type { Batch, Format, MeetResults, Reading } from '@swimtrack/formats/batch';
 import { ReadError } from '@swimtrack/formats/read-error';
 import type { z } from 'zod';
 import type { Database } from '../../db/database.ts';
 import { idMaker } from '../../shared-data/ids.ts';
-import type { Counts } from '../../shared-data/writer.ts';
+import type { Counts, Writer } from '../../shared-data/writer.ts';
 import { feedChecker } from './feed/check.ts';
 import { storeFeed } from './feed/store-feed.ts';
 import { storeMeetResults } from './meets/store-meets.ts';
 import { Import, type ImportOptions } from './transaction.ts';
+import type { Turn } from './turn.ts';
 import { undoImport } from './undo/undo.ts';
 
 export interface ImportResult {
@@ -32,6 +33,12 @@ const ROWS_PER_TRANSACTION = 3000;
 
 const rowsIn = (feed: Feed) => Object.values(feed).reduce((sum, rows) => sum + rows.length, 0);
 
+export function swimsIn(meets: MeetResults[]): number {
+  let count = 0;
+  for (const { entrants } of meets) for (const { swims } of entrants) count += swims.length;
+  return count;
+}
+
 /** Walks the whole file once. A feed is kept only if it fits one transaction; a longer one is read again. */
 async function checkWhole(database: Database, reading: Reading) {
   const checkFeed = feedChecker(database, latestToday(new Date()));
@@ -42,7 +49,7 @@ async function checkWhole(database: Database, reading: Reading) {
   for await (const batch of reading.batches()) {
     if (batch.kind === 'meet') {
       meets.push(batch.meet);
-      for (const { swims } of batch.meet.entrants) swimsRead += swims.length;
+      swimsRead += swimsIn([batch.meet]);
     } else {
       await checkFeed(batch.feed, batch.line);
       if (rows >= ROWS_PER_TRANSACTION) feeds = undefined;
@@ -69,6 +76,16 @@ async function* inTransactions(batches: Iterable<Batch> | AsyncIterable<Batch>) 
   if (rows > 0) yield { feeds, rows };
 }
 
+const storing = (meets: MeetResults[], format: Format, source: string) => (writer: Writer) =>
+  storeMeetResults(writer, meets, format, path.basename(source));
+
+const resultOf = (run: Import, meets: MeetResults[], swimsRead: number): ImportResult => ({
+  importId: run.id,
+  counts: run.counts,
+  meets: meets.map(({ name }) => name),
+  swimsRead,
+});
+
 /** Checks all that a file holds, and only then stores it. */
 export async function importReading(
   database: Database,
@@ -77,11 +94,7 @@ export async function importReading(
 ): Promise<ImportResult> {
   const { meets, feeds: kept, rows: totalRows, swimsRead } = await checkWhole(database, reading);
   const run = new Import(database, reading.format, options);
-  if (meets.length > 0) {
-    await run.transaction((writer) =>
-      storeMeetResults(writer, meets, reading.format, path.basename(options.source)),
-    );
-  }
+  if (meets.length > 0) await run.transaction(storing(meets, reading.format, options.source));
 
   const seenBy = idMaker()();
   let storedRows = 0;
@@ -98,7 +111,14 @@ export async function importReading(
     if (error instanceof ReadError && run.id) await undoImport(database, run.id);
     throw error;
   }
-  return { importId: run.id, counts: run.counts, meets: meets.map(({ name }) => name), swimsRead };
+  return resultOf(run, meets, swimsRead);
+}
+
+/** Stores a file that holds only meets, as an import of its own in a transaction that others may share. */
+export async function importMeets(turn: Turn, meets: MeetResults[], format: Format, source: string) {
+  const run = new Import(turn.transaction, format, { source });
+  await run.within(turn, storing(meets, format, source));
+  return resultOf(run, meets, swimsIn(meets));
 }
 
 /** Imports one feed object that is already in memory, in one transaction. */

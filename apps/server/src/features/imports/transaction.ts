@@ -1,8 +1,8 @@
 import type { Format } from '@swimtrack/formats/batch';
 import { insertRows } from '../../db/bulk.ts';
 import type { Database } from '../../db/database.ts';
-import { addCounts, Writer, type Counts } from '../../shared-data/writer.ts';
-import { refreshDerived } from './derived/refresh.ts';
+import { addCounts, type Counts, type Writer } from '../../shared-data/writer.ts';
+import { Turn, type Work } from './turn.ts';
 
 export interface ImportOptions {
   /** The file's name, or another word on where the data came from. */
@@ -11,40 +11,6 @@ export interface ImportOptions {
   bundled?: boolean;
   dryRun?: boolean;
 }
-
-type Work = (writer: Writer) => Promise<void>;
-
-/** Runs `work` once every other change to shared data has had its turn. */
-async function inTurn<T>({ db, engine }: Database, commit: boolean, work: (turn: Database) => Promise<T>) {
-  const transaction = await db.startTransaction().execute();
-  try {
-    await engine.lock(transaction, 'import');
-    const result = await work({ db: transaction, engine });
-    await (commit ? transaction.commit() : transaction.rollback()).execute();
-    return result;
-  } catch (error) {
-    // The first error names the cause; a rollback that fails too, on a lost connection, would hide it.
-    await transaction
-      .rollback()
-      .execute()
-      .catch(() => {});
-    throw error;
-  }
-}
-
-async function nextImportId({ db }: Database): Promise<number> {
-  const last = await db.selectFrom('imports').select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
-  return (last?.id ?? 0) + 1;
-}
-
-/** Changes shared data outside any import, as undoing and merging do, and keeps derived data current. */
-export const amend = (database: Database, work: Work): Promise<Counts> =>
-  inTurn(database, true, async (turn) => {
-    const writer = new Writer(turn, await nextImportId(turn), false);
-    await work(writer);
-    await refreshDerived(writer);
-    return writer.counts;
-  });
 
 /** One import: a single transaction, or several for a long feed. It is recorded once it changes something. */
 export class Import {
@@ -61,15 +27,15 @@ export class Import {
     this.#options = options;
   }
 
-  async transaction(work: Work): Promise<void> {
-    const { bundled = false, dryRun = false } = this.#options;
-    await inTurn(this.#database, !dryRun, async (turn) => {
-      const writer = new Writer(turn, this.id ?? (await nextImportId(turn)), bundled);
-      await work(writer);
-      await refreshDerived(writer);
-      addCounts(this.counts, writer.counts);
-      if (!dryRun && Object.keys(writer.counts).length > 0) await this.#record(writer);
-    });
+  transaction(work: Work): Promise<void> {
+    return Turn.take(this.#database, (turn) => this.within(turn, work), this.#options.dryRun);
+  }
+
+  /** Writes in a transaction that other imports may share. */
+  async within(turn: Turn, work: Work): Promise<void> {
+    const writer = await turn.write(work, this.id, this.#options.bundled);
+    addCounts(this.counts, writer.counts);
+    if (!this.#options.dryRun && writer.hasChanges) await this.#record(writer);
   }
 
   async #record(writer: Writer): Promise<void> {

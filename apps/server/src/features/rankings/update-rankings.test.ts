@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { testDatabase } from '../../../test/database.ts';
 import { mergeSwimmers, remainingSwimmer, setHidden } from '../curation/decisions.ts';
 import { importFeed } from '../imports/import-reading.ts';
-import { amend } from '../imports/transaction.ts';
+import { amend } from '../imports/turn.ts';
 import { undoImport } from '../imports/undo/undo.ts';
 import { readLeaderboard } from './leaderboard.ts';
 import { readRanks } from './swimmer-ranks.ts';

@@ -1,5 +1,5 @@
 import { chunksOf } from '../../chunks.ts';
-import { deleteRows, findRows, upsertRows } from '../../db/bulk.ts';
+import { deleteRows, findRows, insertRows, upsertRows } from '../../db/bulk.ts';
 import { differs } from '../../db/compare-rows.ts';
 import type { Database } from '../../db/database.ts';
 import type { Row } from '../../db/tables.ts';
@@ -8,7 +8,7 @@ import { recountSeconds } from './bests-per-second.ts';
 import { contenderOf, selectBests, SWIM_COLUMNS, SWIMMER_COLUMNS, type RankedSwim } from './season-bests.ts';
 
 interface SwimChanges {
-  /** New swims of swimmers who are neither hidden nor in `rebuild`. */
+  /** New swims of swimmers who are not in `rebuild`. */
   added: Row<'swims'>[];
   /** Swimmers who lost a swim or had one changed, were hidden, shown, merged, split or deleted, or whose sex, birth year, LSC, zone or stated age group changed. */
   rebuild: string[];
@@ -62,22 +62,26 @@ async function slotsOf({ db, engine }: Database, swims: RankedSwim[]): Promise<S
 
 /** Writes only the bests that differ from those stored. */
 async function writeBests(transaction: Database, slots: Slots): Promise<void> {
-  const written: SeasonBest[] = [];
+  const added: SeasonBest[] = [];
+  const changed: SeasonBest[] = [];
   const replaced: SeasonBest[] = [];
   const removed: SeasonBest[] = [];
   for (const { stored, contenders } of slots.all) {
     const bests = selectBests(contenders);
     for (const best of bests) {
       const before = stored[best.position];
-      if (before && !differs(before, best, VALUES)) continue;
-      written.push(best);
-      if (before) replaced.push(before);
+      if (!before) added.push(best);
+      else if (differs(before, best, VALUES)) {
+        changed.push(best);
+        replaced.push(before);
+      }
     }
     removed.push(...stored.slice(bests.length));
   }
   await deleteRows(transaction, 'seasonBests', KEY, removed);
-  await upsertRows(transaction, 'seasonBests', KEY, written);
-  await recountSeconds(transaction, written, replaced.concat(removed));
+  await upsertRows(transaction, 'seasonBests', KEY, changed);
+  await insertRows(transaction, 'seasonBests', added);
+  await recountSeconds(transaction, added.concat(changed), replaced.concat(removed));
 }
 
 /** A new swim has only the stored bests to beat, so no other swim is read. */

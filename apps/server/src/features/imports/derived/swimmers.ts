@@ -1,7 +1,7 @@
-import { upsertRows } from '../../../db/bulk.ts';
+import { insertRows, upsertRows } from '../../../db/bulk.ts';
 import { differs } from '../../../db/compare-rows.ts';
 import type { Row } from '../../../db/tables.ts';
-import { firstRevision } from '../../../shared-data/revision.ts';
+import { firstRevision, raiseRevisions } from '../../../shared-data/revision.ts';
 import type { Writer } from '../../../shared-data/writer.ts';
 import { isSoughtAlike, updateNameWords } from '../../swimmers/search/name-words.ts';
 import { updateAges } from './ages.ts';
@@ -53,8 +53,8 @@ async function deleteUnused({ db, engine }: Writer, swimmers: Swimmer[]): Promis
   return ids;
 }
 
-/** Brings some swimmers' rows up to date, and gives those who are hidden. */
-export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<string[]> {
+/** Brings some swimmers' rows up to date. */
+export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<void> {
   const { db, engine, touched } = writer;
   const rows = await db.selectFrom('swimmers').selectAll().where(engine.isIn('id', ids)).execute();
   const stored = new Map(rows.map((row) => [row.id, row]));
@@ -62,28 +62,26 @@ export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<st
   const unknown = rows.filter(({ id }) => !profiles.get(id));
   const deleted = await deleteUnused(writer, unknown);
 
-  const written: Swimmer[] = [];
-  const count = { added: 0, changed: 0, removed: deleted.size };
+  const added: Swimmer[] = [];
+  const changed: Swimmer[] = [];
+  const revised: string[] = [];
+  const sought: Swimmer[] = [];
   for (const [id, profile] of profiles) {
     const before = stored.get(id);
     if (deleted.has(id)) touched.rebuilt.add(id);
     else if (before) {
       const after = { ...before, ...profile, revision: before.revision + 1 };
-      const isChanged = differs(before, after, Object.keys(profile ?? {}));
-      if (isChanged) count.changed++;
-      if (isChanged || touched.revised.has(id)) written.push(after);
+      if (differs(before, after, Object.keys(profile ?? {}))) changed.push(after);
+      else if (touched.revised.has(id)) revised.push(id);
       if (differs(before, after, isAgeGroupStated(id) ? [...RANKED_BY, 'ageGroup'] : RANKED_BY))
         touched.rebuilt.add(id);
-    } else if (profile) {
-      count.added++;
-      written.push({ id, hidden: 0, mergedInto: null, revision: firstRevision(), ...profile });
-    }
+      if (!isSoughtAlike(after, before) || touched.rebuilt.has(id)) sought.push(after);
+    } else if (profile)
+      added.push({ id, hidden: 0, mergedInto: null, revision: firstRevision(), ...profile });
   }
-  await upsertRows(writer, 'swimmers', ['id'], written);
-  const moved = written.filter(
-    (row) => !isSoughtAlike(row, stored.get(row.id)) || touched.rebuilt.has(row.id),
-  );
-  await updateNameWords(writer, moved);
-  writer.count('swimmers', count);
-  return rows.filter((row) => row.hidden).map((row) => row.id);
+  await insertRows(writer, 'swimmers', added);
+  await upsertRows(writer, 'swimmers', ['id'], changed);
+  await raiseRevisions(db).where(engine.isIn('id', revised)).execute();
+  await updateNameWords(writer, [...added, ...sought]);
+  writer.count('swimmers', { added: added.length, changed: changed.length, removed: deleted.size });
 }

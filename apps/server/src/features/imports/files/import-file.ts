@@ -15,30 +15,39 @@ export type FileOutcome =
 
 export type FileOptions = ReadOptions & Pick<ReadingOptions, 'dryRun' | 'onProgress'>;
 
+export interface ReadFile extends FoundFile {
+  reading: Reading;
+}
+
 /** What is wrong with the file, or nothing if the fault lies elsewhere. */
 function faultOf(error: unknown): string | undefined {
   if (error instanceof ReadError) return error.message;
   return (error as NodeJS.ErrnoException).path ? systemReason(error) : undefined;
 }
 
-/** Imports one file, all or nothing. A fault in the file is an outcome; any other is thrown. */
-export async function importFile(
-  database: Database,
-  found: FoundFile,
-  options: FileOptions,
-): Promise<FileOutcome> {
-  const file = found.path;
-  const { dryRun, onProgress, ...readOptions } = options;
-  try {
-    const reading = await readFile(file, readOptions);
-    const result = await importReading(database, reading, { source: path.resolve(file), dryRun, onProgress });
-    const { format, skipped, notes } = reading;
-    const status = Object.keys(result.counts).length > 0 ? 'imported' : 'unchanged';
-    return { file, status, format, ...result, skipped, notes };
-  } catch (error) {
-    const fault = faultOf(error);
-    if (!fault) throw error;
-    const isIgnored = found.inFolder && error instanceof ReadError && (await isStray(file));
-    return { file, status: isIgnored ? 'ignored' : 'failed', error: fault };
-  }
+/** A fault in the file is an outcome; any other is thrown. */
+async function failureOf({ path: file, inFolder }: FoundFile, error: unknown): Promise<FileOutcome> {
+  const fault = faultOf(error);
+  if (!fault) throw error;
+  const isIgnored = inFolder && error instanceof ReadError && (await isStray(file));
+  return { file, status: isIgnored ? 'ignored' : 'failed', error: fault };
 }
+
+export function successOf({ path: file, reading }: ReadFile, result: ImportResult): FileOutcome {
+  const { format, skipped, notes } = reading;
+  const status = Object.keys(result.counts).length > 0 ? 'imported' : 'unchanged';
+  return { file, status, format, ...result, skipped, notes };
+}
+
+export const readFound = (found: FoundFile, options: ReadOptions): Promise<ReadFile | FileOutcome> =>
+  readFile(found.path, options).then(
+    (reading) => ({ ...found, reading }),
+    (error) => failureOf(found, error),
+  );
+
+/** Imports one file by itself, all or nothing. */
+export const importAlone = (database: Database, file: ReadFile, { dryRun, onProgress }: FileOptions) =>
+  importReading(database, file.reading, { source: path.resolve(file.path), dryRun, onProgress }).then(
+    (result) => successOf(file, result),
+    (error) => failureOf(file, error),
+  );

@@ -5,7 +5,8 @@ import cliProgress from 'cli-progress';
 import type { Database } from '../../../db/database.ts';
 import { OperatorError } from '../../../operator-error.ts';
 import { findFiles, type FoundFile } from './find-files.ts';
-import { importFile, type FileOptions } from './import-file.ts';
+import type { FileOptions, FileOutcome } from './import-file.ts';
+import { importFiles } from './import-files.ts';
 import { describeOutcome, describeSummary, summaryOf } from './report.ts';
 
 export interface RunOptions extends FileOptions {
@@ -23,14 +24,23 @@ async function importAll(
     { format: '{bar} {percentage}%  {file}', clearOnComplete: true, linewrap: null, barsize: 24 },
     cliProgress.Presets.shades_classic,
   );
-  const outcomes = [];
-  for (const [index, file] of files.entries()) {
-    bar.start(files.length, index, { file: path.basename(file.path).slice(0, 45) });
-    const onProgress = (fraction: number) => bar.update(index + fraction);
-    const outcome = await importFile(database, file, { ...options, onProgress }).finally(() => bar.stop());
-    outcomes.push(outcome);
-    if (!json || outcome.status === 'failed')
-      console.error(stripVTControlCharacters(describeOutcome(outcome)));
+  const outcomes: FileOutcome[] = [];
+  function showNext() {
+    const next = files[outcomes.length];
+    if (next) bar.start(files.length, outcomes.length, { file: path.basename(next.path).slice(0, 45) });
+  }
+  const onProgress = (fraction: number) => bar.update(outcomes.length + fraction);
+  try {
+    showNext();
+    for await (const outcome of importFiles(database, files, { ...options, onProgress })) {
+      bar.stop();
+      outcomes.push(outcome);
+      if (!json || outcome.status === 'failed')
+        console.error(stripVTControlCharacters(describeOutcome(outcome)));
+      showNext();
+    }
+  } finally {
+    bar.stop();
   }
   const summary = summaryOf(outcomes, options.dryRun ?? false);
   if (json) console.log(JSON.stringify(summary));

@@ -5,7 +5,7 @@ import { entrantIds } from '../../identity/entrant.ts';
 import { Roster } from '../../identity/roster.ts';
 import { resettle } from '../meets/settle.ts';
 import { unpack } from '../meets/source.ts';
-import { amend } from '../transaction.ts';
+import { amend } from '../turn.ts';
 import { forgetEntrants } from './forget-entrants.ts';
 import { removeUnusedTeams, reverseStep } from './reverse-step.ts';
 import { laterImportOver, readStep, stepNumbers } from './steps.ts';
