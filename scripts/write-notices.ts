@@ -8,8 +8,8 @@ import { ROOT } from './shell.ts';
 const HEADING =
   'Swimming Standards Tracker holds, or is built with, these packages, under the licences that follow.';
 
-/** A development tool, but the service worker and the web app hold its code or font. */
-const SHIPPED_TOOL = /\/(workbox-[^/]+|@fontsource-variable\/inter)$/;
+/** Development tools that put code or a font of their own into what they build. */
+const SHIPPED_TOOL = /\/(tsdown|workbox-[^/]+|@fontsource-variable\/inter)$/;
 
 /** The checker's own `production` option does not follow workspaces, so the lockfile decides. */
 function shippedPackages(): Set<string> {
