@@ -78,6 +78,14 @@ test('reads several swims in a line, a history under one event, and headings tha
   ]);
 });
 
+test.each([
+  'Long course\n100 free 1:12.40\nShort course\n100 free 1:03.00',
+  'LC times\n100 free 1:12.40\nSC\n100 free 1:03.00',
+  'Long Course Champs\n100 free 1:12.40\nFall Classic\n100 free 1:03.00',
+])('a yards time does not inherit long course in %j', (text) => {
+  expect(readPastedTimes(text, defaults).map(({ time }) => time.course)).toEqual(['LCM', 'SCY']);
+});
+
 test('reads a table with a column for each course', () => {
   expect(
     read('Event\tSCY\tDate\tLCM\tDate\n50 Free\t28.31\t11/14\t32.10\t7/9\n200 Free\t\t\t2:40.11\t7/9'),
@@ -90,6 +98,10 @@ test.each([
   ['Meters\n100 Free 1:05.20', 'which pool'],
   ['100 Free 1:05.20 May 2026', 'May 2026 is not a date'],
   ['100 Free 1:05.20 DQ', 'Marked DQ'],
+  ['100 Free 1:05.20 (25m)', 'which pool'],
+  ['100 Free 1:05.20 disqualified', 'does not count'],
+  ['50 Free 27.90 relay split', 'does not count'],
+  ['50 Free 27.90 (converted)', 'does not count'],
   ['100 Free 5.20', '5.20 is too fast for a 100 Free'],
   ['400 Free 5:05.20', '400 Free is not swum in SCY'],
   ['100 Free 1:05.20 14/11/2026', '14/11/2026 is not a date'],

@@ -28,7 +28,12 @@ export const MAX_PASTED_CHARACTERS = 60_000;
 const MAX_LINE_LENGTH = 1000;
 
 type Entry = PastedLine & { text: string };
-type Heading = Pick<PastedLine, 'course' | 'inMetres' | 'date' | 'badDate' | 'meetName'>;
+type Heading = Pick<PastedLine, 'course' | 'inMetres' | 'isShort' | 'date' | 'badDate' | 'meetName'>;
+
+const namesPool = (line: PastedLine) => Boolean(line.course ?? line.inMetres ?? line.isShort);
+
+const rulesOut = ({ inMetres, isShort }: Heading, course: Course | undefined) =>
+  (inMetres && course === 'SCY') || (isShort && course === 'LCM');
 
 const hasResult = (line: PastedLine) => line.times.length > 0 || line.mark !== undefined;
 
@@ -39,7 +44,10 @@ function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaul
   if (entry.mark && (entry.mark !== 'NT' || entry.times.length === 0))
     return `Marked ${entry.mark}, so it does not count`;
   if (entry.badDate) return `${entry.badDate} is not a date. Write the month and day, as in 11/14/2026.`;
-  if (entry.inMetres && !entry.course && course === 'SCY') return 'Meters, but which pool? Add LCM or SCM.';
+  if (!entry.course && rulesOut(entry, course))
+    return course === 'SCY'
+      ? 'Meters, but which pool? Add LCM or SCM.'
+      : 'Short course, but which pool? Add SCY or SCM.';
 
   const written = [...new Set(entry.times.length > 0 ? entry.times : entry.bareTimes)];
   const [first] = written;
@@ -63,8 +71,9 @@ function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaul
 
 const fillFrom = <Line extends Heading>(line: Line, other: Heading): Line => ({
   ...line,
-  course: line.course ?? (line.inMetres && other.course === 'SCY' ? undefined : other.course),
+  course: line.course ?? (rulesOut(line, other.course) ? undefined : other.course),
   inMetres: line.inMetres ?? other.inMetres,
+  isShort: line.isShort ?? other.isShort,
   date: line.date ?? other.date,
   badDate: line.date ? undefined : (line.badDate ?? other.badDate),
   meetName: line.meetName ?? other.meetName,
@@ -77,6 +86,7 @@ const fillFrom = <Line extends Heading>(line: Line, other: Heading): Line => ({
 function gather(lines: Entry[]): Entry[] {
   const swims: { entry: Entry; heading: Heading }[] = [];
   let heading: Heading = {};
+  let poolIsMeets = false;
   let open: (typeof swims)[number] | undefined;
 
   // A course on a line of its own heads the swims below, unless one follows the very last swim.
@@ -102,8 +112,15 @@ function gather(lines: Entry[]): Entry[] {
     } else if (open && addsTo(open, line, coursesTrail)) {
       open.entry = fillFrom(open.entry, line);
     } else {
-      heading = fillFrom(line, line.meetName && heading.meetName ? { course: heading.course } : heading);
-      if (line.course || line.inMetres || line.date) open = undefined;
+      if (line.meetName && heading.meetName) {
+        // "Long Course Champs" says nothing of the meet that follows its swims.
+        const { course, inMetres, isShort } = heading;
+        heading = poolIsMeets && swims.at(-1)?.heading === heading ? {} : { course, inMetres, isShort };
+        poolIsMeets = false;
+      }
+      heading = fillFrom(line, heading);
+      if (namesPool(line)) poolIsMeets = line.meetName !== undefined;
+      if (namesPool(line) || line.date) open = undefined;
     }
   }
   return swims.map(({ entry, heading }) => fillFrom(entry, heading));
@@ -117,7 +134,7 @@ function addsTo(
 ): boolean {
   if (!hasResult(entry) || (line.course && coursesTrail)) return true;
   if (line.date) return !entry.date && !heading.date;
-  return line.meetName ? !entry.meetName && !heading.meetName : !line.course && !line.inMetres;
+  return line.meetName ? !entry.meetName && !heading.meetName : !namesPool(line);
 }
 
 /** Reads times as people paste them: a note, a message, or a table from a spreadsheet or results site. */

@@ -13,6 +13,8 @@ export interface PastedLine {
   course?: Course;
   /** Rules out yards without saying which pool. */
   inMetres?: true;
+  /** Rules out long course without saying which pool. */
+  isShort?: true;
   date?: string;
   /** A date as written, when it is not one. */
   badDate?: string;
@@ -43,12 +45,13 @@ const STROKE =
   '(?:free(?:style)?|back(?: ?stroke)?|breast(?: ?stroke)?|(?:butter)?fly|ind(?:ividual|\\.)? medley|medley|i\\.?m|fr|bk|br|fl)';
 const EVENT = `(?<![.:\\d])(?:4 ?[x×] ?)?[1-9]\\d{1,3}[ -]*(?:${UNIT}[ .]+)?${STROKE}(?:[ -]r(?:elay)?)?\\b`;
 const COURSE =
-  /\b(?:scy|scm|lcm|long course(?: met(?:er|re)s)?|short course (?:met(?:er|re)s|yards)|yards)\b/i;
+  /\b(?:scy|scm|lcm?|long course(?: met(?:er|re)s)?|short course (?:met(?:er|re)s|yards)|yards)\b/i;
 // A signed number is time dropped or added. Hy-Tek writes the course as a letter after the time.
 const TIME =
   /(?<![\d.:+−]|(?:^|[\s(,;])-)(?:(?<minutes>\d\d?)[:.'](?=\d\d[.:,"]\d))?(?<seconds>\d{1,3})[.:,"](?<hundredths>\d\d?)(?![\d%]|[.:/]\d)(?: ?(?<course>[YLS])\b|[a-z]\b)?/g;
-const MARK = /\b(?:dq|dsq|dnf|dns|ns|nt|scr|dfs)\b/i;
-const METRES = /\bmet(?:er|re)s?\b/i;
+const MARK = /\b(?:dq|dsq|dnf|dns|ns|nt|scr|dfs|disqualified|converted|relay (?:split|leg))\b/i;
+const SHORT_COURSE = /\bshort course\b|^\W*sc(?: times)?\W*$/i;
+const METRES = /\b(?:met(?:er|re)s?|(?:25|50) ?m)\b/i;
 // What a spreadsheet or a stopwatch puts before a time: "00:01:05.20", ":28.31".
 const EMPTY_UNITS = /(?<=^|\s)(?:0?0:(?=\d\d?:\d\d[.,])|:(?=\d))/g;
 const TABLE_WORD =
@@ -121,6 +124,7 @@ export function readPastedLine(text: string, today: string): PastedLine {
   const namedCourse = cells.map(parseCourse).find(Boolean) ?? parseCourse(COURSE.exec(rest)?.[0] ?? '');
   line.course = line.event?.course ?? line.course ?? namedCourse ?? undefined;
   line.inMetres = line.event?.inMetres || METRES.test(rest) || undefined;
+  line.isShort = SHORT_COURSE.test(rest) || undefined;
   line.bareTimes = cells.flatMap((cell) => (/^\d{2,6}$/.test(cell) && parseTypedTime(cell)) || []);
   line.meetName = cells.find(isMeetName)?.replace(/^at /i, '').slice(0, 200);
   return line;
