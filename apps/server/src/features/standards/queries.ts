@@ -62,11 +62,11 @@ export const selectSets = (db: Db) =>
     .select(['type', 'season', 'publisher', 'confirmed', 'validFrom', 'validTo', 'meetStart'])
     .select(['entryDeadline', 'zone', 'lsc', 'note']);
 
-/** The edition of 2024-2028 is among those of 2026-2027. */
+/** The editions of 2024-2028 and of 2027 are among those of 2026-2027. */
 export function coversSeason(season: string) {
   const [, first, last] = /^(\d{4})-(\d{4})$/.exec(season) ?? [];
   if (!first) return sql<boolean>`season = ${season}`;
-  return sql<boolean>`(season like '____-____' and substr(season, 1, 4) <= ${first} and substr(season, 6) >= ${last})`;
+  return sql<boolean>`(season = ${last} or season like '____-____' and substr(season, 1, 4) <= ${first} and substr(season, 6) >= ${last})`;
 }
 
 export const describeSet = <Row extends Pick<SetScope, 'ageMin' | 'ageMax'> & { confirmed: number }>({

@@ -36,11 +36,12 @@ test('plain sets keep their ids and share a publication, and a time can be repla
 
 test('a season finds the editions that span it, and a blank filter is no filter', async () => {
   const edition = (season) => ({ ...set, id: season, name: 'Quad', type: 'zone', season, ageGroup: '13-14' });
-  await importFeed(server, { standardSets: ['2021-2024', '2024-2028'].map(edition) });
+  await importFeed(server, { standardSets: ['2021-2024', '2024-2028', '2029'].map(edition) });
   const found = async (query) => (await get(`/standards?type=zone&${query}`)).items.map(({ id }) => id);
   expect(await found('season=2026-2027')).toEqual(['2024-2028']);
   expect(await found('season=2021-2024')).toEqual(['2021-2024']);
-  expect(await found('course=&sex=&age=&season=&cursor=')).toEqual(['2024-2028', '2021-2024']);
+  expect(await found('season=2028-2029')).toEqual(['2029']);
+  expect(await found('course=&sex=&age=&season=&cursor=')).toEqual(['2029', '2024-2028', '2021-2024']);
 });
 
 test('a time of an unknown set, or a set of unreadable ages, is refused', async () => {
