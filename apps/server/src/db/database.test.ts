@@ -18,3 +18,21 @@ test("reads carry on while a write waits for another connection's transaction", 
   await waiting;
   expect(await teamIds()).toEqual(['imported', 'waiting']);
 });
+
+test('once serving, a failed write names its cause and undoes its transaction', async () => {
+  const { db, engine } = await testDatabase();
+  await engine.startServing();
+  const add = (on, id) => on.insertInto('teams').values({ id, name: 'Otters' }).execute();
+
+  await add(db, 'kept');
+  const twice = db.transaction().execute(async (transaction) => {
+    await add(transaction, 'undone');
+    await add(transaction, 'kept');
+  });
+  await expect(twice).rejects.toMatchObject({ code: expect.stringMatching(/^(SQLITE_CONSTRAINT|23505)/) });
+  await add(db, 'later');
+  expect(await db.selectFrom('teams').select('id').orderBy('id').execute()).toEqual([
+    { id: 'kept' },
+    { id: 'later' },
+  ]);
+});
