@@ -218,6 +218,12 @@ Boys 13-14 LCM
     });
   });
 
+  test("a relay's commas do not outweigh the semicolons between cells", async () => {
+    const sheet = 'Event;Holder;Time\n200 Free Relay SCY;A Fox, B Fox, C Fox, D Fox;1:40.00';
+    const { batches } = await readText(sheet, { records: 'Foxes', sex: 'M' });
+    expect(batches[0].feed.recordLists[0].records).toMatchObject([{ holder: 'A Fox; B Fox; C Fox; D Fox' }]);
+  });
+
   test.each([
     ['Event,Time,Holder\n50 Free SCY,23.50,Nell Swift', { sex: 'F' }, /Add --records NAME/],
     ['Event,Time,Holder\n50 Free SCY,23.50,', { sex: 'F', records: 'Otters' }, /line 2.*holder's name/],

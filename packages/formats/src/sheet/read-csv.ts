@@ -15,6 +15,9 @@ const FORMULA_WRAP = /(?<=^|[,;\t|])=(?=")/gm;
 // Left by a program that read such a report as plain cells and quoted them again.
 const WRAPPED_CELL = /^="(.*)"$/s;
 
+/** A piece that holds another separator was cut in the wrong place, as between a relay's names. */
+const isWholeLabel = (cell: string) => cell.length < 30 && /\p{L}/u.test(cell) && !/[;\t|]/.test(cell.trim());
+
 /** The separator that gives the most cells with words in them. Commas within names and times then lose. */
 function separatorOf(text: string): string {
   const declared = /^"?sep=([,;\t|])/i.exec(text)?.[1];
@@ -22,10 +25,7 @@ function separatorOf(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const widths = SEPARATORS.map((delimiter) => {
     const rows = Papa.parse<string[]>(sample, { delimiter, newline: '\n' }).data;
-    return Math.max(
-      0,
-      ...rows.map((cells) => cells.filter((cell) => /\p{L}/u.test(cell) && cell.length < 30).length),
-    );
+    return Math.max(0, ...rows.map((cells) => cells.filter(isWholeLabel).length));
   });
   return SEPARATORS[widths.indexOf(Math.max(...widths))] ?? ',';
 }
