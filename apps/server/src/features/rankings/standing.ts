@@ -31,20 +31,38 @@ function sumSeconds({ scope, board, within }: List, condition: Expression<unknow
       and counts.board = ${board} and ${condition})`;
 }
 
-export function countFaster(list: List, timeCs: Expression<number>): RawBuilder<number> {
-  if (!isLong(list)) return countBests(list, sql`listed."timeCs" < ${timeCs}`);
-  const inOwnSecond = sql`listed."timeCs" >= ${timeCs} / 100 * 100 and listed."timeCs" < ${timeCs}`;
-  return sql`(${sumSeconds(list, sql`counts.second < ${timeCs} / 100`)} + ${countBests(list, inOwnSecond)})`;
+// As a range even when it is one hundredth: for an equality, PostgreSQL chooses the national index.
+const countBetween = (list: List, from: Expression<unknown>, upTo: Expression<unknown>) =>
+  countBests(list, sql`listed."timeCs" >= ${from} and listed."timeCs" < ${upTo}`);
+
+/**
+ * A list cut in two near a time, at the nearest whole second where it is long. `before` and `after` count the
+ * parts, and `before + correction` those who are faster than the time.
+ */
+export function cutNear(list: List, timeCs: Expression<number>) {
+  if (!isLong(list)) {
+    return {
+      before: countBests(list, sql`listed."timeCs" < ${timeCs}`),
+      after: countBests(list, sql`listed."timeCs" >= ${timeCs}`),
+      correction: sql.lit(0),
+    };
+  }
+  const second = sql`((${timeCs} + 50) / 100)`;
+  const cut = sql`${second} * 100`;
+  return {
+    before: sumSeconds(list, sql`counts.second < ${second}`),
+    after: sumSeconds(list, sql`counts.second >= ${second}`),
+    correction: sql<number>`(${countBetween(list, cut, timeCs)} - ${countBetween(list, timeCs, cut)})`,
+  };
 }
 
-export function countSlower(list: List, timeCs: Expression<number>): RawBuilder<number> {
-  if (!isLong(list)) return countBests(list, sql`listed."timeCs" > ${timeCs}`);
-  const inOwnSecond = sql`listed."timeCs" > ${timeCs} and listed."timeCs" < ${timeCs} / 100 * 100 + 100`;
-  return sql`(${sumSeconds(list, sql`counts.second > ${timeCs} / 100`)} + ${countBests(list, inOwnSecond)})`;
+export function countFaster(list: List, timeCs: Expression<number>): RawBuilder<number> {
+  const { before, correction } = cutNear(list, timeCs);
+  return sql`(${before} + ${correction})`;
 }
 
 export const countEqual = (list: List, timeCs: Expression<number>): RawBuilder<number> =>
-  countBests(list, sql`listed."timeCs" = ${timeCs}`);
+  countBetween(list, timeCs, sql`${timeCs} + 1`);
 
 export const countAll = (list: List): RawBuilder<number> =>
   isLong(list) ? sumSeconds(list, sql`true`) : countBests(list, sql`true`);

@@ -9,7 +9,7 @@ import { boardOf, seasonBoards } from './board.ts';
 import { withinName } from './list-name.ts';
 import { findOfficialRanks, type OfficialRank } from './official-ranks.ts';
 import { SCOPE_BITS, SCOPE_COLUMNS } from './season-bests.ts';
-import { countEqual, countFaster, countSlower } from './standing.ts';
+import { countEqual, cutNear } from './standing.ts';
 
 type InSeason = Slots<{ swimmerId: string; firstBoard: number; nextSeason: number }>;
 
@@ -18,6 +18,7 @@ function selectStandings(db: Db, { swimmerId, firstBoard, nextSeason }: InSeason
     scope === 'national' ? sql<string | null>`null` : sql.ref<string | null>(`own.${SCOPE_COLUMNS[scope]}`);
   const list = { scope, board: sql.ref<number>('own.board'), within };
   const timeCs = sql.ref<number>('own.timeCs');
+  const { before, after, correction } = cutNear(list, timeCs);
   const teamName =
     scope === 'team' ? sql<string | null>`(select name from teams where id = ${within})` : sql<null>`null`;
   return db
@@ -27,9 +28,10 @@ function selectStandings(db: Db, { swimmerId, firstBoard, nextSeason }: InSeason
       sql.lit(scope).as('scope'),
       within.as('within'),
       teamName.as('teamName'),
-      countFaster(list, timeCs).as('faster'),
+      before.as('before'),
+      after.as('after'),
+      correction.as('correction'),
       countEqual(list, timeCs).as('equal'),
-      countSlower(list, timeCs).as('slower'),
     ])
     .where('own.swimmerId', '=', swimmerId)
     .where('own.board', '>=', firstBoard)
@@ -51,13 +53,13 @@ const findBoards = prepared((db, { swimmerId }: OfSwimmer) =>
 async function derivedRanks(db: Db, swimmerId: string, season: string): Promise<Ranking[]> {
   const [firstBoard, nextSeason] = seasonBoards(season);
   const rows = await findStandings(db, { swimmerId, firstBoard, nextSeason });
-  return rows.map(({ board, scope, timeCs, teamName, within, faster, equal, slower }) => ({
+  return rows.map(({ board, scope, timeCs, teamName, within, before, after, correction, equal }) => ({
     ...boardOf(board),
     swimmerId,
     scope,
-    rank: faster + 1,
-    of: faster + equal + slower,
-    percentile: percentileOf(faster + 1, faster + equal + slower),
+    rank: before + correction + 1,
+    of: before + after,
+    percentile: percentileOf(before + correction + 1, before + after),
     tied: equal > 1,
     official: false,
     within,
