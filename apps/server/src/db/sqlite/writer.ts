@@ -20,7 +20,9 @@ export function openWriter(file: string): Writer {
   return {
     run: async (query) =>
       // After some failures, such as a full disk, SQLite has already rolled back.
-      query.sql === 'rollback' && !sqlite.inTransaction ? { rows: [] } : onceUnlocked(() => handle.run(query)),
+      query.sql === 'rollback' && !sqlite.inTransaction
+        ? { rows: [] }
+        : onceUnlocked(() => handle.run(query)),
     close: async () => void sqlite.close(),
   };
 }
