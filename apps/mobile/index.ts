@@ -1,2 +1,1 @@
 import './src/launch';
-import 'expo-router/entry';

@@ -37,11 +37,74 @@
       #root {
         display: flex;
       }
-      .slot {
-        display: contents;
+      /* React Native's defaults, for the elements of src/platform. Any style overrules them. */
+      :where(.box, .words) {
+        position: relative;
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid black;
+        font: inherit;
+      }
+      :where(.box) {
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+        background: none;
+        text-align: start;
+        text-decoration: none;
+      }
+      :where(.words) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .line,
+      .lines {
+        max-width: 100%;
+        text-overflow: ellipsis;
+      }
+      .line {
+        overflow: hidden;
+        white-space: nowrap;
+      }
+      .lines {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: clip;
+      }
+      .tap:not(:disabled) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .tap:not(:disabled):active {
+        opacity: 0.6;
+      }
+      .panes {
+        flex: 1;
+      }
+      .pane {
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
+      .pane[aria-hidden='true'] {
+        z-index: -1;
+        visibility: hidden;
+      }
+      /* Keeps its layout, and does no more until it is back in front. */
+      @supports (content-visibility: hidden) {
+        .pane.seen[aria-hidden='true'] {
+          visibility: inherit;
+          content-visibility: hidden;
+        }
       }
       #root:empty::before,
-      .slot:empty::before {
+      .pane:empty::before {
         content: '';
         width: 28px;
         height: 28px;

@@ -1,2 +1,2 @@
 // A phone holds every screen in one bundle, so it has nothing to prepare.
-export {};
+import 'expo-router/entry';

@@ -13,7 +13,7 @@ import { UpgradeSheet } from '@/features/account/upgrade-sheet';
 import { useLastSeen } from '@/features/news/last-seen';
 import { useImportedPointsRows } from '@/features/points/data';
 import { keepAppOffline, loadEveryScreen } from '@/platform/offline-shell';
-import { ScreenStack } from '@/shell/screen-stack';
+import { ScreenStack } from '@/platform/screen-stack';
 import { ConfirmSheet } from '@/ui/confirm';
 import { Toasts } from '@/ui/toast';
 

@@ -84,7 +84,7 @@ const inOrder = (writes: QueuedWrite[]) =>
   [...new Map(writes.map((write) => [write.key, write])).values()].sort((a, b) => (a.key < b.key ? -1 : 1));
 
 /** The device is the authority: another browser tab may have added writes, or sent some. */
-async function readOutbox(userId: string): Promise<void> {
+export async function readOutbox(userId: string): Promise<void> {
   const before = new Set(store.get(outboxAtom));
   const keys = (await deviceStorage.keys()).filter((key) => key.startsWith(prefixOf(userId)));
   const stored = await Promise.all(keys.map((key) => deviceStorage.getItem(key)));
@@ -154,7 +154,7 @@ export async function queueWrite(change: Omit<QueuedWrite, 'key' | 'userId'>): P
 }
 
 export async function restoreOutbox(userId: string | undefined): Promise<void> {
-  store.set(outboxAtom, []);
+  store.set(outboxAtom, (writes) => writes.filter((write) => write.userId === userId));
   if (!userId) return;
   await readOutbox(userId);
   await sendOutbox();

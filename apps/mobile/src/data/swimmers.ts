@@ -5,7 +5,7 @@ import { listSavedSwimmers, type SavedSwimmer } from '@swimtrack/api/saved-swimm
 import { getSwimmer, listSwims, type Swim, type Swimmer } from '@swimtrack/api/swimmers';
 import type { BirthWindow } from '@swimtrack/core/age';
 import { replaceEqualDeep, useQueries } from '@tanstack/react-query';
-import { useAtom } from 'jotai';
+import { getDefaultStore, useAtomValue } from 'jotai';
 import { useCallback, useEffect, useMemo } from 'react';
 import { forgetStoredAnswers, queryClient } from './cache';
 import { useCollection } from './collection';
@@ -32,11 +32,13 @@ export const useOwnTimes = () => useCollection(listOwnTimes);
 
 const selectedIdAtom = preferenceAtom<string | null>('selected-swimmer', null);
 
+export const selectSwimmer = (id: string): void => getDefaultStore().set(selectedIdAtom, id);
+
 /** The saved swimmer whom filters and forms default to: the last one looked at. */
-export function useSelectedSwimmer(): [SavedSwimmer | undefined, (id: string) => void] {
-  const [id, select] = useAtom(selectedIdAtom);
+export function useSelectedSwimmer(): SavedSwimmer | undefined {
+  const id = useAtomValue(selectedIdAtom);
   const saved = useSavedSwimmers().data;
-  return [saved?.find((swimmer) => swimmer.id === id) ?? saved?.[0], select];
+  return saved?.find((swimmer) => swimmer.id === id) ?? saved?.[0];
 }
 
 const NO_SWIMS: Swim[] = [];

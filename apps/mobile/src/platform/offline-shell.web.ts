@@ -1,4 +1,5 @@
 import { ctx as routes } from 'expo-router/_ctx';
+import { atom, getDefaultStore } from 'jotai';
 
 async function register(): Promise<void> {
   const { waiting } = await navigator.serviceWorker.register('/sw.js');
@@ -13,11 +14,20 @@ export function keepAppOffline(): void {
   if (!__DEV__ && 'serviceWorker' in navigator) register().catch(() => null);
 }
 
-const LIKELIEST_NEXT = './(tabs)/swimmers/[swimmerId]/index.tsx';
+const PROFILE = './(tabs)/swimmers/[swimmerId]/index.tsx';
+
+/** A relaunch on a profile, the one common landing that the first script does not hold. */
+export async function loadLandingScreen(): Promise<void> {
+  const isOnDevice = navigator.serviceWorker?.controller;
+  if (isOnDevice && /^\/swimmers\/[^/]+$/.test(location.pathname)) await routes(PROFILE);
+}
+
+export const hasEveryScreenAtom = atom(false);
 
 /** React holds back a screen whose code is not loaded yet by 300 ms, even when that code is on the device. */
 export async function loadEveryScreen(): Promise<void> {
   if (!('serviceWorker' in navigator)) return;
   await navigator.serviceWorker.ready;
-  for (const route of [LIKELIEST_NEXT, ...routes.keys()]) await routes(route);
+  for (const route of [PROFILE, ...routes.keys()]) await routes(route);
+  getDefaultStore().set(hasEveryScreenAtom, true);
 }

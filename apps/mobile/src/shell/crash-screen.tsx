@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useColors } from '@/ui/theme';
@@ -8,7 +8,7 @@ import { useColors } from '@/ui/theme';
 /** On the web, the usual cause is a screen whose files could not be downloaded. */
 export function CrashScreen() {
   return (
-    <View style={{ flex: 1, justifyContent: 'center', backgroundColor: useColors().background }}>
+    <Box style={{ flex: 1, justifyContent: 'center', backgroundColor: useColors().background }}>
       <EmptyState
         icon={CircleAlert}
         title="Couldn't open this screen"
@@ -16,6 +16,6 @@ export function CrashScreen() {
       >
         <Button label="Try again" onPress={() => reloadAppAsync()} />
       </EmptyState>
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Unreachable } from '@/data/client';
 import type { Loadable } from '@/data/loadable';
+import { Box } from '@/platform/elements';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
@@ -14,7 +14,7 @@ function Skeleton() {
   return (
     <Column role="progressbar" aria-label="Loading">
       {[0.7, 0.45, 0.2].map((opacity) => (
-        <View key={opacity} style={{ height: 96, borderRadius: radius.lg, backgroundColor, opacity }} />
+        <Box key={opacity} style={{ height: 96, borderRadius: radius.lg, backgroundColor, opacity }} />
       ))}
     </Column>
   );

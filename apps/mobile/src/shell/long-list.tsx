@@ -1,6 +1,7 @@
 import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { radius, space } from '@/ui/theme';
 import { usePullToRefresh } from './scroller';
 
@@ -32,9 +33,9 @@ export function LongList<Item>({
       estimatedItemSize={60}
       recycleItems
       renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+        <Box style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
           {renderRow(item, index)}
-        </View>
+        </Box>
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

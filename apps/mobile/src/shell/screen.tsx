@@ -1,11 +1,11 @@
 import { router, type Href } from 'expo-router';
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePageTitle } from '@/platform/page-title';
+import { Box } from '@/platform/elements';
+import { PageTitle } from '@/platform/page-title';
 import { serverAddress } from '@/platform/server-address';
 import { IconButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -13,6 +13,7 @@ import { Text } from '@/ui/text';
 import { space, themedStyles, useIsWide } from '@/ui/theme';
 import { Banners, DemoStrip } from './banners';
 import { Scroller } from './scroller';
+import { IsInTab } from './tabs';
 
 interface ScreenProps {
   title: string;
@@ -36,7 +37,7 @@ export const goBack = (fallback: Href): void =>
 function useUncoveredInsets() {
   const insets = useSafeAreaInsets();
   const edge = useIsWide() ? 'left' : 'bottom';
-  return use(BottomTabBarHeightContext) === undefined ? insets : { ...insets, [edge]: 0 };
+  return use(IsInTab) ? { ...insets, [edge]: 0 } : insets;
 }
 
 export function Screen({
@@ -51,7 +52,6 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles();
   const { top, left, right, bottom } = useUncoveredInsets();
-  usePageTitle(title);
   const page = [styles.page, narrow && styles.narrow, fullWidth && styles.fullWidth];
   return (
     <KeyboardAvoidingView
@@ -61,8 +61,9 @@ export function Screen({
       enabled={!(scroll && Platform.OS === 'ios')}
       style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
+      <PageTitle title={title} />
       <DemoStrip />
-      <View style={[page, styles.header]}>
+      <Box style={[page, styles.header]}>
         <Row gap="none" style={[styles.titleRow, back ? styles.withBack : null]}>
           {back && <IconButton icon={ChevronLeft} label="Back" tone="accent" onPress={() => goBack(back)} />}
           <Column gap="none" grow>
@@ -86,7 +87,7 @@ export function Screen({
           )}
         </Row>
         <Banners />
-      </View>
+      </Box>
       {scroll ? (
         <Scroller
           automaticallyAdjustKeyboardInsets
@@ -95,7 +96,7 @@ export function Screen({
           {children}
         </Scroller>
       ) : (
-        <View style={[page, styles.fill, { paddingBottom: bottom }]}>{children}</View>
+        <Box style={[page, styles.fill, { paddingBottom: bottom }]}>{children}</Box>
       )}
     </KeyboardAvoidingView>
   );

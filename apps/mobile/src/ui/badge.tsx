@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/platform/elements';
 import { useLevelColors } from './level-colors';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
@@ -6,11 +7,11 @@ import { radius, space, useColors } from './theme';
 export function LevelBadge({ level, compact }: { level: string; compact?: boolean }) {
   const { fill } = useLevelColors()(level);
   return (
-    <View style={[styles.badge, compact && styles.compact, { backgroundColor: fill }]}>
+    <Box style={[styles.badge, compact && styles.compact, { backgroundColor: fill }]}>
       <Text variant="tiny" center style={styles.level}>
         {level}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -27,11 +28,11 @@ export type StatusTone = keyof typeof SOFT_COLOR_OF_TONE;
 /** A word of status, such as "Unofficial" or "DQ". */
 export function Tag({ label, tone = 'muted' }: { label: string; tone?: StatusTone }) {
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[SOFT_COLOR_OF_TONE[tone]] }]}>
+    <Box style={[styles.badge, { backgroundColor: useColors()[SOFT_COLOR_OF_TONE[tone]] }]}>
       <Text variant="tiny" tone={tone} bold center>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
@@ -16,11 +16,12 @@ interface CardProps {
 
 export function Card({ tone = 'surface', flush, onPress, style, ...props }: CardProps) {
   const styles = useStyles();
-  const cardStyle = [styles.card, styles[tone], flush ? styles.flush : styles.padded, style];
-  return onPress ? (
-    <Touchable {...props} onPress={onPress} style={cardStyle} />
-  ) : (
-    <View {...props} style={cardStyle} />
+  return (
+    <Touchable
+      {...props}
+      onPress={onPress}
+      style={[styles.card, styles[tone], flush ? styles.flush : styles.padded, style]}
+    />
   );
 }
 

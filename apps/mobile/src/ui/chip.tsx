@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Card } from './card';
 import { ListRow } from './list-row';
 import { Sheet } from './sheet';
@@ -31,12 +31,12 @@ export function Chip({ label, onPress, selected, icon: Icon, spokenLabel }: Chip
       onPress={onPress}
       style={styles.target}
     >
-      <View style={[styles.chip, Icon && styles.withIcon, selected && styles.selected]}>
+      <Box style={[styles.chip, Icon && styles.withIcon, selected && styles.selected]}>
         <Text variant="small" tone={tone} bold numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {Icon && <Icon size={14} color={color} strokeWidth={2.5} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Column } from './layout';
 import { Text } from './text';
 import { radius, space, themedStyles, useColors } from './theme';
@@ -19,9 +20,9 @@ export function EmptyState({ icon: Icon, title, message, children }: EmptyStateP
     // Scrolls only where it does not fit: with large text, on a screen that does not scroll itself.
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" style={styles.frame}>
       <Column style={styles.state}>
-        <View style={styles.halo}>
+        <Box style={styles.halo}>
           <Icon size={28} color={useColors().accent} />
-        </View>
+        </Box>
         <Column gap="xs" style={styles.words}>
           <Text variant="heading" center>
             {title}

@@ -1,7 +1,8 @@
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentRef, ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Column } from './layout';
 import { Text } from './text';
 import { FONT_FAMILY, MAX_FONT_SCALE, radius, space, themedStyles, useColors } from './theme';
@@ -39,7 +40,7 @@ export function TextField({
           {label}
         </Text>
       )}
-      <View>
+      <Box>
         <TextInput
           aria-label={label}
           autoCorrect={false}
@@ -55,12 +56,12 @@ export function TextField({
           ]}
         />
         {Icon && (
-          <View style={styles.icon}>
+          <Box style={styles.icon}>
             <Icon size={18} color={muted} />
-          </View>
+          </Box>
         )}
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
-      </View>
+        {trailing && <Box style={styles.trailing}>{trailing}</Box>}
+      </Box>
       {(error ?? hint) ? (
         <Text variant="small" tone={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
           {error ?? hint}

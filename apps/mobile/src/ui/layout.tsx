@@ -1,5 +1,7 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { BoxProps } from '@/platform/element-props';
+import { Box } from '@/platform/elements';
 import { Gradually } from './gradually';
 import { Text } from './text';
 import { space, useIsWide } from './theme';
@@ -18,13 +20,13 @@ const styles = StyleSheet.create({
   half: { width: '50%', padding: space.md / 2 },
 });
 
-interface StackProps extends ViewProps {
+interface StackProps extends BoxProps {
   gap?: keyof typeof space | 'none';
   grow?: boolean;
 }
 
 export function Column({ gap = 'md', grow, style, ...props }: StackProps) {
-  return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
+  return <Box {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
 export function Row({
@@ -48,11 +50,11 @@ export function Grid({ children }: { children: ReactNode }) {
       </Column>
     );
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       <Gradually first={12}>
-        {Children.map(children, (child) => child && <View style={styles.half}>{child}</View>)}
+        {Children.map(children, (child) => child && <Box style={styles.half}>{child}</Box>)}
       </Gradually>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Column } from './layout';
 import { Text } from './text';
 import { ruleAbove, space, themedStyles, useColors } from './theme';
@@ -35,11 +34,10 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const colors = useColors();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
+    <Touchable
       testID={testID}
-      {...(onPress && { onPress })}
+      onPress={onPress}
       style={[styles.row, !first && styles.ruled, highlighted && styles.highlighted]}
     >
       {Icon ? <Icon size={22} color={colors.accent} /> : leading}
@@ -52,7 +50,7 @@ export function ListRow({
         ) : null}
       </Column>
       {trailing ?? (onPress && <ChevronRight size={18} color={colors.muted} />)}
-    </Container>
+    </Touchable>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Card } from './card';
 import { MAX_FONT_SCALE, ruleAbove, space, themedStyles, TOUCH_TARGET } from './theme';
 import { Touchable } from './touchable';
@@ -37,43 +38,40 @@ export function PinnedTable({
   const headingStyle = [styles.row, { height: headingHeight * scale }];
   const cellsOf = (cells: ReactNode[]) =>
     cells.map((cell, column) => (
-      <View key={column} style={[styles.cell, { width: minCellWidth * scale }]}>
+      <Box key={column} style={[styles.cell, { width: minCellWidth * scale }]}>
         {cell}
-      </View>
+      </Box>
     ));
   return (
     <Card flush style={styles.row}>
-      <View style={{ width: pinnedWidth * scale }}>
-        <View style={headingStyle} />
-        {rows.map(({ key, pinned, highlighted, onPress }) => {
-          const Container = onPress ? Touchable : View;
-          return (
-            <Container
-              key={key}
-              {...(onPress && { onPress })}
-              style={[rowStyle, styles.pinned, highlighted && styles.highlighted]}
-            >
-              {pinned}
-            </Container>
-          );
-        })}
-      </View>
+      <Box style={{ width: pinnedWidth * scale }}>
+        <Box style={headingStyle} />
+        {rows.map(({ key, pinned, highlighted, onPress }) => (
+          <Touchable
+            key={key}
+            onPress={onPress}
+            style={[rowStyle, styles.pinned, highlighted && styles.highlighted]}
+          >
+            {pinned}
+          </Touchable>
+        ))}
+      </Box>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
-        <View style={styles.grow}>
-          <View style={headingStyle}>{cellsOf(headings)}</View>
+        <Box style={styles.grow}>
+          <Box style={headingStyle}>{cellsOf(headings)}</Box>
           {rows.map(({ key, cells, onPress }) => (
-            <Pressable
+            <Touchable
               key={key}
               testID={`cells-${key}`}
               accessible={false}
-              tabIndex={-1}
+              role={undefined}
               onPress={onPress}
-              style={({ pressed }) => [rowStyle, pressed && onPress && styles.pressed]}
+              style={rowStyle}
             >
               {cellsOf(cells)}
-            </Pressable>
+            </Touchable>
           ))}
-        </View>
+        </Box>
       </ScrollView>
     </Card>
   );
@@ -86,5 +84,4 @@ const useStyles = themedStyles((colors) => ({
   highlighted: { backgroundColor: colors.accentSoft },
   cell: { flexGrow: 1, justifyContent: 'center' },
   grow: { flexGrow: 1 },
-  pressed: { opacity: 0.6 },
 }));

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { radius, themedStyles, useColors } from './theme';
 
 interface ProgressBarProps {
@@ -10,7 +10,7 @@ interface ProgressBarProps {
 export function ProgressBar({ label, percent, tone = 'accent' }: ProgressBarProps) {
   const styles = useStyles();
   return (
-    <View
+    <Box
       accessible
       role="progressbar"
       aria-label={label}
@@ -20,8 +20,8 @@ export function ProgressBar({ label, percent, tone = 'accent' }: ProgressBarProp
       aria-valuenow={Math.round(percent)}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: useColors()[tone] }]} />
-    </View>
+      <Box style={[styles.fill, { width: `${percent}%`, backgroundColor: useColors()[tone] }]} />
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { ruleAbove, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
@@ -12,11 +11,10 @@ interface RuledRowProps {
 /** A row of a flush card that holds more than a title and subtitle. */
 export function RuledRow({ first, onPress, children }: RuledRowProps) {
   const styles = useStyles();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container {...(onPress && { onPress })} style={[styles.row, !first && styles.ruled]}>
+    <Touchable onPress={onPress} style={[styles.row, !first && styles.ruled]}>
       {children}
-    </Container>
+    </Touchable>
   );
 }
 

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import type { ChoiceProps } from './chip';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
@@ -12,7 +12,7 @@ export function Segmented<Value extends string | number>({
 }: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <Box role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -29,7 +29,7 @@ export function Segmented<Value extends string | number>({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/platform/elements';
 import { IconButton } from './button';
 import { Row } from './layout';
 import { useSheetTurn } from './sheet-turn';
@@ -35,7 +36,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         style={[styles.scrim, { paddingTop: top }, isWide && styles.centered]}
         onAccessibilityEscape={onClose}
       >
-        <View style={[styles.sheet, isWide && styles.floating]}>
+        <Box style={[styles.sheet, isWide && styles.floating]}>
           <Row style={styles.header}>
             <Text variant="figure" role="heading" aria-level={2} grow>
               {title}
@@ -48,7 +49,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
           >
             {children}
           </ScrollView>
-        </View>
+        </Box>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </KeyboardAvoidingView>
     </Modal>

@@ -1,5 +1,7 @@
 import { formatGap, formatTime } from '@swimtrack/core/time';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { WordsProps } from '@/platform/element-props';
+import { Words } from '@/platform/elements';
 import { FONT_FAMILY, MAX_FONT_SCALE, themedStyles } from './theme';
 
 const variants = StyleSheet.create({
@@ -32,7 +34,7 @@ const useTones = themedStyles((colors) => ({
 
 export type Tone = keyof ReturnType<typeof useTones>;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends WordsProps {
   variant?: keyof typeof variants;
   tone?: Tone;
   bold?: boolean;
@@ -45,7 +47,7 @@ export function Text({ variant = 'body', tone = 'text', bold, center, grow, styl
   const color = useTones()[tone];
   const options = [bold && styles.bold, center && styles.center, grow && styles.grow];
   return (
-    <NativeText
+    <Words
       maxFontSizeMultiplier={variant === 'hero' || variant === 'title' ? 1.3 : MAX_FONT_SCALE}
       {...props}
       style={[styles.text, variants[variant], options, color, style]}

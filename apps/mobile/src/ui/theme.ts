@@ -1,3 +1,4 @@
+import { remember } from '@swimtrack/core/standards/remember';
 import { useSyncExternalStore } from 'react';
 import {
   Appearance,
@@ -84,13 +85,13 @@ export const useColors = (): Colors => (useIsDark() ? dark : light);
 /** True on a tablet or laptop, where navigation moves to the side. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
 
-/** Styles built once for each of light and dark, as a hook. */
+/** Styles built once for light or dark, when first used, as a hook. */
 export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle>>(
   build: (colors: Colors) => Styles,
 ) {
-  const sheets = { light: StyleSheet.create(build(light)), dark: StyleSheet.create(build(dark)) };
+  const sheetFor = remember((colors: Colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
-    return sheets[useIsDark() ? 'dark' : 'light'];
+    return sheetFor(useColors());
   };
 }
 

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Box } from '@/platform/elements';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
@@ -12,9 +12,9 @@ export const toast = (message: string): void =>
 function Message({ text }: { text?: string }) {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.toast}>
+    <Box role="alert" style={styles.toast}>
       <Text style={styles.text}>{text}</Text>
-    </View>
+    </Box>
   );
 }
 

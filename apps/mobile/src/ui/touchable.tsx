@@ -1,35 +1,29 @@
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
+import type { TapAreaProps } from '@/platform/element-props';
+import { Box, TapArea } from '@/platform/elements';
 import { TOUCH_TARGET } from './theme';
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  style?: StyleProp<ViewStyle>;
-  onPress?: () => void;
-}
+type TouchableProps = Omit<TapAreaProps, 'onPress'> & { onPress: (() => void) | undefined };
 
-/** Anything that can be tapped: large enough for a thumb, and shows that it was pressed. */
-export function Touchable({ style, ...props }: TouchableProps) {
+/** Anything that can be tapped, large enough for a thumb. With nothing to do, it is a plain box. */
+export function Touchable({ onPress, style, ...props }: TouchableProps) {
+  if (!onPress)
+    return (
+      <Box testID={props.testID} style={style}>
+        {props.children}
+      </Box>
+    );
   return (
-    <Pressable
+    <TapArea
       role="button"
-      // The web's Pressable takes Space on buttons alone.
-      onKeyDown={(event) => {
-        if (!props.role || props.role === 'button' || event.nativeEvent.key !== ' ') return;
-        event.preventDefault();
-        props.onPress?.();
-      }}
       {...props}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        props.disabled && styles.disabled,
-      ]}
+      onPress={onPress}
+      style={[styles.target, style, props.disabled && styles.disabled]}
     />
   );
 }

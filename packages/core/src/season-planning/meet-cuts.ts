@@ -2,6 +2,7 @@ import { compareEvents, COURSES, isRelay, pairedEvent } from '../event.ts';
 import type { Sex } from '../sex.ts';
 import { tableFor, type Cut } from '../standards/cuts.ts';
 import { isBonusLevel } from '../standards/levels.ts';
+import type { Publication } from '../standards/publication.ts';
 import { remember } from '../standards/remember.ts';
 import { courseOf, type TargetMeet } from './meet.ts';
 
@@ -33,8 +34,14 @@ function buildEntryCuts(meet: TargetMeet, sex: Sex, age: number): Map<string, En
   return new Map([...events].sort(([a], [b]) => compareEvents(a, b)));
 }
 
-const builtFor = remember<TargetMeet, Record<Sex, Map<string, EntryCut[]>[]>>(() => ({ F: [], M: [] }));
+// By publication, since each screen and swimmer makes its own `TargetMeet` of the same one.
+const builtFor = remember<Publication, Map<string, Map<string, EntryCut[]>>>(() => new Map());
 
 /** A meet's individual events for a sex and age, in programme order, each with its courses in order of preference. */
-export const entryCuts = (meet: TargetMeet, sex: Sex, age: number): ReadonlyMap<string, EntryCut[]> =>
-  (builtFor(meet)[sex][age] ??= buildEntryCuts(meet, sex, age));
+export function entryCuts(meet: TargetMeet, sex: Sex, age: number): ReadonlyMap<string, EntryCut[]> {
+  const built = builtFor(meet.publication);
+  const key = `${sex} ${age} ${meet.courses.join()} ${meet.level ?? ''}`;
+  const events = built.get(key) ?? buildEntryCuts(meet, sex, age);
+  built.set(key, events);
+  return events;
+}

@@ -21,7 +21,7 @@ const useChosen = swimmerChoices<Choices>('calculator-choices', ['sex', 'age']);
  * again when another swimmer is selected.
  */
 export function useCalculatorChoices<C extends Course>(courses: readonly [C, ...C[]]) {
-  const [swimmer] = useSelectedSwimmer();
+  const swimmer = useSelectedSwimmer();
   const [chosen, choose] = useChosen(swimmer?.id);
   const profile = useProfile(swimmer?.id).data;
   const today = useToday();

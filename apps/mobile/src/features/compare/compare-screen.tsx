@@ -23,7 +23,7 @@ const MOST = limitOf('comparedSwimmers', 'premium');
 
 /** The swimmers are named in the link. With none named, the selected swimmer meets another saved one. */
 function useChosenIds(plan: Plan, savedIds: string[]): string[] {
-  const [selected] = useSelectedSwimmer();
+  const selected = useSelectedSwimmer();
   const usual = [...new Set(selected && [selected.id, ...savedIds])].slice(0, 2).join();
   const { ids = usual } = useLocalSearchParams<{ ids?: string }>();
   return useMemo(

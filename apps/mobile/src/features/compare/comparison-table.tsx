@@ -2,10 +2,10 @@ import type { AccountSwim } from '@swimtrack/api/account-swims';
 import type { ComparedBest, ComparisonRow } from '@swimtrack/core/comparison';
 import { eventName } from '@swimtrack/core/event';
 import { formatGap, formatTime } from '@swimtrack/core/time';
-import { View } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { ageOf } from '@/features/swimmers/describe';
+import { Box } from '@/platform/elements';
 import { Column } from '@/ui/layout';
 import { PinnedTable } from '@/ui/pinned-table';
 import { TEN_MINUTES_CS, Text, Time } from '@/ui/text';
@@ -27,7 +27,7 @@ function BestCell({ row, best, name, compact }: CellProps) {
     ? [formatTime(best.swim.timeCs), verdict, best.swim.unofficial && 'unofficial']
     : ['no time'];
   return (
-    <View
+    <Box
       accessible
       role="group"
       aria-label={[name, eventName(row.event), ...spoken].filter(Boolean).join(', ')}
@@ -48,7 +48,7 @@ function BestCell({ row, best, name, compact }: CellProps) {
           {note}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -4,7 +4,7 @@ import { isTimeMet, type JudgedCut } from '@swimtrack/core/standards/set-check';
 import { formatGap } from '@swimtrack/core/time';
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { LevelBadge } from '@/ui/badge';
 import { Text, Time } from '@/ui/text';
 import { ruleAbove, space, themedStyles, useColors } from '@/ui/theme';
@@ -38,16 +38,17 @@ export function CutRow({ judged, swimmerId, publication }: CutRowProps) {
   const { cut, state } = judged;
   const isMet = isTimeMet(judged);
   const isOpen = !isMet && state !== 'too-fast';
-  const Container = isOpen ? Touchable : View;
-  const goal = {
-    onPress: () => openGoalFor(swimmerId, cut, publication, judged.counting),
-    accessibilityHint: 'Makes this cut a goal',
-  };
+  const openGoal = () => openGoalFor(swimmerId, cut, publication, judged.counting);
   return (
-    <Container testID={`cut-${cut.level}`} {...(isOpen && goal)} style={styles.row}>
-      <View style={styles.level}>
+    <Touchable
+      testID={`cut-${cut.level}`}
+      accessibilityHint="Makes this cut a goal"
+      onPress={isOpen ? openGoal : undefined}
+      style={styles.row}
+    >
+      <Box style={styles.level}>
         <LevelBadge level={cut.level} />
-      </View>
+      </Box>
       <Time cs={cut.timeCs} />
       <Text
         bold
@@ -61,7 +62,7 @@ export function CutRow({ judged, swimmerId, publication }: CutRowProps) {
         <Check size={16} strokeWidth={3} color={state === 'achieved' ? colors.success : colors.muted} />
       )}
       {isOpen && <Flag size={16} color={colors.accent} />}
-    </Container>
+    </Touchable>
   );
 }
 

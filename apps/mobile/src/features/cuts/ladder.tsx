@@ -1,6 +1,6 @@
 import type { Ladder as LadderFacts } from '@swimtrack/core/standards/ladder';
 import { formatGap, formatTime } from '@swimtrack/core/time';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { useLevelColors } from '@/ui/level-colors';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -17,7 +17,7 @@ export function Ladder({ ladder }: { ladder: LadderFacts }) {
   const { rungs, reached, progress } = ladder;
   const climbed = rungs.findIndex((rung) => rung.level === reached?.level) + 1;
   return (
-    <View accessible role="img" aria-label={spoken(ladder)} style={styles.ladder}>
+    <Box accessible role="img" aria-label={spoken(ladder)} style={styles.ladder}>
       {rungs.map(({ level }, index) => {
         const share = index < climbed ? 1 : index === climbed ? progress : 0;
         const fill = {
@@ -26,8 +26,8 @@ export function Ladder({ ladder }: { ladder: LadderFacts }) {
           backgroundColor: colorsOf(level).ink,
         } as const;
         return (
-          <View key={level} style={styles.rung}>
-            <View style={styles.track}>{share > 0 && <View style={[styles.fill, fill]} />}</View>
+          <Box key={level} style={styles.rung}>
+            <Box style={styles.track}>{share > 0 && <Box style={[styles.fill, fill]} />}</Box>
             <Text
               variant="tiny"
               tone={index === climbed - 1 ? 'text' : 'muted'}
@@ -38,10 +38,10 @@ export function Ladder({ ladder }: { ladder: LadderFacts }) {
             >
               {level}
             </Text>
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -3,9 +3,9 @@ import { isMet, type Qualification } from '@swimtrack/core/season-planning/quali
 import { reasonFor } from '@swimtrack/core/season-planning/reason';
 import { formatTime } from '@swimtrack/core/time';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
+import { Box } from '@/platform/elements';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ruleAbove, space, themedStyles } from '@/ui/theme';
@@ -46,8 +46,8 @@ export function QualificationRow({
   const canChase = !isMet(qualification) && status !== 'too-fast' && status !== 'cannot-tell';
   const needed = `cut ${formatTime(cut.timeCs)} ${cut.course}`;
   return (
-    <View testID={`standing-${title}`} style={!first && styles.ruled}>
-      <View style={styles.row}>
+    <Box testID={`standing-${title}`} style={!first && styles.ruled}>
+      <Box style={styles.row}>
         <Touchable
           aria-expanded={isOpen}
           onPress={() => setOpen(!isOpen)}
@@ -64,9 +64,9 @@ export function QualificationRow({
               )}
             </Text>
           </Column>
-          <View style={styles.status}>
+          <Box style={styles.status}>
             <StatusTag qualification={qualification} />
-          </View>
+          </Box>
         </Touchable>
         {canChase && (
           <GoalButton
@@ -77,14 +77,14 @@ export function QualificationRow({
             onLeave={onLeave}
           />
         )}
-      </View>
+      </Box>
       {isOpen && (
         <Column gap="sm" style={styles.reason}>
           <Text>{reasonFor(qualification, meet, profile, today)}</Text>
           {children}
         </Column>
       )}
-    </View>
+    </Box>
   );
 }
 

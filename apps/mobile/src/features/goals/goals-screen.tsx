@@ -6,8 +6,8 @@ import Medal from 'lucide-react-native/icons/medal';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSavedSwimmers } from '@/data/swimmers';
+import { Box } from '@/platform/elements';
 import { Screen } from '@/shell/screen';
 import { usePullToRefresh } from '@/shell/scroller';
 import { Button } from '@/ui/button';
@@ -84,15 +84,15 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
         estimatedItemSize={150}
         recycleItems
         renderItem={({ item }) => (
-          <View style={{ paddingBottom: space.md }}>
+          <Box style={{ paddingBottom: space.md }}>
             <GoalCard goal={item} showSwimmer={showSwimmers} onPress={() => router.push(goalLink(item.id))} />
-          </View>
+          </Box>
         )}
         style={{ flex: 1, marginHorizontal: columns > 1 ? -space.md / 2 : 0 }}
       />
-      <View style={[{ paddingBottom: space.md }, columns > 1 && { alignItems: 'flex-end' }]}>
+      <Box style={[{ paddingBottom: space.md }, columns > 1 && { alignItems: 'flex-end' }]}>
         <Button icon={Plus} label="New goal" onPress={() => setAdding(hasRoom('active'))} />
-      </View>
+      </Box>
       {isAdding && <NewGoalSheet onClose={() => setAdding(false)} />}
     </>
   );

@@ -11,7 +11,7 @@ import { formatTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
 import Sigma from 'lucide-react-native/icons/sigma';
 import { useState } from 'react';
-import { isSaved, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
+import { isSaved, selectSwimmer, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { usePointsTables } from '@/features/points/data';
 import { powerPointsNote } from '@/features/points/source-note';
@@ -63,7 +63,6 @@ export function ImxTab({ profile: { swimmer, swims } }: { profile: SwimmerProfil
   const tables = usePointsTables();
   const [program, setProgram] = useState<ImProgram>('IMX');
   const [chosen, choose] = useState<string>();
-  const [, select] = useSelectedSwimmer();
   const periods = imxPeriods(swims);
   const period = periods.find((each) => periodName(each) === chosen) ?? periods[0];
 
@@ -73,7 +72,7 @@ export function ImxTab({ profile: { swimmer, swims } }: { profile: SwimmerProfil
   }
 
   function setGoal() {
-    select(swimmer.id);
+    selectSwimmer(swimmer.id);
     router.push('/goals/imx');
   }
 

@@ -4,8 +4,9 @@ import type { SwimNews } from '@swimtrack/core/news/news';
 import { MOTIVATIONAL_LEVELS } from '@swimtrack/core/standards/levels';
 import { tableName } from '@swimtrack/core/standards/names';
 import { formatTime } from '@swimtrack/core/time';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { Box } from '@/platform/elements';
 import { Row } from '@/ui/layout';
 import { useLevelColors } from '@/ui/level-colors';
 import { Text, type TextProps } from '@/ui/text';
@@ -28,11 +29,11 @@ function Rungs({ level, color }: { level: string; color: string }) {
   return (
     <Row gap="xs">
       {MOTIVATIONAL_LEVELS.map((each, index) => (
-        <View key={each} style={[styles.rung, index <= reached && styles.reached]}>
+        <Box key={each} style={[styles.rung, index <= reached && styles.reached]}>
           <Line bold center style={[styles.rungLabel, index <= reached && { color }]}>
             {each}
           </Line>
-        </View>
+        </Box>
       ))}
     </Row>
   );
@@ -50,23 +51,23 @@ export function CutCard({ swimmer, news: { swim, cuts, dropCs } }: CutCardProps)
   const color = cut.isMotivational ? levelColors(cut.level).fill : LIGHT_COLORS.accent;
   const others = cuts.filter((each) => each !== cut).map(({ name }) => name);
   return (
-    <View testID="cut-card" style={[styles.card, { backgroundColor: color }]}>
-      <View style={StyleSheet.absoluteFill}>
+    <Box testID="cut-card" style={[styles.card, { backgroundColor: color }]}>
+      <Box style={StyleSheet.absoluteFill}>
         <Svg {...SIZE}>
           <Path d={waveAt(182, 40)} fill={LIGHT_COLORS.text} fillOpacity={0.18} />
           <Path d={waveAt(194, 0)} fill={LIGHT_COLORS.text} fillOpacity={0.45} />
         </Svg>
-      </View>
-      <View style={styles.top}>
+      </Box>
+      <Box style={styles.top}>
         <Line variant="tiny" bold style={styles.kicker}>
           {joinFacts('New cut', tableName({ ...cut, sex: swimmer.sex })).toUpperCase()}
         </Line>
         <Line variant="title" numberOfLines={2} style={cut.name.length <= 4 && styles.level}>
           {cut.name}
         </Line>
-        {cut.isMotivational ? <Rungs level={cut.level} color={color} /> : <View />}
-      </View>
-      <View>
+        {cut.isMotivational ? <Rungs level={cut.level} color={color} /> : <Box />}
+      </Box>
+      <Box>
         <Line variant={swimmer.name.length > 20 ? 'heading' : 'figure'}>{swimmer.name}</Line>
         <Line variant="small">
           {joinFacts(raceName(swim), others.length > 0 && `also ${others.join(', ')}`)}
@@ -77,17 +78,17 @@ export function CutCard({ swimmer, news: { swim, cuts, dropCs } }: CutCardProps)
             {formatTime(swim.timeCs)}
           </Line>
           {dropCs !== null && (
-            <View style={styles.drop}>
+            <Box style={styles.drop}>
               <Line variant="small" bold numberOfLines={undefined} style={{ color }}>
                 −{formatTime(dropCs)}
               </Line>
-            </View>
+            </Box>
           )}
         </Row>
         <Line variant="tiny">{swim.meetName}</Line>
         <Line variant="tiny">{joinFacts(formatDate(swim.date), swimmer.teamName)}</Line>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -4,10 +4,10 @@ import Share from 'lucide-react-native/icons/share';
 import Target from 'lucide-react-native/icons/target';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { View } from 'react-native';
 import { useToday } from '@/data/today';
 import { goalLink } from '@/features/goals/describe';
 import { progressionLink } from '@/features/swimmers/links';
+import { Box } from '@/platform/elements';
 import { LevelBadge } from '@/ui/badge';
 import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
@@ -37,15 +37,15 @@ export function StoryRow({ story, first, onShare }: { story: Story; first: boole
   const { Icon, tone } = MARKS[topicOf(story)];
   const cut = story.kind === 'swim' ? story.cuts[0] : undefined;
   return (
-    <View testID="story" style={[styles.row, !first && styles.ruled]}>
+    <Box testID="story" style={[styles.row, !first && styles.ruled]}>
       <Touchable onPress={() => router.push(linkOf(story))} style={styles.open}>
-        <View style={styles.mark}>
+        <Box style={styles.mark}>
           {cut?.isMotivational ? (
             <LevelBadge compact level={cut.level} />
           ) : (
             <Icon size={24} color={colors[tone]} />
           )}
-        </View>
+        </Box>
         <Column gap="none" grow>
           <Text variant="small" tone="muted" bold>
             {name}
@@ -57,7 +57,7 @@ export function StoryRow({ story, first, onShare }: { story: Story; first: boole
         </Column>
       </Touchable>
       {cut && <IconButton icon={Share} tone="accent" label={`Share: ${name}, ${title}`} onPress={onShare} />}
-    </View>
+    </Box>
   );
 }
 

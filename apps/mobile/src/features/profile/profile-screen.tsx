@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
-import { isSaved, useSelectedSwimmer, type SwimmerProfile } from '@/data/swimmers';
+import { startTransition, useEffect } from 'react';
+import { isSaved, selectSwimmer, type SwimmerProfile } from '@/data/swimmers';
 import { WithProfile } from '@/features/swimmers/with-profile';
 import { Screen } from '@/shell/screen';
 import { ProfileBody } from './body';
@@ -9,11 +9,11 @@ import { ProfileActions, ProfileFacts } from './header';
 function Profile({ profile }: { profile: SwimmerProfile }) {
   const { swimmer } = profile;
   const { tab } = useLocalSearchParams<{ tab?: string }>();
-  const [, select] = useSelectedSwimmer();
   const savedId = isSaved(swimmer) && swimmer.id;
   useEffect(() => {
-    if (savedId) select(savedId);
-  }, [savedId, select]);
+    // Only the screens behind this one change, so they can wait.
+    if (savedId) startTransition(() => selectSwimmer(savedId));
+  }, [savedId]);
 
   return (
     <Screen

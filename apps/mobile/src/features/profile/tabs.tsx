@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { BestsTab } from '@/features/bests/bests-tab';
 import { ImxTab } from '@/features/imx/imx-tab';
@@ -22,7 +22,7 @@ const TABS: [ProfileTab, ...ProfileTab[]] = [
   { value: 'imx', label: 'IMX', Content: ImxTab },
 ];
 
-const TabContent = memo(function TabContent({ tab, profile }: { tab: ProfileTab; profile: SwimmerProfile }) {
+function TabContent({ tab, profile }: { tab: ProfileTab; profile: SwimmerProfile }) {
   if (tab.scrollsItself) return <tab.Content profile={profile} />;
   return (
     <Scroller>
@@ -30,7 +30,7 @@ const TabContent = memo(function TabContent({ tab, profile }: { tab: ProfileTab;
       <tab.Content profile={profile} />
     </Scroller>
   );
-});
+}
 
 interface ProfileTabsProps {
   profile: SwimmerProfile;
@@ -40,12 +40,10 @@ interface ProfileTabsProps {
 
 export function ProfileTabs({ profile, tab, onTab }: ProfileTabsProps) {
   const chosen = TABS.find((known) => known.value === tab) ?? TABS[0];
-  // The control answers the tap at once, and the content follows.
-  const shown = useDeferredValue(chosen);
   return (
     <>
       <Segmented label="Profile" value={chosen.value} options={TABS} onChange={onTab} />
-      <TabContent key={shown.value + profile.swimmer.id} tab={shown} profile={profile} />
+      <TabContent key={chosen.value + profile.swimmer.id} tab={chosen} profile={profile} />
     </>
   );
 }

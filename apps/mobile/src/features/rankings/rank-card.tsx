@@ -3,8 +3,8 @@ import { eventName } from '@swimtrack/core/event';
 import { SCOPE_NAMES } from '@swimtrack/core/ranking';
 import type { Sex } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
-import { View } from 'react-native';
 import { progressionLink } from '@/features/swimmers/links';
+import { Box } from '@/platform/elements';
 import { Card } from '@/ui/card';
 import { Text, Time } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -21,10 +21,9 @@ function RankTile({ ranking, label, sex }: { ranking: Ranking; label: string; se
   const place = placeName(ranking);
   const note = official ? 'Official' : topShare(percentile);
   const hasLeaderboard = timeCs !== null;
-  const Tile = hasLeaderboard ? Touchable : View;
   return (
-    <Tile
-      {...(hasLeaderboard && { onPress: () => openLeaderboard(ranking, sex) })}
+    <Touchable
+      onPress={hasLeaderboard ? () => openLeaderboard(ranking, sex) : undefined}
       style={[styles.tile, isOnPodium && styles.podium]}
     >
       <Text variant="tiny" tone="muted" bold center numberOfLines={2}>
@@ -48,7 +47,7 @@ function RankTile({ ranking, label, sex }: { ranking: Ranking; label: string; se
           {note}
         </Text>
       )}
-    </Tile>
+    </Touchable>
   );
 }
 
@@ -75,7 +74,7 @@ export function RankCard({ ranks, sex }: { ranks: [Ranking, ...Ranking[]]; sex: 
         </Text>
         {times.length > 0 && <Time variant="figure" cs={Math.min(...times)} />}
       </Touchable>
-      <View style={styles.tiles}>
+      <Box style={styles.tiles}>
         {ranks.map((ranking) => (
           <RankTile
             key={`${ranking.scope} ${ranking.within}`}
@@ -84,7 +83,7 @@ export function RankCard({ ranks, sex }: { ranks: [Ranking, ...Ranking[]]; sex: 
             sex={sex}
           />
         ))}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { chaseOf, formatDistance } from '@swimtrack/core/records/chase';
 import type { SwimRecord } from '@swimtrack/core/records/record';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
@@ -11,7 +11,7 @@ import { PoolDrawing, usePoolColors } from './pool-drawing';
 function LaneKey({ name, timeCs, color }: ChasingSwim & { color: string }) {
   return (
     <Row>
-      <View style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: color }} />
+      <Box style={{ width: 10, height: 10, borderRadius: radius.pill, backgroundColor: color }} />
       <Text grow>{name}</Text>
       <Time cs={timeCs} bold />
     </Row>

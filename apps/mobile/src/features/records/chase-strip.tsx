@@ -2,7 +2,7 @@ import { distanceOf, lengthsIn } from '@swimtrack/core/event';
 import { chaseOf, formatDistance } from '@swimtrack/core/records/chase';
 import type { SwimRecord } from '@swimtrack/core/records/record';
 import { formatGap, formatTime } from '@swimtrack/core/time';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -18,16 +18,16 @@ export function ChaseStrip({ record, best }: { record: SwimRecord; best: Chasing
   const turns = lengths > MOST_TURNS_DRAWN ? [] : Array.from({ length: lengths - 1 }, (_, turn) => turn + 1);
   return (
     <Column gap="xs" style={styles.strip}>
-      <View aria-hidden style={styles.lane}>
+      <Box aria-hidden style={styles.lane}>
         {turns.map((turn) => (
-          <View key={turn} style={[styles.turn, { left: `${(100 * turn) / lengths}%` }]} />
+          <Box key={turn} style={[styles.turn, { left: `${(100 * turn) / lengths}%` }]} />
         ))}
-        <View style={[styles.swum, { width: `${100 - (100 * distanceBehind) / distanceOf(record.event)}%` }]}>
-          <View style={styles.wake} />
-          <View style={styles.swimmer} />
-        </View>
-        <View style={styles.wall} />
-      </View>
+        <Box style={[styles.swum, { width: `${100 - (100 * distanceBehind) / distanceOf(record.event)}%` }]}>
+          <Box style={styles.wake} />
+          <Box style={styles.swimmer} />
+        </Box>
+        <Box style={styles.wall} />
+      </Box>
       <Row spread wrap gap="xs">
         <Text variant="small" tone="accent" bold>
           {best.name} {formatTime(best.timeCs)}

@@ -19,7 +19,7 @@ export interface SelectedChaser extends Chaser {
 
 /** The selected swimmer.  */
 export function useChaser(): SelectedChaser | undefined {
-  const [swimmer] = useSelectedSwimmer();
+  const swimmer = useSelectedSwimmer();
   const profile = useProfile(swimmer?.id).data;
   const today = useToday();
   if (!swimmer) return undefined;

@@ -1,7 +1,7 @@
 import { chaseOf, formatDistance } from '@swimtrack/core/records/chase';
 import { scopeKey, standingMarks, type SwimRecord } from '@swimtrack/core/records/record';
 import { formatGap } from '@swimtrack/core/time';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { RuledRow } from '@/ui/ruled-row';
@@ -47,10 +47,10 @@ function GapBars({ contenders, fastest }: { contenders: Contender[]; fastest: Sw
               </Text>
               <Time cs={timeCs} variant="heading" />
             </Row>
-            <View aria-hidden style={styles.track}>
-              <View style={styles.wall} />
-              <View style={[styles.gap, { flexBasis: `${(100 * gapCs) / widestCs}%` }]} />
-            </View>
+            <Box aria-hidden style={styles.track}>
+              <Box style={styles.wall} />
+              <Box style={[styles.gap, { flexBasis: `${(100 * gapCs) / widestCs}%` }]} />
+            </Box>
           </Column>
         );
       })}

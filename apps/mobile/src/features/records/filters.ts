@@ -19,7 +19,7 @@ const useChosen = swimmerChoices<RecordFilters>('record-filters', ['sex', 'ages'
 
 /** The remembered choices. Sex and ages go back to the swimmer's own when another is selected. */
 export function useRecordFilters(): [RecordFilters, (change: RecordFilters) => void] {
-  const [swimmer] = useSelectedSwimmer();
+  const swimmer = useSelectedSwimmer();
   const [chosen, choose] = useChosen(swimmer?.id);
   return [{ ...chosen, sex: chosen.sex ?? swimmer?.sex }, choose];
 }

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Line, Path, Rect } from 'react-native-svg';
+import { Box } from '@/platform/elements';
 import { radius, useColors, useIsDark } from '@/ui/theme';
 
 const WIDTH = 334;
@@ -50,7 +50,7 @@ export function PoolDrawing({ lengthsBehind, label }: { lengthsBehind: number; l
   const x = xAt(lengthsBehind);
   const y = 1.5 * LANE;
   return (
-    <View
+    <Box
       role="img"
       aria-label={label}
       style={{ aspectRatio: WIDTH / HEIGHT, borderRadius: radius.sm, overflow: 'hidden' }}
@@ -71,6 +71,6 @@ export function PoolDrawing({ lengthsBehind, label }: { lengthsBehind: number; l
         <Swimmer x={WALL} y={LANE / 2} color={holder} />
         <Swimmer x={x} y={y} color={accent} />
       </Svg>
-    </View>
+    </Box>
   );
 }

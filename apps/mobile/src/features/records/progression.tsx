@@ -1,5 +1,5 @@
 import { progressionOf, scopeKey, type Mark, type SwimRecord } from '@swimtrack/core/records/record';
-import { View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Tag } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Column, Row, Section } from '@/ui/layout';
@@ -13,10 +13,10 @@ function Milestone({ mark, record, isLast }: { mark: Mark; record: SwimRecord; i
   const isStanding = mark.timeCs === record.timeCs;
   return (
     <Row gap="md" role="listitem" style={styles.milestone}>
-      <View style={styles.rail}>
-        <View style={[styles.dot, isStanding && styles.standing]} />
-        {!isLast && <View style={styles.line} />}
-      </View>
+      <Box style={styles.rail}>
+        <Box style={[styles.dot, isStanding && styles.standing]} />
+        {!isLast && <Box style={styles.line} />}
+      </Box>
       <Column gap="none" grow style={!isLast && styles.spaced}>
         <Row style={styles.top}>
           <Text bold grow>
@@ -45,7 +45,7 @@ export function Progression({ record, asOf }: { record: SwimRecord; asOf: string
         These are the known holders. Others may have held the record in between.
       </Text>
       <Card>
-        <View role="list">
+        <Box role="list">
           {marks.map((mark, index) => (
             <Milestone
               key={`${mark.timeCs} ${mark.date} ${mark.holder}`}
@@ -54,7 +54,7 @@ export function Progression({ record, asOf }: { record: SwimRecord; asOf: string
               isLast={index === marks.length - 1}
             />
           ))}
-        </View>
+        </Box>
       </Card>
     </Section>
   );

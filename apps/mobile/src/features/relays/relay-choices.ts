@@ -33,7 +33,7 @@ const chosenAtom = preferenceAtom<Partial<RelayChoices>>('relay-choices', {});
 
 export function useRelayChoices() {
   const [chosen, setChosen] = useAtom(chosenAtom);
-  const [swimmer] = useSelectedSwimmer();
+  const swimmer = useSelectedSwimmer();
   const choices = { ...DEFAULTS, sex: swimmer?.sex ?? DEFAULTS.sex, ...chosen };
   const { stroke, distance, sex, ages } = choices;
   const race = useMemo(

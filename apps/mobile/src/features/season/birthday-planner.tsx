@@ -14,13 +14,13 @@ import { formatTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Cake from 'lucide-react-native/icons/cake';
-import { View } from 'react-native';
 import { competitorOf, useMotivational } from '@/data/standards';
 import { isSaved, type SwimmerProfile } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { GoalButton } from '@/features/cuts/goal-button';
 import { NextCut } from '@/features/cuts/ladder';
 import { editSwimmerLink } from '@/features/swimmers/links';
+import { Box } from '@/platform/elements';
 import { Loaded } from '@/shell/loaded';
 import { LevelBadge, Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -34,13 +34,13 @@ import { CourseChips, useCourseChoice } from './course-choice';
 
 function Level({ ladder }: { ladder: Ladder | null }) {
   return (
-    <View style={{ minWidth: 54 }}>
+    <Box style={{ minWidth: 54 }}>
       {ladder?.reached ? (
         <LevelBadge level={ladder.reached.level} />
       ) : (
         <Tag label={ladder ? 'None' : 'No cut'} />
       )}
-    </View>
+    </Box>
   );
 }
 

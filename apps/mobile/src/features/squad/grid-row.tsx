@@ -5,7 +5,8 @@ import { statusLine } from '@swimtrack/core/season-planning/reason';
 import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { memo } from 'react';
-import { Text as NativeText, View, type TextStyle } from 'react-native';
+import { Text as NativeText, type TextStyle } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Text } from '@/ui/text';
 import { FONT_FAMILY, radius, ruleAbove, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -67,7 +68,7 @@ export const GridRow = memo(function GridRow({
   const styles = useStyles();
   const { name, sex } = member.profile.swimmer;
   return (
-    <View testID="squad-row" style={styles.row}>
+    <Box testID="squad-row" style={styles.row}>
       <Touchable onPress={() => onOpen(member)} style={styles.name}>
         <Text variant="small" bold numberOfLines={1}>
           {name}
@@ -99,7 +100,7 @@ export const GridRow = memo(function GridRow({
           </NativeText>
         );
       })}
-    </View>
+    </Box>
   );
 });
 

@@ -32,7 +32,7 @@ export const meetFacts = ({ firstDay, courses }: PlannedMeet): string =>
 export function MeetChoice({ meets }: { meets: PlannedMeet[] }) {
   const meet = useChosenMeet(meets);
   const choose = useSetAtom(chosenAtom);
-  const [home] = useSelectedSwimmer();
+  const home = useSelectedSwimmer();
   const [isAdding, setAdding] = useState(false);
 
   function add({ id, type }: PublicationSummary) {

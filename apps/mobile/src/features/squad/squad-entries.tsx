@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { SwimmerProfile } from '@/data/swimmers';
 import type { PlannedMeet } from '@/data/target-meets';
 import { editMeet } from '@/features/season/meet-rules';
@@ -26,7 +26,6 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
   const [openId, setOpenId] = useState<string>();
   const members = useMemo(() => profiles.map(memberAt(meet)), [meet, profiles]);
   const shown = useMemo(() => members.filter((member) => passes(filters, member)), [members, filters]);
-  const rows = useDeferredValue(shown);
   const eventList = useMemo(() => eventsOf(members).join(), [members]);
   const events = useMemo(() => eventList.split(',').filter(Boolean), [eventList]);
   const open = members.find(({ id }) => id === openId);
@@ -52,7 +51,7 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
       <Row wrap>
         <FilterChips filters={filters} onChange={setFilters} entered={entered} />
       </Row>
-      <SquadGrid members={rows} {...{ events, entered, onOpen, onToggle }} />
+      <SquadGrid members={shown} {...{ events, entered, onOpen, onToggle }} />
       <EntryBar entered={entered} shown={shown} />
       {open && (
         <MemberSheet member={open} meet={meet} entered={entered} onClose={() => setOpenId(undefined)} />

@@ -1,9 +1,9 @@
 import { distanceOf, eventName } from '@swimtrack/core/event';
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { Box } from '@/platform/elements';
 import { Card } from '@/ui/card';
 import { plainChoices, SelectChip } from '@/ui/chip';
-import { Column } from '@/ui/layout';
 import { Segmented } from '@/ui/segmented';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
@@ -36,26 +36,21 @@ export const SquadGrid = memo(function SquadGrid({
   const [chosenGroup, setGroup] = useState<string>();
 
   const groups = [...new Set(events.map(groupOf))];
-  const cellWidth = (columns: string[]) => (width - NAME_WIDTH) / columns.length / fontScale;
+  const cellWidth = (shown: string[]) => (width - NAME_WIDTH) / shown.length / fontScale;
   const group =
     cellWidth(events) >= CELL_WIDTH.least
       ? undefined
       : (groups.find((each) => each === chosenGroup) ?? groups[0]);
-  const headings = useMemo(
+  const columns = useMemo(
     () => events.filter((event) => !group || groupOf(event) === group),
     [events, group],
   );
-  const isDense = cellWidth(headings) < CELL_WIDTH.roomy;
-
-  // The heading answers the tap at once, and the rows follow.
-  const rowOrder = useDeferredValue(order);
-  const columns = useDeferredValue(headings);
+  const isDense = cellWidth(columns) < CELL_WIDTH.roomy;
 
   return (
-    <Column
+    <View
       testID="squad-grid"
-      gap="sm"
-      grow
+      style={styles.grid}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       {width > 0 && group && (
@@ -63,11 +58,11 @@ export const SquadGrid = memo(function SquadGrid({
       )}
       {width > 0 && (
         <Card flush style={styles.fill}>
-          <View style={styles.headings}>
-            <View style={styles.corner}>
+          <Box style={styles.headings}>
+            <Box style={styles.corner}>
               <SelectChip label="Sort by" value={order} options={ORDERS} onChange={setOrder} />
-            </View>
-            {headings.map((event) => (
+            </Box>
+            {columns.map((event) => (
               <Touchable
                 key={event}
                 aria-label={`Sort by ${eventName(event)}`}
@@ -83,15 +78,16 @@ export const SquadGrid = memo(function SquadGrid({
                 </Text>
               </Touchable>
             ))}
-          </View>
-          <GridRows {...{ members, columns, entered, isDense, onOpen, onToggle }} order={rowOrder} />
+          </Box>
+          <GridRows {...{ members, order, columns, entered, isDense, onOpen, onToggle }} />
         </Card>
       )}
-    </Column>
+    </View>
   );
 });
 
 const useStyles = themedStyles((colors) => ({
+  grid: { flex: 1, gap: space.sm },
   fill: { flex: 1 },
   headings: { flexDirection: 'row', gap: 2, paddingHorizontal: 2, paddingVertical: space.xs },
   corner: { width: NAME_WIDTH, alignItems: 'flex-start', paddingLeft: space.xs },

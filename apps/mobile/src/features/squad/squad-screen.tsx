@@ -2,10 +2,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Users from 'lucide-react-native/icons/users';
 import { useDeferredValue } from 'react';
-import { View } from 'react-native';
 import { withData } from '@/data/loadable';
 import { useSavedProfiles, type SwimmerProfile } from '@/data/swimmers';
 import { useTargetMeets, type PlannedMeet } from '@/data/target-meets';
+import { Box } from '@/platform/elements';
 import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
@@ -68,9 +68,9 @@ export function SquadScreen() {
       actions={
         meet &&
         !showsRelays && (
-          <View style={{ marginHorizontal: space.sm }}>
+          <Box style={{ marginHorizontal: space.sm }}>
             <MeetChoice meets={meets.data ?? []} />
-          </View>
+          </Box>
         )
       }
     >

@@ -5,7 +5,7 @@ import { bandName } from '@swimtrack/core/age-group';
 import { eventName } from '@swimtrack/core/event';
 import type { PublicationFacts } from '@swimtrack/core/standards/publication';
 import Check from 'lucide-react-native/icons/check';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCatalogue } from '@/data/standards';
 import { verdictWords } from '@/features/cuts/cut-row';
 import { openGoalFor } from '@/features/cuts/goal-link';
@@ -28,15 +28,13 @@ interface CheckCellProps extends Cell {
 
 function CheckCell({ reached, next, swimmerId, publication }: CheckCellProps) {
   const { ink, tint } = useLevelColors()(reached?.cut.level ?? '');
-  const goal = next &&
-    publication &&
-    next.state !== 'too-fast' && {
-      onPress: () => openGoalFor(swimmerId, next.cut, publication, next.counting),
-    };
-  const Container = goal ? Touchable : View;
+  const openGoal =
+    next && publication && next.state !== 'too-fast'
+      ? () => openGoalFor(swimmerId, next.cut, publication, next.counting)
+      : undefined;
   const toLevel = next?.state === 'short' && next.cut.level !== 'Qualifying' ? ` to ${next.cut.level}` : '';
   return (
-    <Container {...goal} style={[styles.cell, reached && { backgroundColor: tint }]}>
+    <Touchable onPress={openGoal} style={[styles.cell, reached && { backgroundColor: tint }]}>
       {reached && (
         <Row gap="xs">
           <Check size={14} strokeWidth={3} color={ink} aria-label="achieved" />
@@ -57,7 +55,7 @@ function CheckCell({ reached, next, swimmerId, publication }: CheckCellProps) {
           {verdictWords(next) + toLevel}
         </Text>
       )}
-    </Container>
+    </Touchable>
   );
 }
 

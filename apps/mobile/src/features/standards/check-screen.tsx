@@ -93,7 +93,7 @@ function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedS
 }
 
 export function StandardsCheckScreen() {
-  const [swimmer] = useSelectedSwimmer();
+  const swimmer = useSelectedSwimmer();
   const lists = allOf({ swimmers: useSavedSwimmers(), saved: useSavedStandards() });
   return (
     <Screen title="Multi-Standards Check" subtitle={swimmer?.name} back="/standards">

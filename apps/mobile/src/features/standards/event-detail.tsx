@@ -55,7 +55,7 @@ const CARDS_AT_A_TIME = 10;
 
 function Swimmers({ profiles, table }: { profiles: SwimmerProfile[]; table: EventCuts }) {
   const today = useToday();
-  const [selected] = useSelectedSwimmer();
+  const selected = useSelectedSwimmer();
   const [limit, setLimit] = useState(CARDS_AT_A_TIME);
   const fit = (profile: SwimmerProfile) => fitOf(table.set, competitorOf(profile), today);
   const rank = (profile: SwimmerProfile) =>

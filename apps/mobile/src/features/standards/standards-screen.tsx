@@ -1,6 +1,7 @@
 import { motivationalOn } from '@swimtrack/core/standards/editions';
 import { sourceLine } from '@swimtrack/core/standards/names';
 import Table from 'lucide-react-native/icons/table';
+import { memo } from 'react';
 import { withData } from '@/data/loadable';
 import { useCatalogue, usePublication } from '@/data/standards';
 import { useProfile, useSelectedSwimmer } from '@/data/swimmers';
@@ -17,10 +18,11 @@ import { choiceOf, nearestSet, useTableChoice } from './table-choice';
 import { EditionFilters, SetFilters } from './table-filters';
 import { TableView } from './table-view';
 
-export function StandardsScreen() {
+/** The router renders a tab again as it comes to the front, which is slow for a table of this size. */
+export const StandardsScreen = memo(function StandardsScreen() {
   const today = useToday();
   const isWide = useIsWide();
-  const [swimmer] = useSelectedSwimmer();
+  const swimmer = useSelectedSwimmer();
   const profile = useProfile(swimmer?.id).data;
   const [choice, choose] = useTableChoice(profile, today);
   const catalogue = useCatalogue();
@@ -65,4 +67,4 @@ export function StandardsScreen() {
       )}
     </Screen>
   );
-}
+});

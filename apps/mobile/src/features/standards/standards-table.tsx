@@ -5,12 +5,12 @@ import { levelsOf } from '@swimtrack/core/standards/levels';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
 import { fitOf, isTimeMet, judgeCuts, type JudgedCut } from '@swimtrack/core/standards/set-check';
 import { formatTime } from '@swimtrack/core/time';
-
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { competitorOf } from '@/data/standards';
 import type { SwimmerProfile } from '@/data/swimmers';
 import { useWindowOf } from '@/data/target-meets';
 import { useToday } from '@/data/today';
+import { Box } from '@/platform/elements';
 import { LevelBadge } from '@/ui/badge';
 import { useLevelColors } from '@/ui/level-colors';
 import { PinnedTable } from '@/ui/pinned-table';
@@ -22,7 +22,7 @@ function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
   const { ink, tint } = useLevelColors()(level);
   const isMet = isTimeMet(judged);
   return (
-    <View style={[styles.cell, !isDense && styles.roomy, isMet && { backgroundColor: tint }]}>
+    <Box style={[styles.cell, !isDense && styles.roomy, isMet && { backgroundColor: tint }]}>
       <Time
         cs={timeCs}
         aria-label={`${level} ${formatTime(timeCs)}${isMet ? ', reached' : ''}`}
@@ -33,7 +33,7 @@ function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
           isMet && { color: ink },
         ]}
       />
-    </View>
+    </Box>
   );
 }
 
@@ -85,9 +85,9 @@ export function StandardsTable({ publication, set, profile, openEvent, onOpen }:
   });
 
   const headings = levels.map((level) => (
-    <View key={level} style={[styles.heading, !isDense && styles.roomy]}>
+    <Box key={level} style={[styles.heading, !isDense && styles.roomy]}>
       <LevelBadge level={level} compact={isDense} />
-    </View>
+    </Box>
   ));
   const parts = PARTS.map((strokes) => rows.filter(({ key }) => strokes.includes(strokeOf(key))));
   const isWindowKnown = surelyCounts(today, window);

@@ -83,7 +83,7 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
             swimmer={swimmer}
             editions={editions}
             isSelected={swimmer.id === selectedId}
-            onPress={() => onOpen(swimmer)}
+            onOpen={onOpen}
           />
           {isEditing && (
             <IconButton

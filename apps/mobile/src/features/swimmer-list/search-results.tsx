@@ -2,12 +2,12 @@ import type { Swimmer } from '@swimtrack/api/swimmers';
 import { nameWords, startsWords } from '@swimtrack/core/names';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
 import { isPrivate, useSavedSwimmers } from '@/data/swimmers';
 import { useSaveSwimmer } from '@/features/swimmers/data';
 import { searchFacts } from '@/features/swimmers/describe';
 import { newSwimmerLink } from '@/features/swimmers/links';
 import type { Search } from '@/features/swimmers/search';
+import { Box } from '@/platform/elements';
 import { Loaded } from '@/shell/loaded';
 import { Scroller } from '@/shell/scroller';
 import { Tag } from '@/ui/badge';
@@ -55,7 +55,7 @@ export function SearchResults({ search, onOpen }: SearchResultsProps) {
             testID={`result-${swimmer.id}`}
             style={[styles.row, at > 0 && styles.ruled]}
           >
-            <View style={styles.name}>
+            <Box style={styles.name}>
               <ListRow
                 first
                 title={swimmer.name}
@@ -63,7 +63,7 @@ export function SearchResults({ search, onOpen }: SearchResultsProps) {
                 trailing={false}
                 onPress={() => onOpen(swimmer)}
               />
-            </View>
+            </Box>
             {saved.some(({ id }) => id === swimmer.id) ? (
               <Tag label="Saved" tone="success" />
             ) : (

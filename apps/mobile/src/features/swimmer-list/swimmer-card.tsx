@@ -2,7 +2,7 @@ import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { countOf } from '@swimtrack/core/numbers';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { formatTime } from '@swimtrack/core/time';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useProfileOf } from '@/data/swimmers';
 import { useToday } from '@/data/today';
 import { Ladder } from '@/features/cuts/ladder';
@@ -19,10 +19,15 @@ interface SwimmerCardProps {
   swimmer: SavedSwimmer;
   editions: readonly Publication[] | undefined;
   isSelected: boolean;
-  onPress: () => void;
+  onOpen: (swimmer: SavedSwimmer) => void;
 }
 
-export function SwimmerCard({ swimmer, editions, isSelected, onPress }: SwimmerCardProps) {
+export const SwimmerCard = memo(function SwimmerCard({
+  swimmer,
+  editions,
+  isSelected,
+  onOpen,
+}: SwimmerCardProps) {
   const styles = useStyles();
   const today = useToday();
   const profile = useProfileOf(swimmer).data;
@@ -34,7 +39,7 @@ export function SwimmerCard({ swimmer, editions, isSelected, onPress }: SwimmerC
   return (
     <Card
       testID={`swimmer-${swimmer.id}`}
-      onPress={onPress}
+      onPress={() => onOpen(swimmer)}
       style={[styles.card, isSelected && styles.selected]}
     >
       <Row>
@@ -69,7 +74,7 @@ export function SwimmerCard({ swimmer, editions, isSelected, onPress }: SwimmerC
       </Text>
     </Card>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   card: { flex: 1, padding: 12, borderWidth: 2, borderColor: colors.surface },

@@ -3,7 +3,7 @@ import type { Swimmer } from '@swimtrack/api/swimmers';
 import { router } from 'expo-router';
 import { lazy, Suspense } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
+import { useSavedSwimmers, useSelectedSwimmer, selectSwimmer } from '@/data/swimmers';
 import { NewsBanner } from '@/features/news/news-banner';
 import { profileLink } from '@/features/swimmers/links';
 import { SearchFields, useSearch } from '@/features/swimmers/search';
@@ -20,16 +20,20 @@ const ProfilePane = lazy(() => import('@/features/profile/profile-pane'));
 /** Room for the side navigation, the list, and a profile's two columns of cards. */
 const TWO_PANE_WIDTH = 1180;
 
+const openProfile = ({ id }: Swimmer) => router.push(profileLink(id));
+const showBeside = ({ id }: Swimmer) => selectSwimmer(id);
+
 function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
   const search = useSearch();
-  const [selected, select] = useSelectedSwimmer();
+  const selected = useSelectedSwimmer();
   const beside = useWindowDimensions().width >= TWO_PANE_WIDTH ? selected : undefined;
 
-  function open({ id }: Swimmer) {
-    const isSaved = saved.some((swimmer) => swimmer.id === id);
-    if (isSaved) search.clear();
-    if (isSaved && beside) select(id);
-    else router.push(profileLink(id));
+  const openSaved = beside ? showBeside : openProfile;
+
+  function openFound(swimmer: Swimmer) {
+    if (!saved.some(({ id }) => id === swimmer.id)) return openProfile(swimmer);
+    search.clear();
+    openSaved(swimmer);
   }
 
   return (
@@ -38,9 +42,9 @@ function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
         <SearchFields search={search} />
         {!search.isActive && <NewsBanner />}
         {search.isActive ? (
-          <SearchResults search={search} onOpen={open} />
+          <SearchResults search={search} onOpen={openFound} />
         ) : (
-          <SavedList saved={saved} selectedId={beside?.id} onOpen={open} />
+          <SavedList saved={saved} selectedId={beside?.id} onOpen={openSaved} />
         )}
       </Column>
       {beside && (

@@ -1,10 +1,10 @@
-import { useSavedSwimmers, useSelectedSwimmer } from '@/data/swimmers';
+import { useSavedSwimmers, useSelectedSwimmer, selectSwimmer } from '@/data/swimmers';
 import { SelectChip } from '@/ui/chip';
 
 /** Changes the selected swimmer, when there is more than one to choose from. */
 export function SwimmerChip() {
   const saved = useSavedSwimmers().data ?? [];
-  const [selected, select] = useSelectedSwimmer();
+  const selected = useSelectedSwimmer();
   if (saved.length < 2) return null;
   const options = saved.map(({ id, name }) => ({ value: id, label: name }));
   return (
@@ -13,7 +13,7 @@ export function SwimmerChip() {
       value={selected?.id}
       short={selected?.name.split(' ')[0]}
       options={options}
-      onChange={select}
+      onChange={selectSwimmer}
     />
   );
 }

@@ -40,7 +40,7 @@ function narrow<Name extends 'sex' | 'ageGroup' | 'course'>(
 
 function RecordList({ all }: { all: TeamRecord[] }) {
   const [filters, setFilters] = useAtom(filtersAtom);
-  const [swimmer] = useSelectedSwimmer();
+  const swimmer = useSelectedSwimmer();
   const ageGroups = [...AGE_GROUP_NAMES, 'Open'];
   const sex = narrow(all, 'sex', [filters.sex, swimmer?.sex, ...SEXES]);
   const ageGroup = narrow(sex.records, 'ageGroup', [filters.ageGroup, swimmer?.ageGroup, 'Open']);

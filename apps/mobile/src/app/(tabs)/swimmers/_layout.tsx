@@ -1,3 +1,3 @@
-export { ScreenStack as default } from '@/shell/screen-stack';
+export { ScreenStack as default } from '@/platform/screen-stack';
 
 export const unstable_settings = { anchor: 'index' };

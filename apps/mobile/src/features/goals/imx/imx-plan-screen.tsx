@@ -73,7 +73,7 @@ function NewPlan({ profile, tables, goals }: NewPlanProps) {
 
 export function ImxPlanScreen() {
   const { goalId } = useLocalSearchParams<{ goalId?: string }>();
-  const [selected] = useSelectedSwimmer();
+  const selected = useSelectedSwimmer();
   const needed = allOf({ profile: useProfile(selected?.id), tables: usePointsTables() });
   return (
     <Screen

@@ -37,7 +37,7 @@ export function NewTimeGoalScreen() {
   const [tappedCut, setTappedCut] = useAtom(tappedCutAtom);
   const [cut] = useState(tappedCut);
   useEffect(() => setTappedCut(null), [setTappedCut]);
-  const [selected] = useSelectedSwimmer();
+  const selected = useSelectedSwimmer();
   const profile = useProfile(cut?.swimmerId ?? selected?.id);
   return (
     <Screen title="New time goal" subtitle={profile.data?.swimmer.name} back="/goals" narrow>

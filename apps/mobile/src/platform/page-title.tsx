@@ -1,0 +1,2 @@
+/** Only a browser has a title to show. */
+export const PageTitle = (_: { title: string }) => null;

@@ -1,0 +1,54 @@
+import {
+  createStandardRouterNavigator,
+  router,
+  TabRouter,
+  unstable_useReconcileTabHistory as useTabHistory,
+  type NavigatorContentProps,
+} from 'expo-router';
+import { useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useIsWide } from '@/ui/theme';
+import { Box } from './elements';
+import { hasEveryScreenAtom } from './offline-shell.web';
+import { Panes } from './panes.web';
+import type { Tab } from './tab';
+import { TabBar } from './tab-bar.web';
+
+type TabsProps = NavigatorContentProps<object, Record<string, never>, { tabs: Tab[] }>;
+
+const PAUSE_MS = 200;
+
+/** Draws a tab out of sight, so that opening it only has to show it. */
+function usePreparedTab(name: string | undefined): void {
+  const hasCode = useAtomValue(hasEveryScreenAtom);
+  useEffect(() => {
+    if (!hasCode || !name) return;
+    const timer = setTimeout(() => router.prefetch(`/${name}`), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [hasCode, name]);
+}
+
+function Tabs({ tabs, state, descriptors, actions }: TabsProps) {
+  useTabHistory();
+  usePreparedTab(tabs.find((tab) => !state.routes.some(({ name }) => name === tab.name))?.name);
+  const isWide = useIsWide();
+  const current = state.routes[state.index]?.name;
+  function open(name: string) {
+    if (name !== current) actions.navigate(name);
+    else if (router.canDismiss()) router.dismissAll();
+  }
+  const bar = <TabBar tabs={tabs} current={current} isWide={isWide} onOpen={open} />;
+  return (
+    <Box style={[styles.frame, isWide && styles.sideBySide]}>
+      {isWide && bar}
+      <Panes eager state={state} descriptors={descriptors} />
+      {!isWide && bar}
+    </Box>
+  );
+}
+
+/** The router's own tabs animate and measure themselves at every navigation, which takes a third of a tap. */
+export const TabNavigator = createStandardRouterNavigator(Tabs, TabRouter);
+
+const styles = StyleSheet.create({ frame: { flex: 1 }, sideBySide: { flexDirection: 'row' } });
