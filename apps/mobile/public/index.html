@@ -104,7 +104,7 @@
         }
       }
       #root:empty::before,
-      .pane:empty::before {
+      .pane[aria-hidden='false']:empty::before {
         content: '';
         width: 28px;
         height: 28px;

@@ -63,6 +63,7 @@ export function PinnedTable({
             <Touchable
               key={key}
               testID={`cells-${key}`}
+              // The pinned cell is the row's button for keyboards and screen readers.
               accessible={false}
               role={undefined}
               onPress={onPress}

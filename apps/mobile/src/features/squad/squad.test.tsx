@@ -66,10 +66,11 @@ test('a new cut is told after a relaunch, and its picture goes to the share shee
   serve(swim(6500, '2026-10-03'));
   await renderApp('/swimmers/news');
   await waitFor(() => expect([...deviceItems.keys()]).toContain('seen/user-1/ada'), { timeout: 5000 });
-  expect(screen.getByText('You are up to date')).toBeOnTheScreen();
+  await screen.findByText('You are up to date', {}, { timeout: 5000 });
 
-  serve(swim(6350, '2026-11-14'), swim(6500, '2026-10-03'));
+  // Closed first, or it could fetch the new swim and mark it as seen.
   await screen.unmount();
+  serve(swim(6350, '2026-11-14'), swim(6500, '2026-10-03'));
   await renderApp('/swimmers', { now: '2027-01-07T12:00:00' });
   await fireEvent.press(await screen.findByText('1 new cut · 1 new best', {}, { timeout: 5000 }));
   await press('Share: Ada Test, New State cut in 100 Free SCY');
