@@ -61,8 +61,11 @@ export async function expectWholeMeets({ db }) {
     sorted(fastest.map((best) => [best.swimmerId, best.event, best.timeCs])),
   );
 
-  const seconds = await db.selectFrom('bestsPerSecond').selectAll().where('within', '=', '').execute();
-  expect(sorted(seconds.flatMap(({ board, second, count }) => Array(count).fill([board, second])))).toEqual(
+  const lists = await db.selectFrom('bestsPerSecond').selectAll().where('within', '=', '').execute();
+  const seconds = lists.flatMap(({ board, counts }) =>
+    JSON.parse(counts).flatMap(([second, count]) => Array(count).fill([board, second])),
+  );
+  expect(sorted(seconds)).toEqual(
     sorted(bests.map(({ board, timeCs }) => [board, Math.floor(timeCs / 100)])),
   );
   return meets.map(({ name }) => name).sort();

@@ -34,10 +34,8 @@ export const createRankings: Migration = async (schema, { text }, { clustered })
     .addColumn('scope', 'integer', required)
     .addColumn('within', text, required)
     .addColumn('board', 'bigint', required)
-    .addColumn('second', 'integer', required)
-    .addColumn('count', 'integer', required)
-    .addPrimaryKeyConstraint('bestsPerSecondKey', ['scope', 'within', 'board', 'second'])
-    .modifyEnd(clustered)
+    .addColumn('counts', text, required)
+    .addPrimaryKeyConstraint('bestsPerSecondKey', ['scope', 'within', 'board'])
     .execute();
 
   await schema

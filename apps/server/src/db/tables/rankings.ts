@@ -21,8 +21,16 @@ export type SeasonBest = {
 
 export interface RankingTables {
   seasonBests: SeasonBest;
-  /** How many bests fall in each whole second. `scope` is its bit, and `within` a zone, an LSC or empty for the nation. */
-  bestsPerSecond: { scope: number; within: string; board: number; second: number; count: number };
+  /** How many of a list's bests fall in each whole second. */
+  bestsPerSecond: {
+    /** The scope's bit. */
+    scope: number;
+    /** A zone, an LSC, or empty for the nation. */
+    within: string;
+    board: number;
+    /** JSON pairs of second and count, fastest first. */
+    counts: string;
+  };
   officialRanks: {
     swimmerId: string;
     season: string;

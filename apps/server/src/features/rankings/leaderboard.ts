@@ -5,7 +5,7 @@ import type { Db } from '../../db/tables.ts';
 import { boardId } from './board.ts';
 import { withinName } from './list-name.ts';
 import { selectListedSwims } from './listed-swims.ts';
-import { countAll, countFaster, isListed, type List } from './standing.ts';
+import { isListed, standingOf, tally, type List } from './standing.ts';
 
 const PAGE_SIZE = 50;
 const PLACES_ABOVE_SWIMMER = 3;
@@ -30,9 +30,9 @@ function listOf(query: LeaderboardQuery): List {
   return { scope, board: sql.val(boardId(query)), within: sql.val(within ?? null) };
 }
 
-async function placeOf(db: Db, list: List, timeCs: number): Promise<number> {
-  const faster = countFaster(list, sql<number>`cast(${timeCs} as integer)`).as('faster');
-  return (await db.selectNoFrom(faster).executeTakeFirstOrThrow()).faster + 1;
+async function standingAt(db: Db, list: List, timeCs: number) {
+  const columns = tally(list, sql<number>`cast(${timeCs} as integer)`);
+  return standingOf(await db.selectNoFrom(columns).executeTakeFirstOrThrow());
 }
 
 const selectBests = (db: Db, list: List) => db.selectFrom('seasonBests as listed').where(isListed(list));
@@ -40,7 +40,7 @@ const selectBests = (db: Db, list: List) => db.selectFrom('seasonBests as listed
 async function entryOf(db: Db, list: List, swimmerId: string): Promise<LeaderboardEntry | null> {
   const own = selectBests(db, list).selectAll().where('swimmerId', '=', swimmerId);
   const entry = await selectListedSwims(db, own).executeTakeFirst();
-  return entry ? { ...entry, rank: await placeOf(db, list, entry.timeCs) } : null;
+  return entry ? { ...entry, rank: (await standingAt(db, list, entry.timeCs)).rank } : null;
 }
 
 async function startAbove(db: Db, list: List, timeCs: number): Promise<PageStart> {
@@ -63,7 +63,7 @@ async function readEntries(db: Db, list: List, start: PageStart) {
     .offset(start.skip);
   const rows = await selectListedSwims(db, page).orderBy('best.timeCs').orderBy('best.swimmerId').execute();
 
-  const firstPlace = await placeOf(db, list, start.timeCs);
+  const { rank: firstPlace, of } = await standingAt(db, list, start.timeCs);
   let tie = { timeCs: start.timeCs, rank: firstPlace };
   const placeAt = (index: number) => firstPlace + start.skip + index;
   const entries = rows.map((row, index) => {
@@ -72,6 +72,7 @@ async function readEntries(db: Db, list: List, start: PageStart) {
   });
   const following = entries[PAGE_SIZE];
   return {
+    of,
     items: entries.slice(0, PAGE_SIZE),
     next: following ? `${following.timeCs}-${placeAt(PAGE_SIZE) - following.rank}` : null,
   };
@@ -84,9 +85,7 @@ export async function readLeaderboard(db: Db, query: LeaderboardQuery & { cursor
     swimmer && query.from === 'swimmer' ? startAbove(db, list, swimmer.timeCs) : TOP;
   const page = await readEntries(db, list, query.cursor ? parseCursor(query.cursor) : await firstPage());
   const within = query.within ?? null;
-  const team = db.selectFrom('teams').select('name').where('id', '=', within);
-  const { of, teamName } = await db
-    .selectNoFrom([countAll(list).as('of'), team.as('teamName')])
-    .executeTakeFirstOrThrow();
-  return { ...page, of, swimmer, withinName: withinName(query.scope, within, teamName) };
+  const teams = db.selectFrom('teams').select('name').where('id', '=', within);
+  const team = query.scope === 'team' ? await teams.executeTakeFirst() : undefined;
+  return { ...page, swimmer, withinName: withinName(query.scope, within, team?.name ?? null) };
 }

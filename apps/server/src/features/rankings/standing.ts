@@ -1,6 +1,6 @@
 import type { Scope } from '@swimtrack/core/ranking';
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { WHOLE_NATION } from './bests-per-second.ts';
+import { parseCounts, WHOLE_NATION } from './bests-per-second.ts';
 import { SCOPE_BITS, SCOPE_COLUMNS } from './season-bests.ts';
 
 /** One ranking list: a board, seen in one scope. */
@@ -21,48 +21,61 @@ export function isListed({ scope, board, within }: List): RawBuilder<SqlBool> {
 const countBests = (list: List, condition: Expression<unknown>) =>
   sql<number>`(select count(*) from "seasonBests" listed where ${isListed(list)} and ${condition})`;
 
-// Any list but a team's can hold thousands, so its whole seconds are added up from running counts.
-const isLong = ({ scope }: List) => scope !== 'team';
-
-function sumSeconds({ scope, board, within }: List, condition: Expression<unknown>) {
-  const place = scope === 'national' ? sql.lit(WHOLE_NATION) : within;
-  return sql<number>`(select coalesce(sum(counts.count), 0) from "bestsPerSecond" counts
-    where counts.scope = ${sql.lit(SCOPE_BITS[scope])} and counts.within = ${place}
-      and counts.board = ${board} and ${condition})`;
-}
-
 // As a range even when it is one hundredth: for an equality, PostgreSQL chooses the national index.
 const countBetween = (list: List, from: Expression<unknown>, upTo: Expression<unknown>) =>
   countBests(list, sql`listed."timeCs" >= ${from} and listed."timeCs" < ${upTo}`);
 
-/**
- * A list cut in two near a time, at the nearest whole second where it is long. `before` and `after` count the
- * parts, and `before + correction` those who are faster than the time.
- */
-export function cutNear(list: List, timeCs: Expression<number>) {
-  if (!isLong(list)) {
-    return {
-      before: countBests(list, sql`listed."timeCs" < ${timeCs}`),
-      after: countBests(list, sql`listed."timeCs" >= ${timeCs}`),
-      correction: sql.lit(0),
-    };
-  }
-  const second = sql`((${timeCs} + 50) / 100)`;
-  const cut = sql`${second} * 100`;
+/** What SQL finds out about a time on a list. */
+interface Tally {
+  timeCs: number;
+  /** A team's list is short enough to count. The others have these, from `bestsPerSecond`. */
+  perSecond: string | null;
+  /** Beyond what `perSecond` gives up to the whole second nearest the time. It can be negative. */
+  moreFaster: number;
+  moreListed: number;
+  equal: number;
+}
+
+function tallyTeam(list: List, timeCs: Expression<number>) {
   return {
-    before: sumSeconds(list, sql`counts.second < ${second}`),
-    after: sumSeconds(list, sql`counts.second >= ${second}`),
-    correction: sql<number>`(${countBetween(list, cut, timeCs)} - ${countBetween(list, timeCs, cut)})`,
+    perSecond: sql<null>`null`,
+    moreFaster: countBests(list, sql`listed."timeCs" < ${timeCs}`),
+    moreListed: countBests(list, sql`true`),
   };
 }
 
-export function countFaster(list: List, timeCs: Expression<number>): RawBuilder<number> {
-  const { before, correction } = cutNear(list, timeCs);
-  return sql`(${before} + ${correction})`;
+function tallyBySecond(list: List, timeCs: Expression<number>) {
+  const within = list.scope === 'national' ? sql.lit(WHOLE_NATION) : list.within;
+  const nearest = sql`(${timeCs} + 50) / 100 * 100`;
+  return {
+    perSecond: sql<string | null>`(select counts from "bestsPerSecond" counted
+      where counted.scope = ${sql.lit(SCOPE_BITS[list.scope])} and counted.within = ${within}
+        and counted.board = ${list.board})`,
+    moreFaster: sql<number>`${countBetween(list, nearest, timeCs)} - ${countBetween(list, timeCs, nearest)}`,
+    moreListed: sql.lit(0),
+  };
 }
 
-export const countEqual = (list: List, timeCs: Expression<number>): RawBuilder<number> =>
-  countBetween(list, timeCs, sql`${timeCs} + 1`);
+/** The columns of a `Tally`. */
+export function tally(list: List, timeCs: Expression<number>) {
+  const { perSecond, moreFaster, moreListed } = (list.scope === 'team' ? tallyTeam : tallyBySecond)(
+    list,
+    timeCs,
+  );
+  return [
+    sql<number>`${timeCs}`.as('timeCs'),
+    perSecond.as('perSecond'),
+    moreFaster.as('moreFaster'),
+    moreListed.as('moreListed'),
+    countBetween(list, timeCs, sql`${timeCs} + 1`).as('equal'),
+  ] as const;
+}
 
-export const countAll = (list: List): RawBuilder<number> =>
-  isLong(list) ? sumSeconds(list, sql`true`) : countBests(list, sql`true`);
+export function standingOf({ timeCs, perSecond, moreFaster, moreListed, equal }: Tally) {
+  const standing = { rank: moreFaster + 1, of: moreListed, tied: equal > 1 };
+  for (const [second, count] of perSecond ? parseCounts(perSecond) : []) {
+    if (second < Math.round(timeCs / 100)) standing.rank += count;
+    standing.of += count;
+  }
+  return standing;
+}

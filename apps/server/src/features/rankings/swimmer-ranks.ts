@@ -9,7 +9,7 @@ import { boardOf, seasonBoards } from './board.ts';
 import { withinName } from './list-name.ts';
 import { findOfficialRanks, type OfficialRank } from './official-ranks.ts';
 import { SCOPE_BITS, SCOPE_COLUMNS } from './season-bests.ts';
-import { countEqual, cutNear } from './standing.ts';
+import { standingOf, tally } from './standing.ts';
 
 type InSeason = Slots<{ swimmerId: string; firstBoard: number; nextSeason: number }>;
 
@@ -17,22 +17,13 @@ function selectStandings(db: Db, { swimmerId, firstBoard, nextSeason }: InSeason
   const within =
     scope === 'national' ? sql<string | null>`null` : sql.ref<string | null>(`own.${SCOPE_COLUMNS[scope]}`);
   const list = { scope, board: sql.ref<number>('own.board'), within };
-  const timeCs = sql.ref<number>('own.timeCs');
-  const { before, after, correction } = cutNear(list, timeCs);
   const teamName =
     scope === 'team' ? sql<string | null>`(select name from teams where id = ${within})` : sql<null>`null`;
   return db
     .selectFrom('seasonBests as own')
-    .select(['own.board', 'own.position', 'own.timeCs'])
-    .select([
-      sql.lit(scope).as('scope'),
-      within.as('within'),
-      teamName.as('teamName'),
-      before.as('before'),
-      after.as('after'),
-      correction.as('correction'),
-      countEqual(list, timeCs).as('equal'),
-    ])
+    .select(['own.board', 'own.position'])
+    .select([sql.lit(scope).as('scope'), within.as('within'), teamName.as('teamName')])
+    .select(tally(list, sql.ref<number>('own.timeCs')))
     .where('own.swimmerId', '=', swimmerId)
     .where('own.board', '>=', firstBoard)
     .where('own.board', '<', nextSeason)
@@ -53,19 +44,21 @@ const findBoards = prepared((db, { swimmerId }: OfSwimmer) =>
 async function derivedRanks(db: Db, swimmerId: string, season: string): Promise<Ranking[]> {
   const [firstBoard, nextSeason] = seasonBoards(season);
   const rows = await findStandings(db, { swimmerId, firstBoard, nextSeason });
-  return rows.map(({ board, scope, timeCs, teamName, within, before, after, correction, equal }) => ({
-    ...boardOf(board),
-    swimmerId,
-    scope,
-    rank: before + correction + 1,
-    of: before + after,
-    percentile: percentileOf(before + correction + 1, before + after),
-    tied: equal > 1,
-    official: false,
-    within,
-    withinName: withinName(scope, within, teamName),
-    timeCs,
-  }));
+  return rows.map((row) => {
+    const { board, scope, timeCs, teamName, within } = row;
+    const standing = standingOf(row);
+    return {
+      ...boardOf(board),
+      ...standing,
+      swimmerId,
+      scope,
+      percentile: percentileOf(standing.rank, standing.of),
+      official: false,
+      within,
+      withinName: withinName(scope, within, teamName),
+      timeCs,
+    };
+  });
 }
 
 const sameList = (a: Ranking, b: OfficialRank) =>

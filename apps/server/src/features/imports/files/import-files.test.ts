@@ -34,7 +34,7 @@ const importAll = (files, options = {}) => Array.fromAsync(importFiles(data, fil
 async function held() {
   const { db } = data;
   const bests = db.selectFrom('seasonBests').select(['board', 'timeCs', 'scopes', 'date']);
-  const counts = db.selectFrom('bestsPerSecond').selectAll().where('count', '!=', 0);
+  const counts = db.selectFrom('bestsPerSecond').selectAll();
   return {
     swims: await data.swims(),
     bests: await bests.orderBy('board').execute(),
