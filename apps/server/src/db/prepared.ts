@@ -17,6 +17,18 @@ const SLOTS = new Proxy({}, { get: (_target, name) => sql.val(new Slot(name)) })
 /** By their text. PostgreSQL keeps the plan of a statement that has a name. */
 export const statementNames = new Map<string, string>();
 
+/** Plans take memory on every connection, and a query that holds a list has a text for each length. */
+const MOST_NAMES = 200;
+
+async function runNamed<Row>(db: Db, query: CompiledQuery<Row>): Promise<Row[]> {
+  if (!statementNames.has(query.sql) && statementNames.size < MOST_NAMES)
+    statementNames.set(query.sql, `swimtrack${statementNames.size}`);
+  return (await db.executeQuery(query)).rows;
+}
+
+/** For a common query whose text varies a little: each text is planned once on each connection. */
+export const runKeepingPlan = <Row>(db: Db, query: Compilable<Row>) => runNamed(db, query.compile());
+
 /**
  * A query that many requests make. It is built once, and planned once on each connection, which together cost
  * more than running it. It must name its columns, since a kept plan fails when `*` comes to mean more.
@@ -28,7 +40,6 @@ export function prepared<Row, Values = void>(build: (db: Db, slots: Slots<Values
     const { adapter } = db.getExecutor();
     const query = byEngine.get(adapter) ?? build(db, SLOTS as Slots<Values>).compile();
     byEngine.set(adapter, query);
-    if (!statementNames.has(query.sql)) statementNames.set(query.sql, `swimtrack${statementNames.size}`);
     return query;
   }
 
@@ -37,6 +48,6 @@ export function prepared<Row, Values = void>(build: (db: Db, slots: Slots<Values
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? values[value.name as keyof Values] : value,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return runNamed<Row>(db, { ...query, parameters });
   };
 }

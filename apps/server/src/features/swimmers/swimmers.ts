@@ -1,5 +1,6 @@
 import { ApiError } from '@swimtrack/api/errors';
 import type { Swimmer } from '@swimtrack/api/swimmers';
+import { sql } from 'kysely';
 import { prepared, type Slots } from '../../db/prepared.ts';
 import type { Db } from '../../db/tables.ts';
 
@@ -20,7 +21,7 @@ export const selectSwimmers = (db: Db) =>
       'swimmers.zone',
       'swimmers.revision',
     ])
-    .where('swimmers.hidden', '=', 0)
+    .where('swimmers.hidden', '=', sql.lit(0))
     .where('swimmers.mergedInto', 'is', null);
 
 export type OfSwimmer = Slots<{ swimmerId: string }>;

@@ -1,4 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
+import { runKeepingPlan } from '../../../db/prepared.ts';
 import type { Db } from '../../../db/tables.ts';
 
 /** What one word of a name must be: anything with a given start, or one of some spellings. */
@@ -41,13 +42,12 @@ export async function matchingIds(db: Db, terms: Term[], scope: Scope, limit: nu
     sql`(select min(own.word) from "nameWords" as own
       where own."swimmerId" = found."swimmerId" and ${fits('own.word', longest)}) = found.word`,
   ];
-  const rows = await db
+  const query = db
     .selectFrom('nameWords as found')
     .select('swimmerId')
     .where(sql<SqlBool>`${sql.join(conditions, sql` and `)}`)
     .orderBy('word')
     .orderBy('swimmerId')
-    .limit(limit)
-    .execute();
-  return rows.map(({ swimmerId }) => swimmerId);
+    .limit(limit);
+  return (await runKeepingPlan(db, query)).map(({ swimmerId }) => swimmerId);
 }

@@ -2,6 +2,7 @@ import type { Page } from '@swimtrack/api/endpoint';
 import { ApiError } from '@swimtrack/api/errors';
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { nameWords } from '@swimtrack/core/names';
+import { runKeepingPlan } from '../../../db/prepared.ts';
 import type { Db } from '../../../db/tables.ts';
 import { readPage } from '../../../http/paging.ts';
 import { onlyPage } from '../../../http/route.ts';
@@ -77,6 +78,6 @@ export async function findSwimmers(
     (await rankedIds(db, words, scope, offset + limit)).slice(offset, offset + limit),
   );
   if (page.items.length === 0) return onlyPage([]);
-  const swimmers = await selectSwimmers(db).where('swimmers.id', 'in', page.items).execute();
+  const swimmers = await runKeepingPlan(db, selectSwimmers(db).where('swimmers.id', 'in', page.items));
   return { items: swimmers.sort(byCloseness(words)), next: page.next };
 }
