@@ -63,8 +63,8 @@ async function* storeNext(database: Database, waiting: Waiting[]): AsyncGenerato
   }
 }
 
-async function* storeAll(database: Database, waiting: Waiting[]): AsyncGenerator<FileOutcome> {
-  while (waiting.length > 0) {
+async function* storeWaiting(database: Database, waiting: Waiting[], isDue = (_: Waiting[]) => true) {
+  while (waiting.length > 0 && isDue(waiting)) {
     yield* storeNext(database, waiting);
     if (waiting.length > 0) await sleep(PAUSE_MS);
   }
@@ -81,7 +81,7 @@ export async function* importFiles(database: Database, files: FoundFile[], optio
     try {
       file = await readFound(found, options);
     } catch (error) {
-      yield* storeAll(database, waiting);
+      yield* storeWaiting(database, waiting);
       throw error;
     }
     if ('status' in file) {
@@ -92,11 +92,11 @@ export async function* importFiles(database: Database, files: FoundFile[], optio
     const meets = options.dryRun ? undefined : await onlyMeets(file.reading);
     if (meets) {
       waiting.push({ ...file, meets });
-      if (areEnough(waiting)) yield* storeNext(database, waiting);
+      yield* storeWaiting(database, waiting, areEnough);
     } else {
-      yield* storeAll(database, waiting);
+      yield* storeWaiting(database, waiting);
       yield await importAlone(database, file, options);
     }
   }
-  yield* storeAll(database, waiting);
+  yield* storeWaiting(database, waiting);
 }

@@ -34,7 +34,8 @@ async function importAll(
     showNext();
     for await (const outcome of importFiles(database, files, { ...options, onProgress })) {
       bar.stop();
-      outcomes.push(outcome);
+      // A copy, since a name that was cut from a file's text keeps all of that text in memory.
+      outcomes.push(structuredClone(outcome));
       if (!json || outcome.status === 'failed')
         console.error(stripVTControlCharacters(describeOutcome(outcome)));
       showNext();
