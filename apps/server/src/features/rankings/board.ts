@@ -2,6 +2,7 @@ import { yearOf } from '@swimtrack/core/calendar';
 import { COURSES, distanceOf, strokeOf, STROKES, type Course } from '@swimtrack/core/event';
 import { AGE_GROUP_NAMES, UNKNOWN_AGE } from '@swimtrack/core/ranking';
 import { SEXES, type Sex } from '@swimtrack/core/sex';
+import { sql } from 'kysely';
 
 /** Swimmers are ranked against those on the same board. */
 export interface Board {
@@ -41,6 +42,9 @@ export function boardOf(id: number): Board {
     event: `${id % STROKE} ${part(STROKES, STROKE)}`,
   };
 }
+
+/** In SQL: what a board shares with the same board of other seasons. */
+export const inAnySeason = (column: string) => sql<number>`${sql.ref(column)} % ${sql.lit(SEASON)}`;
 
 /** A season's boards are from the first id up to, but not including, the second. */
 export const seasonBoards = (season: string): [number, number] => [
