@@ -7,6 +7,7 @@
     <meta name="description" content="Which USA Swimming cuts a swimmer has, what is next and how far off." />
     <meta name="theme-color" content="#f3f6fa" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0a1421" media="(prefers-color-scheme: dark)" />
+    <link rel="preload" href="/fonts/inter-latin.woff2" as="font" type="font/woff2" crossorigin />
     <link rel="manifest" href="/manifest.json" />
     <link rel="icon" href="/icons/icon.svg" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />

@@ -1,3 +1,5 @@
+// Installs the loader of screens.
+import 'expo';
 import { restoreFirstScreen } from '@/data/launched';
 import { currentUser } from '@/data/session';
 import { loadLandingScreen } from '@/platform/offline-shell.web';
