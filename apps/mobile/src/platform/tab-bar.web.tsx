@@ -1,6 +1,6 @@
 import type { MouseEvent } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FONT_FAMILY, radius, space, themedStyles, useColors } from '@/ui/theme';
+import { FONT_FAMILY, radius, space, themedStyles, TOUCH_TARGET, useColors } from '@/ui/theme';
 import { cssOf } from './css.web';
 import { Box, Words } from './elements';
 import type { Tab } from './tab';
@@ -65,7 +65,8 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    padding: space.lg,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.lg,
     borderRadius: radius.md,
   },
   currentSideTab: { backgroundColor: colors.accentSoft },

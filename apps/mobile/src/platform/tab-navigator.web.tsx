@@ -48,7 +48,15 @@ function Tabs({ tabs, state, descriptors, actions }: TabsProps) {
   );
 }
 
-/** The router's own tabs animate and measure themselves at every navigation, which takes a third of a tap. */
-export const TabNavigator = createStandardRouterNavigator(Tabs, TabRouter);
+const Navigator = createStandardRouterNavigator(Tabs, TabRouter);
+
+/** The router's own tabs animate and measure themselves at every navigation, which slows each tap. */
+export const TabNavigator = ({ tabs }: { tabs: Tab[] }) => (
+  <Navigator tabs={tabs} backBehavior="fullHistory">
+    {tabs.map(({ name }) => (
+      <Navigator.Screen key={name} name={name} />
+    ))}
+  </Navigator>
+);
 
 const styles = StyleSheet.create({ frame: { flex: 1 }, sideBySide: { flexDirection: 'row' } });

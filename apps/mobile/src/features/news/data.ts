@@ -3,7 +3,10 @@ import { COURSES } from '@swimtrack/core/event';
 import { imxGoalProgress } from '@swimtrack/core/goals/imx-goal';
 import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
 import { newsOf, type News, type NewsGoal } from '@swimtrack/core/news/news';
+import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { nationalTargets } from '@swimtrack/core/season-planning/national-cuts';
+import type { Publication } from '@swimtrack/core/standards/publication';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { withData, type Loadable } from '@/data/loadable';
 import { competitorOf, useMotivational, useNationalMeets } from '@/data/standards';
@@ -34,6 +37,25 @@ export function topicOf(story: Story): (typeof TOPICS)[number] {
   return story.kind === 'goal' && story.isReached ? 'goal' : 'correction';
 }
 
+interface Yardsticks {
+  ladder: Publication[];
+  meets: TargetMeet[];
+  goals: TrackedGoal[];
+}
+
+/** The banner has told a whole squad's news by the time that the screen opens. */
+const told = new WeakMap<Unseen, { against: Yardsticks; stories: Story[] }>();
+
+function storiesOf(unseen: Unseen, against: Yardsticks): Story[] {
+  const last = told.get(unseen);
+  if (last && replaceEqualDeep(last.against, against) === last.against) return last.stories;
+  const { profile, changes, seenOn } = unseen;
+  const news = newsOf(changes, competitorOf(profile), { ...against, goals: against.goals.map(asNewsGoal), seenOn });
+  const stories = news.map((item, index): Story => ({ ...item, profile, key: `${profile.swimmer.id}/${index}` }));
+  told.set(unseen, { against, stories });
+  return stories;
+}
+
 /** Corrections first, since they may change an entry; then cuts, goals and bests. */
 export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
   const today = useToday();
@@ -58,11 +80,9 @@ export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
   const stories = useMemo(() => {
     if (!ladder || !meets || !goals) return undefined;
     return unseen
-      .flatMap(({ profile, changes, seenOn }) => {
-        const { id } = profile.swimmer;
-        const own = goals.filter(({ swimmerId }) => swimmerId === id).map(asNewsGoal);
-        const news = newsOf(changes, competitorOf(profile), { ladder, meets, goals: own, seenOn });
-        return news.map((item, index): Story => ({ ...item, profile, key: `${id}/${index}` }));
+      .flatMap((each) => {
+        const own = goals.filter(({ swimmerId }) => swimmerId === each.profile.swimmer.id);
+        return storiesOf(each, { ladder, meets, goals: own });
       })
       .sort((a, b) => TOPICS.indexOf(topicOf(a)) - TOPICS.indexOf(topicOf(b)));
   }, [unseen, ladder, meets, goals]);

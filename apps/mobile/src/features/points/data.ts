@@ -1,6 +1,7 @@
 import { listPoints } from '@swimtrack/api/points';
 import type { PointsTables } from '@swimtrack/core/points/tables';
 import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { withData, type Loadable } from '@/data/loadable';
 import { useApiList } from '@/data/query';
@@ -10,7 +11,7 @@ export const useImportedPointsRows = ({ poll = false } = {}) =>
 
 /** The bundled tables need no server, so the operator's rows are added when they come and never waited for. */
 export function usePointsTables(): Loadable<PointsTables> {
-  const imported = useImportedPointsRows({ poll: true }).data;
+  const imported = useImportedPointsRows({ poll: useIsFocused() }).data;
   const bundled = useQuery({
     queryKey: ['bundled points'],
     // On the web this keeps the tables out of the first download.

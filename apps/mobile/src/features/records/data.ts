@@ -7,6 +7,7 @@ import {
   searchRecords,
 } from '@swimtrack/api/records';
 import { useQueries } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { withData, type Loadable } from '@/data/loadable';
 import { usePages } from '@/data/pages';
@@ -14,7 +15,8 @@ import { offlineQuery, useApi, useApiList } from '@/data/query';
 
 export type FullRecordList = ResponseOf<typeof getRecordList>;
 
-export const useRecordLists = () => useApiList(listRecordLists, { query: {} }, { offline: true, poll: true });
+// The web draws this tab ahead, for users who may never open it.
+export const useRecordLists = () => useApiList(listRecordLists, { query: {} }, { offline: true, poll: useIsFocused() });
 
 export const useRecordList = (listId: string) =>
   useApi(getRecordList, { params: { listId } }, { offline: true, poll: true });

@@ -1,0 +1,32 @@
+import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '@swimtrack/server/features/demo/cast';
+import { button } from './support/page.ts';
+import { expect, test } from './support/test.ts';
+
+// Tabs are drawn ahead only once the service worker holds their code.
+test.use({ demo: true, serviceWorkers: 'allow' });
+
+test('screens out of sight stay hidden and up to date, and keep their place', async ({ page, signIn }) => {
+  const tab = (name) => page.getByRole('tab', { name });
+  const heading = page.getByRole('heading', { level: 1 });
+  const lastBest = page.getByTestId(/^best-/).last();
+
+  await signIn({ email: DEMO_PARENT, password: DEMO_PASSWORD });
+  await page.goto(`/swimmers/${CAST.youngerBrother.id}`);
+  await expect(page.getByText('Relay builder')).toBeAttached();
+  await expect(heading).toHaveText([CAST.youngerBrother.name]);
+  await expect(page).toHaveTitle(/^Leo/);
+
+  await button(page, 'Back').click();
+  await page.getByTestId(`swimmer-${CAST.agingUp.id}`).click();
+  await expect(page.getByTestId('best-200 IM')).toBeAttached();
+  await lastBest.scrollIntoViewIfNeeded();
+  await tab('Standards').click();
+  await expect(button(page, 'Age group: 11-12')).toBeVisible();
+  await expect(lastBest).toBeHidden();
+
+  await page.goBack();
+  await expect(heading).toHaveText([CAST.agingUp.name]);
+  await expect(lastBest).toBeInViewport();
+  await tab('Swimmers').click();
+  await expect(heading).toHaveText(['Swimmers']);
+});
