@@ -50,8 +50,16 @@ function storiesOf(unseen: Unseen, against: Yardsticks): Story[] {
   const last = told.get(unseen);
   if (last && replaceEqualDeep(last.against, against) === last.against) return last.stories;
   const { profile, changes, seenOn } = unseen;
-  const news = newsOf(changes, competitorOf(profile), { ...against, goals: against.goals.map(asNewsGoal), seenOn });
-  const stories = news.map((item, index): Story => ({ ...item, profile, key: `${profile.swimmer.id}/${index}` }));
+  const news = newsOf(changes, competitorOf(profile), {
+    ...against,
+    goals: against.goals.map(asNewsGoal),
+    seenOn,
+  });
+  const stories = news.map((item, index): Story => ({
+    ...item,
+    profile,
+    key: `${profile.swimmer.id}/${index}`,
+  }));
   told.set(unseen, { against, stories });
   return stories;
 }

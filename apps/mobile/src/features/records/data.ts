@@ -16,7 +16,8 @@ import { offlineQuery, useApi, useApiList } from '@/data/query';
 export type FullRecordList = ResponseOf<typeof getRecordList>;
 
 // The web draws this tab ahead, for users who may never open it.
-export const useRecordLists = () => useApiList(listRecordLists, { query: {} }, { offline: true, poll: useIsFocused() });
+export const useRecordLists = () =>
+  useApiList(listRecordLists, { query: {} }, { offline: true, poll: useIsFocused() });
 
 export const useRecordList = (listId: string) =>
   useApi(getRecordList, { params: { listId } }, { offline: true, poll: true });
