@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import type { Described } from '../features/curation/lookup.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
+import { keepHeapSmall } from './heap.ts';
 import { print, type PrintOptions } from './print.ts';
 
 const decisions = () => import('../features/curation/decisions.ts');
@@ -44,6 +45,7 @@ const duplicates = dataCommand('duplicates')
   .option('--json', 'write JSON')
   .action((options: DataOptions & PrintOptions) =>
     withData(options, async (database) => {
+      keepHeapSmall();
       const { findDoubtfulPairs } = await import('../features/curation/duplicates.ts');
       const found = await findDoubtfulPairs(database);
       const { describeSwimmers } = await lookup();

@@ -1,6 +1,6 @@
 import { chunksOf } from '../../chunks.ts';
 import type { Database } from '../../db/database.ts';
-import { compareSwimmers, VERDICT } from '../identity/compare.ts';
+import { compareSwimmers, haveOtherNewIds, VERDICT } from '../identity/compare.ts';
 import type { EntrantRow } from '../identity/entrant.ts';
 import { areKnownApart, areSplit } from '../identity/join.ts';
 import { familyLikeness, givenLikeness } from '../identity/names.ts';
@@ -62,6 +62,7 @@ async function reasonFor(
     share('nameKey') ? 'same name' : 'name differs',
     share('birthDate') && 'same birth date',
     share('teamId') && 'same team',
+    haveOtherNewIds(ours, theirs) && 'USA Swimming ids differ',
   ];
   return facts.filter(Boolean).join(', ');
 }

@@ -109,7 +109,7 @@ export const contradict = (ours: EntrantRow[], theirs: EntrantRow[]): boolean =>
   haveOtherNewIds(ours, theirs) ||
   ours.some((a) => theirs.some((b) => compareEntrants(a, b) === VERDICT.namesake));
 
-function haveOtherNewIds(ours: EntrantRow[], theirs: EntrantRow[]): boolean {
+export function haveOtherNewIds(ours: EntrantRow[], theirs: EntrantRow[]): boolean {
   const newIds = (entrants: EntrantRow[]) =>
     entrants.flatMap(({ idKey }) => (idKey && idKind(idKey) === 'new' ? idKey : []));
   const [a, b] = [newIds(ours), newIds(theirs)];
