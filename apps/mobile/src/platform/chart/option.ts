@@ -10,7 +10,8 @@ import { MARGIN, scaleOf } from './scale';
 export type ChartOption = ComposeOption<LineSeriesOption | GridComponentOption>;
 type Scale = ReturnType<typeof scaleOf>;
 
-const TEXT = { fontFamily: FONT_FAMILY, fontSize: 11 };
+// ECharts would take the line height from the width of a Chinese character, which a device may have no font for.
+const TEXT = { fontFamily: FONT_FAMILY, fontSize: 11, lineHeight: 13 };
 /** Past this many, full-size dots run into each other on a phone. */
 const CROWDED_POINTS = 24;
 
@@ -43,7 +44,7 @@ function levelSeries(
       data: [
         {
           value: [from, timeCs],
-          label: { ...TEXT, show: isNamedAtStart, color, position: [0, -13], formatter: () => name },
+          label: { ...TEXT, show: isNamedAtStart, color, position: [0, -15], formatter: () => name },
         },
         [to, timeCs],
       ],
