@@ -25,8 +25,8 @@ export interface Step {
 }
 
 /**
- * The one way in which shared data is written. It lasts for one import's part in a transaction, skips unchanged rows, counts
- * the rest, and notes both how to undo them and what has to be derived anew.
+ * The one way in which shared data is written. It lasts for one import's part in a transaction, skips
+ * unchanged rows, counts the rest, and notes both how to undo them and what has to be derived anew.
  */
 export class Writer implements Database {
   /** The transaction, for reading. */

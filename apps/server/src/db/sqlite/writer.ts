@@ -36,6 +36,10 @@ const THREAD = new URL(`writer-thread${path.extname(import.meta.url)}`, import.m
 /** Each query costs a round trip, but waiting for the disk holds up nothing else. */
 export function openWriterOnThread(file: string): Writer {
   const thread = new Worker(THREAD, { workerData: file });
+  // Ends the process. Failing only the query in hand would leave every later write waiting for ever.
+  thread.on('error', (error) => {
+    throw error;
+  });
   return {
     async run<Row>({ sql, parameters }: Query) {
       thread.postMessage({ sql, parameters });

@@ -13,7 +13,10 @@ export type FileOutcome =
   | ({ file: string; status: 'imported' | 'unchanged' } & ImportResult & Omit<Reading, 'batches'>)
   | { file: string; status: 'failed' | 'ignored'; error: string };
 
-export type FileOptions = ReadOptions & Pick<ReadingOptions, 'dryRun' | 'onProgress'>;
+export interface FileOptions extends ReadOptions, Pick<ReadingOptions, 'dryRun' | 'onProgress'> {
+  /** Lets the transaction or feed in hand finish, and leaves the other files. */
+  signal?: AbortSignal;
+}
 
 export interface ReadFile extends FoundFile {
   reading: Reading;

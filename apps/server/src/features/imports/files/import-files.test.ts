@@ -78,6 +78,15 @@ test('a feed keeps its place among results files', async () => {
   ]);
 });
 
+test('when told to stop, it starts no further file', async () => {
+  const stop = new AbortController();
+  const outcomes = importFiles(data, await filesOf('', resultsOf(4, 6500)), { signal: stop.signal });
+  await outcomes.next();
+  stop.abort();
+  expect(await Array.fromAsync(outcomes)).toEqual([]);
+  expect(await data.meets()).toEqual([]);
+});
+
 test('when storing one file breaks, those before it are stored and reported', async () => {
   const engine = {
     ...data.engine,

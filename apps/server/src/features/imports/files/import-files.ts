@@ -77,6 +77,7 @@ async function* storeWaiting(database: Database, waiting: Waiting[], isDue = (_:
 export async function* importFiles(database: Database, files: FoundFile[], options: FileOptions) {
   const waiting: Waiting[] = [];
   for (const found of files) {
+    if (options.signal?.aborted) return;
     let file;
     try {
       file = await readFound(found, options);

@@ -69,7 +69,7 @@ export async function watchPaths(
   const { watchFolders } = await import('./watch-folders.ts');
   const arrivals = await watchFolders(paths, signal);
   const present = await findFiles(paths);
-  if (present.length > 0) await importAll(database, present, options);
-  console.error(`Watching ${paths.join(', ')} for new files. Ctrl+C stops.`);
-  for await (const file of arrivals) await importAll(database, [file], options);
+  if (present.length > 0) await importAll(database, present, { ...options, signal });
+  if (!signal.aborted) console.error(`Watching ${paths.join(', ')} for new files. Ctrl+C stops.`);
+  for await (const file of arrivals) if (!signal.aborted) await importAll(database, [file], options);
 }
