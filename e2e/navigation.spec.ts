@@ -30,3 +30,23 @@ test('screens out of sight stay hidden and up to date, and keep their place', as
   await tab('Swimmers').click();
   await expect(heading).toHaveText(['Swimmers']);
 });
+
+test('a sheet closes with its screen, and signing out closes every screen', async ({ page, signIn }) => {
+  const tab = (name) => page.getByRole('tab', { name });
+
+  await signIn({ email: DEMO_PARENT, password: DEMO_PASSWORD });
+  await page.goto(`/swimmers/${CAST.agingUp.id}`);
+  await tab('Standards').click();
+  await button(page, 'Course: SCY').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await tab('Standards').click();
+  await button(page, 'Account').click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await button(page, 'Back').click();
+  await tab('Swimmers').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Swimmers']);
+});

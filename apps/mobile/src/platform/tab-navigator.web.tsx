@@ -3,6 +3,7 @@ import {
   router,
   TabRouter,
   unstable_useReconcileTabHistory as useTabHistory,
+  useIsFocused,
   type NavigatorContentProps,
 } from 'expo-router';
 import { useAtomValue } from 'jotai';
@@ -22,11 +23,12 @@ const PAUSE_MS = 200;
 /** Draws a tab out of sight, so that opening it only has to show it. */
 function usePreparedTab(name: string | undefined): void {
   const hasCode = useAtomValue(hasEveryScreenAtom);
+  const isInFront = useIsFocused();
   useEffect(() => {
-    if (!hasCode || !name) return;
+    if (!hasCode || !isInFront || !name) return;
     const timer = setTimeout(() => router.prefetch(`/${name}`), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [hasCode, name]);
+  }, [hasCode, isInFront, name]);
 }
 
 function Tabs({ tabs, state, descriptors, actions }: TabsProps) {

@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { createContext } from 'react';
 import { serverAddress } from '@/platform/server-address';
 import { TabNavigator } from '@/platform/tab-navigator';
+import { useFreshTabs } from './fresh-tabs';
 
 const TABS = [
   { name: 'standards', title: 'Standards', Icon: ListChecks },
@@ -19,6 +20,7 @@ const TABS = [
 export const IsInTab = createContext(false);
 
 export function AppTabs() {
+  useFreshTabs();
   if (!serverAddress()) return <Redirect href="/server" />;
   return (
     <IsInTab value>

@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/platform/elements';
@@ -21,6 +22,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   const paddingBottom = space.lg + bottom;
+  const isInFront = useIsFocused();
+  // The browser's Back can cover the screen that opened it.
+  useEffect(() => void (isInFront || onClose()), [isInFront, onClose]);
   return (
     <Modal
       visible={useSheetTurn()}

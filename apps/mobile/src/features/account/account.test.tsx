@@ -1,7 +1,9 @@
 import { requestPasswordReset } from '@swimtrack/api/account';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as iap from 'expo-iap';
+import { router } from 'expo-router';
 import { Platform } from 'react-native';
+import { lapseSession } from '@/data/session';
 import { deviceItems, keychain } from '../../../test/device';
 import { mockApi, network, refusal } from '../../../test/mock-api';
 import { renderApp, USER } from '../../../test/render-app';
@@ -143,4 +145,29 @@ test('Enter, pressed again while a reset link is being asked for, asks once', as
   await pass(5);
   await shown('Check your email');
   expect(asked).toHaveBeenCalledTimes(1);
+});
+
+describe('a screen that was open when the session ended', () => {
+  async function signInAgainAs(user) {
+    mockApi('post', '/auth/signin', { token: 'secret-token', user });
+    await renderApp('/tools/converter');
+    await type('Time', '1:11.11');
+    await act(async () => lapseSession());
+    await act(async () => router.push('/sign-in'));
+    await type('Email', user.email);
+    await type('Password', 'lane-four-finals');
+    await pressTopmost('Sign in');
+    await pass(1);
+  }
+
+  test('waits for the same account', async () => {
+    await signInAgainAs(USER);
+    expect(screen.getByDisplayValue('1:11.11')).toBeOnTheScreen();
+  });
+
+  test('is closed for another', async () => {
+    await signInAgainAs({ id: 'user-2', email: 'sam@example.com' });
+    expect(screen.getByRole('heading', { name: 'Swimmers' })).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('1:11.11', { includeHiddenElements: true })).toBeNull();
+  });
 });

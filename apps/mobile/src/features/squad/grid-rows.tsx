@@ -56,4 +56,4 @@ export const GridRows = memo(function GridRows(props: GridRowsProps) {
   );
 });
 
-const styles = StyleSheet.create({ list: { flex: 1 }, key: { padding: space.md } });
+const styles = StyleSheet.create({ list: { flex: 1 }, key: { padding: space.md, maxWidth: 640 } });
