@@ -20,14 +20,16 @@ export const statementNames = new Map<string, string>();
 /** Plans take memory on every connection, and a query that holds a list has a text for each length. */
 const MOST_NAMES = 200;
 
-async function runNamed<Row>(db: Db, query: CompiledQuery<Row>): Promise<Row[]> {
-  if (!statementNames.has(query.sql) && statementNames.size < MOST_NAMES)
-    statementNames.set(query.sql, `swimtrack${statementNames.size}`);
-  return (await db.executeQuery(query)).rows;
+function nameStatement({ sql: text }: CompiledQuery): void {
+  if (!statementNames.has(text)) statementNames.set(text, `swimtrack${statementNames.size}`);
 }
 
 /** For a common query whose text varies a little: each text is planned once on each connection. */
-export const runKeepingPlan = <Row>(db: Db, query: Compilable<Row>) => runNamed(db, query.compile());
+export async function runKeepingPlan<Row>(db: Db, builder: Compilable<Row>): Promise<Row[]> {
+  const query = builder.compile();
+  if (statementNames.size < MOST_NAMES) nameStatement(query);
+  return (await db.executeQuery(query)).rows;
+}
 
 /**
  * A query that many requests make. It is built once, and planned once on each connection, which together cost
@@ -40,6 +42,7 @@ export function prepared<Row, Values = void>(build: (db: Db, slots: Slots<Values
     const { adapter } = db.getExecutor();
     const query = byEngine.get(adapter) ?? build(db, SLOTS as Slots<Values>).compile();
     byEngine.set(adapter, query);
+    nameStatement(query);
     return query;
   }
 
@@ -48,6 +51,6 @@ export function prepared<Row, Values = void>(build: (db: Db, slots: Slots<Values
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? values[value.name as keyof Values] : value,
     );
-    return runNamed<Row>(db, { ...query, parameters });
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }
