@@ -2,11 +2,12 @@ import { globSync, readFileSync, realpathSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { hy3File } from '../../../../packages/formats/test/hy3.ts';
 import { lenexFile } from '../../../../packages/formats/test/lenex.ts';
 import { SAMPLE_MEET } from '../../../../packages/formats/test/sample-meet.ts';
 import { workbook } from '../../../../packages/formats/test/workbook.ts';
+import { tempDir } from '../../../../test/temp-dir.ts';
 import { commandOn, startProcess } from '../command.ts';
 import { onPostgresToo, testLocation } from '../database.ts';
 
@@ -31,9 +32,14 @@ async function run(cwd, ...command) {
   return stdout.trim();
 }
 
+const packFolder = tempDir(afterAll);
+let packing;
+
 const SOURCES = {
-  tarball: async (scratch) =>
-    path.join(scratch, await run(ROOT, 'npm', 'pack', '--silent', '--pack-destination', scratch)),
+  tarball: async () => {
+    packing ??= run(ROOT, 'npm', 'pack', '--silent', '--pack-destination', packFolder);
+    return path.join(packFolder, await packing);
+  },
 
   /** A repository of the files as they are now, committed or not. */
   git: async (scratch) => {
