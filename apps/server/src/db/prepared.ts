@@ -40,7 +40,9 @@ export function prepared<Row, Values = void>(build: (db: Db, slots: Slots<Values
 
   function compiledFor(db: Db): CompiledQuery<Row> {
     const { adapter } = db.getExecutor();
-    const query = byEngine.get(adapter) ?? build(db, SLOTS as Slots<Values>).compile();
+    const compiled = byEngine.get(adapter);
+    if (compiled) return compiled;
+    const query = build(db, SLOTS as Slots<Values>).compile();
     byEngine.set(adapter, query);
     nameStatement(query);
     return query;

@@ -3,7 +3,7 @@ import { differs } from '../../../db/compare-rows.ts';
 import type { Row } from '../../../db/tables.ts';
 import { firstRevision, raiseRevisions } from '../../../shared-data/revision.ts';
 import type { Writer } from '../../../shared-data/writer.ts';
-import { isSoughtAlike, updateNameWords } from '../../swimmers/search/name-words.ts';
+import { deleteNameWords, isSoughtAlike, updateNameWords } from '../../swimmers/search/name-words.ts';
 import { updateAges } from './ages.ts';
 import { gatherEvidence, latestSwims } from './evidence.ts';
 import { profileOf } from './profile.ts';
@@ -48,7 +48,7 @@ async function deleteUnused({ db, engine }: Writer, swimmers: Swimmer[]): Promis
     .$castTo<{ swimmerId: string }>();
   for (const { swimmerId } of await named('savedSwimmers').union(named('swims')).union(remaining).execute())
     ids.delete(swimmerId);
-  await db.deleteFrom('nameWords').where(engine.isIn('swimmerId', ids)).execute();
+  await deleteNameWords({ db, engine }, ids);
   await db.deleteFrom('swimmers').where(engine.isIn('id', ids)).execute();
   return ids;
 }

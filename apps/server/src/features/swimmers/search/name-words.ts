@@ -17,10 +17,14 @@ function wordsOf({ id, name, teamId, lsc }: Swimmer): Row<'nameWords'>[] {
   });
 }
 
+export async function deleteNameWords({ db, engine }: Database, swimmerIds: Iterable<string>): Promise<void> {
+  await db.deleteFrom('nameWords').where(engine.isIn('swimmerId', swimmerIds)).execute();
+}
+
 export async function updateNameWords(transaction: Database, swimmers: Swimmer[]): Promise<void> {
   if (swimmers.length === 0) return;
   const ids = swimmers.map(({ id }) => id);
-  await transaction.db.deleteFrom('nameWords').where(transaction.engine.isIn('swimmerId', ids)).execute();
+  await deleteNameWords(transaction, ids);
   const shown = swimmers.filter(({ hidden, mergedInto }) => !hidden && !mergedInto);
   await insertRows(transaction, 'nameWords', shown.flatMap(wordsOf));
 }
