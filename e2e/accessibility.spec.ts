@@ -1,11 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import {
-  CAST,
-  DEMO_COACH,
-  DEMO_PARENT,
-  DEMO_PASSWORD,
-  DEMO_TEAM,
-} from '@swimtrack/server/features/demo/cast';
+import { CAST, DEMO_COACH, DEMO_PARENT, DEMO_PASSWORD, DEMO_TEAM } from '@swimtrack/server/ops/demo/cast';
 import { expect, test } from './support/test.ts';
 
 test.use({ demo: true });

@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '../apps/server/src/features/demo/cast.ts';
+import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '../apps/server/src/ops/demo/cast.ts';
 import { expect, test } from './support/test.ts';
 
 test.use({ demo: true });

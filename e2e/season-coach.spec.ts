@@ -1,4 +1,4 @@
-import { CAST, DEMO_COACH, DEMO_TEAM } from '@swimtrack/server/features/demo/cast';
+import { CAST, DEMO_COACH, DEMO_TEAM } from '@swimtrack/server/ops/demo/cast';
 import { readFile } from 'node:fs/promises';
 import readWorkbook from 'read-excel-file/node';
 import { inDays } from './support/page.ts';

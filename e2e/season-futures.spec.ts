@@ -1,4 +1,4 @@
-import { CAST } from '@swimtrack/server/features/demo/cast';
+import { CAST } from '@swimtrack/server/ops/demo/cast';
 import { expect, shot, test } from './support/test.ts';
 
 test.use({ demo: true });

@@ -1,4 +1,4 @@
-import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '@swimtrack/server/features/demo/cast';
+import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '@swimtrack/server/ops/demo/cast';
 import { inDays } from './support/page.ts';
 import { expect, shot, test } from './support/test.ts';
 

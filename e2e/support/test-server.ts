@@ -1,5 +1,5 @@
 // `swimtrack serve` with local purchases, which no setting of the real command can turn on.
-import { openData } from '@swimtrack/server/features/data-folder/open-data';
+import { openData } from '@swimtrack/server/ops/data-folder/open-data';
 import { listen } from '@swimtrack/server/http/listen';
 
 const database = await openData({ data: process.argv[2] });

@@ -1,7 +1,7 @@
 // Installs the loader of screens.
 import 'expo';
-import { restoreFirstScreen } from '@/data/launched';
-import { currentUser } from '@/data/session';
+import { restoreFirstScreen } from '@/sync/launched';
+import { currentUser } from '@/sync/session';
 import { loadLandingScreen } from '@/platform/offline-shell.web';
 import { homeFor } from '@/shell/home';
 // These ship in the first script. Fetched as routes, each would wait for the layout around it.

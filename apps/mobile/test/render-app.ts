@@ -1,8 +1,8 @@
 import { renderRouter } from 'expo-router/testing-library';
 import { getDefaultStore } from 'jotai';
-import { queryClient } from '@/data/cache';
-import { userAtom } from '@/data/session';
-import { upgradeReasonAtom } from '@/data/upgrade-offer';
+import { queryClient } from '@/sync/cache';
+import { userAtom } from '@/sync/session';
+import { upgradeReasonAtom } from '@/sync/upgrade-offer';
 import { mockApi } from './mock-api';
 
 export const USER = { id: 'user-1', email: 'pat@example.com' };

@@ -1,6 +1,6 @@
 import type { Database } from './db/database.ts';
-import type { Accounts } from './features/accounts/accounts.ts';
-import type { Stores } from './features/purchases/stores.ts';
+import type { Accounts } from './account/sign-in/accounts.ts';
+import type { Stores } from './account/stores/stores.ts';
 import type { LimitRate } from './http/rate-limits.ts';
 import type { SharedAnswers } from './http/shared-answers.ts';
 import type { OperatorSettings } from './settings.ts';

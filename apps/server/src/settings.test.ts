@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { openStores } from './features/purchases/stores.ts';
+import { openStores } from './account/stores/stores.ts';
 import { readSettings } from './settings.ts';
 
 const PAGES = { TERMS_URL: 'https://swim.example/terms', PRIVACY_URL: 'https://swim.example/privacy' };

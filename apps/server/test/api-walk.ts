@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { importFeed } from '../src/features/imports/import-reading.ts';
+import { importFeed } from '../src/results/import/import-reading.ts';
 
 export const CHILD = { id: 'ada', name: 'Ada Walker', birthDate: '2014-03-17', memberId: '031714ADA*WALK' };
 export const ROW_ID = '0b5f3c1e-7d52-4c0a-9a44-2f6f1f0c9e11';

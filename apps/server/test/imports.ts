@@ -2,8 +2,8 @@ import { readFile } from '@swimtrack/formats/read-file';
 import { sql } from 'kysely';
 import { hy3File } from '../../../packages/formats/test/hy3.ts';
 import { sdifFile } from '../../../packages/formats/test/sdif.ts';
-import { exportFeed } from '../src/features/export/export-feed.ts';
-import { importReading } from '../src/features/imports/import-reading.ts';
+import { exportFeed } from '../src/results/export/export-feed.ts';
+import { importReading } from '../src/results/import/import-reading.ts';
 import { testDatabase } from './database.ts';
 
 const RESULT_TABLES =

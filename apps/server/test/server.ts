@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
-import { recordLocalPurchase } from '../src/features/purchases/local-purchase.ts';
+import { recordLocalPurchase } from '../src/account/stores/local-purchase.ts';
 import { createApp } from '../src/http/app.ts';
 import { clientOf, PASSWORD } from './client.ts';
 import { testDatabase } from './database.ts';

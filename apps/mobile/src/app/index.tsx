@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useUser } from '@/data/session';
+import { useUser } from '@/sync/session';
 import { homeFor } from '@/shell/home';
 
 export default function Home() {

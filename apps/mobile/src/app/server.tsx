@@ -1,1 +1,1 @@
-export { ServerScreen as default } from '@/features/server/server-screen';
+export { ServerScreen as default } from '@/features/account/server/server-screen';

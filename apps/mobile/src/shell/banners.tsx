@@ -1,10 +1,10 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import { usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
-import { isOfflineAtom, lastContactAtom } from '@/data/connectivity';
-import { lapsedUserAtom } from '@/data/session';
-import { useIsDemo } from '@/data/sync';
-import { useToday } from '@/data/today';
+import { isOfflineAtom, lastContactAtom } from '@/sync/connectivity';
+import { lapsedUserAtom } from '@/sync/session';
+import { useIsDemo } from '@/resources/refresh';
+import { useToday } from '@/sync/today';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';

@@ -1,4 +1,4 @@
-import { Unreachable } from '@/data/client';
+import { Unreachable } from '@/sync/client';
 import { Notice } from '@/ui/notice';
 
 export function Failure({ error, unreachable }: { error: Error | null; unreachable?: string }) {

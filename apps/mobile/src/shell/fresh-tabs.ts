@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect, useRef } from 'react';
-import { lapsedUserAtom, useUser } from '@/data/session';
+import { lapsedUserAtom, useUser } from '@/sync/session';
 
 /** Starts the tabs again when an account leaves the device, so that the next finds none of its screens open. */
 export function useFreshTabs(): void {

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { Unreachable } from '@/data/client';
-import type { Loadable } from '@/data/loadable';
+import { Unreachable } from '@/sync/client';
+import type { Loadable } from '@/sync/loadable';
 import { Box } from '@/platform/elements';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { offerUpgrade } from '@/data/upgrade-offer';
+import { offerUpgrade } from '@/sync/upgrade-offer';
 import { mockFamily, swimOf } from '../../test/family';
 import { mockApi, page } from '../../test/mock-api';
 import { renderApp } from '../../test/render-app';

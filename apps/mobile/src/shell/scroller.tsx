@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
-import { refreshEverything } from '@/data/sync';
+import { refreshEverything } from '@/resources/refresh';
 import { space } from '@/ui/theme';
 
 /** Pull to refresh, as props for a `RefreshControl` or a list. */

@@ -16,7 +16,7 @@ export async function requireAccount(db: Db, email: string) {
 
 async function openAccount(database: Database, email: string) {
   const user = await requireAccount(database.db, email);
-  const { openAccounts } = await import('../features/accounts/accounts.ts');
+  const { openAccounts } = await import('../account/sign-in/accounts.ts');
   return { user, accounts: await openAccounts(database) };
 }
 
@@ -36,7 +36,7 @@ const resetPassword = dataCommand('reset-password')
   .argument('<email>')
   .action((email: string, options: DataOptions) =>
     withData(options, async (database) => {
-      const { resetLink } = await import('../features/accounts/reset-link.ts');
+      const { resetLink } = await import('../account/sign-in/reset-link.ts');
       const { readSettings } = await import('../settings.ts');
       const { publicUrl = `http://127.0.0.1:${process.env.PORT ?? 3000}` } = readSettings(process.env);
       const { user, accounts } = await openAccount(database, email);
@@ -53,7 +53,7 @@ const remove = dataCommand('delete')
   .option('--yes', 'confirm, since this cannot be undone')
   .action((email: string, options: DataOptions & { yes?: true }) =>
     withData(options, async (database) => {
-      const { eraseAccount } = await import('../features/accounts/account-data.ts');
+      const { eraseAccount } = await import('../account/sign-in/account-data.ts');
       const { user, accounts } = await openAccount(database, email);
       if (!options.yes)
         throw new OperatorError(`Deleting ${user.email} cannot be undone. Add --yes to go on.`);

@@ -4,7 +4,7 @@ import { formatCount } from '@swimtrack/core/numbers';
 import { createEngine } from '../db/create-engine.ts';
 import { databaseOn, type Database } from '../db/database.ts';
 import { sqliteFile } from '../db/sqlite/file.ts';
-import type { RowCounts } from '../features/backup/backup-file.ts';
+import type { RowCounts } from '../ops/backup/backup-file.ts';
 import { OperatorError } from '../operator-error.ts';
 import { dataCommand, type DataOptions } from './data-command.ts';
 import { keepHeapSmall } from './heap.ts';
@@ -41,7 +41,7 @@ export const backupCommand = dataCommand('backup')
     if ([live, `${live}-wal`, `${live}-shm`].includes(path.resolve(file))) {
       throw new OperatorError(`${file} is the database itself. Choose another name for the backup.`);
     }
-    const { backUp } = await import('../features/backup/back-up.ts');
+    const { backUp } = await import('../ops/backup/back-up.ts');
     const rowCounts = await withDataAsItIs(options, (database) => backUp(database, file, options));
     console.error(`Backed up ${describe(rowCounts)} to ${file}`);
   });
@@ -51,7 +51,7 @@ export const restoreCommand = dataCommand('restore')
   .argument('<file>')
   .option('--force', 'replace the accounts and imports that are there')
   .action(async (file: string, options: BackupOptions) => {
-    const { restore } = await import('../features/backup/restore.ts');
+    const { restore } = await import('../ops/backup/restore.ts');
     const { madeAt, rowCounts } = await withDataAsItIs(options, (database) =>
       restore(database, file, options),
     );

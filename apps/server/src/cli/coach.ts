@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import type { Db } from '../db/tables.ts';
-import { grantTeam, listGrants, revokeTeam } from '../features/teams/coach-grants.ts';
+import { grantTeam, listGrants, revokeTeam } from '../browse/teams/coach-grants.ts';
 import { OperatorError } from '../operator-error.ts';
 import { requireAccount } from './account.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';

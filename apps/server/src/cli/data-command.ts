@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { Command, Option } from 'commander';
 import type { Database } from '../db/database.ts';
-import { openData } from '../features/data-folder/open-data.ts';
+import { openData } from '../ops/data-folder/open-data.ts';
 
 export interface DataOptions {
   data: string;

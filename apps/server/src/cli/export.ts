@@ -5,7 +5,7 @@ import { keepHeapSmall } from './heap.ts';
 export const exportCommand = dataCommand('export')
   .description('write teams, swimmers, meets and swims to stdout, as a feed that import reads')
   .action(async (options: DataOptions) => {
-    const { exportFeed } = await import('../features/export/export-feed.ts');
+    const { exportFeed } = await import('../results/export/export-feed.ts');
     keepHeapSmall();
     await withData(options, ({ db }) =>
       pipeline(exportFeed(db), process.stdout, { end: false }).catch((error: NodeJS.ErrnoException) => {

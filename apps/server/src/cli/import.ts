@@ -4,7 +4,7 @@ import { ZONES } from '@swimtrack/core/lsc';
 import { SEXES } from '@swimtrack/core/sex';
 import { DATE_ORDERS } from '@swimtrack/formats/options';
 import { InvalidArgumentError, Option } from 'commander';
-import type { RunOptions } from '../features/imports/files/run-import.ts';
+import type { RunOptions } from '../results/import/files/run-import.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 import { keepHeapSmall } from './heap.ts';
 
@@ -72,7 +72,7 @@ export const importCommand = dataCommand('import')
   .option('--entry-deadline <date>', 'the day on which entries close')
   .option('--as-of <date>', 'the day up to which the records are complete')
   .action(async (paths: string[], { data, column, watch, ...flags }: ImportFlags) => {
-    const { importPaths, watchPaths } = await import('../features/imports/files/run-import.ts');
+    const { importPaths, watchPaths } = await import('../results/import/files/run-import.ts');
     keepHeapSmall();
     const options = { ...flags, columns: column };
     await withData({ data }, async (database) => {

@@ -12,8 +12,8 @@ const list = dataCommand('list')
   .option('--limit <count>', 'how many to show', parseCount, 100)
   .option('--json', 'write JSON')
   .action(async (options: DataOptions & PrintOptions & { limit: number }) => {
-    const { listImports } = await import('../features/imports/history.ts');
-    const { describeCounts, shownCounts } = await import('../features/imports/files/report.ts');
+    const { listImports } = await import('../results/import/history.ts');
+    const { describeCounts, shownCounts } = await import('../results/import/files/report.ts');
     const imports = await withData(options, ({ db }) => listImports(db, options.limit));
     const lines = imports.map(
       ({ id, importedAt, source, counts, undoneAt }) =>
@@ -27,8 +27,8 @@ const undo = dataCommand('undo')
   .description('take an import out again')
   .argument('<number>', 'its number in "imports list"', parseCount)
   .action(async (id: number, options: DataOptions) => {
-    const { undoImport } = await import('../features/imports/undo/undo.ts');
-    const { describeCounts } = await import('../features/imports/files/report.ts');
+    const { undoImport } = await import('../results/import/undo/undo.ts');
+    const { describeCounts } = await import('../results/import/files/report.ts');
     const counts = await withData(options, (database) => undoImport(database, id));
     console.error(`Import ${id} is undone: ${describeCounts(counts)}.`);
   });

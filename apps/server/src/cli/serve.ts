@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { InvalidArgumentError, Option, type Command } from 'commander';
-import { openData } from '../features/data-folder/open-data.ts';
+import { openData } from '../ops/data-folder/open-data.ts';
 import type { Address } from '../http/listen.ts';
 import { dataCommand, type DataOptions } from './data-command.ts';
 

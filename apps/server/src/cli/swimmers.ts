@@ -1,11 +1,11 @@
 import { Command } from 'commander';
-import type { Described } from '../features/curation/lookup.ts';
+import type { Described } from '../results/curation/lookup.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 import { keepHeapSmall } from './heap.ts';
 import { print, type PrintOptions } from './print.ts';
 
-const decisions = () => import('../features/curation/decisions.ts');
-const lookup = () => import('../features/curation/lookup.ts');
+const decisions = () => import('../results/curation/decisions.ts');
+const lookup = () => import('../results/curation/lookup.ts');
 
 const listed = (...facts: unknown[]) => facts.filter(Boolean).join(', ');
 
@@ -46,7 +46,7 @@ const duplicates = dataCommand('duplicates')
   .action((options: DataOptions & PrintOptions) =>
     withData(options, async (database) => {
       keepHeapSmall();
-      const { findDoubtfulPairs } = await import('../features/curation/duplicates.ts');
+      const { findDoubtfulPairs } = await import('../results/curation/duplicates.ts');
       const found = await findDoubtfulPairs(database);
       const { describeSwimmers } = await lookup();
       const described = await describeSwimmers(

@@ -4,8 +4,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { allRows } from '../../test/all-rows.ts';
 import { onPostgres, testDatabase, testLocation } from '../../test/database.ts';
 import { becomeLaterRelease } from '../../test/later-release.ts';
-import { restore } from '../features/backup/restore.ts';
-import { openData } from '../features/data-folder/open-data.ts';
+import { restore } from '../ops/backup/restore.ts';
+import { openData } from '../ops/data-folder/open-data.ts';
 import { openDatabase } from './database.ts';
 
 async function closedAfter(opening) {

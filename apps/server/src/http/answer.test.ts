@@ -1,8 +1,8 @@
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { testServer } from '../../test/server.ts';
-import { importFeed } from '../features/imports/import-reading.ts';
-import { undoImport } from '../features/imports/undo/undo.ts';
+import { importFeed } from '../results/import/import-reading.ts';
+import { undoImport } from '../results/import/undo/undo.ts';
 
 const champs = (timeCs) => ({
   publications: [

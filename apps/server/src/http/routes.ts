@@ -1,19 +1,19 @@
-import { accountRoutes } from '../features/accounts/routes.ts';
-import { coachRoutes } from '../features/coach/routes.ts';
-import { compareRoutes } from '../features/compare/routes.ts';
-import { goalRoutes } from '../features/goals/routes.ts';
-import { healthRoutes } from '../features/health/routes.ts';
-import { ownTimeRoutes } from '../features/own-times/routes.ts';
-import { planRoutes } from '../features/plans/routes.ts';
-import { pointsRoutes } from '../features/points/routes.ts';
-import { purchaseRoutes } from '../features/purchases/routes.ts';
-import { rankingRoutes } from '../features/rankings/routes.ts';
-import { recordRoutes } from '../features/records/routes.ts';
-import { savedSwimmerRoutes } from '../features/saved-swimmers/routes.ts';
-import { seasonRoutes } from '../features/season/routes.ts';
-import { standardRoutes } from '../features/standards/routes.ts';
-import { swimmerRoutes } from '../features/swimmers/routes.ts';
-import { teamRoutes } from '../features/teams/routes.ts';
+import { accountRoutes } from '../account/sign-in/routes.ts';
+import { coachRoutes } from '../space/entries/routes.ts';
+import { compareRoutes } from '../browse/compare/routes.ts';
+import { goalRoutes } from '../space/goals/routes.ts';
+import { healthRoutes } from '../ops/health/routes.ts';
+import { ownTimeRoutes } from '../space/own-times/routes.ts';
+import { planRoutes } from '../account/subscription/routes.ts';
+import { pointsRoutes } from '../reference/points/routes.ts';
+import { purchaseRoutes } from '../account/stores/routes.ts';
+import { rankingRoutes } from '../browse/rankings/routes.ts';
+import { recordRoutes } from '../reference/records/routes.ts';
+import { savedSwimmerRoutes } from '../space/saved-swimmers/routes.ts';
+import { seasonRoutes } from '../space/target-meets/routes.ts';
+import { standardRoutes } from '../reference/standards/routes.ts';
+import { swimmerRoutes } from '../browse/swimmers/routes.ts';
+import { teamRoutes } from '../browse/teams/routes.ts';
 import type { Route } from './route.ts';
 
 export const ROUTES: Route[] = [

@@ -1,6 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import type { Db } from '../db/tables.ts';
-import { readSharedRevision } from '../shared-data/revision.ts';
+import { readSharedRevision } from '../db/shared-data/revision.ts';
 import type { Answer } from './answer.ts';
 
 const MOST_ANSWERS = 2000;

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { chunksOf } from '../../src/chunks.ts';
 import { openDatabase } from '../../src/db/database.ts';
-import { seededRandom } from '../../src/features/demo/random.ts';
+import { seededRandom } from '../../src/ops/demo/random.ts';
 import { onPostgresToo, testLocation } from '../database.ts';
 import { anySwimmer, expectWholeMeets, expectWholeWrites, keepTyping, writeMeets } from './season.ts';
 import { swimtrackOn } from './swimtrack.ts';

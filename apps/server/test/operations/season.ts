@@ -5,7 +5,7 @@ import { addDays } from '@swimtrack/core/calendar';
 import { expect } from 'vitest';
 import { hy3File } from '../../../../packages/formats/test/hy3.ts';
 import { meet, swim, swimmer, team } from '../../../../packages/formats/test/sample-meet.ts';
-import { boardOf } from '../../src/features/rankings/board.ts';
+import { boardOf } from '../../src/results/derived/rankings/board.ts';
 
 const EVENTS = ['100 FR', '100 BK', '100 BR', '100 FL'];
 const NAMES = ['Ada', 'Bea', 'Cleo', 'Dot', 'Eve'].flatMap((given) =>

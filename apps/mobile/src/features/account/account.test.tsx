@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as iap from 'expo-iap';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { lapseSession } from '@/data/session';
+import { lapseSession } from '@/sync/session';
 import { deviceItems, keychain } from '../../../test/device';
 import { mockApi, network, refusal } from '../../../test/mock-api';
 import { renderApp, USER } from '../../../test/render-app';

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import * as api from '@swimtrack/api/account';
 import { useForm } from 'react-hook-form';
-import { useAction } from '@/data/use-action';
+import { useAction } from '@/sync/use-action';
 import { Failure } from '@/shell/failure';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Sheet } from '@/ui/sheet';
 import { toast } from '@/ui/toast';
-import { changePassword } from './data';
+import { changePassword } from '@/resources/sign-in';
 import { NewPasswordField, PasswordField } from './fields';
 
 export function ChangePasswordSheet({ onClose }: { onClose: () => void }) {

@@ -1,6 +1,6 @@
 import type { Offer } from '@swimtrack/api/purchases';
 import { Linking } from 'react-native';
-import { useAction } from '@/data/use-action';
+import { useAction } from '@/sync/use-action';
 import type { Product, PurchaseService } from '@/platform/purchases/purchase-service';
 import { Failure } from '@/shell/failure';
 import { Loaded } from '@/shell/loaded';

@@ -3,14 +3,14 @@ import * as api from '@swimtrack/api/account';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useForm } from 'react-hook-form';
-import { useAction } from '@/data/use-action';
+import { useAction } from '@/sync/use-action';
 import { Failure } from '@/shell/failure';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { FormField } from '@/ui/form-field';
 import { Text } from '@/ui/text';
-import { requestPasswordReset } from './data';
+import { requestPasswordReset } from '@/resources/sign-in';
 import { EmailField } from './fields';
 
 const outcomeOf = (canMail: boolean, email: string) =>

@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import * as api from '@swimtrack/api/account';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { useAction } from '@/data/use-action';
+import { useAction } from '@/sync/use-action';
 import { Failure } from '@/shell/failure';
 import { Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { toast } from '@/ui/toast';
-import { resetPassword } from './data';
+import { resetPassword } from '@/resources/sign-in';
 import { NewPasswordField } from './fields';
 
 function onSuccess() {

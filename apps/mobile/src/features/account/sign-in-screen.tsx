@@ -3,15 +3,15 @@ import * as api from '@swimtrack/api/account';
 import { router } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useForm } from 'react-hook-form';
-import { lapsedUserAtom } from '@/data/session';
-import { useAction } from '@/data/use-action';
-import { ServerRow } from '@/features/server/server-row';
+import { lapsedUserAtom } from '@/sync/session';
+import { useAction } from '@/sync/use-action';
+import { ServerRow } from './server/server-row';
 import { Failure } from '@/shell/failure';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Text } from '@/ui/text';
-import { signIn, signUp } from './data';
+import { signIn, signUp } from '@/resources/sign-in';
 import { EmailField, NewPasswordField, PasswordField } from './fields';
 
 const MODES = {

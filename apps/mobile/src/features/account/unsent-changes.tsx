@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
-import { discardWrite, outboxAtom, type QueuedWrite } from '@/data/outbox';
+import { discardWrite, outboxAtom, type QueuedWrite } from '@/sync/outbox';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';

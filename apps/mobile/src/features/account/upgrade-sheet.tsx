@@ -1,9 +1,9 @@
 import { limitOf } from '@swimtrack/core/plan';
 import { useAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
-import { usePlanStatus } from '@/data/plan';
-import { useUser } from '@/data/session';
-import { upgradeReasonAtom } from '@/data/upgrade-offer';
+import { usePlanStatus } from '@/resources/subscription';
+import { useUser } from '@/sync/session';
+import { upgradeReasonAtom } from '@/sync/upgrade-offer';
 import { askToSignIn } from '@/shell/gates';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

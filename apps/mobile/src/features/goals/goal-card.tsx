@@ -4,8 +4,8 @@ import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import type { TrackedGoal } from './data';
-import { goalFigures, goalTitle, whatIsLeft } from './describe';
+import type { TrackedGoal } from '@/resources/tracked-goals';
+import { goalFigures, goalTitle, whatIsLeft } from '@/parts/goal-wording';
 
 interface GoalCardProps {
   goal: TrackedGoal;

@@ -9,8 +9,14 @@ import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
-import { deleteGoal, setArchived, useGoals, useHasRoomForGoal, type TrackedGoal } from './data';
-import { goalTitle } from './describe';
+import {
+  deleteGoal,
+  setArchived,
+  useGoals,
+  useHasRoomForGoal,
+  type TrackedGoal,
+} from '@/resources/tracked-goals';
+import { goalTitle } from '@/parts/goal-wording';
 import { GoalCard } from './goal-card';
 import { ImxGoalDetail } from './imx/imx-goal-detail';
 import { NoSuchGoal } from './no-such-goal';

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { allOf } from '@/data/loadable';
-import { useSavedSwimmers } from '@/data/swimmers';
+import { allOf } from '@/sync/loadable';
+import { useSavedSwimmers } from '@/resources/swimmers';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { useGoals, type TrackedGoal } from './data';
+import { useGoals, type TrackedGoal } from '@/resources/tracked-goals';
 
 interface WithGoalsProps {
   /** A goal made from a cut saves its swimmer along the way. */

@@ -3,8 +3,8 @@ import { assumedAge } from '@swimtrack/core/age';
 import { recordApplies, type Chaser } from '@swimtrack/core/records/chase';
 import type { RecordScope } from '@swimtrack/core/records/record';
 import { bestSwim } from '@swimtrack/core/swim';
-import { useProfile, useSelectedSwimmer } from '@/data/swimmers';
-import { useToday } from '@/data/today';
+import { useProfile, useSelectedSwimmer } from '@/resources/swimmers';
+import { useToday } from '@/sync/today';
 
 export interface ChasingSwim {
   name: string;

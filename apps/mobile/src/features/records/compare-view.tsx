@@ -2,7 +2,7 @@ import type { RecordList } from '@swimtrack/api/records';
 import { compareEvents, COURSES, eventName, pairedEvent } from '@swimtrack/core/event';
 import { EVENT_SEXES } from '@swimtrack/core/sex';
 import Scale from 'lucide-react-native/icons/scale';
-import { SwimmerChip } from '@/features/swimmers/swimmer-chip';
+import { SwimmerChip } from '@/parts/swimmers/swimmer-chip';
 import { Loaded } from '@/shell/loaded';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -12,7 +12,7 @@ import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { Comparison } from './comparison';
-import { useSeveralRecordLists } from './data';
+import { useSeveralRecordLists } from '@/resources/records';
 import { distinct, pick, useRecordFilters } from './filters';
 
 const FEWEST_LISTS = 2;

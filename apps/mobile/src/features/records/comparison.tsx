@@ -9,7 +9,7 @@ import { Text, Time } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { ChaseStrip } from './chase-strip';
 import { useChaser } from './chaser';
-import type { FullRecordList } from './data';
+import type { FullRecordList } from '@/resources/records';
 import { Holders } from './holders';
 import { openRecord } from './links';
 import { ListStatus } from './list-status';

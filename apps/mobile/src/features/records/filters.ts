@@ -1,7 +1,7 @@
 import type { Course } from '@swimtrack/core/event';
 import type { EventSex } from '@swimtrack/core/sex';
-import { swimmerChoices } from '@/data/swimmer-choices';
-import { useSelectedSwimmer } from '@/data/swimmers';
+import { swimmerChoices } from '@/resources/swimmer-choices';
+import { useSelectedSwimmer } from '@/resources/swimmers';
 
 export interface RecordFilters {
   course?: Course;

@@ -11,7 +11,7 @@ import { Text, Time } from '@/ui/text';
 import { joinFacts, raceName } from '@/ui/wording';
 import { ChaseCard } from './chase-card';
 import { useChaser } from './chaser';
-import { useRecordList, type FullRecordList } from './data';
+import { useRecordList, type FullRecordList } from '@/resources/records';
 import { useRecordFilters } from './filters';
 import { recordParams } from './links';
 import { ListWarning, SourceNote } from './list-status';

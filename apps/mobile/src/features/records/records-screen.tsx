@@ -9,7 +9,7 @@ import { Row } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Segmented } from '@/ui/segmented';
 import { CompareView } from './compare-view';
-import { useRecordLists } from './data';
+import { useRecordLists } from '@/resources/records';
 import { ListCatalogue } from './list-catalogue';
 import { NcaaView } from './ncaa-view';
 import { SearchResults } from './search-results';

@@ -10,7 +10,7 @@ import { Row } from '@/ui/layout';
 import { RuledRow } from '@/ui/ruled-row';
 import { Text, Time } from '@/ui/text';
 import { joinFacts, raceName } from '@/ui/wording';
-import { useRecordSearch } from './data';
+import { useRecordSearch } from '@/resources/records';
 import { Holders } from './holders';
 import { openRecord } from './links';
 import { groupName } from './wording';

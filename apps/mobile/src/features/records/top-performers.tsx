@@ -8,7 +8,7 @@ import { Column, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
-import { usePerformers } from './data';
+import { usePerformers } from '@/resources/records';
 import { SourceNote } from './list-status';
 
 interface TopPerformersProps {

@@ -14,12 +14,12 @@ import { formatTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Cake from 'lucide-react-native/icons/cake';
-import { competitorOf, useMotivational } from '@/data/standards';
-import { isSaved, type SwimmerProfile } from '@/data/swimmers';
-import { useToday } from '@/data/today';
-import { GoalButton } from '@/features/cuts/goal-button';
-import { NextCut } from '@/features/cuts/ladder';
-import { editSwimmerLink } from '@/features/swimmers/links';
+import { competitorOf, useMotivational } from '@/resources/standards';
+import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
+import { useToday } from '@/sync/today';
+import { GoalButton } from '@/parts/cuts/goal-button';
+import { NextCut } from '@/parts/cuts/ladder';
+import { editSwimmerLink } from '@/parts/swimmers/links';
 import { Box } from '@/platform/elements';
 import { Loaded } from '@/shell/loaded';
 import { LevelBadge, Tag } from '@/ui/badge';
@@ -30,7 +30,7 @@ import { Column, Grid, Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
-import { CourseChips, useCourseChoice } from './course-choice';
+import { CourseChips, useCourseChoice } from '@/parts/course-choice';
 
 function Level({ ladder }: { ladder: Ladder | null }) {
   return (

@@ -11,10 +11,10 @@ import { formatTime } from '@swimtrack/core/time';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { competitorOf } from '@/data/standards';
-import type { SwimmerProfile } from '@/data/swimmers';
-import { useToday } from '@/data/today';
-import { GoalButton } from '@/features/cuts/goal-button';
+import { competitorOf } from '@/resources/standards';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { useToday } from '@/sync/today';
+import { GoalButton } from '@/parts/cuts/goal-button';
 import { Loaded } from '@/shell/loaded';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -23,7 +23,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row, Section } from '@/ui/layout';
 import { Text, Time } from '@/ui/text';
 import { joinFacts, raceName } from '@/ui/wording';
-import { useChases } from './data';
+import { useChases } from '@/resources/season';
 
 interface AimCardProps {
   aim: CloseCut | EstimatedCut;

@@ -7,8 +7,8 @@ import { isBonusLevel, levelsOf } from '@swimtrack/core/standards/levels';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { router } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
-import { savePlan } from '@/data/target-meets';
-import { useToday } from '@/data/today';
+import { savePlan } from '@/resources/target-meets';
+import { useToday } from '@/sync/today';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { goBack } from '@/shell/screen';
 import { Button } from '@/ui/button';
@@ -17,7 +17,7 @@ import { DateField } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { ChoiceField, Labelled } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
-import { targetMeetLink } from './links';
+import { targetMeetLink } from '@/parts/meets/links';
 import { formValuesOf, meetDetailsForm } from './meet-details-schema';
 
 const hintFor = (published: string | null, otherwise: string) =>

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { allOf } from '@/data/loadable';
-import { usePublication } from '@/data/standards';
-import { blankPlan, useTargetMeets } from '@/data/target-meets';
+import { allOf } from '@/sync/loadable';
+import { usePublication } from '@/resources/standards';
+import { blankPlan, useTargetMeets } from '@/resources/target-meets';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';

@@ -4,7 +4,7 @@ import { countOf } from '@swimtrack/core/numbers';
 import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { ageAtMeet, isMet, type Qualification } from '@swimtrack/core/season-planning/qualification';
 import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
-import type { SwimmerProfile } from '@/data/swimmers';
+import type { SwimmerProfile } from '@/resources/swimmers';
 import { joinFacts } from '@/ui/wording';
 
 const countIn = (events: Qualification[], status: Qualification['status']) =>

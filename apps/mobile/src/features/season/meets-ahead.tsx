@@ -6,10 +6,10 @@ import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { competitorOf } from '@/data/standards';
-import type { SwimmerProfile } from '@/data/swimmers';
-import { blankPlan, savePlan, useTargetMeets, type PlannedMeet } from '@/data/target-meets';
-import { useToday } from '@/data/today';
+import { competitorOf } from '@/resources/standards';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { blankPlan, savePlan, useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
+import { useToday } from '@/sync/today';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -18,9 +18,9 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
-import { useSuggestions } from './data';
-import { meetDetailsLink, targetMeetLink } from './links';
-import { MeetPicker } from './meet-picker';
+import { useSuggestions } from '@/resources/season';
+import { meetDetailsLink, targetMeetLink } from '@/parts/meets/links';
+import { MeetPicker } from '@/parts/meets/meet-picker';
 import { meetTally, meetVerdict, meetWhen } from './meet-summary';
 
 async function aimFor(swimmerId: string, { id, type }: PublicationFacts, meets: PlannedMeet[]) {

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { profileLink } from '@/features/swimmers/links';
-import { WithProfile } from '@/features/swimmers/with-profile';
+import { profileLink } from '@/parts/swimmers/links';
+import { WithProfile } from '@/parts/swimmers/with-profile';
 import { Screen } from '@/shell/screen';
 import { Segmented } from '@/ui/segmented';
 import { BirthdayPlanner } from './birthday-planner';

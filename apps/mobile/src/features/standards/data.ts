@@ -1,9 +1,9 @@
 import { checkStandards } from '@swimtrack/api/season';
 import { useQuery } from '@tanstack/react-query';
-import { persister } from '@/data/cache';
-import { request } from '@/data/client';
-import { keyOf } from '@/data/query';
-import { useUser } from '@/data/session';
+import { persister } from '@/sync/cache';
+import { request } from '@/sync/client';
+import { keyOf } from '@/sync/query';
+import { useUser } from '@/sync/session';
 
 /** A check that has been run stays on the device, and is run again while it is open. */
 export function useStandardsCheck(swimmerId: string, setIds: string[]) {

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useUser } from '@/data/session';
-import { useSavedSwimmers } from '@/data/swimmers';
+import { useUser } from '@/sync/session';
+import { useSavedSwimmers } from '@/resources/swimmers';
 import { HeadlineLink } from '@/ui/headline-link';
 
 /** Leads a newcomer from the tables to a swimmer of their own. */

@@ -4,10 +4,10 @@ import type { Publication, StandardSet } from '@swimtrack/core/standards/publica
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Star from 'lucide-react-native/icons/star';
-import { usePlan } from '@/data/plan';
-import { useUser } from '@/data/session';
-import { saveSet, unsaveSet, useCatalogue, useSavedStandards } from '@/data/standards';
-import { offerUpgrade } from '@/data/upgrade-offer';
+import { usePlan } from '@/resources/subscription';
+import { useUser } from '@/sync/session';
+import { saveSet, unsaveSet, useCatalogue, useSavedStandards } from '@/resources/standards';
+import { offerUpgrade } from '@/sync/upgrade-offer';
 import { askToSignIn } from '@/shell/gates';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';

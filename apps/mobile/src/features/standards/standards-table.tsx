@@ -6,10 +6,10 @@ import type { Publication, StandardSet } from '@swimtrack/core/standards/publica
 import { fitOf, isTimeMet, judgeCuts, type JudgedCut } from '@swimtrack/core/standards/set-check';
 import { formatTime } from '@swimtrack/core/time';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { competitorOf } from '@/data/standards';
-import type { SwimmerProfile } from '@/data/swimmers';
-import { useWindowOf } from '@/data/target-meets';
-import { useToday } from '@/data/today';
+import { competitorOf } from '@/resources/standards';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { useWindowOf } from '@/resources/target-meets';
+import { useToday } from '@/sync/today';
 import { Box } from '@/platform/elements';
 import { LevelBadge } from '@/ui/badge';
 import { useLevelColors } from '@/ui/level-colors';

@@ -6,8 +6,8 @@ import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/sug
 import type { EventSex } from '@swimtrack/core/sex';
 import { lastYearOf, motivationalOn } from '@swimtrack/core/standards/editions';
 import type { Publication, StandardSet, StandardType } from '@swimtrack/core/standards/publication';
-import { swimmerChoices } from '@/data/swimmer-choices';
-import type { SwimmerProfile } from '@/data/swimmers';
+import { swimmerChoices } from '@/resources/swimmer-choices';
+import type { SwimmerProfile } from '@/resources/swimmers';
 
 /** What the filters ask for. A publication may not have it, so the nearest table is shown. */
 export interface TableChoice {

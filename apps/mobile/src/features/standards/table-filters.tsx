@@ -10,7 +10,7 @@ import {
   type StandardSet,
   type StandardType,
 } from '@swimtrack/core/standards/publication';
-import { useToday } from '@/data/today';
+import { useToday } from '@/sync/today';
 import { SelectChip } from '@/ui/chip';
 import { CourseChip, SexChip } from '@/ui/race-chips';
 import { choiceOf, newestFirst, seriesOf, seriesOfType, type TableChoice } from './table-choice';

@@ -3,8 +3,8 @@ import type { Publication, StandardSet } from '@swimtrack/core/standards/publica
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import type { SwimmerProfile } from '@/data/swimmers';
-import { SourceNote, WindowNote } from '@/features/cuts/source-note';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { SourceNote, WindowNote } from '@/parts/cuts/source-note';
 import { Scroller } from '@/shell/scroller';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';

@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
-import { ImxCalculator } from '@/features/imx/imx-calculator';
-import { FinaCalculator } from '@/features/points/fina-calculator';
-import { PowerCalculator } from '@/features/points/power-calculator';
-import { RelayBuilder } from '@/features/relays/relay-builder';
+import { ImxCalculator } from './points/imx-calculator';
+import { FinaCalculator } from './points/fina-calculator';
+import { PowerCalculator } from './points/power-calculator';
+import { RelayBuilder } from './relay-builder';
 import { NotFoundScreen } from '@/shell/not-found-screen';
 import { Screen } from '@/shell/screen';
 import { Card } from '@/ui/card';

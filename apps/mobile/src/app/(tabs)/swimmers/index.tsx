@@ -1,1 +1,1 @@
-export { SwimmersScreen as default } from '@/features/swimmer-list/swimmers-screen';
+export { SwimmersScreen as default } from '@/features/swimmer/list/swimmers-screen';

@@ -1,1 +1,1 @@
-export { LeaderboardScreen as default } from '@/features/rankings/leaderboard-screen';
+export { LeaderboardScreen as default } from '@/features/swimmer/rankings/leaderboard-screen';

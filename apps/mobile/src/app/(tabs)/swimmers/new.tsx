@@ -1,1 +1,1 @@
-export { NewSwimmerScreen as default } from '@/features/own-times/new-swimmer-screen';
+export { NewSwimmerScreen as default } from '@/features/swimmer/own-times/new-swimmer-screen';

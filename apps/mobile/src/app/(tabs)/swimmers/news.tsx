@@ -1,1 +1,1 @@
-export { NewsScreen as default } from '@/features/news/news-screen';
+export { NewsScreen as default } from '@/features/swimmer/news/news-screen';

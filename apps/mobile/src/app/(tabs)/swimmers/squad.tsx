@@ -1,1 +1,1 @@
-export { SquadScreen as default } from '@/features/squad/squad-screen';
+export { SquadScreen as default } from '@/features/team/squad/squad-screen';

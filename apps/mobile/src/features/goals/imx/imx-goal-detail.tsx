@@ -1,8 +1,8 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import { usePlan } from '@/data/plan';
-import { useToday } from '@/data/today';
-import { offerUpgrade } from '@/data/upgrade-offer';
-import { useAction } from '@/data/use-action';
+import { usePlan } from '@/resources/subscription';
+import { useToday } from '@/sync/today';
+import { offerUpgrade } from '@/sync/upgrade-offer';
+import { useAction } from '@/sync/use-action';
 import { sharePdf } from '@/platform/pdf/share-pdf';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -10,7 +10,7 @@ import { Column, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import type { TrackedImxGoal } from '../data';
+import type { TrackedImxGoal } from '@/resources/tracked-goals';
 import { planPage } from './plan-page';
 import { planRows } from './plan-rows';
 

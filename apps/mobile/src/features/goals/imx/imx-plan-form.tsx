@@ -12,9 +12,9 @@ import type { PointsTables } from '@swimtrack/core/points/tables';
 import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { competitorOf } from '@/data/standards';
-import type { SwimmerProfile } from '@/data/swimmers';
-import { useAction } from '@/data/use-action';
+import { competitorOf } from '@/resources/standards';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { useAction } from '@/sync/use-action';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { goBack } from '@/shell/screen';
 import { Button } from '@/ui/button';
@@ -23,8 +23,14 @@ import { TextField, TimeField } from '@/ui/field';
 import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { draftImxGoal, saveImxGoal, useHasRoomForGoal, type TrackedGoal, type TrackedImxGoal } from '../data';
-import { goalLink } from '../describe';
+import {
+  draftImxGoal,
+  saveImxGoal,
+  useHasRoomForGoal,
+  type TrackedGoal,
+  type TrackedImxGoal,
+} from '@/resources/tracked-goals';
+import { goalLink } from '@/parts/goal-wording';
 
 interface ImxPlanFormProps {
   profile: SwimmerProfile;

@@ -2,8 +2,8 @@ import { formatDate } from '@swimtrack/core/calendar';
 import { PAGE, type Box, type Label, type PdfPage } from '@/platform/pdf/page';
 import { LIGHT_COLORS as ink } from '@/ui/theme';
 import { joinFacts } from '@/ui/wording';
-import type { TrackedImxGoal } from '../data';
-import { whatIsLeft } from '../describe';
+import type { TrackedImxGoal } from '@/resources/tracked-goals';
+import { whatIsLeft } from '@/parts/goal-wording';
 import { planRows } from './plan-rows';
 
 const LEFT = 48;

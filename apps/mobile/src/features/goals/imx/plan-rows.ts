@@ -1,7 +1,7 @@
 import { eventName } from '@swimtrack/core/event';
 import { imxScoreOfPlan } from '@swimtrack/core/goals/imx-goal';
 import { formatTime } from '@swimtrack/core/time';
-import type { TrackedImxGoal } from '../data';
+import type { TrackedImxGoal } from '@/resources/tracked-goals';
 
 /** Each event of an IMX goal in words, for the screen and the printed plan alike. */
 export function planRows(goal: TrackedImxGoal) {

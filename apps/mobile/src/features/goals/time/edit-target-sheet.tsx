@@ -10,7 +10,7 @@ import {
   useHasRoomForGoal,
   type TrackedGoal,
   type TrackedTimeGoal,
-} from '../data';
+} from '@/resources/tracked-goals';
 
 interface EditTargetSheetProps {
   goal: TrackedTimeGoal;

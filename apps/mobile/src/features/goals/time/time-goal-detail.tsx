@@ -1,8 +1,8 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import { targetSplits } from '@swimtrack/core/goals/target-splits';
 import { formatGap, formatTime } from '@swimtrack/core/time';
-import { useToday } from '@/data/today';
-import { Splits } from '@/features/meets/splits';
+import { useToday } from '@/sync/today';
+import { Splits } from '@/parts/splits';
 import { TimeChart } from '@/platform/chart/time-chart';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
@@ -10,7 +10,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text, Time } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { joinFacts } from '@/ui/wording';
-import type { TrackedTimeGoal } from '../data';
+import type { TrackedTimeGoal } from '@/resources/tracked-goals';
 
 function History({ goal }: { goal: TrackedTimeGoal }) {
   const today = useToday();

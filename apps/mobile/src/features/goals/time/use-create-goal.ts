@@ -1,10 +1,10 @@
 import type { TimeGoalInput } from '@swimtrack/api/goals';
 import type { Baseline } from '@swimtrack/core/goals/time-goal';
 import { router } from 'expo-router';
-import { isSaved, type SwimmerProfile } from '@/data/swimmers';
-import { useSaveSwimmer } from '@/features/swimmers/data';
-import { draftTimeGoal, saveTimeGoal, useHasRoomForGoal, type TrackedGoal } from '../data';
-import { goalLink } from '../describe';
+import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
+import { useSaveSwimmer } from '@/parts/swimmers/data';
+import { draftTimeGoal, saveTimeGoal, useHasRoomForGoal, type TrackedGoal } from '@/resources/tracked-goals';
+import { goalLink } from '@/parts/goal-wording';
 
 const isSameGoal = (goal: TrackedGoal, terms: TimeGoalInput) =>
   goal.kind === 'time' &&

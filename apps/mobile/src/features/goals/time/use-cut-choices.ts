@@ -4,9 +4,9 @@ import { ladderOn } from '@swimtrack/core/standards/ladder';
 import { cutName, editionName, tableName } from '@swimtrack/core/standards/names';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { fitOf } from '@swimtrack/core/standards/set-check';
-import { competitorOf, useMotivational, usePublicationsById, useSavedStandards } from '@/data/standards';
-import type { SwimmerProfile } from '@/data/swimmers';
-import { useToday } from '@/data/today';
+import { competitorOf, useMotivational, usePublicationsById, useSavedStandards } from '@/resources/standards';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { useToday } from '@/sync/today';
 import type { Target } from './target';
 
 export interface CutChoice extends Target {

@@ -1,1 +1,1 @@
-export { EditSwimmerScreen as default } from '@/features/own-times/edit-swimmer-screen';
+export { EditSwimmerScreen as default } from '@/features/swimmer/own-times/edit-swimmer-screen';

@@ -1,1 +1,1 @@
-export { LinkScreen as default } from '@/features/own-times/link-screen';
+export { LinkScreen as default } from '@/features/swimmer/own-times/link-screen';

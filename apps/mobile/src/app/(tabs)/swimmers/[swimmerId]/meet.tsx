@@ -1,1 +1,1 @@
-export { MeetScreen as default } from '@/features/meets/meet-screen';
+export { MeetScreen as default } from '@/features/swimmer/meets/meet-screen';

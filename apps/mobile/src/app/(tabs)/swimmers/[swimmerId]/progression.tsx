@@ -1,1 +1,1 @@
-export { ProgressionScreen as default } from '@/features/progression/progression-screen';
+export { ProgressionScreen as default } from '@/features/swimmer/progression/progression-screen';

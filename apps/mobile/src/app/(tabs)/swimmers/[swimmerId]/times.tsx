@@ -1,1 +1,1 @@
-export { TimesScreen as default } from '@/features/own-times/times-screen';
+export { TimesScreen as default } from '@/features/swimmer/own-times/times-screen';

@@ -1,0 +1,102 @@
+import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
+import { slugOf } from '@swimtrack/core/names';
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useMotivational } from '@/resources/standards';
+import { deleteSwimmer, useHasRoomForSwimmer } from '@/parts/swimmers/data';
+import { newSwimmerLink } from '@/parts/swimmers/links';
+import { usePullToRefresh } from '@/shell/scroller';
+import { Button, IconButton } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
+import { SwimmerCard } from './swimmer-card';
+
+interface SavedListProps {
+  saved: SavedSwimmer[];
+  selectedId: string | undefined;
+  onOpen: (swimmer: SavedSwimmer) => void;
+}
+
+/** Not by `localeCompare`, whose first use is a twentieth of a launch. */
+const inNameOrder = (saved: SavedSwimmer[]) =>
+  saved
+    .map((swimmer) => ({ swimmer, key: slugOf(swimmer.name) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1))
+    .map(({ swimmer }) => swimmer);
+
+export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
+  const editions = useMotivational().data;
+  const pullToRefresh = usePullToRefresh();
+  const hasRoom = useHasRoomForSwimmer();
+  const [isEditing, setEditing] = useState(false);
+  const byName = useMemo(() => inNameOrder(saved), [saved]);
+  const rowState = useMemo(() => ({ editions, selectedId, isEditing }), [editions, selectedId, isEditing]);
+  const addByHand = () => hasRoom() && router.push(newSwimmerLink());
+
+  if (saved.length === 0) {
+    return (
+      <EmptyState
+        icon={Search}
+        title="Search for a swimmer to save"
+        message="Or add one yourself, type a time, and see its cut straight away."
+      >
+        <Button label="Add a swimmer yourself" onPress={addByHand} />
+      </EmptyState>
+    );
+  }
+
+  const shortcuts = (
+    <Row wrap style={styles.row}>
+      <Chip label="Squad" onPress={() => router.push('/swimmers/squad')} />
+      <Chip label="Compare" onPress={() => router.push('/swimmers/compare')} />
+      <Chip label="Add your own" onPress={addByHand} />
+      <Chip
+        label="Edit"
+        spokenLabel="Edit the list"
+        selected={isEditing}
+        onPress={() => setEditing(!isEditing)}
+      />
+    </Row>
+  );
+  return (
+    // Not LegendList, which would be an eighth of the web's first download.
+    <FlatList
+      {...pullToRefresh}
+      testID="saved-swimmers"
+      keyboardShouldPersistTaps="handled"
+      data={byName}
+      extraData={rowState}
+      keyExtractor={({ id }) => id}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      ListHeaderComponent={shortcuts}
+      style={styles.list}
+      renderItem={({ item: swimmer }) => (
+        <Row gap="xs" style={styles.row}>
+          <SwimmerCard
+            swimmer={swimmer}
+            editions={editions}
+            isSelected={swimmer.id === selectedId}
+            onOpen={onOpen}
+          />
+          {isEditing && (
+            <IconButton
+              icon={Trash}
+              tone="danger"
+              label={`Delete ${swimmer.name}`}
+              onPress={() => deleteSwimmer(swimmer)}
+            />
+          )}
+        </Row>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 }, row: { paddingBottom: space.md } });

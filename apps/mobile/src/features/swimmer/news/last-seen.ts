@@ -1,0 +1,96 @@
+import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { dateOf } from '@swimtrack/core/calendar';
+import { asSeen, changesSince, type Changes, type SeenSwim } from '@swimtrack/core/news/changes';
+import { remember } from '@swimtrack/core/standards/remember';
+import { atom, getDefaultStore, useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+import { currentUser, useUser } from '@/sync/session';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { deviceStorage } from '@/platform/storage';
+
+/** Leaves the launch to the saved bests, and waits out a squad's swims as they arrive one by one. */
+const SETTLE_MS = 300;
+
+interface Seen {
+  on: string;
+  swims: SeenSwim[];
+}
+
+export interface Unseen {
+  userId: string;
+  profile: SwimmerProfile;
+  seenOn: string;
+  changes: Changes<AccountSwim>;
+}
+
+const store = getDefaultStore();
+const unseenAtom = atom<Unseen[]>([]);
+
+/** The saved swimmers whose results have changed since they were last seen on this device. */
+export const useUnseen = () => useAtomValue(unseenAtom);
+
+// Signing out removes every key that holds the account's id.
+const prefixOf = (userId: string) => `seen/${userId}/`;
+
+/** Whoever typed a time needs no telling. */
+const officialSwims = ({ swims }: SwimmerProfile) => swims.filter(({ unofficial }) => !unofficial);
+
+/** Each profile is compared once, since it keeps its identity until its swimmer's data changes. */
+const comparisonOf = remember((_: SwimmerProfile): { unseen?: Promise<Unseen | null> } => ({}));
+
+async function keepAsSeen(userId: string, profile: SwimmerProfile): Promise<null> {
+  if (userId !== currentUser()?.id) return null;
+  const seen: Seen = { on: dateOf(Date.now()), swims: asSeen(officialSwims(profile)) };
+  await deviceStorage.setItem(prefixOf(userId) + profile.swimmer.id, JSON.stringify(seen));
+  return null;
+}
+
+async function compare(userId: string, profile: SwimmerProfile): Promise<Unseen | null> {
+  const stored = await deviceStorage.getItem(prefixOf(userId) + profile.swimmer.id);
+  if (!stored) return keepAsSeen(userId, profile);
+  const seen = JSON.parse(stored) as Seen;
+  const changes = changesSince(seen.swims, officialSwims(profile));
+  return changes && { userId, profile, seenOn: seen.on, changes };
+}
+
+async function findUnseen(userId: string, profiles: SwimmerProfile[]): Promise<Unseen[]> {
+  const wanted = new Set(profiles.map(({ swimmer }) => prefixOf(userId) + swimmer.id));
+  for (const key of await deviceStorage.keys()) {
+    if (key.startsWith(prefixOf(userId)) && !wanted.has(key)) await deviceStorage.removeItem(key);
+  }
+  const found: Unseen[] = [];
+  for (const profile of profiles) {
+    const unseen = await (comparisonOf(profile).unseen ??= compare(userId, profile).catch(() => null));
+    if (unseen) found.push(unseen);
+  }
+  return found;
+}
+
+/** On a full device the news comes back at the next launch, which loses nothing. */
+export function markSeen(seen: readonly Unseen[]): void {
+  if (seen.length === 0) return;
+  for (const { userId, profile } of seen)
+    comparisonOf(profile).unseen = keepAsSeen(userId, profile).catch(() => null);
+  store.set(unseenAtom, (all) => all.filter((each) => !seen.includes(each)));
+}
+
+/** Notes each swimmer's results on first sight, and watches for changes for as long as the app runs. */
+export function useLastSeen(profiles: SwimmerProfile[] | undefined): void {
+  const userId = useUser()?.id;
+
+  useEffect(() => () => store.set(unseenAtom, []), [userId]);
+  useEffect(() => {
+    if (!userId || !profiles) return;
+    let isCurrent = true;
+    const timer = setTimeout(async () => {
+      const found = await findUnseen(userId, profiles).catch(() => []);
+      const held = store.get(unseenAtom);
+      const isSame = found.length === held.length && found.every((each, at) => each === held[at]);
+      if (isCurrent && !isSame) store.set(unseenAtom, found);
+    }, SETTLE_MS);
+    return () => {
+      isCurrent = false;
+      clearTimeout(timer);
+    };
+  }, [userId, profiles]);
+}

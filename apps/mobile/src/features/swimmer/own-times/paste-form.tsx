@@ -1,0 +1,136 @@
+import { MAX_TIMES_PER_SAVE } from '@swimtrack/api/own-times';
+import { formatDate, parseTypedDate } from '@swimtrack/core/calendar';
+import { COURSES, type Course } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
+import { readPastedTimes } from '@swimtrack/core/own-times/paste';
+import { randomUUID } from 'expo-crypto';
+import { atom, useAtom } from 'jotai';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useUser } from '@/sync/session';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { useToday } from '@/sync/today';
+import { useAction } from '@/sync/use-action';
+import { Tag } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { TextField } from '@/ui/field';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { CourseChip } from '@/ui/race-chips';
+import { Time } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { joinFacts, raceName } from '@/ui/wording';
+import { checkPaste, type CheckedRow } from './check-paste';
+import { saveTimes } from '@/resources/own-times';
+import { birthdayOf, DATE_HELP } from './forms';
+import { SwimDateField } from './swim-date-field';
+
+/** Pasted text outlives the screen, so that leaving it to copy more loses nothing. */
+const draftsAtom = atom<Record<string, string>>({});
+
+const SHOWN_ROWS = 60;
+
+function PreviewRow({ row, first }: { row: CheckedRow; first: boolean }) {
+  if ('problem' in row) {
+    const title = row.text.replace(/\s+/g, ' ');
+    return (
+      <ListRow
+        first={first}
+        title={title}
+        subtitle={row.problem}
+        trailing={<Tag label="Not read" tone="danger" />}
+      />
+    );
+  }
+  const { event, course, timeCs, date, meetName } = row.time;
+  return (
+    <ListRow
+      first={first}
+      title={raceName({ event, course })}
+      subtitle={row.skipped ?? joinFacts(formatDate(date), meetName)}
+      trailing={<Time cs={timeCs} variant="heading" tone={row.skipped ? 'muted' : 'text'} />}
+    />
+  );
+}
+
+interface PasteFormProps {
+  profile: SwimmerProfile;
+  startCourse: Course;
+  onDone: () => void;
+}
+
+export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
+  const today = useToday();
+  const [drafts, setDrafts] = useAtom(draftsAtom);
+  const draftKey = `${useUser()?.id}/${profile.swimmer.id}`;
+  const setText = (typed: string) => setDrafts({ ...drafts, [draftKey]: typed });
+  const text = useDeferredValue(drafts[draftKey] ?? '');
+  const [course, setCourse] = useState(startCourse);
+  const [typedDate, setTypedDate] = useState('');
+
+  const date = parseTypedDate(typedDate);
+
+  const { rows, problems, fresh } = useMemo(() => {
+    const pasted = readPastedTimes(text, { course, date, today, birthday: birthdayOf(profile) });
+    return checkPaste(pasted, profile);
+  }, [text, course, date, today, profile]);
+
+  const save = useAction(async () => {
+    const times = fresh.slice(0, MAX_TIMES_PER_SAVE).map((time) => ({ ...time, id: randomUUID() }));
+
+    await saveTimes(profile.swimmer.id, times);
+    toast(`Saved ${countOf(times.length, 'time')}`);
+    if (problems.length > 0 || times.length < fresh.length) return;
+    setText('');
+    onDone();
+  });
+
+  return (
+    <>
+      <TextField
+        multiline
+        label="Times"
+        hint="From a note, a spreadsheet or a results page. Courses, dates and meets are read too."
+        placeholder={'50 Free 28.31\n100 Back LCM 1:19.88 7/12/2026'}
+        value={drafts[draftKey] ?? ''}
+        onChangeText={setText}
+        style={styles.text}
+      />
+      <Row style={styles.defaults}>
+        <SwimDateField
+          grow
+          label="Date and course, where a line has none"
+          value={typedDate}
+          onChangeText={setTypedDate}
+        />
+        <CourseChip value={course} among={COURSES} onChange={setCourse} />
+      </Row>
+      {!date && typedDate !== '' && <Notice tone="danger">{DATE_HELP}</Notice>}
+      {text.trim() !== '' && rows.length === 0 && (
+        <Notice>No times found. Each needs an event and a time, such as 100 Free 1:05.20.</Notice>
+      )}
+      <Button
+        label={
+          fresh.length > 0
+            ? `Save ${countOf(Math.min(fresh.length, MAX_TIMES_PER_SAVE), 'time')}`
+            : 'Save times'
+        }
+        disabled={fresh.length === 0 || save.isPending}
+        onPress={save.mutate}
+      />
+      <Card flush>
+        {rows.slice(0, SHOWN_ROWS).map((row, at) => (
+          <PreviewRow key={at} row={row} first={at === 0} />
+        ))}
+        {rows.length > SHOWN_ROWS && <ListRow title={`and ${rows.length - SHOWN_ROWS} more`} />}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { height: 160, textAlignVertical: 'top' },
+  defaults: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { TypedTime } from '@swimtrack/api/own-times';
+import { toTypedDate } from '@swimtrack/core/calendar';
+import { compareEvents, COURSES, eventName, pairedEvent, type Course } from '@swimtrack/core/event';
+import { timeProblem, typeableEvents } from '@swimtrack/core/own-times/checks';
+import { ladderOn, type RaceTime } from '@swimtrack/core/standards/ladder';
+import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { randomUUID } from 'expo-crypto';
+import { useForm, useWatch } from 'react-hook-form';
+import { competitorOf, useMotivational } from '@/resources/standards';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { useToday } from '@/sync/today';
+import { Ladder, NextCut } from '@/parts/cuts/ladder';
+import { useDiscardGuard } from '@/shell/discard-guard';
+import { LevelBadge } from '@/ui/badge';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { TimeField } from '@/ui/field';
+import { FormField } from '@/ui/form-field';
+import { Row } from '@/ui/layout';
+import { CourseChip, EventChip } from '@/ui/race-chips';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { saveTimes } from '@/resources/own-times';
+import { timeForm } from './forms';
+import { SwimDateField } from './swim-date-field';
+
+/** The answer, while the time is still being typed. */
+function CutPreview({ profile, race }: { profile: SwimmerProfile; race: RaceTime }) {
+  const ladder = ladderOn(useMotivational().data ?? [], competitorOf(profile), race, useToday());
+  if (!ladder || timeProblem(race.event, race.course, race.timeCs)) return null;
+  return (
+    <Card testID="cut-preview">
+      <Row spread wrap>
+        {ladder.reached ? <LevelBadge level={ladder.reached.level} /> : <Text bold>On the way</Text>}
+        <NextCut ladder={ladder} />
+      </Row>
+      <Ladder ladder={ladder} />
+    </Card>
+  );
+}
+
+interface TimeFormProps {
+  profile: SwimmerProfile;
+  /** An event to start on, or the whole of a time to edit. */
+  start: Pick<TypedTime, 'event' | 'course'> & Partial<TypedTime>;
+  onDone: () => void;
+}
+
+export function TimeForm({ profile, start, onDone }: TimeFormProps) {
+  const today = useToday();
+  const { control, handleSubmit, setValue, getValues, reset, setFocus, formState } = useForm({
+    resolver: zodResolver(timeForm(profile, today, start.id)),
+    defaultValues: {
+      event: start.event,
+      course: start.course,
+      time: start.timeCs ? formatTime(start.timeCs) : '',
+      date: start.date ? toTypedDate(start.date) : '',
+      meetName: start.meetName ?? '',
+    },
+  });
+  const [event, course, time] = useWatch({ control, name: ['event', 'course', 'time'] });
+  const timeCs = parseTypedTime(time);
+
+  function chooseCourse(chosen: Course) {
+    const paired = pairedEvent(event, chosen);
+    setValue('course', chosen);
+    setValue('event', typeableEvents(chosen).includes(paired) ? paired : '50 FR');
+  }
+
+  const save = async (values: Omit<TypedTime, 'id'>) =>
+    saveTimes(profile.swimmer.id, [{ ...values, id: start.id ?? randomUUID() }]);
+  const markSaved = useDiscardGuard(formState.isDirty);
+  const saveAndClose = handleSubmit((values) => save(values).then(markSaved).then(onDone));
+  const saveAndStay = handleSubmit(async (values) => {
+    await save(values);
+    toast(`Saved ${eventName(values.event)} ${formatTime(values.timeCs)}`);
+    setFocus('time');
+    reset({ ...getValues(), time: '' });
+  });
+
+  const events = typeableEvents(course).sort(compareEvents);
+  return (
+    <>
+      <Row wrap>
+        <EventChip value={event} among={events} onChange={(chosen) => setValue('event', chosen)} />
+        <CourseChip value={course} among={COURSES} onChange={chooseCourse} />
+      </Row>
+      <FormField
+        as={TimeField}
+        control={control}
+        name="time"
+        label="Time"
+        hint="Digits alone will do: 10520 is 1:05.20"
+        onSubmitEditing={() => saveAndClose()}
+      />
+      {timeCs !== null && <CutPreview profile={profile} race={{ event, course, timeCs }} />}
+      <FormField
+        as={SwimDateField}
+        control={control}
+        name="date"
+        label="Date swum"
+        hint="Meets count only swims inside their window"
+      />
+      <FormField control={control} name="meetName" label="Meet (optional)" maxLength={200} />
+      <Button label="Save time" disabled={formState.isSubmitting} onPress={saveAndClose} />
+      {!start.id && (
+        <Button
+          kind="secondary"
+          label="Save and add another"
+          disabled={formState.isSubmitting}
+          onPress={saveAndStay}
+        />
+      )}
+    </>
+  );
+}

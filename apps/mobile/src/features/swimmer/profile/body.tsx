@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ComponentProps } from 'react';
+import { isPrivate, isSaved } from '@/resources/swimmers';
+import { addTimesLink } from '@/parts/swimmers/links';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { LinkNotice } from './link-notice';
+import { ProfileTabs } from './tabs';
+
+type ProfileBodyProps = ComponentProps<typeof ProfileTabs>;
+
+function Results(props: ProfileBodyProps) {
+  const { swimmer, swims } = props.profile;
+  if (swims.length > 0) return <ProfileTabs {...props} />;
+  return (
+    <EmptyState
+      icon={Timer}
+      title="No results yet"
+      message={`${isSaved(swimmer) ? 'Type' : 'Save this swimmer, then type'} or paste a few times to see which cuts they reach.`}
+    >
+      {isSaved(swimmer) && <Button label="Add times" onPress={() => router.push(addTimesLink(swimmer.id))} />}
+    </EmptyState>
+  );
+}
+
+export function ProfileBody(props: ProfileBodyProps) {
+  const { swimmer } = props.profile;
+  return (
+    <>
+      {isPrivate(swimmer) && <LinkNotice key={swimmer.id} swimmer={swimmer} />}
+      <Results {...props} />
+    </>
+  );
+}

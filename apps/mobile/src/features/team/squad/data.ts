@@ -1,0 +1,93 @@
+import {
+  asMeetEntry,
+  asRelayEntry,
+  enterRelays,
+  enterSwimmers,
+  getEntriesSdif,
+  getEntriesSpreadsheet,
+  listEntryLimits,
+  listMeetEntries,
+  listRelayEntries,
+  setEntryLimit,
+  type EntriesFile,
+  type RelayEntry,
+  type RelayLineups,
+  type SwimmerEvents,
+} from '@swimtrack/api/coach';
+import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
+import { useMemo } from 'react';
+import { request, Unreachable } from '@/sync/client';
+import { currentRows, putRow, putRows } from '@/sync/collection';
+import { useStoredEntries } from '@/resources/entries';
+import { withData, type Loadable } from '@/sync/loadable';
+import { sendOutbox, unsentCount } from '@/sync/outbox';
+
+export interface Entered {
+  planId: string;
+  /** By swimmer. */
+  events: ReadonlyMap<string, string[]>;
+  relays: RelayEntry[];
+  limit: number;
+  grantedTeams: { id: string; name: string }[];
+}
+
+export const NO_EVENTS: string[] = [];
+
+export function useEntered(planId: string): Loadable<Entered> {
+  const stored = useStoredEntries();
+  const { entries, relays, limits, teams } = stored.data ?? {};
+  const entered = useMemo(() => {
+    if (!entries || !relays || !limits || !teams) return undefined;
+    const own = entries.filter((entry) => entry.planId === planId && entry.events.length > 0);
+    return {
+      planId,
+      events: new Map(own.map(({ swimmerId, events }) => [swimmerId, events])),
+      relays: relays.filter((relay) => relay.planId === planId && relay.lineups.length > 0),
+      limit: limits.find(({ id }) => id === planId)?.eventLimit ?? EVENT_LIMIT.usual,
+      grantedTeams: teams,
+    };
+  }, [entries, relays, limits, teams, planId]);
+  return withData([stored], entered);
+}
+
+export const currentEvents = (planId: string, swimmerId: string): string[] =>
+  currentRows(listMeetEntries).find((entry) => entry.planId === planId && entry.swimmerId === swimmerId)
+    ?.events ?? NO_EVENTS;
+
+export const saveEntries = (planId: string, swimmers: SwimmerEvents[]) =>
+  putRows(
+    listMeetEntries,
+    swimmers.map((swimmer) => asMeetEntry(planId, swimmer)),
+    {
+      endpoint: enterSwimmers,
+      input: { params: { planId }, body: { swimmers } },
+      action: 'save the entries',
+    },
+  );
+
+export const saveRelays = (planId: string, body: RelayLineups) =>
+  putRows(listRelayEntries, [asRelayEntry(planId, body)], {
+    endpoint: enterRelays,
+    input: { params: { planId }, body },
+    action: 'save the relays',
+  });
+
+export const saveLimit = (planId: string, eventLimit: number) =>
+  putRow(
+    listEntryLimits,
+    { id: planId, eventLimit },
+    {
+      endpoint: setEntryLimit,
+      input: { params: { planId }, body: { eventLimit } },
+      action: 'save the limit',
+    },
+  );
+
+/** A spreadsheet, or with a team its SDIF file. The server writes it, so every change must reach it first. */
+export async function fetchEntriesFile(planId: string, teamId?: string): Promise<EntriesFile> {
+  await sendOutbox();
+  if (unsentCount() > 0) throw new Unreachable();
+  return teamId
+    ? request(getEntriesSdif, { params: { planId, teamId } })
+    : request(getEntriesSpreadsheet, { params: { planId } });
+}

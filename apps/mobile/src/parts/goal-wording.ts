@@ -1,0 +1,38 @@
+import { eventName, lengthsIn } from '@swimtrack/core/event';
+import { formatTime } from '@swimtrack/core/time';
+import { joinFacts, raceName } from '@/ui/wording';
+import type { TrackedGoal, TrackedImxGoal, TrackedTimeGoal } from '@/resources/tracked-goals';
+
+export const goalLink = (goalId: string) => `/goals/${goalId}` as const;
+
+export const goalTitle = (goal: TrackedGoal): string =>
+  goal.kind === 'time' ? joinFacts(raceName(goal), goal.label) : `IMX ${goal.course} · age ${goal.age}`;
+
+export function goalFigures(goal: TrackedGoal): Record<'from' | 'now' | 'target', string> {
+  return goal.kind === 'time'
+    ? {
+        from: formatTime(goal.baselineCs),
+        now: formatTime(goal.currentCs),
+        target: formatTime(goal.targetCs),
+      }
+    : { from: String(goal.baselineScore), now: String(goal.currentScore), target: String(goal.targetScore) };
+}
+
+function timeLeft({ achievedBy, currentCs, targetCs, event, course }: TrackedTimeGoal): string {
+  if (achievedBy)
+    return achievedBy.unofficial ? 'Achieved with an unofficial time' : `Achieved at ${achievedBy.meetName}`;
+  const gapCs = currentCs - targetCs;
+  const lengths = lengthsIn(event, course);
+  const perLength = formatTime(Math.max(1, Math.round(gapCs / lengths)));
+  return `${formatTime(gapCs)} to go${lengths > 1 ? `, about ${perLength} a length` : ''}`;
+}
+
+function pointsLeft({ score, targetScore, percent }: TrackedImxGoal): string {
+  if (percent === 100) return `Achieved with ${score.total} points`;
+  const gap = targetScore - score.subtotal;
+  const missing = score.missing.length > 0 && `still to swim: ${score.missing.map(eventName).join(', ')}`;
+  return joinFacts(gap > 0 ? `${gap} points to go` : 'Enough points', missing);
+}
+
+export const whatIsLeft = (goal: TrackedGoal): string =>
+  goal.kind === 'time' ? timeLeft(goal) : pointsLeft(goal);

@@ -1,0 +1,76 @@
+import type { PublicationSummary } from '@swimtrack/api/standards';
+import { nameWords, startsWords } from '@swimtrack/core/names';
+import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/suggestions';
+import { newestEditions } from '@swimtrack/core/standards/editions';
+import { sourceLine } from '@swimtrack/core/standards/names';
+import { useState } from 'react';
+import { useCatalogue } from '@/resources/standards';
+import { Loaded } from '@/shell/loaded';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+
+const MOST_SHOWN = 30;
+
+function matching(catalogue: PublicationSummary[], search: string, home: Home) {
+  const wanted = nameWords(search);
+  const rank = (each: PublicationSummary) =>
+    each.type === 'motivational' ? -1 : (distanceFromHome(each, home) ?? 3);
+  const matches = (each: PublicationSummary) => {
+    const words = nameWords([each.name, each.shortName, each.publisher].join(' '));
+    return startsWords(wanted, words);
+  };
+  return newestEditions(catalogue)
+    .filter(matches)
+    .sort((a, b) => rank(a) - rank(b))
+    .slice(0, MOST_SHOWN);
+}
+
+interface MeetPickerProps {
+  home: Home;
+  onPick: (publication: PublicationSummary) => void;
+  onClose: () => void;
+}
+
+export function MeetPicker({ home, onPick, onClose }: MeetPickerProps) {
+  const [search, setSearch] = useState('');
+  return (
+    <Sheet title="Which cuts does it use?" onClose={onClose}>
+      <SearchField
+        label="Search meets"
+        placeholder="Search, such as Futures or Texas"
+        value={search}
+        onChangeText={setSearch}
+      />
+      <Loaded from={useCatalogue()}>
+        {(catalogue) => {
+          const found = matching(catalogue, search, home);
+          if (found.length === 0)
+            return <Text tone="muted">Nothing matches. Try the meet’s LSC or zone.</Text>;
+          return (
+            <Card flush>
+              {found.map((each, index) => (
+                <ListRow
+                  key={each.id}
+                  first={index === 0}
+                  title={each.name}
+                  subtitle={
+                    each.type === 'motivational'
+                      ? 'For a meet that asks for a level, such as A times'
+                      : sourceLine(each)
+                  }
+                  onPress={() => {
+                    onClose();
+                    onPick(each);
+                  }}
+                />
+              ))}
+            </Card>
+          );
+        }}
+      </Loaded>
+    </Sheet>
+  );
+}

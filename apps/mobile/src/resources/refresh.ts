@@ -1,0 +1,52 @@
+import { getHealth } from '@swimtrack/api/server-status';
+import { focusManager } from '@tanstack/react-query';
+import { getDefaultStore } from 'jotai';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { onNetworkChange } from '@/platform/network-changes';
+import { settleSession } from './account';
+import { forgetOtherAccounts, queryClient } from '@/sync/cache';
+import { request } from '@/sync/client';
+import { isOfflineAtom } from '@/sync/connectivity';
+import { restoreOutbox, sendOutbox } from '@/sync/outbox';
+import { useApi } from '@/sync/query';
+import { useUser } from '@/sync/session';
+
+export const useIsDemo = (): boolean => useApi(getHealth, {}, { offline: true }).data?.demo ?? false;
+
+export async function refreshEverything(): Promise<void> {
+  await sendOutbox();
+  await queryClient.invalidateQueries();
+}
+
+const checkConnection = () => void request(getHealth, {}).catch(() => null);
+
+function watchConnection(): () => void {
+  const store = getDefaultStore();
+  const foreground = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  const stopWatchingNetwork = onNetworkChange(checkConnection);
+  const stopWatchingServer = store.sub(isOfflineAtom, () => {
+    if (!store.get(isOfflineAtom)) void Promise.all([settleSession(), refreshEverything()]);
+  });
+  checkConnection();
+  void settleSession();
+  return () => {
+    foreground.remove();
+    stopWatchingNetwork();
+    stopWatchingServer();
+  };
+}
+
+/** Keeps the device and the server in step for as long as the app runs. */
+export function useSync(): void {
+  const userId = useUser()?.id;
+  // The poll is what notices that the server has gone, and that it is back.
+  const { dataUpdatedAt: lastAnswerAt } = useApi(getHealth, {}, { offline: true, poll: true });
+
+  useEffect(() => void restoreOutbox(userId), [userId]);
+  useEffect(() => void forgetOtherAccounts(), [userId]);
+  useEffect(() => void sendOutbox(), [lastAnswerAt]);
+  useEffect(() => watchConnection(), []);
+}

@@ -1,0 +1,30 @@
+import { getPlan } from '@swimtrack/api/account';
+import { canAdd, limitReason, PLAN_KEPT_MS, type Limit, type Plan } from '@swimtrack/core/plan';
+import { withData, type Loadable } from '@/sync/loadable';
+import { useApi } from '@/sync/query';
+import { useIsPast } from '@/sync/today';
+import { offerUpgrade } from '@/sync/upgrade-offer';
+
+/** `isUnconfirmed`: the device's copy says Premium, and is too old to be believed. */
+export function usePlanStatus() {
+  const status = useApi(getPlan, {}, { offline: true });
+  const isOld = useIsPast(status.dataUpdatedAt + PLAN_KEPT_MS);
+  return { status, isUnconfirmed: isOld && status.data?.plan === 'premium' };
+}
+
+export function usePlan(): Loadable<Plan> {
+  const { status, isUnconfirmed } = usePlanStatus();
+  if (!isUnconfirmed) return withData([status], status.data?.plan);
+  return withData([status], status.isFetching && !status.error ? undefined : 'free');
+}
+
+/** Gives a check that the plan has room beside what is held. When it has none, the upgrade sheet opens. */
+export function useHasRoom(): (limit: Limit, held: number) => boolean {
+  const plan = usePlan().data;
+  return (limit, held) => {
+    // With the plan still unknown, the server decides.
+    if (!plan || canAdd(limit, plan, held)) return true;
+    offerUpgrade(limitReason(limit, plan));
+    return false;
+  };
+}

@@ -1,0 +1,113 @@
+import { deleteMeetPlan, listMeetPlans, saveMeetPlan, type MeetPlan } from '@swimtrack/api/season';
+import type { SavedStandard } from '@swimtrack/api/standards';
+import type { QualifyingWindow } from '@swimtrack/core/standards/judge';
+import { targetMeet, windowOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
+import { isLadderEdition, nationalMeets } from '@swimtrack/core/standards/editions';
+import type { Publication } from '@swimtrack/core/standards/publication';
+import { useMemo } from 'react';
+import { putRow, removeRow, useCollection } from '@/sync/collection';
+import { withData, type Loadable } from '@/sync/loadable';
+import { useUser } from '@/sync/session';
+import {
+  unsaveSet,
+  useCatalogue,
+  usePublications,
+  usePublicationsById,
+  useSavedStandards,
+} from './standards';
+import { useToday } from '@/sync/today';
+
+export interface PlannedMeet extends TargetMeet {
+  id: string;
+  /** What the user set. */
+  plan: MeetPlan;
+  /** The starred sets that put this meet on the list. */
+  savedSetIds: string[];
+}
+
+/** A meet with every detail left to its publication. */
+export const blankPlan = (publicationId: string): MeetPlan => ({
+  id: publicationId,
+  publicationId,
+  name: null,
+  firstDay: null,
+  entryDeadline: null,
+  windowFrom: null,
+  windowTo: null,
+  courses: null,
+  level: null,
+});
+
+function meetsOf(
+  publication: Publication,
+  plans: MeetPlan[],
+  saved: SavedStandard[],
+  today: string,
+): PlannedMeet[] {
+  const isOwn = (row: { publicationId: string }) => row.publicationId === publication.id;
+  const savedSetIds = publication.type === 'motivational' ? [] : saved.filter(isOwn).map(({ id }) => id);
+  const own = plans.filter(isOwn);
+  return (own.length === 0 && savedSetIds.length > 0 ? [blankPlan(publication.id)] : own).map((plan) => ({
+    ...targetMeet(publication, plan, today),
+    id: plan.id,
+    plan,
+    savedSetIds,
+  }));
+}
+
+export const useMeetPlans = () => useCollection(listMeetPlans);
+
+/** The window in which swims count for a publication's tables. */
+export const useWindowOf = (publication: Publication): QualifyingWindow =>
+  windowOf(publication, useMeetPlans().data ?? []);
+
+/** The publications behind the account's saved sets and meet plans. */
+export function useSavedPublications() {
+  const plans = useMeetPlans();
+  const saved = useSavedStandards();
+  const ids = plans.data && saved.data && [...plans.data, ...saved.data].map((row) => row.publicationId);
+  const publications = usePublicationsById(ids, { partial: true });
+  return { plans, saved, publications };
+}
+
+/** The meets to aim for: those planned, and those with a starred set. Soonest first, then undated, then past. */
+export function useTargetMeets(): Loadable<PlannedMeet[]> {
+  const today = useToday();
+  const { plans, saved, publications } = useSavedPublications();
+  const meets = useMemo(() => {
+    const order = ({ firstDay, name }: PlannedMeet) =>
+      (firstDay === null ? 'b' : firstDay < today ? 'c' : `a${firstDay}`) + name;
+    return publications.data
+      ?.flatMap((publication) => meetsOf(publication, plans.data ?? [], saved.data ?? [], today))
+      .sort((a, b) => order(a).localeCompare(order(b)));
+  }, [publications.data, plans.data, saved.data, today]);
+  // Beside data, an error means that some meets' cuts are not on the device.
+  return withData(meets ? [publications] : [plans, saved, publications], meets);
+}
+
+export const savePlan = (plan: MeetPlan) =>
+  putRow(listMeetPlans, plan, {
+    endpoint: saveMeetPlan,
+    input: { params: { planId: plan.id }, body: plan },
+    action: 'save the meet',
+  });
+
+/** Also takes the star off its sets, which would otherwise keep it on the list. */
+export async function stopAimingFor({ id, savedSetIds }: PlannedMeet): Promise<void> {
+  for (const setId of savedSetIds) await unsaveSet(setId);
+  await removeRow(listMeetPlans, id, {
+    endpoint: deleteMeetPlan,
+    input: { params: { planId: id } },
+    action: 'remove the meet',
+  });
+}
+
+/** Keeps on the device, and up to date, every table that an account's swimmers, sets and meets need. */
+export function useStandardsOffline(): void {
+  const isSignedIn = useUser() !== null;
+  useCatalogue({ poll: true });
+  useSavedPublications();
+  usePublications((catalogue) =>
+    isSignedIn ? [...catalogue.filter(isLadderEdition), ...nationalMeets(catalogue)] : [],
+  );
+}

@@ -1,0 +1,141 @@
+import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { imxGoals, timeGoals, type ImxGoal, type TimeGoal, type TimeGoalInput } from '@swimtrack/api/goals';
+import { imxGoalProgress, type ImxGoalTerms } from '@swimtrack/core/goals/imx-goal';
+import { countActive, type GoalStatus } from '@swimtrack/core/goals/status';
+import { timeGoalProgress, type Baseline, type TimeGoalProgress } from '@swimtrack/core/goals/time-goal';
+import type { PointsTables } from '@swimtrack/core/points/tables';
+import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
+import { putRow, removeRow } from '@/sync/collection';
+import { useStoredGoals } from './goals';
+import { withData, type Loadable } from '@/sync/loadable';
+import { useHasRoom } from './subscription';
+import { competitorOf } from './standards';
+import { useSavedProfiles, type SwimmerProfile } from './swimmers';
+import { usePointsTables } from './points';
+
+export type TrackedTimeGoal = TimeGoal &
+  TimeGoalProgress<AccountSwim> & { kind: 'time'; profile: SwimmerProfile };
+export type TrackedImxGoal = ImxGoal &
+  ReturnType<typeof imxGoalProgress<AccountSwim>> & {
+    kind: 'imx';
+    profile: SwimmerProfile;
+    tables: PointsTables;
+  };
+export type TrackedGoal = TrackedTimeGoal | TrackedImxGoal;
+
+/** Newest first. */
+function track(
+  time: TimeGoal[],
+  imx: ImxGoal[],
+  profiles: SwimmerProfile[],
+  tables: PointsTables,
+): TrackedGoal[] {
+  const tracked = profiles.flatMap((profile): TrackedGoal[] => {
+    const isTheirs = ({ swimmerId }: { swimmerId: string }) => swimmerId === profile.swimmer.id;
+    return [
+      ...time.filter(isTheirs).map((goal) => ({
+        ...goal,
+        ...timeGoalProgress(goal, profile.swims),
+        kind: 'time' as const,
+        profile,
+      })),
+      ...imx.filter(isTheirs).map((goal) => ({
+        ...goal,
+        ...imxGoalProgress(tables, goal, competitorOf(profile)),
+        kind: 'imx' as const,
+        profile,
+        tables,
+      })),
+    ];
+  });
+  return tracked.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+}
+
+/** Progress is worked out here from the swims on the device, so it is right with no signal. */
+export function useGoals(): Loadable<TrackedGoal[]> {
+  const stored = useStoredGoals();
+  const saved = useSavedProfiles();
+  const points = usePointsTables();
+  const time = stored.data?.time;
+  const imx = stored.data?.imx;
+  const profiles = saved.data;
+  const tables = points.data;
+  const goals = useMemo(
+    () => time && imx && profiles && tables && track(time, imx, profiles, tables),
+    [time, imx, profiles, tables],
+  );
+  return withData([stored, saved, points], goals);
+}
+
+/** Gives a check that a goal may go from one status to another. When not, the upgrade sheet opens. */
+export function useHasRoomForGoal(goals: readonly TrackedGoal[]) {
+  const hasRoom = useHasRoom();
+  return (after: GoalStatus, before?: GoalStatus) =>
+    after !== 'active' || before === 'active' || hasRoom('activeGoals', countActive(goals));
+}
+
+function identityOf(earlier: TimeGoal | ImxGoal | undefined) {
+  const now = new Date().toISOString();
+  return {
+    id: earlier?.id ?? randomUUID(),
+    archived: earlier?.archived ?? false,
+    createdAt: earlier?.createdAt ?? now,
+    updatedAt: now,
+  };
+}
+
+export function draftTimeGoal(
+  terms: TimeGoalInput & Baseline,
+  { swims }: SwimmerProfile,
+  earlier?: TimeGoal,
+): TimeGoal {
+  const goal = { ...terms, ...identityOf(earlier) };
+  return timeGoals.get.response.parse({ ...goal, ...timeGoalProgress(goal, swims) });
+}
+
+export function draftImxGoal(
+  terms: Omit<ImxGoalTerms, 'archived'>,
+  profile: SwimmerProfile,
+  tables: PointsTables,
+  earlier?: ImxGoal,
+): ImxGoal {
+  const goal = { ...terms, ...identityOf(earlier), swimmerId: profile.swimmer.id };
+  return imxGoals.get.response.parse({ ...goal, ...imxGoalProgress(tables, goal, competitorOf(profile)) });
+}
+
+const writeOf = <Body>(goalId: string, body: Body) => ({ params: { goalId }, body });
+
+export const saveTimeGoal = (goal: TimeGoal) =>
+  putRow(timeGoals.list, goal, {
+    endpoint: timeGoals.put,
+    input: writeOf(goal.id, goal),
+    action: 'save the goal',
+  });
+
+export const saveImxGoal = (goal: ImxGoal) =>
+  putRow(imxGoals.list, goal, {
+    endpoint: imxGoals.put,
+    input: writeOf(goal.id, goal),
+    action: 'save the IMX goal',
+  });
+
+const endpointsOf = ({ kind }: TrackedGoal) => (kind === 'time' ? timeGoals : imxGoals);
+
+export function setArchived(goal: TrackedGoal, archived: boolean) {
+  const { list, get, shelve } = endpointsOf(goal);
+  return putRow(list, get.response.parse({ ...goal, archived }), {
+    endpoint: shelve,
+    input: writeOf(goal.id, { status: archived ? 'archived' : 'active' } as const),
+    action: archived ? 'archive the goal' : 'restore the goal',
+  });
+}
+
+export function deleteGoal(goal: TrackedGoal) {
+  const { list, delete: endpoint } = endpointsOf(goal);
+  return removeRow(list, goal.id, {
+    endpoint,
+    input: { params: { goalId: goal.id } },
+    action: 'delete the goal',
+  });
+}

@@ -1,0 +1,90 @@
+import {
+  API_BASE,
+  API_HEADER,
+  pathOf,
+  type Endpoint,
+  type InputOf,
+  type ResponseOf,
+} from '@swimtrack/api/endpoint';
+import { ApiError, errorBody, type ErrorCode } from '@swimtrack/api/errors';
+import { serverAddress } from '@/platform/server-address';
+import { COOKIES, readToken } from '@/platform/session-token';
+import { startContact } from './connectivity';
+import { currentUser, lapseSession } from './session';
+
+export const ANSWER_PATIENCE_MS = 8000;
+const DOWNLOAD_PATIENCE_MS = 60_000;
+
+export class Unreachable extends Error {
+  constructor() {
+    super('Needs a connection');
+  }
+}
+
+export interface Call {
+  method: Endpoint['method'];
+  path: string;
+  body?: unknown;
+}
+
+export const callOf = <E extends Endpoint>(endpoint: E, input: InputOf<E>): Call => ({
+  method: endpoint.method,
+  path: pathOf(endpoint, input),
+  body: (input as { body?: unknown }).body,
+});
+
+/** The last answer to each GET, so that a poll with no news costs a 304 and no parsing. */
+const lastAnswers = new Map<string, { etag: string; json: unknown }>();
+const REMEMBERED_ANSWERS = 100;
+
+export const forgetAnswers = (): void => lastAnswers.clear();
+
+async function exchange({ method, path, body }: Call, signal: AbortSignal, onAnswer: () => void) {
+  const token = await readToken();
+  const known = method === 'get' ? lastAnswers.get(path) : undefined;
+  const response = await fetch(`${serverAddress()}${API_BASE}${path}`, {
+    method: method.toUpperCase(),
+    signal,
+    credentials: COOKIES,
+    headers: {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(known && { 'If-None-Match': known.etag }),
+      ...(method !== 'get' && { 'Content-Type': 'application/json' }),
+    },
+    body: method === 'get' ? undefined : JSON.stringify(body ?? {}),
+  });
+  const isOurs = response.headers.has(API_HEADER);
+  if (response.ok && !isOurs) throw new Unreachable();
+  if (isOurs) onAnswer();
+  if (known && response.status === 304) return { json: known.json };
+  const json: unknown = await response.json();
+  if (!response.ok) return { refusal: errorBody.parse(json).error };
+  const etag = response.headers.get('ETag');
+  if (lastAnswers.size >= REMEMBERED_ANSWERS) forgetAnswers();
+  if (etag) lastAnswers.set(path, { etag, json });
+  return { json };
+}
+
+/** Throws `ApiError` when our server refuses, and `Unreachable` when nothing, or something else, answers. */
+export async function send(call: Call): Promise<unknown> {
+  if (!serverAddress()) throw new Unreachable();
+  const [user, noteContact, abort] = [currentUser(), startContact(), new AbortController()];
+  let timer = setTimeout(() => abort.abort(), ANSWER_PATIENCE_MS);
+  const answer = await exchange(call, abort.signal, () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => abort.abort(), DOWNLOAD_PATIENCE_MS);
+  }).catch(() => null);
+  clearTimeout(timer);
+  noteContact(answer !== null);
+  if (!answer) throw new Unreachable();
+  if (!answer.refusal) return answer.json;
+  // A late refusal of an earlier session says nothing of the present one.
+  if (answer.refusal.code === 'signed_out' && user && user === currentUser()) lapseSession();
+  throw new ApiError(answer.refusal.code as ErrorCode, answer.refusal.message);
+}
+
+export async function request<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ResponseOf<E>> {
+  const answer = endpoint.response.safeParse(await send(callOf(endpoint, input)));
+  if (!answer.success) throw new Error("The server's answer was not understood. The app may need an update.");
+  return answer.data as ResponseOf<E>;
+}

@@ -1,0 +1,175 @@
+import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
+import { idMaker } from '../../db/shared-data/ids.ts';
+import type { Writer } from '../../db/shared-data/writer.ts';
+import { compareSwimmers, contradict, VERDICT, type Verdict } from './compare.ts';
+import { entrantIds, entrantOfFile, isFromFile, type EntrantRow } from './entrant.ts';
+import { areKnownApart, joinSwimmers } from './join.ts';
+import { Pool } from './pool.ts';
+import { holdersOfTimes, swimmersWithSameSwim } from './same-swim.ts';
+import { matchTeams, teamText } from './teams.ts';
+
+export interface Newcomer {
+  row: EntrantRow;
+  entrant: Entrant;
+  meet: MeetResults;
+  /** The entrants of its meet in this file whose swimmer is known so far. */
+  field: Set<EntrantRow>;
+}
+
+interface Candidate {
+  swimmerId: string;
+  verdict: Verdict;
+}
+
+const idsOf = (candidates: Candidate[]) => candidates.map(({ swimmerId }) => swimmerId);
+const isMatch = ({ verdict }: Candidate) => verdict >= VERDICT.likely;
+
+/** Someone known only from a relay is often a second entry of a swimmer in the same file. */
+const racesAlone = ({ swims }: Entrant) => swims.some(({ leadOff }) => !leadOff);
+
+/** Decides, for one transaction, which swimmer each entrant is. */
+export class Roster {
+  /** Meets whose swims have to be worked out anew, because two swimmers there turned out to be one. */
+  readonly unsettledMeets = new Set<string>();
+  readonly #writer: Writer;
+  readonly #pool = new Pool();
+  readonly #newId = idMaker();
+  #holdersOfTimes = new Map<Newcomer, string[]>();
+
+  constructor(writer: Writer) {
+    this.#writer = writer;
+  }
+
+  /** For each meet, the row of each entrant. One who has no swim is nobody we need to know, and has none. */
+  async identify(meets: MeetResults[]): Promise<(EntrantRow | undefined)[][]> {
+    const ids = meets.map((meet) =>
+      entrantIds(meet).map((id, index) => (meet.entrants[index]?.swims.length ? id : '')),
+    );
+    await this.#pool.loadIds(this.#writer, ids.flat().filter(Boolean));
+
+    const unknown = meets.flatMap((meet, position) => {
+      const field = new Set<EntrantRow>();
+      return meet.entrants.flatMap((entrant, index) => {
+        const id = ids[position]?.[index];
+        const known = id && this.#pool.get(id);
+        if (known && racesAlone(entrant)) field.add(known);
+        return id && !known ? { id, entrant, meet, field } : [];
+      });
+    });
+    const teamIds = await matchTeams(
+      this.#writer,
+      unknown.flatMap(({ entrant }) => entrant.team ?? []),
+    );
+    const newcomers = unknown.map(({ id, entrant, meet, field }) => {
+      const teamId = (entrant.team && teamIds.get(teamText(entrant.team))) ?? null;
+      return { row: entrantOfFile(id, entrant, meet, teamId), entrant, meet, field };
+    });
+    if (newcomers.length > 0) await this.#admit(newcomers);
+    return ids.map((own) => own.map((id) => this.#pool.get(id)));
+  }
+
+  async #admit(newcomers: Newcomer[]) {
+    this.#holdersOfTimes = await holdersOfTimes(this.#writer, newcomers);
+    await this.#pool.loadLike(
+      this.#writer,
+      newcomers.map(({ row }) => row),
+      [...this.#holdersOfTimes.values()].flat(),
+    );
+    const firstLook = new Map(newcomers.map((newcomer) => [newcomer, this.#candidates(newcomer)]));
+    // Times decide a weak match, and between several good ones.
+    const inDoubt = [...firstLook].map(([newcomer, candidates]) => ({
+      newcomer,
+      swimmerIds: idsOf(
+        candidates.filter(isMatch).length > 1 ? candidates : candidates.filter((one) => !isMatch(one)),
+      ),
+    }));
+    const sharers = await swimmersWithSameSwim(this.#writer, inDoubt);
+
+    // The surest go first, so that a twin or a namesake cannot take another's place.
+    const certainty = (newcomer: Newcomer) => firstLook.get(newcomer)?.[0]?.verdict ?? 0;
+    const added = [];
+    for (const newcomer of newcomers.toSorted((a, b) => certainty(b) - certainty(a))) {
+      const { row, entrant, field } = newcomer;
+      if (this.#pool.get(row.id)) continue;
+      row.swimmerId = row.homeId =
+        (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ?? this.#newId();
+      this.#pool.add(row);
+      if (racesAlone(entrant)) field.add(row);
+      added.push(row);
+    }
+    await this.#writer.writeDerived('entrants', ['id'], { added, changed: [], removed: [] });
+  }
+
+  #candidates(newcomer: Newcomer): Candidate[] {
+    const { row } = newcomer;
+    const swimmerIds = new Set([
+      ...this.#pool.swimmersLike(row),
+      ...(this.#holdersOfTimes.get(newcomer) ?? []),
+    ]);
+    return [...swimmerIds]
+      .filter((swimmerId) => !this.#isTaken(newcomer, swimmerId))
+      .map((swimmerId) => ({ swimmerId, verdict: compareSwimmers([row], this.#pool.of(swimmerId)) }))
+      .filter(({ verdict }) => verdict > VERDICT.unrelated)
+      .sort((a, b) => b.verdict - a.verdict);
+  }
+
+  /** A results file lists a swimmer once, unless it gives the very same name and id under two teams. */
+  #isTaken({ row, entrant, meet, field }: Newcomer, swimmerId: string): boolean {
+    if (meet.coverage === 'some-rows' || !racesAlone(entrant)) return false;
+    const isRepeat = (other: EntrantRow) =>
+      row.idKey !== null && other.idKey === row.idKey && other.name === row.name;
+    return this.#pool.of(swimmerId).some((other) => field.has(other) && !isRepeat(other));
+  }
+
+  async #choose(newcomer: Newcomer, sharers: string[]): Promise<string | undefined> {
+    const { row } = newcomer;
+    const matches = this.#candidates(newcomer).filter(
+      (candidate) => isMatch(candidate) || sharers.includes(candidate.swimmerId),
+    );
+    const [best] = matches;
+    if (!best || matches.length === 1) return best?.swimmerId;
+
+    if (await this.#canBeOne(matches)) return this.#join(idsOf(matches));
+    const fit = ({ swimmerId, verdict }: Candidate) => {
+      const has = (column: 'name' | 'teamId') =>
+        this.#pool.of(swimmerId).some((other) => other[column] === row[column]);
+      return (
+        verdict * 8 +
+        Number(sharers.includes(swimmerId)) * 4 +
+        Number(has('name')) * 2 +
+        Number(has('teamId'))
+      );
+    };
+    const [first = best, second = best] = matches.toSorted((a, b) => fit(b) - fit(a));
+    // Of equally good matches, an id still names one of them; a name alone does not.
+    return fit(first) > fit(second) || first.verdict === VERDICT.sameId ? first.swimmerId : undefined;
+  }
+
+  /** An entrant can link swimmers whom nothing linked before, as it would have done had it come first. */
+  async #canBeOne(matches: Candidate[]): Promise<boolean> {
+    const ids = idsOf(matches);
+    const written = ids.map((id) => this.#pool.of(id));
+    const fromFeed = written.filter((entrants) => entrants.some(({ id }) => !isFromFile(id)));
+    const firm = idsOf(matches.filter(isMatch)).map((id) => this.#pool.of(id));
+    const differ = firm.some((a, index) => firm.slice(index + 1).some((b) => contradict(a, b)));
+    return fromFeed.length < 2 && !differ && !(await areKnownApart(this.#writer, ids));
+  }
+
+  async #join(ids: string[]): Promise<string | undefined> {
+    const { db, engine } = this.#writer;
+    const stored = await db
+      .selectFrom('swimmers')
+      .select('id')
+      .where(engine.isIn('id', ids))
+      .orderBy('id')
+      .execute();
+    const given = ids.find((id) => this.#pool.of(id).some((entrant) => !isFromFile(entrant.id)));
+    const keptId = given ?? stored[0]?.id ?? ids[0];
+    for (const id of ids) {
+      if (!keptId || id === keptId) continue;
+      for (const meetId of await joinSwimmers(this.#writer, id, keptId)) this.unsettledMeets.add(meetId);
+      this.#pool.move(id, keptId);
+    }
+    return keptId;
+  }
+}

@@ -1,0 +1,43 @@
+import type { ImxGoal, TimeGoal } from '@swimtrack/api/goals';
+import { imxGoalProgress, type NeededTimes } from '@swimtrack/core/goals/imx-goal';
+import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
+import type { Db } from '../../db/tables.ts';
+import type { GoalRow } from '../../db/tables/goals.ts';
+import { readAccountSwims } from '../own-times/account-swims.ts';
+import { loadPointsTables } from '../../reference/points/scorer.ts';
+import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
+
+/** Pairs goals with their swimmers, oldest first. A hidden swimmer's goals are left out with them. */
+async function withSwimmers<Row extends GoalRow>(db: Db, userId: string, rows: Row[]) {
+  const paired = [];
+  for (const [swimmerId, goals] of Map.groupBy(rows, (row) => row.swimmerId)) {
+    const [saved] = await readSavedSwimmers(db, userId, swimmerId);
+    if (!saved) continue;
+    const swimmer = { sex: saved.sex, swims: (await readAccountSwims(db, userId, saved)).swims };
+    paired.push(
+      ...goals.map(({ archived, ...row }) => ({ row: { ...row, archived: archived === 1 }, swimmer })),
+    );
+  }
+  return paired.sort(
+    (a, b) => a.row.createdAt.localeCompare(b.row.createdAt) || a.row.id.localeCompare(b.row.id),
+  );
+}
+
+export async function readTimeGoals(db: Db, userId: string, onlyId?: string): Promise<TimeGoal[]> {
+  const all = db.selectFrom('timeGoals').selectAll().where('userId', '=', userId);
+  const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
+  return (await withSwimmers(db, userId, rows)).map(({ row, swimmer }) => {
+    const goal = { ...row, baselineWasSwum: row.baselineWasSwum === 1 };
+    return { ...goal, ...timeGoalProgress(goal, swimmer.swims) };
+  });
+}
+
+export async function readImxGoals(db: Db, userId: string, onlyId?: string): Promise<ImxGoal[]> {
+  const all = db.selectFrom('imxGoals').selectAll().where('userId', '=', userId);
+  const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
+  const tables = await loadPointsTables(db);
+  return (await withSwimmers(db, userId, rows)).map(({ row, swimmer }) => {
+    const goal = { ...row, neededTimes: JSON.parse(row.neededTimes) as NeededTimes };
+    return { ...goal, ...imxGoalProgress(tables, goal, swimmer) };
+  });
+}
