@@ -1,9 +1,11 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
+import type { AgeBand } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
-import type { Sex } from '@swimtrack/core/sex';
+import type { EventSex, Sex } from '@swimtrack/core/sex';
 import type { Round, Split } from '@swimtrack/core/swim';
 
-export type Format = 'hy3' | 'sdif' | 'lenex' | 'csv' | 'xlsx' | 'feed';
+/** `printed` is a PDF, web page or text made for people to read: no birth dates or ids, and names may be cut short. */
+export type Format = 'hy3' | 'sdif' | 'lenex' | 'csv' | 'xlsx' | 'feed' | 'printed';
 
 export interface EntrantTeam {
   code: string | null;
@@ -46,6 +48,9 @@ export interface Entrant {
   swims: EntrantSwim[];
 }
 
+/** Printed results give a swimmer's sex only through their events, and a mixed event does not. */
+export type EntrantOfUnknownSex = Omit<Entrant, 'sex'>;
+
 export interface MeetResults {
   name: string;
   startDate: string;
@@ -59,9 +64,96 @@ export interface MeetResults {
   /** A results file holds every swim of the teams it names. A sheet holds only some rows of a meet. */
   coverage: 'whole-teams' | 'some-rows';
   entrants: Entrant[];
+  entrantsOfUnknownSex?: EntrantOfUnknownSex[];
 }
 
-export type Batch = { kind: 'meet'; meet: MeetResults } | { kind: 'feed'; feed: Feed; line: number | null };
+/** A swimmer's place in a heat sheet or psych sheet. A relay gives one for each leg that it names. */
+export interface Entry {
+  /** "First Last". Null for a relay that names nobody, whose seed still tells how long its heat takes. */
+  name: string | null;
+  sex: Sex | null;
+  age: number | null;
+  /** As printed, such as "FAST-AZ". */
+  team: string | null;
+  event: string;
+  course: Course | null;
+  /** As printed, such as "4" or "12A". */
+  eventNumber: string;
+  round: Round | null;
+  /** Heat and lane are null in a psych sheet, and for an alternate. */
+  heat: number | null;
+  lane: number | null;
+  /** The heat's printed start, as HH:MM on the 24-hour clock. */
+  startsAt: string | null;
+  /** The place in a psych sheet. */
+  rank: number | null;
+  /** 1 for the first alternate of a final. */
+  alternate: number | null;
+  /** Null for no time. In a finals program, the prelim time. */
+  seedCs: number | null;
+  /** The course that the seed is marked with, if any. */
+  seedCourse: Course | null;
+  exhibition: boolean;
+  /** The seed is the whole relay's. */
+  relay: { letter: string | null; leg: number | null } | null;
+}
+
+/** One round of an event, in the order swum. */
+export interface ScheduledEvent extends AgeBand {
+  number: string;
+  sex: EventSex | null;
+  event: string;
+  course: Course | null;
+  round: Round | null;
+  /** 1 is the meet's first day. */
+  day: number | null;
+  /** A session's `number`. */
+  session: string | null;
+  /** HH:MM on the 24-hour clock. */
+  startsAt: string | null;
+  entryCount: number | null;
+  heatCount: number | null;
+}
+
+export interface Session {
+  /** As printed, such as "1" or "1A". Null where a heat sheet gives only a title. */
+  number: string | null;
+  title: string | null;
+  day: number | null;
+  startsAt: string | null;
+  finishesAt: string | null;
+}
+
+export interface Cut extends AgeBand {
+  sex: Sex | null;
+  event: string;
+  course: Course | null;
+  level: string | null;
+  timeCs: number;
+}
+
+/** A file that tells of a meet and holds no results. Arrays that do not apply are empty. */
+export interface MeetDocument {
+  kind: 'heatSheet' | 'psychSheet' | 'timeline' | 'standards' | 'events' | 'entries';
+  meet: { name: string; startDate: string | null; endDate: string | null; course: Course | null } | null;
+  entries: Entry[];
+  events: ScheduledEvent[];
+  sessions: Session[];
+  standards: Cut[];
+}
+
+/** A line that looks like a swim, entry or cut, and was not understood. */
+export interface UnreadLine {
+  /** Null in a file without pages. */
+  page: number | null;
+  text: string;
+  reason: string;
+}
+
+export type Batch =
+  | { kind: 'meet'; meet: MeetResults }
+  | { kind: 'feed'; feed: Feed; line: number | null }
+  | { kind: 'document'; document: MeetDocument };
 
 /** What a reader makes of bytes that are held whole. */
 export interface Contents {
@@ -77,4 +169,5 @@ export interface Reading {
   skipped: Record<string, number>;
   /** Anything else that the operator should hear, such as that this is an entries file. */
   notes: string[];
+  unread?: UnreadLine[];
 }

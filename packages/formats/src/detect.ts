@@ -1,13 +1,14 @@
 import { ReadError } from './read-error.ts';
 import { peekText } from './text.ts';
 
-export type Content = 'zip' | 'hy3' | 'sdif' | 'xml' | 'json' | 'delimited';
+export type Content = 'zip' | 'pdf' | 'hy3' | 'sdif' | 'xml' | 'json' | 'delimited';
 
 /** Enough of a file to tell what it is. */
 export const HEAD_BYTES = 4096;
 
 const SIGNATURES: [Content, RegExp][] = [
   ['zip', /^PK[\cC\cE\cG]/],
+  ['pdf', /^%PDF/],
   ['hy3', /^A1\d\d/],
   ['sdif', /^A0.{9}[\d ]\d/],
   ['xml', /^</],
@@ -16,7 +17,6 @@ const SIGNATURES: [Content, RegExp][] = [
 
 const WRONG_FILES: [RegExp, string][] = [
   [/^$/, 'the file is empty'],
-  [/^%PDF/, 'this is a PDF. Ask the meet host for the results file (.zip, .hy3, .cl2 or .sd3)'],
   [/^<(!doctype html|html|table)/i, 'this is a web page. Save its table as CSV or XLSX'],
   [/^\xD0\xCF\cQ\xE0/, 'this is an old (.xls) or password-protected workbook. Save it as XLSX or CSV'],
   [/^[A-Z]\d.{126}\d\d(.{30})?\r?\n[A-Z]\d/, 'the first line (A0 or A1) of this results file is missing'],

@@ -17,6 +17,9 @@ export const LIMITS = {
   marks: 4_000_000,
   /** A row of a CSV, or a tag of XML. */
   partLength: 250_000,
+  pages: 600,
+  /** Runs of text in a PDF. A full page of three columns has about 1,000. */
+  pdfCells: 800_000,
   recordLength: 1000,
   jsonValues: 2_000_000,
   sheetRows: 200_000,

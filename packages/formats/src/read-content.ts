@@ -22,6 +22,10 @@ export async function readContent(bytes: Uint8Array, context: ReadContext): Prom
       const { readZip } = await import('./zip/read-zip.ts');
       return readZip(bytes, context, readContent);
     }
+    case 'pdf': {
+      const { readPdf } = await import('./printed/read-pdf.ts');
+      return readPdf(bytes, context);
+    }
     case 'delimited': {
       const { readCsv } = await import('./sheet/read-csv.ts');
       return { format: 'csv', batches: readCsv(bytes, context) };

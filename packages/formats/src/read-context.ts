@@ -1,16 +1,24 @@
+import type { UnreadLine } from './batch.ts';
 import { LIMITS, pastLimit } from './limits.ts';
 import type { ReadOptions } from './options.ts';
 
 const MOST_NOTES = 50;
+const MOST_UNREAD_LINES = 500;
+
+/** Told as each page of a PDF has been read. */
+export type OnPage = (done: number, total: number) => void;
 
 /** What every reader of one file shares: the operator's options, and the account of what was left out. */
 export class ReadContext {
   readonly options: ReadOptions;
   readonly skipped: Record<string, number> = {};
   readonly notes: string[] = [];
+  readonly unread: UnreadLine[] = [];
+  readonly onPage: OnPage;
   private items = 0;
 
-  constructor(options: ReadOptions) {
+  constructor(options: ReadOptions, onPage: OnPage = () => {}) {
+    this.onPage = onPage;
     this.options = options;
   }
 
@@ -21,6 +29,13 @@ export class ReadContext {
 
   skip(reason: string): void {
     this.skipped[reason] = (this.skipped[reason] ?? 0) + 1;
+  }
+
+  /** All such lines are counted, and the first are kept to be shown. */
+  leaveUnread(line: UnreadLine): void {
+    this.skip('line not understood');
+    if (this.unread.length < MOST_UNREAD_LINES)
+      this.unread.push({ ...line, text: line.text.slice(0, LIMITS.textLength) });
   }
 
   note(text: string): void {

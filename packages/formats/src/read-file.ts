@@ -5,7 +5,7 @@ import { detectContent, HEAD_BYTES } from './detect.ts';
 import { LIMITS, megabytes, pastLimit } from './limits.ts';
 import type { ReadOptions } from './options.ts';
 import { readContent } from './read-content.ts';
-import { ReadContext } from './read-context.ts';
+import { ReadContext, type OnPage } from './read-context.ts';
 import { ReadError } from './read-error.ts';
 
 interface Source {
@@ -16,9 +16,14 @@ interface Source {
 }
 
 /** Reads a file of any supported format. A feed is streamed, so its faults surface while its batches are walked. */
-export async function readFile(file: string | Uint8Array, options: ReadOptions = {}): Promise<Reading> {
+export async function readFile(
+  file: string | Uint8Array,
+  options: ReadOptions = {},
+  onPage?: OnPage,
+): Promise<Reading> {
+  const context = new ReadContext(options, onPage);
   if (typeof file !== 'string') {
-    return readSource({ size: file.length, head: file, whole: () => file, chunks: () => [file] }, options);
+    return readSource({ size: file.length, head: file, whole: () => file, chunks: () => [file] }, context);
   }
   const handle = await open(file);
   try {
@@ -31,20 +36,25 @@ export async function readFile(file: string | Uint8Array, options: ReadOptions =
       whole: () => handle.readFile(),
       chunks: () => createReadStream(file, { highWaterMark: 1 << 20 }),
     };
-    return await readSource(source, options);
+    return await readSource(source, context);
   } finally {
     await handle.close();
   }
 }
 
-async function readSource(source: Source, options: ReadOptions): Promise<Reading> {
-  const context = new ReadContext(options);
-  const { skipped, notes } = context;
+async function readSource(source: Source, context: ReadContext): Promise<Reading> {
+  const { options, skipped, notes, unread } = context;
   if (detectContent(source.head) === 'json') {
     const { readFeed } = await import('./feed/read-feed.ts');
-    return { format: 'feed', batches: () => readFeed(source.chunks(), source.head, options), skipped, notes };
+    return {
+      format: 'feed',
+      batches: () => readFeed(source.chunks(), source.head, options),
+      skipped,
+      notes,
+      unread,
+    };
   }
   if (source.size > LIMITS.fileBytes) throw pastLimit("the file's size", megabytes(LIMITS.fileBytes));
   const { format, batches } = await readContent(await source.whole(), context);
-  return { format, batches: () => batches, skipped, notes };
+  return { format, batches: () => batches, skipped, notes, unread };
 }

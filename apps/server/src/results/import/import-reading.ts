@@ -50,7 +50,7 @@ async function checkWhole(database: Database, reading: Reading) {
     if (batch.kind === 'meet') {
       meets.push(batch.meet);
       swimsRead += swimsIn([batch.meet]);
-    } else {
+    } else if (batch.kind === 'feed') {
       await checkFeed(batch.feed, batch.line);
       if (rows >= ROWS_PER_TRANSACTION) feeds = undefined;
       feeds?.push(batch);
