@@ -1,11 +1,16 @@
+import type { Question } from './question.ts';
+
 /** A fault in a file, as opposed to a bug. The message names the cause, and never a birth date or member id. */
 export class ReadError extends Error {
   /** Where in the file, such as "line 12". */
   readonly place: string | null;
+  /** Set where an option would let the file be read. The app asks it, and the command line names its flag. */
+  readonly question: Question | null;
 
-  constructor(cause: string, place: string | null = null) {
+  constructor(cause: string, place: string | null = null, question: Question | null = null) {
     super(place ? `${place}: ${cause}` : cause);
     this.place = place;
+    this.question = question;
   }
 }
 

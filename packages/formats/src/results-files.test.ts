@@ -167,7 +167,10 @@ describe('HY3', () => {
 
   test('asks for the encoding when UTF-8 has shifted the columns', async () => {
     const file = Buffer.from(lines.join('\r\n'));
-    await expect(readMeets(file)).rejects.toThrow(/^line 5: .*--encoding utf-8/);
+    await expect(readMeets(file)).rejects.toMatchObject({
+      place: 'line 5',
+      question: { option: 'encoding', choices: ['utf-8'] },
+    });
     expect(await swimsIn(file, { encoding: 'utf-8' })).toEqual(await swimsIn(toBytes(lines)));
   });
 });

@@ -1,5 +1,6 @@
 import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
 import { LIMITS, pastLimit } from './limits.ts';
+import { ask } from './question.ts';
 import { quoted, ReadError } from './read-error.ts';
 
 /** Enough of a decoding to find ASCII marks at the start of a file. */
@@ -21,8 +22,9 @@ const placeOf = (mark: string, text: string, firstLine: number) =>
 /** The fault of bytes that a decoder refused. Reading on would store garbled names. */
 export const wrongEncoding = (bytes: Uint8Array, encoding: string, firstLine = 1): ReadError =>
   new ReadError(
-    `a letter is not in the encoding ${encoding}. Save the file as UTF-8, or name its encoding, such as --encoding windows-1252`,
+    `a letter is not in the encoding ${encoding}`,
     placeOf('\uFFFD', legacyHookDecode(bytes, encoding), firstLine),
+    ask('encoding'),
   );
 
 export function decodeText(bytes: Uint8Array, encoding: string): string {

@@ -1,5 +1,6 @@
 import { LIMITS, pastLimit } from '../limits.ts';
 import { calendarDate, swimDateFault } from '../meet/dates.ts';
+import { ask } from '../question.ts';
 import { quoted, ReadError } from '../read-error.ts';
 import { decodeText } from '../text.ts';
 
@@ -74,8 +75,10 @@ export class Records {
       throw pastLimit("the line's length", LIMITS.recordLength, this.place);
     }
     if (this.text(this.width + 1, LIMITS.recordLength) && /[ÂÃÄÅâ]/.test(this.text(1, this.width))) {
-      throw this.fault(
-        'accented letters have shifted the columns. If it was saved as UTF-8, add --encoding utf-8',
+      throw new ReadError(
+        'accented letters have shifted the columns, as when the file is saved as UTF-8',
+        this.place,
+        ask('encoding', ['utf-8']),
       );
     }
   }

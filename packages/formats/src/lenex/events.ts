@@ -2,9 +2,10 @@ import type { Course, Stroke } from '@swimtrack/core/event';
 import type { Round } from '@swimtrack/core/swim';
 import { swimDateFault } from '../meet/dates.ts';
 import { eventOf } from '../meet/event.ts';
+import { ask } from '../question.ts';
 import type { ReadContext } from '../read-context.ts';
-import type { ReadError } from '../read-error.ts';
-import { childrenOf, faultAt, type Element } from './document.ts';
+import { ReadError } from '../read-error.ts';
+import { childrenOf, faultAt, placeOf, type Element } from './document.ts';
 import { parseCourse, parseDate, textOf } from './values.ts';
 
 const STROKES = new Map<string, Stroke>([
@@ -63,7 +64,7 @@ export function readEvents(meet: Element, context: ReadContext): Map<string, Len
   for (const session of childrenOf(meet, 'SESSION')) {
     const date = dateOfSwims(session);
     const course = textOf(session, 'course') || textOf(meet, 'course') || context.options.course;
-    if (!course) throw faultAt(session, 'the file names no course. Add --course SCY, SCM or LCM');
+    if (!course) throw new ReadError('the file names no course', placeOf(session), ask('course'));
     for (const element of childrenOf(session, 'EVENT')) {
       const [style] = childrenOf(element, 'SWIMSTYLE');
       // Breaks and ceremonies are listed among the events.

@@ -2,6 +2,7 @@ import type { Course } from '@swimtrack/core/event';
 import { fastestPlausibleCs } from '@swimtrack/core/plausible-time';
 import { formatTime, MAX_TIME_CS } from '@swimtrack/core/time';
 import type { EntrantSwim } from '../batch.ts';
+import { ask } from '../question.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 
@@ -13,7 +14,7 @@ export const tooFast = (event: string, course: Course, timeCs: number): string |
 /** Refuses the file, unless the operator has asked to go on without such times. */
 export function impossibleTime(fault: string, place: string, context: ReadContext): void {
   if (!context.options.skipImpossible) {
-    throw new ReadError(`${fault}. Correct it, or leave such times out with --skip-impossible`, place);
+    throw new ReadError(`${fault}. Correct it, or leave such times out`, place, ask('skipImpossible'));
   }
   context.skip('impossible time');
   context.note(`${place}: ${fault}.`);

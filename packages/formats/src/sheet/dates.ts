@@ -1,6 +1,7 @@
 import { addDays, dateOf, yearOf } from '@swimtrack/core/calendar';
 import { calendarDate } from '../meet/dates.ts';
 import type { DateOrder } from '../options.ts';
+import { ask } from '../question.ts';
 import { ReadError } from '../read-error.ts';
 import type { Cell } from './table.ts';
 
@@ -78,8 +79,9 @@ export function dateReader(
     const date = parseDate(text, order ?? 'mdy');
     if (!order && date !== parseDate(text, 'dmy')) {
       throw new ReadError(
-        'the dates do not show whether the month or the day comes first. Add --date-order mdy or --date-order dmy',
+        'the dates do not show whether the month or the day comes first',
         cell.place,
+        ask('dateOrder'),
       );
     }
     if (!date)

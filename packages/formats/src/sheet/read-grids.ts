@@ -1,8 +1,10 @@
 import type { Batch } from '../batch.ts';
+import { askColumns } from '../question.ts';
 import type { ReadContext } from '../read-context.ts';
 import { quoted, ReadError } from '../read-error.ts';
 import type { Grid } from './grid.ts';
 import { SHEET_KINDS } from './kinds.ts';
+import { previewOf } from './preview.ts';
 import { headingKey, Table, type SheetKind } from './table.ts';
 
 const MOST_TITLE_ROWS = 30;
@@ -26,7 +28,7 @@ function recognise(grid: Grid, context: ReadContext) {
   return found;
 }
 
-/** A mistyped --column would otherwise be passed over, and the wrong column read. */
+/** A mistyped heading would otherwise be passed over, and the wrong column read. */
 function checkMapping(grids: Grid[], columns: Record<string, string> = {}): void {
   const fields = new Set(SHEET_KINDS.flatMap((kind) => Object.keys(kind.columns)));
   const earlyCells = grids
@@ -34,9 +36,13 @@ function checkMapping(grids: Grid[], columns: Record<string, string> = {}): void
     .flatMap(({ cells }) => cells);
   for (const [field, heading] of Object.entries(columns)) {
     if (!fields.has(field))
-      throw new ReadError(`--column: "${field}" is not one of ${[...fields].join(', ')}`);
+      throw new ReadError(`a column cannot be "${field}", only one of ${[...fields].join(', ')}`);
     if (!earlyCells.some((cell) => headingKey(cell) === headingKey(heading))) {
-      throw new ReadError(`--column: no column is headed "${heading}"`);
+      throw new ReadError(
+        `no column is headed "${heading}"`,
+        null,
+        askColumns([field], previewOf(grids[0]).headings),
+      );
     }
   }
 }
@@ -45,12 +51,26 @@ function checkMapping(grids: Grid[], columns: Record<string, string> = {}): void
 export function readGrids(allGrids: Grid[], context: ReadContext): Batch[] {
   const grids = allGrids.filter(({ rows }) => rows.length > 0);
   if (grids.length === 0) throw new ReadError('the file is empty');
+  try {
+    return readRecognised(grids, context);
+  } catch (error) {
+    if (error instanceof ReadError && error.question) {
+      const asked = grids.find(({ name }) => error.place?.startsWith(`sheet "${name}"`));
+      error.question.preview ??= previewOf(asked ?? grids[0]);
+    }
+    throw error;
+  }
+}
+
+function readRecognised(grids: Grid[], context: ReadContext): Batch[] {
   checkMapping(grids, context.options.columns);
   const found = grids.map((grid) => ({ grid, sheet: recognise(grid, context) }));
   if (!found.some(({ sheet }) => sheet)) {
     const needs = SHEET_KINDS.map((kind) => kind.needs).join('; ');
     throw new ReadError(
-      `this is not a results file, and no row is a header that is recognised: ${needs}. Name a column that is headed otherwise with --column, such as --column time=Result`,
+      `this is not a results file, and no row is a header that is recognised: ${needs}`,
+      null,
+      askColumns(['name', 'event', 'time', 'date'], previewOf(grids[0]).headings),
     );
   }
   if (!found.some(({ sheet }) => sheet?.table.rows.length))

@@ -1,5 +1,6 @@
 import { distanceOf, isRelay, type Course } from '@swimtrack/core/event';
 import { parseCourse, type SpelledEvent } from '@swimtrack/core/event-spelling';
+import { ask } from '../question.ts';
 import { ReadError } from '../read-error.ts';
 import { isBlank, readCourse } from '../sheet/cells.ts';
 import type { Row } from '../sheet/grid.ts';
@@ -50,10 +51,7 @@ export function agreedCourse(
   const [course = fallback, other] = new Set([event.course, ...stated].filter((each) => each != null));
   if (other) throw new ReadError(`the row names two courses, ${course} and ${other}`, row.place);
   if (!course) {
-    throw new ReadError(
-      'the course is not given. Add a Course column, or --course SCY, SCM or LCM',
-      row.place,
-    );
+    throw new ReadError('the course is not given', row.place, ask('course'));
   }
   if (event.inMetres && course === 'SCY')
     throw new ReadError('the event is in metres, but the course is SCY', row.place);

@@ -2,6 +2,7 @@ import { distanceOf } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
 import { swimDateFault } from '../meet/dates.ts';
 import { admitSwim, impossibleTime } from '../meet/times.ts';
+import { ask, askColumns } from '../question.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 import { isBlank } from '../sheet/cells.ts';
@@ -85,8 +86,9 @@ export class RowReader {
     if (typeof outcome === 'string') return context.skip(outcome);
     if (!spelled && !named.text) {
       throw new ReadError(
-        'the event is not given, in an Event column or a heading such as 100 Free. Name another column with --column event=Heading',
+        'the event is not given, in an Event column or a heading such as 100 Free',
         row.place,
+        askColumns(['event'], table.header.cells),
       );
     }
     if (!spelled || distanceOf(spelled.event) % 25 !== 0)
@@ -131,11 +133,7 @@ export class RowReader {
 
   private swimDate(cell: Cell): string {
     const date = isBlank(cell.text) ? this.context.options.date : this.readDate(cell);
-    if (!date)
-      throw new ReadError(
-        "the swim's date is not given. Add a Date column, or --date YYYY-MM-DD",
-        cell.place,
-      );
+    if (!date) throw new ReadError("the swim's date is not given", cell.place, ask('date'));
     const fault = swimDateFault(date);
     if (fault) throw new ReadError(fault, cell.place);
     return date;

@@ -7,6 +7,7 @@ import { memberIdOf } from '../meet/member-id.ts';
 import { initialOf, parseName, type Name } from '../meet/names.ts';
 import { affiliationOf } from '../meet/team.ts';
 import type { ReadOptions } from '../options.ts';
+import { ask } from '../question.ts';
 import { ReadError } from '../read-error.ts';
 import { isBlank, readSex, readWholeNumber } from '../sheet/cells.ts';
 import type { Row } from '../sheet/grid.ts';
@@ -40,10 +41,7 @@ function readName({ table, row, options }: SwimmerRow): Name {
   const hasColumn = namesSwimmers(table);
   const written = text('name') || givenName || (hasColumn ? '' : options.swimmer?.trim());
   if (!written && !hasColumn) {
-    throw new ReadError(
-      'the sheet does not say whose times these are. Add --swimmer "Given Family"',
-      row.place,
-    );
+    throw new ReadError('the sheet does not say whose times these are', row.place, ask('swimmer'));
   }
   if (!written || !/\p{L}/u.test(written)) throw unreadable(table.cell(row, 'name'), "the swimmer's name");
   const name = parseName(written);
@@ -56,8 +54,7 @@ function readSwimmerSex({ table, row, options }: SwimmerRow, implied: EventSex |
     ? (parseLabel(table.text(row, 'ageGroup'))?.sex ?? implied)
     : readSex(cell);
   const sex = stated === 'X' ? options.sex : (stated ?? options.sex);
-  if (!sex)
-    throw new ReadError("the swimmer's sex is not given. Add a Sex column, or --sex F or --sex M", row.place);
+  if (!sex) throw new ReadError("the swimmer's sex is not given", row.place, ask('sex'));
   return sex;
 }
 

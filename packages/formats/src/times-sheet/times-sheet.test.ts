@@ -55,7 +55,7 @@ describe('a sheet as people save it', () => {
       EXPECTED,
     );
     const ansi = Buffer.from(CLEAN, 'latin1');
-    await expect(readMeets(ansi)).rejects.toThrow(/^line 2: .*--encoding windows-1252/);
+    await expect(readMeets(ansi)).rejects.toMatchObject({ question: { option: 'encoding' } });
     expect(brief(swimsOf((await readMeets(ansi, { encoding: 'windows-1252' })).meets))).toEqual(EXPECTED);
   });
 
@@ -191,14 +191,17 @@ describe('layouts', () => {
 });
 
 test.each([
-  ['--sex', 'Sex', 'X', { sex: 'F' }],
-  ['--course', 'Course', 'X', { course: 'SCY' }],
-  ['--swimmer', 'Name', 'X', { swimmer: 'Zoë Marsh' }],
-  ['--date', 'Date', 'X', { date: '2026-10-17' }],
-  ['--column', 'Time', 'Zeit', { columns: { time: 'zeit' } }],
-])('asks for %s where the sheet cannot tell', async (flag, heading, other, options) => {
+  ['sex', 'Sex', 'X', { sex: 'F' }],
+  ['course', 'Course', 'X', { course: 'SCY' }],
+  ['swimmer', 'Name', 'X', { swimmer: 'Zoë Marsh' }],
+  ['date', 'Date', 'X', { date: '2026-10-17' }],
+  ['columns', 'Time', 'Zeit', { columns: { time: 'zeit' } }],
+])('asks for %s where the sheet cannot tell', async (option, heading, other, options) => {
   const text = `${HEADER.replace(heading, other)}\n${ROWS[0]}`;
-  await expect(readText(text)).rejects.toThrow(`${flag} `);
+  const { message, question } = await readText(text).catch((error) => error);
+  expect(message).not.toContain('--');
+  expect(question).toMatchObject({ option, preview: { headings: text.split('\n')[0].split(',') } });
+  expect(question.preview.rows).toEqual([expect.arrayContaining(['1:05.20'])]);
   expect(brief(await swimsIn(text, options))).toEqual([EXPECTED[0]]);
 });
 
@@ -217,7 +220,10 @@ test('reads a distance with a comma in it', async () => {
 
 test('asks whether the month or the day comes first', async () => {
   const text = `${HEADER}\n${ROWS[0].replace('2026-10-17', '3/4/2026')}`;
-  await expect(readText(text)).rejects.toThrow(/^line 2, column "Date": .*--date-order/);
+  await expect(readText(text)).rejects.toMatchObject({
+    place: 'line 2, column "Date"',
+    question: { option: 'dateOrder', choices: ['mdy', 'dmy'] },
+  });
   expect(await swimsIn(text, { dateOrder: 'dmy' })).toMatchObject([{ date: '2026-04-03' }]);
 });
 

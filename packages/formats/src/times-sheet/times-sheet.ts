@@ -21,7 +21,7 @@ function noteUnreadTimes(table: TimesTable, slots: Slot[], context: ReadContext)
   }
 }
 
-/** In a workbook with a sheet for each swimmer, `--swimmer` must not take everyone's times. */
+/** In a workbook with a sheet for each swimmer, the swimmer who is named must not get everyone's times. */
 function sheetsOfSwimmer(tables: TimesTable[], context: ReadContext): TimesTable[] {
   const swimmer = nameWords(context.options.swimmer ?? '');
   const isTheirs = ({ name }: TimesTable) => {

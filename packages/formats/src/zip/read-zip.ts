@@ -74,7 +74,7 @@ export async function readZip(
       if (member.size > LIMITS.fileBytes) throw pastLimit('the unzipped size', megabytes(LIMITS.fileBytes));
       return await read(await member.bytes(), depth + 1);
     } catch (error) {
-      throw error instanceof ReadError ? new ReadError(error.message, member.name) : error;
+      throw error instanceof ReadError ? new ReadError(error.message, member.name, error.question) : error;
     }
   }
 

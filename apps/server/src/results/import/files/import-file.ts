@@ -7,6 +7,7 @@ import type { Database } from '../../../db/database.ts';
 import { systemReason } from '../../../operator-error.ts';
 import { importReading, type ImportResult, type ReadingOptions } from '../import-reading.ts';
 import type { FoundFile } from './find-files.ts';
+import { withFlagHint } from './flag-hint.ts';
 import { isStray } from './stray-files.ts';
 
 export type FileOutcome =
@@ -24,7 +25,7 @@ export interface ReadFile extends FoundFile {
 
 /** What is wrong with the file, or nothing if the fault lies elsewhere. */
 function faultOf(error: unknown): string | undefined {
-  if (error instanceof ReadError) return error.message;
+  if (error instanceof ReadError) return withFlagHint(error);
   return (error as NodeJS.ErrnoException).path ? systemReason(error) : undefined;
 }
 
