@@ -21,8 +21,12 @@ export async function testGooglePlay(publicUrl, cleanUp) {
       const subscription = play.subscriptions.get(http.req.param('token'));
       return subscription ? http.json(subscription) : http.json({ error: { code: 400 } }, 400);
     })
-    .post(`${PURCHASES}/subscriptions/premium.yearly/tokens/:call`, (http) => {
+    .post(`${PURCHASES}/subscriptions/premium.yearly/tokens/:call`, async (http) => {
       const subscription = play.subscriptions.get(http.req.param('call').replace(/:acknowledge$/, ''));
+      const { externalAccountIds: ids } = await http.req.json();
+      if (ids && !subscription.outOfAppPurchaseContext) return http.json({ error: { code: 400 } }, 400);
+      if (ids)
+        subscription.externalAccountIdentifiers = { obfuscatedExternalAccountId: ids.obfuscatedAccountId };
       subscription.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
       delete subscription.outOfAppPurchaseContext;
       return http.body(null, 204);

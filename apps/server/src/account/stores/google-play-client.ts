@@ -22,7 +22,9 @@ const subscription = z.object({
   linkedPurchaseToken: z.string().optional(),
   testPurchase: z.object({}).optional(),
   externalAccountIdentifiers: accountIds,
-  outOfAppPurchaseContext: z.object({ expiredExternalAccountIdentifiers: accountIds }).optional(),
+  outOfAppPurchaseContext: z
+    .object({ expiredExternalAccountIdentifiers: accountIds, expiredPurchaseToken: z.string().optional() })
+    .optional(),
   lineItems: z.array(
     z.object({
       productId: z.string(),
@@ -71,8 +73,16 @@ export async function createPlayClient(settings: GoogleSettings, publicUrl: stri
         .then(({ data }) => subscription.parse(data))
         .catch((error) => (UNKNOWN_TOKEN_STATUSES.includes(error.status) ? undefined : outage(error))),
 
-    acknowledge: (subscriptionId: string, token: string) =>
-      purchases.subscriptions.acknowledge({ packageName, subscriptionId, token }).catch(outage),
+    /** Google takes an account's id here only for a subscription taken up again in the Play Store. */
+    acknowledge: (subscriptionId: string, token: string, obfuscatedAccountId?: string) =>
+      purchases.subscriptions
+        .acknowledge({
+          packageName,
+          subscriptionId,
+          token,
+          requestBody: obfuscatedAccountId ? { externalAccountIds: { obfuscatedAccountId } } : {},
+        })
+        .catch(outage),
 
     async requireGooglePush(authorization = ''): Promise<void> {
       const idToken = authorization.replace(/^Bearer /, '');

@@ -106,6 +106,24 @@ test('a replaced purchase stays retired, and one taken up again in the Play Stor
   expect(await expiryOf(buyer)).toBe(day(90));
 });
 
+test('a subscription taken up again is traced by the one before it, and then carries its account', async () => {
+  const buyer = await server.signUp();
+  let previous = buy(buyer, stateOf('EXPIRED', -1));
+  await redeem(buyer, previous);
+  for (const expiry of [60, 90]) {
+    const again = buy(buyer, {
+      externalAccountIdentifiers: undefined,
+      outOfAppPurchaseContext: { expiredPurchaseToken: previous },
+    });
+    await notify(again, stateOf('ACTIVE', expiry));
+    expect([await expiryOf(buyer), isAcknowledged(again)]).toEqual([day(expiry), true]);
+    expect(play.subscriptions.get(again).externalAccountIdentifiers).toEqual({
+      obfuscatedExternalAccountId: buyer.user.id,
+    });
+    previous = again;
+  }
+});
+
 test("only Google's own pushes for this server are followed", async () => {
   const buyer = await server.signUp();
   const token = buy(buyer);

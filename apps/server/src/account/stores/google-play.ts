@@ -39,13 +39,15 @@ const stored = (db: Db, token: string) =>
     .where('purchaseId', '=', token)
     .executeTakeFirst();
 
-/** A subscription taken up again in the Play Store names its account only until it is acknowledged. */
+/** One taken up again in the Play Store names no account of its own, only the subscription that came before. */
 async function ownerOf(db: Db, token: string, subscription: Subscription): Promise<string | undefined> {
-  const ids =
-    subscription.externalAccountIdentifiers ??
-    subscription.outOfAppPurchaseContext?.expiredExternalAccountIdentifiers;
-  if (ids?.obfuscatedExternalAccountId) return ids.obfuscatedExternalAccountId;
-  const known = (await stored(db, token)) ?? (await stored(db, subscription.linkedPurchaseToken ?? token));
+  const { externalAccountIdentifiers, outOfAppPurchaseContext: before, linkedPurchaseToken } = subscription;
+  const named =
+    externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+    before?.expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId;
+  if (named) return named;
+  const earlier = linkedPurchaseToken ?? before?.expiredPurchaseToken;
+  const known = (await stored(db, token)) ?? (earlier ? await stored(db, earlier) : undefined);
   return known?.userId;
 }
 
@@ -99,7 +101,8 @@ export async function openGooglePlay(
       /** Google refunds a purchase that is not acknowledged in three days, as is right if nobody got it. */
       async acknowledge() {
         const isDue = grants && subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
-        if (item && isDue && (await stored(db, token))) await play.acknowledge(item.productId, token);
+        if (!item || !isDue || !(await stored(db, token))) return;
+        await play.acknowledge(item.productId, token, subscription.outOfAppPurchaseContext && owner);
       },
     };
   }
