@@ -10,6 +10,7 @@ import { unsentCount } from '@/sync/outbox';
 import { lapsedUserAtom, useUser } from '@/sync/session';
 import { useAction } from '@/sync/use-action';
 import { ServerRow } from './server/server-row';
+import { PrivacyButton } from './privacy-button';
 import { SignedInOnly } from '@/shell/gates';
 import { Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
@@ -107,6 +108,7 @@ export function AccountScreen() {
         {user && <AccountDetails user={user} />}
       </SignedInOnly>
       <ServerRow />
+      <PrivacyButton />
       {lapsedUser && (
         <Button
           kind="quiet"

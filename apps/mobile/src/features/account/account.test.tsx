@@ -2,7 +2,7 @@ import { requestPasswordReset } from '@swimtrack/api/account';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as iap from 'expo-iap';
 import { router } from 'expo-router';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { lapseSession } from '@/sync/session';
 import { deviceItems, keychain } from '../../../test/device';
 import { mockApi, network, refusal } from '../../../test/mock-api';
@@ -170,4 +170,12 @@ describe('a screen that was open when the session ended', () => {
     expect(screen.getByRole('heading', { name: 'Swimmers' })).toBeOnTheScreen();
     expect(screen.queryByDisplayValue('1:11.11', { includeHiddenElements: true })).toBeNull();
   });
+});
+
+test.each(['/sign-up', '/account'])('the privacy policy opens from %s without an account', async (path) => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await renderApp(path, { signedIn: false });
+  await fireEvent.press(await screen.findByText('Privacy policy'));
+  await fireEvent.press(await screen.findByText('Read the full policy'));
+  expect(openURL).toHaveBeenCalledWith(OFFER.privacyUrl);
 });

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { lapsedUserAtom } from '@/sync/session';
 import { useAction } from '@/sync/use-action';
 import { ServerRow } from './server/server-row';
+import { PrivacyButton } from './privacy-button';
 import { Failure } from '@/shell/failure';
 import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
@@ -76,6 +77,7 @@ function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
         <Button kind="quiet" label="Forgot password?" onPress={() => router.push('/forgot-password')} />
       )}
       <ServerRow />
+      <PrivacyButton />
     </Screen>
   );
 }
