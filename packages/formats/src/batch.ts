@@ -25,6 +25,8 @@ export interface EntrantSwim {
   place: number | null;
   /** Cumulative, ending with the finish. */
   splits: Split[] | null;
+  /** The event's number in the programme, such as "12A". It tells the 11-12 100 Free from the open one. */
+  eventNumber?: string;
 }
 
 /** A swimmer as one file wrote them. Who they are is for the import to decide. */

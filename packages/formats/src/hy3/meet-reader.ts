@@ -128,17 +128,39 @@ export class MeetReader {
     const outcome = readOutcome(records, entry, meet.course);
     if (typeof outcome === 'string') return context.skip(entrant ? outcome : 'relay result');
     const { timeCs, dq, course, round } = outcome;
+    const { eventNumber } = entry;
     const date = records.swimDate(entrant ? 88 : 103) ?? meet.startDate;
     if (entrant) {
       const place = (!dq && records.integer(30, 33)) || null;
-      const swim = { event, course, timeCs, dq, date, round, leadOff: false, place, splits: null };
+      const swim = {
+        event,
+        course,
+        timeCs,
+        dq,
+        date,
+        round,
+        eventNumber,
+        leadOff: false,
+        place,
+        splits: null,
+      };
       if (admitSwim(swim, records, context)) entrant.swims.push((this.swim = swim));
     } else if (dq) context.skip('relay result');
     else {
       const legDistance = entry.distance / this.relayEvent.legCount;
       const firstStroke = (entry.stroke && FIRST_STROKES[entry.stroke]) ?? null;
       const splits = (this.splits = []);
-      const relay = { ...this.relayEvent, legDistance, firstStroke, course, date, round, timeCs, splits };
+      const relay = {
+        ...this.relayEvent,
+        legDistance,
+        firstStroke,
+        course,
+        date,
+        round,
+        eventNumber,
+        timeCs,
+        splits,
+      };
       this.relays.push({ relay, legs: (this.legs = []) });
     }
   }

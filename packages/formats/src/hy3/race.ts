@@ -13,6 +13,7 @@ export interface Entry {
   distance: number;
   stroke: Stroke | undefined;
   isDiving: boolean;
+  eventNumber: string | undefined;
   /** Time trials and swim-offs are written as the final of an event of their own. */
   round: Round | undefined;
 }
@@ -22,7 +23,14 @@ export function readEntry(records: Records): Entry {
   if (code < 'A' || code > 'Z') throw records.unreadable('stroke', 22);
   const stroke = STROKES[code];
   const distance = stroke ? distanceAt(records, 16, 21) : 0;
-  return { distance, stroke, isDiving: code >= 'F' && code <= 'H', round: EVENT_ROUNDS[records.char(96)] };
+  const eventNumber = records.text(39, 42) || undefined;
+  return {
+    distance,
+    stroke,
+    eventNumber,
+    isDiving: code >= 'F' && code <= 'H',
+    round: EVENT_ROUNDS[records.char(96)],
+  };
 }
 
 export interface Outcome {

@@ -15,6 +15,7 @@ export interface Relay {
   course: Course;
   date: string;
   round: Round | null;
+  eventNumber?: string;
   timeCs: number;
   /** From the start of the relay. */
   splits: Split[];
@@ -38,6 +39,7 @@ export function addLeadOff(relay: Relay, legs: (Entrant | undefined)[], context:
     dq: false,
     date,
     round,
+    eventNumber: relay.eventNumber,
     leadOff: true,
     place: null,
     splits: soundSplits(splits, legDistance, timeCs),

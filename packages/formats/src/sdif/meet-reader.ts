@@ -87,6 +87,7 @@ export class MeetReader {
     const distance = stroke ? distanceAt(records, 68, 71) : 0;
     const event = eventOf(distance, stroke);
     if (!event) return context.skip('FGH'.includes(strokeCode) ? 'diving' : 'novelty event');
+    const eventNumber = records.text(73, 76) || undefined;
     for (const { code, round, time, place: placeColumn } of ROUND_COLUMNS) {
       const outcome = readOutcome(records, time, meet.course);
       if (typeof outcome === 'string') context.skip(outcome);
@@ -94,7 +95,18 @@ export class MeetReader {
       const { timeCs, dq, course } = outcome;
       const date = records.swimDate(81) ?? meet.startDate;
       const place = (!dq && placeColumn && records.integer(placeColumn, placeColumn + 2)) || null;
-      const swim = { event, course, timeCs, dq, date, round, leadOff: false, place, splits: null };
+      const swim = {
+        event,
+        course,
+        timeCs,
+        dq,
+        date,
+        round,
+        eventNumber,
+        leadOff: false,
+        place,
+        splits: null,
+      };
       if (!admitSwim(swim, records, context)) continue;
       entrant.swims.push(swim);
       this.races.push({ code, splits: [], swim, distance });
@@ -119,6 +131,7 @@ export class MeetReader {
         course: outcome.course,
         date: records.swimDate(38) ?? meet.startDate,
         round,
+        eventNumber: records.text(27, 30) || undefined,
         timeCs: outcome.timeCs,
         splits: [],
       };

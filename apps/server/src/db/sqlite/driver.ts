@@ -1,9 +1,9 @@
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult, TransactionSettings } from 'kysely';
 import { Handle, onceUnlocked } from './handle.ts';
-import { openWriter, openWriterOnThread, type Writer } from './writer.ts';
+import { openWriteConnection, openOnThread, type WriteConnection } from './write-connection.ts';
 
 interface Connection extends DatabaseConnection {
-  transaction?: { on: Handle | Writer; release: () => void };
+  transaction?: { on: Handle | WriteConnection; release: () => void };
 }
 
 async function control({ transaction }: Connection, sql: string): Promise<void> {
@@ -16,14 +16,14 @@ async function control({ transaction }: Connection, sql: string): Promise<void> 
  */
 export class SqliteDriver implements Driver {
   readonly #file: string;
-  readonly #reader: Handle;
-  #writer: Writer;
+  readonly #reading: Handle;
+  #writing: WriteConnection;
   #lastWriteTurn: Promise<unknown> = Promise.resolve();
 
   constructor(file: string) {
     this.#file = file;
-    this.#writer = openWriter(file);
-    this.#reader = new Handle(file);
+    this.#writing = openWriteConnection(file);
+    this.#reading = new Handle(file);
   }
 
   async #takeWriteTurn(): Promise<() => void> {
@@ -40,15 +40,15 @@ export class SqliteDriver implements Driver {
   }
 
   async #runAlone<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
-    const { readonly } = await onceUnlocked(() => this.#reader.prepare(query.sql));
-    if (readonly) return onceUnlocked(() => this.#reader.run<Row>(query));
-    return this.#inWriteTurn(() => this.#writer.run<Row>(query));
+    const { readonly } = await onceUnlocked(() => this.#reading.prepare(query.sql));
+    if (readonly) return onceUnlocked(() => this.#reading.run<Row>(query));
+    return this.#inWriteTurn(() => this.#writing.run<Row>(query));
   }
 
   moveWritesToThread(): Promise<void> {
     return this.#inWriteTurn(async () => {
-      await this.#writer.close();
-      this.#writer = openWriterOnThread(this.#file);
+      await this.#writing.close();
+      this.#writing = openOnThread(this.#file);
     });
   }
 
@@ -71,7 +71,7 @@ export class SqliteDriver implements Driver {
       await control(connection, 'begin');
     } else {
       const release = await this.#takeWriteTurn();
-      connection.transaction = { on: this.#writer, release };
+      connection.transaction = { on: this.#writing, release };
       await control(connection, 'begin immediate');
     }
   }
@@ -91,7 +91,7 @@ export class SqliteDriver implements Driver {
   async init(): Promise<void> {}
 
   async destroy(): Promise<void> {
-    this.#reader.sqlite.close();
-    await this.#writer.close();
+    this.#reading.sqlite.close();
+    await this.#writing.close();
   }
 }

@@ -1,7 +1,7 @@
 import { yearOf } from '@swimtrack/core/calendar';
-import { COURSES, distanceOf, strokeOf, STROKES, type Course } from '@swimtrack/core/event';
-import { AGE_GROUP_NAMES, UNKNOWN_AGE } from '@swimtrack/core/ranking';
-import { SEXES, type Sex } from '@swimtrack/core/sex';
+import { distanceOf, strokeOf, type Course, type Stroke } from '@swimtrack/core/event';
+import { UNKNOWN_AGE } from '@swimtrack/core/ranking';
+import type { Sex } from '@swimtrack/core/sex';
 import { sql } from 'kysely';
 
 /** Swimmers are ranked against those on the same board. */
@@ -13,10 +13,25 @@ export interface Board {
   event: string;
 }
 
-// A board is stored as one number, which keeps its indexes small: one decimal digit a part, five for the
-// distance, and the season in front. Ids sort in programme order. The order of these lists is thus part of the
-// stored data.
-const AGE_GROUPS = [...AGE_GROUP_NAMES, UNKNOWN_AGE];
+// A board is stored as one number, which keeps its indexes small and sorts in programme order: the season's first
+// year, a digit each for course, sex, age group and stroke, and five for the distance. So 2026 2 0 1 1 00100 is
+// 2026-2027, LCM, girls, 11-12, 100 BK. These digits are in users' databases: add to them, and change none.
+const COURSES: Record<Course, number> = { SCY: 0, SCM: 1, LCM: 2 };
+const SEXES: Record<Sex, number> = { F: 0, M: 1 };
+const AGE_GROUPS: Record<string, number> = {
+  '10 & under': 0,
+  '11-12': 1,
+  '13-14': 2,
+  '15-16': 3,
+  '17-18': 4,
+  '19 & over': 5,
+  [UNKNOWN_AGE]: 6,
+};
+const STROKES: Record<Stroke, number> = { FR: 0, BK: 1, BR: 2, FL: 3, IM: 4, 'FR-R': 5, 'MED-R': 6 };
+
+/** No age group has this digit, so an unknown one finds an empty board. */
+const NO_BOARD = 9;
+
 const STROKE = 1e5;
 const AGE_GROUP = 1e6;
 const SEX = 1e7;
@@ -25,14 +40,15 @@ const SEASON = 1e9;
 
 export const boardId = ({ season, course, sex, ageGroup, event }: Board): number =>
   yearOf(season) * SEASON +
-  COURSES.indexOf(course) * COURSE +
-  SEXES.indexOf(sex) * SEX +
-  AGE_GROUPS.indexOf(ageGroup) * AGE_GROUP +
-  STROKES.indexOf(strokeOf(event)) * STROKE +
+  COURSES[course] * COURSE +
+  SEXES[sex] * SEX +
+  (AGE_GROUPS[ageGroup] ?? NO_BOARD) * AGE_GROUP +
+  STROKES[strokeOf(event)] * STROKE +
   distanceOf(event);
 
 export function boardOf(id: number): Board {
-  const part = <Value>(values: readonly Value[], unit: number) => values[Math.floor(id / unit) % 10] as Value;
+  const part = <Value extends string>(digits: Record<Value, number>, unit: number) =>
+    (Object.keys(digits) as Value[]).find((value) => digits[value] === Math.floor(id / unit) % 10) as Value;
   const year = Math.floor(id / SEASON);
   return {
     season: `${year}-${year + 1}`,

@@ -5,12 +5,12 @@ import type { QueryResult } from 'kysely';
 import { Handle, onceUnlocked, type Query } from './handle.ts';
 
 /** The connection that writes. It takes one query at a time. */
-export interface Writer {
+export interface WriteConnection {
   run: <Row>(query: Query) => Promise<QueryResult<Row>>;
   close: () => Promise<void>;
 }
 
-export function openWriter(file: string): Writer {
+export function openWriteConnection(file: string): WriteConnection {
   const handle = new Handle(file);
   const { sqlite } = handle;
   // Bulk statements would spill their journals to files, and a meet fills the default log many times over.
@@ -34,7 +34,7 @@ export type Reply<Row> = QueryResult<Row> | { message: string; code?: string };
 const THREAD = new URL(`writer-thread${path.extname(import.meta.url)}`, import.meta.url);
 
 /** Each query costs a round trip, but waiting for the disk holds up nothing else. */
-export function openWriterOnThread(file: string): Writer {
+export function openOnThread(file: string): WriteConnection {
   const thread = new Worker(THREAD, { workerData: file });
   // Ends the process. Failing only the query in hand would leave every later write waiting for ever.
   thread.on('error', (error) => {
