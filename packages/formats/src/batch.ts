@@ -1,11 +1,12 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
 import type { AgeBand } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
+import type { EventFile } from '@swimtrack/core/meet-entries/event-file';
 import type { EventSex, Sex } from '@swimtrack/core/sex';
 import type { Round, Split } from '@swimtrack/core/swim';
 
 /** `printed` is a PDF, web page or text made for people to read: no birth dates or ids, and names may be cut short. */
-export type Format = 'hy3' | 'sdif' | 'lenex' | 'csv' | 'xlsx' | 'feed' | 'printed';
+export type Format = 'hy3' | 'sdif' | 'lenex' | 'csv' | 'xlsx' | 'feed' | 'printed' | 'events';
 
 export interface EntrantTeam {
   code: string | null;
@@ -127,11 +128,13 @@ export interface Session {
 }
 
 export interface Cut extends AgeBand {
-  sex: Sex | null;
+  sex: EventSex | null;
   event: string;
   course: Course | null;
-  level: string | null;
+  level: string;
   timeCs: number;
+  /** The too-fast limit printed beside the cut. */
+  ceilingCs: number | null;
 }
 
 /** A file that tells of a meet and holds no results. Arrays that do not apply are empty. */
@@ -142,6 +145,8 @@ export interface MeetDocument {
   events: ScheduledEvent[];
   sessions: Session[];
   standards: Cut[];
+  /** All that an .ev3 or .hyv holds. */
+  eventFile?: EventFile;
 }
 
 /** A line that looks like a swim, entry or cut, and was not understood. */

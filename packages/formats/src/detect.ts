@@ -1,7 +1,7 @@
 import { ReadError } from './read-error.ts';
 import { peekText } from './text.ts';
 
-export type Content = 'zip' | 'pdf' | 'hy3' | 'sdif' | 'xml' | 'json' | 'delimited';
+export type Content = 'zip' | 'pdf' | 'hy3' | 'sdif' | 'ev3' | 'hyv' | 'xml' | 'json' | 'delimited';
 
 /** Enough of a file to tell what it is. */
 export const HEAD_BYTES = 4096;
@@ -9,6 +9,8 @@ export const HEAD_BYTES = 4096;
 const SIGNATURES: [Content, RegExp][] = [
   ['zip', /^PK[\cC\cE\cG]/],
   ['pdf', /^%PDF/],
+  ['ev3', /^([^;\r\n]*;){2}(\d\d?\/\d\d?\/\d{4};){3}[YSL]/],
+  ['hyv', /^[^;\r\n]*;(\d\d?\/\d\d?\/\d{4};){3}[YSL]/],
   ['hy3', /^A1\d\d/],
   ['sdif', /^A0.{9}[\d ]\d/],
   ['xml', /^</],

@@ -9,11 +9,18 @@ const asBatches = (meets: MeetResults[]): Batch[] => meets.map((meet) => ({ kind
 
 /** Hands bytes to their reader. A reader that needs a library is loaded only when its format turns up. */
 export async function readContent(bytes: Uint8Array, context: ReadContext): Promise<Contents> {
-  switch (detectContent(bytes)) {
+  const content = detectContent(bytes);
+  switch (content) {
     case 'hy3':
       return { format: 'hy3', batches: asBatches(readHy3(bytes, context)) };
     case 'sdif':
       return { format: 'sdif', batches: asBatches(readSdif(bytes, context)) };
+    case 'ev3':
+    case 'hyv': {
+      const { readEventFile } = await import('./event-file/read-event-file.ts');
+      const document = readEventFile(bytes, content, context);
+      return { format: 'events', batches: [{ kind: 'document', document }] };
+    }
     case 'xml': {
       const { readLenex } = await import('./lenex/read-lenex.ts');
       return { format: 'lenex', batches: asBatches(readLenex(bytes, context)) };

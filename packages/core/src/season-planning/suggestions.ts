@@ -20,7 +20,7 @@ export function distanceFromHome({ lsc, zone }: Home, home: Home): number | null
 }
 
 /** These series are no meet that a club swimmer can enter. */
-const NOT_CLUB_MEETS = /^(ncaa|naia|sectionals-maximum)/;
+const NOT_CLUB_MEETS = /^(ncaa|naia|nisca|sectionals-maximum)/;
 
 /** The current meets that a swimmer of that place and age, or a year older, could enter. */
 export const meetsOpenTo = <P extends PublicationFacts & { ageBands: readonly AgeBand[] }>(

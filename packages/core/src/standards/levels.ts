@@ -3,9 +3,9 @@ import type { PublicationFacts } from './publication.ts';
 export const MOTIVATIONAL_LEVELS = ['B', 'BB', 'A', 'AA', 'AAA', 'AAAA'] as const;
 
 const SLOWEST_FIRST = [
-  ...['Bonus', 'Provisional'],
+  ...['Bonus', 'Provisional', 'Consideration'],
   ...['C', 'B', 'B+', 'BB', 'A', 'AA', 'AAA', 'AAAA'],
-  ...['Silver', 'Gold', 'Qualifying'],
+  ...['Silver', 'Gold', 'Qualifying', 'Automatic', 'All-America'],
 ];
 
 /** Slowest first. Levels that no bundled publisher uses tie, ahead of the rest. */
@@ -18,4 +18,4 @@ export const levelsOf = (times: readonly { level: string }[]): string[] =>
 
 /** Lets a swimmer add an event, or be considered, without qualifying them. A college B cut is one. */
 export const isBonusLevel = ({ type }: PublicationFacts, level: string): boolean =>
-  /^(bonus|provisional)$/i.test(level) || (type === 'championship' && level === 'B');
+  /^(bonus|provisional|consideration)$/i.test(level) || (type === 'championship' && level === 'B');

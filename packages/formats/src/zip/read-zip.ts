@@ -25,10 +25,15 @@ function withoutTwins(members: Member[]): Member[] {
   );
 }
 
-/** Results files if there are any, else sheets, else a lone file under any name. */
+/** Results files if there are any, else event files, else sheets, else a lone file under any name. */
 function chooseMembers(members: Member[]): Member[] {
   const results = members.filter(({ name }) => RESULTS_FILE.test(name));
   if (results.length > 0) return results;
+  // A host's zip holds its events twice, and only the .ev3 has the sessions and limits.
+  for (const type of [/\.ev3$/i, /\.hyv$/i]) {
+    const eventFiles = members.filter(({ name }) => type.test(name));
+    if (eventFiles.length > 0) return eventFiles;
+  }
   const sheets = members.filter(({ name }) => SHEET_FILE.test(name));
   if (sheets.length > 0) return sheets;
   if (members.some(({ name }) => name === 'content.xml' || name.endsWith('.iwa'))) {
@@ -62,7 +67,7 @@ export async function readZip(
       const { readXlsx } = await import('../sheet/read-xlsx.ts');
       return { format: 'xlsx', batches: await readXlsx(bytes, all, context) };
     }
-    const left = members.length - chosen.length;
+    const left = members.filter((each) => !chosen.includes(each) && !/\.hyv$/i.test(each.name)).length;
     if (left > 0) context.note(`Files in the zip that are not results files were not read (${left}).`);
     const contents: Contents[] = [];
     for (const member of wanted) contents.push(await readNamed(member, depth));

@@ -12,7 +12,16 @@ export interface Held {
   detail: number;
 }
 
-const DETAIL: Record<Format, number> = { csv: 0, xlsx: 0, printed: 0, sdif: 1, hy3: 2, lenex: 2, feed: 2 };
+const DETAIL: Record<Format, number> = {
+  events: 0,
+  csv: 0,
+  xlsx: 0,
+  printed: 0,
+  sdif: 1,
+  hy3: 2,
+  lenex: 2,
+  feed: 2,
+};
 
 export function swimsOf(source: Source): Held[] {
   const detail = DETAIL[source.format];
