@@ -54,6 +54,10 @@ export const runsOnAPhone = {
     'no-restricted-properties': [
       'error',
       { object: 'process', allowProperties: ['env'], message: 'A phone has only process.env.' },
+      {
+        property: 'matchAll',
+        message: "Its matches have no named groups on Hermes. Use allMatches from core's matches.ts.",
+      },
       ...NOT_IN_HERMES.map((name) => {
         const [object, property] = name.split('.');
         return {
@@ -67,7 +71,7 @@ export const runsOnAPhone = {
       'error',
       {
         selector:
-          'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|flatMap|forEach|find|some|every|reduce|take|drop)$/]',
+          'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.callee.object.name!="Object"][property.name=/^(map|filter|flatMap|forEach|find|some|every|reduce|take|drop)$/]',
         message: 'Hermes cannot be relied on to have iterator helpers. Spread into an array first.',
       },
     ],

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { twoDigits } from './numbers.ts';
 
 // Dates are calendar dates written YYYY-MM-DD: they sort as text and are the same in every time zone.
 const ISO_DATE = 'YYYY-MM-DD';
@@ -35,14 +34,5 @@ export function formatDate(date: string, today?: string): string {
   return dayjs(date).format(today && yearOf(today) === yearOf(date) ? 'MMM D' : 'MMM D, YYYY');
 }
 
-/** Reads a date typed in US order (3/14/2014, 03142014) or as 2014-03-14. */
-export function parseTypedDate(text: string): string | null {
-  const typed = text.trim();
-  const [, month = '', day = '', year] =
-    /^(\d\d?)[/.\- ](\d\d?)[/.\- ](\d{4})$/.exec(typed) ?? /^(\d\d)(\d\d)(\d{4})$/.exec(typed) ?? [];
-  const date = year ? `${year}-${twoDigits(month)}-${twoDigits(day)}` : typed;
-  return isCalendarDate(date) ? date : null;
-}
-
-/** The form that `parseTypedDate` reads. */
+/** As a date field holds it. */
 export const toTypedDate = (date: string): string => dayjs(date).format('M/D/YYYY');

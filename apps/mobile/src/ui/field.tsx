@@ -1,9 +1,9 @@
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Box } from '@/platform/elements';
 import { Column } from './layout';
+import { forgetLastTap } from './single-tap';
 import { Text } from './text';
 import { FONT_FAMILY, MAX_FONT_SCALE, radius, space, themedStyles, useColors } from './theme';
 
@@ -47,6 +47,10 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={muted}
           {...input}
+          onChangeText={(text) => {
+            forgetLastTap();
+            input.onChangeText?.(text);
+          }}
           style={[
             styles.input,
             Boolean(error) && styles.invalid,
@@ -69,20 +73,6 @@ export function TextField({
       ) : null}
     </Column>
   );
-}
-
-export const TIME_HELP = 'Type a time such as 1:05.20, or just 10520';
-
-/** Holds text that `parseTypedTime` reads, and shows how it was understood. The keypad has no colon. */
-export function TimeField({ value = '', hint, ...props }: FieldProps) {
-  const timeCs = parseTypedTime(value);
-  const reading = timeCs && formatTime(timeCs) !== value.trim() ? `Reads as ${formatTime(timeCs)}` : hint;
-  return <TextField inputMode="decimal" placeholder="m.ss.hh" {...props} value={value} hint={reading} />;
-}
-
-/** Holds text that `parseTypedDate` reads. */
-export function DateField(props: FieldProps) {
-  return <TextField keyboardType="numbers-and-punctuation" placeholder="M/D/YYYY" {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import type { TapAreaProps } from '@/platform/element-props';
 import { Box, TapArea } from '@/platform/elements';
+import { useIsSingleTap } from './single-tap';
 import { TOUCH_TARGET } from './theme';
 
 const styles = StyleSheet.create({
@@ -10,8 +11,12 @@ const styles = StyleSheet.create({
 
 type TouchableProps = Omit<TapAreaProps, 'onPress'> & { onPress: (() => void) | undefined };
 
-/** Anything that can be tapped, large enough for a thumb. With nothing to do, it is a plain box. */
+/**
+ * Anything that can be tapped, large enough for a thumb. A double tap acts once, except on a tick box, where
+ * the second tap takes back the first. With nothing to do, it is a plain box.
+ */
 export function Touchable({ onPress, style, ...props }: TouchableProps) {
+  const isSingleTap = useIsSingleTap();
   if (!onPress)
     return (
       <Box testID={props.testID} style={style}>
@@ -22,7 +27,9 @@ export function Touchable({ onPress, style, ...props }: TouchableProps) {
     <TapArea
       role="button"
       {...props}
-      onPress={onPress}
+      onPress={() => {
+        if (isSingleTap() || props.role === 'checkbox') onPress();
+      }}
       style={[styles.target, style, props.disabled && styles.disabled]}
     />
   );

@@ -1,7 +1,8 @@
-import { parseTypedDate } from '@swimtrack/core/calendar';
+import { dateOf } from '@swimtrack/core/calendar';
 import { COURSES } from '@swimtrack/core/event';
 import { ZONES } from '@swimtrack/core/lsc';
 import { SEXES } from '@swimtrack/core/sex';
+import { readTypedDate } from '@swimtrack/core/written-date';
 import { DATE_ORDERS } from '@swimtrack/formats/options';
 import { InvalidArgumentError, Option } from 'commander';
 import type { RunOptions } from '../results/import/files/run-import.ts';
@@ -20,7 +21,7 @@ function addColumn(text: string, columns: Record<string, string> = {}) {
 }
 
 function parseDate(text: string): string {
-  const date = parseTypedDate(text);
+  const date = readTypedDate(text, dateOf(new Date()), 'refused');
   if (!date) throw new InvalidArgumentError('Write it as 2026-11-14.');
   return date;
 }

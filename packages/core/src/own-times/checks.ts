@@ -1,8 +1,6 @@
 import { ageOn, OLDEST_AGE } from '../age.ts';
 import { formatDate, yearOf } from '../calendar.ts';
-import { distanceOf, eventName, individualEvents, type Course } from '../event.ts';
-import { fastestPlausibleCs } from '../plausible-time.ts';
-import { formatTime } from '../time.ts';
+import { eventName, individualEvents, type Course } from '../event.ts';
 
 /** Why a date cannot be a swimmer's birthday, or null. */
 export function birthdayProblem(birthday: string, today: string): string | null {
@@ -16,16 +14,6 @@ export function swimDateProblem(date: string, today: string, birthday: string | 
   if (date > today) return `${formatDate(date)} is in the future`;
   if (birthday && date <= birthday) return `${formatDate(date)} is before the swimmer was born`;
   return null;
-}
-
-/** Slower than any beginner: a 50 in 3:20. */
-const SLOWEST_CS_PER_UNIT = 400;
-
-/** Why a time cannot be meant for an event, or null. Catches a lost minute or a wrong distance. */
-export function timeProblem(event: string, course: Course, timeCs: number): string | null {
-  const isTooSlow = timeCs > distanceOf(event) * SLOWEST_CS_PER_UNIT;
-  const fault = timeCs < fastestPlausibleCs(event, course) ? 'fast' : isTooSlow ? 'slow' : null;
-  return fault && `${formatTime(timeCs)} is too ${fault} for a ${eventName(event)}`;
 }
 
 /** The events that a time can be typed for: the recognised ones, and the 25s of young swimmers. */

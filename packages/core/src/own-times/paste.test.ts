@@ -139,3 +139,26 @@ test('refuses more text than anyone has times', () => {
   expect(read('a'.repeat(MAX_PASTED_CHARACTERS + 1))).toEqual([expect.stringContaining('in parts')]);
   expect(read('a '.repeat(20_000))).toEqual([expect.stringContaining('too long')]);
 });
+
+test("a meet's days are not a date with a year", () => {
+  expect(read('Fall Classic 11/14-16\n100 free 1:05.20')).toEqual([
+    '100 FR SCY 1:05.20 2026-11-14 Fall Classic',
+  ]);
+});
+
+test('what a line says once reaches each of its swims', () => {
+  const both = ['50 FR LCM 32.31 2026-07-12', '100 BK LCM 1:19.88 2026-07-12'];
+  expect(read('50 free 32.31, 100 back 1:19.88 LCM 7/12/2026')).toEqual(both);
+  expect(read('7/12/2026 LCM: 50 free 32.31, 100 back 1:19.88')).toEqual(both);
+  expect(read('50 free 28.31 SCY 11/14, 100 back 1:19.88 LCM 7/12')).toEqual([
+    '50 FR SCY 28.31 2026-11-14',
+    both[1],
+  ]);
+});
+
+test.each([
+  ['1,650 free 21:10.44', '1650 FR SCY 21:10.44'],
+  ['1,000 Yard Freestyle 12:10.44', '1000 FR SCY 12:10.44'],
+  ['1,500 free LCM 21:10.44', '1500 FR LCM 21:10.44'],
+  ['1,500 Free,6:10.44', '500 FR SCY 6:10.44'],
+])('reads the distance of %j', (text, swim) => expect(read(text)).toEqual([`${swim} 2027-01-06`]));

@@ -1,7 +1,8 @@
 import { eventName, isRelay, type Course } from '../event.ts';
 import type { SpelledEvent } from '../event-spelling.ts';
+import { timeProblem } from '../plausible-time.ts';
 import { formatTime } from '../time.ts';
-import { eventProblem, swimDateProblem, timeProblem } from './checks.ts';
+import { eventProblem, swimDateProblem } from './checks.ts';
 import { unfoldCourseColumns } from './course-columns.ts';
 import { readPastedLine, splitAtEvents, type PastedLine } from './pasted-line.ts';
 
@@ -79,6 +80,21 @@ const fillFrom = <Line extends Heading>(line: Line, other: Heading): Line => ({
   meetName: line.meetName ?? other.meetName,
 });
 
+/** What a line of several swims says once, such as its date, holds for all of them. */
+function shareAlongLine(pieces: Entry[]): Entry[] {
+  function saidOnce<Key extends keyof Heading>(key: Key): Heading[Key] {
+    const said = pieces.filter((piece) => piece[key]);
+    return said.length === 1 ? said[0]?.[key] : undefined;
+  }
+  const shared = {
+    course: saidOnce('course'),
+    date: saidOnce('date'),
+    badDate: saidOnce('badDate'),
+    meetName: saidOnce('meetName'),
+  };
+  return pieces.map((piece) => fillFrom(piece, shared));
+}
+
 /**
  * Gathers lines into swims. A table copied from a phone has one cell a line, so an event alone takes the
  * lines below it. Any other line without a time is a heading, whose course, date and meet carry downwards.
@@ -142,11 +158,12 @@ export function readPastedTimes(text: string, defaults: PasteDefaults): PastedRo
   if (text.length > MAX_PASTED_CHARACTERS) {
     return [{ text: text.slice(0, 40), problem: 'This is too much at once. Paste it in parts.' }];
   }
-  const pieces = unfoldCourseColumns(text.normalize('NFKC').split(/[\r\n]+/)).flatMap(splitAtEvents);
-  const tooLong = pieces.find((piece) => piece.length > MAX_LINE_LENGTH);
+  const split = unfoldCourseColumns(text.normalize('NFKC').split(/[\r\n]+/)).map(splitAtEvents);
+  const tooLong = split.flat().find((piece) => piece.length > MAX_LINE_LENGTH);
   if (tooLong) return [{ text: tooLong.slice(0, 40), problem: 'This line is too long to be a swim' }];
 
-  const lines = pieces.map((piece) => ({ ...readPastedLine(piece, defaults.today), text: piece.trim() }));
+  const readPiece = (piece: string) => ({ ...readPastedLine(piece, defaults.today), text: piece.trim() });
+  const lines = split.flatMap((pieces) => shareAlongLine(pieces.map(readPiece)));
   return gather(lines.filter((line) => line.text)).map(({ event, ...entry }) => {
     const read = event ? readEntry({ ...entry, event }, defaults) : 'Which event? Add one, such as 100 Free.';
     return typeof read === 'string' ? { text: entry.text, problem: read } : { text: entry.text, time: read };

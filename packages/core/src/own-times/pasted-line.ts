@@ -1,8 +1,8 @@
-import { isCalendarDate, yearOf } from '../calendar.ts';
 import type { Course } from '../event.ts';
 import { parseCourse, parseEvent, type SpelledEvent } from '../event-spelling.ts';
-import { twoDigits } from '../numbers.ts';
+import { allMatches } from '../matches.ts';
 import { parseTime, parseTypedTime } from '../time.ts';
+import { findDate } from '../written-date.ts';
 
 /** What one line of pasted text says, before it is known which lines belong together. */
 export interface PastedLine {
@@ -23,23 +23,6 @@ export interface PastedLine {
   meetName?: string;
 }
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
-const MONTH =
-  '(?<month>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\.?';
-const DAY = '(?<day>\\d\\d?)(?:st|nd|rd|th)?(?: ?[-–] ?\\d\\d?(?![.:\\d]))?';
-const NOT_IN_TIME = '(?![.:]?\\d|[a-z])';
-const DATES = [
-  '\\b(?<year>\\d{4})[-/](?<month>\\d\\d?)[-/](?<day>\\d\\d?)\\b',
-  '\\b(?<month>\\d\\d?)[-/](?<day>\\d\\d?)[-/](?<year>\\d{4}|\\d\\d)\\b',
-  '\\b(?<month>\\d\\d?)\\.(?<day>\\d\\d?)\\.(?<year>\\d{4})\\b',
-  `(?<![.:\\d])(?<day>\\d\\d?)[- ]${MONTH}[- ,]+(?<year>\\d{4})\\b`,
-  `(?<![.:\\d])(?<day>\\d\\d?)-${MONTH}-(?<year>\\d\\d)\\b`,
-  `\\b${MONTH} ${DAY}(?:,? (?<year>\\d{4}))?${NOT_IN_TIME}`,
-  '\\b(?<month>\\d\\d?)/(?<day>\\d\\d?)\\b',
-  // With no day, this is refused rather than passed over.
-  `\\b${MONTH} (?<year>\\d{4})\\b`,
-].map((pattern) => new RegExp(pattern, 'i'));
-
 const UNIT = '(?:scy|scm|lcm|(?:[ls]c )?(?:met(?:er|re)s?|yards?)|yds?|lc|[ylsm])';
 const STROKE =
   '(?:free(?:style)?|back(?: ?stroke)?|breast(?: ?stroke)?|(?:butter)?fly|ind(?:ividual|\\.)? medley|medley|i\\.?m|fr|bk|br|fl)';
@@ -54,6 +37,11 @@ const SHORT_COURSE = /\bshort course\b|^\W*sc(?: times)?\W*$/i;
 const METRES = /\b(?:met(?:er|re)s?|(?:25|50) ?m)\b/i;
 // What a spreadsheet or a stopwatch puts before a time: "00:01:05.20", ":28.31".
 const EMPTY_UNITS = /(?<=^|\s)(?:0?0:(?=\d\d?:\d\d[.,])|:(?=\d))/g;
+// "1,650 Free", but not the row of a CSV that starts "1,500 Free,".
+const THOUSANDS_COMMA = new RegExp(
+  `(?<![\\d.:])1,(?=(?:000|650|500(?![a-z ]*,\\S))[ -]*(?:${UNIT}[ .]+)?fr)`,
+  'gi',
+);
 const TABLE_WORD =
   /^(?:girls?|boys?|wom[ae]n|men|mixed|open|senior|under|over|and|timed|finals?|prelims?|semis?|events?|times?|meet|date|course|age|points?|pts|place|standard|team|lsc|swim|seed|entry|dropped|added|best|personal|slower|than|met(?:er|re)s|[ab]+|[a-z]{1,2})$/i;
 
@@ -62,13 +50,6 @@ function isMeetName(cell: string): boolean {
   const words = cell.replace(COURSE, '').match(/[a-z]+/gi) ?? [];
   const looksNamed = /^at /i.test(cell) || /^[A-Z]/.test(words.at(-1) ?? '');
   return looksNamed && cell.length > 3 && words.some((word) => !TABLE_WORD.test(word));
-}
-
-function dateFrom({ year, month = '', day = '' }: Record<string, string | undefined>, today: string): string {
-  const monthNumber = MONTHS.indexOf(month.slice(0, 3).toLowerCase()) + 1 || month;
-  const monthDay = `${twoDigits(monthNumber)}-${twoDigits(day)}`;
-  if (year) return `${year.padStart(4, '20')}-${monthDay}`;
-  return `${yearOf(today) - (monthDay > today.slice(5) ? 1 : 0)}-${monthDay}`;
 }
 
 function timeFrom({ minutes, seconds, hundredths }: Record<string, string | undefined>, written: string) {
@@ -81,8 +62,9 @@ function timeFrom({ minutes, seconds, hundredths }: Record<string, string | unde
 }
 
 /** Splits "50 free 28.31, 100 back 1:09.88" into one piece for each event. */
-export function splitAtEvents(line: string): string[] {
-  const events = [...line.matchAll(new RegExp(EVENT, 'gi'))];
+export function splitAtEvents(written: string): string[] {
+  const line = written.replace(THOUSANDS_COMMA, '1');
+  const events = allMatches(line, new RegExp(EVENT, 'i'));
   if (events.length < 2) return [line];
   const timeComesFirst = line.slice(0, events[0]?.index).search(TIME) >= 0;
   const cuts = timeComesFirst
@@ -105,15 +87,14 @@ export function readPastedLine(text: string, today: string): PastedLine {
   rest = rest.replace(EMPTY_UNITS, '');
   line.event = (eventText && parseEvent(eventText)) || undefined;
 
-  const datePattern = DATES.find((pattern) => pattern.test(rest));
-  const written = datePattern && take(datePattern);
-  if (written?.groups) {
-    const date = dateFrom(written.groups, today);
-    if (isCalendarDate(date)) line.date = date;
-    else line.badDate = written[0];
+  const found = findDate(rest, today);
+  if (found) {
+    rest = rest.replace(found.written, '\t');
+    if (found.date) line.date = found.date;
+    else line.badDate = found.written;
   }
 
-  for (const { groups = {}, 0: time } of rest.matchAll(TIME)) {
+  for (const { groups = {}, 0: time } of allMatches(rest, TIME)) {
     line.times.push(...timeFrom(groups, time).filter((timeCs) => timeCs !== null));
     line.course ??= parseCourse(groups.course ?? '') ?? undefined;
   }

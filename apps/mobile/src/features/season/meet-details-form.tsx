@@ -13,12 +13,13 @@ import { useDiscardGuard } from '@/shell/discard-guard';
 import { goBack } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { Chip, plainChoices } from '@/ui/chip';
-import { DateField } from '@/ui/field';
+import { DateField } from '@/parts/fields/date-field';
+import type { FieldProps } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { ChoiceField, Labelled } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
 import { targetMeetLink } from '@/parts/meets/links';
-import { formValuesOf, meetDetailsForm } from './meet-details-schema';
+import { formValuesOf, meetDetailsForm, MISSING_YEARS } from './meet-details-schema';
 
 const hintFor = (published: string | null, otherwise: string) =>
   published ? `Leave empty for the published ${formatDate(published)}` : otherwise;
@@ -32,13 +33,14 @@ export function MeetDetailsForm({
   publication: Publication;
   swimmerId?: string;
 }) {
-  const published = targetMeet(publication, {}, useToday());
+  const today = useToday();
+  const published = targetMeet(publication, {}, today);
   const levels = levelsOf(publication.sets.flatMap((set) => set.times)).filter(
     (level) => !isBonusLevel(publication, level),
   );
   const asksForLevel = publication.type === 'motivational' || levels.length > 1;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(meetDetailsForm),
+    resolver: zodResolver(meetDetailsForm(today)),
     defaultValues: formValuesOf(plan, {
       courses: published.courses,
       level: asksForLevel ? (levels[0] ?? null) : null,
@@ -62,7 +64,12 @@ export function MeetDetailsForm({
     else goBack('/swimmers');
   });
 
-  const dateField = { control, as: DateField, onSubmitEditing: () => save() };
+  const dateField = (name: keyof typeof MISSING_YEARS) => ({
+    control,
+    name,
+    as: (field: FieldProps) => <DateField {...field} missingYear={MISSING_YEARS[name]} />,
+    onSubmitEditing: () => save(),
+  });
   return (
     <>
       <FormField control={control} name="name" label="Name (optional)" placeholder="Spring Championships" />
@@ -75,26 +82,22 @@ export function MeetDetailsForm({
         />
       )}
       <FormField
-        {...dateField}
-        name="firstDay"
+        {...dateField('firstDay')}
         label="First day"
         hint={hintFor(published.firstDay, 'The age on this day decides which cuts apply')}
       />
       <FormField
-        {...dateField}
-        name="entryDeadline"
+        {...dateField('entryDeadline')}
         label="Entry deadline"
         hint={hintFor(published.entryDeadline, 'Later swims do not count')}
       />
       <FormField
-        {...dateField}
-        name="windowFrom"
+        {...dateField('windowFrom')}
         label="Window opens"
         hint={hintFor(published.window.from, 'The first day on which a swim counts')}
       />
       <FormField
-        {...dateField}
-        name="windowTo"
+        {...dateField('windowTo')}
         label="Window closes"
         hint="Only if it differs from the entry deadline"
       />

@@ -1,34 +1,45 @@
 import { meetPlanInput, type MeetPlan } from '@swimtrack/api/season';
-import { parseTypedDate, toTypedDate } from '@swimtrack/core/calendar';
+import { toTypedDate } from '@swimtrack/core/calendar';
 import { COURSES } from '@swimtrack/core/event';
+import { readTypedDate, type MissingYear } from '@swimtrack/core/written-date';
 import { z } from 'zod';
 
-const typedDate = z
-  .string()
-  .trim()
-  .refine((text) => text === '' || parseTypedDate(text) !== null, 'Type a date such as 3/14/2027')
-  .transform(parseTypedDate);
+/** A meet lies ahead, and its window opened some time ago. */
+export const MISSING_YEARS = {
+  firstDay: 'next',
+  entryDeadline: 'next',
+  windowFrom: 'latest',
+  windowTo: 'next',
+} as const;
 
-const typedPlan = z.object({
-  publicationId: z.string(),
-  name: z.string().transform((text) => text.trim() || null),
-  firstDay: typedDate,
-  entryDeadline: typedDate,
-  windowFrom: typedDate,
-  windowTo: typedDate,
-  courses: z.array(z.enum(COURSES)),
-  level: z.string().nullable(),
-});
+const typedDate = (today: string, missingYear: MissingYear) =>
+  z.string().transform((text, context) => {
+    const date = readTypedDate(text, today, missingYear);
+    if (!date && text.trim() !== '') context.addIssue('Type a date such as 3/14/2027');
+    return date;
+  });
+
+const typedPlan = (today: string) =>
+  z.object({
+    publicationId: z.string(),
+    name: z.string().transform((text) => text.trim() || null),
+    firstDay: typedDate(today, MISSING_YEARS.firstDay),
+    entryDeadline: typedDate(today, MISSING_YEARS.entryDeadline),
+    windowFrom: typedDate(today, MISSING_YEARS.windowFrom),
+    windowTo: typedDate(today, MISSING_YEARS.windowTo),
+    courses: z.array(z.enum(COURSES)),
+    level: z.string().nullable(),
+  });
+
+type TypedPlan = z.input<ReturnType<typeof typedPlan>>;
 
 /** Reads what was typed, then applies the server's own rules. */
-export const meetDetailsForm = typedPlan
-  .transform((plan): z.input<typeof meetPlanInput> => plan)
-  .pipe(meetPlanInput);
+export const meetDetailsForm = (today: string) =>
+  typedPlan(today)
+    .transform((plan): z.input<typeof meetPlanInput> => plan)
+    .pipe(meetPlanInput);
 
-export function formValuesOf(
-  plan: MeetPlan,
-  published: Pick<z.input<typeof typedPlan>, 'courses' | 'level'>,
-): z.input<typeof typedPlan> {
+export function formValuesOf(plan: MeetPlan, published: Pick<TypedPlan, 'courses' | 'level'>): TypedPlan {
   const typed = (date: string | null) => (date ? toTypedDate(date) : '');
   return {
     publicationId: plan.publicationId,

@@ -2,7 +2,7 @@ import { ALTITUDE_BANDS_FEET, convertTime, type Conversion } from '@swimtrack/co
 import { COURSES, individualEvents, type Course } from '@swimtrack/core/event';
 import { formatCount } from '@swimtrack/core/numbers';
 import { SEXES } from '@swimtrack/core/sex';
-import { parseTypedTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useAtom } from 'jotai';
 import { useState } from 'react';
 import { preferenceAtom } from '@/sync/preference';
@@ -13,7 +13,7 @@ import { plainChoices, SelectChip } from '@/ui/chip';
 import { ChoiceField } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { LiveTimeField } from '@/ui/live-time-field';
+import { TimeField } from '@/parts/fields/time-field';
 import { EventChip, SexChip } from '@/ui/race-chips';
 import { Text, Time } from '@/ui/text';
 import { answerTo, pairedName } from './conversion-answer';
@@ -69,13 +69,14 @@ export function Converter() {
   const [time, setTime] = useState('');
   const conversion = { event, from, to, method, sex, elevationFeet };
 
-  const timeCs = parseTypedTime(time);
+  const race = { event, course: from };
+  const { timeCs = null } = readTypedTime(time, race);
   const convertFrom = (course: Course) => setOptions({ method, from: course, to: course === to ? from : to });
 
   return (
     <>
       <AnswerCard caption={pairedName(event, to)} unit="estimate" {...answerTo(timeCs, conversion)} />
-      <LiveTimeField label="Time" value={time} onChangeText={setTime} />
+      <TimeField race={race} label="Time" value={time} onChangeText={setTime} />
       <Row gap="md">
         <ChoiceField grow options={plainChoices(COURSES)} label="From" value={from} onChange={convertFrom} />
         <ChoiceField

@@ -19,6 +19,14 @@ test('points are answered signed out and offline, and only a finished mistake is
   expect(screen.getByText('738')).toBeOnTheScreen();
 });
 
+test('a time is read for its event', async () => {
+  await openOffline('/tools/imx');
+  await type('200 IM', '2.30');
+  expect(screen.getByText('Reads as 2:30.00')).toBeOnTheScreen();
+  await type('200 IM', '28.31');
+  expect(screen.getByText('28.31 is too fast for a 200 IM')).toBeOnTheScreen();
+});
+
 test('typed swimmers make a relay once there are four, and a bad time is not saved', async () => {
   await openOffline('/tools/relays');
   await fireEvent.press(screen.getByRole('tab', { name: 'Free' }));

@@ -1,9 +1,11 @@
+import type { Race } from '@swimtrack/core/event';
 import type { Cut } from '@swimtrack/core/standards/cuts';
 import { editionName, sourceLine } from '@swimtrack/core/standards/names';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { SelectChip } from '@/ui/chip';
 import { Column } from '@/ui/layout';
-import { LiveTimeField } from '@/ui/live-time-field';
+import { TimeField } from '../fields/time-field';
 import type { RelayStandards } from './data';
 import { useRelayChoices } from './relay-choices';
 
@@ -18,8 +20,8 @@ const TYPED = 'aim:typed';
 
 export const FASTEST_FIRST: Aim = { kind: FASTEST, typedCut: '' };
 
-export const cutOfAim = ({ kind, typedCut }: Aim, cuts: readonly Cut[]): number | undefined =>
-  kind === TYPED ? (parseTypedTime(typedCut) ?? undefined) : cuts.find(({ level }) => level === kind)?.timeCs;
+export const cutOfAim = ({ kind, typedCut }: Aim, cuts: readonly Cut[], race: Race): number | undefined =>
+  kind === TYPED ? readTypedTime(typedCut, race).timeCs : cuts.find(({ level }) => level === kind)?.timeCs;
 
 const COUNTS = [
   { value: 1, label: 'A relay' },
@@ -29,11 +31,12 @@ const COUNTS = [
 
 interface AimChoicesProps {
   aim: Aim;
+  race: Race;
   onChange: (aim: Aim) => void;
   standards: RelayStandards;
 }
 
-export function AimChoices({ aim, onChange, standards: { options, chosen, cuts } }: AimChoicesProps) {
+export function AimChoices({ aim, race, onChange, standards: { options, chosen, cuts } }: AimChoicesProps) {
   const { count, choose } = useRelayChoices();
   const aims = [
     { value: FASTEST, label: 'Fastest A first', detail: 'Then the fastest B from those left' },
@@ -74,7 +77,8 @@ export function AimChoices({ aim, onChange, standards: { options, chosen, cuts }
       )}
       {count > 1 && aim.kind === TYPED && (
         <Column style={{ width: '100%' }}>
-          <LiveTimeField
+          <TimeField
+            race={race}
             label="Cut"
             value={aim.typedCut}
             onChangeText={(typedCut) => onChange({ ...aim, typedCut })}

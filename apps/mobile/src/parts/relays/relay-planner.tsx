@@ -53,7 +53,7 @@ export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, child
   const setLocks = (next: RelayLock[]) => setLocksByRace({ ...locksByRace, [raceKey]: next });
   const available = squad.filter((member) => fitsRelay(member, race) && !leftOut.includes(member.id));
   const standards = useRelayStandards(available, course);
-  const cutCs = count > 1 ? cutOfAim(aim, standards.cuts) : undefined;
+  const cutCs = count > 1 ? cutOfAim(aim, standards.cuts, { event: race.event, course }) : undefined;
 
   const relays = useMemo(
     () => buildRelays(squad, { ...race, count, cutCs, locks, leftOut }),
@@ -72,7 +72,12 @@ export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, child
     <Grid>
       <Column>
         <RelayFilters offersCourse={!fixedCourse}>
-          <AimChoices aim={aim} onChange={setAim} standards={standards} />
+          <AimChoices
+            aim={aim}
+            race={{ event: race.event, course }}
+            onChange={setAim}
+            standards={standards}
+          />
         </RelayFilters>
         {cutCs !== undefined && (
           <Notice tone={underCut > 0 ? 'success' : 'warning'}>

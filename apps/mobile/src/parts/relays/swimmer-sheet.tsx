@@ -1,37 +1,41 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { eventName, type Course } from '@swimtrack/core/event';
+import { eventName, type Course, type Race } from '@swimtrack/core/event';
 import { legEvents, type RelayRace } from '@swimtrack/core/relays/relay';
 import { SEXES, sexName } from '@swimtrack/core/sex';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/ui/button';
-import { TIME_HELP, TimeField } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { TimeField } from '../fields/time-field';
 import type { RelayMember } from './member';
 
-const optionalTime = z
-  .string()
-  .refine((text) => text.trim() === '' || parseTypedTime(text) !== null, TIME_HELP)
-  .transform((text) => parseTypedTime(text) ?? undefined);
+const optionalTime = (race: Race) =>
+  z.string().transform((text, context) => {
+    const { timeCs, problem } = readTypedTime(text, race);
+    if (problem && text.trim() !== '') context.addIssue(problem);
+    return timeCs;
+  });
 
-const typedSwimmer = z.object({
-  name: z.string().trim().min(1, 'Type a name'),
-  sex: z.enum(SEXES),
-  age: z
-    .string()
-    .trim()
-    .regex(/^([1-9]\d?)?$/, 'Type an age, or nothing')
-    .transform((text) => (text ? Number(text) : null)),
-  times: z.record(z.string(), optionalTime),
-});
+const typedSwimmer = (events: string[], course: Course) =>
+  z.object({
+    name: z.string().trim().min(1, 'Type a name'),
+    sex: z.enum(SEXES),
+    age: z
+      .string()
+      .trim()
+      .regex(/^([1-9]\d?)?$/, 'Type an age, or nothing')
+      .transform((text) => (text ? Number(text) : null)),
+    times: z.object(Object.fromEntries(events.map((event) => [event, optionalTime({ event, course })]))),
+  });
 
 interface SwimmerSheetProps {
   /** Null adds a swimmer. */
@@ -54,7 +58,7 @@ export function SwimmerSheet({ member, race, course, onSave, onRemove, onClose }
     setFocus,
     formState: { isDirty },
   } = useForm({
-    resolver: zodResolver(typedSwimmer),
+    resolver: zodResolver(typedSwimmer(events, course)),
     defaultValues: {
       name: member?.name ?? '',
       sex: member?.sex ?? (race.sex === 'M' ? 'M' : 'F'),
@@ -106,7 +110,7 @@ export function SwimmerSheet({ member, race, course, onSave, onRemove, onClose }
                 <FormField
                   key={event}
                   grow
-                  as={TimeField}
+                  as={(field) => <TimeField {...field} race={{ event, course }} />}
                   control={control}
                   name={`times.${event}`}
                   label={`${eventName(event)} ${course}`}

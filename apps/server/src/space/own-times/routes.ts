@@ -1,7 +1,8 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { deleteOwnTime, listOwnTimes, MAX_OWN_TIMES, putOwnTimes } from '@swimtrack/api/own-times';
 import { latestToday } from '@swimtrack/core/calendar';
-import { eventProblem, swimDateProblem, timeProblem } from '@swimtrack/core/own-times/checks';
+import { eventProblem, swimDateProblem } from '@swimtrack/core/own-times/checks';
+import { timeProblem } from '@swimtrack/core/plausible-time';
 import { DONE, onlyPage, route } from '../../http/route.ts';
 import { changeAccount } from '../../account/subscription/plan.ts';
 import { ensureSaved } from '../saved-swimmers/saved-swimmers.ts';

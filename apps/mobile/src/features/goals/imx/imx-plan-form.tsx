@@ -1,4 +1,4 @@
-import { eventName } from '@swimtrack/core/event';
+import { eventName, type Course } from '@swimtrack/core/event';
 import {
   imxScoreOfPlan,
   imxScoreSoFar,
@@ -9,7 +9,8 @@ import {
 } from '@swimtrack/core/goals/imx-goal';
 import type { ImxPeriod } from '@swimtrack/core/points/imx';
 import type { PointsTables } from '@swimtrack/core/points/tables';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { competitorOf } from '@/resources/standards';
@@ -19,7 +20,8 @@ import { useDiscardGuard } from '@/shell/discard-guard';
 import { goBack } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { TextField, TimeField } from '@/ui/field';
+import { TimeField } from '@/parts/fields/time-field';
+import { TextField } from '@/ui/field';
 import { Column, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -43,10 +45,10 @@ interface ImxPlanFormProps {
 const asTexts = (times: NeededTimes = {}) =>
   Object.fromEntries(Object.entries(times).map(([event, timeCs]) => [event, formatTime(timeCs)]));
 
-const asTimes = (texts: Record<string, string>): NeededTimes =>
+const asTimes = (texts: Record<string, string>, course: Course): NeededTimes =>
   Object.fromEntries(
     Object.entries(texts).flatMap(([event, text]) => {
-      const timeCs = parseTypedTime(text);
+      const { timeCs } = readTypedTime(text, { event, course });
       return timeCs ? [[event, timeCs]] : [];
     }),
   );
@@ -69,7 +71,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
   const tooLow = imxTargetProblem(targetScore, baselineScore);
   const proposal = tooLow ? { problem: tooLow } : planImx(soFar, targetScore);
   const texts = { ...('neededTimes' in proposal && asTexts(proposal.neededTimes)), ...editedTexts };
-  const neededTimes = asTimes(texts);
+  const neededTimes = asTimes(texts, period.course);
   const plan = imxScoreOfPlan(tables, period, profile.swimmer.sex, neededTimes);
   const planProblem = neededTimesProblem(plan, targetScore);
 
@@ -123,6 +125,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
                 </Column>
                 <Column style={{ width: 112 }}>
                   <TimeField
+                    race={{ event, course: period.course }}
                     hideLabel
                     label={`Needed ${eventName(event)} time`}
                     value={texts[event]}

@@ -1,8 +1,9 @@
 import { targetProblem } from '@swimtrack/core/goals/time-goal';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState } from 'react';
 import { Button } from '@/ui/button';
-import { TIME_HELP, TimeField } from '@/ui/field';
+import { TimeField } from '@/parts/fields/time-field';
 import { Sheet } from '@/ui/sheet';
 import {
   draftTimeGoal,
@@ -24,9 +25,9 @@ export function EditTargetSheet({ goal, goals, onClose }: EditTargetSheetProps) 
   const hasRoom = useHasRoomForGoal(goals);
 
   async function save() {
-    const targetCs = parseTypedTime(text);
-    const problem = targetCs && targetProblem(targetCs, goal.baselineCs);
-    if (!targetCs || problem) return setError(problem || TIME_HELP);
+    const { timeCs: targetCs, problem } = readTypedTime(text, goal);
+    const refusal = targetCs ? targetProblem(targetCs, goal.baselineCs) : problem;
+    if (!targetCs || refusal) return setError(refusal ?? undefined);
     onClose();
     if (targetCs === goal.targetCs) return;
     const edited = draftTimeGoal(
@@ -40,6 +41,7 @@ export function EditTargetSheet({ goal, goals, onClose }: EditTargetSheetProps) 
   return (
     <Sheet title="Edit goal" onClose={onClose}>
       <TimeField
+        race={goal}
         label="Target time"
         hint={`The starting time stays ${formatTime(goal.baselineCs)}.`}
         value={text}

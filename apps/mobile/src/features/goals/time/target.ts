@@ -1,7 +1,9 @@
 import type { TimeGoalInput } from '@swimtrack/api/goals';
+import type { Race } from '@swimtrack/core/event';
 import { lessPercent, targetProblem, type TargetSource } from '@swimtrack/core/goals/time-goal';
-import { parseTime, parseTypedTime } from '@swimtrack/core/time';
-import { TIME_HELP } from '@/ui/field';
+import { timeProblem } from '@swimtrack/core/plausible-time';
+import { parseTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 
 export type Target = Pick<TimeGoalInput, 'targetCs' | 'standardRef' | 'label'>;
 
@@ -23,21 +25,18 @@ function marginTime({ margin, marginUnit }: TargetEntry, baselineCs: number): nu
   return timeCs > 0 ? timeCs : null;
 }
 
-const HELP: Record<TargetSource, string> = {
-  best: 'Type how much to drop, such as 1.5',
-  standard: 'Choose a cut',
-  manual: TIME_HELP,
-};
+const HELP = { best: 'Type how much to drop, such as 1.5', standard: 'Choose a cut' };
 
-export function readTarget(entry: TargetEntry, baselineCs: number): Target | { problem: string } {
+export function readTarget(entry: TargetEntry, baselineCs: number, race: Race): Target | { problem: string } {
   const { source, cut, typed } = entry;
+  const manual = readTypedTime(typed, race);
   const targetCs = {
     best: marginTime(entry, baselineCs),
     standard: cut?.targetCs,
-    manual: parseTypedTime(typed),
+    manual: manual.timeCs,
   }[source];
-  if (!targetCs) return { problem: HELP[source] };
-  const problem = targetProblem(targetCs, baselineCs);
+  if (!targetCs) return { problem: { ...HELP, manual: manual.problem ?? '' }[source] };
+  const problem = targetProblem(targetCs, baselineCs) ?? timeProblem(race.event, race.course, targetCs);
   if (problem) return { problem };
   return source === 'standard' && cut ? cut : { targetCs, standardRef: null, label: null };
 }

@@ -3,7 +3,8 @@ import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES, eventName, individualEvents, pairedEvent } from '@swimtrack/core/event';
 import { baselineFor } from '@swimtrack/core/goals/time-goal';
 import { bestSwim } from '@swimtrack/core/swim';
-import { formatTime, MAX_TIME_CS, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime, MAX_TIME_CS } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState } from 'react';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
@@ -12,7 +13,8 @@ import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { plainChoices, SelectChip } from '@/ui/chip';
-import { TextField, TIME_HELP, TimeField } from '@/ui/field';
+import { TimeField } from '@/parts/fields/time-field';
+import { TextField } from '@/ui/field';
 import { Row, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
@@ -60,7 +62,8 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
   const edit = (change: Partial<TargetEntry>) => setEntry({ ...entry, ...change });
 
   const best = bestSwim(swims, race.event, race.course);
-  const baselineCs = best ? undefined : (parseTypedTime(typedBaseline) ?? undefined);
+  const typedStart = readTypedTime(typedBaseline, race);
+  const baselineCs = best ? undefined : typedStart.timeCs;
   const baseline = baselineFor({ ...race, baselineCs }, swims, today);
   const choices = useCutChoices(profile, { ...race, timeCs: baseline?.baselineCs ?? MAX_TIME_CS });
   // A choice made for another swimmer or event no longer applies.
@@ -71,7 +74,7 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
         targetCs === entry.cut?.targetCs && standardRef === entry.cut.standardRef,
     ) ??
     choices[0];
-  const target = baseline && readTarget({ ...entry, cut: chosenCut }, baseline.baselineCs);
+  const target = baseline && readTarget({ ...entry, cut: chosenCut }, baseline.baselineCs, race);
   const problem = attempt === 'refused' && target && 'problem' in target ? target.problem : undefined;
 
   async function save() {
@@ -117,9 +120,10 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
         </Card>
       ) : (
         <TimeField
+          race={race}
           label="Starting time"
           hint="There is no time in this event yet, so type one to measure from."
-          error={attempt === 'refused' && !baseline ? TIME_HELP : undefined}
+          error={attempt === 'refused' && !baseline ? typedStart.problem : undefined}
           value={typedBaseline}
           onChangeText={setTypedBaseline}
         />
@@ -154,6 +158,7 @@ export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {
         )}
         {entry.source === 'manual' && (
           <TimeField
+            race={race}
             label="Target time"
             value={entry.typed}
             error={problem}

@@ -12,7 +12,7 @@ import { goBack } from '@/shell/screen';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { DateField } from '@/ui/field';
+import { DateField } from '@/parts/fields/date-field';
 import { FormField } from '@/ui/form-field';
 import { saveBirthday, savePrivateSwimmer } from '@/resources/own-times';
 import { birthdayForm } from './forms';
@@ -40,7 +40,7 @@ function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: 
   return (
     <>
       <FormField
-        as={DateField}
+        as={(field) => <DateField {...field} missingYear="refused" />}
         control={control}
         name="birthday"
         label="Birthday"

@@ -1,34 +1,35 @@
 import { privateSwimmer } from '@swimtrack/api/saved-swimmers';
 import * as field from '@swimtrack/api/fields';
-import { formatDate, parseTypedDate } from '@swimtrack/core/calendar';
-import { birthdayProblem, swimDateProblem, timeProblem } from '@swimtrack/core/own-times/checks';
+import { formatDate } from '@swimtrack/core/calendar';
+import { birthdayProblem, swimDateProblem } from '@swimtrack/core/own-times/checks';
 import { stillUnofficial } from '@swimtrack/core/own-times/give-way';
 import type { PastedTime } from '@swimtrack/core/own-times/paste';
 import { SEXES } from '@swimtrack/core/sex';
 import type { SwimResult } from '@swimtrack/core/swim';
-import { parseTypedTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
+import { readTypedDate, type MissingYear } from '@swimtrack/core/written-date';
 import { z } from 'zod';
 import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
-import { TIME_HELP } from '@/ui/field';
 
 export const DATE_HELP = 'Type a date such as 3/14/2026';
 
-/** Text that a reader turns into a value, or else a message. */
-const readAs = <Value>(read: (text: string) => Value | null, help: string) =>
+/** Text that is read as a date and then checked. */
+const checkedDate = (
+  [today, missingYear]: [string, MissingYear],
+  help: string,
+  problemOf: (date: string) => string | null,
+) =>
   z.string().transform((text, context) => {
-    const value = read(text);
-    if (value === null) context.addIssue(help);
-    return value ?? z.NEVER;
-  });
-
-const checkedDate = (help: string, problemOf: (date: string) => string | null) =>
-  readAs(parseTypedDate, help).superRefine((date, context) => {
-    const problem = problemOf(date);
+    const date = readTypedDate(text, today, missingYear);
+    const problem = date ? problemOf(date) : help;
     if (problem) context.addIssue(problem);
+    return date ?? z.NEVER;
   });
 
 const birthday = (today: string) =>
-  checkedDate('Type a birthday such as 3/14/2014', (date) => birthdayProblem(date, today));
+  checkedDate([today, 'refused'], 'Type a birthday such as 3/14/2014', (date) =>
+    birthdayProblem(date, today),
+  );
 
 export const privateSwimmerForm = (today: string) =>
   z.object({
@@ -60,15 +61,27 @@ export const timeForm = (profile: SwimmerProfile, today: string, editedId?: stri
     .object({
       event: field.event,
       course: field.course,
-      time: readAs(parseTypedTime, TIME_HELP),
-      date: checkedDate('Type the day of the swim, such as 3/14/2026', (date) =>
+      time: z.string(),
+      date: checkedDate([today, 'latest'], 'Type the day of the swim, such as 3/14/2026', (date) =>
         swimDateProblem(date, today, birthdayOf(profile)),
       ),
       meetName: field.text(200).trim(),
     })
-    .transform(({ time: timeCs, meetName, ...race }, context) => {
-      const time = { ...race, timeCs, meetName: meetName || null };
-      const message = timeProblem(race.event, race.course, timeCs) ?? alreadyThere(time, profile, editedId);
+    .superRefine(
+      ({ time, event, course }, context) => {
+        const message = readTypedTime(time, { event, course }).problem;
+        if (message) context.addIssue({ code: 'custom', path: ['time'], message });
+      },
+      // Also while the date is wrong, so that both are told at once.
+      { when: () => true },
+    )
+    .transform(({ time: text, meetName, ...race }, context) => {
+      const time = {
+        ...race,
+        timeCs: readTypedTime(text, race).timeCs ?? z.NEVER,
+        meetName: meetName || null,
+      };
+      const message = alreadyThere(time, profile, editedId);
       if (message) context.addIssue({ code: 'custom', path: ['time'], message });
       return time;
     });

@@ -1,8 +1,9 @@
 import { MAX_TIMES_PER_SAVE } from '@swimtrack/api/own-times';
-import { formatDate, parseTypedDate } from '@swimtrack/core/calendar';
+import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES, type Course } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { readPastedTimes } from '@swimtrack/core/own-times/paste';
+import { readTypedDate } from '@swimtrack/core/written-date';
 import { randomUUID } from 'expo-crypto';
 import { atom, useAtom } from 'jotai';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -25,7 +26,7 @@ import { joinFacts, raceName } from '@/ui/wording';
 import { checkPaste, type CheckedRow } from './check-paste';
 import { saveTimes } from '@/resources/own-times';
 import { birthdayOf, DATE_HELP } from './forms';
-import { SwimDateField } from './swim-date-field';
+import { SwimDateField } from '@/parts/fields/date-field';
 
 /** Pasted text outlives the screen, so that leaving it to copy more loses nothing. */
 const draftsAtom = atom<Record<string, string>>({});
@@ -70,7 +71,7 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
   const [course, setCourse] = useState(startCourse);
   const [typedDate, setTypedDate] = useState('');
 
-  const date = parseTypedDate(typedDate);
+  const date = readTypedDate(typedDate, today, 'latest');
 
   const { rows, problems, fresh } = useMemo(() => {
     const pasted = readPastedTimes(text, { course, date, today, birthday: birthdayOf(profile) });

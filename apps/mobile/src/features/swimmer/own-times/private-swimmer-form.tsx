@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useToday } from '@/sync/today';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
-import { DateField } from '@/ui/field';
+import { DateField } from '@/parts/fields/date-field';
 import { FormField } from '@/ui/form-field';
 import { ChoiceField } from '@/ui/labelled';
 import { privateSwimmerForm } from './forms';
@@ -45,7 +45,7 @@ export function PrivateSwimmerForm({ start, action, onSave }: PrivateSwimmerForm
         error={sex.fieldState.error?.message}
       />
       <FormField
-        as={DateField}
+        as={(field) => <DateField {...field} missingYear="refused" />}
         control={control}
         name="birthday"
         label="Birthday"

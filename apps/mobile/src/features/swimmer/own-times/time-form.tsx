@@ -2,9 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { TypedTime } from '@swimtrack/api/own-times';
 import { toTypedDate } from '@swimtrack/core/calendar';
 import { compareEvents, COURSES, eventName, pairedEvent, type Course } from '@swimtrack/core/event';
-import { timeProblem, typeableEvents } from '@swimtrack/core/own-times/checks';
+import { typeableEvents } from '@swimtrack/core/own-times/checks';
 import { ladderOn, type RaceTime } from '@swimtrack/core/standards/ladder';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { randomUUID } from 'expo-crypto';
 import { useForm, useWatch } from 'react-hook-form';
 import { competitorOf, useMotivational } from '@/resources/standards';
@@ -15,7 +16,8 @@ import { useDiscardGuard } from '@/shell/discard-guard';
 import { LevelBadge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { TimeField } from '@/ui/field';
+import { SwimDateField } from '@/parts/fields/date-field';
+import { TimeField } from '@/parts/fields/time-field';
 import { FormField } from '@/ui/form-field';
 import { Row } from '@/ui/layout';
 import { CourseChip, EventChip } from '@/ui/race-chips';
@@ -23,12 +25,11 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { saveTimes } from '@/resources/own-times';
 import { timeForm } from './forms';
-import { SwimDateField } from './swim-date-field';
 
 /** The answer, while the time is still being typed. */
 function CutPreview({ profile, race }: { profile: SwimmerProfile; race: RaceTime }) {
   const ladder = ladderOn(useMotivational().data ?? [], competitorOf(profile), race, useToday());
-  if (!ladder || timeProblem(race.event, race.course, race.timeCs)) return null;
+  if (!ladder) return null;
   return (
     <Card testID="cut-preview">
       <Row spread wrap>
@@ -60,7 +61,7 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
     },
   });
   const [event, course, time] = useWatch({ control, name: ['event', 'course', 'time'] });
-  const timeCs = parseTypedTime(time);
+  const { timeCs } = readTypedTime(time, { event, course });
 
   function chooseCourse(chosen: Course) {
     const paired = pairedEvent(event, chosen);
@@ -87,16 +88,16 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
         <CourseChip value={course} among={COURSES} onChange={chooseCourse} />
       </Row>
       <FormField
-        as={TimeField}
+        as={(field) => <TimeField {...field} race={{ event, course }} />}
         control={control}
         name="time"
         label="Time"
         hint="Digits alone will do: 10520 is 1:05.20"
         onSubmitEditing={() => saveAndClose()}
       />
-      {timeCs !== null && <CutPreview profile={profile} race={{ event, course, timeCs }} />}
+      {timeCs !== undefined && <CutPreview profile={profile} race={{ event, course, timeCs }} />}
       <FormField
-        as={SwimDateField}
+        as={(field) => <SwimDateField {...field} />}
         control={control}
         name="date"
         label="Date swum"

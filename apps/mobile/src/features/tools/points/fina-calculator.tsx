@@ -1,13 +1,14 @@
 import { individualEvents } from '@swimtrack/core/event';
 import { aquaticsYearOf, type PointsRow } from '@swimtrack/core/points/row';
 import { SEXES } from '@swimtrack/core/sex';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState } from 'react';
 import { useToday } from '@/sync/today';
 import { useCalculatorChoices } from '@/parts/calculator/calculator-choices';
 import { Loaded } from '@/shell/loaded';
 import { Row } from '@/ui/layout';
-import { LiveTimeField } from '@/ui/live-time-field';
+import { TimeField } from '@/parts/fields/time-field';
 import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { raceName } from '@/ui/wording';
@@ -29,7 +30,7 @@ export function FinaCalculator() {
   const [base, setBase] = useState('');
   const today = useToday();
   const hasOwnBase = base.trim() !== '';
-  const ownBaseCs = parseTypedTime(base);
+  const { timeCs: ownBaseCs = null } = readTypedTime(base, null);
   const ownScale = ownBaseCs === null ? undefined : { baseCs: ownBaseCs, curve: null };
 
   return (
@@ -39,6 +40,7 @@ export function FinaCalculator() {
         const race = `${raceName({ event, course })}${row ? ` · ${tableName(row)}` : ''}`;
         return (
           <PointsCalculator
+            race={hasOwnBase ? null : { event, course }}
             caption={hasOwnBase ? 'Against your base time' : race}
             scale={hasOwnBase ? ownScale : row}
             noScale={
@@ -58,7 +60,8 @@ export function FinaCalculator() {
               />
               <SexChip among={SEXES} value={sex} onChange={(value) => choose({ sex: value })} />
             </Row>
-            <LiveTimeField
+            <TimeField
+              race={null}
               label="Base time"
               placeholder={row && formatTime(row.baseCs)}
               hint="The time that scores 1000. Leave it empty to use the table."

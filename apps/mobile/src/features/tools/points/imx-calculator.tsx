@@ -1,9 +1,10 @@
-import { eventName } from '@swimtrack/core/event';
+import { eventName, type Course } from '@swimtrack/core/event';
 import { IMX_COURSES, scoreImxTimes, type ImProgram, type ImxEventScore } from '@swimtrack/core/points/imx';
 import { scoredAge } from '@swimtrack/core/points/row';
 import { SEXES } from '@swimtrack/core/sex';
 import { personalBests } from '@swimtrack/core/swim';
-import { formatTime, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AgeChip } from '@/parts/calculator/age-chip';
@@ -14,24 +15,32 @@ import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
-import { LiveTimeField } from '@/ui/live-time-field';
+import { TimeField } from '@/parts/fields/time-field';
 import { CourseChip, SexChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { ImxTotal, ProgramChoice } from '@/parts/imx-total';
 
 interface EventRowProps {
   scored: ImxEventScore;
+  course: Course;
   text: string | undefined;
   onChangeText: (text: string) => void;
 }
 
-function EventRow({ scored: { event, points }, text, onChangeText }: EventRowProps) {
+function EventRow({ scored: { event, points }, course, text, onChangeText }: EventRowProps) {
   return (
     <Row style={styles.row}>
       <Text bold style={[styles.beside, styles.event]}>
         {eventName(event)}
       </Text>
-      <LiveTimeField grow hideLabel label={eventName(event)} value={text} onChangeText={onChangeText} />
+      <TimeField
+        race={{ event, course }}
+        grow
+        hideLabel
+        label={eventName(event)}
+        value={text}
+        onChangeText={onChangeText}
+      />
       <Text
         variant="heading"
         tone={points === null ? 'muted' : 'text'}
@@ -58,7 +67,11 @@ export function ImxCalculator() {
   return (
     <Loaded from={usePointsTables()}>
       {(tables) => {
-        const score = scoreImxTimes(tables, scope, (event) => parseTypedTime(typed[course + event] ?? ''));
+        const score = scoreImxTimes(
+          tables,
+          scope,
+          (event) => readTypedTime(typed[course + event] ?? '', { event, course }).timeCs ?? null,
+        );
         return (
           <>
             <ImxTotal scope={scope} score={score} />
@@ -82,6 +95,7 @@ export function ImxCalculator() {
                 <EventRow
                   key={scored.event}
                   scored={scored}
+                  course={course}
                   text={typed[course + scored.event]}
                   onChangeText={(text) => setTyped({ ...typed, [course + scored.event]: text })}
                 />

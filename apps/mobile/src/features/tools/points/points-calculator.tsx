@@ -1,12 +1,14 @@
+import type { Race } from '@swimtrack/core/event';
 import { pointsFor, timeFor, type PointsScale } from '@swimtrack/core/points/scale';
-import { formatTime, MAX_TIME_CS, parseTypedTime } from '@swimtrack/core/time';
+import { formatTime, MAX_TIME_CS } from '@swimtrack/core/time';
+import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState, type ReactNode } from 'react';
 import { AnswerCard } from '@/parts/calculator/answer-card';
 import { Card } from '@/ui/card';
 import { TextField } from '@/ui/field';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { LiveTimeField } from '@/ui/live-time-field';
+import { TimeField } from '@/parts/fields/time-field';
 import { Segmented } from '@/ui/segmented';
 import { Time } from '@/ui/text';
 
@@ -38,6 +40,8 @@ function timeAnswer(scale: PointsScale, points: number | null) {
 }
 
 interface PointsCalculatorProps {
+  /** Null where the scale is for no particular event. */
+  race: Race | null;
   caption: string;
   scale: PointsScale | undefined;
   /** Said in place of an answer while there is no scale. */
@@ -46,19 +50,21 @@ interface PointsCalculatorProps {
   children: ReactNode;
 }
 
-export function PointsCalculator({ caption, scale, noScale, children }: PointsCalculatorProps) {
+export function PointsCalculator({ race, caption, scale, noScale, children }: PointsCalculatorProps) {
   const [wanted, setWanted] = useState<'points' | 'time'>('points');
   const [time, setTime] = useState('');
   const [points, setPoints] = useState('');
   const answerOn = (on: PointsScale) =>
-    wanted === 'points' ? pointsAnswer(on, parseTypedTime(time)) : timeAnswer(on, readPoints(points));
+    wanted === 'points'
+      ? pointsAnswer(on, readTypedTime(time, race).timeCs ?? null)
+      : timeAnswer(on, readPoints(points));
 
   return (
     <>
       <Segmented label="Direction" value={wanted} options={DIRECTIONS} onChange={setWanted} />
       <AnswerCard caption={caption} {...(scale ? answerOn(scale) : { answer: null, detail: noScale })} />
       {wanted === 'points' ? (
-        <LiveTimeField label="Time" value={time} onChangeText={setTime} />
+        <TimeField race={race} label="Time" value={time} onChangeText={setTime} />
       ) : (
         <TextField
           label="Points"

@@ -22,6 +22,7 @@ export function PowerCalculator() {
         const row = tables.power({ event, course, sex }, age);
         return (
           <PointsCalculator
+            race={{ event, course }}
             caption={row && row.source !== 'imported' ? `${race} · unofficial` : race}
             scale={row}
             noScale={`There is no Power Points table for this event at age ${age}`}
