@@ -19,7 +19,8 @@ export function mockApi(method, path, answer) {
 }
 
 export const page = (items) => ({ items, next: null });
-export const refusal = (status, code, message) => HttpResponse.json({ error: { code, message } }, { status });
+export const refusal = (status, code, message) =>
+  HttpResponse.json({ error: { code, message } }, { status, headers: { [API_HEADER]: '1' } });
 
 export function resetApi() {
   handlers = [];
@@ -28,6 +29,8 @@ export function resetApi() {
   mockApi('get', '/health', { ok: true, demo: false });
   mockApi('get', '/publications', page([]));
   mockApi('get', '/users/me/:list', page([]));
+  // Every poll finds news, so that the app sees whatever a test has mocked since.
+  mockApi('get', '/users/me/revision', () => ({ revision: String(Date.now()) }));
   mockApi('get', '/users/me/plan', { plan: 'free', premiumExpires: null });
 }
 

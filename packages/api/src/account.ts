@@ -112,7 +112,8 @@ export type PlanStatus = z.infer<typeof planStatus>;
 export const getPlan = endpoint({
   method: 'get',
   path: '/users/me/plan',
-  summary: 'The plan of this account',
+  summary: "The plan of this account, or in a joined space its owner's",
   access: 'user',
+  inSpace: true,
   response: planStatus,
 });

@@ -17,6 +17,7 @@ export const saveRoster = endpoint({
   path: '/users/me/savedSwimmers',
   summary: 'Save many swimmers at once. Those already saved, or no longer on the server, are passed over',
   access: 'premium',
+  inSpace: true,
   body: z.object({ swimmerIds: z.array(field.id).max(MAX_SQUAD, tooMany) }),
   response: done,
 });
@@ -53,6 +54,7 @@ export const listMeetEntries = endpoint({
   path: '/users/me/meetEntries',
   summary: 'The individual events entered, by meet and swimmer',
   access: 'user',
+  inSpace: true,
   response: pageOf(meetEntry),
 });
 
@@ -61,6 +63,7 @@ export const enterSwimmers = endpoint({
   path: '/users/me/meetEntries/{planId}',
   summary: "Set the events of some saved swimmers, within the meet's limit. No events withdraws a swimmer",
   access: 'premium',
+  inSpace: true,
   params: planParams,
   body: z.object({ swimmers: z.array(swimmerEvents).max(MAX_SQUAD, tooMany) }),
   response: done,
@@ -73,6 +76,7 @@ export const listEntryLimits = endpoint({
   path: '/users/me/entryLimits',
   summary: `The events allowed to each swimmer, by meet. A meet that is not listed allows ${EVENT_LIMIT.usual}`,
   access: 'user',
+  inSpace: true,
   response: pageOf(eventLimit.extend({ id: field.id })),
 });
 
@@ -81,6 +85,7 @@ export const setEntryLimit = endpoint({
   path: '/users/me/entryLimits/{planId}',
   summary: 'Set how many individual events a meet allows each swimmer',
   access: 'premium',
+  inSpace: true,
   params: planParams,
   body: eventLimit,
   response: eventLimit,
@@ -115,6 +120,7 @@ export const listRelayEntries = endpoint({
   path: '/users/me/relayEntries',
   summary: 'The relays entered, by meet and event',
   access: 'user',
+  inSpace: true,
   response: pageOf(relayEntry),
 });
 
@@ -123,6 +129,7 @@ export const enterRelays = endpoint({
   path: '/users/me/relayEntries/{planId}',
   summary: 'Set the relays of one event. No lineups withdraws them',
   access: 'premium',
+  inSpace: true,
   params: planParams,
   body: relayLineups,
   response: done,
@@ -142,6 +149,7 @@ export const getEntriesSpreadsheet = endpoint({
   path: '/users/me/meetEntries/{planId}/spreadsheet',
   summary: "A meet's entries as an XLSX workbook, with the proof of each time",
   access: 'premium',
+  inSpace: true,
   rateLimit: 'costly',
   params: planParams,
   response: entriesFile,

@@ -14,6 +14,7 @@ export const compareSwimmers = endpoint({
   path: '/compare',
   summary: 'Best times side by side, for as many swimmers as the plan allows. Separate their ids with commas',
   access: 'user',
+  inSpace: true,
   query: z.object({ swimmerIds: field.text(2000).min(1) }),
   response: z.object({
     swimmers: z.array(swimmer),

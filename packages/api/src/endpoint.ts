@@ -5,6 +5,12 @@ export const API_BASE = '/api';
 /** On every answer, so that the app can tell this server from a Wi-Fi sign-in page that says 200. */
 export const API_HEADER = 'Swimtrack-Api';
 
+/** Names a space that the account has joined. Without it, a call acts in the account's own space. */
+export const SPACE_HEADER = 'Swimtrack-Space';
+
+/** An id for one write to a space. The server refuses a repeat as `already_done`, so it cannot undo a later edit. */
+export const WRITE_HEADER = 'Idempotency-Key';
+
 /** One call of the API. The server's checks, the OpenAPI document and the app's client all read this. */
 export interface Endpoint {
   method: 'get' | 'put' | 'post' | 'patch' | 'delete';
@@ -12,6 +18,13 @@ export interface Endpoint {
   path: string;
   summary: string;
   access: 'public' | 'user' | 'premium';
+  /**
+   * The call reads or changes a space, whose owner's plan then applies. Any but a GET runs in one transaction
+   * and raises the space's revision.
+   */
+  inSpace?: true;
+  /** For a POST in a space that only works something out. */
+  storesNothing?: true;
   /** Calls that share a name share an allowance, for each account or else each address. */
   rateLimit?: 'password' | 'search' | 'costly';
   params?: z.ZodObject;

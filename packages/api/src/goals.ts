@@ -28,13 +28,20 @@ function goalEndpoints<Goal extends z.ZodType, Body extends z.ZodType>(
   response: Goal,
   body: Body,
 ) {
-  const one = { path: `${path}/{goalId}`, access: 'user', params: goalParams, response } as const;
+  const one = {
+    path: `${path}/{goalId}`,
+    access: 'user',
+    inSpace: true,
+    params: goalParams,
+    response,
+  } as const;
   return {
     list: endpoint({
       method: 'get',
       path,
       summary: `Every ${noun}`,
       access: 'user',
+      inSpace: true,
       response: pageOf(response),
     }),
     get: endpoint({ ...one, method: 'get', summary: `One ${noun}, with its progress` }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { done, endpoint, pageOf } from './endpoint.ts';
+import { cursorQuery, done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
 import { swimmerParams } from './swimmers.ts';
 
@@ -22,8 +22,10 @@ export type OwnTime = z.infer<typeof ownTime>;
 export const listOwnTimes = endpoint({
   method: 'get',
   path: '/users/me/ownTimes',
-  summary: 'The unofficial times that this account typed',
+  summary: `The unofficial times typed in this space, which holds at most ${MAX_OWN_TIMES}`,
   access: 'user',
+  inSpace: true,
+  query: cursorQuery,
   response: pageOf(ownTime),
 });
 
@@ -32,6 +34,7 @@ export const putOwnTimes = endpoint({
   path: '/users/me/savedSwimmers/{swimmerId}/ownTimes',
   summary: 'Add unofficial times for a swimmer, all or none. A known id replaces the earlier time',
   access: 'user',
+  inSpace: true,
   params: swimmerParams,
   body: z.object({
     times: z
@@ -48,6 +51,7 @@ export const deleteOwnTime = endpoint({
   path: '/users/me/ownTimes/{timeId}',
   summary: 'Remove an unofficial time',
   access: 'user',
+  inSpace: true,
   params: z.object({ timeId: z.uuid() }),
   response: done,
 });

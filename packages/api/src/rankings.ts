@@ -33,6 +33,7 @@ export const listRankings = endpoint({
   path: '/rankings',
   summary: "A swimmer's ranks in a season, by default their latest. Scope, ageGroup and event need Premium",
   access: 'user',
+  inSpace: true,
   query: z.object({
     swimmerId: field.id,
     season: feedRanking.shape.season.optional(),
@@ -80,6 +81,7 @@ export const getLeaderboard = endpoint({
   path: '/leaderboard',
   summary: 'Season bests, fastest first. Without Premium, swimmerId must name a swimmer who is on the list',
   access: 'user',
+  inSpace: true,
   query: leaderboardQuery.extend(cursorQuery.shape),
   response: pageOf(leaderboardEntry).extend({
     of: z.int(),

@@ -2,14 +2,15 @@ import { yearOf } from '@swimtrack/core/calendar';
 import { z } from 'zod';
 import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
+import { someOf } from './space-rows.ts';
 import { swimmer, swimmerParams, type Swimmer } from './swimmers.ts';
 
 const savedSwimmer = swimmer.extend({
   swimmerId: field.id,
   addedAt: field.timestamp,
-  /** Added by this account and unknown to any other. */
+  /** Added by hand, and unknown outside this space. */
   isPrivate: z.boolean(),
-  /** As this account entered it. */
+  /** As entered in this space. */
   enteredBirthday: field.date.nullable(),
   /** From the results, and only for a coach whom the operator has granted the swimmer's team. */
   rosterBirthday: field.date.optional(),
@@ -21,6 +22,7 @@ export const listSavedSwimmers = endpoint({
   path: '/users/me/savedSwimmers',
   summary: 'The saved swimmers',
   access: 'user',
+  inSpace: true,
   response: pageOf(savedSwimmer),
 });
 
@@ -29,6 +31,7 @@ export const saveSwimmer = endpoint({
   path: '/users/me/savedSwimmers/{swimmerId}',
   summary: "Save a swimmer, within the plan's limit",
   access: 'user',
+  inSpace: true,
   params: swimmerParams,
   response: savedSwimmer,
 });
@@ -43,7 +46,7 @@ export const deleteSavedSwimmer = endpoint({
 export const setBirthday = endpoint({
   ...saveSwimmer,
   path: '/users/me/savedSwimmers/{swimmerId}/birthday',
-  summary: "Enter or clear a saved swimmer's birthday, which this account alone sees",
+  summary: "Enter or clear a saved swimmer's birthday, which this space alone sees",
   body: z.object({ birthday: field.date.nullable() }),
 });
 
@@ -53,11 +56,19 @@ export type PrivateSwimmer = z.infer<typeof privateSwimmer>;
 export const putPrivateSwimmer = endpoint({
   method: 'put',
   path: '/users/me/privateSwimmers/{swimmerId}',
-  summary: "Add or edit a swimmer whom this account alone sees, within the plan's limit",
+  summary: "Add or edit a swimmer whom this space alone sees, within the plan's limit",
   access: 'user',
+  inSpace: true,
   params: z.object({ swimmerId: z.uuid() }),
   body: privateSwimmer,
   response: savedSwimmer,
+});
+
+export const editPrivateSwimmer = endpoint({
+  ...putPrivateSwimmer,
+  method: 'patch',
+  summary: "Change some of a private swimmer's details",
+  body: someOf(privateSwimmer),
 });
 
 export const linkPrivateSwimmer = endpoint({

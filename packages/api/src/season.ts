@@ -48,6 +48,7 @@ export const listMeetPlans = endpoint({
   path: '/users/me/meetPlans',
   summary: 'The meets to aim for, with the dates and rules that the user set',
   access: 'user',
+  inSpace: true,
   response: pageOf(meetPlan),
 });
 
@@ -56,6 +57,7 @@ export const saveMeetPlan = endpoint({
   path: '/users/me/meetPlans/{planId}',
   summary: 'Aim for a meet, or change its details. A null leaves that detail to the publication',
   access: 'user',
+  inSpace: true,
   params: z.object({ planId: field.id }),
   body: meetPlanInput,
   response: meetPlan,
@@ -66,6 +68,7 @@ export const deleteMeetPlan = endpoint({
   path: saveMeetPlan.path,
   summary: 'Stop aiming for a meet',
   access: 'user',
+  inSpace: true,
   params: saveMeetPlan.params,
   response: done,
 });
@@ -94,6 +97,8 @@ export const checkStandards = endpoint({
   path: '/users/me/standardsCheck',
   summary: 'A saved swimmer against several saved standard sets. Stores nothing',
   access: 'premium',
+  inSpace: true,
+  storesNothing: true,
   body: z.object({
     swimmerId: field.id,
     setIds: z.array(field.id).min(CHECKED_SETS.min, howManySets).max(CHECKED_SETS.max, howManySets),

@@ -100,6 +100,7 @@ export const listSavedStandards = endpoint({
   path: '/users/me/savedStandards',
   summary: 'The saved standard sets',
   access: 'user',
+  inSpace: true,
   response: pageOf(savedStandard),
 });
 
@@ -108,6 +109,7 @@ export const saveStandard = endpoint({
   path: '/users/me/savedStandards/{setId}',
   summary: 'Save a standard set',
   access: 'user',
+  inSpace: true,
   params: setParams,
   response: savedStandard,
 });

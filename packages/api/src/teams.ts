@@ -26,6 +26,7 @@ export const getRoster = endpoint({
   path: '/teams/{teamId}/roster',
   summary: 'The swimmers whose latest swim was for a team',
   access: 'premium',
+  inSpace: true,
   params: teamParams,
   query: cursorQuery,
   response: pageOf(rosterEntry),
@@ -48,6 +49,7 @@ export const listTeamRecords = endpoint({
   path: '/teams/{teamId}/records',
   summary: 'The fastest swims made for a team, by course, sex, age group and event',
   access: 'premium',
+  inSpace: true,
   params: teamParams,
   response: pageOf(teamRecord),
 });

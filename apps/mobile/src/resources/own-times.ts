@@ -10,7 +10,7 @@ import {
 } from '@swimtrack/api/saved-swimmers';
 import { request } from '@/sync/client';
 import { putRow, putRows, removeRow } from '@/sync/collection';
-import { unsentCount } from '@/sync/outbox';
+import { pendingCount } from '@/sync/outbox';
 import { refreshEverything } from './refresh';
 import { countOf } from '@swimtrack/core/numbers';
 
@@ -52,7 +52,7 @@ export const saveBirthday = (swimmer: SavedSwimmer, birthday: string | null) =>
 
 /** Needs a connection, and waits for unsent writes, which would find the private swimmer gone. */
 export async function linkSwimmer(swimmerId: string, toSwimmerId: string): Promise<void> {
-  if (unsentCount() > 0) {
+  if (pendingCount() > 0) {
     throw new Error('Your latest changes are still being sent. Try again in a moment.');
   }
   await request(linkPrivateSwimmer, { params: { swimmerId }, body: { toSwimmerId } });

@@ -1,5 +1,5 @@
 import { getHealth } from '@swimtrack/api/server-status';
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQuery } from '@tanstack/react-query';
 import { getDefaultStore } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -9,8 +9,9 @@ import { forgetOtherAccounts, queryClient } from '@/sync/cache';
 import { request } from '@/sync/client';
 import { isOfflineAtom } from '@/sync/connectivity';
 import { restoreOutbox, sendOutbox } from '@/sync/outbox';
-import { useApi } from '@/sync/query';
-import { useUser } from '@/sync/session';
+import { pollSpace } from '@/sync/follow-space';
+import { POLL_MS, useApi } from '@/sync/query';
+import { useScope } from '@/sync/space';
 
 export const useIsDemo = (): boolean => useApi(getHealth, {}, { offline: true }).data?.demo ?? false;
 
@@ -41,9 +42,16 @@ function watchConnection(): () => void {
 
 /** Keeps the device and the server in step for as long as the app runs. */
 export function useSync(): void {
-  const userId = useUser()?.id;
+  const scope = useScope();
+  const userId = scope?.userId;
   // The poll is what notices that the server has gone, and that it is back.
   const { dataUpdatedAt: lastAnswerAt } = useApi(getHealth, {}, { offline: true, poll: true });
+  useQuery({
+    queryKey: ['space-poll', scope],
+    queryFn: () => pollSpace().then(() => null),
+    refetchInterval: POLL_MS,
+    notifyOnChangeProps: [],
+  });
 
   useEffect(() => void restoreOutbox(userId), [userId]);
   useEffect(() => void forgetOtherAccounts(), [userId]);

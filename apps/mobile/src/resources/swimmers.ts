@@ -27,7 +27,7 @@ export const isSaved = (swimmer: SwimmerProfile['swimmer']): swimmer is SavedSwi
 export const isPrivate = (swimmer: SwimmerProfile['swimmer']): boolean =>
   isSaved(swimmer) && swimmer.isPrivate;
 
-export const useSavedSwimmers = () => useCollection(listSavedSwimmers, { poll: true });
+export const useSavedSwimmers = () => useCollection(listSavedSwimmers);
 
 export const useOwnTimes = () => useCollection(listOwnTimes);
 

@@ -3,6 +3,7 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import { getDefaultStore } from 'jotai';
 import { deviceStorage } from '@/platform/storage';
 import { currentUser, lapsedUserAtom } from './session';
+import { scopeOfOwner } from './space';
 
 /** Raise when a response changes shape. It discards the offline copy, never unsent writes. */
 const CACHE_VERSION = '1';
@@ -24,7 +25,7 @@ const queryKeyOf = (storageKey: string): [owner: string, path: string] =>
   JSON.parse(storageKey.slice(PREFIX.length + 1));
 
 const belongsHere = (owner: string) =>
-  [PUBLIC, currentUser()?.id, getDefaultStore().get(lapsedUserAtom)?.id].includes(owner);
+  [PUBLIC, currentUser()?.id, getDefaultStore().get(lapsedUserAtom)?.id].includes(scopeOfOwner(owner).userId);
 
 const STORED_AS = { prefix: PREFIX, buster: CACHE_VERSION, maxAge: Infinity };
 
@@ -60,6 +61,6 @@ export const forgetStoredAnswers = (isPicked: (owner: string, path: string) => b
 export const forgetOtherAccounts = () => forgetStoredAnswers((owner) => !belongsHere(owner));
 
 export async function forgetAccountData(userId: string): Promise<void> {
-  queryClient.removeQueries({ queryKey: [userId] });
+  queryClient.removeQueries({ predicate: ({ queryKey }) => String(queryKey[0]).startsWith(userId) });
   await removeStored((key) => key.includes(userId));
 }

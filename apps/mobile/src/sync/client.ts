@@ -2,6 +2,8 @@ import {
   API_BASE,
   API_HEADER,
   pathOf,
+  SPACE_HEADER,
+  WRITE_HEADER,
   type Endpoint,
   type InputOf,
   type ResponseOf,
@@ -11,6 +13,7 @@ import { serverAddress } from '@/platform/server-address';
 import { COOKIES, readToken } from '@/platform/session-token';
 import { startContact } from './connectivity';
 import { currentUser, lapseSession } from './session';
+import { currentScope } from './space';
 
 export const ANSWER_PATIENCE_MS = 8000;
 const DOWNLOAD_PATIENCE_MS = 60_000;
@@ -25,12 +28,17 @@ export interface Call {
   method: Endpoint['method'];
   path: string;
   body?: unknown;
+  /** A joined space to act in. */
+  spaceId?: string;
+  /** Lets the server recognise a write that is sent twice. */
+  writeId?: string;
 }
 
-export const callOf = <E extends Endpoint>(endpoint: E, input: InputOf<E>): Call => ({
+export const callOf = <E extends Endpoint>(endpoint: E, input: InputOf<E>, scope = currentScope()): Call => ({
   method: endpoint.method,
   path: pathOf(endpoint, input),
   body: (input as { body?: unknown }).body,
+  spaceId: endpoint.inSpace && scope?.spaceId,
 });
 
 /** The last answer to each GET, so that a poll with no news costs a 304 and no parsing. */
@@ -39,7 +47,11 @@ const REMEMBERED_ANSWERS = 100;
 
 export const forgetAnswers = (): void => lastAnswers.clear();
 
-async function exchange({ method, path, body }: Call, signal: AbortSignal, onAnswer: () => void) {
+async function exchange(
+  { method, path, body, spaceId, writeId }: Call,
+  signal: AbortSignal,
+  onAnswer: () => void,
+) {
   const token = await readToken();
   const known = method === 'get' ? lastAnswers.get(path) : undefined;
   const response = await fetch(`${serverAddress()}${API_BASE}${path}`, {
@@ -48,14 +60,16 @@ async function exchange({ method, path, body }: Call, signal: AbortSignal, onAns
     credentials: COOKIES,
     headers: {
       ...(token && { Authorization: `Bearer ${token}` }),
+      ...(spaceId && { [SPACE_HEADER]: spaceId }),
+      ...(writeId && { [WRITE_HEADER]: writeId }),
       ...(known && { 'If-None-Match': known.etag }),
       ...(method !== 'get' && { 'Content-Type': 'application/json' }),
     },
     body: method === 'get' ? undefined : JSON.stringify(body ?? {}),
   });
-  const isOurs = response.headers.has(API_HEADER);
-  if (response.ok && !isOurs) throw new Unreachable();
-  if (isOurs) onAnswer();
+  // A Wi-Fi sign-in page or a gateway can answer with any status, and in JSON too.
+  if (!response.headers.has(API_HEADER)) throw new Unreachable();
+  onAnswer();
   if (known && response.status === 304) return { json: known.json };
   const json: unknown = await response.json();
   if (!response.ok) return { refusal: errorBody.parse(json).error };
@@ -83,8 +97,12 @@ export async function send(call: Call): Promise<unknown> {
   throw new ApiError(answer.refusal.code as ErrorCode, answer.refusal.message);
 }
 
-export async function request<E extends Endpoint>(endpoint: E, input: InputOf<E>): Promise<ResponseOf<E>> {
-  const answer = endpoint.response.safeParse(await send(callOf(endpoint, input)));
+export async function request<E extends Endpoint>(
+  endpoint: E,
+  input: InputOf<E>,
+  scope = currentScope(),
+): Promise<ResponseOf<E>> {
+  const answer = endpoint.response.safeParse(await send(callOf(endpoint, input, scope)));
   if (!answer.success) throw new Error("The server's answer was not understood. The app may need an update.");
   return answer.data as ResponseOf<E>;
 }

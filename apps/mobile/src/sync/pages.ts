@@ -2,7 +2,7 @@ import type { InputOf, Page, ResponseOf } from '@swimtrack/api/endpoint';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { withData } from './loadable';
 import { identify, requestPage, type ListEndpoint, type QueryChoices } from './query';
-import { useUser } from './session';
+import { useScope } from './space';
 
 /** Reads a list a page at a time, as it is scrolled. */
 export function usePages<E extends ListEndpoint>(
@@ -10,9 +10,10 @@ export function usePages<E extends ListEndpoint>(
   input: InputOf<E>,
   { keepPrevious }: Pick<QueryChoices, 'keepPrevious'> = {},
 ) {
+  const scope = useScope();
   const result = useInfiniteQuery({
-    queryKey: identify(endpoint, input, useUser()?.id).queryKey,
-    queryFn: ({ pageParam }) => requestPage(endpoint, input, pageParam),
+    queryKey: identify(endpoint, input, scope).queryKey,
+    queryFn: ({ pageParam }) => requestPage(endpoint, input, pageParam, scope),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }: Page<unknown>) => next,
     placeholderData: keepPrevious ? keepPreviousData : undefined,

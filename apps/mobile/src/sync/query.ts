@@ -4,9 +4,9 @@ import pLimit from 'p-limit';
 import type { z } from 'zod';
 import { persister, PUBLIC } from './cache';
 import { request } from './client';
-import { useUser } from './session';
+import { ownerOf, useScope, type Scope } from './space';
 
-const POLL_MS = 10_000;
+export const POLL_MS = 10_000;
 
 // A squad's downloads, started all at once on a weak signal, would all run out of time together.
 const fewAtOnce = pLimit(4);
@@ -26,11 +26,12 @@ export interface QueryChoices {
 
 export const keyOf = (owner: string | undefined, path: string) => [owner ?? PUBLIC, path] as const;
 
-export function identify<E extends Endpoint>(endpoint: E, input: InputOf<E>, userId: string | undefined) {
+export function identify<E extends Endpoint>(endpoint: E, input: InputOf<E>, scope: Scope | undefined) {
   const isPublic = endpoint.access === 'public';
+  const owner = scope && (endpoint.inSpace ? ownerOf(scope) : scope.userId);
   return {
-    queryKey: keyOf(isPublic ? undefined : userId, pathOf(endpoint, input)),
-    isAllowed: isPublic || userId !== undefined,
+    queryKey: keyOf(isPublic ? undefined : owner, pathOf(endpoint, input)),
+    isAllowed: isPublic || scope !== undefined,
   };
 }
 
@@ -38,19 +39,21 @@ export function requestPage<E extends ListEndpoint>(
   endpoint: E,
   input: InputOf<E>,
   cursor: string | undefined,
+  scope?: Scope,
 ): Promise<Page<ItemOf<E>>> {
   const { query } = input as { query?: object };
-  return request(endpoint, { ...input, query: { ...query, cursor } });
+  return request(endpoint, { ...input, query: { ...query, cursor } }, scope);
 }
 
 export async function requestAll<E extends ListEndpoint>(
   endpoint: E,
   input: InputOf<E>,
+  scope?: Scope,
 ): Promise<ItemOf<E>[]> {
   const items: ItemOf<E>[] = [];
   let cursor: string | undefined;
   do {
-    const page: Page<ItemOf<E>> = await requestPage(endpoint, input, cursor);
+    const page: Page<ItemOf<E>> = await requestPage(endpoint, input, cursor, scope);
     items.push(...page.items);
     cursor = page.next ?? undefined;
   } while (cursor);
@@ -58,15 +61,16 @@ export async function requestAll<E extends ListEndpoint>(
 }
 
 function useEndpoint<E extends Endpoint, Data>(
-  load: (endpoint: E, input: InputOf<E>) => Promise<Data>,
+  load: (endpoint: E, input: InputOf<E>, scope?: Scope) => Promise<Data>,
   endpoint: E,
   input: InputOf<E>,
   { offline, poll, keepPrevious, enabled = true }: QueryChoices = {},
 ): UseQueryResult<Data> {
-  const { queryKey, isAllowed } = identify(endpoint, input, useUser()?.id);
+  const scope = useScope();
+  const { queryKey, isAllowed } = identify(endpoint, input, scope);
   return useQuery({
     queryKey,
-    queryFn: () => load(endpoint, input),
+    queryFn: () => load(endpoint, input, scope),
     enabled: enabled && isAllowed,
     persister: offline ? persister.persisterFn : undefined,
     refetchInterval: poll ? POLL_MS : false,

@@ -13,7 +13,7 @@ nowAtom.onMount = (setNow) => {
 
 const todayAtom = atom((get) => dateOf(get(nowAtom)));
 
-/** The date to pass to the sport's rules. It moves on at midnight, as a birthday does. */
+/** Today's date, which moves on at midnight. */
 export const useToday = (): string => useAtomValue(todayAtom);
 
 /** Whether a moment has passed, to the minute. */

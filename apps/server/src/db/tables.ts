@@ -10,12 +10,14 @@ import type { RecordTables } from './tables/records.ts';
 import type { ResultTables } from './tables/results.ts';
 import type { SavedSwimmerTables } from './tables/saved-swimmers.ts';
 import type { SeasonTables } from './tables/season.ts';
+import type { SpaceTables } from './tables/spaces.ts';
 import type { StandardTables } from './tables/standards.ts';
 
 // Dates and timestamps are ISO text and flags are 0 or 1, so that both engines give the same rows.
 export type Tables = ResultTables &
   ImportTables &
   AccountTables &
+  SpaceTables &
   GoalTables &
   SavedSwimmerTables &
   StandardTables &

@@ -31,7 +31,7 @@ const EVERY_METHOD = ['get', 'put', 'post', 'patch', 'delete'];
 
 test('a visitor reaches standards, records, points and sign-in, and is told to sign in for the rest', async () => {
   const OPEN =
-    /^GET \/(health|publications|standards|records|topPerformers|points|purchases)\b|^POST \/(purchases|auth\/(signup|signin|\w+-password))\b/;
+    /^GET \/(health|publications|standards|records|topPerformers|points|purchases|invites)\b|^POST \/(purchases|auth\/(signup|signin|\w+-password))\b/;
   for (const { name, call } of operations) {
     const { body } = await call(server.visitor);
     expect(body.error?.code === 'signed_out', name).toBe(!OPEN.test(name));

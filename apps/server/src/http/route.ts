@@ -3,10 +3,19 @@ import type { Endpoint, Page, RequestPart, ResponseOf } from '@swimtrack/api/end
 import type { Context } from 'hono';
 import type { z } from 'zod';
 import type { ServerContext } from '../context.ts';
+import type { Space } from './space.ts';
+
+/** In a write, `db` is that write's transaction. */
+export type SpaceRequest = ServerContext & { space: Space };
+
+/** A call in a space is given no `user`, so that it cannot mistake the caller for the owner. */
+type Caller<E extends Endpoint> = E extends { inSpace: true }
+  ? { space: Space }
+  : { user: E['access'] extends 'public' ? undefined : User };
 
 export type RouteRequest<E extends Endpoint> = ServerContext & {
   [Part in keyof E & RequestPart]: z.output<E[Part]>;
-} & { user: E['access'] extends 'public' ? undefined : User; http: Context };
+} & Caller<E> & { http: Context };
 
 export interface Route {
   endpoint: Endpoint;

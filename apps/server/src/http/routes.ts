@@ -3,6 +3,8 @@ import { coachRoutes } from '../space/entries/routes.ts';
 import { compareRoutes } from '../browse/compare/routes.ts';
 import { goalRoutes } from '../space/goals/routes.ts';
 import { healthRoutes } from '../ops/health/routes.ts';
+import { memberRoutes } from '../space/members/routes.ts';
+import { relaySwimmerRoutes } from '../space/relay-swimmers/routes.ts';
 import { ownTimeRoutes } from '../space/own-times/routes.ts';
 import { planRoutes } from '../account/subscription/routes.ts';
 import { pointsRoutes } from '../reference/points/routes.ts';
@@ -32,5 +34,7 @@ export const ROUTES: Route[] = [
   ...savedSwimmerRoutes,
   ...ownTimeRoutes,
   ...goalRoutes,
+  ...memberRoutes,
+  ...relaySwimmerRoutes,
   ...pointsRoutes,
 ];

@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import Trash from 'lucide-react-native/icons/trash';
-import { discardWrite, outboxAtom, type QueuedWrite } from '@/sync/outbox';
+import { discardWrite, outboxAtom } from '@/sync/outbox';
+import type { QueuedWrite } from '@/sync/queued-write';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { confirm } from '@/ui/confirm';

@@ -23,7 +23,13 @@ async function fill(account) {
 
   const dump = await dumpTables(db);
   for (const { name: table, columns } of userTables.filter(({ name }) => !dump[name].includes(id))) {
-    const references = { userId: id, swimmerId: 'ada', teamId: 'walk-team', planId: ROW_ID };
+    const references = {
+      userId: id,
+      spaceId: bystander.user.id,
+      swimmerId: 'ada',
+      teamId: 'walk-team',
+      planId: ROW_ID,
+    };
     const values = columns.map(
       ({ name, dataType }) => references[name] ?? (/int/i.test(dataType) ? 1 : '[]'),
     );
@@ -40,7 +46,9 @@ test('an account downloads its rows from every table, and deleting it leaves the
 
   const { body } = await parent.get('/users/me/data');
   const downloaded = Object.keys(body.tables).filter((name) => body.tables[name].length > 0);
-  expect([...downloaded, 'account', 'session'].sort()).toEqual(userTables.map(({ name }) => name).sort());
+  expect([...downloaded, 'account', 'session', 'spaceWrites'].sort()).toEqual(
+    userTables.map(({ name }) => name).sort(),
+  );
   expect(body.user).toEqual({ ...parent.user, createdAt: expect.any(String) });
   expect(body.tables.timeGoals).toMatchObject([{ label: 'Saved words' }]);
   expect(JSON.stringify(body)).not.toMatch(/password|token/i);

@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 import type { Accounts } from './accounts.ts';
 
-const CREDENTIAL_TABLES = ['session', 'account'];
+/** Credentials and bookkeeping. */
+const LEFT_OUT = ['session', 'account', 'spaceWrites'];
 
 /** Reads every table that has a `userId`, so that a new feature's rows cannot be left out. */
 export const readAccountData = (database: Db, userId: string) =>
@@ -14,7 +15,7 @@ export const readAccountData = (database: Db, userId: string) =>
       const user = await db.selectFrom('user').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
       const tables: Record<string, Record<string, unknown>[]> = {};
       for (const { name, columns } of await db.introspection.getTables()) {
-        if (CREDENTIAL_TABLES.includes(name) || !columns.some((column) => column.name === 'userId')) continue;
+        if (LEFT_OUT.includes(name) || !columns.some((column) => column.name === 'userId')) continue;
         const query = sql<
           Record<string, unknown>
         >`select * from ${sql.table(name)} where "userId" = ${userId}`;

@@ -23,27 +23,12 @@ export async function requirePremium(context: PlanContext, userId: string): Prom
   if (plan !== 'premium') throw new ApiError('premium_only', 'This is part of Premium');
 }
 
-export interface AccountChange {
-  db: Db;
-  /** Refuses with `plan_limit` unless the plan has room for more beside those held. */
-  requireRoom: (limit: Limit, held: number, adding?: number) => Promise<void>;
-}
-
-/** Changes one account in a transaction. Its changes take turns, so two cannot slip under a limit together. */
-export function changeAccount<T>(
-  context: PlanContext & Pick<ServerContext, 'engine'>,
-  userId: string,
-  change: (account: AccountChange) => Promise<T>,
-): Promise<T> {
-  return context.db.transaction().execute(async (db) => {
-    await context.engine.lock(db, `user:${userId}`);
-    return change({
-      db,
-      requireRoom: async (limit, held, adding) => {
-        const { plan } = await readPlan({ ...context, db }, userId);
-        if (canAdd(limit, plan, held, adding)) return;
-        throw new ApiError('plan_limit', limitReason(limit, plan));
-      },
-    });
-  });
+/** Refuses with `plan_limit` unless the plan of the space's owner has room for more beside those held. */
+export async function requireRoom(
+  request: PlanContext & { space: { id: string } },
+  limit: Limit,
+  held: number,
+): Promise<void> {
+  const { plan } = await readPlan(request, request.space.id);
+  if (!canAdd(limit, plan, held)) throw new ApiError('plan_limit', limitReason(limit, plan));
 }

@@ -2,4 +2,4 @@ import { getPlan } from '@swimtrack/api/account';
 import { route } from '../../http/route.ts';
 import { readPlan } from './plan.ts';
 
-export const planRoutes = [route(getPlan, (request) => readPlan(request, request.user.id))];
+export const planRoutes = [route(getPlan, (request) => readPlan(request, request.space.id))];

@@ -10,8 +10,8 @@ const FILTERS = [...PREMIUM_FILTERS, 'course'] as const;
 
 export const rankingRoutes = [
   route(listRankings, async (request) => {
-    const { db, query, user } = request;
-    if (PREMIUM_FILTERS.some((name) => query[name] !== undefined)) await requirePremium(request, user.id);
+    const { db, query, space } = request;
+    if (PREMIUM_FILTERS.some((name) => query[name] !== undefined)) await requirePremium(request, space.id);
     const swimmer = await requireSwimmer(db, query.swimmerId);
     const { ranks, seasons } = await readRanks(db, swimmer.id, query.season);
     const wanted = ranks.filter((rank) =>
@@ -21,11 +21,11 @@ export const rankingRoutes = [
   }),
 
   route(getLeaderboard, async (request) => {
-    const { db, query, user } = request;
+    const { db, query, space } = request;
     const swimmerId = query.swimmerId && (await remainingId(db, query.swimmerId));
     const leaderboard = await readLeaderboard(db, { ...query, swimmerId });
     // The list behind one of a swimmer's ranks is free; choosing any other is a filter.
-    if (!leaderboard.swimmer) await requirePremium(request, user.id);
+    if (!leaderboard.swimmer) await requirePremium(request, space.id);
     return leaderboard;
   }),
 ];

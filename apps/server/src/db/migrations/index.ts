@@ -11,6 +11,7 @@ import { createOwnTimes } from './009-own-times.ts';
 import { createGoals } from './010-goals.ts';
 import { createSeason } from './011-season.ts';
 import { createCoach } from './012-coach.ts';
+import { createSpaces } from './013-spaces.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -26,4 +27,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '010-goals': createGoals,
   '011-season': createSeason,
   '012-coach': createCoach,
+  '013-spaces': createSpaces,
 };

@@ -18,6 +18,8 @@ export interface AccountTables {
   /** better-auth writes this table, and `session`, `account` and `verification`. */
   user: { id: string; email: string; createdAt: Timestamp };
   session: { userId: string; token: string; expiresAt: Timestamp };
+  /** The sessions of deleted accounts, so that their devices can be told. Nothing here says whose they were. */
+  deletedSessions: { token: string; expiresAt: string };
   verification: { value: string };
   secrets: { name: string; value: string };
   /** `email` and `address` are keyed digests. */

@@ -46,22 +46,22 @@ export const standardRoutes = [
 
   sharedRoute(getStandardSet, ({ db, params }) => readSet(db, params.setId)),
 
-  route(listSavedStandards, async ({ db, user }) =>
-    onlyPage(await selectSaved(db, user.id).orderBy('addedAt').orderBy('setId').execute()),
+  route(listSavedStandards, async ({ db, space }) =>
+    onlyPage(await selectSaved(db, space.id).orderBy('addedAt').orderBy('setId').execute()),
   ),
 
-  route(saveStandard, async ({ db, user, params: { setId }, now }) => {
+  route(saveStandard, async ({ db, space, params: { setId }, now }) => {
     await readSet(db, setId);
     await db
       .insertInto('savedStandards')
-      .values({ userId: user.id, setId, addedAt: now().toISOString() })
+      .values({ userId: space.id, setId, addedAt: now().toISOString() })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    return selectSaved(db, user.id).where('setId', '=', setId).executeTakeFirstOrThrow();
+    return selectSaved(db, space.id).where('setId', '=', setId).executeTakeFirstOrThrow();
   }),
 
-  route(deleteSavedStandard, async ({ db, user, params: { setId } }) => {
-    await db.deleteFrom('savedStandards').where('userId', '=', user.id).where('setId', '=', setId).execute();
+  route(deleteSavedStandard, async ({ db, space, params: { setId } }) => {
+    await db.deleteFrom('savedStandards').where('userId', '=', space.id).where('setId', '=', setId).execute();
     return DONE;
   }),
 ];

@@ -11,38 +11,41 @@ import { meetPlanInput, type MeetPlan } from '@swimtrack/api/season';
 import { LEGS } from '@swimtrack/core/relays/relay';
 import { EVENT_LIMIT, fitsLimit } from '@swimtrack/core/season-planning/entries';
 import type { Db } from '../../db/tables.ts';
-import { readSavedSwimmers, requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
+import type { Space } from '../../http/space.ts';
+import { presentId, readSavedSwimmers, requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
 import { readMeetPlans, storeMeetPlan } from '../target-meets/meet-plans.ts';
-import { remainingId } from '../../browse/swimmers/swimmers.ts';
 
 export interface AccountMeet {
-  userId: string;
+  space: Space;
   planId: string;
 }
 
+type Scope = Pick<AccountMeet, 'space'> & Partial<AccountMeet>;
+
+/** The columns that pick a space's rows, or one meet's. */
+export const keyOf = <Given extends Scope>({ space, ...meet }: Given) => ({ userId: space.id, ...meet });
+
 /** A meet that is on the list through a starred table has no plan yet, and goes by its publication's id. */
-export async function ensurePlan(db: Db, { userId, planId }: AccountMeet): Promise<void> {
-  if ((await readMeetPlans(db, userId)).some(({ id }) => id === planId)) return;
+export async function ensurePlan(db: Db, { space, planId }: AccountMeet): Promise<void> {
+  if ((await readMeetPlans(db, space.id)).some(({ id }) => id === planId)) return;
   const plan: MeetPlan = { id: planId, ...meetPlanInput.parse({ publicationId: planId }) };
-  await storeMeetPlan(db, userId, plan);
+  await storeMeetPlan(db, space.id, plan);
 }
 
 export async function readEventLimit(db: Db, meet: AccountMeet): Promise<number> {
   const row = await db
     .selectFrom('entryLimits')
     .select('eventLimit')
-    .where(({ and }) => and(meet))
+    .where(({ and }) => and(keyOf(meet)))
     .executeTakeFirst();
   return row?.eventLimit ?? EVENT_LIMIT.usual;
 }
-
-type Scope = Pick<AccountMeet, 'userId'> | AccountMeet;
 
 export async function readMeetEntries(db: Db, scope: Scope): Promise<MeetEntry[]> {
   const rows = await db
     .selectFrom('meetEntries')
     .selectAll()
-    .where(({ and }) => and(scope))
+    .where(({ and }) => and(keyOf(scope)))
     .orderBy('planId')
     .orderBy('swimmerId')
     .execute();
@@ -54,11 +57,11 @@ export async function readMeetEntries(db: Db, scope: Scope): Promise<MeetEntry[]
 /** A swimmer removed on another device is passed over, so that they do not cost the squad its entries. */
 export async function storeEntries(db: Db, meet: AccountMeet, swimmers: SwimmerEvents[]): Promise<void> {
   const limit = await readEventLimit(db, meet);
-  const saved = new Map((await readSavedSwimmers(db, meet.userId)).map((swimmer) => [swimmer.id, swimmer]));
+  const saved = new Map((await readSavedSwimmers(db, meet.space)).map((swimmer) => [swimmer.id, swimmer]));
   const held = new Map((await readMeetEntries(db, meet)).map(({ swimmerId, events }) => [swimmerId, events]));
 
   for (const { swimmerId, events } of swimmers) {
-    const swimmer = saved.get(swimmerId) ?? saved.get(await remainingId(db, swimmerId));
+    const swimmer = saved.get(swimmerId) ?? saved.get(await presentId(db, meet.space, swimmerId));
     if (!swimmer) continue;
     if (!fitsLimit(events, held.get(swimmer.id) ?? [], limit)) {
       throw new ApiError(
@@ -66,7 +69,7 @@ export async function storeEntries(db: Db, meet: AccountMeet, swimmers: SwimmerE
         `${swimmer.name} would have ${events.length} events, and the limit is ${limit}`,
       );
     }
-    const key = { ...meet, swimmerId: swimmer.id };
+    const key = { ...keyOf(meet), swimmerId: swimmer.id };
     await db
       .deleteFrom('meetEntries')
       .where(({ and }) => and(key))
@@ -83,7 +86,7 @@ export async function readRelayEntries(db: Db, scope: Scope): Promise<RelayEntry
   const legs = await db
     .selectFrom('relayLegs')
     .selectAll()
-    .where(({ and }) => and(scope))
+    .where(({ and }) => and(keyOf(scope)))
     .orderBy('planId')
     .orderBy('event')
     .orderBy('sex')
@@ -105,7 +108,7 @@ export async function storeRelays(
   meet: AccountMeet,
   { lineups, ...race }: RelayLineups,
 ): Promise<void> {
-  const key = { ...meet, ...race };
+  const key = { ...keyOf(meet), ...race };
   await db
     .deleteFrom('relayLegs')
     .where(({ and }) => and(key))
@@ -113,7 +116,7 @@ export async function storeRelays(
   for (const [relay, lineup] of lineups.entries()) {
     for (const [leg, swimmerId] of lineup.entries()) {
       if (swimmerId === null) continue;
-      const { id } = await requireSavedSwimmer(db, meet.userId, swimmerId);
+      const { id } = await requireSavedSwimmer(db, meet.space, swimmerId);
       await db
         .insertInto('relayLegs')
         .values({ ...key, relay, leg, swimmerId: id })

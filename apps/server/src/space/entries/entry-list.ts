@@ -40,14 +40,14 @@ export interface EntryList {
 }
 
 export async function readEntryList(db: Db, scope: AccountMeet, today: string): Promise<EntryList> {
-  const plan = (await readMeetPlans(db, scope.userId)).find(({ id }) => id === scope.planId);
+  const plan = (await readMeetPlans(db, scope.space.id)).find(({ id }) => id === scope.planId);
   const events = new Map((await readMeetEntries(db, scope)).map((entry) => [entry.swimmerId, entry.events]));
   const races = await readRelayEntries(db, scope);
   const inRelays = new Set(races.flatMap(({ lineups }) => lineups.flat()));
   const limit = await readEventLimit(db, scope);
 
   const swimmers: ListedSwimmer[] = [];
-  for (const swimmer of await readSavedSwimmers(db, scope.userId)) {
+  for (const swimmer of await readSavedSwimmers(db, scope.space)) {
     const entered = events.get(swimmer.id)?.sort(compareEvents) ?? [];
     if (entered.length === 0 && !inRelays.has(swimmer.id)) continue;
     if (entered.length > limit) {
@@ -56,7 +56,7 @@ export async function readEntryList(db: Db, scope: AccountMeet, today: string): 
         `${swimmer.name} has ${entered.length} events, and the limit is ${limit}`,
       );
     }
-    const { swims, birthWindow: birth } = await readAccountSwims(db, scope.userId, swimmer);
+    const { swims, birthWindow: birth } = await readAccountSwims(db, scope.space, swimmer);
     swimmers.push({ swimmer, ...parseName(swimmer.name), sex: swimmer.sex, birth, swims, events: entered });
   }
   if (!plan || swimmers.length === 0) throw new ApiError('not_found', 'Nobody is entered in this meet yet');

@@ -38,7 +38,7 @@ export async function entriesSdif(
   teamId: string,
   today: string,
 ): Promise<EntriesFile> {
-  const team = await selectCoachedTeams(db, scope.userId)
+  const team = await selectCoachedTeams(db, scope.space.viewerId)
     .where('teams.id', '=', teamId)
     .executeTakeFirstOrThrow(() => new ApiError('forbidden', 'The operator has not granted you this team'));
   const list = await readEntryList(db, scope, today);
@@ -46,7 +46,7 @@ export async function entriesSdif(
   if (!meet.firstDay)
     throw new ApiError('conflict', "Set the meet's first day, on which the file's ages are taken");
 
-  const roster = await selectCoachedSwimmers(db, scope.userId)
+  const roster = await selectCoachedSwimmers(db, scope.space.viewerId)
     .where('swimmers.teamId', '=', teamId)
     .execute();
   const memberIds = new Map(roster.map(({ id, memberId }) => [id, memberId]));

@@ -1,95 +1,87 @@
-import type { User } from '@swimtrack/api/account';
 import { ApiError } from '@swimtrack/api/errors';
 import type { ImxGoal, TimeGoal } from '@swimtrack/api/goals';
 import { countActive } from '@swimtrack/core/goals/status';
 import { limitOf } from '@swimtrack/core/plan';
-import type { ServerContext } from '../../context.ts';
 import type { Db } from '../../db/tables.ts';
 import type { GoalRow, GoalTables } from '../../db/tables/goals.ts';
-import { DONE, onlyPage } from '../../http/route.ts';
+import { DONE, onlyPage, type SpaceRequest } from '../../http/route.ts';
+import type { Space } from '../../http/space.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
-import { changeAccount, readPlan, type AccountChange } from '../../account/subscription/plan.ts';
+import { readPlan, requireRoom } from '../../account/subscription/plan.ts';
 import { ensureSaved } from '../saved-swimmers/saved-swimmers.ts';
 import { requireSame, type GoalWrite } from './goal-write.ts';
 import { readImxGoals, readTimeGoals } from './read-goals.ts';
 
-type AccountRequest = ServerContext & { user: User };
-type GoalRequest = AccountRequest & { params: { goalId: string } };
+type GoalRequest = SpaceRequest & { params: { goalId: string } };
 
 function found<Goal>(goal: Goal | undefined): Goal {
   if (!goal) throw new ApiError('not_found', 'There is no such goal');
   return goal;
 }
 
-async function requireRoomForActiveGoal(request: AccountRequest, { db, requireRoom }: AccountChange) {
-  const userId = request.user.id;
+async function requireRoomForActiveGoal(request: SpaceRequest) {
+  const { db, space } = request;
   // Counting means reading every swimmer's swims, which an unlimited plan need not pay for.
-  if (limitOf('activeGoals', (await readPlan({ ...request, db }, userId)).plan) === Infinity) return;
-  const goals = [...(await readTimeGoals(db, userId)), ...(await readImxGoals(db, userId))];
-  await requireRoom('activeGoals', countActive(goals) - 1);
+  if (limitOf('activeGoals', (await readPlan(request, space.id)).plan) === Infinity) return;
+  const goals = [...(await readTimeGoals(db, space)), ...(await readImxGoals(db, space))];
+  await requireRoom(request, 'activeGoals', countActive(goals) - 1);
 }
 
 /** The handlers for one kind of goal. */
 export function goalHandlers<Input extends { swimmerId: string }, Goal extends TimeGoal | ImxGoal>(
   table: keyof GoalTables,
-  read: (db: Db, userId: string, onlyId?: string) => Promise<Goal[]>,
+  read: (db: Db, space: Space, onlyId?: string) => Promise<Goal[]>,
   store: (write: GoalWrite<Input, Goal>) => Promise<void>,
 ) {
-  const find = async (db: Db, { user, params }: GoalRequest) => (await read(db, user.id, params.goalId))[0];
+  const find = async ({ db, space, params }: GoalRequest) => (await read(db, space, params.goalId))[0];
 
   /** Any change that leaves one more goal active, be it a new one, a restore or a harder target, needs room. */
-  const change = (
-    request: GoalRequest,
-    write: (account: AccountChange, earlier?: Goal) => Promise<unknown>,
-  ) =>
-    changeAccount(request, request.user.id, async (account) => {
-      const earlier = await find(account.db, request);
-      await write(account, earlier);
-      const goal = found(await find(account.db, request));
-      if (goal.status === 'active' && earlier?.status !== 'active')
-        await requireRoomForActiveGoal(request, account);
-      return goal;
-    });
+  async function change(request: GoalRequest, write: (earlier?: Goal) => Promise<unknown>) {
+    const earlier = await find(request);
+    await write(earlier);
+    const goal = found(await find(request));
+    if (goal.status === 'active' && earlier?.status !== 'active') await requireRoomForActiveGoal(request);
+    return goal;
+  }
 
   return {
-    list: async ({ db, user }: AccountRequest) => onlyPage(await read(db, user.id)),
+    list: async ({ db, space }: SpaceRequest) => onlyPage(await read(db, space)),
 
-    get: async (request: GoalRequest) => found(await find(request.db, request)),
+    get: async (request: GoalRequest) => found(await find(request)),
 
     put: (request: GoalRequest & { body: Input }) =>
-      change(request, async (account, earlier) => {
-        const { db } = account;
-        const { user, body: input } = request;
+      change(request, async (earlier) => {
+        const { db, space, body: input } = request;
         const now = request.now();
-        const saved = await ensureSaved(account, user.id, input.swimmerId, now);
+        const saved = await ensureSaved(request, input.swimmerId);
         requireSame<{ swimmerId: string }>(earlier, { swimmerId: saved.id });
         const row: GoalRow = {
-          userId: user.id,
+          userId: space.id,
           id: request.params.goalId,
           swimmerId: saved.id,
           archived: earlier?.archived ? 1 : 0,
           createdAt: earlier?.createdAt ?? now.toISOString(),
           updatedAt: now.toISOString(),
         };
-        const { swims } = await readAccountSwims(db, user.id, saved);
+        const { swims } = await readAccountSwims(db, space, saved);
         await store({ db, input, earlier, row, swimmer: { sex: saved.sex, swims }, now });
       }),
 
     shelve: (request: GoalRequest & { body: { status: 'active' | 'archived' } }) =>
-      change(request, ({ db }) =>
-        db
+      change(request, () =>
+        request.db
           .updateTable(table)
           .set({
             archived: request.body.status === 'archived' ? 1 : 0,
             updatedAt: request.now().toISOString(),
           })
-          .where('userId', '=', request.user.id)
+          .where('userId', '=', request.space.id)
           .where('id', '=', request.params.goalId)
           .execute(),
       ),
 
-    delete: async ({ db, user, params }: GoalRequest) => {
-      await db.deleteFrom(table).where('userId', '=', user.id).where('id', '=', params.goalId).execute();
+    delete: async ({ db, space, params }: GoalRequest) => {
+      await db.deleteFrom(table).where('userId', '=', space.id).where('id', '=', params.goalId).execute();
       return DONE;
     },
   };

@@ -2,18 +2,19 @@ import type { ImxGoal, TimeGoal } from '@swimtrack/api/goals';
 import { imxGoalProgress, type NeededTimes } from '@swimtrack/core/goals/imx-goal';
 import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
 import type { Db } from '../../db/tables.ts';
+import type { Space } from '../../http/space.ts';
 import type { GoalRow } from '../../db/tables/goals.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { loadPointsTables } from '../../reference/points/scorer.ts';
 import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 
 /** Pairs goals with their swimmers, oldest first. A hidden swimmer's goals are left out with them. */
-async function withSwimmers<Row extends GoalRow>(db: Db, userId: string, rows: Row[]) {
+async function withSwimmers<Row extends GoalRow>(db: Db, space: Space, rows: Row[]) {
   const paired = [];
   for (const [swimmerId, goals] of Map.groupBy(rows, (row) => row.swimmerId)) {
-    const [saved] = await readSavedSwimmers(db, userId, swimmerId);
+    const [saved] = await readSavedSwimmers(db, space, swimmerId);
     if (!saved) continue;
-    const swimmer = { sex: saved.sex, swims: (await readAccountSwims(db, userId, saved)).swims };
+    const swimmer = { sex: saved.sex, swims: (await readAccountSwims(db, space, saved)).swims };
     paired.push(
       ...goals.map(({ archived, ...row }) => ({ row: { ...row, archived: archived === 1 }, swimmer })),
     );
@@ -23,20 +24,20 @@ async function withSwimmers<Row extends GoalRow>(db: Db, userId: string, rows: R
   );
 }
 
-export async function readTimeGoals(db: Db, userId: string, onlyId?: string): Promise<TimeGoal[]> {
-  const all = db.selectFrom('timeGoals').selectAll().where('userId', '=', userId);
+export async function readTimeGoals(db: Db, space: Space, onlyId?: string): Promise<TimeGoal[]> {
+  const all = db.selectFrom('timeGoals').selectAll().where('userId', '=', space.id);
   const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
-  return (await withSwimmers(db, userId, rows)).map(({ row, swimmer }) => {
+  return (await withSwimmers(db, space, rows)).map(({ row, swimmer }) => {
     const goal = { ...row, baselineWasSwum: row.baselineWasSwum === 1 };
     return { ...goal, ...timeGoalProgress(goal, swimmer.swims) };
   });
 }
 
-export async function readImxGoals(db: Db, userId: string, onlyId?: string): Promise<ImxGoal[]> {
-  const all = db.selectFrom('imxGoals').selectAll().where('userId', '=', userId);
+export async function readImxGoals(db: Db, space: Space, onlyId?: string): Promise<ImxGoal[]> {
+  const all = db.selectFrom('imxGoals').selectAll().where('userId', '=', space.id);
   const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
   const tables = await loadPointsTables(db);
-  return (await withSwimmers(db, userId, rows)).map(({ row, swimmer }) => {
+  return (await withSwimmers(db, space, rows)).map(({ row, swimmer }) => {
     const goal = { ...row, neededTimes: JSON.parse(row.neededTimes) as NeededTimes };
     return { ...goal, ...imxGoalProgress(tables, goal, swimmer) };
   });

@@ -1,22 +1,24 @@
 import { sql } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 
-interface AttachedTable {
-  table: keyof Tables;
-  /** The rest of a key that includes `swimmerId`. Where both swimmers have the row, the remaining one's stays. */
-  onePer?: string[];
-}
+type AttachedTable = {
+  [Name in keyof Tables]: Tables[Name] extends { userId: string; swimmerId: string } ? Name : never;
+}[Exclude<keyof Tables, 'savedSwimmers'>];
 
-/** Every table that references `savedSwimmers`. */
-export const ATTACHED_TABLES: AttachedTable[] = [
-  { table: 'timeGoals' },
-  { table: 'imxGoals' },
-  { table: 'ownTimes' },
-  { table: 'meetEntries', onePer: ['planId'] },
-  { table: 'relayLegs' },
-];
+/**
+ * Every table of a space that has a `swimmerId`; the type checker asks for a new one. Where `swimmerId` is part of
+ * the table's key, `onePer` is the rest of it: if both swimmers have such a row, the remaining one's stays.
+ */
+export const ATTACHED_TABLES: Record<AttachedTable, { onePer?: string[] }> = {
+  timeGoals: {},
+  imxGoals: {},
+  ownTimes: {},
+  linkedSwimmers: {},
+  meetEntries: { onePer: ['planId'] },
+  relayLegs: {},
+};
 
-/** Moves a saved swimmer, with all that is attached, to another id: for one account, or for every account. */
+/** Moves a saved swimmer, with all that is attached, to another id: in one space, or in every space. */
 export async function moveSavedSwimmer(db: Db, fromId: string, toId: string, userId?: string): Promise<void> {
   if (fromId === toId) return;
   const moving = sql<boolean>`"swimmerId" = ${fromId} ${userId ? sql`and "userId" = ${userId}` : sql``}`;
@@ -29,7 +31,7 @@ export async function moveSavedSwimmer(db: Db, fromId: string, toId: string, use
     db,
   );
 
-  for (const { table, onePer } of ATTACHED_TABLES) {
+  for (const [table, { onePer }] of Object.entries(ATTACHED_TABLES)) {
     const sameKey = ['userId', ...(onePer ?? [])].map(
       (column) => sql`${sql.id('kept', column)} = ${sql.id(table, column)}`,
     );

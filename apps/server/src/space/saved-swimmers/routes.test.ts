@@ -121,7 +121,9 @@ test('linking keeps the birthday and the times, of which one gives way to its of
   });
   expect((await link()).body).toEqual(linked);
   expect(await savedBy(parent)).toEqual([linked]);
-  expect((await readAccountSwims(db, parent.user.id, linked)).swims).toMatchObject([
+  expect(
+    (await readAccountSwims(db, { id: parent.user.id, viewerId: parent.user.id }, linked)).swims,
+  ).toMatchObject([
     { timeCs: 6400, unofficial: true, age: 12 },
     { timeCs: 6520, unofficial: false },
   ]);
@@ -146,5 +148,5 @@ test("every table about an account's swimmer follows a merge", async () => {
       name !== 'savedSwimmers' &&
       ['userId', 'swimmerId'].every((key) => columns.some((column) => column.name === key)),
   );
-  expect(ATTACHED_TABLES.map(({ table }) => table).sort()).toEqual(attached.map(({ name }) => name).sort());
+  expect(Object.keys(ATTACHED_TABLES).sort()).toEqual(attached.map(({ name }) => name).sort());
 });

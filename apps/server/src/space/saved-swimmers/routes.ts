@@ -1,21 +1,24 @@
 import { ApiError } from '@swimtrack/api/errors';
 import {
   deleteSavedSwimmer,
+  editPrivateSwimmer,
   linkPrivateSwimmer,
   listSavedSwimmers,
   putPrivateSwimmer,
   saveSwimmer,
   setBirthday,
+  type PrivateSwimmer,
+  type SavedSwimmer,
 } from '@swimtrack/api/saved-swimmers';
 import { latestToday } from '@swimtrack/core/calendar';
 import { birthdayProblem } from '@swimtrack/core/own-times/checks';
-import { DONE, onlyPage, route } from '../../http/route.ts';
-import { changeAccount } from '../../account/subscription/plan.ts';
-import { remainingId, requireSwimmer } from '../../browse/swimmers/swimmers.ts';
+import { DONE, onlyPage, route, type SpaceRequest } from '../../http/route.ts';
+import { requireSwimmer } from '../../browse/swimmers/swimmers.ts';
 import { moveSavedSwimmer } from './move-swimmer.ts';
 import {
   ensureSaved,
   findSavedSwimmer,
+  presentId,
   readSavedSwimmers,
   requireRoomForSwimmer,
   requireSavedSwimmer,
@@ -26,67 +29,93 @@ function checkBirthday(birthday: string, now: Date) {
   if (problem) throw new ApiError('invalid', problem);
 }
 
+/** A swimmer who has since been linked keeps the name and sex of their results, and takes only the birthday. */
+async function editDetails(
+  { db, space, now }: SpaceRequest,
+  saved: SavedSwimmer,
+  { name, sex, birthday }: Partial<PrivateSwimmer>,
+) {
+  if (birthday) checkBirthday(birthday, now());
+  await db
+    .updateTable('savedSwimmers')
+    .set({
+      enteredBirthday: birthday ?? saved.enteredBirthday,
+      ...(saved.isPrivate && { privateName: name, privateSex: sex }),
+    })
+    .where(({ and }) => and({ userId: space.id, swimmerId: saved.id }))
+    .execute();
+  return requireSavedSwimmer(db, space, saved.id);
+}
+
 export const savedSwimmerRoutes = [
-  route(listSavedSwimmers, async ({ db, user }) => onlyPage(await readSavedSwimmers(db, user.id))),
+  route(listSavedSwimmers, async ({ db, space }) => onlyPage(await readSavedSwimmers(db, space))),
 
-  route(saveSwimmer, ({ user, params, ...context }) =>
-    changeAccount(context, user.id, (account) =>
-      ensureSaved(account, user.id, params.swimmerId, context.now()),
-    ),
-  ),
+  route(saveSwimmer, (request) => ensureSaved(request, request.params.swimmerId)),
 
-  route(deleteSavedSwimmer, ({ user, params, ...context }) =>
-    changeAccount(context, user.id, async ({ db }) => {
+  route(deleteSavedSwimmer, async ({ db, space, params }) => {
+    await db
+      .deleteFrom('savedSwimmers')
+      .where('userId', '=', space.id)
+      .where('swimmerId', '=', await presentId(db, space, params.swimmerId))
+      .execute();
+    return DONE;
+  }),
+
+  route(setBirthday, async ({ db, space, now, params, body: { birthday } }) => {
+    const { id, isPrivate } = await requireSavedSwimmer(db, space, params.swimmerId);
+    if (birthday) checkBirthday(birthday, now());
+    else if (isPrivate) throw new ApiError('invalid', 'A private swimmer needs a birthday');
+    await db
+      .updateTable('savedSwimmers')
+      .set({ enteredBirthday: birthday })
+      .where('userId', '=', space.id)
+      .where('swimmerId', '=', id)
+      .execute();
+    return requireSavedSwimmer(db, space, id);
+  }),
+
+  route(putPrivateSwimmer, async (request) => {
+    const {
+      db,
+      space,
+      now,
+      params: { swimmerId },
+      body,
+    } = request;
+    if (await db.selectFrom('swimmers').select('id').where('id', '=', swimmerId).executeTakeFirst()) {
+      throw new ApiError('conflict', 'That id belongs to an imported swimmer');
+    }
+    const saved = await findSavedSwimmer(db, space, swimmerId);
+    if (saved) return editDetails(request, saved, body);
+    checkBirthday(body.birthday, now());
+    await requireRoomForSwimmer(request);
+    const details = { privateName: body.name, privateSex: body.sex, enteredBirthday: body.birthday };
+    await db
+      .insertInto('savedSwimmers')
+      .values({ userId: space.id, swimmerId, addedAt: now().toISOString(), ...details })
+      .execute();
+    return requireSavedSwimmer(db, space, swimmerId);
+  }),
+
+  route(editPrivateSwimmer, async (request) => {
+    const { db, space, params, body } = request;
+    return editDetails(request, await requireSavedSwimmer(db, space, params.swimmerId), body);
+  }),
+
+  route(linkPrivateSwimmer, async ({ db, space, params, body }) => {
+    const imported = await requireSwimmer(db, body.toSwimmerId);
+    const saved = await requireSavedSwimmer(db, space, params.swimmerId);
+    if (saved.isPrivate) {
+      await moveSavedSwimmer(db, saved.id, imported.id, space.id);
       await db
-        .deleteFrom('savedSwimmers')
-        .where('userId', '=', user.id)
-        .where('swimmerId', '=', await remainingId(db, params.swimmerId))
+        .insertInto('linkedSwimmers')
+        .values({ userId: space.id, privateId: saved.id, swimmerId: imported.id })
         .execute();
-      return DONE;
-    }),
-  ),
-
-  route(setBirthday, ({ user, params, body: { birthday }, ...context }) =>
-    changeAccount(context, user.id, async ({ db }) => {
-      const { id, isPrivate } = await requireSavedSwimmer(db, user.id, params.swimmerId);
-      if (birthday) checkBirthday(birthday, context.now());
-      else if (isPrivate) throw new ApiError('invalid', 'A private swimmer needs a birthday');
-      await db
-        .updateTable('savedSwimmers')
-        .set({ enteredBirthday: birthday })
-        .where('userId', '=', user.id)
-        .where('swimmerId', '=', id)
-        .execute();
-      return requireSavedSwimmer(db, user.id, id);
-    }),
-  ),
-
-  route(putPrivateSwimmer, ({ user, params: { swimmerId }, body, ...context }) =>
-    changeAccount(context, user.id, async (account) => {
-      const { db } = account;
-      checkBirthday(body.birthday, context.now());
-      if (await db.selectFrom('swimmers').select('id').where('id', '=', swimmerId).executeTakeFirst()) {
-        throw new ApiError('conflict', 'That id belongs to an imported swimmer');
-      }
-      if (!(await findSavedSwimmer(db, user.id, swimmerId))) await requireRoomForSwimmer(account, user.id);
-      const details = { privateName: body.name, privateSex: body.sex, enteredBirthday: body.birthday };
-      await db
-        .insertInto('savedSwimmers')
-        .values({ userId: user.id, swimmerId, addedAt: context.now().toISOString(), ...details })
-        .onConflict((conflict) => conflict.columns(['userId', 'swimmerId']).doUpdateSet(details))
-        .execute();
-      return requireSavedSwimmer(db, user.id, swimmerId);
-    }),
-  ),
-
-  route(linkPrivateSwimmer, ({ user, params, body, ...context }) =>
-    changeAccount(context, user.id, async ({ db }) => {
-      const imported = await requireSwimmer(db, body.toSwimmerId);
-      // On a retry the private swimmer is gone and the imported one is saved.
-      const saved = await findSavedSwimmer(db, user.id, params.swimmerId);
-      if (saved && !saved.isPrivate) throw new ApiError('invalid', 'Only a private swimmer can be linked');
-      if (saved) await moveSavedSwimmer(db, saved.id, imported.id, user.id);
-      return requireSavedSwimmer(db, user.id, imported.id);
-    }),
-  ),
+    } else if (saved.id === params.swimmerId) {
+      throw new ApiError('invalid', 'Only a private swimmer can be linked');
+    } else if (saved.id !== imported.id) {
+      throw new ApiError('conflict', `That swimmer is already linked to ${saved.name}`);
+    }
+    return requireSavedSwimmer(db, space, imported.id);
+  }),
 ];

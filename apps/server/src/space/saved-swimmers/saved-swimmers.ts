@@ -1,7 +1,9 @@
 import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { prepared, type Slots } from '../../db/prepared.ts';
 import type { Db } from '../../db/tables.ts';
-import type { AccountChange } from '../../account/subscription/plan.ts';
+import { requireRoom } from '../../account/subscription/plan.ts';
+import type { SpaceRequest } from '../../http/route.ts';
+import type { Space } from '../../http/space.ts';
 import {
   noSuchSwimmer,
   remainingId,
@@ -10,39 +12,47 @@ import {
 } from '../../browse/swimmers/swimmers.ts';
 import { selectCoachedSwimmers } from '../../browse/teams/coach-grants.ts';
 
-type OfAccount = Slots<{ userId: string; onlyId: string | null }>;
+type OfSpace = Slots<Space & { onlyId: string | null }>;
 
-const selectSaved = (db: Db, { userId, onlyId }: OfAccount) =>
+const selectSaved = (db: Db, { id, onlyId }: OfSpace) =>
   db
     .selectFrom('savedSwimmers')
-    .where('savedSwimmers.userId', '=', userId)
+    .where('savedSwimmers.userId', '=', id)
     .where('swimmerId', '=', ({ fn }) => fn.coalesce(onlyId, 'swimmerId'));
 
-const findSaved = prepared((db, account: OfAccount) =>
-  selectSaved(db, account)
+const findSaved = prepared((db, scope: OfSpace) =>
+  selectSaved(db, scope)
     .select(['swimmerId', 'addedAt', 'enteredBirthday', 'privateName', 'privateSex'])
     .orderBy('addedAt')
     .orderBy('swimmerId'),
 );
 
-const findImported = prepared((db, account: OfAccount) =>
-  selectSwimmers(db).where('swimmers.id', 'in', selectSaved(db, account).select('swimmerId')),
+const findImported = prepared((db, scope: OfSpace) =>
+  selectSwimmers(db).where('swimmers.id', 'in', selectSaved(db, scope).select('swimmerId')),
 );
 
-const findCoached = prepared((db, account: OfAccount) =>
-  selectCoachedSwimmers(db, account.userId).where(
+const findCoached = prepared((db, scope: OfSpace) =>
+  selectCoachedSwimmers(db, scope.viewerId).where(
     'swimmers.id',
     'in',
-    selectSaved(db, account).select('swimmerId'),
+    selectSaved(db, scope).select('swimmerId'),
   ),
 );
 
-/** An account's swimmers in the order saved, or just one. A hidden swimmer is left out and takes no place. */
-export async function readSavedSwimmers(db: Db, userId: string, onlyId?: string): Promise<SavedSwimmer[]> {
-  const account = { userId, onlyId: onlyId ?? null };
-  const rows = await findSaved(db, account);
-  const importedById = new Map((await findImported(db, account)).map((swimmer) => [swimmer.id, swimmer]));
-  const birthDates = new Map((await findCoached(db, account)).map(({ id, birthDate }) => [id, birthDate]));
+const findLink = prepared((db, { id, swimmerId }: Slots<{ id: string; swimmerId: string }>) =>
+  db
+    .selectFrom('linkedSwimmers')
+    .select('swimmerId')
+    .where('userId', '=', id)
+    .where('privateId', '=', swimmerId),
+);
+
+/** A space's swimmers in the order saved, or just one. A hidden swimmer is left out and takes no place. */
+export async function readSavedSwimmers(db: Db, space: Space, onlyId?: string): Promise<SavedSwimmer[]> {
+  const scope = { ...space, onlyId: onlyId ?? null };
+  const rows = await findSaved(db, scope);
+  const importedById = new Map((await findImported(db, scope)).map((swimmer) => [swimmer.id, swimmer]));
+  const birthDates = new Map((await findCoached(db, scope)).map(({ id, birthDate }) => [id, birthDate]));
 
   return rows.flatMap(({ swimmerId, addedAt, enteredBirthday, privateName, privateSex }) => {
     if (privateName && privateSex && enteredBirthday) {
@@ -55,41 +65,42 @@ export async function readSavedSwimmers(db: Db, userId: string, onlyId?: string)
   });
 }
 
-/** One of an account's swimmers, private or imported, following any merge. */
+/** The id that a swimmer goes by now, after a private swimmer was linked or two swimmers were merged. */
+export async function presentId(db: Db, space: Space, swimmerId: string): Promise<string> {
+  const [link] = await findLink(db, { id: space.id, swimmerId });
+  return link?.swimmerId ?? remainingId(db, swimmerId);
+}
+
+/** One of a space's swimmers, private or imported, following any link or merge. */
 export async function findSavedSwimmer(
   db: Db,
-  userId: string,
+  space: Space,
   swimmerId: string,
 ): Promise<SavedSwimmer | undefined> {
-  const [saved] = await readSavedSwimmers(db, userId, await remainingId(db, swimmerId));
+  const [saved] = await readSavedSwimmers(db, space, await presentId(db, space, swimmerId));
   return saved;
 }
 
-export async function requireSavedSwimmer(db: Db, userId: string, swimmerId: string): Promise<SavedSwimmer> {
-  const saved = await findSavedSwimmer(db, userId, swimmerId);
+export async function requireSavedSwimmer(db: Db, space: Space, swimmerId: string): Promise<SavedSwimmer> {
+  const saved = await findSavedSwimmer(db, space, swimmerId);
   if (!saved) throw noSuchSwimmer();
   return saved;
 }
 
-export async function requireRoomForSwimmer(account: AccountChange, userId: string): Promise<void> {
-  await account.requireRoom('savedSwimmers', (await readSavedSwimmers(account.db, userId)).length);
+export async function requireRoomForSwimmer(request: SpaceRequest): Promise<void> {
+  await requireRoom(request, 'savedSwimmers', (await readSavedSwimmers(request.db, request.space)).length);
 }
 
-/** Saves a swimmer unless they are saved already. Attach rows to the id returned: a merge changes it. */
-export async function ensureSaved(
-  account: AccountChange,
-  userId: string,
-  swimmerId: string,
-  now: Date,
-): Promise<SavedSwimmer> {
-  const { db } = account;
-  const saved = await findSavedSwimmer(db, userId, swimmerId);
+/** Saves a swimmer unless they are saved already. Attach rows to the id returned: a link or a merge changes it. */
+export async function ensureSaved(request: SpaceRequest, swimmerId: string): Promise<SavedSwimmer> {
+  const { db, space } = request;
+  const saved = await findSavedSwimmer(db, space, swimmerId);
   if (saved) return saved;
 
   const swimmer = await requireSwimmer(db, swimmerId);
-  await requireRoomForSwimmer(account, userId);
-  const addedAt = now.toISOString();
-  await db.insertInto('savedSwimmers').values({ userId, swimmerId: swimmer.id, addedAt }).execute();
+  await requireRoomForSwimmer(request);
+  const addedAt = request.now().toISOString();
+  await db.insertInto('savedSwimmers').values({ userId: space.id, swimmerId: swimmer.id, addedAt }).execute();
   return asSavedSwimmer(swimmer, addedAt);
 }
 

@@ -24,7 +24,7 @@ async function requireInPublication(db: Db, { publicationId, level, courses }: M
   if (missing) throw new ApiError('invalid', `${publication.name} has no ${missing} times`);
 }
 
-/** Call inside `changeAccount`, so that two new plans cannot pass the limit together. */
+/** Adds a meet, or replaces its details. */
 export async function storeMeetPlan(db: Db, userId: string, plan: MeetPlan): Promise<void> {
   await requireInPublication(db, plan);
   const others = (await readMeetPlans(db, userId)).filter(({ id }) => id !== plan.id);

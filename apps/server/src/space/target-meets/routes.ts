@@ -1,23 +1,21 @@
 import { checkStandards, deleteMeetPlan, listMeetPlans, saveMeetPlan } from '@swimtrack/api/season';
 import { DONE, onlyPage, route } from '../../http/route.ts';
-import { changeAccount } from '../../account/subscription/plan.ts';
 import { readMeetPlans, storeMeetPlan } from './meet-plans.ts';
 import { checkSwimmer } from './standards-check.ts';
 
 export const seasonRoutes = [
-  route(listMeetPlans, async ({ db, user }) => onlyPage(await readMeetPlans(db, user.id))),
+  route(listMeetPlans, async ({ db, space }) => onlyPage(await readMeetPlans(db, space.id))),
 
-  route(saveMeetPlan, async (request) => {
-    const { user, params, body } = request;
+  route(saveMeetPlan, async ({ db, space, params, body }) => {
     const plan = { ...body, id: params.planId };
-    await changeAccount(request, user.id, ({ db }) => storeMeetPlan(db, user.id, plan));
+    await storeMeetPlan(db, space.id, plan);
     return plan;
   }),
 
-  route(deleteMeetPlan, async ({ db, user, params }) => {
-    await db.deleteFrom('meetPlans').where('userId', '=', user.id).where('id', '=', params.planId).execute();
+  route(deleteMeetPlan, async ({ db, space, params }) => {
+    await db.deleteFrom('meetPlans').where('userId', '=', space.id).where('id', '=', params.planId).execute();
     return DONE;
   }),
 
-  route(checkStandards, ({ db, user, body }) => checkSwimmer(db, user.id, body)),
+  route(checkStandards, ({ db, space, body }) => checkSwimmer(db, space, body)),
 ];

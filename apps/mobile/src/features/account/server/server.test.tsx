@@ -122,7 +122,15 @@ test('changing server asks before losing unsent writes, and tells the new one no
   await keepToken('secret');
   await renderApp('/account');
   const call = { method: 'delete', path: '/users/me/ownTimes/1' };
-  await act(() => queueWrite({ call, listPath: '/times', rowId: '1', row: null, action: 'delete the time' }));
+  await act(() =>
+    queueWrite({
+      call,
+      listPath: '/times',
+      edit: { kind: 'remove', ids: ['1'] },
+      creates: [],
+      action: 'delete the time',
+    }),
+  );
   const unsent = () => [...deviceItems.keys()].filter((key) => key.startsWith('outbox/'));
 
   await press(/^Server/);

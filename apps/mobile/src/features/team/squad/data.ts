@@ -20,7 +20,7 @@ import { request, Unreachable } from '@/sync/client';
 import { currentRows, putRow, putRows } from '@/sync/collection';
 import { useStoredEntries } from '@/resources/entries';
 import { withData, type Loadable } from '@/sync/loadable';
-import { sendOutbox, unsentCount } from '@/sync/outbox';
+import { sendOutbox, pendingCount } from '@/sync/outbox';
 
 export interface Entered {
   planId: string;
@@ -86,7 +86,7 @@ export const saveLimit = (planId: string, eventLimit: number) =>
 /** A spreadsheet, or with a team its SDIF file. The server writes it, so every change must reach it first. */
 export async function fetchEntriesFile(planId: string, teamId?: string): Promise<EntriesFile> {
   await sendOutbox();
-  if (unsentCount() > 0) throw new Unreachable();
+  if (pendingCount() > 0) throw new Unreachable();
   return teamId
     ? request(getEntriesSdif, { params: { planId, teamId } })
     : request(getEntriesSpreadsheet, { params: { planId } });
