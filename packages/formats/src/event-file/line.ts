@@ -1,6 +1,7 @@
-import { parseTypedDate } from '@swimtrack/core/calendar';
+import { dateOf } from '@swimtrack/core/calendar';
 import { twoDigits } from '@swimtrack/core/numbers';
 import { parseTime } from '@swimtrack/core/time';
+import { readTypedDate } from '@swimtrack/core/written-date';
 import { LIMITS } from '../limits.ts';
 import { quoted, ReadError } from '../read-error.ts';
 import type { EntryLimits } from '@swimtrack/core/meet-entries/event-file';
@@ -42,7 +43,7 @@ export class Line {
   }
 
   date(index: number): string | null {
-    const date = parseTypedDate(this.text(index));
+    const date = readTypedDate(this.text(index), dateOf(Date.now()), 'refused');
     if (!date && this.text(index)) throw this.unreadable(index, 'a date, such as 02/21/2027');
     return date === NO_DATE ? null : date;
   }
