@@ -24,7 +24,8 @@ export const LIMITS = {
   jsonValues: 2_000_000,
   sheetRows: 200_000,
   sheetColumns: 1000,
-  sheetCells: 2_000_000,
+  sheetCells: 1_000_000,
+  xlsBytes: 8 * MB,
   cellLength: 2000,
   textLength: 200,
 };

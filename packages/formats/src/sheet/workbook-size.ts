@@ -1,9 +1,11 @@
+import { utils } from '@e965/xlsx';
 import { LIMITS, pastLimit } from '../limits.ts';
 import { decodeText } from '../text.ts';
 import { walkXml } from '../xml.ts';
 import type { Member } from '../zip/archive.ts';
 
 const EXCEL_ROWS = 1_048_576;
+const PART = /^(\[Content_Types\]|(xl|_rels|docProps)\/.*)\.(xml|rels)$/i;
 
 function columnOf(address: string): number {
   let column = 0;
@@ -11,19 +13,26 @@ function columnOf(address: string): number {
   return column;
 }
 
-/** The workbook library fills in every row, and every cell out to the farthest value, so these are measured first. */
-export async function checkWorkbookSize(members: Member[]): Promise<void> {
+/** A link makes the library hold a cell for each that it covers. */
+function linkedCells(range = ''): number {
+  const { s: first, e: last } = utils.decode_range(range);
+  return (last.r - first.r + 1) * (last.c - first.c + 1);
+}
+
+/** The parts of an XLSX that hold its cells, by name, once they are known to be sound XML within the limits. */
+export async function checkedParts(members: Member[]): Promise<Record<string, Uint8Array>> {
+  const parts: Record<string, Uint8Array> = {};
   let cellsBefore = 0;
   for (const member of members) {
-    // Read whatever its name, since unzipping is also what proves a member's size.
-    const bytes = await member.bytes();
-    if (!/\.(xml|rels)$/i.test(member.name)) continue;
+    if (!PART.test(member.name)) continue;
+    const bytes = (parts[member.name] = await member.bytes());
     let [row, rows, columns] = [0, 0, 0];
     let address = '';
     walkXml(decodeText(bytes, 'utf-8'), {
-      open(tag, { r }) {
+      open(tag, { r, ref }) {
         const name = tag.slice(tag.indexOf(':') + 1);
         if (name === 'row') row = r ? Number(r) : row + 1;
+        else if (name === 'hyperlink') cellsBefore += Math.abs(linkedCells(ref));
         else if (name === 'c') address = r ?? '';
         else if (name === 'v' || name === 'is') {
           rows = Math.max(rows, row, parseInt(address.replace(/^\D+/, ''), 10) || 0);
@@ -36,4 +45,5 @@ export async function checkWorkbookSize(members: Member[]): Promise<void> {
     });
     cellsBefore += Math.max(rows * columns, row);
   }
+  return parts;
 }

@@ -9,7 +9,7 @@ type ReadMember = (bytes: Uint8Array, context: ReadContext) => Promise<Contents>
 
 const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\.[^/]*$|thumbs\.db$|desktop\.ini$)/i;
 const RESULTS_FILE = /\.(hy3|cl2|sd3|lef|lxf|zip)$/i;
-const SHEET_FILE = /\.(csv|tsv|xlsx)$/i;
+const SHEET_FILE = /\.(csv|tsv|xlsx?)$/i;
 
 const stemOf = (name: string) => name.toLowerCase().replace(/\.[^./]*$/, '');
 
@@ -64,8 +64,8 @@ export async function readZip(
       throw pastLimit('the number of files in the zip', LIMITS.zipMembers);
     if (depth > LIMITS.zipDepth) throw pastLimit('the depth of zips within zips', LIMITS.zipDepth);
     if (isWorkbook) {
-      const { readXlsx } = await import('../sheet/read-xlsx.ts');
-      return { format: 'xlsx', batches: await readXlsx(bytes, all, context) };
+      const { readXlsx } = await import('../sheet/read-workbook.ts');
+      return { format: 'xlsx', batches: await readXlsx(all, context) };
     }
     const left = members.filter((each) => !chosen.includes(each) && !/\.hyv$/i.test(each.name)).length;
     if (left > 0) context.note(`Files in the zip that are not results files were not read (${left}).`);
