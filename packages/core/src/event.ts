@@ -45,6 +45,10 @@ export const compareRaces = (a: Race, b: Race): number =>
 export const poolLength = (course: Course): number => (course === 'LCM' ? 50 : 25);
 export const lengthsIn = (event: string, course: Course): number => distanceOf(event) / poolLength(course);
 
+/** Each stroke takes a whole length, so a 50-meter pool has no 25s and no 100 IM. */
+export const isSwumIn = (event: string, course: Course): boolean =>
+  lengthsIn(event, course) >= (strokeOf(event) === 'IM' || isRelay(event) ? 4 : 1);
+
 const DISTANCE_FREESTYLE = [
   { yards: '500 FR', metres: '400 FR' },
   { yards: '1000 FR', metres: '800 FR' },
@@ -65,6 +69,4 @@ const YARDS_PROGRAMME = [
 
 /** The individual events that USA Swimming recognises in a course, in programme order. */
 export const individualEvents = (course: Course): string[] =>
-  YARDS_PROGRAMME.filter((event) => course !== 'LCM' || event !== '100 IM').map((event) =>
-    pairedEvent(event, course),
-  );
+  YARDS_PROGRAMME.filter((event) => isSwumIn(event, course)).map((event) => pairedEvent(event, course));

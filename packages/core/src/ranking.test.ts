@@ -9,7 +9,18 @@ test.each([
   ['no group that the birth year rules out', null, 2014, '10U', UNKNOWN_AGE],
   ['the stated group alone', null, null, '10U', '10 & under'],
 ])('a swim is ranked by %s', (_, age, birthYear, ageGroup, expected) => {
-  expect(rankedAgeGroup({ age, date: '2027-01-06' }, { birthYear, ageGroup })).toBe(expected);
+  expect(
+    rankedAgeGroup({ age, date: '2027-01-06' }, { birthYear, ageGroup, latestSeason: '2026-2027' }),
+  ).toBe(expected);
+});
+
+test.each([
+  [null, '2021-03-01', UNKNOWN_AGE],
+  [2010, '2025-03-01', UNKNOWN_AGE],
+  [2010, '2022-03-01', '11-12'],
+])('born in %s and 15-16 now, a swim on %s is ranked as %s', (birthYear, date, expected) => {
+  const swimmer = { birthYear, ageGroup: '15-16', latestSeason: '2026-2027' };
+  expect(rankedAgeGroup({ age: null, date }, swimmer)).toBe(expected);
 });
 
 test('a percentile never flatters', () => {

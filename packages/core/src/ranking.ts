@@ -1,6 +1,7 @@
 import { ageRangeOn, birthWindow } from './age.ts';
 import { AGE_GROUPS, ageGroupOf, bandName, parseBand } from './age-group.ts';
 import { formatCount } from './numbers.ts';
+import { seasonOf } from './season.ts';
 
 /** Widest first. */
 export const SCOPES = ['national', 'zone', 'lsc', 'team'] as const;
@@ -24,21 +25,21 @@ export function usualBandName(text: string): string {
 }
 
 /**
- * The age group in which a swim is ranked. With no age on the swim, the birth year decides; where that leaves
- * two groups, the one stated for the swimmer does, and otherwise nothing is guessed.
+ * The age group in which a swim is ranked. With no age on the swim, the birth year decides. Where that leaves a
+ * choice, the group stated for the swimmer settles it, but only in their latest season: they were younger before.
  */
 export function rankedAgeGroup(
   swim: { age: number | null; date: string },
-  swimmer: { birthYear: number | null; ageGroup: string | null },
+  swimmer: { birthYear: number | null; ageGroup: string | null; latestSeason: string },
 ): string {
   if (swim.age !== null) return bandName(ageGroupOf(swim.age));
-  const stated = usualBandName(swimmer.ageGroup ?? '');
   const born = birthWindow({ birthYear: swimmer.birthYear });
-  if (!born) return AGE_GROUP_NAMES.includes(stated) ? stated : UNKNOWN_AGE;
-  const { min, max } = ageRangeOn(born, swim.date);
-  const [younger, older] = [bandName(ageGroupOf(min)), bandName(ageGroupOf(max))];
-  if (younger === older) return younger;
-  return stated === younger || stated === older ? stated : UNKNOWN_AGE;
+  const ages = born && ageRangeOn(born, swim.date);
+  const possible = ages ? [ages.min, ages.max].map((age) => bandName(ageGroupOf(age))) : AGE_GROUP_NAMES;
+  const [youngest = UNKNOWN_AGE] = possible;
+  const stated = usualBandName(swimmer.ageGroup ?? '');
+  if (youngest === possible.at(-1) || youngest === stated) return youngest;
+  return possible.includes(stated) && seasonOf(swim.date) === swimmer.latestSeason ? stated : UNKNOWN_AGE;
 }
 
 /** The whole percentage of a field that a place is not behind: 3rd of 41 is the 92nd percentile, the top 8%. */

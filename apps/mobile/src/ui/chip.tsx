@@ -1,3 +1,4 @@
+import { nameWords, startsWords } from '@swimtrack/core/names';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -5,6 +6,7 @@ import { useState } from 'react';
 import { Box } from '@/platform/elements';
 import { Card } from './card';
 import { ListRow } from './list-row';
+import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { radius, space, themedStyles, TOUCH_TARGET, useColors } from './theme';
@@ -59,6 +61,38 @@ export interface ChoiceProps<Value> {
 export const plainChoices = <Value extends string | number>(values: readonly Value[]): Choice<Value>[] =>
   values.map((value) => ({ value, label: String(value) }));
 
+/** More than about two screens of rows, which no list of events reaches. */
+const MOST_WITHOUT_SEARCH = 24;
+
+function ChoiceList<Value extends string | number>({ value, options, onChange }: ChoiceProps<Value>) {
+  const [search, setSearch] = useState('');
+  const { accent } = useColors();
+  const typed = nameWords(search);
+  const shown = search
+    ? options.filter(({ label, detail }) => startsWords(typed, nameWords(`${label} ${detail ?? ''}`)))
+    : options;
+  return (
+    <>
+      {options.length > MOST_WITHOUT_SEARCH && (
+        <SearchField label="Search the list" placeholder="Search" value={search} onChangeText={setSearch} />
+      )}
+      {search !== '' && shown.length === 0 && <Text tone="muted">Nothing matches. Try fewer letters.</Text>}
+      <Card flush>
+        {shown.map((option, index) => (
+          <ListRow
+            key={option.value}
+            first={index === 0}
+            title={option.label}
+            subtitle={option.detail}
+            trailing={option.value === value && <Check size={20} color={accent} />}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
 /** A chip that shows a choice and opens a sheet to change it. It reads out as "Course: SCY". */
 export function SelectChip<Value extends string | number>({
   label,
@@ -71,7 +105,6 @@ export function SelectChip<Value extends string | number>({
   short?: string;
 }) {
   const [isOpen, setOpen] = useState(false);
-  const { accent } = useColors();
   const chosen = options.find((option) => option.value === value)?.label;
   // Voice control finds a chip by the words on it, so those are read out too.
   const spoken = chosen ? `${label}: ${chosen}` : label;
@@ -85,21 +118,15 @@ export function SelectChip<Value extends string | number>({
       />
       {isOpen && (
         <Sheet title={label} onClose={() => setOpen(false)}>
-          <Card flush>
-            {options.map((option, index) => (
-              <ListRow
-                key={option.value}
-                first={index === 0}
-                title={option.label}
-                subtitle={option.detail}
-                trailing={option.value === value && <Check size={20} color={accent} />}
-                onPress={() => {
-                  setOpen(false);
-                  onChange(option.value);
-                }}
-              />
-            ))}
-          </Card>
+          <ChoiceList
+            label={label}
+            value={value}
+            options={options}
+            onChange={(picked) => {
+              setOpen(false);
+              onChange(picked);
+            }}
+          />
         </Sheet>
       )}
     </>

@@ -1,3 +1,4 @@
+import { bandIncludes, parseBand, type AgeBand } from '../age-group.ts';
 import { parseCourse, parseEvent } from '../event-spelling.ts';
 import { distanceOf, strokeOf, type Course, type Stroke } from '../event.ts';
 import { nameWords } from '../names.ts';
@@ -11,6 +12,15 @@ export interface RecordQuery {
   strokes?: Stroke[];
   courses?: Course[];
   sex?: EventSex;
+  ages?: AgeBand;
+  listIds?: string[];
+}
+
+interface NamedList {
+  id: string;
+  name: string;
+  shortName?: string | null;
+  category: string;
 }
 
 const SEX_WORDS: [EventSex, RegExp][] = [
@@ -68,13 +78,59 @@ function readWords(words: string[]): RecordQuery {
   return { ...query, names: [first, ...query.names] };
 }
 
-/** The ways to read a search. "Back" and "Im" are strokes and also surnames, so it may be all names. */
-export function readRecordQuery(text: string): RecordQuery[] {
-  const words = nameWords(text.replace('×', 'x'));
-  if (words.length === 0) return [];
-  const query = readWords(withLastWordFinished(words));
-  return query.names.length === words.length ? [query] : [query, { names: words }];
+const AGES =
+  /\b\d\d?(?: ?(?:&|and|[-/])? ?(?:under|un?|over)\b|\+| ?(?:[-–/]|to) ?\d\d?\b)|\b1?\d(?=[- ]?(?:years?|yrs?|yo)\b)/i;
+
+/** Words that any record could be asked for with. */
+const FILLER = /^(records?|times?|fastest|the|in|for|of|ages?|years?|yrs?|yo|olds?|what|whats|is)$/;
+
+const SHORT_FORMS = new Map([
+  ['wr', ['world']],
+  ['wjr', ['world', 'junior']],
+  ['nag', ['national', 'age', 'group']],
+  ['olympics', ['olympic']],
+]);
+
+const listWords = (name: string) =>
+  nameWords(name.replaceAll('.', '')).flatMap((word) => SHORT_FORMS.get(word) ?? word);
+
+/** Takes the words that name a list out of the names. "World" is that list, and not also "World Junior". */
+function withLists(query: RecordQuery, lists: readonly NamedList[]): RecordQuery | null {
+  const described = lists.map(({ id, name, shortName, category }) => ({
+    id,
+    shortName: listWords(shortName ?? name).join(' '),
+    words: listWords(`${name} ${shortName ?? ''} ${category}`),
+  }));
+  const typed = listWords(query.names.join(' '));
+  const namesList = (word: string) => described.some(({ words }) => words.includes(word));
+  const wanted = typed.filter(namesList);
+  if (wanted.length === 0) return null;
+  const exact = described.filter(({ shortName }) => shortName === wanted.join(' '));
+  const found = exact[0]
+    ? exact
+    : described.filter(({ words }) => wanted.every((word) => words.includes(word)));
+  return { ...query, names: typed.filter((word) => !namesList(word)), listIds: found.map(({ id }) => id) };
 }
+
+/** The ways to read a search. "Back" is a stroke, "Western" a list, and either may be a surname. */
+export function readRecordQuery(text: string, lists: readonly NamedList[] = []): RecordQuery[] {
+  const allWords = nameWords(text.replace('×', 'x'));
+  if (allWords.length === 0) return [];
+  const [writtenAges = ''] = AGES.exec(text) ?? [];
+  const ages = parseBand(writtenAges) ?? undefined;
+  const rest = (ages ? text.replace(writtenAges, ' ') : text).replace('×', 'x').replace(/\bu\. ?s\b/i, 'us');
+  const words = nameWords(rest).filter((word) => !FILLER.test(word));
+  const query = { ...readWords(withLastWordFinished(words)), ages };
+  const readings = [query, withLists(query, lists) ?? []].flat();
+  return query.names.length === allWords.length ? readings : [...readings, { names: allWords }];
+}
+
+const holdsBand = (outer: AgeBand, { ageMin, ageMax }: AgeBand) =>
+  [ageMin, ageMax].every((age) => age === null || bandIncludes(outer, age));
+
+/** An open record is no age group's. "15-18" finds 15-16 and 17-18, and "12" finds 11-12. */
+const agesMatch = (asked: AgeBand, record: AgeBand) =>
+  (record.ageMin ?? record.ageMax) !== null && (holdsBand(record, asked) || holdsBand(asked, record));
 
 /** Whether one swimmer has all the names, in any order. "Gretchen Walsh" finds a relay's "G Walsh". */
 function holderMatches(names: string[], holder: string): boolean {
@@ -93,4 +149,6 @@ export const queryMatches = (query: RecordQuery, swim: RecordScope & { holder: s
   (query.strokes?.includes(strokeOf(swim.event)) ?? true) &&
   (query.courses?.includes(swim.course) ?? true) &&
   (query.sex ?? swim.sex) === swim.sex &&
+  (!query.ages || agesMatch(query.ages, swim)) &&
+  (query.listIds?.includes(swim.listId) ?? true) &&
   holderMatches(query.names, swim.holder);

@@ -5,6 +5,11 @@ import { queryMatches, readRecordQuery } from './query.ts';
 import { progressionOf, recordsOf, swimmersOf } from './record.ts';
 
 const scope = { listId: 'pool', course: 'LCM', sex: 'F', ageMin: null, ageMax: null, event: '100 FR' };
+const LISTS = [
+  { id: 'world', name: 'World Records (LCM)', shortName: 'World', category: 'world' },
+  { id: 'junior', name: 'World Junior Records (LCM)', shortName: 'World Junior', category: 'world' },
+  { id: 'open', name: 'U.S. Open Records', shortName: 'U.S. Open', category: 'national' },
+];
 const swim = (facts) => ({
   ...scope,
   timeCs: 6000,
@@ -70,8 +75,21 @@ test.each([
   ['back', { event: '50 BK' }, true],
   ['back', {}, false],
   ['%', {}, false],
+  ['100 free world record', { listId: 'world' }, true],
+  ['100 free world record', { listId: 'junior' }, false],
+  ['100 free WR', { listId: 'world' }, true],
+  ['world junior records lee', { listId: 'junior' }, true],
+  ['U.S. Open 100 free', { listId: 'open' }, true],
+  ['U.S. Open 100 free', { listId: 'world' }, false],
+  ['junior', { holder: 'Ann Junior' }, true],
+  ['girls 11-12 100 free', { ageMin: 11, ageMax: 12 }, true],
+  ['girls 11-12 100 free', { ageMin: 13, ageMax: 14 }, false],
+  ['girls 11-12 100 free', {}, false],
+  ['100 free 10 & under', { ageMax: 10 }, true],
+  ['10u 100 free record', { ageMax: 10 }, true],
+  ['12 year old 100 free', { ageMin: 11, ageMax: 12 }, true],
 ])('searching %j in %j is %s', (text, facts, isFound) => {
-  expect(readRecordQuery(text).some((query) => queryMatches(query, swim(facts)))).toBe(isFound);
+  expect(readRecordQuery(text, LISTS).some((query) => queryMatches(query, swim(facts)))).toBe(isFound);
 });
 
 test('a record applies to its own sex, ages and region', () => {

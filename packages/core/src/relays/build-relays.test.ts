@@ -31,7 +31,11 @@ function bruteForce(squad, request) {
     }
     return [...fours];
   });
-  const merit = (totals) => [-totals.filter((total) => total <= request.cutCs).length, ...totals];
+  const merit = (totals) => [
+    -totals.filter((total) => total <= request.cutCs).length,
+    -totals.filter(Number.isFinite).length,
+    ...totals,
+  ];
   let best;
   (function share(totals, used) {
     if (totals.length === request.count) {
@@ -44,7 +48,7 @@ function bruteForce(squad, request) {
       if (!(four & used)) share([...totals, total], used | four);
     }
   })([], 0);
-  return best.slice(1);
+  return best.slice(2);
 }
 
 function anyCase({ count, sizes: [minLength, maxLength], withCut }) {
@@ -167,5 +171,18 @@ test('a lock that cannot hold is passed over', () => {
   ];
   expect(splitsOf(buildRelays(squad, { ...FREE, locks, leftOut: ['t3400'] })[0])).toEqual([
     3100, 3200, 3300, 3000,
+  ]);
+});
+
+test('A does not take the only breaststroker whom B could have', () => {
+  const only = (event, timeCs) => sprinter(timeCs, { times: { [event]: timeCs } });
+  const squad = [
+    sprinter(2500, { times: { '50 FR': 2500, '50 BR': 4100 } }),
+    ...[only('50 BR', 4000), only('50 BK', 3500), only('50 BK', 3600), only('50 FL', 3300)],
+    ...[only('50 FL', 3400), only('50 FR', 3000), only('50 FR', 3100)],
+  ];
+  expect(buildRelays(squad, { ...FREE, event: '200 MED-R', count: 2 }).map(splitsOf)).toEqual([
+    [3500, 4000, 3300, 3000],
+    [3600, 4100, 3400, 3100],
   ]);
 });

@@ -17,7 +17,7 @@ import { searchRelays } from './search.ts';
 export interface RelayRequest extends RelayRace {
   /** 1 for the A relay alone, 3 for A, B and C. */
   count: 1 | 2 | 3;
-  /** With a cut, the aim is the most relays at or under it. Without, the fastest A, then B, then C. */
+  /** With a cut, the aim is the most relays at or under it. Then come the most relays, and the fastest A, B and C. */
   cutCs?: number;
   /** A lock is passed over when its swimmer is left out, does not fit the relay or has no time for the leg. */
   locks?: readonly RelayLock[];
@@ -42,6 +42,24 @@ function inFreeRelayOrder<S extends RelaySwimmer>(legs: RelayLeg<S>[]) {
   const bySpeed = legs.filter(({ locked }) => !locked).sort((a, b) => a.timeCs - b.timeCs);
   const places = FREE_LEGS_BY_SPEED.filter((place) => !legs[place]?.locked);
   return legs.map((leg, place) => bySpeed[places.indexOf(place)] ?? leg);
+}
+
+/** No more relays than this can swim: any choice of legs needs a different swimmer for each, in every relay. */
+function mostRelays(eligible: RelaySwimmer[], { event, sex, count }: RelayRequest): number {
+  const legChoices = legEvents(event).reduce<string[][]>(
+    (choices, leg) => [...choices, [leg], ...choices.map((legs) => [...legs, leg])],
+    [],
+  );
+  const limits = legChoices.flatMap((legs) => {
+    const able = eligible.filter(({ times }) => legs.some((leg) => times[leg] !== undefined));
+    // The other sex takes at most two legs of a mixed relay.
+    const ofEachSex = sex === 'X' && legs.length > 2 ? SEXES : [];
+    return [
+      able.length / legs.length,
+      ...ofEachSex.map((each) => able.filter((swimmer) => swimmer.sex === each).length / (legs.length - 2)),
+    ];
+  });
+  return Math.floor(Math.min(count, ...limits));
 }
 
 /** The exact optimum. Each relay is null where no four different swimmers can be assigned to it. */
@@ -72,7 +90,7 @@ export function buildRelays<S extends RelaySwimmer>(
     return { lineups: listLineups(narrowed, room, mostOfOneSex), hasLocks: true };
   });
 
-  return searchRelays(relays, room, cutCs).map(({ legs, totalCs }) => {
+  return searchRelays(relays, room, cutCs, mostRelays(eligible, request)).map(({ legs, totalCs }) => {
     if (legs.length === 0) return null;
     return { legs: strokeOf(event) === 'FR-R' ? inFreeRelayOrder(legs) : legs, totalCs };
   });

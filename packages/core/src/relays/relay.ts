@@ -3,7 +3,7 @@ import { distanceOf, strokeOf } from '../event.ts';
 import type { EventSex, Sex } from '../sex.ts';
 
 export const RELAY_STROKES = ['MED-R', 'FR-R'] as const;
-export const RELAY_DISTANCES = [200, 400, 800] as const;
+export const RELAY_DISTANCES = { 'MED-R': [200, 400], 'FR-R': [200, 400, 800] };
 export const RELAY_LETTERS = ['A', 'B', 'C'] as const;
 export const LEGS = 4;
 

@@ -9,6 +9,8 @@ export interface RelayOptions<S extends RelaySwimmer> {
   hasLocks: boolean;
 }
 
+const canSwim = <S extends RelaySwimmer>({ lineups }: RelayOptions<S>) => Boolean(lineups[0]?.legs.length);
+
 function isFaster<S extends RelaySwimmer>(plan: Lineup<S>[], other: Lineup<S>[]) {
   for (const [index, { totalCs }] of plan.entries()) {
     const otherCs = other[index]?.totalCs ?? Infinity;
@@ -17,16 +19,21 @@ function isFaster<S extends RelaySwimmer>(plan: Lineup<S>[], other: Lineup<S>[])
   return false;
 }
 
-/** One lineup for each relay: as many as can be at or under the cut, then the fastest A, then B, then C. */
+/**
+ * One lineup for each relay: as many as can be at or under the cut, then as many as can swim at all, then the
+ * fastest A, then B, then C.
+ */
 export function searchRelays<S extends RelaySwimmer>(
   relays: RelayOptions<S>[],
   room: Room,
   cutCs: number,
+  mostRelays: number,
 ): Lineup<S>[] {
   function fastestPlan(
     [own, ...later]: RelayOptions<S>[],
     impliedSoFar: SwimmerSet,
     cutsNeeded: number,
+    relaysNeeded: number,
   ): Lineup<S>[] | null {
     if (!own) return [];
     let best: Lineup<S>[] | null = null;
@@ -37,6 +44,8 @@ export function searchRelays<S extends RelaySwimmer>(
       const inReach = later.filter(
         (other) => Math.max(floorCs(other), other.lineups[0]?.totalCs ?? Infinity) <= cutCs,
       );
+      const relaysLeft = relaysNeeded - (lineup.legs.length > 0 ? 1 : 0);
+      if (relaysLeft > later.filter(canSwim).length) break;
       if (cutsLeft > inReach.length || lineup.totalCs > (best?.[0]?.totalCs ?? Infinity)) break;
 
       const implied = union(impliedSoFar, lineup.implied);
@@ -51,15 +60,17 @@ export function searchRelays<S extends RelaySwimmer>(
         return { ...relay, lineups: relay.lineups.filter(stillOpen) };
       });
 
-      const rest = fastestPlan(remaining, implied, cutsLeft);
+      const rest = fastestPlan(remaining, implied, cutsLeft, relaysLeft);
       if (rest && (!best || isFaster([lineup, ...rest], best))) best = [lineup, ...rest];
     }
     return best;
   }
 
-  for (let cutsNeeded = relays.length; cutsNeeded > 0; cutsNeeded--) {
-    const plan = fastestPlan(relays, NOBODY, cutsNeeded);
-    if (plan) return plan;
+  for (let cutsNeeded = mostRelays; cutsNeeded >= 0; cutsNeeded--) {
+    for (let relaysNeeded = mostRelays; relaysNeeded >= cutsNeeded; relaysNeeded--) {
+      const plan = fastestPlan(relays, NOBODY, cutsNeeded, relaysNeeded);
+      if (plan) return plan;
+    }
   }
-  return fastestPlan(relays, NOBODY, 0) ?? [];
+  return [];
 }

@@ -76,7 +76,7 @@ export function SearchResults({ text }: { text: string }) {
           <EmptyState
             icon={SearchX}
             title="No records found"
-            message='Try a surname, or an event such as "100 free".'
+            message='Try a surname, or words such as "100 free world record".'
           />
         )
       }

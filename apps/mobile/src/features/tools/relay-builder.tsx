@@ -7,7 +7,7 @@ import { useToday } from '@/sync/today';
 import { askToSignIn } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Button, IconButton } from '@/ui/button';
-import { memberOf, type RelayMember } from '@/parts/relays/member';
+import { isNamedIn, memberOf, type RelayMember } from '@/parts/relays/member';
 import { useRelayChoices } from '@/parts/relays/relay-choices';
 import { RelayPlanner } from '@/parts/relays/relay-planner';
 import { SwimmerSheet } from '@/parts/relays/swimmer-sheet';
@@ -21,10 +21,11 @@ export function RelayBuilder() {
   const saved = useSavedProfiles();
   const typed = useTypedSwimmers(course);
   const [editing, setEditing] = useState<{ member: RelayMember | null } | null>(null);
-  const squad = useMemo(
-    () => [...(saved.data ?? []).map((profile) => memberOf(profile, course, today)), ...typed.members],
-    [saved.data, typed.members, course, today],
-  );
+  const squad = useMemo(() => {
+    const savedMembers = (saved.data ?? []).map((profile) => memberOf(profile, course, today));
+    // Someone typed in may have been saved since.
+    return [...savedMembers, ...typed.members.filter(({ name }) => !isNamedIn(savedMembers, name))];
+  }, [saved.data, typed.members, course, today]);
 
   const editButton = (member: RelayMember) =>
     typed.members.some((each) => each === member) && (
@@ -47,6 +48,7 @@ export function RelayBuilder() {
       {editing && (
         <SwimmerSheet
           member={editing.member}
+          squad={squad}
           race={race}
           course={course}
           onSave={typed.save}

@@ -39,7 +39,7 @@ interface AimChoicesProps {
 export function AimChoices({ aim, race, onChange, standards: { options, chosen, cuts } }: AimChoicesProps) {
   const { count, choose } = useRelayChoices();
   const aims = [
-    { value: FASTEST, label: 'Fastest A first', detail: 'Then the fastest B from those left' },
+    { value: FASTEST, label: 'Fastest A first', detail: 'While leaving swimmers for the other relays' },
     ...cuts.map(({ level, timeCs }) => ({
       value: level,
       label: `Most ${level} cuts`,

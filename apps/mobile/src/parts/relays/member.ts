@@ -1,5 +1,6 @@
 import { ageRangeOn } from '@swimtrack/core/age';
 import type { Course } from '@swimtrack/core/event';
+import { nameWords } from '@swimtrack/core/names';
 import type { RelayRace, RelaySwimmer } from '@swimtrack/core/relays/relay';
 import { personalBests } from '@swimtrack/core/swim';
 import type { SwimmerProfile } from '@/resources/swimmers';
@@ -30,3 +31,9 @@ export function memberOf(
 
 export const mayBeTooOld = ({ age, ageAssumed }: RelayMember, { ageMax }: RelayRace): boolean =>
   ageAssumed && age === ageMax;
+
+const nameKey = (name: string) => nameWords(name).sort().join(' ') || name;
+
+/** Two of one name are taken for one swimmer, who must not end up on two legs. */
+export const isNamedIn = (squad: readonly RelayMember[], name: string): boolean =>
+  squad.some((member) => nameKey(member.name) === nameKey(name));

@@ -1,6 +1,6 @@
 import { parseBand } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
-import type { RELAY_DISTANCES, RELAY_STROKES, RelayRace } from '@swimtrack/core/relays/relay';
+import { RELAY_DISTANCES, type RELAY_STROKES, type RelayRace } from '@swimtrack/core/relays/relay';
 import type { EventSex } from '@swimtrack/core/sex';
 import { useAtom } from 'jotai';
 import { useMemo } from 'react';
@@ -9,7 +9,7 @@ import { useSelectedSwimmer } from '@/resources/swimmers';
 
 export interface RelayChoices {
   stroke: (typeof RELAY_STROKES)[number];
-  distance: (typeof RELAY_DISTANCES)[number];
+  distance: number;
   course: Course;
   sex: EventSex;
   /** A band's name, such as "11-12". */
@@ -35,7 +35,8 @@ export function useRelayChoices() {
   const [chosen, setChosen] = useAtom(chosenAtom);
   const swimmer = useSelectedSwimmer();
   const choices = { ...DEFAULTS, sex: swimmer?.sex ?? DEFAULTS.sex, ...chosen };
-  const { stroke, distance, sex, ages } = choices;
+  const { stroke, sex, ages } = choices;
+  const distance = Math.min(choices.distance, Math.max(...RELAY_DISTANCES[stroke]));
   const race = useMemo(
     (): RelayRace => ({
       event: `${distance} ${stroke}`,
@@ -46,5 +47,10 @@ export function useRelayChoices() {
     }),
     [stroke, distance, sex, ages],
   );
-  return { ...choices, race, choose: (change: Partial<RelayChoices>) => setChosen({ ...chosen, ...change }) };
+  return {
+    ...choices,
+    distance,
+    race,
+    choose: (change: Partial<RelayChoices>) => setChosen({ ...chosen, ...change }),
+  };
 }

@@ -41,7 +41,7 @@ export function RelayFilters({ offersCourse, children }: { offersCourse: boolean
       <Row wrap>
         <SelectChip
           label="Distance"
-          options={plainChoices(RELAY_DISTANCES)}
+          options={plainChoices(RELAY_DISTANCES[stroke])}
           value={distance}
           onChange={(value) => choose({ distance: value })}
         />

@@ -16,7 +16,7 @@ import { Segmented } from '@/ui/segmented';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { TimeField } from '../fields/time-field';
-import type { RelayMember } from './member';
+import { isNamedIn, type RelayMember } from './member';
 
 const optionalTime = (race: Race) =>
   z.string().transform((text, context) => {
@@ -25,9 +25,13 @@ const optionalTime = (race: Race) =>
     return timeCs;
   });
 
-const typedSwimmer = (events: string[], course: Course) =>
+const typedSwimmer = (events: string[], course: Course, others: readonly RelayMember[]) =>
   z.object({
-    name: z.string().trim().min(1, 'Type a name'),
+    name: z
+      .string()
+      .trim()
+      .min(1, 'Type a name')
+      .refine((name) => !isNamedIn(others, name), 'Already on the list. For someone else, add an initial.'),
     sex: z.enum(SEXES),
     age: z
       .string()
@@ -40,6 +44,7 @@ const typedSwimmer = (events: string[], course: Course) =>
 interface SwimmerSheetProps {
   /** Null adds a swimmer. */
   member: RelayMember | null;
+  squad: readonly RelayMember[];
   race: RelayRace;
   course: Course;
   onSave: (member: RelayMember) => void;
@@ -47,7 +52,7 @@ interface SwimmerSheetProps {
   onClose: () => void;
 }
 
-export function SwimmerSheet({ member, race, course, onSave, onRemove, onClose }: SwimmerSheetProps) {
+export function SwimmerSheet({ member, squad, race, course, onSave, onRemove, onClose }: SwimmerSheetProps) {
   const [isAsking, setAsking] = useState(false);
   const events = [...new Set(legEvents(race.event))];
   const textOf = (timeCs: number | undefined) => (timeCs ? formatTime(timeCs) : '');
@@ -58,7 +63,13 @@ export function SwimmerSheet({ member, race, course, onSave, onRemove, onClose }
     setFocus,
     formState: { isDirty },
   } = useForm({
-    resolver: zodResolver(typedSwimmer(events, course)),
+    resolver: zodResolver(
+      typedSwimmer(
+        events,
+        course,
+        squad.filter(({ id }) => id !== member?.id),
+      ),
+    ),
     defaultValues: {
       name: member?.name ?? '',
       sex: member?.sex ?? (race.sex === 'M' ? 'M' : 'F'),

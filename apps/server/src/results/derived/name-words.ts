@@ -9,8 +9,20 @@ type Swimmer = Row<'swimmers'>;
 export const isSoughtAlike = (a: Swimmer, b: Swimmer | undefined): boolean =>
   a.name === b?.name && a.teamId === b.teamId && a.lsc === b.lsc;
 
-function wordsOf({ id, name, teamId, lsc }: Swimmer): Row<'nameWords'>[] {
-  const words = [...new Set(nameWords(name))];
+type Written = Pick<Row<'entrants'>, 'name' | 'preferredName'>;
+
+/** Words that files gave a swimmer beyond the name that is shown, such as a preferred or middle name. */
+export function otherNameWords(name: string, entrants: readonly Written[]): string[] {
+  const others = entrants.filter((entrant) => entrant.name !== name || entrant.preferredName);
+  if (others.length === 0) return [];
+  const shown = nameWords(name);
+  return others
+    .flatMap((entrant) => nameWords(`${entrant.name} ${entrant.preferredName ?? ''}`))
+    .filter((word) => !shown.includes(word));
+}
+
+function wordsOf({ id, name, teamId, lsc }: Swimmer, entrants: readonly Written[]): Row<'nameWords'>[] {
+  const words = [...new Set([...nameWords(name), ...otherNameWords(name, entrants)])];
   return words.map((word, at) => {
     const otherWords = ` ${words.toSpliced(at, 1).join(' ')} `;
     return { word, swimmerId: id, otherWords, teamId, lsc };
@@ -21,10 +33,18 @@ export async function deleteNameWords({ db, engine }: Database, swimmerIds: Iter
   await db.deleteFrom('nameWords').where(engine.isIn('swimmerId', swimmerIds)).execute();
 }
 
-export async function updateNameWords(transaction: Database, swimmers: Swimmer[]): Promise<void> {
+export async function updateNameWords(
+  transaction: Database,
+  swimmers: Swimmer[],
+  entrantsOf: (id: string) => readonly Written[],
+): Promise<void> {
   if (swimmers.length === 0) return;
   const ids = swimmers.map(({ id }) => id);
   await deleteNameWords(transaction, ids);
   const shown = swimmers.filter(({ hidden, mergedInto }) => !hidden && !mergedInto);
-  await insertRows(transaction, 'nameWords', shown.flatMap(wordsOf));
+  await insertRows(
+    transaction,
+    'nameWords',
+    shown.flatMap((swimmer) => wordsOf(swimmer, entrantsOf(swimmer.id))),
+  );
 }

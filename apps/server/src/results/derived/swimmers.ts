@@ -3,7 +3,7 @@ import { differs } from '../../db/compare-rows.ts';
 import type { Row } from '../../db/tables.ts';
 import { firstRevision, raiseRevisions } from '../../db/shared-data/revision.ts';
 import type { Writer } from '../../db/shared-data/writer.ts';
-import { deleteNameWords, isSoughtAlike, updateNameWords } from './name-words.ts';
+import { deleteNameWords, isSoughtAlike, otherNameWords, updateNameWords } from './name-words.ts';
 import { updateAges } from './ages.ts';
 import { gatherEvidence, latestSwims } from './evidence.ts';
 import { profileOf } from './profile.ts';
@@ -30,7 +30,11 @@ async function profilesOf(writer: Writer, ids: string[], stored: Map<string, Swi
       if (known) profiles.set(id, profileOf(id, { ...known, latest }));
     }
   }
-  return { profiles, isAgeGroupStated: (id: string) => evidence.get(id)?.latest?.age == null };
+  return {
+    profiles,
+    entrantsOf: (id: string) => evidence.get(id)?.entrants ?? [],
+    isAgeGroupStated: (id: string) => evidence.get(id)?.latest?.age == null,
+  };
 }
 
 /** Deletes those of whom nothing is left, unless a user, a merge or the operator's decision refers to them. */
@@ -58,7 +62,7 @@ export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<vo
   const { db, engine, touched } = writer;
   const rows = await db.selectFrom('swimmers').selectAll().where(engine.isIn('id', ids)).execute();
   const stored = new Map(rows.map((row) => [row.id, row]));
-  const { profiles, isAgeGroupStated } = await profilesOf(writer, ids, stored);
+  const { profiles, entrantsOf, isAgeGroupStated } = await profilesOf(writer, ids, stored);
   const unknown = rows.filter(({ id }) => !profiles.get(id));
   const deleted = await deleteUnused(writer, unknown);
 
@@ -75,13 +79,14 @@ export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<vo
       else if (touched.revised.has(id)) revised.push(id);
       if (differs(before, after, isAgeGroupStated(id) ? [...RANKED_BY, 'ageGroup'] : RANKED_BY))
         touched.rebuilt.add(id);
-      if (!isSoughtAlike(after, before) || touched.rebuilt.has(id)) sought.push(after);
+      const hasOtherNames = otherNameWords(after.name, entrantsOf(id)).length > 0;
+      if (hasOtherNames || !isSoughtAlike(after, before) || touched.rebuilt.has(id)) sought.push(after);
     } else if (profile)
       added.push({ id, hidden: 0, mergedInto: null, revision: firstRevision(), ...profile });
   }
   await insertRows(writer, 'swimmers', added);
   await upsertRows(writer, 'swimmers', ['id'], changed);
   await raiseRevisions(db).where(engine.isIn('id', revised)).execute();
-  await updateNameWords(writer, [...added, ...sought]);
+  await updateNameWords(writer, [...added, ...sought], entrantsOf);
   writer.count('swimmers', { added: added.length, changed: changed.length, removed: deleted.size });
 }

@@ -1,6 +1,5 @@
 import type { Ranking } from '@swimtrack/api/rankings';
 import { eventName } from '@swimtrack/core/event';
-import { SCOPE_NAMES } from '@swimtrack/core/ranking';
 import type { Sex } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
 import { progressionLink } from '@/parts/swimmers/links';
@@ -10,7 +9,7 @@ import { Text, Time } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { openLeaderboard } from './links';
-import { fieldSize, listName, placeName, topShare } from './wording';
+import { fieldSize, listName, placeName, scopeName, topShare } from './wording';
 
 const PODIUM = 3;
 
@@ -57,10 +56,10 @@ export function RankCard({ ranks, sex }: { ranks: [Ranking, ...Ranking[]]; sex: 
   const [{ swimmerId, event, course, ageGroup }] = ranks;
   const times = ranks.flatMap(({ timeCs }) => timeCs ?? []);
   // After a transfer there are two ranks of a kind, which only their names tell apart.
-  const labelOf = ({ scope, withinName }: Ranking) =>
+  const labelOf = ({ scope, withinName, official }: Ranking) =>
     ranks.filter((other) => other.scope === scope).length > 1
       ? listName(scope, withinName)
-      : SCOPE_NAMES[scope];
+      : scopeName({ scope, official });
   return (
     <Card testID={`ranks ${event} ${ageGroup}`}>
       <Touchable

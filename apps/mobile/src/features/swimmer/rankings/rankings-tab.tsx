@@ -20,7 +20,7 @@ import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { useRankings } from '@/resources/rankings';
 import { openLeaderboard } from './links';
-import { ALL, byCard, narrow, type Filters } from './narrow';
+import { ALL, byCard, narrow, withoutRepeatedLists, type Filters } from './narrow';
 import { PremiumChip } from './premium-chip';
 import { RankCard } from './rank-card';
 import { COVERAGE_NOTE, fieldSize, listName, placeName, topShare } from './wording';
@@ -139,7 +139,12 @@ function ImportedSwimmerRanks({ profile }: { profile: SwimmerProfile }) {
       <Loaded from={rankings}>
         {({ items, seasons }) =>
           items.length > 0 ? (
-            <SeasonRanks profile={profile} ranks={items} seasons={seasons} onSeason={setSeason} />
+            <SeasonRanks
+              profile={profile}
+              ranks={withoutRepeatedLists(items)}
+              seasons={seasons}
+              onSeason={setSeason}
+            />
           ) : (
             <NotRanked />
           )

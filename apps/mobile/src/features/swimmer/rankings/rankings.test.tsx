@@ -47,6 +47,17 @@ test('ranks name both teams after a transfer, and stay on the device with no sig
   for (const text of ['812th', 'Official', 'Otters', 'Seals']) expect(card.getByText(text)).toBeOnTheScreen();
 });
 
+test('a server with one LSC shows no national or zone rank', async () => {
+  const ranks = [...['national', 'zone', 'lsc'].map((scope) => rank(scope, 1)), rank('team', 1, { of: 9 })];
+  const wider = ['national', 'lsc'].map((scope, at) => rank(scope, 2, { event: '50 FR', of: 60 - at }));
+  mockApi('get', '/rankings', { ...page([...ranks, ...wider]), seasons: ['2026-2027'] });
+  await renderApp('/swimmers/ada?tab=rankings');
+  const card = within(await screen.findByTestId('ranks 100 FR 11-12'));
+  expect(card.getAllByText('1st')).toHaveLength(2);
+  expect(screen.queryByText(/National|Zone/)).toBeNull();
+  expect(screen.getByText('All on this server')).toBeOnTheScreen();
+});
+
 test('a comparison opens on two saved swimmers, and a free account cannot add a third', async () => {
   await renderApp('/swimmers/compare');
   expect(await screen.findByLabelText('Bea Roe, 100 Free, 1:04.89, fastest')).toBeOnTheScreen();

@@ -16,7 +16,7 @@ const MAX_WORDS = 8;
 
 const startingWith = (start: string): Term => ({ start });
 
-/** Matches after one slip is mended: a misspelt word, or a space inside a word ("O Brien"). */
+/** Matches after one slip is mended: a misspelt word, a space inside a word ("O Brien"), or a middle name that files cut to an initial. */
 async function nearIds(db: Db, words: string[], scope: Scope, limit: number): Promise<string[]> {
   const mended = await Promise.all(
     words.map(async (word, at) => {
@@ -25,6 +25,7 @@ async function nearIds(db: Db, words: string[], scope: Scope, limit: number): Pr
       const next = words[at + 1];
       return [
         ...(spellings.length > 0 ? [terms.with(at, { spellings })] : []),
+        ...(next && at > 0 ? [terms.toSpliced(at, 1)] : []),
         ...(next ? [terms.toSpliced(at, 2, startingWith(word + next))] : []),
       ];
     }),
@@ -62,7 +63,8 @@ export async function findSwimmers(
   const typed = query.q?.trim() ?? '';
   const team = query.team?.trim();
   const words = [...new Set(nameWords(typed))];
-  if (words.length > MAX_WORDS) throw new ApiError('invalid', `q: Search by at most ${MAX_WORDS} words`);
+  if (words.length > MAX_WORDS)
+    throw new ApiError('invalid', 'That is too long for a name. Try the first and last name alone.');
   const scope: Scope = {
     teamIds: team ? await findTeamIds(db, team) : undefined,
     lsc: query.lsc?.trim().toUpperCase() || undefined,

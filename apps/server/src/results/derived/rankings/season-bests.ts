@@ -28,7 +28,9 @@ export const SWIM_COLUMNS = [
 export const SWIMMER_COLUMNS = ['id', 'sex', 'birthYear', 'ageGroup', 'lsc', 'zone'] as const;
 
 export type RankedSwim = Pick<Tables['swims'], (typeof SWIM_COLUMNS)[number]>;
-type RankedSwimmer = Pick<Selectable<Tables['swimmers']>, (typeof SWIMMER_COLUMNS)[number]>;
+type RankedSwimmer = Pick<Selectable<Tables['swimmers']>, (typeof SWIMMER_COLUMNS)[number]> & {
+  latestSeason: string;
+};
 
 /** A swim as a possible season best, or nothing if it is not ranked. */
 export function contenderOf(swim: RankedSwim, swimmer: RankedSwimmer): SeasonBest | undefined {

@@ -1,3 +1,4 @@
+import { seasonOf } from '@swimtrack/core/season';
 import { chunksOf } from '../../../chunks.ts';
 import { deleteRows, findRows, insertRows, upsertRows } from '../../../db/bulk.ts';
 import { differs } from '../../../db/compare-rows.ts';
@@ -5,6 +6,7 @@ import type { Database } from '../../../db/database.ts';
 import type { Row } from '../../../db/tables.ts';
 import type { SeasonBest } from '../../../db/tables/rankings.ts';
 import { recountSeconds } from './bests-per-second.ts';
+import { boardOf } from './board.ts';
 import { contenderOf, selectBests, SWIM_COLUMNS, SWIMMER_COLUMNS, type RankedSwim } from './season-bests.ts';
 
 interface SwimChanges {
@@ -43,14 +45,50 @@ class Slots {
   }
 }
 
-async function slotsOf({ db, engine }: Database, swims: RankedSwim[]): Promise<Slots> {
+/** By swimmer. */
+type Seasons = Map<string, string>;
+
+function latestSeasons(swims: RankedSwim[], earlier: Seasons): Seasons {
+  const seasons = new Map(earlier);
+  for (const { swimmerId, date, dq } of swims) {
+    const season = seasonOf(date);
+    if (!dq && season > (seasons.get(swimmerId) ?? '')) seasons.set(swimmerId, season);
+  }
+  return seasons;
+}
+
+/** Only of swimmers with no birth date, whose stated age group holds for their latest season alone. */
+async function latestRankedSeasons({ db, engine }: Database, swims: RankedSwim[]): Promise<Seasons> {
+  const rows = await db
+    .selectFrom('swimmers')
+    .select(({ selectFrom }) => [
+      'id',
+      selectFrom('seasonBests')
+        .select(({ fn }) => fn.max('board').as('board'))
+        .whereRef('swimmerId', '=', 'swimmers.id')
+        .as('board'),
+    ])
+    .where(engine.isIn('id', new Set(swims.map((swim) => swim.swimmerId))))
+    .where('birthDate', 'is', null)
+    .execute();
+  return new Map(rows.flatMap(({ id, board }) => (board === null ? [] : [[id, boardOf(board).season]])));
+}
+
+async function slotsOf(
+  { db, engine }: Database,
+  swims: RankedSwim[],
+  ranked: Seasons = new Map(),
+): Promise<Slots> {
   const swimmers = await db
     .selectFrom('swimmers')
     .select(SWIMMER_COLUMNS)
     .where(engine.isIn('id', new Set(swims.map((swim) => swim.swimmerId))))
     .where('hidden', '=', 0)
     .execute();
-  const swimmerOf = new Map(swimmers.map((swimmer) => [swimmer.id, swimmer]));
+  const seasons = latestSeasons(swims, ranked);
+  const swimmerOf = new Map(
+    swimmers.map((swimmer) => [swimmer.id, { ...swimmer, latestSeason: seasons.get(swimmer.id) ?? '' }]),
+  );
   const slots = new Slots();
   for (const swim of swims) {
     const swimmer = swimmerOf.get(swim.swimmerId);
@@ -85,8 +123,8 @@ async function writeBests(transaction: Database, slots: Slots): Promise<void> {
 }
 
 /** A new swim has only the stored bests to beat, so no other swim is read. */
-async function addSwims(transaction: Database, swims: RankedSwim[]): Promise<void> {
-  const slots = await slotsOf(transaction, swims);
+async function addSwims(transaction: Database, swims: RankedSwim[], ranked: Seasons): Promise<void> {
+  const slots = await slotsOf(transaction, swims, ranked);
   const keys = slots.all.map(({ swimmerId, board }) => ({ swimmerId, board }));
   for (const best of (await findRows(
     transaction,
@@ -116,8 +154,14 @@ async function rebuildSwimmers(transaction: Database, swimmerIds: string[]): Pro
 
 /** Keeps season bests and their counts current, at a cost that follows the change and not the database. */
 export async function updateRankings(transaction: Database, { added, rebuild }: SwimChanges): Promise<void> {
-  if (added.length > 0) await addSwims(transaction, added);
-  for (const swimmerIds of chunksOf(rebuild, REBUILT_AT_A_TIME)) {
+  const ranked = added.length > 0 ? await latestRankedSeasons(transaction, added) : new Map<string, string>();
+  const inNewSeason = added.filter(
+    ({ swimmerId, date }) => seasonOf(date) > (ranked.get(swimmerId) ?? seasonOf(date)),
+  );
+  const rebuilt = new Set([...rebuild, ...inNewSeason.map(({ swimmerId }) => swimmerId)]);
+  const others = added.filter(({ swimmerId }) => !rebuilt.has(swimmerId));
+  if (others.length > 0) await addSwims(transaction, others, ranked);
+  for (const swimmerIds of chunksOf([...rebuilt], REBUILT_AT_A_TIME)) {
     await rebuildSwimmers(transaction, swimmerIds);
   }
 }
