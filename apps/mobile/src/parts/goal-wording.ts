@@ -1,3 +1,4 @@
+import { bandName, OPEN_BAND } from '@swimtrack/core/age-group';
 import { eventName, lengthsIn } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
 import { joinFacts, raceName } from '@/ui/wording';
@@ -18,9 +19,14 @@ export function goalFigures(goal: TrackedGoal): Record<'from' | 'now' | 'target'
     : { from: String(goal.baselineScore), now: String(goal.currentScore), target: String(goal.targetScore) };
 }
 
-function timeLeft({ achievedBy, currentCs, targetCs, event, course }: TrackedTimeGoal): string {
+function timeLeft(goal: TrackedTimeGoal): string {
+  const { achievedBy, currentCs, targetCs, event, course, verdict, from } = goal;
   if (achievedBy)
     return achievedBy.unofficial ? 'Achieved with an unofficial time' : `Achieved at ${achievedBy.meetName}`;
+  if (currentCs <= targetCs) {
+    if (verdict && verdict.cut.setId === from?.cut.setId) return 'The time is reached, but not yet the cut';
+    return `The time is reached, but not the cut: it is for ages ${bandName(from?.cut ?? OPEN_BAND)}`;
+  }
   const gapCs = currentCs - targetCs;
   const lengths = lengthsIn(event, course);
   const perLength = formatTime(Math.max(1, Math.round(gapCs / lengths)));

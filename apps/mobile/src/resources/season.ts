@@ -45,7 +45,6 @@ export function useSuggestions(profile: SwimmerProfile): Loadable<Suggestion[]> 
         open.data.map((each) => targetMeet(each, {}, today)),
         competitorOf(profile),
         profile.swimmer,
-        today,
       ),
     [open.data, profile, today],
   );

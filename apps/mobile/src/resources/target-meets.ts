@@ -1,7 +1,6 @@
 import { deleteMeetPlan, listMeetPlans, saveMeetPlan, type MeetPlan } from '@swimtrack/api/season';
 import type { SavedStandard } from '@swimtrack/api/standards';
-import type { QualifyingWindow } from '@swimtrack/core/standards/judge';
-import { targetMeet, windowOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
+import { compareMeets, meetOfTable, targetMeet, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { isLadderEdition, nationalMeets } from '@swimtrack/core/standards/editions';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { useMemo } from 'react';
@@ -15,13 +14,14 @@ import {
   usePublicationsById,
   useSavedStandards,
 } from './standards';
+import { useGoalPublications } from './goals';
 import { useToday } from '@/sync/today';
 
 export interface PlannedMeet extends TargetMeet {
   id: string;
   /** What the user set. */
   plan: MeetPlan;
-  /** The starred sets that put this meet on the list. */
+  /** The starred sets that put this meet on the list, unless another meet uses them too. */
   savedSetIds: string[];
 }
 
@@ -36,6 +36,8 @@ export const blankPlan = (publicationId: string): MeetPlan => ({
   windowTo: null,
   courses: null,
   level: null,
+  ageDate: null,
+  ignoresAltitude: false,
 });
 
 function meetsOf(
@@ -51,15 +53,18 @@ function meetsOf(
     ...targetMeet(publication, plan, today),
     id: plan.id,
     plan,
-    savedSetIds,
+    savedSetIds: own.length > 1 ? [] : savedSetIds,
   }));
 }
 
 export const useMeetPlans = () => useCollection(listMeetPlans);
 
-/** The window in which swims count for a publication's tables. */
-export const useWindowOf = (publication: Publication): QualifyingWindow =>
-  windowOf(publication, useMeetPlans().data ?? []);
+/** The rules by which a publication's tables are read. */
+export function useMeetOfTable(publication: Publication): TargetMeet {
+  const plans = useMeetPlans().data;
+  const today = useToday();
+  return useMemo(() => meetOfTable(publication, plans ?? [], today), [publication, plans, today]);
+}
 
 /** The publications behind the account's saved sets and meet plans. */
 export function useSavedPublications() {
@@ -75,11 +80,9 @@ export function useTargetMeets(): Loadable<PlannedMeet[]> {
   const today = useToday();
   const { plans, saved, publications } = useSavedPublications();
   const meets = useMemo(() => {
-    const order = ({ firstDay, name }: PlannedMeet) =>
-      (firstDay === null ? 'b' : firstDay < today ? 'c' : `a${firstDay}`) + name;
     return publications.data
       ?.flatMap((publication) => meetsOf(publication, plans.data ?? [], saved.data ?? [], today))
-      .sort((a, b) => order(a).localeCompare(order(b)));
+      .sort((a, b) => compareMeets(a, b, today) || a.name.localeCompare(b.name));
   }, [publications.data, plans.data, saved.data, today]);
   // Beside data, an error means that some meets' cuts are not on the device.
   return withData(meets ? [publications] : [plans, saved, publications], meets);
@@ -102,11 +105,12 @@ export async function stopAimingFor({ id, savedSetIds }: PlannedMeet): Promise<v
   });
 }
 
-/** Keeps on the device, and up to date, every table that an account's swimmers, sets and meets need. */
+/** Keeps on the device, and up to date, every table that an account's swimmers, sets, meets and goals need. */
 export function useStandardsOffline(): void {
   const isSignedIn = useUser() !== null;
   useCatalogue({ poll: true });
   useSavedPublications();
+  useGoalPublications();
   usePublications((catalogue) =>
     isSignedIn ? [...catalogue.filter(isLadderEdition), ...nationalMeets(catalogue)] : [],
   );

@@ -1,5 +1,6 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
-import { imxGoals, timeGoals, type ImxGoal, type TimeGoal, type TimeGoalInput } from '@swimtrack/api/goals';
+import { imxGoals, timeGoals, type ImxGoal, type TimeGoal } from '@swimtrack/api/goals';
+import { goalCutOf, type GoalCut } from '@swimtrack/core/goals/goal-cut';
 import { imxGoalProgress, type ImxGoalTerms } from '@swimtrack/core/goals/imx-goal';
 import { countActive, type GoalStatus } from '@swimtrack/core/goals/status';
 import { timeGoalProgress, type Baseline, type TimeGoalProgress } from '@swimtrack/core/goals/time-goal';
@@ -7,7 +8,9 @@ import type { PointsTables } from '@swimtrack/core/points/tables';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { putRow, removeRow } from '@/sync/collection';
-import { useStoredGoals } from './goals';
+import { useToday } from '@/sync/today';
+import { useGoalPublications, useStoredGoals, type TimeGoalDraft } from './goals';
+import { useMeetPlans } from './target-meets';
 import { withData, type Loadable } from '@/sync/loadable';
 import { useHasRoom } from './subscription';
 import { competitorOf } from './standards';
@@ -15,7 +18,7 @@ import { useSavedProfiles, type SwimmerProfile } from './swimmers';
 import { usePointsTables } from './points';
 
 export type TrackedTimeGoal = TimeGoal &
-  TimeGoalProgress<AccountSwim> & { kind: 'time'; profile: SwimmerProfile };
+  TimeGoalProgress<AccountSwim> & { kind: 'time'; profile: SwimmerProfile; from: GoalCut | null };
 export type TrackedImxGoal = ImxGoal &
   ReturnType<typeof imxGoalProgress<AccountSwim>> & {
     kind: 'imx';
@@ -26,7 +29,7 @@ export type TrackedGoal = TrackedTimeGoal | TrackedImxGoal;
 
 /** Newest first. */
 function track(
-  time: TimeGoal[],
+  time: (TimeGoal & { from: GoalCut | null })[],
   imx: ImxGoal[],
   profiles: SwimmerProfile[],
   tables: PointsTables,
@@ -36,7 +39,7 @@ function track(
     return [
       ...time.filter(isTheirs).map((goal) => ({
         ...goal,
-        ...timeGoalProgress(goal, profile.swims),
+        ...timeGoalProgress(goal, competitorOf(profile), goal.from),
         kind: 'time' as const,
         profile,
       })),
@@ -57,7 +60,17 @@ export function useGoals(): Loadable<TrackedGoal[]> {
   const stored = useStoredGoals();
   const saved = useSavedProfiles();
   const points = usePointsTables();
-  const time = stored.data?.time;
+  const today = useToday();
+  const sources = useGoalPublications();
+  const meetPlans = useMeetPlans();
+  const [timeRows, publications, plans] = [stored.data?.time, sources.data, meetPlans.data];
+  const time = useMemo(
+    () =>
+      publications &&
+      plans &&
+      timeRows?.map((goal) => ({ ...goal, from: goalCutOf(goal, publications, plans, today) })),
+    [timeRows, publications, plans, today],
+  );
   const imx = stored.data?.imx;
   const profiles = saved.data;
   const tables = points.data;
@@ -65,7 +78,7 @@ export function useGoals(): Loadable<TrackedGoal[]> {
     () => time && imx && profiles && tables && track(time, imx, profiles, tables),
     [time, imx, profiles, tables],
   );
-  return withData([stored, saved, points], goals);
+  return withData([stored, saved, points, sources, meetPlans], goals);
 }
 
 /** Gives a check that a goal may go from one status to another. When not, the upgrade sheet opens. */
@@ -86,12 +99,12 @@ function identityOf(earlier: TimeGoal | ImxGoal | undefined) {
 }
 
 export function draftTimeGoal(
-  terms: TimeGoalInput & Baseline,
-  { swims }: SwimmerProfile,
+  { from, ...terms }: TimeGoalDraft & Baseline,
+  profile: SwimmerProfile,
   earlier?: TimeGoal,
 ): TimeGoal {
-  const goal = { ...terms, ...identityOf(earlier) };
-  return timeGoals.get.response.parse({ ...goal, ...timeGoalProgress(goal, swims) });
+  const goal = { ...terms, ...identityOf(earlier), publicationId: from?.meet.publication.id ?? null };
+  return timeGoals.get.response.parse({ ...goal, ...timeGoalProgress(goal, competitorOf(profile), from) });
 }
 
 export function draftImxGoal(

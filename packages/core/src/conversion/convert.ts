@@ -54,7 +54,11 @@ function byNcaa(timeCs: number, conversion: Conversion) {
 export const ALTITUDE_BANDS_FEET = [...new Set(tables.altitude.map(({ fromFeet }) => fromFeet))];
 
 /** What comes off a time swum at altitude: by the NCAA's table with its methods, else by USA Swimming's. */
-export function altitudeAllowanceCs({ event, method, elevationFeet = 0 }: Conversion): number {
+export function altitudeAllowanceCs({
+  event,
+  method,
+  elevationFeet = 0,
+}: Pick<Conversion, 'event' | 'method' | 'elevationFeet'>): number {
   const body = method === 'colorado' ? 'usa-swimming' : 'ncaa';
   const band = tables.altitude.filter((each) => each.body === body && each.fromFeet <= elevationFeet).pop();
   const byDistance: Partial<Record<string, number>> = band?.subtractCs ?? {};

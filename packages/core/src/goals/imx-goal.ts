@@ -1,8 +1,10 @@
+import { ageRangeOn, type BirthWindow } from '../age.ts';
 import { eventName } from '../event.ts';
 import { IMX_MAX_AGE, scoreImxSwims, scoreImxTimes, type ImxPeriod, type ImxScore } from '../points/imx.ts';
 import { timeFor } from '../points/scale.ts';
 import type { AgedSwim } from '../points/score-swim.ts';
 import type { PointsTables } from '../points/tables.ts';
+import { seasonDates, seasonOf } from '../season.ts';
 import type { Sex } from '../sex.ts';
 import { goalStatus, percentDone } from './status.ts';
 
@@ -78,6 +80,29 @@ export function planImx(
   }
   return { neededTimes };
 }
+
+/** Why no swim to come could count toward a season and age, or null. */
+export function imxPeriodProblem(
+  { season, age }: Pick<ImxPeriod, 'season' | 'age'>,
+  birth: BirthWindow | null,
+  today: string,
+): string | null {
+  const { from, to } = seasonDates(season);
+  if (to < today) return `The ${season} season has ended.`;
+  if (!birth) return null;
+  const isPossible =
+    ageRangeOn(birth, from > today ? from : today).min <= age && age <= ageRangeOn(birth, to).max;
+  return isPossible ? null : `The swimmer will not be ${age} in what is left of the ${season} season.`;
+}
+
+/** Offered when the swimmer's age is unknown. */
+const YOUNGEST_OFFERED = 7;
+
+/** The ages that a swimmer is now or may reach this season: a score belongs to one of them. */
+export const imxAgesAhead = (birth: BirthWindow | null, today: string): number[] =>
+  Array.from({ length: IMX_MAX_AGE + 1 }, (_, age) => age).filter((age) =>
+    birth ? !imxPeriodProblem({ season: seasonOf(today), age }, birth, today) : age >= YOUNGEST_OFFERED,
+  );
 
 export const imxTargetProblem = (targetScore: number, baselineScore: number): string | null =>
   targetScore > baselineScore ? null : `The target must be above the starting score, ${baselineScore}.`;

@@ -1,8 +1,11 @@
 import { compareDates } from '../calendar.ts';
 import type { Race } from '../event.ts';
-import { fastestFirst } from '../standards/competitor.ts';
+import { verdictOf, type Verdict } from '../season-planning/verdict.ts';
+import { ageAtSwim, fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
+import { isInWindow } from '../standards/window.ts';
 import type { Standing, SwimResult } from '../swim.ts';
 import { formatTime } from '../time.ts';
+import type { GoalCut } from './goal-cut.ts';
 import { goalStatus, percentDone, type GoalStatus } from './status.ts';
 
 export const TARGET_SOURCES = ['best', 'standard', 'manual'] as const;
@@ -43,39 +46,53 @@ export const targetProblem = (targetCs: number, baselineCs: number): string | nu
 export const lessPercent = (timeCs: number, percent: number): number =>
   Math.floor((timeCs * (10_000 - Math.round(percent * 100))) / 10_000);
 
-export interface TimeGoalProgress<S extends SwimResult> {
+export interface TimeGoalProgress<S extends CutSwim> {
   currentCs: number;
   percent: number;
   status: GoalStatus;
   /** Each swim that took the goal further, oldest first. */
   updates: Standing<S>[];
   achievedBy: Standing<S> | undefined;
+  /** The meet's, for a goal made from a meet's cut. */
+  verdict: Verdict<S> | null;
   /** The swim that the goal started from has since been disqualified, corrected or removed. */
   baselineWithdrawn: boolean;
 }
 
-/** Worked out afresh from the swims, so that late results, corrections and DQs need no special care. */
-export function timeGoalProgress<S extends SwimResult>(
+/**
+ * Worked out afresh from the swims, so that late results, corrections and DQs need no special care. A goal made
+ * from a cut keeps that cut's window and age, so its time can be reached while the goal is not.
+ */
+export function timeGoalProgress<S extends CutSwim>(
   goal: TimeGoalTerms,
-  swims: readonly S[],
+  swimmer: Competitor<S>,
+  from: GoalCut | null,
 ): TimeGoalProgress<S> {
   const { baselineCs, targetCs } = goal;
-  const standing = fastestFirst(swims, goal.event, goal.course);
-  const since = standing.filter(({ date }) => date >= goal.baselineDate);
-  const currentCs = since[0]?.timeCs ?? baselineCs;
+  const standing = fastestFirst(swimmer.swims, goal.event, goal.course);
+  const counting = from ? standing.filter(({ date }) => isInWindow(date, from.meet.window)) : standing;
+  const currentCs = Math.min(baselineCs, counting[0]?.timeCs ?? baselineCs);
+  const inOrder = [...counting].sort((a, b) => compareDates(a.date, b.date) || b.timeCs - a.timeCs);
 
   const updates: Standing<S>[] = [];
-  for (const swim of [...since].sort((a, b) => compareDates(a.date, b.date) || b.timeCs - a.timeCs)) {
-    if (swim.timeCs < (updates.at(-1)?.timeCs ?? baselineCs)) updates.push(swim);
-  }
+  for (const swim of inOrder) if (swim.timeCs < (updates.at(-1)?.timeCs ?? baselineCs)) updates.push(swim);
 
-  const isReached = currentCs <= targetCs;
+  const verdict = from?.meet.isMeet
+    ? verdictOf(from.meet, swimmer, goal.event, { level: from.cut.level })
+    : null;
+  const isYoungEnough = (swim: S) =>
+    (ageAtSwim(swim, swimmer.birth)?.min ?? 0) <= (from?.cut.ageMax ?? Infinity);
+  const achievedBy = from?.meet.isMeet
+    ? ((verdict?.status === 'qualified' ? verdict.swim : null) ?? undefined)
+    : inOrder.find((swim) => swim.timeCs <= targetCs && isYoungEnough(swim));
+
   return {
     currentCs,
-    percent: percentDone(baselineCs - currentCs, baselineCs - targetCs, isReached),
-    status: goalStatus(goal.archived, isReached),
+    percent: percentDone(baselineCs - currentCs, baselineCs - targetCs, Boolean(achievedBy)),
+    status: goalStatus(goal.archived, Boolean(achievedBy)),
     updates,
-    achievedBy: updates.find(({ timeCs }) => timeCs <= targetCs),
+    achievedBy,
+    verdict,
     baselineWithdrawn: goal.baselineWasSwum && !standing.some(({ timeCs }) => timeCs === baselineCs),
   };
 }

@@ -9,17 +9,20 @@ export type SeenSwim = Standing<NewsSwim>;
 
 /** What a device keeps of a swimmer's results, to tell later what has changed. */
 export const asSeen = (swims: readonly NewsSwim[]): SeenSwim[] =>
-  swims.filter(stands).map(({ id, event, course, timeCs, date, dq, round, age, meetStartDate }) => ({
-    id,
-    event,
-    course,
-    timeCs,
-    date,
-    dq,
-    round,
-    age,
-    meetStartDate,
-  }));
+  swims
+    .filter(stands)
+    .map(({ id, event, course, timeCs, date, dq, round, age, meetStartDate, altitudeFeet }) => ({
+      id,
+      event,
+      course,
+      timeCs,
+      date,
+      dq,
+      round,
+      age,
+      meetStartDate,
+      altitudeFeet,
+    }));
 
 export interface Changes<S extends NewsSwim> {
   /** Seen before, and still as they were. */

@@ -1,10 +1,10 @@
 import { eventAtMeet } from '../season-planning/meet-cuts.ts';
-import type { TargetMeet } from '../season-planning/meet.ts';
-import { isMet, qualify } from '../season-planning/qualification.ts';
+import { levelsMeet, meetCutName, type TargetMeet } from '../season-planning/meet.ts';
+import { isMet, verdictOf, verdictOnCut, type Doubt } from '../season-planning/verdict.ts';
 import type { Competitor, CutSwim } from '../standards/competitor.ts';
 import type { Cut } from '../standards/cuts.ts';
+import { motivationalOn } from '../standards/editions.ts';
 import { cutsFirstReached } from '../standards/history.ts';
-import { cutName } from '../standards/names.ts';
 import type { Publication } from '../standards/publication.ts';
 
 export interface CutSources {
@@ -18,25 +18,29 @@ export interface HeldCut<S extends CutSwim = CutSwim> extends Cut {
   name: string;
   isMotivational: boolean;
   swim: S;
+  doubts: Doubt[];
 }
 
 /** Every cut that a swimmer's swims hold, under a key that is the same whichever swim holds it. */
 export function heldCuts<S extends CutSwim>({ ladder, meets }: CutSources, swimmer: Competitor<S>) {
   const held = new Map<string, HeldCut<S>>();
   for (const [swim, cuts] of cutsFirstReached(ladder, swimmer)) {
+    const edition = motivationalOn(ladder, swim.date);
+    if (!edition) continue;
+    const thatDay = levelsMeet(edition, swim.meetStartDate ?? swim.date);
     for (const cut of cuts) {
       const key = [cut.level, cut.event, cut.course, cut.ageMin].join();
-      held.set(key, { ...cut, name: cut.level, isMotivational: true, swim });
+      const { doubts } = verdictOnCut(thatDay, { ...swimmer, swims: [swim] }, cut);
+      held.set(key, { ...cut, name: cut.level, isMotivational: true, swim, doubts });
     }
   }
   for (const meet of meets) {
-    const { publication } = meet;
     for (const event of new Set(swimmer.swims.map((swim) => eventAtMeet(meet, swim.event)))) {
-      const standing = qualify(meet, swimmer, event);
-      if (!standing?.swim || !isMet(standing)) continue;
-      const { cut, swim } = standing;
-      const name = meet.name === publication.name ? cutName(publication, cut.level) : meet.name;
-      held.set([name, event].join(), { ...cut, name, isMotivational: false, swim });
+      const verdict = verdictOf(meet, swimmer, event);
+      if (!verdict?.swim || !isMet(verdict)) continue;
+      const { cut, swim, doubts } = verdict;
+      const name = meetCutName(meet, cut.level);
+      held.set([name, event].join(), { ...cut, name, isMotivational: false, swim, doubts });
     }
   }
   return held;

@@ -1,5 +1,6 @@
 import { addDays } from '../calendar.ts';
 import { pairedEvent } from '../event.ts';
+import { inOrderSwum } from '../progression.ts';
 import { fastestFirst, type Competitor } from '../standards/competitor.ts';
 import type { Standing } from '../swim.ts';
 import type { Changes, NewsSwim, SeenSwim } from './changes.ts';
@@ -46,12 +47,14 @@ const onlyIn = (held: Map<string, HeldCut>, other: Map<string, HeldCut>) =>
  */
 export function newsOf<S extends NewsSwim, G extends NewsGoal>(
   { kept, added, gone }: Changes<S>,
-  swimmer: Pick<Competitor, 'sex' | 'birth'>,
+  swimmer: Competitor<S>,
   { goals, seenOn, ...sources }: CutSources & { goals: readonly G[]; seenOn: string },
 ): News<S, G>[] {
   const withdrawn = gone.map(({ was }) => was);
-  const before = [...kept, ...withdrawn];
-  const after = [...kept, ...added];
+  // A typed time is no news, but it is a best to beat and may already hold a cut.
+  const known = [...kept, ...swimmer.swims.filter(({ unofficial }) => unofficial)];
+  const before = [...known, ...withdrawn];
+  const after = [...known, ...added];
 
   const inYards = ({ event }: NewsSwim) => pairedEvent(event, 'SCY');
   const touched = new Set([...added, ...withdrawn].map(inYards));
@@ -73,7 +76,8 @@ export function newsOf<S extends NewsSwim, G extends NewsGoal>(
   const recentFrom = addDays(seenOn, -LATE_RESULT_DAYS);
   const swims = added.flatMap((swim): SwimNews<S> | [] => {
     const isFastest = bestOf(after, swim) === swim;
-    const earlierCs = bestOf(kept, swim)?.timeCs;
+    const arrivedWithIt = added.filter((other) => inOrderSwum(other, swim) < 0);
+    const earlierCs = (bestOf(known, swim) ?? bestOf(arrivedWithIt, swim))?.timeCs;
     const isBest = isFastest && swim.timeCs !== earlierCs && !gone.some(({ now }) => now === swim);
     const own = isFastest || swim.date >= recentFrom ? gained.filter((cut) => cut.swim === swim) : [];
     const cuts = [

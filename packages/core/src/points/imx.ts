@@ -111,12 +111,3 @@ export function imxPeriods(swims: readonly AgedSwim[]): ImxPeriod[] {
   }
   return [...periods.values()];
 }
-
-const YOUNGEST_OFFERED = 7;
-
-/** The ages that a swimmer is now or may reach this season: a score belongs to one of them. */
-export function imxAgesAhead(age: number | null): number[] {
-  const ages =
-    age === null ? Array.from({ length: IMX_MAX_AGE }, (_, at) => YOUNGEST_OFFERED + at) : [age, age + 1];
-  return ages.filter((each) => each <= IMX_MAX_AGE);
-}

@@ -1,16 +1,13 @@
 import { bandName } from '../age-group.ts';
 import { assumedAge } from '../age.ts';
 import { isRelay, lengthsIn } from '../event.ts';
-import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
+import { fastestFirst, type Competitor } from '../standards/competitor.ts';
 import { cutsByEvent, cutsFor, tableFor, type Cut } from '../standards/cuts.ts';
-import { ANY_TIME, type QualifyingWindow } from '../standards/judge.ts';
-import { cutName } from '../standards/names.ts';
 import type { Publication } from '../standards/publication.ts';
-import { fitOf, judgeCuts, reachedAndNext } from '../standards/set-check.ts';
-import type { Standing } from '../swim.ts';
-import type { TargetMeet } from './meet.ts';
-import { isMet, qualifications } from './qualification.ts';
+import { levelsMeet, meetCutName, type TargetMeet } from './meet.ts';
 import { recentDropCs, shareToDrop } from './reach.ts';
+import { fitOf, reachedAndNext } from './table-verdicts.ts';
+import { isMet, verdictOnCut, verdictsOf, type Verdict } from './verdict.ts';
 
 export interface CutSources {
   /** The age-group motivational standards in force. */
@@ -22,10 +19,8 @@ export interface CutSources {
 
 /** One event's cuts that a swimmer may be chasing, slowest first, and where they come from. */
 export interface Chase {
-  publication: Publication;
-  meet: TargetMeet | null;
+  meet: TargetMeet;
   cuts: readonly Cut[];
-  window: QualifyingWindow;
   /** From a table that the swimmer has yet to grow into. */
   isAhead?: boolean;
 }
@@ -34,10 +29,10 @@ function motivationalChases({ ladder, saved }: CutSources, swimmer: Competitor, 
   const { sex, birth } = swimmer;
   const courses = new Set(['SCY', 'LCM', ...swimmer.swims.map((swim) => swim.course)] as const);
   const age = assumedAge(birth, today);
-  const chasesIn = (publication: Publication, table: ReadonlyMap<string, readonly Cut[]>, isAhead = false) =>
-    [...table].flatMap(([event, cuts]) =>
-      isRelay(event) ? [] : { publication, meet: null, cuts, window: ANY_TIME, isAhead },
-    );
+  function chasesIn(publication: Publication, table: ReadonlyMap<string, readonly Cut[]>, isAhead = false) {
+    const meet = levelsMeet(publication, today);
+    return [...table].flatMap(([event, cuts]) => (isRelay(event) ? [] : { meet, cuts, isAhead }));
+  }
 
   const own = ladder
     ? [...courses].flatMap((course) => chasesIn(ladder, tableFor(ladder, { sex, course, age })))
@@ -52,14 +47,13 @@ function motivationalChases({ ladder, saved }: CutSources, swimmer: Competitor, 
 }
 
 function meetChases(meet: TargetMeet, swimmer: Competitor): Chase[] {
-  const { publication, window } = meet;
-  return qualifications(meet, swimmer).flatMap((qualification) => {
-    const { status, cut, age } = qualification;
+  return verdictsOf(meet, swimmer).flatMap((verdict) => {
+    const { status, cut, age } = verdict;
     if (status === 'too-fast' || status === 'too-late' || status === 'cannot-tell') return [];
-    if (!isMet(qualification)) return { publication, meet, cuts: [cut], window };
+    if (!isMet(verdict)) return { meet, cuts: [cut] };
     // Past the qualifying time there may be a faster level, as Gold is past Silver.
     const scope = { sex: swimmer.sex, course: cut.course, age: age?.min ?? null };
-    return meet.level ? [] : { publication, meet, cuts: cutsFor(publication, scope, cut.event), window };
+    return meet.level ? [] : { meet, cuts: cutsFor(meet.publication, scope, cut.event) };
   });
 }
 
@@ -68,19 +62,16 @@ export const chasesOf = (sources: CutSources, swimmer: Competitor, today: string
   ...sources.meets.flatMap((meet) => meetChases(meet, swimmer)),
 ];
 
-export interface Aim extends Pick<Chase, 'publication' | 'meet' | 'isAhead'> {
-  cut: Cut;
-}
+export type Aim = Verdict & Pick<Chase, 'isAhead'>;
 
 /** "AA", "13-14 BB" or "Futures", or the name that the user gave the meet. */
-export function aimName({ cut, meet, publication, isAhead }: Aim): string {
-  if (meet && meet.name !== publication.name) return meet.name;
-  return (isAhead ? `${bandName(cut)} ` : '') + cutName(publication, cut.level);
-}
+export const aimName = ({ cut, meet, isAhead }: Aim): string =>
+  (isAhead ? `${bandName(cut)} ` : '') + meetCutName(meet, cut.level);
+
+export const aimsOf = ({ meet, cuts, isAhead }: Chase, swimmer: Competitor): Aim[] =>
+  cuts.map((cut) => ({ ...verdictOnCut(meet, swimmer, cut), isAhead }));
 
 export interface CloseCut extends Aim {
-  /** The fastest swim that counts for the cut. */
-  swim: Standing<CutSwim>;
   gapCs: number;
   share: number;
   perLengthCs: number;
@@ -88,21 +79,18 @@ export interface CloseCut extends Aim {
 }
 
 /** The next cut of each chase, nearest first by the share of the time to drop. */
-export function closestCuts(chases: readonly Chase[], { swims }: Competitor, today: string): CloseCut[] {
+export function closestCuts(chases: readonly Chase[], swimmer: Competitor, today: string): CloseCut[] {
   return chases
-    .flatMap(({ cuts, window, ...source }) => {
-      const { next } = reachedAndNext(judgeCuts(swims, cuts, window));
-      if (!next?.counting) return [];
-      const { cut, counting: swim } = next;
-      const gapCs = swim.timeCs - cut.timeCs;
+    .flatMap((chase) => {
+      const { next } = reachedAndNext(aimsOf(chase, swimmer));
+      if (!next?.gapCs || next.gapCs < 0) return [];
+      const { cut, gapCs } = next;
       return {
-        ...source,
-        cut,
-        swim,
+        ...next,
         gapCs,
-        share: shareToDrop(swim.timeCs, cut.timeCs),
+        share: shareToDrop(cut.timeCs + gapCs, cut.timeCs),
         perLengthCs: Math.ceil(gapCs / lengthsIn(cut.event, cut.course)),
-        recentDropCs: recentDropCs(fastestFirst(swims, cut.event, cut.course), today),
+        recentDropCs: recentDropCs(fastestFirst(swimmer.swims, cut.event, cut.course), today),
       };
     })
     .sort((a, b) => a.share - b.share);

@@ -1,23 +1,39 @@
-import { compareEvents } from '../event.ts';
-import type { CutSwim } from '../standards/competitor.ts';
-import { isInWindow } from '../standards/judge.ts';
-import type { TargetMeet } from './meet.ts';
-import { isMet, type Qualification } from './qualification.ts';
+import { bandName } from '../age-group.ts';
+import { formatAgeRange } from '../age.ts';
+import { compareEvents, eventName } from '../event.ts';
+import { LEGS, legEvents, type RelayRace } from '../relays/relay.ts';
+import type { Competitor, CutSwim } from '../standards/competitor.ts';
+import { isInWindow } from '../standards/window.ts';
+import { bestSwim } from '../swim.ts';
+import { marginOf } from './finding.ts';
+import { eventAtMeet } from './meet-cuts.ts';
+import { courseOf, type TargetMeet } from './meet.ts';
+import { ageAtMeet, isMet, type Verdict } from './verdict.ts';
 
 /** Individual events per swimmer. */
 export const EVENT_LIMIT = { usual: 6, most: 18 };
 
-type Standing = Qualification<CutSwim & { unofficial?: boolean }>;
+/** Stored entries as the meet's course names them: a 500 Free is the 400 once the meet is in metres. */
+export const enteredEvents = (meet: TargetMeet, events: readonly string[]): string[] =>
+  [...new Set(events.map((event) => eventAtMeet(meet, event)))].sort(compareEvents);
 
-/** How far the time that counts is over its cut, as a share of the cut: below zero is under it. */
-export const marginOf = ({ counting, cut }: Qualification): number =>
-  counting ? (counting.timeCs - cut.timeCs) / cut.timeCs : Infinity;
+/** Why a swimmer may not be entered in an event, or null. The time to enter is the verdict's. */
+export function entryProblem(
+  name: string,
+  event: string,
+  verdict: Verdict | null | undefined,
+): string | null {
+  if (!verdict) return `This meet has no ${eventName(event)} for ${name}'s age.`;
+  return verdict.status === 'too-fast'
+    ? `${name} is too fast for the ${eventName(event)} at this meet.`
+    : null;
+}
 
 /** A time that can be proved comes before one that cannot. */
-const tierOf = (standing: Standing) =>
-  !isMet(standing) ? 2 : standing.swim?.unofficial || standing.status !== 'qualified' ? 1 : 0;
+const tierOf = (verdict: Verdict) =>
+  !isMet(verdict) ? 2 : verdict.swim?.unofficial || verdict.status !== 'qualified' ? 1 : 0;
 
-const strongestFirst = (a: Standing, b: Standing) => tierOf(a) - tierOf(b) || marginOf(a) - marginOf(b) || 0;
+const strongestFirst = (a: Verdict, b: Verdict) => tierOf(a) - tierOf(b) || marginOf(a) - marginOf(b) || 0;
 
 /**
  * Fills a swimmer's free places with the events in which they are furthest under the cut. Events already
@@ -25,13 +41,13 @@ const strongestFirst = (a: Standing, b: Standing) => tierOf(a) - tierOf(b) || ma
  * meet, so bonus events are left to the coach.
  */
 export function pickEvents(
-  standings: readonly Standing[],
+  verdicts: readonly Verdict[],
   entered: readonly string[],
   limit: number,
 ): string[] {
-  const ranked = standings.filter(({ status }) => status !== 'too-fast').sort(strongestFirst);
+  const ranked = verdicts.filter(({ status }) => status !== 'too-fast').sort(strongestFirst);
   const kept = ranked.filter(({ event }) => entered.includes(event));
-  const added = ranked.filter((standing) => isMet(standing) && !kept.includes(standing));
+  const added = ranked.filter((verdict) => isMet(verdict) && !kept.includes(verdict));
   return [...kept, ...added]
     .slice(0, limit)
     .map(({ event }) => event)
@@ -45,3 +61,43 @@ export const fitsLimit = (events: readonly string[], before: readonly string[], 
 /** The swims that may make up a relay's entry time. */
 export const swimsInWindow = <S extends CutSwim>({ window }: TargetMeet, swims: readonly S[]): S[] =>
   swims.filter(({ date }) => isInWindow(date, window));
+
+export interface RelayMember<S extends CutSwim = CutSwim> extends Competitor<S> {
+  name: string;
+  /** Null when the club is not known, as for a swimmer who was typed in. */
+  teamId: string | null;
+}
+
+function relayProblems(meet: TargetMeet, race: RelayRace, swimmers: readonly RelayMember[]): string[] {
+  const problems = swimmers.flatMap((swimmer) => {
+    const age = ageAtMeet(meet, swimmer);
+    if (race.sex !== 'X' && swimmer.sex !== race.sex) return `${swimmer.name} is not of this relay's sex`;
+    const isWrongAge = age && (age.min > (race.ageMax ?? Infinity) || age.max < (race.ageMin ?? 0));
+    return isWrongAge ? `${swimmer.name} is ${formatAgeRange(age)} at the meet, not ${bandName(race)}` : [];
+  });
+  if (new Set(swimmers.flatMap(({ teamId }) => teamId ?? [])).size > 1)
+    problems.push('its swimmers are of different clubs');
+  if (swimmers.length < LEGS) problems.push(`it has ${swimmers.length} of its ${LEGS} swimmers`);
+  else if (race.sex === 'X' && swimmers.filter(({ sex }) => sex === 'F').length !== LEGS / 2) {
+    problems.push('a mixed relay needs two of each sex');
+  }
+  return problems;
+}
+
+/** Whether a relay may be entered, and its time: the sum of each leg's best inside the window. */
+export function relayEntryOf<S extends CutSwim>(
+  meet: TargetMeet,
+  race: RelayRace,
+  legs: readonly (RelayMember<S> | undefined)[],
+) {
+  const swimmers = legs.flatMap((leg) => leg ?? []);
+  const swims = legEvents(race.event).map((event, leg) =>
+    bestSwim(swimsInWindow(meet, legs[leg]?.swims ?? []), event, courseOf(meet)),
+  );
+  return {
+    /** Any of these makes the relay illegal. */
+    problems: relayProblems(meet, race, swimmers),
+    swims,
+    timeCs: swims.every(Boolean) ? swims.reduce((sum, swim) => sum + (swim?.timeCs ?? 0), 0) : null,
+  };
+}

@@ -2,10 +2,10 @@ import { convertTime } from '../conversion/convert.ts';
 import { COURSES, pairedEvent } from '../event.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
 import type { Cut } from '../standards/cuts.ts';
-import { isTimeMet, judgeCuts } from '../standards/set-check.ts';
 import type { Standing } from '../swim.ts';
-import type { Aim, Chase } from './closest-cuts.ts';
+import { aimsOf, type Aim, type Chase } from './closest-cuts.ts';
 import { isWithinReach, shareToDrop } from './reach.ts';
+import { isTimeMet } from './table-verdicts.ts';
 
 /** A cut that a time in another course suggests is within reach. It earns nothing until it is swum. */
 export interface EstimatedCut extends Aim {
@@ -27,18 +27,18 @@ function bestEstimate({ sex, swims }: Competitor, { event, course }: Cut) {
 export function estimatedCuts(chases: readonly Chase[], swimmer: Competitor): EstimatedCut[] {
   const shareOf = ({ estimateCs, cut }: EstimatedCut) => shareToDrop(estimateCs, cut.timeCs);
   return chases
-    .flatMap(({ cuts, window, ...source }) => {
-      const estimate = cuts[0] && bestEstimate(swimmer, cuts[0]);
+    .flatMap((chase) => {
+      const estimate = chase.cuts[0] && bestEstimate(swimmer, chase.cuts[0]);
       if (!estimate) return [];
       const { estimateCs } = estimate;
-      const suggested = judgeCuts(swimmer.swims, cuts, window).filter(
-        (judged) =>
-          !isTimeMet(judged) &&
-          estimateCs < (judged.counting?.timeCs ?? Infinity) &&
-          isWithinReach(estimateCs, judged.cut.timeCs),
+      const suggested = aimsOf(chase, swimmer).filter(
+        (aim) =>
+          !isTimeMet(aim) &&
+          estimateCs < (aim.timeCs ?? Infinity) &&
+          isWithinReach(estimateCs, aim.cut.timeCs),
       );
       const fastest = suggested.at(-1);
-      return fastest ? { ...source, cut: fastest.cut, ...estimate } : [];
+      return fastest ? { ...fastest, ...estimate } : [];
     })
-    .sort((a, b) => Number(b.meet !== null) - Number(a.meet !== null) || shareOf(a) - shareOf(b));
+    .sort((a, b) => Number(b.meet.isMeet) - Number(a.meet.isMeet) || shareOf(a) - shareOf(b));
 }

@@ -1,8 +1,12 @@
-import { addDays, addYears } from '../calendar.ts';
+import { addDays, addYears, compareDates, yearOf } from '../calendar.ts';
+import { altitudeAllowanceCs } from '../conversion/convert.ts';
 import { COURSES, type Course } from '../event.ts';
+import type { CutSwim } from '../standards/competitor.ts';
 import { lastYearOf } from '../standards/editions.ts';
-import { ANY_TIME, type QualifyingWindow } from '../standards/judge.ts';
+import { cutName } from '../standards/names.ts';
 import type { Publication, PublicationFacts } from '../standards/publication.ts';
+import { ANY_TIME, type QualifyingWindow } from '../standards/window.ts';
+import type { Standing } from '../swim.ts';
 
 /** What a user knows of a meet. Null leaves it to the publication. */
 export interface MeetDetails {
@@ -15,23 +19,58 @@ export interface MeetDetails {
   courses: Course[] | null;
   /** The level that gets a swimmer in, where a publication has several: "A" for an A meet. */
   level: string | null;
+  /** The day on which ages are taken, where that is not the first day. */
+  ageDate: string | null;
+  /** The meet takes a time from a high pool as swum, with no allowance. */
+  ignoresAltitude: boolean;
 }
 
 /** A meet to aim for: a publication's cuts with the rules for using them. */
 export interface TargetMeet {
   publication: Publication;
+  /** False for a motivational table read by itself: any swim counts, at the age today. */
+  isMeet: boolean;
+  /** The user's plan for the meet, if there is one. */
+  planId: string | null;
   name: string;
   firstDay: string | null;
   entryDeadline: string | null;
   window: QualifyingWindow;
   courses: Course[];
   level: string | null;
-  /** The days on which the meet may start, which decide the age: one day once it is known. */
-  startsBetween: { from: string; to: string };
+  /** The days on which ages may be taken: one day once the meet's date is known. */
+  ageDays: { from: string; to: string };
+  ignoresAltitude: boolean;
+  /** The cuts are an earlier year's, and so only a guide to this meet's. */
+  isPastEdition: boolean;
 }
 
 /** The course in which the meet is swum. */
 export const courseOf = ({ courses }: TargetMeet): Course => courses[0] ?? 'SCY';
+
+/** "Futures", "State Gold", or the name that the user gave the meet. */
+export const meetCutName = ({ name, publication }: TargetMeet, level: string): string =>
+  name === publication.name ? cutName(publication, level) : name;
+
+/** A swim's time as a meet takes it: less the allowance, where it was swum at altitude. */
+export function timeAtMeet(meet: TargetMeet, { event, timeCs, altitudeFeet }: Standing<CutSwim>): number {
+  if (!altitudeFeet || meet.ignoresAltitude) return timeCs;
+  const method = meet.publication.series?.startsWith('ncaa') ? 'ncaa' : 'colorado';
+  return timeCs - altitudeAllowanceCs({ event, method, elevationFeet: altitudeFeet });
+}
+
+/** Only a meet's first day is known, and few last longer than this. */
+const MEET_DAYS = 5;
+
+export const isOver = ({ firstDay }: { firstDay: string | null }, today: string): boolean =>
+  firstDay !== null && addDays(firstDay, MEET_DAYS) <= today;
+
+/** Soonest first, then those with no date, then those that are over. */
+export function compareMeets(a: { firstDay: string | null }, b: typeof a, today: string): number {
+  const groupOf = (meet: typeof a) => (meet.firstDay === null ? 1 : isOver(meet, today) ? 2 : 0);
+  const byDay = compareDates(a.firstDay ?? '', b.firstDay ?? '');
+  return groupOf(a) - groupOf(b) || (groupOf(a) === 2 ? -byDay : byDay);
+}
 
 const yearEndOf = (publication: PublicationFacts) => {
   const year = lastYearOf(publication);
@@ -65,17 +104,6 @@ function qualifyingWindow(publication: PublicationFacts, details: Partial<MeetDe
   return { from, to: yearEndOf(publication), sureUntil: dayBefore(addYears(validFrom, 1)) };
 }
 
-export type MeetPlans = readonly (MeetDetails & { publicationId: string })[];
-
-export const detailsOf = ({ id }: PublicationFacts, plans: MeetPlans): Partial<MeetDetails> =>
-  plans.find((plan) => plan.publicationId === id) ?? {};
-
-/** The window for reading a table: none for motivational times, and a meet's as the user's plan has it. */
-export function windowOf(publication: PublicationFacts, plans: MeetPlans): QualifyingWindow {
-  if (publication.type === 'motivational') return ANY_TIME;
-  return qualifyingWindow(publication, detailsOf(publication, plans));
-}
-
 function possibleStarts(publication: PublicationFacts, today: string) {
   const inAYear = dayBefore(addYears(today, 1));
   const yearEnd = yearEndOf(publication) ?? inAYear;
@@ -84,13 +112,16 @@ function possibleStarts(publication: PublicationFacts, today: string) {
 
 export function targetMeet(
   publication: Publication,
-  details: Partial<MeetDetails>,
+  details: Partial<MeetDetails> & { id?: string },
   today: string,
 ): TargetMeet {
   const published = publishedDates(publication, details);
   const firstDay = details.firstDay ?? published.meetStart;
+  const ageDate = details.ageDate ?? firstDay;
   return {
     publication,
+    isMeet: true,
+    planId: details.id ?? null,
     name: details.name ?? publication.name,
     firstDay,
     entryDeadline: details.entryDeadline ?? published.entryDeadline,
@@ -98,6 +129,26 @@ export function targetMeet(
     courses:
       details.courses ?? COURSES.filter((course) => publication.sets.some((set) => set.course === course)),
     level: details.level ?? null,
-    startsBetween: firstDay ? { from: firstDay, to: firstDay } : possibleStarts(publication, today),
+    ageDays: ageDate ? { from: ageDate, to: ageDate } : possibleStarts(publication, today),
+    ignoresAltitude: details.ignoresAltitude ?? false,
+    isPastEdition: (lastYearOf(publication) ?? Infinity) < yearOf(firstDay ?? today),
   };
+}
+
+/** Motivational times on a day: any swim counts, as swum, at the age on that day. */
+export const levelsMeet = (publication: Publication, day: string): TargetMeet => ({
+  ...targetMeet(publication, { ageDate: day, ignoresAltitude: true }, day),
+  isMeet: false,
+  window: ANY_TIME,
+});
+
+export type MeetPlans = readonly (MeetDetails & { id: string; publicationId: string })[];
+
+/** The rules by which a publication's tables are read: those of the user's next meet with these cuts. */
+export function meetOfTable(publication: Publication, plans: MeetPlans, today: string): TargetMeet {
+  if (publication.type === 'motivational') return levelsMeet(publication, today);
+  const [plan = {}] = plans
+    .filter(({ publicationId }) => publicationId === publication.id)
+    .sort((a, b) => compareMeets(a, b, today));
+  return targetMeet(publication, plan, today);
 }

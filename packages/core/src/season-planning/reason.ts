@@ -1,15 +1,14 @@
 import { bandName } from '../age-group.ts';
 import { ageOn, formatAgeRange } from '../age.ts';
 import { formatDate } from '../calendar.ts';
-import type { CutSwim } from '../standards/competitor.ts';
+import type { Competitor, CutSwim } from '../standards/competitor.ts';
 import type { Cut } from '../standards/cuts.ts';
-import { surelyCounts } from '../standards/judge.ts';
 import type { Standing } from '../swim.ts';
-import { formatGap, formatTime } from '../time.ts';
-import type { TargetMeet } from './meet.ts';
-import type { Qualification, QualificationStatus } from './qualification.ts';
+import { formatTime } from '../time.ts';
+import { timeAtMeet, type TargetMeet } from './meet.ts';
+import type { Doubt, Verdict, VerdictStatus } from './verdict.ts';
 
-export const STATUS_NAMES: Record<QualificationStatus, string> = {
+export const STATUS_NAMES: Record<VerdictStatus, string> = {
   qualified: 'Qualified',
   'window-unknown': 'Time met, window unknown',
   bonus: 'Bonus',
@@ -21,14 +20,48 @@ export const STATUS_NAMES: Record<QualificationStatus, string> = {
   'cannot-tell': 'Cannot tell',
 };
 
-/** "Qualified", "Not yet +2.61" or "Time too old +0.22". The gap is to the qualifying time. */
-export const statusLine = ({ status, gapCs }: Qualification): string =>
-  status !== 'cannot-tell' && gapCs !== null && gapCs > 0
-    ? `${STATUS_NAMES[status]} ${formatGap(gapCs)}`
-    : STATUS_NAMES[status];
+const DOUBT_WORDS: Record<Doubt, string> = {
+  'other-age': 'another age’s cut',
+  'other-course': 'course not accepted',
+  'age-unknown': 'age uncertain',
+  'window-unknown': 'window unknown',
+  unofficial: 'unofficial time',
+  altitude: 'adjusted for altitude',
+  'past-edition': 'an earlier year’s cuts',
+  unconfirmed: 'unconfirmed cuts',
+};
 
-const swimPhrase = ({ timeCs, course, meetName, date, unofficial }: Standing<CutSwim>) =>
-  `${formatTime(timeCs)} ${course} (${meetName ? `${meetName}, ` : ''}${formatDate(date)}${unofficial ? ', unofficial' : ''})`;
+/** "0.31 to go". */
+export const toGo = (gapCs: number): string => `${formatTime(gapCs)} to go`;
+
+/** "Qualified", "0.31 to go" or "Time too old, 0.22 to go". A level that is no meet's cut is "Made". */
+export function statusLine({ status, gapCs, meet }: Verdict): string {
+  if (status === 'qualified' && !meet.isMeet) return 'Made';
+  if (status === 'not-yet') return gapCs === null ? 'No swim counts yet' : toGo(gapCs);
+  const isShort = status !== 'cannot-tell' && gapCs !== null && gapCs > 0;
+  return isShort ? `${STATUS_NAMES[status]}, ${toGo(gapCs)}` : STATUS_NAMES[status];
+}
+
+/** "unofficial time, unconfirmed cuts", or nothing. It leaves out a doubt that the status itself names. */
+export const doubtLine = ({ doubts, status }: { doubts: readonly Doubt[]; status?: VerdictStatus }): string =>
+  doubts.flatMap((doubt) => (doubt === status ? [] : DOUBT_WORDS[doubt])).join(', ');
+
+/** The status with its doubts, where there is room for one line only. */
+export function verdictLine(verdict: Verdict): string {
+  const doubts = doubtLine(verdict);
+  return statusLine(verdict) + (doubts && ` (${doubts})`);
+}
+
+function swimPhrase(meet: TargetMeet, swim: Standing<CutSwim>): string {
+  const timeCs = timeAtMeet(meet, swim);
+  const facts = [
+    timeCs !== swim.timeCs && `${formatTime(swim.timeCs)} adjusted for altitude`,
+    swim.meetName,
+    formatDate(swim.date),
+    swim.unofficial && 'unofficial',
+  ];
+  return `${formatTime(timeCs)} ${swim.course} (${facts.filter(Boolean).join(', ')})`;
+}
 
 function cutPhrase(cut: Cut): string {
   const band = cut.ageMin === null && cut.ageMax === null ? '' : `${bandName(cut)} `;
@@ -37,49 +70,56 @@ function cutPhrase(cut: Cut): string {
 }
 
 /** Says why an older table applies, when the swimmer ages up before the meet. */
-function agePhrase({ cut, age, needs }: Qualification, { firstDay }: TargetMeet, ageToday: number | null) {
+function agePhrase({ cut, age, needs, meet }: Verdict, ageToday: number | null) {
   if (!age) return '';
   if (needs) return `, going by age ${age.min}`;
-  const agesUp = firstDay && ageToday !== null && ageToday < (cut.ageMin ?? 0);
-  return agesUp
-    ? `, which applies at age ${formatAgeRange(age)} on the meet's first day, ${formatDate(firstDay)}`
-    : '';
+  const { from, to } = meet.ageDays;
+  if (from !== to || ageToday === null || ageToday >= (cut.ageMin ?? 0)) return '';
+  const day = from === meet.firstDay ? 'first day' : 'age-up date';
+  return `, which applies at age ${formatAgeRange(age)} on the meet's ${day}, ${formatDate(from)}`;
 }
 
 const WHAT_TO_SUPPLY = { birthday: 'add the birthday', 'first-day': "add the meet's first day" };
 
 /** One sentence with the swim and the rule. `birth` and `today` let it point out an age-up. */
-export function reasonFor(
-  qualification: Qualification,
-  meet: TargetMeet,
-  { birth }: { birth: { latest: string } | null },
-  today: string,
-): string {
-  const { status, cut, bonusCut, swim, counting, gapCs, age, needs } = qualification;
-  const rule = cutPhrase(cut) + agePhrase(qualification, meet, birth && ageOn(birth.latest, today));
-  if (!swim) return `There is no ${meet.courses.join(' or ')} time yet to set against ${rule}.`;
-
-  const time = swimPhrase(swim);
-  const gap = formatTime(gapCs ?? 0);
+export function reasonFor(verdict: Verdict, { birth }: Pick<Competitor, 'birth'>, today: string): string {
+  const { meet, status, cut, bonusCut, swim, outside, gapCs, age, needs } = verdict;
   const { from, to } = meet.window;
-  const fallback = counting
-    ? `the best inside it, ${formatTime(counting.timeCs)}, is ${gap} short`
-    : 'there is no swim inside it';
+  const ruleOf = (each: Cut) => cutPhrase(each) + agePhrase(verdict, birth && ageOn(birth.latest, today));
+  const rule = ruleOf(cut);
+  const gap = formatTime(Math.abs(gapCs ?? 0));
+
+  if (status === 'cannot-tell') {
+    const ages = age ? `, which could be ${formatAgeRange(age)}` : '';
+    const time = swim ? swimPhrase(meet, swim) : 'a time';
+    return `Whether ${time} gets in depends on the age at the meet${ages}: ${WHAT_TO_SUPPLY[needs ?? 'birthday']}.`;
+  }
+  if (outside && (status === 'too-old' || status === 'too-late')) {
+    const why =
+      status === 'too-old'
+        ? `was swum before the window opened on ${formatDate(from ?? today)}`
+        : `the window had closed by ${formatDate(to ?? today)}`;
+    const inside = swim
+      ? `the swim that counts, ${swimPhrase(meet, swim)}, is ${gap} short of ${formatTime(cut.timeCs)}`
+      : 'no swim counts yet';
+    return `${swimPhrase(meet, outside.swim)} meets ${ruleOf(outside.cut)}, but ${why}; ${inside}.`;
+  }
+  if (!swim) {
+    return outside
+      ? `No swim counts yet toward ${rule}: every one so far is outside the qualifying window.`
+      : `There is no ${meet.courses.join(' or ')} time yet to set against ${rule}.`;
+  }
+
+  const time = swimPhrase(meet, swim);
   switch (status) {
     case 'qualified':
       return `${time} meets ${rule}, and was swum after the window opened on ${formatDate(from ?? swim.date)}.`;
     case 'window-unknown':
       return `${time} meets ${rule}, but ${from ? 'the day on which the window closes' : 'the qualifying window'} is unknown, so check that the date counts.`;
     case 'bonus':
-      return `${time} meets ${cutPhrase(bonusCut ?? cut)}${surelyCounts(swim.date, meet.window) ? '' : ' (window unknown)'}, which does not qualify on its own, and is ${gap} short of ${rule}.`;
-    case 'too-old':
-      return `${time} meets ${rule}, but was swum before the window opened on ${formatDate(from ?? swim.date)}; ${fallback}.`;
-    case 'too-late':
-      return `${time} meets ${rule}, but the window had closed by ${formatDate(to ?? swim.date)}; ${fallback}.`;
+      return `${time} meets ${cutPhrase(bonusCut ?? cut)}, which does not qualify on its own, and is ${gap} short of ${rule}.`;
     case 'too-fast':
       return `${time} is at or under ${formatTime(cut.ceilingCs ?? swim.timeCs)}, which bars this event at this meet.`;
-    case 'cannot-tell':
-      return `Whether ${time} gets in depends on the age on the meet's first day${age ? `, which could be ${formatAgeRange(age)}` : ''}: ${WHAT_TO_SUPPLY[needs ?? 'birthday']}.`;
     default:
       return `${time} is ${gap} short of ${rule}.`;
   }

@@ -1,11 +1,10 @@
 import { bandIncludes, type AgeBand } from '../age-group.ts';
-import { yearOf } from '../calendar.ts';
 import type { Competitor } from '../standards/competitor.ts';
-import { lastYearOf, newestEditions } from '../standards/editions.ts';
+import { newestEditions } from '../standards/editions.ts';
 import type { PublicationFacts } from '../standards/publication.ts';
 import type { TargetMeet } from './meet.ts';
-import { isMet, qualifications, type Qualification } from './qualification.ts';
 import { isWithinReach, shareToDrop } from './reach.ts';
+import { doubtsOfAll, isMet, verdictsOf, type Doubt, type Verdict } from './verdict.ts';
 
 export interface Home {
   lsc: string | null;
@@ -37,40 +36,40 @@ export const meetsOpenTo = <P extends PublicationFacts & { ageBands: readonly Ag
   );
 
 /** A swim that counts is a small drop from the qualifying time. */
-export const isNearMiss = ({ status, counting, cut }: Qualification): boolean =>
+export const isNearMiss = ({ status, timeCs, cut }: Verdict): boolean =>
   (status === 'not-yet' || status === 'bonus' || status === 'too-old') &&
-  counting !== null &&
-  isWithinReach(counting.timeCs, cut.timeCs);
+  timeCs !== null &&
+  isWithinReach(timeCs, cut.timeCs);
 
 export interface Suggestion {
   meet: TargetMeet;
   met: number;
   near: number;
-  /** The newest edition known is of an earlier year, so its times are a guide to the next. */
-  isPast: boolean;
+  doubts: Doubt[];
 }
 
 /** Further off than this in every event, a meet is no use as a target yet. */
 const WORTH_CHASING = 0.08;
 
+const isClose = (swim: Verdict['swim'] | undefined, cutCs = 0) =>
+  Boolean(swim && shareToDrop(swim.timeCs, cutCs) <= WORTH_CHASING);
+
+/** A swim outside the window shows the swimmer's level too. */
+const isWorthChasing = ({ swim, cut, outside }: Verdict) =>
+  isClose(swim, cut.timeCs) || isClose(outside?.swim, outside?.cut.timeCs);
+
 /** The meets at a swimmer's level: their own LSC's, then current editions, then those with cuts to chase. */
-export function suggestMeets(
-  meets: readonly TargetMeet[],
-  swimmer: Competitor,
-  home: Home,
-  today: string,
-): Suggestion[] {
-  const rankOf = ({ meet, isPast, near }: Suggestion) => {
+export function suggestMeets(meets: readonly TargetMeet[], swimmer: Competitor, home: Home): Suggestion[] {
+  const rankOf = ({ meet, near }: Suggestion) => {
     const distance = distanceFromHome(meet.publication, home) ?? 3;
-    return [distance > 0, isPast, near === 0, distance].map(Number).join();
+    return [distance > 0, meet.isPastEdition, near === 0, distance].map(Number).join();
   };
   return meets
     .flatMap((meet) => {
-      const events = qualifications(meet, swimmer).filter(({ status }) => status !== 'too-fast');
-      if (!events.some(({ swim, cut }) => swim && shareToDrop(swim.timeCs, cut.timeCs) <= WORTH_CHASING))
-        return [];
-      const isPast = (lastYearOf(meet.publication) ?? Infinity) < yearOf(today);
-      return { meet, isPast, met: events.filter(isMet).length, near: events.filter(isNearMiss).length };
+      const events = verdictsOf(meet, swimmer).filter(({ status }) => status !== 'too-fast');
+      if (!events.some(isWorthChasing)) return [];
+      const [met, near] = [events.filter(isMet), events.filter(isNearMiss)];
+      return { meet, met: met.length, near: near.length, doubts: doubtsOfAll(met.length > 0 ? met : events) };
     })
     .sort((a, b) => rankOf(a).localeCompare(rankOf(b)) || b.near - a.near || b.met - a.met);
 }

@@ -10,6 +10,8 @@ export interface CutSwim extends SwimResult {
   meetStartDate?: string | null;
   meetName?: string | null;
   round?: Round | null;
+  /** Of the pool, where the results gave it. */
+  altitudeFeet?: number | null;
   /** Typed by a user: it counts for their cuts, but cannot prove an entry. */
   unofficial?: boolean;
 }

@@ -17,6 +17,8 @@ export interface TableScope {
   age: number | null;
 }
 
+export const meetsCut = (timeCs: number, cutCs: number): boolean => timeCs <= cutCs;
+
 export const bandApplies = (band: AgeBand, age: number | null): boolean =>
   age === null ? band.ageMin === null && band.ageMax === null : bandIncludes(band, age);
 
@@ -29,7 +31,7 @@ const setsFor = ({ sets }: Publication, { sex, course, age }: TableScope): Stand
     .sort((a, b) => widthOf(a) - widthOf(b));
 
 /** A set, then the wider ones that apply to all of its ages too. */
-export const setsCovering = (publication: Publication, set: StandardSet): StandardSet[] => [
+const setsCovering = (publication: Publication, set: StandardSet): StandardSet[] => [
   set,
   ...setsFor(publication, { ...set, age: set.ageMin ?? 0 }).filter(
     (other) => other.id !== set.id && bandIncludes(other, set.ageMax ?? Infinity),
@@ -49,6 +51,14 @@ export function cutsByEvent(sets: readonly StandardSet[]): Map<string, Cut[]> {
   for (const cuts of events.values()) cuts.sort((a, b) => b.timeCs - a.timeCs);
   return events;
 }
+
+const cutsOfSets = remember((publication: Publication) =>
+  remember((set: StandardSet) => cutsByEvent(setsCovering(publication, set))),
+);
+
+/** A table's cuts by event, with those of any wider table that applies to all of its ages. */
+export const cutsOfSet = (publication: Publication, set: StandardSet): ReadonlyMap<string, readonly Cut[]> =>
+  cutsOfSets(publication)(set);
 
 const tablesOf = remember<Publication, Map<string, Map<string, Cut[]>>>(() => new Map());
 

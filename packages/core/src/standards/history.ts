@@ -4,9 +4,8 @@ import type { Race } from '../event.ts';
 import { inOrderSwum } from '../progression.ts';
 import { stands } from '../swim.ts';
 import { ageAtSwim, type Competitor, type CutSwim } from './competitor.ts';
-import { cutsFor, type Cut } from './cuts.ts';
+import { cutsFor, meetsCut, type Cut } from './cuts.ts';
 import { isLadderEdition, motivationalOn } from './editions.ts';
-import { meetsCut } from './judge.ts';
 import { ladderAt, type Ladder } from './ladder.ts';
 import type { Publication } from './publication.ts';
 

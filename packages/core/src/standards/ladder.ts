@@ -2,9 +2,8 @@ import { ageRangeOn, type AgeRange } from '../age.ts';
 import type { Course } from '../event.ts';
 import type { EventSex } from '../sex.ts';
 import type { Competitor } from './competitor.ts';
-import { bandApplies, cutsFor, type Cut } from './cuts.ts';
+import { bandApplies, cutsFor, meetsCut, type Cut } from './cuts.ts';
 import { motivationalOn } from './editions.ts';
-import { meetsCut } from './judge.ts';
 import type { Publication } from './publication.ts';
 
 export interface RaceTime {

@@ -8,6 +8,7 @@ import {
   type AgeUp,
   type EventAtAgeUp,
 } from '@swimtrack/core/season-planning/birthday';
+import { levelsMeet } from '@swimtrack/core/season-planning/meet';
 import type { Ladder } from '@swimtrack/core/standards/ladder';
 import { sourceLine } from '@swimtrack/core/standards/names';
 import { formatTime } from '@swimtrack/core/time';
@@ -87,7 +88,7 @@ function WithinReach({ events, swimmerId }: { events: EventAtAgeUp[]; swimmerId:
             title={nameOf(event)}
             subtitle={formatTime(event.best.timeCs)}
             trailing={
-              <GoalButton swimmerId={swimmerId} cut={cut} publication={event.now.publication}>
+              <GoalButton swimmerId={swimmerId} aim={{ cut, meet: levelsMeet(event.now.publication, today) }}>
                 <NextCut ladder={{ next: cut }} />
               </GoalButton>
             }

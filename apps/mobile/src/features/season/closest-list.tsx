@@ -6,6 +6,8 @@ import {
   type Chase,
   type CloseCut,
 } from '@swimtrack/core/season-planning/closest-cuts';
+import { canBeGoal } from '@swimtrack/core/goals/goal-cut';
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { estimatedCuts, type EstimatedCut } from '@swimtrack/core/season-planning/estimates';
 import { formatTime } from '@swimtrack/core/time';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -27,13 +29,14 @@ import { useChases } from '@/resources/season';
 
 interface AimCardProps {
   aim: CloseCut | EstimatedCut;
-  swimmerId: string;
+  profile: SwimmerProfile;
   figure: ReactNode;
   children: ReactNode;
 }
 
-function AimCard({ aim, swimmerId, figure, children }: AimCardProps) {
-  const { cut, publication } = aim;
+function AimCard({ aim, profile, figure, children }: AimCardProps) {
+  const { cut, meet } = aim;
+  const today = useToday();
   return (
     <Card style={styles.card}>
       <Row gap="xs">
@@ -45,18 +48,15 @@ function AimCard({ aim, swimmerId, figure, children }: AimCardProps) {
             {joinFacts(
               `Cut ${formatTime(cut.timeCs)}`,
               bandName(cut),
-              publication.season,
-              !publication.confirmed && 'unconfirmed',
+              meet.publication.season,
+              doubtLine(aim),
             )}
           </Text>
         </Column>
         {figure}
-        <GoalButton
-          swimmerId={swimmerId}
-          cut={cut}
-          publication={publication}
-          from={'swim' in aim ? aim.swim : null}
-        />
+        {canBeGoal(aim, competitorOf(profile), today) && (
+          <GoalButton swimmerId={profile.swimmer.id} aim={aim} />
+        )}
       </Row>
       {children}
     </Card>
@@ -76,10 +76,19 @@ function Figure({ value, label, isGood }: { value: string; label: string; isGood
   );
 }
 
-function CloseCard({ close, swimmerId }: { close: CloseCut; swimmerId: string }) {
+const ToGo = ({ gapCs }: { gapCs: number }) => (
+  <Column gap="none" style={styles.toGo}>
+    <Time cs={gapCs} variant="figure" />
+    <Text variant="tiny" tone="muted">
+      to go
+    </Text>
+  </Column>
+);
+
+function CloseCard({ close, profile }: { close: CloseCut; profile: SwimmerProfile }) {
   const { gapCs, share, perLengthCs, recentDropCs } = close;
   return (
-    <AimCard aim={close} swimmerId={swimmerId} figure={<Time cs={gapCs} gap variant="figure" />}>
+    <AimCard aim={close} profile={profile} figure={<ToGo gapCs={gapCs} />}>
       <Row spread wrap style={styles.figures}>
         <Figure value={`${Math.max(0.1, share * 100).toFixed(1)}%`} label="to drop" />
         <Figure value={formatTime(perLengthCs)} label="a length" />
@@ -93,10 +102,10 @@ function CloseCard({ close, swimmerId }: { close: CloseCut; swimmerId: string })
   );
 }
 
-function EstimateCard({ estimate, swimmerId }: { estimate: EstimatedCut; swimmerId: string }) {
+function EstimateCard({ estimate, profile }: { estimate: EstimatedCut; profile: SwimmerProfile }) {
   const { from, estimateCs, cut } = estimate;
   return (
-    <AimCard aim={estimate} swimmerId={swimmerId} figure={<Tag label="Estimate" tone="warning" />}>
+    <AimCard aim={estimate} profile={profile} figure={<Tag label="Estimate" tone="warning" />}>
       <Text variant="small">
         {formatTime(from.timeCs)} {from.course} converts to about {formatTime(estimateCs)} {cut.course}.
       </Text>
@@ -105,7 +114,7 @@ function EstimateCard({ estimate, swimmerId }: { estimate: EstimatedCut; swimmer
 }
 
 const keyOf = ({ cut, meet }: Aim, index: number) =>
-  [meet?.name, cut.setId, cut.event, cut.level, index].join();
+  [meet.name, cut.setId, cut.event, cut.level, index].join();
 const AT_A_TIME = 6;
 
 function SomeOf({ cards }: { cards: ReactNode[] }) {
@@ -122,7 +131,6 @@ function SomeOf({ cards }: { cards: ReactNode[] }) {
 
 function Nearest({ chases, profile }: { chases: Chase[]; profile: SwimmerProfile }) {
   const today = useToday();
-  const swimmerId = profile.swimmer.id;
   const closest = closestCuts(chases, competitorOf(profile), today);
   const estimates = estimatedCuts(chases, competitorOf(profile));
   if (closest.length + estimates.length === 0) {
@@ -138,7 +146,7 @@ function Nearest({ chases, profile }: { chases: Chase[]; profile: SwimmerProfile
     <>
       <SomeOf
         cards={closest.map((close, index) => (
-          <CloseCard key={keyOf(close, index)} close={close} swimmerId={swimmerId} />
+          <CloseCard key={keyOf(close, index)} close={close} profile={profile} />
         ))}
       />
       {estimates.length > 0 && (
@@ -148,7 +156,7 @@ function Nearest({ chases, profile }: { chases: Chase[]; profile: SwimmerProfile
           </Text>
           <SomeOf
             cards={estimates.map((estimate, index) => (
-              <EstimateCard key={keyOf(estimate, index)} estimate={estimate} swimmerId={swimmerId} />
+              <EstimateCard key={keyOf(estimate, index)} estimate={estimate} profile={profile} />
             ))}
           />
         </Section>
@@ -165,5 +173,6 @@ export function ClosestList({ profile }: { profile: SwimmerProfile }) {
 
 const styles = StyleSheet.create({
   card: { paddingRight: 2, paddingTop: 10 },
+  toGo: { alignItems: 'flex-end' },
   figures: { paddingRight: 12 },
 });

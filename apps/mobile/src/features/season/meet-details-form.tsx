@@ -48,6 +48,7 @@ export function MeetDetailsForm({
   });
   const { field: courses, fieldState: coursesState } = useController({ control, name: 'courses' });
   const { field: level } = useController({ control, name: 'level' });
+  const { field: altitude } = useController({ control, name: 'ignoresAltitude' });
   const toggle = (course: Course) =>
     courses.onChange(
       courses.value.includes(course)
@@ -101,6 +102,12 @@ export function MeetDetailsForm({
         label="Window closes"
         hint="Only if it differs from the entry deadline"
       />
+      <FormField
+        {...dateField}
+        name="ageDate"
+        label="Age-up date"
+        hint="Only if ages are taken on another day than the first"
+      />
       <Labelled label="Courses accepted" error={coursesState.error?.message}>
         <Row wrap>
           {published.courses.map((course) => (
@@ -121,6 +128,12 @@ export function MeetDetailsForm({
           onChange={(own) => courses.onChange([own, ...courses.value.filter((each) => each !== own)])}
         />
       )}
+      <ChoiceField
+        label="Times from 3,000 feet or higher"
+        value={altitude.value ? 'As swum' : 'Adjusted'}
+        options={plainChoices(['Adjusted', 'As swum'])}
+        onChange={(choice) => altitude.onChange(choice === 'As swum')}
+      />
       <Button label="Save meet" busy={formState.isSubmitting} onPress={save} />
     </>
   );

@@ -10,6 +10,7 @@ export const MISSING_YEARS = {
   entryDeadline: 'next',
   windowFrom: 'latest',
   windowTo: 'next',
+  ageDate: 'latest',
 } as const;
 
 const typedDate = (today: string, missingYear: MissingYear) =>
@@ -27,6 +28,8 @@ const typedPlan = (today: string) =>
     entryDeadline: typedDate(today, MISSING_YEARS.entryDeadline),
     windowFrom: typedDate(today, MISSING_YEARS.windowFrom),
     windowTo: typedDate(today, MISSING_YEARS.windowTo),
+    ageDate: typedDate(today, MISSING_YEARS.ageDate),
+    ignoresAltitude: z.boolean(),
     courses: z.array(z.enum(COURSES)),
     level: z.string().nullable(),
   });
@@ -48,6 +51,8 @@ export function formValuesOf(plan: MeetPlan, published: Pick<TypedPlan, 'courses
     entryDeadline: typed(plan.entryDeadline),
     windowFrom: typed(plan.windowFrom),
     windowTo: typed(plan.windowTo),
+    ageDate: typed(plan.ageDate),
+    ignoresAltitude: plan.ignoresAltitude,
     courses: plan.courses ?? published.courses,
     level: plan.level ?? published.level,
   };

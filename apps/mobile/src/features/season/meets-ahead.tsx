@@ -1,6 +1,7 @@
 import { countOf } from '@swimtrack/core/numbers';
-import { qualifications } from '@swimtrack/core/season-planning/qualification';
-
+import { isOver } from '@swimtrack/core/season-planning/meet';
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
+import { verdictsOf, type Verdict } from '@swimtrack/core/season-planning/verdict';
 import type { PublicationFacts } from '@swimtrack/core/standards/publication';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -21,15 +22,14 @@ import { joinFacts } from '@/ui/wording';
 import { useSuggestions } from '@/resources/season';
 import { meetDetailsLink, targetMeetLink } from '@/parts/meets/links';
 import { MeetPicker } from '@/parts/meets/meet-picker';
-import { meetTally, meetVerdict, meetWhen } from './meet-summary';
+import { meetDoubts, meetTally, meetVerdict, meetWhen } from './meet-summary';
 
 async function aimFor(swimmerId: string, { id, type }: PublicationFacts, meets: PlannedMeet[]) {
-  // Many meets can ask for motivational times, and each needs a level before it means anything.
-  if (type === 'motivational')
+  // A motivational meet needs a level, and a second meet with the same cuts needs dates of its own.
+  if (type === 'motivational' || meets.some((meet) => meet.publication.id === id))
     return router.push(meetDetailsLink({ planId: randomUUID(), publicationId: id, swimmerId }));
-  const known = meets.find((meet) => meet.publication.id === id);
-  if (!known) await savePlan(blankPlan(id));
-  router.push(targetMeetLink(swimmerId, known?.id ?? id));
+  await savePlan(blankPlan(id));
+  router.push(targetMeetLink(swimmerId, id));
 }
 
 const MOST_SUGGESTED = 6;
@@ -50,7 +50,7 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
               These fit the swimmer’s area, age and times. Tap one to aim for it.
             </Text>
             <Card flush>
-              {suggestions.map(({ meet, met, near, isPast }, index) => (
+              {suggestions.map(({ meet, met, near, doubts }, index) => (
                 <ListRow
                   key={meet.publication.id}
                   first={index === 0}
@@ -59,8 +59,7 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
                     met > 0 && `${countOf(met, 'time')} met`,
                     near > 0 && `${near} within reach`,
                     met + near === 0 && 'A longer-term target',
-                    isPast && 'an earlier year’s cuts',
-                    !meet.publication.confirmed && 'unconfirmed',
+                    doubtLine({ doubts }),
                   )}
                   onPress={() => aimFor(profile.swimmer.id, meet.publication, meets)}
                 />
@@ -73,40 +72,64 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
   );
 }
 
+interface MeetCardProps {
+  meet: PlannedMeet;
+  events: Verdict[];
+  profile: SwimmerProfile;
+}
+
+function MeetCard({ meet, events, profile }: MeetCardProps) {
+  const today = useToday();
+  const [doubts, tally] = [meetDoubts(events), meetTally(events)];
+  return (
+    <Card onPress={() => router.push(targetMeetLink(profile.swimmer.id, meet.id))}>
+      <Column gap="none">
+        <Text variant="heading">{meet.name}</Text>
+        <Text variant="small" tone="muted">
+          {meetWhen(meet, profile, today)}
+        </Text>
+      </Column>
+      <Column gap="none">
+        <Text bold tone={events.some(({ status }) => status === 'qualified') ? 'success' : 'text'}>
+          {meetVerdict(events)}
+        </Text>
+        {doubts ? (
+          <Text variant="small" tone="warning">
+            {doubts}
+          </Text>
+        ) : null}
+        {tally ? (
+          <Text variant="small" tone="muted">
+            {tally}
+          </Text>
+        ) : null}
+      </Column>
+    </Card>
+  );
+}
+
 function MeetList({ profile, meets }: { profile: SwimmerProfile; meets: PlannedMeet[] }) {
   const today = useToday();
   const [isPicking, setPicking] = useState(false);
   const { swimmer } = profile;
-  const open = meets
-    .map((meet) => ({ meet, events: qualifications(meet, competitorOf(profile)) }))
-    .filter(({ events }) => events.length > 0);
+  const cardsOf = (listed: PlannedMeet[]) =>
+    listed.flatMap((meet) => {
+      const events = verdictsOf(meet, competitorOf(profile));
+      return events.length > 0 ? <MeetCard key={meet.id} {...{ meet, events, profile }} /> : [];
+    });
+  const ahead = cardsOf(meets.filter((meet) => !isOver(meet, today)));
+  const past = cardsOf(meets.filter((meet) => isOver(meet, today)));
   return (
     <>
-      {open.length === 0 && <Text tone="muted">Pick a meet to see which events qualify, and why.</Text>}
-      <Grid>
-        {open.map(({ meet, events }) => (
-          <Card key={meet.id} onPress={() => router.push(targetMeetLink(swimmer.id, meet.id))}>
-            <Column gap="none">
-              <Text variant="heading">{meet.name}</Text>
-              <Text variant="small" tone="muted">
-                {meetWhen(meet, profile, today)}
-              </Text>
-            </Column>
-            <Column gap="none">
-              <Text bold tone={events.some(({ status }) => status === 'qualified') ? 'success' : 'text'}>
-                {meetVerdict(events)}
-              </Text>
-              {meetTally(events) ? (
-                <Text variant="small" tone="muted">
-                  {meetTally(events)}
-                </Text>
-              ) : null}
-            </Column>
-          </Card>
-        ))}
-      </Grid>
+      {ahead.length === 0 && <Text tone="muted">Pick a meet to see which events qualify, and why.</Text>}
+      <Grid>{ahead}</Grid>
       <Button kind="secondary" icon={Plus} label="Add a meet" onPress={() => setPicking(true)} />
       <Suggested profile={profile} meets={meets} />
+      {past.length > 0 && (
+        <Section title="Past meets">
+          <Grid>{past}</Grid>
+        </Section>
+      )}
       {isPicking && (
         <MeetPicker
           home={swimmer}

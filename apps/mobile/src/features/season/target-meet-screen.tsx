@@ -1,5 +1,5 @@
 import { eventName } from '@swimtrack/core/event';
-import { qualifications, type Qualification } from '@swimtrack/core/season-planning/qualification';
+import { isMet, sharedDoubts, verdictsOf, type Verdict } from '@swimtrack/core/season-planning/verdict';
 import { editionName } from '@swimtrack/core/standards/names';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
@@ -9,7 +9,7 @@ import { competitorOf } from '@/resources/standards';
 import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
 import { stopAimingFor, useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
-import { QualificationRow } from '@/parts/cuts/qualification-row';
+import { VerdictRow } from '@/parts/cuts/verdict-row';
 import { SourceNote } from '@/parts/cuts/source-note';
 import { editSwimmerLink } from '@/parts/swimmers/links';
 import { WithProfile } from '@/parts/swimmers/with-profile';
@@ -24,7 +24,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { seasonLink } from '@/parts/meets/links';
 import { editMeet, MeetRules } from '@/parts/meets/meet-rules';
-import { meetTally, meetVerdict, meetWhen, nearestFirst } from './meet-summary';
+import { meetDoubts, meetTally, meetVerdict, meetWhen, nearestFirst } from './meet-summary';
 
 interface MeetProps {
   meet: PlannedMeet;
@@ -32,7 +32,7 @@ interface MeetProps {
 }
 
 /** Asks for the one thing that would settle the most. */
-function WhatToSupply({ meet, profile: { swimmer }, events }: MeetProps & { events: Qualification[] }) {
+function WhatToSupply({ meet, profile: { swimmer }, events }: MeetProps & { events: Verdict[] }) {
   const needs = events.find((event) => event.needs)?.needs;
   const setDates = <Button kind="quiet" label="Set dates" onPress={() => editMeet(meet)} />;
   if (needs === 'birthday') {
@@ -67,7 +67,8 @@ function WhatToSupply({ meet, profile: { swimmer }, events }: MeetProps & { even
 
 function MeetEvents({ meet, profile }: MeetProps) {
   const today = useToday();
-  const events = qualifications(meet, competitorOf(profile)).sort(nearestFirst);
+  const events = verdictsOf(meet, competitorOf(profile)).sort(nearestFirst);
+  const shared = sharedDoubts(events);
 
   async function stop() {
     const message =
@@ -89,7 +90,9 @@ function MeetEvents({ meet, profile }: MeetProps) {
                 {meetVerdict(events)}
               </Text>
               <Text tone="onAccent">
-                {[meetTally(events), meetWhen(meet, profile, today)].filter(Boolean).join('\n')}
+                {[meetDoubts(events), meetTally(events), meetWhen(meet, profile, today)]
+                  .filter(Boolean)
+                  .join('\n')}
               </Text>
             </Column>
           </Card>
@@ -99,11 +102,11 @@ function MeetEvents({ meet, profile }: MeetProps) {
           </Text>
           <Card flush>
             {events.map((event, index) => (
-              <QualificationRow
+              <VerdictRow
                 key={event.event}
                 title={eventName(event.cut.event)}
-                qualification={event}
-                meet={meet}
+                verdict={event}
+                stated={isMet(event) ? [] : shared}
                 profile={profile}
                 first={index === 0}
               />

@@ -1,120 +1,140 @@
-import type { ResponseOf } from '@swimtrack/api/endpoint';
-import type { checkStandards } from '@swimtrack/api/season';
+import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import type { SavedStandard } from '@swimtrack/api/standards';
 import { bandName } from '@swimtrack/core/age-group';
-import { eventName } from '@swimtrack/core/event';
-import type { PublicationFacts } from '@swimtrack/core/standards/publication';
-import Check from 'lucide-react-native/icons/check';
+import { eventName, strokeOf, type Stroke } from '@swimtrack/core/event';
+import { canBeGoal } from '@swimtrack/core/goals/goal-cut';
+import { meetOfTable } from '@swimtrack/core/season-planning/meet';
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
+import { checkTables, type Table } from '@swimtrack/core/season-planning/table-verdicts';
+import { sharedDoubts, type Doubt, type Verdict } from '@swimtrack/core/season-planning/verdict';
+import { editionName } from '@swimtrack/core/standards/names';
 import { StyleSheet } from 'react-native';
-import { useCatalogue } from '@/resources/standards';
-import { verdictWords } from '@/parts/cuts/cut-row';
+import { allOf } from '@/sync/loadable';
+import { useToday } from '@/sync/today';
+import { competitorOf, usePublicationsById } from '@/resources/standards';
+import { useProfileOf, type SwimmerProfile } from '@/resources/swimmers';
+import { useMeetPlans } from '@/resources/target-meets';
 import { openGoalFor } from '@/parts/cuts/goal-link';
+import { VerdictTag } from '@/parts/cuts/verdict-tag';
 import { Loaded } from '@/shell/loaded';
-import { Column, Row } from '@/ui/layout';
-import { useLevelColors } from '@/ui/level-colors';
+import { LevelBadge } from '@/ui/badge';
+import { Column } from '@/ui/layout';
 import { PinnedTable } from '@/ui/pinned-table';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { useStandardsCheck } from './data';
-import { useSavedSetName } from './saved-sets';
+import { formatTime } from '@swimtrack/core/time';
 
-type Cell = ResponseOf<typeof checkStandards>['rows'][number]['cells'][number];
-
-interface CheckCellProps extends Cell {
-  swimmerId: string;
-  publication: PublicationFacts | undefined;
+interface CheckCellProps {
+  reached: Verdict | null;
+  next: Verdict | null;
+  profile: SwimmerProfile;
+  /** By the column's heading. */
+  stated: Doubt[];
 }
 
-function CheckCell({ reached, next, swimmerId, publication }: CheckCellProps) {
-  const { ink, tint } = useLevelColors()(reached?.cut.level ?? '');
-  const openGoal =
-    next && publication && next.state !== 'too-fast'
-      ? () => openGoalFor(swimmerId, next.cut, publication, next.counting)
-      : undefined;
-  const toLevel = next?.state === 'short' && next.cut.level !== 'Qualifying' ? ` to ${next.cut.level}` : '';
+/** A table of one level shows its verdict. One of several shows the level reached and the gap to the next. */
+function CheckCell({ reached, next, profile, stated }: CheckCellProps) {
+  const today = useToday();
+  const verdict = reached ?? next;
+  if (!verdict) return null;
+  const isOpen = next && canBeGoal(next, competitorOf(profile), today);
+  const level = reached && !/^(Qualifying|Bonus)$/.test(reached.cut.level) && reached.cut.level;
+  const isPlain = reached?.status === 'qualified' && reached.doubts.every((doubt) => stated.includes(doubt));
+  const nextLevel = next?.cut.level === 'Qualifying' ? 'qualify' : next?.cut.level;
   return (
-    <Touchable onPress={openGoal} style={[styles.cell, reached && { backgroundColor: tint }]}>
-      {reached && (
-        <Row gap="xs">
-          <Check size={14} strokeWidth={3} color={ink} aria-label="achieved" />
-          <Text variant="small" bold numberOfLines={1} style={{ color: ink }}>
-            {reached.cut.level === 'Qualifying' && reached.state !== 'achieved'
-              ? 'Time met'
-              : reached.cut.level}
-          </Text>
-        </Row>
-      )}
-      {reached?.state === 'window-unknown' && (
-        <Text variant="tiny" center>
-          window unknown
+    <Touchable onPress={isOpen ? () => openGoalFor(profile.swimmer.id, next) : undefined} style={styles.cell}>
+      {level && <LevelBadge level={level} />}
+      {!(level && isPlain) && <VerdictTag verdict={verdict} stated={stated} align="center" />}
+      {next?.gapCs && (reached ?? nextLevel !== 'qualify') ? (
+        <Text variant="tiny" tone="muted" center>
+          {reached && `${formatTime(next.gapCs)} `}to {nextLevel}
         </Text>
-      )}
-      {next && (
-        <Text variant={reached ? 'tiny' : 'small'} tone={next.state === 'no-time' ? 'muted' : 'text'} center>
-          {verdictWords(next) + toLevel}
-        </Text>
-      )}
+      ) : null}
     </Touchable>
   );
 }
 
-export function CheckGrid({ swimmerId, sets }: { swimmerId: string; sets: SavedStandard[] }) {
-  const check = useStandardsCheck(
-    swimmerId,
-    sets.map(({ id }) => id),
+/** Each part fits a phone's screen, so its headings stay in sight. */
+const PARTS: Stroke[][] = [['FR'], ['BK', 'BR'], ['FL', 'IM']];
+
+function CheckTables({ profile, tables }: { profile: SwimmerProfile; tables: Table[] }) {
+  const rows = checkTables(competitorOf(profile), tables);
+  const verdictsIn = (column: number) =>
+    rows.flatMap(({ cells }) => cells[column]?.reached ?? cells[column]?.next ?? []);
+  const stated = tables.map((_, column) => sharedDoubts(verdictsIn(column)));
+  const hasOwnDoubts = stated.some((shared, column) =>
+    verdictsIn(column).some(({ doubts }) => doubts.length > shared.length),
   );
-  const catalogue = useCatalogue().data;
-  const nameOf = useSavedSetName();
-  const publications = sets.map((set) => catalogue?.find(({ id }) => id === set.publicationId));
-  const headings = sets.map((set, column) => (
+  const headings = tables.map(({ meet, set }, column) => (
     <Column key={set.id} gap="none" style={styles.heading}>
-      <Text variant="tiny" bold center numberOfLines={3}>
-        {nameOf(set)}
+      <Text variant="tiny" bold center>
+        {editionName(meet.publication)}
       </Text>
-      <Text variant="tiny" tone="muted" center numberOfLines={1}>
+      <Text variant="tiny" center>
         {bandName(set)} {set.course}
       </Text>
-      {publications[column]?.confirmed === false && (
-        <Text variant="tiny" tone="warning" center>
-          unconfirmed
-        </Text>
-      )}
+      <Text variant="tiny" tone="warning" center>
+        {doubtLine({ doubts: stated[column] ?? [] })}
+      </Text>
     </Column>
   ));
+  const parts = PARTS.map((strokes) => rows.filter(({ event }) => strokes.includes(strokeOf(event))));
+  return parts.map(
+    (part) =>
+      part[0] && (
+        <PinnedTable
+          key={part[0].event}
+          headings={headings}
+          headingHeight={64 + 16 * Math.max(...stated.map(({ length }) => length))}
+          rowHeight={hasOwnDoubts ? 88 : 56}
+          pinnedWidth={60}
+          minCellWidth={128}
+          rows={part.map(({ event, cells }) => ({
+            key: event,
+            pinned: (
+              <Text variant="small" bold grow>
+                {eventName(event).replace(' ', '\n')}
+              </Text>
+            ),
+            cells: cells.map((cell, column) => (
+              <CheckCell key={column} {...cell} profile={profile} stated={stated[column] ?? []} />
+            )),
+          }))}
+        />
+      ),
+  );
+}
+
+export function CheckGrid({ swimmer, sets }: { swimmer: SavedSwimmer; sets: SavedStandard[] }) {
+  const today = useToday();
+  const needed = allOf({
+    profile: useProfileOf(swimmer),
+    publications: usePublicationsById(sets.map(({ publicationId }) => publicationId)),
+    plans: useMeetPlans(),
+  });
   return (
-    <Loaded from={check}>
-      {({ rows }) => (
-        <>
-          <PinnedTable
-            headings={headings}
-            headingHeight={78}
-            rowHeight={52}
-            pinnedWidth={60}
-            minCellWidth={100}
-            rows={rows.map(({ event, cells }) => ({
-              key: event,
-              pinned: (
-                <Text variant="small" bold grow>
-                  {eventName(event).replace(' ', '\n')}
-                </Text>
-              ),
-              cells: cells.map((cell, column) => (
-                <CheckCell key={column} {...cell} swimmerId={swimmerId} publication={publications[column]} />
-              )),
-            }))}
-          />
-          <Text variant="small" tone="muted">
-            Ticked: the time is met for that table’s ages. A blank cell has no cut. Tap a gap to make it a
-            goal.
-          </Text>
-        </>
-      )}
+    <Loaded from={needed}>
+      {({ profile, publications, plans }) => {
+        const tables = sets.flatMap(({ id, publicationId }) => {
+          const publication = publications.find((each) => each.id === publicationId);
+          const set = publication?.sets.find((each) => each.id === id);
+          return publication && set ? { meet: meetOfTable(publication, plans, today), set } : [];
+        });
+        return (
+          <>
+            <CheckTables profile={profile} tables={tables} />
+            <Text variant="small" tone="muted">
+              A blank cell has no cut. Tap a gap to make it a goal.
+            </Text>
+          </>
+        );
+      }}
     </Loaded>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: space.xs },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
 });

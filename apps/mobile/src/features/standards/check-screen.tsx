@@ -74,7 +74,7 @@ function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedS
         </Sheet>
       )}
       {chosen.length >= min ? (
-        <CheckGrid swimmerId={swimmer.id} sets={chosen} />
+        <CheckGrid swimmer={swimmer} sets={chosen} />
       ) : fitting.length >= min ? (
         <Notice tone="accent">
           Choose {min} to {max} standards.

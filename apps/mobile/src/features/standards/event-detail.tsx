@@ -1,7 +1,7 @@
 import { isRelay } from '@swimtrack/core/event';
-import { cutsByEvent, setsCovering, type Cut } from '@swimtrack/core/standards/cuts';
+import { cutsOfSet, type Cut } from '@swimtrack/core/standards/cuts';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
-import { fitOf } from '@swimtrack/core/standards/set-check';
+import { fitOf } from '@swimtrack/core/season-planning/table-verdicts';
 import { formatTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -25,11 +25,11 @@ export function eventCutsOf(
   set: StandardSet,
   event: string,
 ): EventCuts | undefined {
-  const cuts = cutsByEvent(setsCovering(publication, set)).get(event);
+  const cuts = cutsOfSet(publication, set).get(event);
   return cuts && { publication, set, event, cuts };
 }
 
-function Levels({ cuts }: { cuts: Cut[] }) {
+function Levels({ cuts }: { cuts: readonly Cut[] }) {
   const ceilingCs = cuts.find((cut) => cut.ceilingCs !== null)?.ceilingCs;
   return (
     <Card>

@@ -1,12 +1,13 @@
-import { ageRangeOn, formatAgeRange } from '@swimtrack/core/age';
 import { formatDate } from '@swimtrack/core/calendar';
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
+import { tableVerdicts } from '@swimtrack/core/season-planning/table-verdicts';
+import { sharedDoubts } from '@swimtrack/core/season-planning/verdict';
 import type { Cut } from '@swimtrack/core/standards/cuts';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
-import { fitOf, judgeCuts } from '@swimtrack/core/standards/set-check';
-import { bestSwim } from '@swimtrack/core/swim';
+import { formatTime } from '@swimtrack/core/time';
 import { competitorOf } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { useWindowOf } from '@/resources/target-meets';
+import { useMeetOfTable } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
 import { CutRow } from '@/parts/cuts/cut-row';
 import { Card } from '@/ui/card';
@@ -18,7 +19,7 @@ export interface EventCuts {
   publication: Publication;
   set: StandardSet;
   event: string;
-  cuts: Cut[];
+  cuts: readonly Cut[];
 }
 
 export function EventSwimmerCard({
@@ -26,31 +27,32 @@ export function EventSwimmerCard({
   publication,
   set,
   event,
-  cuts,
 }: EventCuts & { profile: SwimmerProfile }) {
   const today = useToday();
-  const window = useWindowOf(publication);
-  const { swimmer, swims, birth } = profile;
-  const best = bestSwim(swims, event, set.course);
-  const age = birth ? `Age ${formatAgeRange(ageRangeOn(birth, today))}` : 'Age unknown';
+  const verdicts = tableVerdicts({ meet: useMeetOfTable(publication), set }, competitorOf(profile), event);
+  // Every level that is still to get is measured from the same swim as the fastest level is.
+  const { swim, timeCs, outside } = verdicts.at(-1) ?? {};
+  const stated = sharedDoubts(verdicts);
   const lines = [
-    best
-      ? joinFacts(formatDate(best.date, today), best.meetName, best.unofficial && 'unofficial')
-      : `No ${set.course} time yet`,
-    fitOf(set, competitorOf(profile), today) !== 'own' && `${age}: for comparison only`,
+    swim
+      ? joinFacts(formatDate(swim.date, today), swim.meetName)
+      : outside
+        ? 'No swim counts yet'
+        : `No ${set.course} time yet`,
+    outside &&
+      `${formatTime(outside.swim.timeCs)} on ${formatDate(outside.swim.date, today)} is outside the window`,
+    doubtLine({ doubts: stated }),
   ];
   return (
-    <Card flush testID={`swimmer-${swimmer.id}`}>
+    <Card flush testID={`swimmer-${profile.swimmer.id}`}>
       <ListRow
         first
-        title={swimmer.name}
+        title={profile.swimmer.name}
         subtitle={lines.filter(Boolean).join('\n')}
-        trailing={best && <Time cs={best.timeCs} variant="figure" />}
+        trailing={timeCs ? <Time cs={timeCs} variant="figure" /> : null}
       />
-      {best &&
-        judgeCuts(swims, cuts, window).map((judged) => (
-          <CutRow key={judged.cut.level} judged={judged} swimmerId={swimmer.id} publication={publication} />
-        ))}
+      {(swim ?? outside) &&
+        verdicts.map((verdict) => <CutRow key={verdict.cut.level} {...{ verdict, profile, stated }} />)}
     </Card>
   );
 }

@@ -1,14 +1,15 @@
 import { compareEvents, eventName, strokeOf, type Stroke } from '@swimtrack/core/event';
-import { cutsByEvent, setsCovering } from '@swimtrack/core/standards/cuts';
-import { surelyCounts } from '@swimtrack/core/standards/judge';
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
+import { fitOf, isTimeMet, tableVerdicts } from '@swimtrack/core/season-planning/table-verdicts';
+import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
+import { cutsOfSet, type Cut } from '@swimtrack/core/standards/cuts';
 import { levelsOf } from '@swimtrack/core/standards/levels';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
-import { fitOf, isTimeMet, judgeCuts, type JudgedCut } from '@swimtrack/core/standards/set-check';
 import { formatTime } from '@swimtrack/core/time';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { competitorOf } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { useWindowOf } from '@/resources/target-meets';
+import { useMeetOfTable } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
 import { Box } from '@/platform/elements';
 import { LevelBadge } from '@/ui/badge';
@@ -17,10 +18,9 @@ import { PinnedTable } from '@/ui/pinned-table';
 import { TEN_MINUTES_CS, Text, Time } from '@/ui/text';
 import { space } from '@/ui/theme';
 
-function CutCell({ judged, isDense }: { judged: JudgedCut; isDense: boolean }) {
-  const { level, timeCs } = judged.cut;
+function CutCell({ cut, isMet, isDense }: { cut: Cut; isMet: boolean; isDense: boolean }) {
+  const { level, timeCs } = cut;
   const { ink, tint } = useLevelColors()(level);
-  const isMet = isTimeMet(judged);
   return (
     <Box style={[styles.cell, !isDense && styles.roomy, isMet && { backgroundColor: tint }]}>
       <Time
@@ -45,7 +45,6 @@ const PARTS: Stroke[][] = [
   ['BR', 'FL', 'IM'],
   ['FR-R', 'MED-R'],
 ];
-const NO_SWIMS: SwimmerProfile['swims'] = [];
 
 interface StandardsTableProps {
   publication: Publication;
@@ -59,15 +58,18 @@ interface StandardsTableProps {
 /** A row for each event and a column for each level, shaded where the swimmer has the time. */
 export function StandardsTable({ publication, set, profile, openEvent, onOpen }: StandardsTableProps) {
   const today = useToday();
-  const window = useWindowOf(publication);
+  const meet = useMeetOfTable(publication);
   const fit = profile && fitOf(set, competitorOf(profile), today);
   const shaded = fit === 'own' || fit === 'ahead' ? profile : undefined;
-  const table = cutsByEvent(setsCovering(publication, set));
+  const table = cutsOfSet(publication, set);
+  const met = [...table.keys()]
+    .flatMap((event) => (shaded ? tableVerdicts({ meet, set }, competitorOf(shaded), event) : []))
+    .filter(isTimeMet);
+  const doubts = doubtLine({ doubts: doubtsOfAll(met) });
   const levels = levelsOf([...table.values()].flat());
   const isDense = useWindowDimensions().width < ROOMY_WIDTH && levels.length > 3;
 
   const rows = [...table.keys()].sort(compareEvents).map((event) => {
-    const judged = judgeCuts(shaded?.swims ?? NO_SWIMS, table.get(event) ?? [], window);
     return {
       key: event,
       pinned: (
@@ -76,8 +78,9 @@ export function StandardsTable({ publication, set, profile, openEvent, onOpen }:
         </Text>
       ),
       cells: levels.map((level) => {
-        const cell = judged.find(({ cut }) => cut.level === level);
-        return cell && <CutCell key={level} judged={cell} isDense={isDense} />;
+        const cut = table.get(event)?.find((each) => each.level === level);
+        const isMet = met.some((each) => each.cut.event === event && each.cut.level === level);
+        return cut && <CutCell key={level} {...{ cut, isMet, isDense }} />;
       }),
       highlighted: event === openEvent,
       onPress: () => onOpen(event),
@@ -90,7 +93,6 @@ export function StandardsTable({ publication, set, profile, openEvent, onOpen }:
     </Box>
   ));
   const parts = PARTS.map((strokes) => rows.filter(({ key }) => strokes.includes(strokeOf(key))));
-  const isWindowKnown = surelyCounts(today, window);
 
   return (
     <>
@@ -108,9 +110,8 @@ export function StandardsTable({ publication, set, profile, openEvent, onOpen }:
       )}
       {shaded && (
         <Text variant="small" tone="muted">
-          Bold, shaded: {isWindowKnown ? 'reached' : 'time met'} by {shaded.swimmer.name}
-          {fit === 'ahead' && ', who is not this age yet'}
-          {!isWindowKnown && ' (window unknown)'}
+          Bold, shaded: {doubts ? 'time met' : 'reached'} by {shaded.swimmer.name}
+          {doubts && ` (${doubts})`}
         </Text>
       )}
     </>

@@ -1,66 +1,44 @@
-import type { CutState } from '@swimtrack/core/standards/judge';
-import type { PublicationFacts } from '@swimtrack/core/standards/publication';
-import { isTimeMet, type JudgedCut } from '@swimtrack/core/standards/set-check';
-import { formatGap } from '@swimtrack/core/time';
-import Check from 'lucide-react-native/icons/check';
+import { canBeGoal } from '@swimtrack/core/goals/goal-cut';
+import type { Doubt, Verdict } from '@swimtrack/core/season-planning/verdict';
 import Flag from 'lucide-react-native/icons/flag';
+import { competitorOf } from '@/resources/standards';
+import type { SwimmerProfile } from '@/resources/swimmers';
+import { useToday } from '@/sync/today';
 import { Box } from '@/platform/elements';
 import { LevelBadge } from '@/ui/badge';
-import { Text, Time } from '@/ui/text';
+import { Time } from '@/ui/text';
 import { ruleAbove, space, themedStyles, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { openGoalFor } from './goal-link';
-
-const STATE_WORDS: Record<CutState, string> = {
-  achieved: 'achieved',
-  'window-unknown': 'time met, window unknown',
-  'too-fast': 'too fast',
-  'too-old': 'time too old',
-  'too-late': 'swum too late',
-  'no-time': 'no time',
-  short: '',
-};
-
-/** "achieved", "+0.31" or "time too old, +0.22". */
-export const verdictWords = ({ state, gapCs }: Pick<JudgedCut, 'state' | 'gapCs'>): string =>
-  [STATE_WORDS[state], gapCs !== null && gapCs > 0 && formatGap(gapCs)].filter(Boolean).join(', ');
+import { VerdictTag } from './verdict-tag';
 
 interface CutRowProps {
-  judged: JudgedCut;
-  swimmerId: string;
-  publication: PublicationFacts;
+  verdict: Verdict;
+  profile: SwimmerProfile;
+  /** Doubts that the card above the rows states. */
+  stated: readonly Doubt[];
 }
 
-/** A level with its time and the swimmer's distance from it. One that is still to get opens a goal. */
-export function CutRow({ judged, swimmerId, publication }: CutRowProps) {
+/** A level with its time and the swimmer's verdict. One that is still to get opens a goal. */
+export function CutRow({ verdict, profile, stated }: CutRowProps) {
   const styles = useStyles();
   const colors = useColors();
-  const { cut, state } = judged;
-  const isMet = isTimeMet(judged);
-  const isOpen = !isMet && state !== 'too-fast';
-  const openGoal = () => openGoalFor(swimmerId, cut, publication, judged.counting);
+  const { cut } = verdict;
+  const isOpen = canBeGoal(verdict, competitorOf(profile), useToday());
   return (
     <Touchable
       testID={`cut-${cut.level}`}
-      accessibilityHint="Makes this cut a goal"
-      onPress={isOpen ? openGoal : undefined}
+      accessibilityHint={isOpen ? 'Makes this cut a goal' : undefined}
+      onPress={isOpen ? () => openGoalFor(profile.swimmer.id, verdict) : undefined}
       style={styles.row}
     >
       <Box style={styles.level}>
         <LevelBadge level={cut.level} />
       </Box>
       <Time cs={cut.timeCs} />
-      <Text
-        bold
-        grow
-        tone={state === 'achieved' ? 'success' : state === 'short' ? 'text' : 'muted'}
-        style={styles.verdict}
-      >
-        {verdictWords(judged)}
-      </Text>
-      {isMet && (
-        <Check size={16} strokeWidth={3} color={state === 'achieved' ? colors.success : colors.muted} />
-      )}
+      <Box style={styles.verdict}>
+        <VerdictTag verdict={verdict} stated={stated} />
+      </Box>
       {isOpen && <Flag size={16} color={colors.accent} />}
     </Touchable>
   );
@@ -76,5 +54,5 @@ const useStyles = themedStyles((colors) => ({
     ...ruleAbove(colors),
   },
   level: { minWidth: 50 },
-  verdict: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  verdict: { flex: 1, paddingVertical: space.xs },
 }));

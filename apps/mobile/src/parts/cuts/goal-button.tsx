@@ -1,18 +1,15 @@
 import { eventName } from '@swimtrack/core/event';
-import { cutName } from '@swimtrack/core/standards/names';
-import type { PublicationFacts } from '@swimtrack/core/standards/publication';
+import { meetCutName } from '@swimtrack/core/season-planning/meet';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { openGoalFor, type GoalCut, type StartingSwim } from './goal-link';
+import { openGoalFor, type GoalAim } from './goal-link';
 
 interface GoalButtonProps {
   swimmerId: string;
-  cut: GoalCut;
-  publication: PublicationFacts;
-  from?: StartingSwim;
+  aim: GoalAim;
   /** Closes a sheet that would otherwise stay over the goal. */
   onLeave?: () => void;
   /** Words on the cut, which become part of the button. */
@@ -20,15 +17,15 @@ interface GoalButtonProps {
 }
 
 /** The flag beside a cut, which makes it a goal. */
-export function GoalButton({ swimmerId, cut, publication, from, onLeave, children }: GoalButtonProps) {
-  const purpose = `Make ${eventName(cut.event)} ${cutName(publication, cut.level)} a goal`;
+export function GoalButton({ swimmerId, aim, onLeave, children }: GoalButtonProps) {
+  const purpose = `Make ${eventName(aim.cut.event)} ${meetCutName(aim.meet, aim.cut.level)} a goal`;
   return (
     <Touchable
       {...(children ? { accessibilityHint: purpose } : { 'aria-label': purpose })}
       style={styles.button}
       onPress={() => {
         onLeave?.();
-        openGoalFor(swimmerId, cut, publication, from);
+        openGoalFor(swimmerId, aim);
       }}
     >
       {children}

@@ -1,35 +1,20 @@
-import type { Cut } from '@swimtrack/core/standards/cuts';
-import { cutName } from '@swimtrack/core/standards/names';
-import type { PublicationFacts } from '@swimtrack/core/standards/publication';
+import type { Verdict } from '@swimtrack/core/season-planning/verdict';
 import { router } from 'expo-router';
 import { getDefaultStore } from 'jotai';
-import { tappedCutAtom } from '@/resources/goals';
+import { tappedCutAtom, targetOfCut } from '@/resources/goals';
 
-export type GoalCut = Pick<Cut, 'event' | 'course' | 'timeCs' | 'setId' | 'level'>;
+/** A cut with its meet, and the swim that counts for it where there is a window. */
+export type GoalAim = Pick<Verdict, 'meet' | 'cut'> & Partial<Pick<Verdict, 'swim'>>;
 
-export type StartingSwim = { timeCs: number; date: string } | null;
-
-/**
- * Makes a cut a goal, and shows it. For a cut with a window, `from` is the best swim that counts: the goal
- * starts there, since an older best may already be under the cut.
- */
-export function openGoalFor(
-  swimmerId: string,
-  cut: GoalCut,
-  publication: PublicationFacts,
-  from?: StartingSwim,
-): void {
-  const { event, course, timeCs: targetCs, setId: standardRef } = cut;
-  const label = cutName(publication, cut.level);
+/** Makes a cut a goal, and shows it. It starts from the swim that counts, as an older best may be under the cut. */
+export function openGoalFor(swimmerId: string, { meet, cut, swim }: GoalAim): void {
   getDefaultStore().set(tappedCutAtom, {
     swimmerId,
-    event,
-    course,
+    event: cut.event,
+    course: cut.course,
     source: 'standard',
-    targetCs,
-    standardRef,
-    label,
-    ...(from && { baselineCs: from.timeCs, baselineDate: from.date }),
+    ...targetOfCut({ meet, cut }),
+    ...(swim && { baselineCs: swim.timeCs, baselineDate: swim.date }),
   });
   router.push('/goals/new', { withAnchor: true });
 }

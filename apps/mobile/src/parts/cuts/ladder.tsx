@@ -1,5 +1,5 @@
 import type { Ladder as LadderFacts } from '@swimtrack/core/standards/ladder';
-import { formatGap, formatTime } from '@swimtrack/core/time';
+import { formatTime } from '@swimtrack/core/time';
 import { Box } from '@/platform/elements';
 import { useLevelColors } from '@/ui/level-colors';
 import { Text } from '@/ui/text';
@@ -45,7 +45,7 @@ export function Ladder({ ladder }: { ladder: LadderFacts }) {
   );
 }
 
-/** "+0.31 to A (1:03.99)". */
+/** "0.31 to A (1:03.99)". */
 export function NextCut({ ladder: { next } }: { ladder: Pick<LadderFacts, 'next'> }) {
   if (!next)
     return (
@@ -56,7 +56,7 @@ export function NextCut({ ladder: { next } }: { ladder: Pick<LadderFacts, 'next'
   return (
     <Text variant="small" tone="muted">
       <Text variant="small" bold>
-        {formatGap(next.gapCs)}
+        {formatTime(next.gapCs)}
       </Text>{' '}
       to {next.level} ({formatTime(next.timeCs)})
     </Text>

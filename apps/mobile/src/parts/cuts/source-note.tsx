@@ -1,7 +1,7 @@
 import { formatDate } from '@swimtrack/core/calendar';
-import type { QualifyingWindow } from '@swimtrack/core/standards/judge';
+import type { QualifyingWindow } from '@swimtrack/core/standards/window';
 import type { Publication } from '@swimtrack/core/standards/publication';
-import { useWindowOf } from '@/resources/target-meets';
+import { useMeetOfTable } from '@/resources/target-meets';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
@@ -34,8 +34,8 @@ export function SourceNote({
 }
 
 export function WindowNote({ publication }: { publication: Publication }) {
-  const window = useWindowOf(publication);
-  if (publication.type === 'motivational') return null;
+  const { window, isMeet } = useMeetOfTable(publication);
+  if (!isMeet) return null;
   return (
     <Text variant="small" tone="muted">
       Qualifying window: {windowLine(window)}

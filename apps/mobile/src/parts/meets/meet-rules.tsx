@@ -13,12 +13,14 @@ export const editMeet = (meet: PlannedMeet): void =>
 
 /** The dates and rules by which a meet's events were judged. */
 export function MeetRules({ meet }: { meet: PlannedMeet }) {
-  const { firstDay, entryDeadline, window, courses, level } = meet;
+  const { firstDay, entryDeadline, window, courses, level, ignoresAltitude, plan } = meet;
   const rules = {
     'First day': firstDay ? formatDate(firstDay) : 'Not set',
+    ...(plan.ageDate && { 'Ages as of': formatDate(plan.ageDate) }),
     'Entry deadline': entryDeadline ? formatDate(entryDeadline) : 'Not set',
     Window: windowLine(window),
     Courses: courses.join(', '),
+    ...(ignoresAltitude && { Altitude: 'Times count as swum' }),
     ...(level && { Level: level }),
   };
   return (

@@ -8,7 +8,7 @@ import {
   type Relay,
   type RelayLock,
 } from '@swimtrack/core/relays/relay';
-import { meetsCut } from '@swimtrack/core/standards/judge';
+import { meetsCut } from '@swimtrack/core/standards/cuts';
 import { formatTime } from '@swimtrack/core/time';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';

@@ -1,11 +1,5 @@
-import { assumedAge } from '@swimtrack/core/age';
-import {
-  IMX_COURSES,
-  IMX_MAX_AGE,
-  imxAgesAhead,
-  imxPeriods,
-  type ImxCourse,
-} from '@swimtrack/core/points/imx';
+import { imxAgesAhead } from '@swimtrack/core/goals/imx-goal';
+import { IMX_COURSES, IMX_MAX_AGE, imxPeriods, type ImxCourse } from '@swimtrack/core/points/imx';
 import type { PointsTables } from '@swimtrack/core/points/tables';
 import { seasonOf } from '@swimtrack/core/season';
 import { useLocalSearchParams } from 'expo-router';
@@ -35,7 +29,7 @@ interface NewPlanProps {
 
 function NewPlan({ profile, tables, goals }: NewPlanProps) {
   const today = useToday();
-  const ages = imxAgesAhead(assumedAge(profile.birth, today));
+  const ages = imxAgesAhead(profile.birth, today);
   const [course, setCourse] = useState<ImxCourse>(imxPeriods(profile.swims)[0]?.course ?? 'SCY');
   const [age, setAge] = useState(ages[0]);
   return (

@@ -4,7 +4,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
-import type { Target } from './target';
+import type { Target } from '@/resources/goals';
 import type { CutChoice } from './use-cut-choices';
 
 interface CutPickerProps {
@@ -25,7 +25,7 @@ export function CutPicker({ choices, chosen, onChoose }: CutPickerProps) {
     <Card flush>
       {choices.map(({ table, ...cut }, index) => (
         <ListRow
-          key={cut.standardRef + cut.label}
+          key={`${cut.standardRef} ${cut.label}`}
           first={index === 0}
           icon={cut.standardRef === chosen?.standardRef && cut.label === chosen.label ? CircleCheck : Circle}
           title={`${cut.label} · ${formatTime(cut.targetCs)}`}

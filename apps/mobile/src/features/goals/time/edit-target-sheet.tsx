@@ -2,6 +2,7 @@ import { targetProblem } from '@swimtrack/core/goals/time-goal';
 import { formatTime } from '@swimtrack/core/time';
 import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState } from 'react';
+import { targetOfTime } from '@/resources/goals';
 import { Button } from '@/ui/button';
 import { TimeField } from '@/parts/fields/time-field';
 import { Sheet } from '@/ui/sheet';
@@ -31,7 +32,7 @@ export function EditTargetSheet({ goal, goals, onClose }: EditTargetSheetProps) 
     onClose();
     if (targetCs === goal.targetCs) return;
     const edited = draftTimeGoal(
-      { ...goal, targetCs, source: 'manual', standardRef: null, label: null },
+      { ...goal, ...targetOfTime(targetCs), source: 'manual' },
       goal.profile,
       goal,
     );

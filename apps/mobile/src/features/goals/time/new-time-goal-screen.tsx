@@ -1,8 +1,7 @@
-import type { TimeGoalInput } from '@swimtrack/api/goals';
 import { baselineFor, targetProblem } from '@swimtrack/core/goals/time-goal';
 import { useAtom } from 'jotai';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { tappedCutAtom } from '@/resources/goals';
+import { tappedCutAtom, type TimeGoalDraft } from '@/resources/goals';
 import { useProfile, useSelectedSwimmer, type SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { useAction } from '@/sync/use-action';
@@ -14,7 +13,7 @@ import { TimeGoalForm } from './time-goal-form';
 import { useCreateGoal } from './use-create-goal';
 
 interface FromCutProps {
-  cut: TimeGoalInput;
+  cut: TimeGoalDraft;
   profile: SwimmerProfile;
   goals: TrackedGoal[];
 }

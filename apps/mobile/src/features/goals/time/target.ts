@@ -1,11 +1,9 @@
-import type { TimeGoalInput } from '@swimtrack/api/goals';
 import type { Race } from '@swimtrack/core/event';
 import { lessPercent, targetProblem, type TargetSource } from '@swimtrack/core/goals/time-goal';
 import { timeProblem } from '@swimtrack/core/plausible-time';
 import { parseTime } from '@swimtrack/core/time';
 import { readTypedTime } from '@swimtrack/core/typed-time';
-
-export type Target = Pick<TimeGoalInput, 'targetCs' | 'standardRef' | 'label'>;
+import { targetOfTime, type Target } from '@/resources/goals';
 
 /** What the form holds for each of the three ways to a target. */
 export interface TargetEntry {
@@ -38,5 +36,5 @@ export function readTarget(entry: TargetEntry, baselineCs: number, race: Race): 
   if (!targetCs) return { problem: { ...HELP, manual: manual.problem ?? '' }[source] };
   const problem = targetProblem(targetCs, baselineCs) ?? timeProblem(race.event, race.course, targetCs);
   if (problem) return { problem };
-  return source === 'standard' && cut ? cut : { targetCs, standardRef: null, label: null };
+  return source === 'standard' && cut ? cut : targetOfTime(targetCs);
 }

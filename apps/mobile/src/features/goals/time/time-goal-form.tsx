@@ -1,4 +1,3 @@
-import type { TimeGoalInput } from '@swimtrack/api/goals';
 import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES, eventName, individualEvents, pairedEvent } from '@swimtrack/core/event';
 import { baselineFor } from '@swimtrack/core/goals/time-goal';
@@ -6,6 +5,7 @@ import { bestSwim } from '@swimtrack/core/swim';
 import { formatTime, MAX_TIME_CS } from '@swimtrack/core/time';
 import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState } from 'react';
+import type { TimeGoalDraft } from '@/resources/goals';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { SwimmerChip } from '@/parts/swimmers/swimmer-chip';
@@ -38,7 +38,7 @@ interface TimeGoalFormProps {
   profile: SwimmerProfile;
   goals: TrackedGoal[];
   /** Fixes the swimmer, the event and the target, and leaves the starting time to ask for. */
-  cut?: TimeGoalInput;
+  cut?: TimeGoalDraft;
 }
 
 export function TimeGoalForm({ profile, goals, cut }: TimeGoalFormProps) {

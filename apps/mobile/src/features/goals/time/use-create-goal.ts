@@ -1,22 +1,24 @@
-import type { TimeGoalInput } from '@swimtrack/api/goals';
 import type { Baseline } from '@swimtrack/core/goals/time-goal';
 import { router } from 'expo-router';
+import type { TimeGoalDraft } from '@/resources/goals';
 import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
 import { useSaveSwimmer } from '@/parts/swimmers/data';
 import { draftTimeGoal, saveTimeGoal, useHasRoomForGoal, type TrackedGoal } from '@/resources/tracked-goals';
 import { goalLink } from '@/parts/goal-wording';
 
-const isSameGoal = (goal: TrackedGoal, terms: TimeGoalInput) =>
+const isSameGoal = (goal: TrackedGoal, terms: TimeGoalDraft) =>
   goal.kind === 'time' &&
   goal.status === 'active' &&
-  (['swimmerId', 'event', 'course', 'targetCs'] as const).every((term) => goal[term] === terms[term]);
+  (['swimmerId', 'event', 'course', 'targetCs', 'meetPlanId'] as const).every(
+    (term) => goal[term] === terms[term],
+  );
 
 /** Gives a function that creates a goal and shows it, and says whether the plan had room. */
 export function useCreateGoal(goals: readonly TrackedGoal[]) {
   const hasRoom = useHasRoomForGoal(goals);
   const saveSwimmer = useSaveSwimmer();
   return async (
-    terms: TimeGoalInput & Baseline,
+    terms: TimeGoalDraft & Baseline,
     profile: SwimmerProfile,
     markSaved?: () => void,
   ): Promise<boolean> => {

@@ -1,16 +1,18 @@
 import type { Course } from '@swimtrack/core/event';
-import { cutsByEvent, type Cut } from '@swimtrack/core/standards/cuts';
+import { canBeGoal } from '@swimtrack/core/goals/goal-cut';
+import { meetOfTable } from '@swimtrack/core/season-planning/meet';
+import { verdictOnCut } from '@swimtrack/core/season-planning/verdict';
+import { cutsOfSet, type Cut } from '@swimtrack/core/standards/cuts';
 import { ladderOn } from '@swimtrack/core/standards/ladder';
-import { cutName, editionName, tableName } from '@swimtrack/core/standards/names';
+import { editionName, tableName } from '@swimtrack/core/standards/names';
 import type { Publication } from '@swimtrack/core/standards/publication';
-import { fitOf } from '@swimtrack/core/standards/set-check';
+import { targetOfCut, type Target } from '@/resources/goals';
+import { useMeetPlans } from '@/resources/target-meets';
 import { competitorOf, useMotivational, usePublicationsById, useSavedStandards } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
-import type { Target } from './target';
 
 export interface CutChoice extends Target {
-  label: string;
   table: string;
 }
 
@@ -20,18 +22,20 @@ export function useCutChoices(
   race: { event: string; course: Course; timeCs: number },
 ): CutChoice[] {
   const { sex } = profile.swimmer;
+  const swimmer = competitorOf(profile);
   const today = useToday();
+  const plans = useMeetPlans().data ?? [];
   const saved = useSavedStandards().data ?? [];
   const publications = usePublicationsById(saved.map(({ publicationId }) => publicationId)).data ?? [];
-  const ladder = ladderOn(useMotivational().data ?? [], competitorOf(profile), race, today);
+  const ladder = ladderOn(useMotivational().data ?? [], swimmer, race, today);
 
   const choices = new Map<string, CutChoice>();
   function offer(publication: Publication, cuts: readonly Cut[] = []) {
-    for (const cut of cuts.filter(({ timeCs }) => timeCs < race.timeCs)) {
+    const meet = meetOfTable(publication, plans, today);
+    for (const cut of cuts) {
+      if (cut.timeCs >= race.timeCs || !canBeGoal(verdictOnCut(meet, swimmer, cut), swimmer, today)) continue;
       choices.set(cut.setId + cut.level, {
-        targetCs: cut.timeCs,
-        standardRef: cut.setId,
-        label: cutName(publication, cut.level),
+        ...targetOfCut({ meet, cut }),
         table: `${tableName({ ...cut, sex })} · ${editionName(publication)}`,
       });
     }
@@ -41,9 +45,7 @@ export function useCutChoices(
   for (const publication of publications) {
     for (const set of publication.sets) {
       const isSaved = set.course === race.course && saved.some(({ id }) => id === set.id);
-      const fit = fitOf(set, competitorOf(profile), today);
-      if (isSaved && fit !== 'other-sex' && fit !== 'behind')
-        offer(publication, cutsByEvent([set]).get(race.event));
+      if (isSaved && set.sex === sex) offer(publication, cutsOfSet(publication, set).get(race.event));
     }
   }
   return [...choices.values()].sort((a, b) => b.targetCs - a.targetCs);

@@ -1,7 +1,7 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
-import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
-import { standingsAt } from '@swimtrack/core/season-planning/national-cuts';
+import { levelsMeet, type TargetMeet } from '@swimtrack/core/season-planning/meet';
+import { verdictsAcross } from '@swimtrack/core/season-planning/national-cuts';
 import { ladderOn } from '@swimtrack/core/standards/ladder';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import type { Standing } from '@swimtrack/core/swim';
@@ -59,10 +59,13 @@ export function BestCard({ best, profile, motivational, nationalMeets }: BestCar
       </Touchable>
       <Row spread wrap style={styles.foot}>
         {nationalMeets && (
-          <NationalStatus standings={standingsAt(nationalMeets, swimmer, best.event)} profile={profile} />
+          <NationalStatus verdicts={verdictsAcross(nationalMeets, swimmer, best)} profile={profile} />
         )}
         {ladder?.next ? (
-          <GoalButton swimmerId={swimmerId} cut={ladder.next} publication={ladder.publication}>
+          <GoalButton
+            swimmerId={swimmerId}
+            aim={{ cut: ladder.next, meet: levelsMeet(ladder.publication, today) }}
+          >
             <NextCut ladder={ladder} />
           </GoalButton>
         ) : (

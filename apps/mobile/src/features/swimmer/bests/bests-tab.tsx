@@ -29,8 +29,8 @@ export function BestsTab({ profile }: { profile: SwimmerProfile }) {
   const { course } = useCourseChoice(profile);
   const bests = useMemo(() => personalBests(profile.swims), [profile.swims]);
   const nationalMeets = useMemo(
-    () => (course && national.data ? nationalTargets(national.data, course, today, plans) : undefined),
-    [national.data, course, today, plans],
+    () => national.data && nationalTargets(national.data, today, plans),
+    [national.data, today, plans],
   );
   if (!course)
     return (

@@ -2,7 +2,7 @@ import { eventName, type Course } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { nextAgeUp } from '@swimtrack/core/season-planning/birthday';
 import { aimName, closestCuts } from '@swimtrack/core/season-planning/closest-cuts';
-import { formatTime } from '@swimtrack/core/time';
+import { doubtLine, toGo } from '@swimtrack/core/season-planning/reason';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { competitorOf } from '@/resources/standards';
@@ -30,7 +30,7 @@ export function SeasonHeadline({ profile, course }: { profile: SwimmerProfile; c
   return (
     <HeadlineLink
       title={`Closest cut: ${eventName(closest.cut.event)} ${aimName(closest)}`}
-      detail={joinFacts(`${formatTime(closest.gapCs)} to go`, ageUp)}
+      detail={joinFacts(toGo(closest.gapCs), doubtLine(closest), ageUp)}
       onPress={() => router.push(seasonLink(profile.swimmer.id, 'closest'))}
     />
   );

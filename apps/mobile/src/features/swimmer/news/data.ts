@@ -1,9 +1,8 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
-import { COURSES } from '@swimtrack/core/event';
 import { imxGoalProgress } from '@swimtrack/core/goals/imx-goal';
 import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
 import { newsOf, type News, type NewsGoal } from '@swimtrack/core/news/news';
-import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
+import { isOver, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { nationalTargets } from '@swimtrack/core/season-planning/national-cuts';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { replaceEqualDeep } from '@tanstack/react-query';
@@ -22,7 +21,7 @@ const asNewsGoal = (goal: TrackedGoal): TrackedGoal & NewsGoal => ({
   ...goal,
   isReachedBy: (swims) =>
     (goal.kind === 'time'
-      ? timeGoalProgress(goal, swims)
+      ? timeGoalProgress(goal, { ...competitorOf(goal.profile), swims }, goal.from)
       : imxGoalProgress(goal.tables, goal, {
           ...competitorOf(goal.profile),
           swims: swims.map((swim) => ({ age: null, ...swim })),
@@ -80,8 +79,8 @@ export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
     () =>
       national &&
       planned && [
-        ...COURSES.flatMap((course) => nationalTargets(national, course, today, plans)),
-        ...planned.filter(({ firstDay }) => (firstDay ?? today) >= today),
+        ...nationalTargets(national, today, plans),
+        ...planned.filter((meet) => !isOver(meet, today)),
       ],
     [national, planned, plans, today],
   );

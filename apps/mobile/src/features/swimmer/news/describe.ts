@@ -2,6 +2,8 @@ import { formatDate } from '@swimtrack/core/calendar';
 import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutList } from '@swimtrack/core/news/wording';
 import { countOf } from '@swimtrack/core/numbers';
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
+import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/parts/goal-wording';
 import { joinFacts, raceName } from '@/ui/wording';
@@ -25,6 +27,7 @@ export function describe(story: Story, today: string): { title: string; detail: 
     detail: joinFacts(
       formatTime(swim.timeCs),
       dropLine(story),
+      doubtLine({ doubts: doubtsOfAll(cuts) }),
       `${swim.meetName}, ${formatDate(swim.date, today)}`,
     ),
   };

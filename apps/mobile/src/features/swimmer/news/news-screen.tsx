@@ -1,28 +1,26 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
-import { Screen } from '@/shell/screen';
+import { goBack, Screen } from '@/shell/screen';
+import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { useStories, type Story } from './data';
 import { summarise } from './describe';
-import { markSeen, useUnseen, type Unseen } from './last-seen';
+import { markSeen, useUnseen } from './last-seen';
 import { ShareSheet } from './share-sheet';
 import { StoryRow } from './story-row';
 
-/** The news counts as seen once the user leaves it. */
-function useSeenOnLeaving(shown: Unseen[] | undefined) {
-  const latest = useRef(shown);
-  useEffect(() => void (latest.current = shown), [shown]);
-  useEffect(() => () => markSeen(latest.current ?? []), []);
-}
-
+/** The news stays until the user says that they have read it, however they leave this screen. */
 export function NewsScreen() {
   const unseen = useUnseen();
   const stories = useStories(unseen);
   const [shared, setShared] = useState<Story>();
-  useSeenOnLeaving(stories.data && unseen);
+  function markRead() {
+    goBack('/swimmers');
+    markSeen(unseen);
+  }
   return (
     <Screen
       narrow
@@ -30,6 +28,7 @@ export function NewsScreen() {
       back="/swimmers"
       title="What’s new"
       subtitle={stories.data && summarise(stories.data)}
+      actions={stories.data?.[0] && <Button kind="quiet" label="Mark read" onPress={markRead} />}
     >
       <SignedInOnly reason="See your swimmers’ new bests and cuts each time you come back.">
         <Loaded from={stories}>

@@ -14,11 +14,13 @@ import {
   type RelayLineups,
   type SwimmerEvents,
 } from '@swimtrack/api/coach';
-import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
+import { enteredEvents, EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
+import { remember } from '@swimtrack/core/standards/remember';
 import { useMemo } from 'react';
 import { request, Unreachable } from '@/sync/client';
 import { currentRows, putRow, putRows } from '@/sync/collection';
 import { useStoredEntries } from '@/resources/entries';
+import type { PlannedMeet } from '@/resources/target-meets';
 import { withData, type Loadable } from '@/sync/loadable';
 import { sendOutbox, pendingCount } from '@/sync/outbox';
 
@@ -33,7 +35,11 @@ export interface Entered {
 
 export const NO_EVENTS: string[] = [];
 
-export function useEntered(planId: string): Loadable<Entered> {
+/** Keeps each list's identity, so that an entry redraws only its own row. */
+const namedFor = remember((meet: PlannedMeet) => remember((events: string[]) => enteredEvents(meet, events)));
+
+export function useEntered(meet: PlannedMeet): Loadable<Entered> {
+  const planId = meet.id;
   const stored = useStoredEntries();
   const { entries, relays, limits, teams } = stored.data ?? {};
   const entered = useMemo(() => {
@@ -41,12 +47,12 @@ export function useEntered(planId: string): Loadable<Entered> {
     const own = entries.filter((entry) => entry.planId === planId && entry.events.length > 0);
     return {
       planId,
-      events: new Map(own.map(({ swimmerId, events }) => [swimmerId, events])),
+      events: new Map(own.map(({ swimmerId, events }) => [swimmerId, namedFor(meet)(events)])),
       relays: relays.filter((relay) => relay.planId === planId && relay.lineups.length > 0),
       limit: limits.find(({ id }) => id === planId)?.eventLimit ?? EVENT_LIMIT.usual,
       grantedTeams: teams,
     };
-  }, [entries, relays, limits, teams, planId]);
+  }, [entries, relays, limits, teams, planId, meet]);
   return withData([stored], entered);
 }
 

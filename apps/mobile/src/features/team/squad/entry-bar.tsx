@@ -32,9 +32,9 @@ export const EntryBar = memo(function EntryBar({ entered, shown }: { entered: En
   const isWide = useIsWide();
   const { planId, events, limit } = entered;
   const withEntries = shown.filter(({ id }) => events.has(id));
-  const picks = shown.flatMap(({ id, standings }) => {
+  const picks = shown.flatMap(({ id, verdicts }) => {
     const own = events.get(id) ?? NO_EVENTS;
-    const picked = pickEvents([...standings.values()], own, limit);
+    const picked = pickEvents([...verdicts.values()], own, limit);
     return picked.join() === own.join() ? [] : { swimmerId: id, events: picked };
   });
 

@@ -1,7 +1,8 @@
 import { formatAgeRange } from '@swimtrack/core/age';
-import { COURSE_LETTERS, eventName, type Course } from '@swimtrack/core/event';
-import { isMet, type QualificationStatus } from '@swimtrack/core/season-planning/qualification';
-import { statusLine } from '@swimtrack/core/season-planning/reason';
+import { COURSE_LETTERS, eventName } from '@swimtrack/core/event';
+import { courseOf } from '@swimtrack/core/season-planning/meet';
+import { verdictLine } from '@swimtrack/core/season-planning/reason';
+import { isMet, type Verdict, type VerdictStatus } from '@swimtrack/core/season-planning/verdict';
 import { isNearMiss } from '@swimtrack/core/season-planning/suggestions';
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { memo } from 'react';
@@ -11,12 +12,12 @@ import { Text } from '@/ui/text';
 import { FONT_FAMILY, radius, ruleAbove, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { joinFacts } from '@/ui/wording';
-import type { Member, Standing } from './members';
+import type { Member } from './members';
 
 export const ROW_HEIGHT = TOUCH_TARGET + 6;
 export const NAME_WIDTH = 148;
 
-const WORD_OF_STATUS: Partial<Record<QualificationStatus, string>> = {
+const WORD_OF_STATUS: Partial<Record<VerdictStatus, string>> = {
   qualified: 'Cut',
   'window-unknown': 'Cut?',
   bonus: 'Bonus',
@@ -26,20 +27,36 @@ const WORD_OF_STATUS: Partial<Record<QualificationStatus, string>> = {
   'cannot-tell': 'Age?',
 };
 
-function lookOf(standing: Standing | undefined, isEntered: boolean) {
-  if (isEntered) return standing && isMet(standing) ? 'entered' : 'enteredWithoutCut';
-  if (!standing) return 'plain';
-  if (isMet(standing)) return 'met';
-  return isNearMiss(standing) || standing.status === 'bonus' ? 'near' : 'plain';
+const ENTERED_WORD_OF_STATUS: Partial<Record<VerdictStatus, string>> = {
+  qualified: '✓ In',
+  'window-unknown': '✓ In?',
+  bonus: '✓ Bonus',
+  'too-fast': '✓ Barred',
+  'cannot-tell': '✓ Age?',
+};
+
+function lookOf(verdict: Verdict | undefined, isEntered: boolean) {
+  if (isEntered) return verdict && isMet(verdict) ? 'entered' : 'enteredWithoutCut';
+  if (!verdict) return 'plain';
+  if (isMet(verdict)) return 'met';
+  return isNearMiss(verdict) || verdict.status === 'bonus' ? 'near' : 'plain';
 }
 
-function cellText(standing: Standing | undefined, isEntered: boolean, course: Course): string {
-  const swim = standing?.swim;
-  if (!swim) return isEntered ? 'NT\n✓ In' : standing ? '–\n ' : '';
-  const word = WORD_OF_STATUS[standing.status] ?? formatGap(standing.gapCs ?? 0);
-  const mark = !isEntered ? word : isMet(standing) ? '✓ In' : '✓ No cut';
-  const notes = (swim.course === course ? '' : COURSE_LETTERS[swim.course]) + (swim.unofficial ? '*' : '');
-  return `${formatTime(swim.timeCs)}${notes}\n${mark}`;
+/** The time that would be entered, over a word on it. The key under the grid explains the marks. */
+function cellText(verdict: Verdict | undefined, isEntered: boolean): string {
+  if (!verdict) return isEntered ? 'NT\n✓ Barred' : '';
+  const { status, timeCs, gapCs, cut, meet, doubts } = verdict;
+  const marks = [
+    cut.course !== courseOf(meet) && COURSE_LETTERS[cut.course],
+    doubts.includes('unofficial') && '*',
+    doubts.includes('altitude') && '^',
+  ];
+  const time =
+    timeCs === null ? (isEntered ? 'NT' : '–') : formatTime(timeCs) + marks.filter(Boolean).join('');
+  const word = isEntered
+    ? (ENTERED_WORD_OF_STATUS[status] ?? '✓ No cut')
+    : (WORD_OF_STATUS[status] ?? (gapCs === null ? ' ' : formatGap(gapCs)));
+  return `${time}\n${word}`;
 }
 
 export interface RowActions {
@@ -81,22 +98,22 @@ export const GridRow = memo(function GridRow({
         </Text>
       </Touchable>
       {columns.map((event, column) => {
-        const standing = member.standings.get(event);
+        const verdict = member.verdicts.get(event);
         const isEntered = entered.includes(event);
-        const isOpen = standing !== undefined || isEntered;
+        const isOpen = verdict !== undefined || isEntered;
         return (
           <NativeText
             key={column}
             role="checkbox"
             aria-checked={isEntered}
             aria-disabled={!isOpen}
-            aria-label={`${name}, ${eventName(event)}, ${standing ? statusLine(standing) : 'not offered'}`}
+            aria-label={`${name}, ${eventName(event)}, ${verdict ? verdictLine(verdict) : 'not offered'}`}
             maxFontSizeMultiplier={1.3}
             {...NO_TAB_STOP}
             onPress={isOpen ? () => onToggle(member, event) : undefined}
-            style={[styles.cell, isDense && styles.dense, styles[lookOf(standing, isEntered)]]}
+            style={[styles.cell, isDense && styles.dense, styles[lookOf(verdict, isEntered)]]}
           >
-            {cellText(standing, isEntered, member.course)}
+            {cellText(verdict, isEntered)}
           </NativeText>
         );
       })}

@@ -9,7 +9,7 @@ import { GridRow, ROW_HEIGHT, type RowActions } from './grid-row';
 import { sortMembers, type Member } from './members';
 
 const KEY =
-  'Tap a time to enter it, or a name for the reasons. Amber is a near miss or a bonus time. “Cut?” meets the time but the window is unknown, and “Age?” needs a birthday or the first day. Y, S or L marks another course, and * an unofficial time.';
+  'Tap a time to enter it, or a name for the reasons. Amber is a near miss or a bonus time. “+0.31” is 0.31 to go. “Cut?” or “In?” meets the time but the window is unknown, and “Age?” needs a birthday or the first day. Y, S or L marks another course, * an unofficial time and ^ one adjusted for altitude.';
 
 // By place, so that sorting redraws the rows in view where they are.
 const keyOf = (_: Member, index: number) => String(index);

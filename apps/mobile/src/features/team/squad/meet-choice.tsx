@@ -36,11 +36,10 @@ export function MeetChoice({ meets }: { meets: PlannedMeet[] }) {
   const [isAdding, setAdding] = useState(false);
 
   function add({ id, type }: PublicationSummary) {
-    const known =
-      type === 'motivational' ? undefined : meets.find(({ publication }) => publication.id === id);
-    const planId = known?.id ?? (type === 'motivational' ? randomUUID() : id);
+    const isOnlyOne = type !== 'motivational' && !meets.some(({ publication }) => publication.id === id);
+    const planId = isOnlyOne ? id : randomUUID();
     choose(planId);
-    if (!known) router.push(meetDetailsLink({ planId, publicationId: id }));
+    router.push(meetDetailsLink({ planId, publicationId: id }));
   }
 
   return (

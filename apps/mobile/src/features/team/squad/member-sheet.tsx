@@ -1,10 +1,8 @@
 import { compareEvents, eventName } from '@swimtrack/core/event';
-import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { reasonFor } from '@swimtrack/core/season-planning/reason';
-
 import { useState } from 'react';
 import { useToday } from '@/sync/today';
-import { StatusTag } from '@/parts/cuts/status-tag';
+import { VerdictTag } from '@/parts/cuts/verdict-tag';
 import { Tag } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Gradually } from '@/ui/gradually';
@@ -20,19 +18,18 @@ import { toggleEntry } from './toggle-entry';
 
 interface MemberSheetProps {
   member: Member;
-  meet: TargetMeet;
   entered: Entered;
   onClose: () => void;
 }
 
 /** One swimmer's events, each with its reason. */
-export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps) {
+export function MemberSheet({ member, entered, onClose }: MemberSheetProps) {
   const styles = useStyles();
 
   const today = useToday();
   const [refusal, setRefusal] = useState<{ event: string; reason: string | null }>();
   const own = entered.events.get(member.id) ?? NO_EVENTS;
-  const events = [...new Set([...member.standings.keys(), ...own])].sort(compareEvents);
+  const events = [...new Set([...member.verdicts.keys(), ...own])].sort(compareEvents);
   return (
     <Sheet title={member.profile.swimmer.name} onClose={onClose}>
       <Text tone="muted">
@@ -43,7 +40,7 @@ export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps
       <Card flush>
         <Gradually first={3}>
           {events.map((event, index) => {
-            const standing = member.standings.get(event);
+            const verdict = member.verdicts.get(event);
             const isEntered = own.includes(event);
             return (
               <Touchable
@@ -59,16 +56,11 @@ export function MemberSheet({ member, meet, entered, onClose }: MemberSheetProps
                     <Text bold grow>
                       {eventName(event)}
                     </Text>
-                    {standing?.swim?.unofficial && <Tag label="Unofficial" />}
-                    {standing ? (
-                      <StatusTag qualification={standing} />
-                    ) : (
-                      <Tag label="Not offered" tone="danger" />
-                    )}
+                    {verdict ? <VerdictTag verdict={verdict} /> : <Tag label="Not offered" tone="danger" />}
                   </Row>
-                  {standing?.swim && (
+                  {verdict && verdict.status !== 'no-time' && (
                     <Text variant="small" tone="muted">
-                      {reasonFor(standing, meet, member.profile, today)}
+                      {reasonFor(verdict, member.profile, today)}
                     </Text>
                   )}
                   {refusal?.event === event && refusal.reason && (

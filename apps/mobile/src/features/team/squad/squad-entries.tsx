@@ -1,3 +1,5 @@
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
+import { doubtsOfCuts } from '@swimtrack/core/season-planning/verdict';
 import { useCallback, useMemo, useState } from 'react';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import type { PlannedMeet } from '@/resources/target-meets';
@@ -28,6 +30,7 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
   const shown = useMemo(() => members.filter((member) => passes(filters, member)), [members, filters]);
   const eventList = useMemo(() => eventsOf(members).join(), [members]);
   const events = useMemo(() => eventList.split(',').filter(Boolean), [eventList]);
+  const doubts = doubtLine({ doubts: doubtsOfCuts(meet) });
   const open = members.find(({ id }) => id === openId);
 
   // The rows keep the same handlers, so that an entry redraws only its own row.
@@ -48,14 +51,13 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
           Ages go by the meet’s first day, which is not set.
         </Notice>
       )}
+      {doubts ? <Notice>{`Check before entering: ${doubts}.`}</Notice> : null}
       <Row wrap>
         <FilterChips filters={filters} onChange={setFilters} entered={entered} />
       </Row>
       <SquadGrid members={shown} {...{ events, entered, onOpen, onToggle }} />
       <EntryBar entered={entered} shown={shown} />
-      {open && (
-        <MemberSheet member={open} meet={meet} entered={entered} onClose={() => setOpenId(undefined)} />
-      )}
+      {open && <MemberSheet member={open} entered={entered} onClose={() => setOpenId(undefined)} />}
     </>
   );
 }

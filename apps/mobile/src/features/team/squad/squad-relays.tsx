@@ -1,11 +1,13 @@
 import type { RelayEntry } from '@swimtrack/api/coach';
+import { OPEN_BAND, parseBand } from '@swimtrack/core/age-group';
 import { eventName } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { fitsRelay, RELAY_LETTERS, type Relay } from '@swimtrack/core/relays/relay';
-import { swimsInWindow } from '@swimtrack/core/season-planning/entries';
+import { relayEntryOf, swimsInWindow } from '@swimtrack/core/season-planning/entries';
 import { courseOf } from '@swimtrack/core/season-planning/meet';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
+import { competitorOf } from '@/resources/standards';
 import { memberOf } from '@/parts/relays/member';
 import { useRelayChoices } from '@/parts/relays/relay-choices';
 import { RelayPlanner } from '@/parts/relays/relay-planner';
@@ -19,9 +21,16 @@ import type { SquadProps } from './squad-entries';
 
 const relayName = ({ sex, ages, event }: RelayEntry) => `${groupName(sex, ages)} ${eventName(event)}`;
 
-function EnteredRelays({ entered, profiles }: Omit<SquadProps, 'meet'>) {
-  const nameOf = (id: string | null) =>
-    profiles.find(({ swimmer }) => swimmer.id === id)?.swimmer.name ?? 'nobody';
+function EnteredRelays({ meet, entered, profiles }: SquadProps) {
+  function lineupLine({ event, sex, ages }: RelayEntry, ids: (string | null)[], letter = '') {
+    const legs = ids.map((id) => {
+      const profile = profiles.find(({ swimmer }) => swimmer.id === id);
+      return profile && { ...profile.swimmer, ...competitorOf(profile) };
+    });
+    const { problems } = relayEntryOf(meet, { event, sex, ...(parseBand(ages) ?? OPEN_BAND) }, legs);
+    const names = `${letter}: ${legs.map((leg) => leg?.name ?? 'nobody').join(', ')}`;
+    return problems.length > 0 ? `${names}\n⚠ Cannot be entered: ${problems.join('; ')}` : names;
+  }
   return (
     <Section title="Entered">
       <Card flush>
@@ -31,9 +40,7 @@ function EnteredRelays({ entered, profiles }: Omit<SquadProps, 'meet'>) {
             testID="entered-relay"
             first={index === 0}
             title={relayName(entry)}
-            subtitle={entry.lineups
-              .map((ids, at) => `${RELAY_LETTERS[at]}: ${ids.map(nameOf).join(', ')}`)
-              .join('\n')}
+            subtitle={entry.lineups.map((ids, at) => lineupLine(entry, ids, RELAY_LETTERS[at])).join('\n')}
             trailing={
               <IconButton
                 icon={Trash}
@@ -56,7 +63,7 @@ export function SquadRelays({ meet, profiles, entered }: SquadProps) {
   const everyone = useMemo(
     () =>
       profiles.map((profile) =>
-        memberOf({ ...profile, swims: swimsInWindow(meet, profile.swims) }, course, meet.startsBetween.from),
+        memberOf({ ...profile, swims: swimsInWindow(meet, profile.swims) }, course, meet.ageDays.from),
       ),
     [profiles, meet, course],
   );
@@ -86,7 +93,7 @@ export function SquadRelays({ meet, profiles, entered }: SquadProps) {
       afterRelays={(relays) => (
         <>
           {relays.length > 0 && enterButton(relays)}
-          {entered.relays.length > 0 && <EnteredRelays entered={entered} profiles={profiles} />}
+          {entered.relays.length > 0 && <EnteredRelays meet={meet} entered={entered} profiles={profiles} />}
         </>
       )}
     />

@@ -26,9 +26,7 @@ interface MeetProps {
 /** Apart from the profiles, so that an entry does not read a whole squad's swims again. */
 function Entries({ meet, showsRelays, profiles }: MeetProps & { profiles: SwimmerProfile[] }) {
   const Content = showsRelays ? SquadRelays : SquadEntries;
-  return (
-    <Loaded from={useEntered(meet.id)}>{(entered) => <Content {...{ meet, profiles, entered }} />}</Loaded>
-  );
+  return <Loaded from={useEntered(meet)}>{(entered) => <Content {...{ meet, profiles, entered }} />}</Loaded>;
 }
 
 function Squad(props: MeetProps) {

@@ -1,6 +1,6 @@
-import { compareEvents, eventName } from '@swimtrack/core/event';
+import { compareEvents } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
-import { fitsLimit } from '@swimtrack/core/season-planning/entries';
+import { enteredEvents, entryProblem, fitsLimit } from '@swimtrack/core/season-planning/entries';
 import pLimit from 'p-limit';
 import { currentEvents, saveEntries, type Entered } from './data';
 import type { Member } from './members';
@@ -11,12 +11,11 @@ async function toggle(
   event: string,
 ): Promise<string | null> {
   const { name } = member.profile.swimmer;
-  const before = currentEvents(planId, member.id);
+  const before = enteredEvents(member.meet, currentEvents(planId, member.id));
   const isEntering = !before.includes(event);
   const after = isEntering ? [...before, event].sort(compareEvents) : before.filter((each) => each !== event);
-  if (isEntering && member.standings.get(event)?.status === 'too-fast') {
-    return `${name} is too fast for the ${eventName(event)} at this meet.`;
-  }
+  const problem = isEntering && entryProblem(name, event, member.verdicts.get(event));
+  if (problem) return problem;
   if (!fitsLimit(after, before, limit))
     return `${name} has the limit of ${countOf(limit, 'event')}. Take one out first.`;
   // The outbox tells the user when the device cannot keep a write.

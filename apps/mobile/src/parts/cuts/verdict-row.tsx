@@ -1,8 +1,9 @@
-import type { TargetMeet } from '@swimtrack/core/season-planning/meet';
-import { isMet, type Qualification } from '@swimtrack/core/season-planning/qualification';
+import { canBeGoal } from '@swimtrack/core/goals/goal-cut';
 import { reasonFor } from '@swimtrack/core/season-planning/reason';
+import type { Doubt, Verdict } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
 import { useState, type ReactNode } from 'react';
+import { competitorOf } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { Box } from '@/platform/elements';
@@ -12,16 +13,15 @@ import { ruleAbove, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { joinFacts } from '@/ui/wording';
 import { GoalButton } from './goal-button';
-import { StatusTag } from './status-tag';
+import { VerdictTag } from './verdict-tag';
 
-interface QualificationRowProps {
+interface VerdictRowProps {
   title: string;
-  qualification: Qualification;
-  meet: TargetMeet;
+  verdict: Verdict;
   profile: SwimmerProfile;
   first: boolean;
-  /** Follows the times, such as "unconfirmed". */
-  note?: string | false;
+  /** Doubts that the list's heading states. */
+  stated?: readonly Doubt[];
   /** Called before the row leaves for another screen. */
   onLeave?: () => void;
   /** Shown with the reason. */
@@ -29,21 +29,12 @@ interface QualificationRowProps {
 }
 
 /** Where a swimmer stands against one cut. A tap gives the reason. */
-export function QualificationRow({
-  title,
-  qualification,
-  meet,
-  profile,
-  first,
-  note,
-  onLeave,
-  children,
-}: QualificationRowProps) {
+export function VerdictRow({ title, verdict, profile, first, stated, onLeave, children }: VerdictRowProps) {
   const styles = useStyles();
   const today = useToday();
   const [isOpen, setOpen] = useState(false);
-  const { status, swim, cut } = qualification;
-  const canChase = !isMet(qualification) && status !== 'too-fast' && status !== 'cannot-tell';
+  const { timeCs, cut } = verdict;
+  const canChase = canBeGoal(verdict, competitorOf(profile), today);
   const needed = `cut ${formatTime(cut.timeCs)} ${cut.course}`;
   return (
     <Box testID={`standing-${title}`} style={!first && styles.ruled}>
@@ -56,31 +47,18 @@ export function QualificationRow({
           <Column gap="none" grow>
             <Text bold>{title}</Text>
             <Text variant="small" tone="muted">
-              {joinFacts(
-                swim && formatTime(swim.timeCs),
-                needed,
-                swim?.unofficial && 'unofficial time',
-                note,
-              )}
+              {joinFacts(timeCs !== null && formatTime(timeCs), needed)}
             </Text>
           </Column>
           <Box style={styles.status}>
-            <StatusTag qualification={qualification} />
+            <VerdictTag verdict={verdict} stated={stated} />
           </Box>
         </Touchable>
-        {canChase && (
-          <GoalButton
-            swimmerId={profile.swimmer.id}
-            cut={cut}
-            publication={meet.publication}
-            from={qualification.counting}
-            onLeave={onLeave}
-          />
-        )}
+        {canChase && <GoalButton swimmerId={profile.swimmer.id} aim={verdict} onLeave={onLeave} />}
       </Box>
       {isOpen && (
         <Column gap="sm" style={styles.reason}>
-          <Text>{reasonFor(qualification, meet, profile, today)}</Text>
+          <Text>{reasonFor(verdict, profile, today)}</Text>
           {children}
         </Column>
       )}
