@@ -18,10 +18,13 @@ const GOAL = { isReachedBy: (swims) => swims.some(({ timeCs }) => timeCs <= 6200
 const swim = (time, date, more) => swimOf(time, date, { id: date, ...more });
 
 function news(before, after, born = '2014-02-16') {
-  const changes = changesSince(JSON.parse(JSON.stringify(asSeen(before))), after);
+  const changes = changesSince(
+    JSON.parse(JSON.stringify(asSeen(before))),
+    after.filter(({ unofficial }) => !unofficial),
+  );
   const meets = [targetMeet(STATE, { firstDay: '2027-06-01' }, TODAY)];
   return changes
-    ? newsOf(changes, girl(born), { ladder: [MOTIVATIONAL], meets, goals: [GOAL], seenOn: TODAY })
+    ? newsOf(changes, girl(born, ...after), { ladder: [MOTIVATIONAL], meets, goals: [GOAL], seenOn: TODAY })
     : [];
 }
 
@@ -45,6 +48,12 @@ test('a new swim is told once, with its drop, its highest level, its meets and i
   expect(told([BB], [BB, A])).toEqual(['1:03.50 best 150 A']);
   expect(told([BB], [BB, swim('1:01.00', '2026-12-05')])).toEqual(['goal', '1:01.00 best 400 AA State']);
   expect(told([A], [A, swim('1:03.50', '2026-12-05'), swim('1:04.00', '2026-12-06')])).toEqual([]);
+});
+
+test('a drop is from the earlier best, also where that was typed or arrived with the swim', () => {
+  expect(told([], [{ ...BB, unofficial: true }, A])).toEqual(['1:03.50 best 150 A']);
+  expect(told([], [BB, A]).at(-1)).toBe('1:03.50 best 150 A');
+  expect(told([], [{ ...A, unofficial: true }, swim('1:04.50', '2026-12-05')])).toEqual([]);
 });
 
 test('a correction says what became of the swim and what that costs', () => {

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { girl, publicationOf, swimOf, TODAY } from '../../test/standards.ts';
-import { pickEvents } from './entries.ts';
+import { enteredEvents, entryProblem, pickEvents, relayEntryOf } from './entries.ts';
 import { targetMeet } from './meet.ts';
-import { qualifications } from './qualification.ts';
+import { verdictsOf } from './verdict.ts';
 
 const TIMES = {
   '50 FR': '59.00',
@@ -20,17 +20,66 @@ const publication = publicationOf(
 const swims = Object.entries(TIMES).map(([event, time]) =>
   swimOf(time, '2026-11-14', { event, unofficial: event === '50 FL' }),
 );
-const standings = qualifications(
+const verdicts = verdictsOf(
   targetMeet(publication, { firstDay: '2027-03-01' }, TODAY),
   girl('2014-02-16', ...swims),
 );
 
 test('the pick takes the times furthest under the cut, official ones first, and no bonus or barred event', () => {
-  expect(pickEvents(standings, [], 2)).toEqual(['100 FR', '50 BK']);
-  expect(pickEvents(standings, [], 6)).toEqual(['50 FR', '100 FR', '50 BK', '50 FL']);
+  expect(pickEvents(verdicts, [], 2)).toEqual(['100 FR', '50 BK']);
+  expect(pickEvents(verdicts, [], 6)).toEqual(['50 FR', '100 FR', '50 BK', '50 FL']);
 });
 
 test("the pick keeps the coach's own choices, unless they are barred or over the limit", () => {
-  expect(pickEvents(standings, ['100 BK', '50 BR'], 2)).toEqual(['100 FR', '100 BK']);
-  expect(pickEvents(standings, ['50 FR', '50 BK', '100 BK'], 1)).toEqual(['50 BK']);
+  expect(pickEvents(verdicts, ['100 BK', '50 BR'], 2)).toEqual(['100 FR', '100 BK']);
+  expect(pickEvents(verdicts, ['50 FR', '50 BK', '100 BK'], 1)).toEqual(['50 BK']);
+});
+
+test('an event that is barred or not offered cannot be entered', () => {
+  const problemIn = (event) =>
+    entryProblem(
+      'Ada',
+      event,
+      verdicts.find((each) => each.event === event),
+    );
+  expect(['100 BK', '50 BR', '200 IM'].map(problemIn)).toEqual([
+    null,
+    'Ada is too fast for the 50 Breast at this meet.',
+    "This meet has no 200 IM for Ada's age.",
+  ]);
+});
+
+test('a 500 Free is one entry in the 400 once the meet is in metres', () => {
+  const meet = targetMeet(publication, { courses: ['LCM'] }, TODAY);
+  expect(enteredEvents(meet, ['500 FR', '50 FR', '400 FR'])).toEqual(['50 FR', '400 FR']);
+});
+
+test('a relay needs four swimmers of one club who fit its sex and its ages at the meet', () => {
+  const meet = targetMeet(publication, { firstDay: '2027-03-01' }, TODAY);
+  const leg = (born = '2014-03-02', more = {}) => ({
+    ...girl(
+      born,
+      swimOf('30.00', TODAY, { event: '50 FR' }),
+      swimOf('28.00', '2026-05-31', { event: '50 FR' }),
+    ),
+    name: 'Ada',
+    teamId: 'ours',
+    ...more,
+  });
+  const withLast = (last, sex = 'F') =>
+    relayEntryOf(meet, { event: '200 FR-R', sex, ageMin: 11, ageMax: 12 }, [leg(), leg(), leg(), last]);
+  expect(withLast(leg())).toMatchObject({ problems: [], timeCs: 12000 });
+  expect(
+    [leg('2014-03-01'), undefined, leg(undefined, { teamId: 'theirs' }), leg(undefined, { sex: 'M' })].map(
+      (last) => withLast(last).problems,
+    ),
+  ).toEqual([
+    ['Ada is 13 at the meet, not 11-12'],
+    ['it has 3 of its 4 swimmers'],
+    ['its swimmers are of different clubs'],
+    ["Ada is not of this relay's sex"],
+  ]);
+  expect(withLast(leg(undefined, { sex: 'M' }), 'X').problems).toEqual([
+    'a mixed relay needs two of each sex',
+  ]);
 });

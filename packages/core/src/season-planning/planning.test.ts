@@ -4,7 +4,7 @@ import { eventsAtAgeUp, nextAgeUp } from './birthday.ts';
 import { chasesOf, closestCuts } from './closest-cuts.ts';
 import { estimatedCuts } from './estimates.ts';
 import { targetMeet } from './meet.ts';
-import { qualify } from './qualification.ts';
+import { verdictOf } from './verdict.ts';
 import { meetsOpenTo, suggestMeets } from './suggestions.ts';
 
 const TWELVE = '2014-02-16';
@@ -66,9 +66,9 @@ test('a yards time suggests a long course cut, and never earns it', () => {
   const chases = chasesOf({ ladder: MOTIVATIONAL, meets: [zones], saved: [] }, swimmer, TODAY);
   expect(estimatedCuts(chases, swimmer)).toMatchObject([
     { meet: zones, cut: { course: 'LCM', level: 'Qualifying' }, from: { course: 'SCY' }, estimateCs: 7209 },
-    { meet: null, cut: { course: 'LCM', level: 'AA' } },
+    { meet: { isMeet: false }, cut: { course: 'LCM', level: 'AA' } },
   ]);
-  expect(qualify(zones, swimmer, '100 FR').status).toBe('no-time');
+  expect(verdictOf(zones, swimmer, '100 FR').status).toBe('no-time');
 });
 
 test('suggestions fit the place, age, edition and level, with the home LSC first', () => {
@@ -90,7 +90,7 @@ test('suggestions fit the place, age, edition and level, with the home LSC first
     12,
   );
   const candidates = meets.filter((meet) => open.includes(meet.publication));
-  const suggested = suggestMeets(candidates, girl(TWELVE, swimOf('1:03.50', TODAY)), home, TODAY);
+  const suggested = suggestMeets(candidates, girl(TWELVE, swimOf('1:03.50', TODAY)), home);
   expect(suggested.map(({ meet, met, near }) => [meet.name, met, near])).toEqual([
     ['easy', 1, 0],
     ['zones', 0, 1],
