@@ -33,9 +33,9 @@ function goalFrom(plan, swimmer, { event, course, timeCs: targetCs, setId: stand
   return timeGoalProgress(goal, swimmer, goalCutOf(goal, [STATE], [plan], TODAY));
 }
 
-test('the status is the one that the plainly stated rules give, and every status is met with', () => {
+test('the status is the one that the plainly stated rules give, and every status is met with', async () => {
   const seen = new Set();
-  holds((plan, swimmer) => {
+  await holds((plan, swimmer) => {
     const status = judged(plan, swimmer)?.status ?? null;
     seen.add(status);
     expect(status).toBe(plainStatus(plan, swimmer));
@@ -43,8 +43,8 @@ test('the status is the one that the plainly stated rules give, and every status
   expect(seen.size).toBe(10);
 });
 
-test('the swim shown counts, its gap is its time minus the cut shown, and its doubts are kept', () => {
-  holds((plan, swimmer) => {
+test('the swim shown counts, its gap is its time minus the cut shown, and its doubts are kept', async () => {
+  await holds((plan, swimmer) => {
     const own = judged(plan, swimmer);
     const inTables = tablesOf(plan).flatMap((table) => tableVerdicts(table, swimmer, EVENT));
     for (const { swim, timeCs, gapCs, cut, doubts } of [...inTables, ...(own ? [own] : [])]) {
@@ -67,8 +67,8 @@ test('the swim shown counts, its gap is its time minus the cut shown, and its do
   });
 });
 
-test('the season plan, news, goals, closest cuts and entries agree', () => {
-  holds((plan, swimmer) => {
+test('the season plan, news, goals, closest cuts and entries agree', async () => {
+  await holds((plan, swimmer) => {
     const meet = targetMeet(STATE, plan, TODAY);
     const verdict = verdictOf(meet, swimmer, EVENT);
     expect(verdictsOf(meet, swimmer)).toEqual(verdict ? [verdict] : []);
@@ -86,8 +86,8 @@ test('the season plan, news, goals, closest cuts and entries agree', () => {
   });
 });
 
-test("a table, the check and national status give the meet's verdict for that course, or say whose cut it is", () => {
-  holds((plan, swimmer) => {
+test("a table, the check and national status give the meet's verdict for that course, or say whose cut it is", async () => {
+  await holds((plan, swimmer) => {
     const tables = tablesOf(plan);
     const [row] = checkTables(swimmer, tables);
     for (const [column, table] of tables.entries()) {
@@ -96,7 +96,7 @@ test("a table, the check and national status give the meet's verdict for that co
       const verdicts = tableVerdicts(table, swimmer, EVENT);
       const { status, doubts } = verdicts.at(-1);
       if (!doubts.includes('other-age') && !doubts.includes('age-unknown')) expect(status).toBe(expected);
-      expect(doubts.includes('other-course')).toBe(!plan.courses.includes(course));
+      if (status !== 'too-fast') expect(doubts.includes('other-course')).toBe(!plan.courses.includes(course));
       expect(row.cells[column]).toEqual(reachedAndNext(verdicts));
       expect(verdictsAcross([table.meet], swimmer, { event: EVENT, course })[0]?.status ?? null).toBe(
         expected,
@@ -105,8 +105,8 @@ test("a table, the check and national status give the meet's verdict for that co
   });
 });
 
-test('a cut that is offered as a goal is not achieved at once, and has a time to start from or none at all', () => {
-  holds((plan, swimmer) => {
+test('a cut that is offered as a goal is not achieved at once, and has a time to start from or none at all', async () => {
+  await holds((plan, swimmer) => {
     for (const verdict of tablesOf(plan).flatMap((table) => tableVerdicts(table, swimmer, EVENT))) {
       if (!canBeGoal(verdict, swimmer, TODAY)) continue;
       expect(goalFrom(plan, swimmer, verdict.cut).status).toBe('active');
@@ -117,8 +117,8 @@ test('a cut that is offered as a goal is not achieved at once, and has a time to
 
 const WORST_FIRST = ['no-time', 'not-yet', 'too-late', 'too-old', 'bonus', 'window-unknown', 'qualified'];
 
-test('another legal swim never makes a verdict or a goal worse, unless it is too fast, and a DQ undoes it', () => {
-  holds(anyLegalSwim, (plan, swimmer, swim) => {
+test('another legal swim never makes a verdict or a goal worse, unless it is too fast, and a DQ undoes it', async () => {
+  await holds(anyLegalSwim, (plan, swimmer, swim) => {
     const withSwim = (more) => ({ ...swimmer, swims: [...swimmer.swims, { ...swim, ...more }] });
     const [before, after] = [judged(plan, swimmer), judged(plan, withSwim())];
     expect(judged(plan, withSwim({ dq: true }))).toEqual(before);
@@ -131,9 +131,9 @@ test('another legal swim never makes a verdict or a goal worse, unless it is too
   });
 });
 
-test('the ladder and the motivational table reach the same level, with the same gap', () => {
+test('the ladder and the motivational table reach the same level, with the same gap', async () => {
   const born = fc.constantFrom('2014-01-06', '2014-01-07', 2014, 2016);
-  fc.assert(
+  await fc.assert(
     fc.property(born, fc.integer({ min: 5800, max: 9100 }), (birthday, timeCs) => {
       const swimmer = girl(birthday, swimOf('1.00', '2025-11-14', { timeCs }));
       const ladder = ladderOn([MOTIVATIONAL], swimmer, swimmer.swims[0], TODAY);

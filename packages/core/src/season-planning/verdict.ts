@@ -65,9 +65,9 @@ export const doubtsOfCuts = ({ isPastEdition, publication }: TargetMeet): Doubt[
   ...(publication.confirmed ? [] : (['unconfirmed'] as const)),
 ];
 
-function doubtsOf(meet: TargetMeet, { swim, timeCs, cut }: Finding<CutSwim>, ageDoubt: Doubt | null) {
+function doubtsOf(meet: TargetMeet, { status, swim, timeCs, cut }: Finding<CutSwim>, ageDoubt: Doubt | null) {
   const doubts: Doubt[] = ageDoubt ? [ageDoubt] : [];
-  if (!meet.courses.includes(cut.course)) doubts.push('other-course');
+  if (status !== 'too-fast' && !meet.courses.includes(cut.course)) doubts.push('other-course');
   if (swim && !surelyCounts(swim.date, meet.window)) doubts.push('window-unknown');
   if (swim?.unofficial) doubts.push('unofficial');
   if (swim && swim.timeCs !== timeCs) doubts.push('altitude');

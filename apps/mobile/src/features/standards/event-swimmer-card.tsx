@@ -35,7 +35,7 @@ export function EventSwimmerCard({
   const stated = sharedDoubts(verdicts);
   const lines = [
     swim
-      ? joinFacts(formatDate(swim.date, today), swim.meetName)
+      ? joinFacts(swim.course !== set.course && swim.course, formatDate(swim.date, today), swim.meetName)
       : outside
         ? 'No swim counts yet'
         : `No ${set.course} time yet`,
