@@ -26,6 +26,7 @@ const asSwim = ({ meetName, ...time }: OwnTime, born: BirthWindow | null): Accou
   meetId: `typed:${time.date}:${meetName ?? ''}`,
   meetName: meetName ?? 'Typed times',
   meetStartDate: time.date,
+  altitudeFeet: null,
   teamId: null,
   dq: false,
   round: null,

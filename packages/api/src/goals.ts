@@ -59,6 +59,8 @@ const timeGoalInput = z.object({
   targetCs: field.timeCs,
   /** The standard set that the target came from. */
   standardRef: field.id.nullable().default(null),
+  /** The target meet whose dates and rules that cut is judged by. */
+  meetPlanId: field.id.nullable().default(null),
   /** The cut's name, such as "AA". */
   label: field.name.nullable().default(null),
   baselineCs: field.timeCs.optional(),
@@ -70,6 +72,8 @@ const timeGoal = goal.extend({
   ...timeGoalInput.shape,
   baselineCs: z.int(),
   baselineDate: field.date,
+  /** Of the standard set. */
+  publicationId: field.id.nullable(),
   baselineWasSwum: z.boolean(),
   baselineWithdrawn: z.boolean(),
   currentCs: z.int(),

@@ -1,5 +1,5 @@
 import type { MeetDetails } from '@swimtrack/core/season-planning/meet';
-import { CUT_STATES } from '@swimtrack/core/standards/judge';
+import { DOUBTS, VERDICT_STATUSES } from '@swimtrack/core/season-planning/verdict';
 import { z } from 'zod';
 import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
@@ -22,6 +22,8 @@ const details = z.object({
     .nullable()
     .default(null),
   level: field.text(40).min(1).nullable().default(null),
+  ageDate: optionalDate,
+  ignoresAltitude: z.boolean().default(false),
 }) satisfies z.ZodType<MeetDetails>;
 
 const inOrder = (earlier: string | null, later: string | null) => !earlier || !later || earlier <= later;
@@ -75,6 +77,18 @@ export const deleteMeetPlan = endpoint({
 
 export const CHECKED_SETS = { min: 2, max: 6 };
 
+/** A verdict's status in fewer words. */
+const CUT_STATES = [
+  'achieved',
+  'window-unknown',
+  'too-fast',
+  'too-old',
+  'too-late',
+  'short',
+  'no-time',
+] as const;
+export type CutState = (typeof CUT_STATES)[number];
+
 const judgedCut = z
   .object({
     cut: z.object({
@@ -84,6 +98,8 @@ const judgedCut = z
       level: z.string(),
       timeCs: z.int(),
     }),
+    status: z.enum(VERDICT_STATUSES),
+    doubts: z.array(z.enum(DOUBTS)),
     state: z.enum(CUT_STATES),
     counting: z.object({ timeCs: z.int(), date: field.date }).nullable(),
     gapCs: z.int().nullable(),

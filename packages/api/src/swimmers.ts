@@ -24,6 +24,8 @@ const swim = z.object({
   meetId: field.id,
   meetName: z.string(),
   meetStartDate: field.date,
+  /** Of the pool, where the meet's results gave it. */
+  altitudeFeet: z.int().nullable(),
   teamId: field.id.nullable(),
   event: field.event,
   course: field.course,

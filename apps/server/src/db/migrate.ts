@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { DEFAULT_MIGRATION_TABLE, Migrator } from 'kysely/migration';
 import { OperatorError } from '../operator-error.ts';
 import type { Database } from './database.ts';
@@ -34,9 +34,11 @@ export async function migrateTo({ db, engine }: Database, version: SchemaVersion
     .filter(([name]) => version.includes(name))
     .map(([name, migration]) => {
       const up = (transaction: Db) =>
-        migration(transaction.schema, engine.types, engine).catch((error: unknown) => {
-          throw (cause = error);
-        });
+        migration(transaction.schema, engine.types, engine, transaction as Kysely<unknown>).catch(
+          (error: unknown) => {
+            throw (cause = error);
+          },
+        );
       return [name, { up }] as const;
     });
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };

@@ -1,4 +1,9 @@
-import type { SchemaModule } from 'kysely';
+import type { Kysely, SchemaModule } from 'kysely';
 import type { Engine } from './engine.ts';
 
-export type Migration = (schema: SchemaModule, types: Engine['types'], engine: Engine) => Promise<void>;
+export type Migration = (
+  schema: SchemaModule,
+  types: Engine['types'],
+  engine: Engine,
+  db: Kysely<unknown>,
+) => Promise<void>;

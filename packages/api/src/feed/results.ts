@@ -27,6 +27,7 @@ export const feedMeet = z.object({
   name: field.name,
   startDate: field.date,
   course: field.course,
+  altitudeFeet: z.int().min(0).max(30_000).nullish(),
 });
 
 export const feedSwim = z

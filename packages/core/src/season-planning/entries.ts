@@ -1,6 +1,6 @@
 import { bandName } from '../age-group.ts';
 import { formatAgeRange } from '../age.ts';
-import { compareEvents, eventName } from '../event.ts';
+import { compareEvents, eventName, pairedEvent } from '../event.ts';
 import { LEGS, legEvents, type RelayRace } from '../relays/relay.ts';
 import type { Competitor, CutSwim } from '../standards/competitor.ts';
 import { isInWindow } from '../standards/window.ts';
@@ -54,9 +54,11 @@ export function pickEvents(
     .sort(compareEvents);
 }
 
+const isSameEvent = (a: string, b: string) => pairedEvent(a, 'SCY') === pairedEvent(b, 'SCY');
+
 /** Only adding is refused, so that a swimmer who is over a lowered limit can be brought back under it. */
 export const fitsLimit = (events: readonly string[], before: readonly string[], limit: number): boolean =>
-  events.length <= limit || events.every((event) => before.includes(event));
+  events.length <= limit || events.every((event) => before.some((held) => isSameEvent(held, event)));
 
 /** The swims that may make up a relay's entry time. */
 export const swimsInWindow = <S extends CutSwim>({ window }: TargetMeet, swims: readonly S[]): S[] =>

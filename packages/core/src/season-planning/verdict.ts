@@ -4,11 +4,12 @@ import type { Competitor, CutSwim } from '../standards/competitor.ts';
 import { bandApplies, type Cut } from '../standards/cuts.ts';
 import { isBonusLevel } from '../standards/levels.ts';
 import { surelyCounts } from '../standards/window.ts';
-import { findingFor, type Finding, type FindingStatus } from './finding.ts';
+import { FINDING_STATUSES, findingFor, type Finding, type FindingStatus } from './finding.ts';
 import { entryCuts, eventAtMeet, type EntryCut } from './meet-cuts.ts';
 import type { TargetMeet } from './meet.ts';
 
-export type VerdictStatus = FindingStatus | 'cannot-tell';
+export const VERDICT_STATUSES = [...FINDING_STATUSES, 'cannot-tell'] as const;
+export type VerdictStatus = (typeof VERDICT_STATUSES)[number];
 
 export const DOUBTS = [
   'other-age',

@@ -75,6 +75,7 @@ function Changes({ title, events }: { title: string; events: EventAtAgeUp[] }) {
 }
 
 function WithinReach({ events, swimmerId }: { events: EventAtAgeUp[]; swimmerId: string }) {
+  const today = useToday();
   const cuts = events
     .flatMap((event) => (event.withinReach ? { event, cut: event.withinReach } : []))
     .sort((a, b) => a.cut.gapCs / a.cut.timeCs - b.cut.gapCs / b.cut.timeCs);

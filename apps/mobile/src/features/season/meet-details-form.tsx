@@ -103,8 +103,7 @@ export function MeetDetailsForm({
         hint="Only if it differs from the entry deadline"
       />
       <FormField
-        {...dateField}
-        name="ageDate"
+        {...dateField('ageDate')}
         label="Age-up date"
         hint="Only if ages are taken on another day than the first"
       />

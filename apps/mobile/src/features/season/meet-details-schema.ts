@@ -10,7 +10,7 @@ export const MISSING_YEARS = {
   entryDeadline: 'next',
   windowFrom: 'latest',
   windowTo: 'next',
-  ageDate: 'latest',
+  ageDate: 'refused',
 } as const;
 
 const typedDate = (today: string, missingYear: MissingYear) =>

@@ -19,6 +19,7 @@ const findSwims = prepared(
         'swims.meetId',
         'meets.name as meetName',
         'meets.startDate as meetStartDate',
+        'meets.altitudeFeet',
         'swims.teamId',
         'swims.event',
         'swims.course',

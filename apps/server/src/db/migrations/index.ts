@@ -12,6 +12,7 @@ import { createGoals } from './010-goals.ts';
 import { createSeason } from './011-season.ts';
 import { createCoach } from './012-coach.ts';
 import { createSpaces } from './013-spaces.ts';
+import { addMeetRules } from './014-meet-rules.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '011-season': createSeason,
   '012-coach': createCoach,
   '013-spaces': createSpaces,
+  '014-meet-rules': addMeetRules,
 };

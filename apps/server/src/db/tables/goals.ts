@@ -18,6 +18,7 @@ export interface GoalTables {
     course: Course;
     source: TargetSource;
     standardRef: string | null;
+    meetPlanId: string | null;
     label: string | null;
     targetCs: number;
     baselineCs: number;

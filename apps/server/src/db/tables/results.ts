@@ -45,6 +45,7 @@ export interface ResultTables {
     startDate: string;
     course: Course;
     endDate: string | null;
+    altitudeFeet: number | null;
     /** The best word on the meet. Unless that is the feed's, the row is worked out from its sources. */
     origin: Generated<'feed' | 'results' | 'sheet'>;
   };

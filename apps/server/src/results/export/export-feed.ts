@@ -41,7 +41,7 @@ async function pagesOf(db: Db): Promise<Record<string, Page>> {
     meets: (after, limit) =>
       db
         .selectFrom('meets')
-        .select(['id', 'name', 'startDate', 'course'])
+        .select(['id', 'name', 'startDate', 'course', 'altitudeFeet'])
         .where('id', '>', after)
         .orderBy('id')
         .limit(limit)

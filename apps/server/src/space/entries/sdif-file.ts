@@ -1,14 +1,14 @@
 import type { EntriesFile } from '@swimtrack/api/coach';
 import { ApiError } from '@swimtrack/api/errors';
-import { OPEN_BAND, parseBand } from '@swimtrack/core/age-group';
 import { slugOf } from '@swimtrack/core/names';
 import { courseOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
-import { ageAtMeet, qualify } from '@swimtrack/core/season-planning/qualification';
+import { relayEntryOf } from '@swimtrack/core/season-planning/entries';
+import { ageAtMeet } from '@swimtrack/core/season-planning/verdict';
 import { writeSdifEntries, type EnteredSwimmer } from '@swimtrack/formats/sdif/write-entries';
 import type { Db } from '../../db/tables.ts';
 import { selectCoachedSwimmers, selectCoachedTeams } from '../../browse/teams/coach-grants.ts';
 import type { AccountMeet } from './entries.ts';
-import { entryNotes, noteAbout, readEntryList, relayProof, type ListedSwimmer } from './entry-list.ts';
+import { entriesOf, entryNotes, noteAbout, readEntryList, type ListedSwimmer } from './entry-list.ts';
 
 /** SDIF has no way to mark a time as unofficial, so typed times stay out of it. */
 const officialOnly = (swimmer: ListedSwimmer): ListedSwimmer => ({
@@ -17,17 +17,18 @@ const officialOnly = (swimmer: ListedSwimmer): ListedSwimmer => ({
 });
 
 function asEntered(meet: TargetMeet, listed: ListedSwimmer, memberId: string | null): EnteredSwimmer {
-  const { birth, events } = listed;
+  const { birth } = listed;
   const age = ageAtMeet(meet, listed);
   return {
     ...listed,
     memberId,
     birthDate: birth && birth.earliest === birth.latest ? birth.earliest : null,
     age: age && age.min === age.max ? age.min : null,
-    races: events.map((event) => {
-      const standing = qualify(meet, listed, event);
-      const { ageMin, ageMax } = standing?.cut ?? OPEN_BAND;
-      return { event: standing?.event ?? event, ageMin, ageMax, seed: standing?.counting ?? null };
+    races: entriesOf(meet, listed).flatMap(({ event, verdict, problem }) => {
+      if (!verdict || problem) return [];
+      const { timeCs, cut } = verdict;
+      const seed = timeCs === null ? null : { timeCs, course: cut.course };
+      return { event, ageMin: cut.ageMin, ageMax: cut.ageMax, seed };
     }),
   };
 }
@@ -57,17 +58,20 @@ export async function entriesSdif(
   const enter = (listed: ListedSwimmer) =>
     asEntered(meet, officialOnly(listed), memberIds.get(listed.swimmer.id) ?? null);
   const course = courseOf(meet);
-  const relays = list.relays.flatMap((relay) => {
-    const legs = relay.legs.map((leg) => (leg && isMember(leg) ? officialOnly(leg) : undefined));
-    if (!legs.some(Boolean)) return [];
-    const { totalCs } = relayProof(meet, { ...relay, legs });
-    const seed = totalCs === null ? null : { timeCs: totalCs, course };
-    return {
+  // Whoever is not on the team's roster counts as of another club, even if theirs is unknown.
+  const ownRelays = list.relays
+    .filter(({ legs }) => legs.some((leg) => leg && isMember(leg)))
+    .map((relay) => ({
       ...relay,
-      ...(parseBand(relay.ages) ?? OPEN_BAND),
-      seed,
-      legs: legs.map((leg) => (leg ? enter(leg) : null)),
-    };
+      legs: relay.legs.map(
+        (leg) => leg && { ...officialOnly(leg), teamId: isMember(leg) ? teamId : `not ${teamId}` },
+      ),
+    }));
+  const relays = ownRelays.flatMap((relay) => {
+    const { problems, timeCs } = relayEntryOf(meet, relay, relay.legs);
+    if (problems.length > 0) return [];
+    const seed = timeCs === null ? null : { timeCs, course };
+    return { ...relay, seed, legs: relay.legs.map((leg) => (leg ? enter(leg) : null)) };
   });
   const swimmers = members.map(enter);
   const bytes = writeSdifEntries({
@@ -88,7 +92,7 @@ export async function entriesSdif(
         list.swimmers.filter((each) => !isMember(each)),
         `Left out, as they are not on ${team.name}`,
       ),
-      ...entryNotes({ ...list, swimmers: members.map(officialOnly) }),
+      ...entryNotes({ ...list, swimmers: members.map(officialOnly), relays: ownRelays }, 'Left out'),
       ...noteAbout(lacking('birthDate'), 'No birth date on record'),
       ...noteAbout(lacking('memberId'), 'No member id on record'),
       ...(team.code ? [] : [`${team.name} has no team code on record, so give it to the meet's host.`]),

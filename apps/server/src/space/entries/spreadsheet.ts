@@ -4,17 +4,18 @@ import { formatAgeRange } from '@swimtrack/core/age';
 import { eventName } from '@swimtrack/core/event';
 import { slugOf } from '@swimtrack/core/names';
 import { legEvents } from '@swimtrack/core/relays/relay';
-import { ageAtMeet, qualify } from '@swimtrack/core/season-planning/qualification';
-import { reasonFor, STATUS_NAMES } from '@swimtrack/core/season-planning/reason';
+import { relayEntryOf } from '@swimtrack/core/season-planning/entries';
+import { reasonFor, verdictLine } from '@swimtrack/core/season-planning/reason';
+import { ageAtMeet } from '@swimtrack/core/season-planning/verdict';
 import type { Standing } from '@swimtrack/core/swim';
 import { formatTime } from '@swimtrack/core/time';
-import { entryNotes, noteAbout, relayProof, type EntryList, type ListedSwimmer } from './entry-list.ts';
+import { entriesOf, entryNotes, relayName, type EntryList, type ListedSwimmer } from './entry-list.ts';
 
 /** Headings with their widths in characters. */
 const SWIMMER = { 'Family name': 18, 'Given name': 16, Sex: 5, Age: 9 };
 const PROOF = { Time: 10, Course: 8, Source: 24, 'Swum at': 36, Date: 12, Round: 15 };
-const INDIVIDUAL = { ...SWIMMER, Team: 24, Event: 12, ...PROOF, Status: 25, Cut: 10, Reason: 120 };
-const RELAYS = { Relay: 32, Letter: 7, 'Entry time': 22, Leg: 14, ...SWIMMER, ...PROOF };
+const INDIVIDUAL = { ...SWIMMER, Team: 24, Event: 12, ...PROOF, Status: 44, Cut: 10, Reason: 120 };
+const RELAYS = { Relay: 32, Letter: 7, 'Entry time': 22, Leg: 14, ...SWIMMER, ...PROOF, Problem: 60 };
 
 const timeText = (timeCs: number | null) => (timeCs === null ? 'NT' : formatTime(timeCs));
 
@@ -24,42 +25,40 @@ function swimmerCells({ meet }: EntryList, swimmer: ListedSwimmer | undefined): 
   return [swimmer.familyName, swimmer.givenName, swimmer.sex, age ? formatAgeRange(age) : ''];
 }
 
-function proofCells(swim: Standing<AccountSwim> | null | undefined): string[] {
+function proofCells(swim: Standing<AccountSwim> | null | undefined, timeCs?: number | null): string[] {
   if (!swim) return ['NT', '', '', '', '', ''];
   const source = swim.unofficial ? 'UNOFFICIAL (typed in)' : 'Meet results';
   const round = swim.leadOff ? 'relay lead-off' : (swim.round ?? '');
-  return [formatTime(swim.timeCs), swim.course, source, swim.meetName, swim.date, round];
+  return [formatTime(timeCs ?? swim.timeCs), swim.course, source, swim.meetName, swim.date, round];
 }
 
 function individualRows(list: EntryList): string[][] {
   const { meet, swimmers, today } = list;
   return swimmers.flatMap((swimmer) =>
-    swimmer.events.map((event) => {
-      const standing = qualify(meet, swimmer, event);
-      const verdict = standing
-        ? [
-            STATUS_NAMES[standing.status],
-            formatTime(standing.cut.timeCs),
-            reasonFor(standing, meet, swimmer, today),
-          ]
-        : ['Not offered', '', 'The meet has no cut in this event for this swimmer.'];
-      const race = [swimmer.swimmer.teamName ?? '', eventName(standing?.event ?? event)];
-      return [...swimmerCells(list, swimmer), ...race, ...proofCells(standing?.counting), ...verdict];
-    }),
+    entriesOf(meet, swimmer).map(({ event, verdict, problem }) => [
+      ...swimmerCells(list, swimmer),
+      swimmer.swimmer.teamName ?? '',
+      eventName(event),
+      ...proofCells(verdict?.swim, verdict?.timeCs),
+      ...(verdict
+        ? [verdictLine(verdict), formatTime(verdict.cut.timeCs), reasonFor(verdict, swimmer, today)]
+        : ['Not offered', '', problem ?? '']),
+    ]),
   );
 }
 
 const relayRows = (list: EntryList): string[][] =>
   list.relays.flatMap((relay) => {
-    const { swims, totalCs } = relayProof(list.meet, relay);
-    const total = timeText(totalCs) + (swims.some((swim) => swim?.unofficial) ? ' UNOFFICIAL' : '');
+    const { swims, timeCs, problems } = relayEntryOf(list.meet, relay, relay.legs);
+    const total = timeText(timeCs) + (swims.some((swim) => swim?.unofficial) ? ' UNOFFICIAL' : '');
     return legEvents(relay.event).map((event, leg) => [
-      `${relay.sex} ${relay.ages} ${eventName(relay.event)}`,
+      relayName(relay),
       relay.letter,
       total,
       `${leg + 1}: ${eventName(event)}`,
       ...swimmerCells(list, relay.legs[leg]),
       ...proofCells(swims[leg]),
+      problems.length > 0 ? `Cannot be entered: ${problems.join('; ')}` : '',
     ]);
   });
 
@@ -82,15 +81,10 @@ export async function entriesSpreadsheet(list: EntryList): Promise<EntriesFile> 
   const { default: writeWorkbook } = await import('write-excel-file/node');
   const sheets = [sheetOf('Entries', INDIVIDUAL, individualRows(list))];
   if (list.relays.length > 0) sheets.push(sheetOf('Relays', RELAYS, relayRows(list)));
-  const restsOnTyped = (swimmer: ListedSwimmer) =>
-    swimmer.events.some((event) => qualify(list.meet, swimmer, event)?.counting?.unofficial);
   return {
     name: `${slugOf(list.meet.name)}-entries.xlsx`,
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     base64: (await writeWorkbook(sheets).toBuffer()).toString('base64'),
-    notes: [
-      ...entryNotes(list),
-      ...noteAbout(list.swimmers.filter(restsOnTyped), 'Entered on an unofficial time'),
-    ],
+    notes: entryNotes(list, 'Cannot be entered'),
   };
 }

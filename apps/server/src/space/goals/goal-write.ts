@@ -1,6 +1,6 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import { ApiError } from '@swimtrack/api/errors';
-import type { Sex } from '@swimtrack/core/sex';
+import type { Competitor } from '@swimtrack/core/standards/competitor';
 import type { Db } from '../../db/tables.ts';
 import type { GoalRow } from '../../db/tables/goals.ts';
 
@@ -11,7 +11,7 @@ export interface GoalWrite<Input, Goal> {
   /** The goal as it stands, when this is an edit. */
   earlier: Goal | undefined;
   row: GoalRow;
-  swimmer: { sex: Sex; swims: AccountSwim[] };
+  swimmer: Competitor<AccountSwim>;
   now: Date;
 }
 

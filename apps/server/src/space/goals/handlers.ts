@@ -2,10 +2,8 @@ import { ApiError } from '@swimtrack/api/errors';
 import type { ImxGoal, TimeGoal } from '@swimtrack/api/goals';
 import { countActive } from '@swimtrack/core/goals/status';
 import { limitOf } from '@swimtrack/core/plan';
-import type { Db } from '../../db/tables.ts';
 import type { GoalRow, GoalTables } from '../../db/tables/goals.ts';
 import { DONE, onlyPage, type SpaceRequest } from '../../http/route.ts';
-import type { Space } from '../../http/space.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { readPlan, requireRoom } from '../../account/subscription/plan.ts';
 import { ensureSaved } from '../saved-swimmers/saved-swimmers.ts';
@@ -20,20 +18,19 @@ function found<Goal>(goal: Goal | undefined): Goal {
 }
 
 async function requireRoomForActiveGoal(request: SpaceRequest) {
-  const { db, space } = request;
   // Counting means reading every swimmer's swims, which an unlimited plan need not pay for.
-  if (limitOf('activeGoals', (await readPlan(request, space.id)).plan) === Infinity) return;
-  const goals = [...(await readTimeGoals(db, space)), ...(await readImxGoals(db, space))];
+  if (limitOf('activeGoals', (await readPlan(request, request.space.id)).plan) === Infinity) return;
+  const goals = [...(await readTimeGoals(request)), ...(await readImxGoals(request))];
   await requireRoom(request, 'activeGoals', countActive(goals) - 1);
 }
 
 /** The handlers for one kind of goal. */
 export function goalHandlers<Input extends { swimmerId: string }, Goal extends TimeGoal | ImxGoal>(
   table: keyof GoalTables,
-  read: (db: Db, space: Space, onlyId?: string) => Promise<Goal[]>,
+  read: (request: SpaceRequest, onlyId?: string) => Promise<Goal[]>,
   store: (write: GoalWrite<Input, Goal>) => Promise<void>,
 ) {
-  const find = async ({ db, space, params }: GoalRequest) => (await read(db, space, params.goalId))[0];
+  const find = async (request: GoalRequest) => (await read(request, request.params.goalId))[0];
 
   /** Any change that leaves one more goal active, be it a new one, a restore or a harder target, needs room. */
   async function change(request: GoalRequest, write: (earlier?: Goal) => Promise<unknown>) {
@@ -45,7 +42,7 @@ export function goalHandlers<Input extends { swimmerId: string }, Goal extends T
   }
 
   return {
-    list: async ({ db, space }: SpaceRequest) => onlyPage(await read(db, space)),
+    list: async (request: SpaceRequest) => onlyPage(await read(request)),
 
     get: async (request: GoalRequest) => found(await find(request)),
 
@@ -63,8 +60,8 @@ export function goalHandlers<Input extends { swimmerId: string }, Goal extends T
           createdAt: earlier?.createdAt ?? now.toISOString(),
           updatedAt: now.toISOString(),
         };
-        const { swims } = await readAccountSwims(db, space, saved);
-        await store({ db, input, earlier, row, swimmer: { sex: saved.sex, swims }, now });
+        const { swims, birthWindow: birth } = await readAccountSwims(db, space, saved);
+        await store({ db, input, earlier, row, swimmer: { sex: saved.sex, birth, swims }, now });
       }),
 
     shelve: (request: GoalRequest & { body: { status: 'active' | 'archived' } }) =>

@@ -1,11 +1,16 @@
 import type { ImxGoal, TimeGoal } from '@swimtrack/api/goals';
+import { dateOf } from '@swimtrack/core/calendar';
+import { goalCutOf } from '@swimtrack/core/goals/goal-cut';
 import { imxGoalProgress, type NeededTimes } from '@swimtrack/core/goals/imx-goal';
 import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
 import type { Db } from '../../db/tables.ts';
+import type { SpaceRequest } from '../../http/route.ts';
 import type { Space } from '../../http/space.ts';
 import type { GoalRow } from '../../db/tables/goals.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { loadPointsTables } from '../../reference/points/scorer.ts';
+import { readPublication } from '../../reference/standards/queries.ts';
+import { readMeetPlans } from '../target-meets/meet-plans.ts';
 import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 
 /** Pairs goals with their swimmers, oldest first. A hidden swimmer's goals are left out with them. */
@@ -14,7 +19,8 @@ async function withSwimmers<Row extends GoalRow>(db: Db, space: Space, rows: Row
   for (const [swimmerId, goals] of Map.groupBy(rows, (row) => row.swimmerId)) {
     const [saved] = await readSavedSwimmers(db, space, swimmerId);
     if (!saved) continue;
-    const swimmer = { sex: saved.sex, swims: (await readAccountSwims(db, space, saved)).swims };
+    const { swims, birthWindow: birth } = await readAccountSwims(db, space, saved);
+    const swimmer = { sex: saved.sex, birth, swims };
     paired.push(
       ...goals.map(({ archived, ...row }) => ({ row: { ...row, archived: archived === 1 }, swimmer })),
     );
@@ -24,16 +30,31 @@ async function withSwimmers<Row extends GoalRow>(db: Db, space: Space, rows: Row
   );
 }
 
-export async function readTimeGoals(db: Db, space: Space, onlyId?: string): Promise<TimeGoal[]> {
-  const all = db.selectFrom('timeGoals').selectAll().where('userId', '=', space.id);
+export async function readTimeGoals({ db, space, now }: SpaceRequest, onlyId?: string): Promise<TimeGoal[]> {
+  const all = db
+    .selectFrom('timeGoals')
+    .selectAll()
+    .select(({ selectFrom }) =>
+      selectFrom('standardSets')
+        .select('publicationId')
+        .whereRef('standardSets.id', '=', 'standardRef')
+        .as('publicationId'),
+    )
+    .where('userId', '=', space.id);
   const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
+  const publicationIds = new Set(rows.flatMap(({ publicationId }) => publicationId ?? []));
+  const publications = await Promise.all([...publicationIds].map((id) => readPublication(db, id)));
+  const plans = publications.length > 0 ? await readMeetPlans(db, space.id) : [];
   return (await withSwimmers(db, space, rows)).map(({ row, swimmer }) => {
     const goal = { ...row, baselineWasSwum: row.baselineWasSwum === 1 };
-    return { ...goal, ...timeGoalProgress(goal, swimmer.swims) };
+    return {
+      ...goal,
+      ...timeGoalProgress(goal, swimmer, goalCutOf(goal, publications, plans, dateOf(now()))),
+    };
   });
 }
 
-export async function readImxGoals(db: Db, space: Space, onlyId?: string): Promise<ImxGoal[]> {
+export async function readImxGoals({ db, space }: SpaceRequest, onlyId?: string): Promise<ImxGoal[]> {
   const all = db.selectFrom('imxGoals').selectAll().where('userId', '=', space.id);
   const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
   const tables = await loadPointsTables(db);

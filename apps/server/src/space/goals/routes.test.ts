@@ -124,3 +124,31 @@ test('swimming the needed times of an IMX goal achieves it', async () => {
     status: 'achieved',
   });
 });
+
+test("a goal from a meet's cut goes by that meet's window, and two meets can share the cuts", async () => {
+  const { parent, arrive, ...server } = await setUp();
+  const times = [{ event: '100 FR', level: 'Qualifying', timeCs: 6800 }];
+  const sets = [{ course: 'SCY', sex: 'F', times }];
+  await importFeed(server, { publications: [{ id: 'state', name: 'State', type: 'lsc', sets }] });
+  await arrive(swim('fast', 6700, '2026-11-01'));
+  const goals = [];
+  for (const windowFrom of ['2026-09-01', '2026-12-01']) {
+    await parent.put(`/users/me/meetPlans/${windowFrom}`, { publicationId: 'state', windowFrom });
+    const from = { source: 'standard', standardRef: 'state-scy-f-open', meetPlanId: windowFrom };
+    goals.push((await parent.put(newPath(), { ...GOAL, ...from, baselineCs: 7000 })).body);
+  }
+  expect(goals).toMatchObject([
+    { status: 'achieved', currentCs: 6700, publicationId: 'state' },
+    { status: 'active', currentCs: 7000 },
+  ]);
+});
+
+test('an IMX goal is refused for a season that has ended, or an age that the swimmer will not be', async () => {
+  const { parent } = await setUp();
+  const refusal = async (period) =>
+    (await parent.put(newPath('imxGoals'), { swimmerId: 'ana', course: 'SCY', targetScore: 1500, ...period }))
+      .body.error?.message;
+  expect(await refusal({ season: '2025-2026', age: 12 })).toBe('The 2025-2026 season has ended.');
+  expect(await refusal({ season: '2026-2027', age: 14 })).toMatch('will not be 14');
+  expect(await refusal({ season: '2026-2027', age: 12 })).toBeUndefined();
+});

@@ -12,7 +12,11 @@ export async function readMeetPlans(db: Db, userId: string): Promise<MeetPlan[]>
     .where('userId', '=', userId)
     .orderBy('id')
     .execute();
-  return rows.map((row) => ({ ...row, courses: (row.courses?.split(',') as Course[] | undefined) ?? null }));
+  return rows.map((row) => ({
+    ...row,
+    courses: (row.courses?.split(',') as Course[] | undefined) ?? null,
+    ignoresAltitude: row.ignoresAltitude === 1,
+  }));
 }
 
 async function requireInPublication(db: Db, { publicationId, level, courses }: MeetPlan) {
@@ -31,7 +35,12 @@ export async function storeMeetPlan(db: Db, userId: string, plan: MeetPlan): Pro
   if (others.length >= MAX_MEET_PLANS) {
     throw new ApiError('too_large', `An account can aim for ${MAX_MEET_PLANS} meets. Remove one first`);
   }
-  const row = { ...plan, userId, courses: plan.courses?.join() ?? null };
+  const row = {
+    ...plan,
+    userId,
+    courses: plan.courses?.join() ?? null,
+    ignoresAltitude: plan.ignoresAltitude ? 1 : 0,
+  } as const;
   await db
     .insertInto('meetPlans')
     .values(row)

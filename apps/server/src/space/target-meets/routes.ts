@@ -1,4 +1,5 @@
 import { checkStandards, deleteMeetPlan, listMeetPlans, saveMeetPlan } from '@swimtrack/api/season';
+import { dateOf } from '@swimtrack/core/calendar';
 import { DONE, onlyPage, route } from '../../http/route.ts';
 import { readMeetPlans, storeMeetPlan } from './meet-plans.ts';
 import { checkSwimmer } from './standards-check.ts';
@@ -17,5 +18,5 @@ export const seasonRoutes = [
     return DONE;
   }),
 
-  route(checkStandards, ({ db, space, body }) => checkSwimmer(db, space, body)),
+  route(checkStandards, ({ db, space, body, now }) => checkSwimmer(db, space, body, dateOf(now()))),
 ];

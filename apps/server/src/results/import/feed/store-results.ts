@@ -26,7 +26,12 @@ export const storeMeets: FeedStore = async (writer, { meets = [] }) => {
   await writer.put(
     'meets',
     ['id'],
-    news.map((meet) => ({ ...meet, origin: 'feed' as const })),
+    news.map((meet) => ({
+      ...meet,
+      altitudeFeet:
+        meet.altitudeFeet === undefined ? (stored.get(meet.id)?.altitudeFeet ?? null) : meet.altitudeFeet,
+      origin: 'feed' as const,
+    })),
   );
 };
 

@@ -24,6 +24,7 @@ export function meetRowOf(id: string, sources: Statement[]): MeetRow | undefined
     startDate: top.startDate,
     course: top.course,
     endDate: meets.map(lastDayOf).sort().at(-1) ?? null,
+    altitudeFeet: meets.findLast(({ altitudeFeet }) => altitudeFeet)?.altitudeFeet ?? null,
     origin: results.length > 0 ? 'results' : 'sheet',
   };
 }
