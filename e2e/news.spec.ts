@@ -74,7 +74,7 @@ test('results imported while the app is closed, and a DQ while it is open, are t
   ]);
   if (process.env.SHOTS) await picture.saveAs(`${process.env.SHOTS}/news-picture.png`);
   await page.getByRole('button', { name: 'Close', exact: true }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('button', { name: 'Mark read' }).click();
   await expect(banner).toBeHidden();
 
   await server.importFeed(feedOf(swim('news-winter', '100 FR', 6350, true), backstroke));
@@ -87,7 +87,10 @@ test('results imported while the app is closed, and a DQ while it is open, are t
   ]);
   await shot(page, 'news-correction');
 
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await page.getByRole('tab', { name: 'Goals' }).click();
+  await page.getByRole('tab', { name: 'Swimmers' }).click();
+  await page.goto('/swimmers');
+  await expect(banner).toHaveText('What’s new2 corrections');
   await page.getByRole('button', { name: 'Account' }).click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => seenKeys(page)).toEqual([]);

@@ -15,7 +15,7 @@ test('a parent learns that an A time will not hold at a meet two weeks after the
   await expect(
     page.getByTestId('best-100 FR').getByRole('img', { name: 'A reached, 2.11 from AA' }),
   ).toBeVisible();
-  await expect(page.getByTestId('best-100 FR')).toContainText('Futures +11.61');
+  await expect(page.getByTestId('best-100 FR')).toContainText('Futures: 11.61 to go');
   await shot(page, 'bests');
 
   await page.getByText(`turns 13 in ${daysToBirthday} days`).click();
@@ -49,11 +49,11 @@ test('a parent learns that an A time will not hold at a meet two weeks after the
   await page.getByRole('button', { name: 'Save meet' }).click();
 
   const free = page.getByTestId('standing-100 Free');
-  await free.getByText('Not yet +2.61').click();
+  await free.getByText('2.61 to go').click();
   await expect(free).toContainText('is 2.61 short of the 13-14 A time of 1:00.89, which applies at age 13');
   await shot(page, 'season-meet');
 
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
-  await expect(free).toContainText('Not yet +2.61');
+  await expect(free).toContainText('2.61 to go');
 });

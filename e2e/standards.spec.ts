@@ -65,7 +65,7 @@ test('acceptance check 1: a visitor sees B to AAAA for every 11-12 girls long co
   await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
 
-test('acceptance check 3: a 1:05.20 best is +0.31 from an A cut of 1:04.89, with BB achieved', async ({
+test('acceptance check 3: a 1:05.20 best is 0.31 from an A cut of 1:04.89, with BB achieved', async ({
   page,
   signIn,
 }) => {
@@ -75,8 +75,8 @@ test('acceptance check 3: a 1:05.20 best is +0.31 from an A cut of 1:04.89, with
   await shot(page, 'standards-swimmer');
   await choose(page, 'Standard', 'Club Levels');
   await page.getByRole('button', { name: '100 Free', exact: true }).click();
-  await expect(page.getByTestId('cut-A')).toContainText('1:04.89+0.31');
-  await expect(page.getByTestId('cut-BB')).toContainText('achieved');
+  await expect(page.getByTestId('cut-A')).toContainText('1:04.890.31 to go');
+  await expect(page.getByTestId('cut-BB')).toContainText('Achieved');
   await page.getByTestId('cut-A').click();
   await expect(page.getByText('Club Levels A').filter({ visible: true }).first()).toBeVisible();
 });
@@ -98,7 +98,7 @@ test('starred sets are one tap away, and a premium account checks a swimmer agai
   await choose(page, 'Saved standards', 'Motivational 2024-2028');
   await expect(page.getByRole('button', { name: 'Remove from saved standards' })).toBeVisible();
   await page.getByRole('button', { name: '100 Free', exact: true }).click();
-  await expect(page.getByTestId('cut-A')).toContainText('+1.21');
+  await expect(page.getByTestId('cut-A')).toContainText('1.21 to go');
   await shot(page, 'standards-event');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
 
@@ -116,9 +116,9 @@ test('a premium account checks a swimmer against several saved sets', async ({ p
   for (const setId of sets) await api('PUT', `/users/me/savedStandards/${setId}`);
   await page.goto('/standards/check');
   const free = page.getByTestId('cells-100 FR').filter({ visible: true });
-  await expect(free).toHaveText('BB+1.21 to ATime metwindow unknown+13.31');
+  await expect(free).toHaveText('BB1.21 to ATime met, window unknown13.31 to go');
   await shot(page, 'standards-check');
   await page.getByText('3 of 3 saved standards').click();
   await page.getByRole('checkbox', { name: /^PC Age Group/ }).click();
-  await expect(free).toHaveText('BB+1.21 to A+13.31');
+  await expect(free).toHaveText('BB1.21 to A13.31 to go');
 });

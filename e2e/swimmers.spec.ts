@@ -114,7 +114,7 @@ test('a meet shows its swims, and a swim its progression', async ({ page, signIn
   const chart = page.getByRole('img', { name: /^Chart of 6 swims/ });
   await expect(chart).toContainText('1:03.99');
   expect(hasChartLibrary()).toBe(true);
-  await expect(page.getByTestId('cut-A')).toContainText('+0.31');
+  await expect(page.getByTestId('cut-A')).toContainText('0.31 to go');
   await shot(page, 'progression');
   await chart.click({ position: { x: 30, y: 215 } });
   await expect(page.getByTestId('selected-swim')).toContainText('Spring Splash');
@@ -155,7 +155,7 @@ test('a family with no imported meets sees a first cut, and later links the offi
   await shot(page, 'new-swimmer');
   await button(page, 'Next: add a time').click();
   await page.getByLabel('Time', { exact: true }).fill('2831');
-  await expect(page.getByTestId('cut-preview')).toContainText('+0.22 to AA (28.09)');
+  await expect(page.getByTestId('cut-preview')).toContainText('0.22 to AA (28.09)');
   await button(page, 'Today').click();
   await shot(page, 'type-time');
   await button(page, 'Save time').click();

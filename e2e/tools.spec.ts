@@ -137,7 +137,7 @@ test('a coach builds relays from saved and typed swimmers, for each aim', async 
   await expectLegs(page, 'A', ['Bo', 'Cleo', 'Dot', 'Ada']);
   await expect(page.getByTestId('relay-A')).toContainText('1:54.00AA');
   await expect(page.getByTestId('relay-B')).toContainText('2:10.00BB');
-  await expect(page.getByTestId('relay-B')).toContainText('+5.91 to A (2:04.09)');
+  await expect(page.getByTestId('relay-B')).toContainText('5.91 to A (2:04.09)');
 
   await choose(page, 'Aim', 'Most A cuts');
   await expect(page.getByText('2 of 2 relays at or under 2:04.09')).toBeVisible();

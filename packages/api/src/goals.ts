@@ -73,7 +73,7 @@ const timeGoal = goal.extend({
   baselineCs: z.int(),
   baselineDate: field.date,
   /** Of the standard set. */
-  publicationId: field.id.nullable(),
+  publicationId: field.id.nullable().default(null),
   baselineWasSwum: z.boolean(),
   baselineWithdrawn: z.boolean(),
   currentCs: z.int(),

@@ -25,7 +25,7 @@ const swim = z.object({
   meetName: z.string(),
   meetStartDate: field.date,
   /** Of the pool, where the meet's results gave it. */
-  altitudeFeet: z.int().nullable(),
+  altitudeFeet: z.int().nullable().default(null),
   teamId: field.id.nullable(),
   event: field.event,
   course: field.course,

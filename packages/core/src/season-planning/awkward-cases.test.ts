@@ -33,7 +33,7 @@ test('the check of an 18 & under table counts the open cut that applies to her t
 test('the check marks a table that she has aged out of, and a typed time', () => {
   const swimmer = girl(SIXTEEN, swimOf('1:00.00', TODAY, { unofficial: true }));
   expect(verdictLine(checked(MOTIVATIONAL, MOTIVATIONAL.sets[2], swimmer).reached)).toBe(
-    'Made (another age’s cut, unofficial time)',
+    'Achieved (another age’s cut, unofficial time)',
   );
 });
 

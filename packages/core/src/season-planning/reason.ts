@@ -34,9 +34,9 @@ const DOUBT_WORDS: Record<Doubt, string> = {
 /** "0.31 to go". */
 export const toGo = (gapCs: number): string => `${formatTime(gapCs)} to go`;
 
-/** "Qualified", "0.31 to go" or "Time too old, 0.22 to go". A level that is no meet's cut is "Made". */
+/** "Qualified", "0.31 to go" or "Time too old, 0.22 to go". A level that is no meet's cut is "Achieved". */
 export function statusLine({ status, gapCs, meet }: Verdict): string {
-  if (status === 'qualified' && !meet.isMeet) return 'Made';
+  if (status === 'qualified' && !meet.isMeet) return 'Achieved';
   if (status === 'not-yet') return gapCs === null ? 'No swim counts yet' : toGo(gapCs);
   const isShort = status !== 'cannot-tell' && gapCs !== null && gapCs > 0;
   return isShort ? `${STATUS_NAMES[status]}, ${toGo(gapCs)}` : STATUS_NAMES[status];

@@ -51,7 +51,7 @@ test('bests show the ladder and national cuts offline, without having been opene
   network.isUp = false;
   await renderApp('/swimmers/ada');
   expect(await screen.findByLabelText('A reached, 2.11 from AA')).toBeOnTheScreen();
-  expect(await screen.findByText('Futures +11.61')).toBeOnTheScreen();
+  expect(await screen.findByText('Futures: 11.61 to go')).toBeOnTheScreen();
   expect(screen.getByText('2.11 to go · turns 13 in 41 days')).toBeOnTheScreen();
 });
 

@@ -137,7 +137,7 @@ test('the spreadsheet proves each time, marks typed ones, keeps text as text and
   ).toEqual([
     'Bell|=SUM(A1)|12|50 Free|29.00|Meet results|Fall Open|2026-11-14|Qualified',
     'van Test|Ada|12|50 Free|29.00|Meet results|Fall Open|2026-11-14|Qualified',
-    'van Test|Ada|12|100 Free|59.50|UNOFFICIAL (typed in)|Typed times|2026-12-05|Qualified',
+    'van Test|Ada|12|100 Free|59.50|UNOFFICIAL (typed in)|Typed times|2026-12-05|Qualified (unofficial time)',
     'van Test|Ada|12|200 Free|NT||||No time',
   ]);
   expect(relays.data[4].slice(0, 5)).toEqual([

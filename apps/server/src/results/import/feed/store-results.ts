@@ -23,15 +23,12 @@ export const storeMeets: FeedStore = async (writer, { meets = [] }) => {
   const news = lastOfEach(meets).filter((meet) =>
     differs(stored.get(meet.id) ?? {}, meet, Object.keys(meet)),
   );
+  // A feed that says nothing of a meet's altitude leaves it as it was.
+  const altitudeOf = ({ id }: { id: string }) => (stored.get(id)?.altitudeFeet ?? null) as number | null;
   await writer.put(
     'meets',
     ['id'],
-    news.map((meet) => ({
-      ...meet,
-      altitudeFeet:
-        meet.altitudeFeet === undefined ? (stored.get(meet.id)?.altitudeFeet ?? null) : meet.altitudeFeet,
-      origin: 'feed' as const,
-    })),
+    news.map((meet) => ({ altitudeFeet: altitudeOf(meet), ...meet, origin: 'feed' as const })),
   );
 };
 
