@@ -1,5 +1,5 @@
 import tables from '../../../../data/points/conversion.json' with { type: 'json' };
-import { distanceOf, pairedEvent, type Course } from '../event.ts';
+import { distanceOf, isSwumIn, pairedEvent, type Course } from '../event.ts';
 import type { Sex } from '../sex.ts';
 import { isValidTime } from '../time.ts';
 
@@ -65,10 +65,12 @@ export function altitudeAllowanceCs({
   return byDistance[distanceOf(pairedEvent(event, 'LCM'))] ?? 0;
 }
 
-export type Converted = { timeCs: number } | { problem: 'no-factor' | 'out-of-range' };
+export type Converted = { timeCs: number } | { problem: 'not-swum' | 'no-factor' | 'out-of-range' };
 
 /** An estimate of the time in another course, at sea level. It never earns a cut. */
 export function convertTime(timeCs: number, conversion: Conversion): Converted {
+  if (![conversion.from, conversion.to].every((course) => isSwumIn(conversion.event, course)))
+    return { problem: 'not-swum' };
   const seaLevelCs = timeCs - altitudeAllowanceCs(conversion);
   const convert = conversion.method === 'colorado' ? byColorado : byNcaa;
   const result = conversion.from === conversion.to ? seaLevelCs : convert(seaLevelCs, conversion);

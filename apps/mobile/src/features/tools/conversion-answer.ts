@@ -1,5 +1,5 @@
 import { altitudeAllowanceCs, convertTime, type Conversion } from '@swimtrack/core/conversion/convert';
-import { pairedEvent, type Course } from '@swimtrack/core/event';
+import { eventName, pairedEvent, type Course } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
 import { raceName } from '@/ui/wording';
 
@@ -10,10 +10,11 @@ export function answerTo(timeCs: number | null, conversion: Conversion) {
   if (timeCs === null) return { answer: null, detail: 'Type a time to convert it' };
   const result = convertTime(timeCs, conversion);
   if ('problem' in result) {
-    const detail =
-      result.problem === 'no-factor'
-        ? 'This method has no factor for this event in these courses'
-        : 'That time is out of range for this event';
+    const detail = {
+      'not-swum': `${eventName(conversion.event)} is not swum in ${conversion.to}`,
+      'no-factor': 'This method has no factor for this event in these courses',
+      'out-of-range': 'That time is out of range for this event',
+    }[result.problem];
     return { answer: null, detail };
   }
   const allowanceCs = altitudeAllowanceCs(conversion);

@@ -43,4 +43,26 @@ test('typed swimmers make a relay once there are four, and a bad time is not sav
     await press('Save and add another');
   }
   expect(await screen.findByText('2:06.50')).toBeOnTheScreen();
+
+  await type('Name', ' ada ');
+  await press('Save and add another');
+  expect(await screen.findByText(/^Already on the list/)).toBeOnTheScreen();
+});
+
+test('there is no 800 medley relay', async () => {
+  await openOffline('/tools/relays');
+  await fireEvent.press(screen.getByRole('tab', { name: 'Free' }));
+  await press('Distance: 200');
+  await press('800');
+  await fireEvent.press(screen.getByRole('tab', { name: 'Medley' }));
+  await press('Distance: 400');
+  expect(screen.queryByText('800')).toBeNull();
+});
+
+test('a 100 IM is not converted to long course', async () => {
+  await openOffline('/tools/converter');
+  await press('Event: 100 Free');
+  await press('100 IM');
+  await type('Time', '11520');
+  expect(screen.getByText('100 IM is not swum in LCM')).toBeOnTheScreen();
 });

@@ -62,6 +62,12 @@ export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, child
   const placed = new Set(relays.flatMap((relay) => relay?.legs.map(({ swimmer }) => swimmer) ?? []));
   const underCut = relays.filter((relay) => relay && cutCs && meetsCut(relay.totalCs, cutCs)).length;
 
+  const givenUpCs = useMemo(() => {
+    if (count === 1 || cutCs !== undefined || locks.length > 0) return 0;
+    const [fastest] = buildRelays(squad, { ...race, count: 1, leftOut });
+    return fastest && relays[0] ? relays[0].totalCs - fastest.totalCs : 0;
+  }, [squad, race, count, cutCs, locks, leftOut, relays]);
+
   function lockLeg({ relay, leg }: Place, swimmerId: string | null) {
     const others = locks.filter((lock) => lock.relay !== relay || lock.leg !== leg);
     setLocks(swimmerId ? withLock(others, { relay, leg, swimmerId }) : others);
@@ -82,6 +88,11 @@ export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, child
         {cutCs !== undefined && (
           <Notice tone={underCut > 0 ? 'success' : 'warning'}>
             {`${underCut} of ${count} relays at or under ${formatTime(cutCs)}`}
+          </Notice>
+        )}
+        {givenUpCs > 0 && (
+          <Notice tone="accent">
+            {`A gives up ${formatTime(givenUpCs)} so that another relay can swim. Choose "A relay" for the fastest four.`}
           </Notice>
         )}
         {RELAY_LETTERS.slice(0, count).map((letter, index) => {
