@@ -88,6 +88,8 @@ export interface Entry {
   lane: number | null;
   /** The heat's printed start, as HH:MM on the 24-hour clock. */
   startsAt: string | null;
+  /** The heat is listed with the prelims, and swum in the finals session. */
+  swimsWithFinals: boolean;
   /** The place in a psych sheet. */
   rank: number | null;
   /** 1 for the first alternate of a final. */
@@ -116,6 +118,8 @@ export interface ScheduledEvent extends AgeBand {
   startsAt: string | null;
   entryCount: number | null;
   heatCount: number | null;
+  /** Set where a timed final's fastest heats are swum in another session than the rest. */
+  heats?: 'slower' | 'fastest';
 }
 
 export interface Session {

@@ -1,7 +1,8 @@
 import { ReadError } from './read-error.ts';
 import { peekText } from './text.ts';
 
-export type Content = 'zip' | 'pdf' | 'hy3' | 'sdif' | 'ev3' | 'hyv' | 'xml' | 'json' | 'delimited';
+export type Content =
+  'zip' | 'pdf' | 'hy3' | 'sdif' | 'ev3' | 'hyv' | 'xml' | 'json' | 'report' | 'web-page' | 'delimited';
 
 /** Enough of a file to tell what it is. */
 export const HEAD_BYTES = 4096;
@@ -13,8 +14,14 @@ const SIGNATURES: [Content, RegExp][] = [
   ['hyv', /^[^;\r\n]*;(\d\d?\/\d\d?\/\d{4};){3}[YSL]/],
   ['hy3', /^A1\d\d/],
   ['sdif', /^A0.{9}[\d ]\d/],
+  ['web-page', /^<(?!\?xml|lenex)[^]*<(pre|frameset)\b/i],
   ['xml', /^</],
   ['json', /^((```|\/\/|#).*\s+)?(\{|\[\s*[[{\]])/],
+  // An event's heading and then its columns' headings, set apart by spaces alone.
+  [
+    'report',
+    /^ *(Event +|#)\d[^]*?^ *(Lane +)?(Name|Team|School) [A-Za-z ]*(Seed|Prelim|Finals)[A-Za-z ]*\r?$/m,
+  ],
 ];
 
 const WRONG_FILES: [RegExp, string][] = [

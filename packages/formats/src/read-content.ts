@@ -33,6 +33,11 @@ export async function readContent(bytes: Uint8Array, context: ReadContext): Prom
       const { readPdf } = await import('./printed/read-pdf.ts');
       return readPdf(bytes, context);
     }
+    case 'report':
+    case 'web-page': {
+      const { readPrintedText } = await import('./printed/read-text.ts');
+      return readPrintedText(bytes, content === 'web-page', context);
+    }
     case 'delimited': {
       const { readCsv } = await import('./sheet/read-csv.ts');
       return { format: 'csv', batches: readCsv(bytes, context) };

@@ -22,7 +22,11 @@ export interface Relay {
 }
 
 /** Gives the first swimmer, who alone starts from the signal, their split as a swim. `legs[0]` swam first. */
-export function addLeadOff(relay: Relay, legs: (Entrant | undefined)[], context: ReadContext): void {
+export function addLeadOff(
+  relay: Relay,
+  legs: (Pick<Entrant, 'sex' | 'swims'> | undefined)[],
+  context: ReadContext,
+): void {
   context.skip('relay result');
   const { legDistance, legCount, firstStroke, course, date, round } = relay;
   const [first] = legs;

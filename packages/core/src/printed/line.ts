@@ -1,0 +1,46 @@
+/** A word and where it lies across its column, in characters. */
+export interface Word {
+  text: string;
+  start: number;
+  end: number;
+  /** More than a single space sets it apart from the word before. */
+  opensCell: boolean;
+}
+
+/** One line of one column of a report, whether it came from a PDF, a web page or the clipboard. */
+export interface Line {
+  /** The words, a space apart. */
+  text: string;
+  words: Word[];
+  /** False when copying has squeezed out the spaces, so that where a word lies says nothing. */
+  keepsLayout: boolean;
+  /** Part of what heads a page: the licensee, the meet and the kind of report. */
+  isTitle: boolean;
+  page: number | null;
+  column: number;
+}
+
+/** No report has wider lines. The rest of a longer one is not looked at. */
+const LONGEST_LINE = 400;
+
+// A long team name runs into the seed: "Swim and Di2:38.32". One or two marks, as in "XJ", belong to the time.
+const RUNS_INTO_TIME = /^(?![xXJ*]{1,2}\d|r:)(.*[^\d:.(+])((?:\d{1,2}:)?\d\d\.\d\d\D*)$/;
+
+/** Adds the words of a run of text that starts at `start` and whose characters are `step` wide. */
+export function addWords(words: Word[], run: string, start: number, step: number): void {
+  let at = 0;
+  let opensCell = true;
+  const add = (text: string) => {
+    words.push({ text, start: start + at * step, end: start + (at + text.length) * step, opensCell });
+    at += text.length;
+  };
+  for (const text of run.slice(0, LONGEST_LINE).split(' ')) {
+    const joined = text.length > 6 ? RUNS_INTO_TIME.exec(text) : null;
+    if (joined) joined.slice(1).forEach(add);
+    else if (text) add(text);
+    opensCell = text === '';
+    at++;
+  }
+}
+
+export const textOf = (words: readonly Word[]): string => words.map(({ text }) => text).join(' ');

@@ -1,0 +1,81 @@
+import { nameWords } from '@swimtrack/core/names';
+import { zoneOf } from '@swimtrack/core/lsc';
+import type { Sex } from '@swimtrack/core/sex';
+import { parseName } from '@swimtrack/core/written-name';
+import type { EntrantOfUnknownSex, MeetResults } from '../batch.ts';
+import { affiliationOf, NO_TEAM, type Affiliation } from '../meet/team.ts';
+
+/** A swimmer as a line of a report gives them. */
+export interface Mention {
+  name: string;
+  sex: Sex | null;
+  age: number | null;
+  team: string | null;
+}
+
+export type Listed = EntrantOfUnknownSex & { sex: Sex | null };
+
+/** A team is printed as a code or a name, with its LSC after a dash: "FAST-AZ", "Camillus Swim Club-NI". */
+function affiliationPrinted(printed: string | null): Affiliation {
+  if (!printed) return NO_TEAM;
+  const [, bare = printed, suffix] = /^(.+)-([A-Z]{2})$/.exec(printed) ?? [];
+  const lsc = suffix && zoneOf(suffix) ? suffix : '';
+  const name = lsc ? bare : printed;
+  return affiliationOf(/^[A-Z\d]{1,5}$/.test(name) ? name : '', name, lsc);
+}
+
+/** The swimmers of one printed meet. Lines with the same name, age and team, and no two sexes, are one swimmer. */
+export class Roll {
+  private readonly byName = new Map<string, { team: string | null; swimmer: Listed }[]>();
+  private readonly keys = new Map<string, string>();
+
+  /** Those of a name, with their teams as printed. */
+  named(name: string) {
+    return this.byName.get(this.keyOf(name)) ?? [];
+  }
+
+  find({ name, sex, age, team }: Mention): Listed {
+    const namesakes = this.named(name);
+    const known = namesakes.find(
+      (each) => each.team === team && each.swimmer.age === age && (!sex || (each.swimmer.sex ?? sex) === sex),
+    )?.swimmer;
+    if (known) {
+      known.sex ??= sex;
+      return known;
+    }
+    const swimmer: Listed = {
+      ...parseName(name),
+      ...affiliationPrinted(team),
+      preferredName: null,
+      sex,
+      birthDate: null,
+      birthYear: null,
+      age,
+      memberId: null,
+      swims: [],
+    };
+    namesakes.push({ team, swimmer });
+    this.byName.set(this.keyOf(name), namesakes);
+    return swimmer;
+  }
+
+  /** `sexOfRest` is the user's answer for swimmers whose events do not tell. */
+  entrants(sexOfRest: Sex | undefined): Pick<MeetResults, 'entrants' | 'entrantsOfUnknownSex'> {
+    const entrants: MeetResults['entrants'] = [];
+    const entrantsOfUnknownSex: EntrantOfUnknownSex[] = [];
+    for (const {
+      swimmer: { sex: printed, ...swimmer },
+    } of [...this.byName.values()].flat()) {
+      const sex = printed ?? sexOfRest;
+      if (sex) entrants.push({ ...swimmer, sex });
+      else entrantsOfUnknownSex.push(swimmer);
+    }
+    return entrantsOfUnknownSex.length > 0 ? { entrants, entrantsOfUnknownSex } : { entrants };
+  }
+
+  private keyOf(name: string): string {
+    let key = this.keys.get(name);
+    if (key === undefined) this.keys.set(name, (key = nameWords(name).join(' ')));
+    return key;
+  }
+}
