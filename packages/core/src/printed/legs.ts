@@ -41,6 +41,9 @@ export function readNumberedLegs({ text }: Line): Leg[] | null {
   );
 }
 
+/** "Quill, Ada" or "Ada Quill", and not a sponsor's sentence. */
+const BARE_NAME = /^\p{L}[^,]*, \S|^\p{Lu}\S* \p{Lu}\S*( \S+){0,2}$/u;
+
 /** Narrow columns leave the numbers out, and print two names a line. */
 export function readBareLegs({ text, words, keepsLayout }: Line): Leg[] | null {
   if (!keepsLayout || /[:=]|\d{3}|\d\.\d/.test(text)) return null;
@@ -50,7 +53,5 @@ export function readBareLegs({ text, words, keepsLayout }: Line): Leg[] | null {
     const isNext = opensCell || (word.endsWith(',') && cells[cells.length - 1]?.includes(', '));
     cells.push(isNext ? word : `${cells.pop()} ${word}`);
   }
-  return cells.every((cell) => /^\p{L}\S* \S/u.test(cell))
-    ? cells.flatMap((cell) => readLeg(cell, null))
-    : null;
+  return cells.every((cell) => BARE_NAME.test(cell)) ? cells.flatMap((cell) => readLeg(cell, null)) : null;
 }

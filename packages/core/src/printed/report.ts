@@ -47,11 +47,19 @@ const SECOND_LINE = /^(?:Age (\d\d?)|Relay ([A-Z])) ?· ?(.+)/;
 /** "Pool Record: 1:03.31", or a standard, whose time comes first. */
 const RECORD = /^[^,]*: |^[\d:]+\.\d\d/;
 
-const looksLikeRow = ({ text, words }: Line) =>
-  holdsOutcome(text) || /^\S+ \p{L}[^\d,]*, \p{L}/u.test(text)
-    ? !RECORD.test(text) &&
-      (ROW_NUMBER.test(words[0]?.text ?? '') || (/^[^\d]+, \p{L}/u.test(text) && holdsOutcome(text)))
-    : false;
+/** A number and then a time or a name, or a name and then a time. */
+function looksLikeRow({ text, words }: Line): boolean {
+  const isNumbered = ROW_NUMBER.test(words[0]?.text.replace(/\.$/, '') ?? '');
+  const hasName = /^[\d*. -]{0,6}\p{L}[^\d,]*, \p{L}/u.test(text);
+  return (holdsOutcome(text) ? isNumbered || hasName : isNumbered && hasName) && !RECORD.test(text);
+}
+
+/** Under a relay that was disqualified, a bare line is more likely the reason than two names. */
+const awaitsBareLegs = ({ name, legs, times }: ReportRow) =>
+  name === null &&
+  legs.length < 8 &&
+  legs.every(({ number }) => number === null) &&
+  times.every(({ outcome }) => (outcome.status ?? 'NT') === 'NT');
 
 function kindUnder(columns: Columns | null, heat: Heat | null): ReportKind | null {
   const isSwum = columns?.times.some(({ kind }) => kind !== 'seed');
@@ -79,8 +87,7 @@ class ReportReader {
     if (this.readBelowRow(line) || this.readHeading(line) || this.isTeamScores) return;
     if (this.readRow(line)) return;
     if (looksLikeRow(line)) this.leaveUnread(line);
-    else if (this.row?.name === null && this.row.legs.length < 8)
-      this.row.legs.push(...(readBareLegs(line) ?? []));
+    else if (this.row && awaitsBareLegs(this.row)) this.row.legs.push(...(readBareLegs(line) ?? []));
   }
 
   private closeTitle(): void {

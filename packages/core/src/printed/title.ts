@@ -42,19 +42,20 @@ const DATES_IN_WORDS = new RegExp(
 const DATE = '\\d\\d?/\\d\\d?/\\d{4}|\\d{4}-\\d\\d-\\d\\d';
 const DATES_IN_FIGURES = new RegExp(`\\b(${DATE})(?: (?:to|-) (${DATE}))?`);
 
+const monthOf = (name: string) => MONTHS.indexOf(name.toLowerCase()) + 1;
+
 function dateFrom(year: string, month: string | number, day: string): string | null {
   const date = `${year}-${twoDigits(month)}-${twoDigits(day)}`;
   return isCalendarDate(date) ? date : null;
 }
 
-/** Reads 3/14/2026, 3/14/26 or 2026-03-14. */
+/** Reads 3/14/2026, 3/14/26, 14-Mar-26 or 2026-03-14. */
 export function readPrintedDate(text: string): string | null {
-  const [, month = '', day = '', year] = /^(\d\d?)\/(\d\d?)\/(\d\d|\d{4})$/.exec(text) ?? [];
+  const figures = text.replace(/^(\d\d?)-([a-z]{3})-/i, (_, day, name) => `${monthOf(name)}/${day}/`);
+  const [, month = '', day = '', year] = /^(\d\d?)\/(\d\d?)\/(\d\d|\d{4})$/.exec(figures) ?? [];
   if (year) return dateFrom(year.length === 2 ? `20${year}` : year, month, day);
   return isCalendarDate(text) ? text : null;
 }
-
-const monthOf = (name: string) => MONTHS.indexOf(name.toLowerCase()) + 1;
 
 function datesIn(text: string) {
   const figures = DATES_IN_FIGURES.exec(text);

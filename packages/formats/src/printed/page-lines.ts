@@ -53,9 +53,9 @@ export function linesOfPages(pages: readonly Page[]): Line[][] {
   // A page's own rows come first, since a packet may join reports of different layouts.
   const usual = commonStretches(sheets.flatMap(({ stretches }) => stretches));
   const unit = characterWidth(sheets.flatMap(({ body }) => body.flatMap((row) => row[0]?.height ?? [])));
+  const margin = leftMargin(sheets.flatMap(({ body }) => body));
   return sheets.map(({ page, title, body, stretches }) => {
     const offsets = columnOffsets([...commonStretches(stretches), ...usual]);
-    const margin = [...title, ...body].reduce((least, row) => Math.min(least, row[0]?.x ?? least), Infinity);
     const lines = title.map((row): Line => ({ ...lineOf(row, 0, unit, page, 1), isTitle: true }));
     const cells = offsets.length > 1 ? body.flat() : [];
     offsets.forEach((offset, index) => {
@@ -70,3 +70,9 @@ export function linesOfPages(pages: readonly Page[]): Line[][] {
 
 const characterWidth = (fontSizes: number[]) =>
   CHARACTER_WIDTH * (fontSizes.sort((a, b) => a - b)[fontSizes.length >> 1] || 9);
+
+/** Events are headed at a column's left edge. A browser's own head and foot may lie further out. */
+function leftMargin(rows: readonly Cell[][]): number {
+  const headings = rows.flatMap(([first]) => (first && /^\(?(Event|#)/.test(first.text) ? first.x : []));
+  return headings.reduce((least, x) => Math.min(least, x), headings[0] ?? 0);
+}

@@ -8,7 +8,7 @@ import { leaveUnread } from './meet-facts.ts';
 import { linesOfPages } from './page-lines.ts';
 import type { Page } from './positioned-text.ts';
 import { meetsOfRows } from './results.ts';
-import { isTeamManagerReport, readTopTimes } from './team-manager.ts';
+import { isTeamManagerReport, readMeetResults, readTopTimes } from './team-manager.ts';
 import { isTeamUnifyReport, readTeamUnify } from './team-unify.ts';
 import { readTimeline } from './timeline.ts';
 import { meetsOfReport, type ReportedSwim } from './times-report.ts';
@@ -28,7 +28,8 @@ export function readPrintedPages(pages: Page[], context: ReadContext): Batch[] |
 /** Null when the pages are not a team's report of times. */
 export function readTimesReport(pages: readonly Line[][], context: ReadContext): ReportedSwim[] | null {
   const [first = []] = pages;
-  if (isTeamManagerReport(first)) return readTopTimes(pages.flat(), context);
+  if (isTeamManagerReport(first, 'Top Times')) return readTopTimes(pages.flat(), context);
+  if (isTeamManagerReport(first, 'Individual Meet Results')) return readMeetResults(pages.flat(), context);
   return isTeamUnifyReport(first) ? readTeamUnify(pages.flat(), context) : null;
 }
 

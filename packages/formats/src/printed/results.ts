@@ -12,7 +12,8 @@ import { courseOfMeet, groupsOf, leaveUnread, possibleCourses, sexOf } from './m
 import { addLeadOffs } from './relays.ts';
 import { Roll, type Listed } from './roll.ts';
 
-const NO_SWIM: Record<Exclude<Status, 'DQ'>, string> = {
+/** Why a row that is not a DQ has no time, as the summary of a file counts it. */
+export const NO_SWIM: Record<Exclude<Status, 'DQ'>, string> = {
   NS: 'no-show',
   DNS: 'no-show',
   SCR: 'scratch',

@@ -5,7 +5,7 @@ import { readPrintedDate } from '@swimtrack/core/printed/title';
 import type { Round } from '@swimtrack/core/swim';
 import type { ReadContext } from '../read-context.ts';
 import { leaveUnread, sexOf } from './meet-facts.ts';
-import type { ReportedSwim } from './times-report.ts';
+import { NOT_TOLD_APART, type ReportedSwim } from './times-report.ts';
 
 const headingsIn = (lines: readonly Line[]) =>
   lines.find(({ text }) => /^Athlete Name Event Trial Prelim\.? Finals Pos\b/.test(text));
@@ -78,7 +78,7 @@ export function readTeamUnify(lines: readonly Line[], context: ReadContext): Rep
   const swims = lines.flatMap((line, index) => {
     if (!holdsOutcome(line.text)) return [];
     const found = swimsOf(line, lines.slice(index + 1, index + 6));
-    if (!found) leaveUnread(line, 'The swimmer, event, time and date could not be told apart', context);
+    if (!found) leaveUnread(line, NOT_TOLD_APART, context);
     return found ?? [];
   });
   // A mixed event hides the sex that the swimmer's other events give.

@@ -24,6 +24,8 @@ export interface ReportedSwim {
   meet: string;
 }
 
+export const NOT_TOLD_APART = 'The swimmer, event, time and date could not be told apart';
+
 export const courseOfLetter = (letter: string | undefined): Course | undefined =>
   COURSES.find((course) => COURSE_LETTERS[course] === letter);
 
@@ -57,19 +59,17 @@ export function meetsOfReport(swims: readonly ReportedSwim[], context: ReadConte
   return meets.map((rows) => {
     const roll = new Roll();
     for (const { swimmer, event, course, round, timeCs, leadOff, place, date } of rows)
-      roll
-        .find(swimmer)
-        .swims.push({
-          event,
-          course,
-          round,
-          timeCs,
-          dq: timeCs === null,
-          leadOff,
-          place,
-          date,
-          splits: null,
-        });
+      roll.find(swimmer).swims.push({
+        event,
+        course,
+        round,
+        timeCs,
+        dq: timeCs === null,
+        leadOff,
+        place,
+        date,
+        splits: null,
+      });
     const [{ meet, date, course }] = rows;
     return {
       name: meet,
