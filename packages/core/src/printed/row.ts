@@ -94,10 +94,17 @@ function relayTeam(words: readonly Word[]): Who {
   return { name: null, age: null, year: null, team, relayLetter: letter ?? null };
 }
 
-function timesByLayout(outcomes: readonly Outcome[], columns: Columns): Row['times'] {
-  return columns.times.flatMap(({ kind, start, end }) => {
-    const outcome = outcomes.find((each) => each.end > start && each.start < end);
-    return outcome ? { kind, outcome } : [];
+/** Points lie right of the last heading. Only a row with an empty cell needs each time matched to a heading. */
+function timesByLayout(all: readonly Outcome[], { times }: Columns): Row['times'] {
+  const outcomes = all.filter(({ start }) => start < (times[times.length - 1]?.end ?? 0));
+  const isFull = outcomes.length === times.length;
+  return outcomes.flatMap((outcome, index) => {
+    const overlaps = times.map(
+      ({ start, end }) => Math.min(outcome.end, end) - Math.max(outcome.start, start),
+    );
+    const most = Math.max(...overlaps);
+    const column = times[isFull ? index : most > 0 ? overlaps.indexOf(most) : -1];
+    return column ? { kind: column.kind, outcome } : [];
   });
 }
 
@@ -124,7 +131,9 @@ export function readRow(line: Line, columns: Columns | null, isRelay: boolean): 
   const lead = ROW_NUMBER.exec(line.words[0]?.text ?? '');
   const words = line.words.slice(1);
   if (!lead || !/\p{L}/u.test(words[0]?.text ?? '')) return null;
-  const layout = line.keepsLayout && columns?.keepsLayout ? columns : null;
+  // The number lies left of the names, unless each line was trimmed when it was copied.
+  const isInPlace = (line.words[0]?.start ?? 0) < ((columns?.name ?? columns?.team)?.start ?? 0);
+  const layout = line.keepsLayout && columns?.keepsLayout && isInPlace ? columns : null;
   const teamAt = layout && !isRelay ? teamUnderHeading(words, layout) : -1;
   // A team may be called NS, so the search for times starts after its first word.
   const timesAt = words.findIndex((word, index) => index > Math.max(teamAt, 0) && isOutcome(word.text));

@@ -2,24 +2,24 @@ import { holdsOutcome } from '@swimtrack/core/printed/outcome';
 import { ROW_NUMBER } from '@swimtrack/core/printed/row';
 import type { Cell } from './positioned-text.ts';
 
-/** The stretch of a page that a row covers, from the right edge of its place or lane to its first time. */
+/** The stretch of a page that a row covers, from the start of its name to the end of its first time. */
 interface Stretch {
   start: number;
   end: number;
 }
 
-/** Places are set flush right, so those of one column end within this many points of each other. */
+/** The names of one column start within this many points of each other. */
 const SAME_COLUMN = 6;
 const NUMBER_THEN_NAME = /^(\*?\d{1,3}|-{2,3}) \p{L}/u;
 const STARTS_WITH_LETTER = /^\p{L}/u;
 
-/** Where the place ends, if a cell is a place with a name right beside it. */
-function endOfPlace(cell: Cell, next: Cell | undefined): number | null {
+/** Where the name starts, if a cell is a place with a name right beside it. */
+function startOfName(cell: Cell, next: Cell | undefined): number | null {
   const end = cell.x + cell.width;
   if (ROW_NUMBER.test(cell.text))
-    return next && next.x - end < 2.5 * cell.height && STARTS_WITH_LETTER.test(next.text) ? end : null;
+    return next && next.x - end < 2.5 * cell.height && STARTS_WITH_LETTER.test(next.text) ? next.x : null;
   const place = NUMBER_THEN_NAME.exec(cell.text)?.[1];
-  return place ? cell.x + (cell.width * place.length) / cell.text.length : null;
+  return place ? cell.x + (cell.width * (place.length + 1)) / cell.text.length : null;
 }
 
 /** Finds the rows of swimmers and relays among cells that share a baseline across the whole page. */
@@ -28,7 +28,7 @@ export function stretchesIn(rows: readonly Cell[][]): Stretch[] {
   for (const row of rows) {
     let start: number | null = null;
     row.forEach((cell, index) => {
-      if (start === null) start = endOfPlace(cell, row[index + 1]);
+      if (start === null) start = startOfName(cell, row[index + 1]);
       else if (holdsOutcome(cell.text)) {
         stretches.push({ start, end: cell.x + cell.width });
         start = null;
@@ -70,5 +70,8 @@ export function columnOffsets(candidates: readonly Stretch[]): number[] {
       columns.push(candidate);
   }
   const starts = columns.map(({ start }) => start).sort((a, b) => a - b);
-  return starts.length > 0 ? starts.map((start) => start - (starts[0] ?? 0)) : [0];
+  const offsets = starts.map((start) => start - (starts[0] ?? 0));
+  const [, pitch] = offsets;
+  // One more, for the splits or legs that run over into a column with no row of its own.
+  return pitch ? [...offsets, (offsets.at(-1) ?? 0) + pitch] : [0];
 }

@@ -1,5 +1,5 @@
 import { feed } from '@swimtrack/api/feed/feed';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { printedSwims } from '../../test/printed.ts';
 import { readMeets, readText } from '../../test/read.ts';
