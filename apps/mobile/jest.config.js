@@ -14,7 +14,7 @@ module.exports = {
     return {
       displayName: os,
       preset: `jest-expo/${os}`,
-      setupFilesAfterEnv: ['./test/setup.ts'],
+      setupFilesAfterEnv: ['./test/setup.ts', './test/quiet-console.ts'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
       transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
       transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

@@ -3,14 +3,7 @@ import type { Accounts } from './account/sign-in/accounts.ts';
 import type { Stores } from './account/stores/stores.ts';
 import type { LimitRate } from './http/rate-limits.ts';
 import type { SharedAnswers } from './http/shared-answers.ts';
-import type { OperatorSettings } from './settings.ts';
-
-export interface ServerSettings extends OperatorSettings {
-  /** Made-up data, labelled as such in the app. */
-  demo: boolean;
-  /** Whether the local purchase service grants premium. Only the demo and tests turn this on. */
-  localPurchases: boolean;
-}
+import type { ServerSettings } from './settings.ts';
 
 /** What every route is given. */
 export interface ServerContext extends Database {

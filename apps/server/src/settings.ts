@@ -37,6 +37,13 @@ export interface OperatorSettings {
   privacyUrl?: string;
 }
 
+export interface ServerSettings extends OperatorSettings {
+  /** Made-up data, labelled as such in the app. */
+  demo: boolean;
+  /** Whether the local purchase service grants premium. Only the demo and tests turn this on. */
+  localPurchases: boolean;
+}
+
 type Environment = Record<string, string | undefined>;
 
 const text = z.string('is not set');

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { onTestFinished } from 'vitest';
 import { tempDir } from '../../../test/temp-dir.ts';
-import { openDatabase } from '../src/db/database.ts';
+import { openDatabase } from '../src/db/open-database.ts';
 
 export const onPostgres = process.env.TEST_ENGINE === 'postgres';
 /** For a test that runs once and covers each engine that is at hand. */

@@ -5,7 +5,7 @@ export interface SharedFile {
   name: string;
   mimeType: string;
   content: string | Uint8Array;
-  /** Of text content. */
+  /** The encoding of text content. */
   encoding?: 'utf8' | 'base64';
 }
 

@@ -2,7 +2,7 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { confirm } from '@/ui/confirm';
 
-/** Asks before a screen with unsaved changes closes. Call what it gives once they are saved, before leaving. */
+/** Asks before a screen with unsaved changes closes. After saving, call the returned function and then leave. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
   const [isReleased, setReleased] = useState(false);
   const stopGuarding = usePreventRemove(hasChanges && !isReleased, async ({ repeat }) => {

@@ -12,7 +12,7 @@ export function useFreshTabs(): void {
   useEffect(() => {
     const hasLeft = lastId.current !== undefined && lastId.current !== accountId;
     lastId.current = accountId;
-    // The index leads home. With a target, it replaces the tabs and not the screen in front of them.
+    // The index route redirects home. `target` replaces the tabs rather than the screen on top, such as Account.
     if (hasLeft)
       navigation.dispatch({
         type: 'REPLACE',

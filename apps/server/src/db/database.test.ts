@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { testDatabase } from '../../test/database.ts';
-import { openDatabase } from './database.ts';
+import { openDatabase } from './open-database.ts';
 
 test("reads carry on while a write waits for another connection's transaction", async () => {
   const { db, location } = await testDatabase();

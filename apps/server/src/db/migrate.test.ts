@@ -6,7 +6,7 @@ import { onPostgres, testDatabase, testLocation } from '../../test/database.ts';
 import { becomeLaterRelease } from '../../test/later-release.ts';
 import { restore } from '../ops/backup/restore.ts';
 import { openData } from '../ops/data-folder/open-data.ts';
-import { openDatabase } from './database.ts';
+import { openDatabase } from './open-database.ts';
 
 async function closedAfter(opening) {
   const database = await opening;

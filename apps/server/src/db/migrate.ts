@@ -17,7 +17,7 @@ export async function versionOf({ db, engine }: Database): Promise<SchemaVersion
   return (await names.execute(db)).rows.map(({ name }) => name).sort();
 }
 
-/** `holder` is what has this version, such as "The database". */
+/** Throws if the version has a migration that this code lacks. `holder` starts the message, as in "The database". */
 export function refuseNewer(version: SchemaVersion, holder: string): void {
   const unknown = version.find((name) => !Object.hasOwn(MIGRATIONS, name));
   if (!unknown) return;
@@ -49,7 +49,7 @@ export async function migrateTo({ db, engine }: Database, version: SchemaVersion
   if (error) throw cause ?? error;
 }
 
-/** Runs `work` in a transaction, once every import and other change of tables has had its turn. */
+/** Runs `work` in a transaction, after any running import or migration has finished. */
 export const changeSchema = <T>({ db, engine }: Database, work: (transaction: Database) => Promise<T>) =>
   db.transaction().execute(async (transaction) => {
     await engine.lock(transaction, 'import');

@@ -1,7 +1,7 @@
 import { sql, type Compilable, type CompiledQuery, type Expression } from 'kysely';
 import type { Db } from './tables.ts';
 
-/** Stands for the values of a prepared query while it is built. */
+/** Placeholders that a prepared query is built with. Each run fills in the real values. */
 export type Slots<Values> = { [Name in keyof Values]: Expression<Values[Name]> };
 
 class Slot {
@@ -14,7 +14,7 @@ class Slot {
 
 const SLOTS = new Proxy({}, { get: (_target, name) => sql.val(new Slot(name)) });
 
-/** By their text. PostgreSQL keeps the plan of a statement that has a name. */
+/** Statement names, by SQL text. PostgreSQL keeps the plan of a statement that has a name. */
 export const statementNames = new Map<string, string>();
 
 /** Plans take memory on every connection, and a query that holds a list has a text for each length. */
@@ -33,7 +33,7 @@ export async function runKeepingPlan<Row>(db: Db, builder: Compilable<Row>): Pro
 
 /**
  * A query that many requests make. It is built once, and planned once on each connection, which together cost
- * more than running it. It must name its columns, since a kept plan fails when `*` comes to mean more.
+ * more than running it. It must name its columns, since a kept plan of `select *` fails once a column is added.
  */
 export function prepared<Row, Values = void>(build: (db: Db, slots: Slots<Values>) => Compilable<Row>) {
   const byEngine = new WeakMap<object, CompiledQuery<Row>>();

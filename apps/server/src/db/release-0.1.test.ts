@@ -19,11 +19,13 @@ const readJson = (name) => parse(readFileSync(fixture(name), 'utf8'));
 const { user, password, token, swimmerIds } = readJson('account.json');
 
 async function fromDatabaseFile() {
+  // It says that it is backing up before the upgrade.
+  vi.spyOn(console, 'error').mockImplementation(() => {});
   const { dataDir } = await testLocation();
   writeFileSync(sqliteFile(dataDir), gunzipSync(readFileSync(fixture('swimtrack.db.gz'))));
   const database = await openData({ data: dataDir }, '');
   onTestFinished(() => database.db.destroy());
-  return { ...database, location: { dataDir } };
+  return database;
 }
 
 async function fromBackup() {

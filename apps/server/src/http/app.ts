@@ -1,6 +1,7 @@
 import { API_BASE } from '@swimtrack/api/endpoint';
 import { Hono } from 'hono';
-import type { ServerContext, ServerSettings } from '../context.ts';
+import type { ServerContext } from '../context.ts';
+import type { ServerSettings } from '../settings.ts';
 import type { Database } from '../db/database.ts';
 import { openAccounts } from '../account/sign-in/accounts.ts';
 import { openStores } from '../account/stores/stores.ts';

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { getRequestListener } from '@hono/node-server';
-import type { ServerSettings } from '../context.ts';
+import type { ServerSettings } from '../settings.ts';
 import type { Database } from '../db/database.ts';
 import { log } from '../log.ts';
 import { explainAs, OperatorError } from '../operator-error.ts';

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { expect, test, vi } from 'vitest';
 import { chunksOf } from '../../src/chunks.ts';
-import { openDatabase } from '../../src/db/database.ts';
+import { openDatabase } from '../../src/db/open-database.ts';
 import { seededRandom } from '../../src/ops/demo/random.ts';
 import { onPostgresToo, testLocation } from '../database.ts';
 import { anySwimmer, expectWholeMeets, expectWholeWrites, keepTyping, writeMeets } from './season.ts';

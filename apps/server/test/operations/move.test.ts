@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../../src/db/database.ts';
+import { openDatabase } from '../../src/db/open-database.ts';
 import { DEMO_PARENT, DEMO_PASSWORD } from '../../src/ops/demo/cast.ts';
 import { allRows } from '../all-rows.ts';
 import { clientOf } from '../client.ts';

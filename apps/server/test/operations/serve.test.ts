@@ -1,7 +1,7 @@
 import { truncate, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { openDatabase } from '../../src/db/database.ts';
+import { openDatabase } from '../../src/db/open-database.ts';
 import { testLocation } from '../database.ts';
 import { anySwimmer, expectWholeWrites, typeTimes, writeMeets } from './season.ts';
 import { failure, swimtrackOn } from './swimtrack.ts';

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { openDatabase } from '../../src/db/database.ts';
+import { openDatabase } from '../../src/db/open-database.ts';
 import { PASSWORD } from '../client.ts';
 import { testLocation } from '../database.ts';
 import { POSTGRES_BIN, startCluster } from './cluster.ts';

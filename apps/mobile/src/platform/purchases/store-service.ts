@@ -16,7 +16,7 @@ const OUTCOME_OF_ERROR: Partial<Record<string, 'pending' | 'cancelled'>> = {
   pending: 'pending',
 };
 
-/** Nothing until it is paid for. On iOS the token is the signed transaction. */
+/** Gives no receipt until the purchase is paid for. On iOS the token is the signed transaction. */
 function paid(purchase: iap.Purchase): Purchase[] {
   const { purchaseState, purchaseToken: token } = purchase;
   if (purchaseState !== 'purchased' || !token) return [];

@@ -4,13 +4,14 @@ import { API_BASE } from '@swimtrack/api/endpoint';
 import { ApiError } from '@swimtrack/api/errors';
 import type { Context } from 'hono';
 import { deleteCookie, getCookie, setCookie } from 'hono/cookie';
-import type { ServerContext } from '../../context.ts';
 import { prepared, type Slots } from '../../db/prepared.ts';
+import type { Db } from '../../db/tables.ts';
+import type { ServerSettings } from '../../settings.ts';
 
 const DAY_SECONDS = 24 * 60 * 60;
 export const SESSION_SECONDS = 365 * DAY_SECONDS;
 
-type SessionContext = Pick<ServerContext, 'db' | 'settings'>;
+type SessionContext = { db: Db; settings: ServerSettings };
 
 export const hashToken = (token: string): string => hash('sha256', token, 'base64url');
 

@@ -7,7 +7,7 @@ import {
   type JWSTransactionDecodedPayload,
 } from '@apple/app-store-server-library';
 import { ApiError } from '@swimtrack/api/errors';
-import type { ServerContext } from '../../context.ts';
+import type { Db } from '../../db/tables.ts';
 import type { AppleSettings } from '../../settings.ts';
 import {
   ENDED,
@@ -17,7 +17,7 @@ import {
   type PurchaseState,
 } from './purchase.ts';
 
-type StoreContext = Pick<ServerContext, 'db'>;
+type StoreContext = { db: Db };
 type Transaction = JWSTransactionDecodedPayload;
 
 const statusOf = (error: unknown) => (error instanceof VerificationException ? error.status : undefined);

@@ -1,13 +1,12 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { PLAN_KEPT_MS } from '@swimtrack/core/plan';
 import { z } from 'zod';
-import type { ServerContext } from '../../context.ts';
 import type { Db } from '../../db/tables.ts';
 import type { GoogleSettings } from '../../settings.ts';
 import { createPlayClient, type Subscription } from './google-play-client.ts';
 import { ENDED, recordPurchase, requireOwnPremium, testPurchaseRefusal } from './purchase.ts';
 
-type StoreContext = Pick<ServerContext, 'db' | 'now'>;
+type StoreContext = { db: Db; now: () => Date };
 
 // A cancelled subscription runs to the end of the period that was paid for.
 const GRANTING_STATES = ['ACTIVE', 'IN_GRACE_PERIOD', 'CANCELED'].map(

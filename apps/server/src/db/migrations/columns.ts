@@ -1,6 +1,6 @@
 import type { ColumnDefinitionBuilder, CreateTableBuilder } from 'kysely';
 
-// Released migrations are made of these, so what each one does is fixed.
+// Released migrations use these helpers, so never change what one does.
 
 export const required = (column: ColumnDefinitionBuilder) => column.notNull();
 

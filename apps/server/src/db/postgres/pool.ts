@@ -20,7 +20,7 @@ export function createPool(connectionString: string): PostgresPool {
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000, keepAlive: true });
-  // A dropped connection fails its own query and leaves the pool; unheard, it would end the process.
+  // Without an error listener, a dropped connection would end the process and not just fail its query.
   pool
     .on('error', () => {})
     .on('connect', (client) => client.on('error', (error) => connectionErrors.add(error)));

@@ -12,7 +12,7 @@ class TransactionalSqliteAdapter extends SqliteAdapter {
   }
 }
 
-// Few statement shapes, so that each is prepared once.
+// Rows go in batches of a few fixed sizes, so that each statement is prepared once.
 const ROWS_PER_STATEMENT = [64, 8, 1];
 
 const sqliteInserts: Engine['inserts'] = function* (table, columns, rows, ending) {

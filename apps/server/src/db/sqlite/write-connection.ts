@@ -13,7 +13,7 @@ export interface WriteConnection {
 export function openWriteConnection(file: string): WriteConnection {
   const handle = new Handle(file);
   const { sqlite } = handle;
-  // Bulk statements would spill their journals to files, and a meet fills the default log many times over.
+  // Keep bulk statements' journals in memory, and checkpoint less often: one meet overflows the default log.
   sqlite.exec('pragma temp_store = memory; pragma wal_autocheckpoint = 25000');
   // The log grows for as long as a backup reads, and would otherwise keep that size.
   sqlite.exec(`pragma journal_size_limit = ${256 * 2 ** 20}`);

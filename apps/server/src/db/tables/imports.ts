@@ -34,7 +34,7 @@ export interface ImportTables {
   entrants: {
     id: string;
     swimmerId: string;
-    /** Whose this was before any merge. */
+    /** The swimmer that this entrant belonged to before any merge, so that a split can give it back. */
     homeId: string;
     name: string;
     givenName: string;
@@ -50,10 +50,10 @@ export interface ImportTables {
     memberId: string | null;
     teamId: string | null;
     lsc: string | null;
-    /** Only the feed states these two. */
+    /** Only the feed gives an age group and a zone. */
     ageGroup: string | null;
     zone: string | null;
-    /** For looking up who this may be. */
+    /** Keys by which an import finds entrants who may be the same person. */
     nameKey: string;
     birthKey: string | null;
     idKey: string | null;

@@ -1,7 +1,7 @@
 import type { Course } from '@swimtrack/core/event';
 import type { Scope } from '@swimtrack/core/ranking';
 
-/** A swimmer's fastest swim on a board in some scope. Only a transfer gives them more than one on a board. */
+/** A swimmer's season best on a board. One who changed clubs can have two: the best overall, and the best for the other club. */
 export type SeasonBest = {
   swimmerId: string;
   /** A season, course, sex, age group and event, packed by `boardId`. */

@@ -15,7 +15,7 @@ import { tablesAt, type TableShape } from './tables-at.ts';
 const MAX_RUN_ROWS = 2000;
 const MAX_RUN_BYTES = 4e6;
 
-/** As many rows as fit in a run at the table's widest, since one row can hold a whole meet. */
+/** How many rows go on one line of the backup. Judged by the widest row, since one can hold a whole meet. */
 async function rowsPerRun(db: Db, { name, textColumns }: TableShape): Promise<number> {
   const lengths = textColumns.map(
     (column) => sql`coalesce(octet_length(cast(${sql.ref(column)} as text)), 0)`,

@@ -5,7 +5,7 @@ import type { SchemaVersion } from '../../db/migrate.ts';
 import { explainAs } from '../../operator-error.ts';
 import { backUp } from './back-up.ts';
 
-/** The way back to the earlier release. A PostgreSQL's backups are its operator's to keep. */
+/** Lets the operator return to the earlier release. SQLite only: operators back up PostgreSQL themselves. */
 export async function backUpBeforeUpgrade(database: Database, version: SchemaVersion, dataDir: string) {
   if (database.engine.name !== 'sqlite') return;
   const folder = path.join(dataDir, 'backups');

@@ -18,7 +18,7 @@ async function* linesOf(file: string): AsyncGenerator<unknown, void> {
   for await (const line of pipeline(createReadStream(file), gunzip, lines, () => {})) yield JSON.parse(line);
 }
 
-/** A backup's header, and then its rows. A file that is not whole throws before its last run is over. */
+/** A backup's header, and then its rows. A damaged or cut-off file throws before the iteration ends. */
 export async function* readBackup(file: string): AsyncGenerator<Header | Run> {
   let isBackup = false;
   let promised: RowCounts | undefined;

@@ -1,4 +1,5 @@
-import { openDatabase, type Database } from '../../db/database.ts';
+import type { Database } from '../../db/database.ts';
+import { openDatabase } from '../../db/open-database.ts';
 import { loadBundle } from '../../reference/bundle/load-bundle.ts';
 
 /** Opens a data folder's database, brought up to this release's schema and bundled data. */

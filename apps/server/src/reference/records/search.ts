@@ -13,7 +13,7 @@ import { listsInOrder, SWIM_COLUMNS } from './queries.ts';
 // Above the count of any one swimmer's records, so that a name is answered in one page.
 const PAGE_SIZE = 300;
 
-/** Narrows the search to likely rows; `queryMatches` has the last word. Name words hold no wildcards. */
+/** Narrows the search to likely rows; `queryMatches` then decides. Name words hold no SQL wildcards. */
 function mayMatch(eb: ExpressionBuilder<Tables, 'recordSwims'>, query: RecordQuery) {
   const { names, distance, strokes, courses, sex } = query;
   const hasWord = (start: string) => eb('holderWords', 'like', `% ${start}%`);

@@ -32,7 +32,7 @@ function swimsOf(record: FeedRecord, known: Map<string, StoredSwim>): SwimRow[] 
   });
 }
 
-/** A record of no sex would stand beside the women's and the men's, and replace neither. */
+/** Refuses a record with no sex where the list has women's and men's: it would replace neither. */
 function requireSexes(swims: SwimRow[], stored: StoredSwim[]) {
   const raceOf = ({ listId, course, event }: SwimRow) => `${listId} ${course} ${event}`;
   const divided = new Set(stored.filter(({ sex }) => sex).map(raceOf));
@@ -44,7 +44,7 @@ function requireSexes(swims: SwimRow[], stored: StoredSwim[]) {
   );
 }
 
-/** A record cannot get slower, so the operator's swim of one holder and day, given again slower, was a slip. */
+/** Imported swims that these correct: 49.10 for the same holder and day replaces a mistyped 48.10. */
 function correctedRows(swims: SwimRow[], stored: StoredSwim[]) {
   const occasionOf = (swim: SwimRow) => [swim.scopeKey, swim.holderWords, swim.date].join();
   const given = Map.groupBy(swims, occasionOf);

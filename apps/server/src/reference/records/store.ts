@@ -31,7 +31,7 @@ function listRow(list: FeedRecordList, stored: Tables['recordLists'][]) {
   };
 }
 
-/** Gives the records that came within the lists. */
+/** Stores the lists, and returns the records nested in them. */
 async function storeLists(writer: Writer, lists: FeedRecordList[]) {
   const { db, bundled } = writer;
   const stored = await db.selectFrom('recordLists').selectAll().orderBy('id').execute();

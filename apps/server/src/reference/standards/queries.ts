@@ -62,7 +62,7 @@ export const selectSets = (db: Db) =>
     .select(['type', 'season', 'publisher', 'confirmed', 'validFrom', 'validTo', 'meetStart'])
     .select(['entryDeadline', 'zone', 'lsc', 'note']);
 
-/** The editions of 2024-2028 and of 2027 are among those of 2026-2027. */
+/** Seasons match when they overlap: asking for 2026-2027 also finds the editions of 2024-2028 and 2027. */
 export function coversSeason(season: string) {
   const [, first, last] = /^(\d{4})-(\d{4})$/.exec(season) ?? [];
   if (!first) return sql<boolean>`season = ${season}`;

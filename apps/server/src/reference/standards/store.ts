@@ -27,7 +27,7 @@ async function storeFacts<Item extends Omit<FeedPublication, 'sets'>>(writer: Wr
   return given.map(({ item, row }) => ({ ...item, publicationId: row.id }));
 }
 
-/** Whoever saved a set that is replaced gets its successors. One that has none stays for their sake. */
+/** A user who saved a replaced set gets the new sets that overlap it. If there are none, the old set stays. */
 async function retireSets(writer: Writer, retired: SetRow[], successors: SetRow[]) {
   const ids = new Set(retired.map(({ id }) => id));
   const saves = await writer.db
@@ -74,7 +74,7 @@ async function storePublications(writer: Writer, publications: FeedPublication[]
   await writer.put('standardSets', ID, rowsToWrite(writer, wanted, stored));
 }
 
-/** Sets in the plain shape keep their ids, and the times that they already have. */
+/** Stores the feed's `standardSets`, which keep their given ids and any times already stored. */
 async function storeSets(writer: Writer, sets: FeedStandardSet[]) {
   const stored = await readSets(
     writer,
