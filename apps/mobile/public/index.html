@@ -38,55 +38,27 @@
       #root {
         display: flex;
       }
-      /* React Native's defaults, for the elements of src/platform. Any style overrules them. */
-      :where(.box, .words) {
-        position: relative;
-        box-sizing: border-box;
-        margin: 0;
-        padding: 0;
-        border: 0 solid black;
-        font: inherit;
-      }
-      :where(.box) {
+      /* The tabs of src/platform/tab-navigator.web.tsx. */
+      .tab,
+      .pane {
         display: flex;
-        flex: 0 0 auto;
         flex-direction: column;
-        align-content: flex-start;
-        align-items: stretch;
-        min-width: 0;
-        min-height: 0;
-        z-index: 0;
-        background: none;
-        text-align: start;
+      }
+      .tab {
         text-decoration: none;
-      }
-      :where(.words) {
-        white-space: pre-wrap;
-        overflow-wrap: break-word;
-      }
-      .line,
-      .lines {
-        max-width: 100%;
-        text-overflow: ellipsis;
-      }
-      .line {
-        overflow: hidden;
-        white-space: nowrap;
-      }
-      .lines {
-        display: -webkit-box;
-        -webkit-box-orient: vertical;
-        overflow: clip;
-      }
-      .tap:not(:disabled) {
-        cursor: pointer;
         touch-action: manipulation;
       }
-      .tap:not(:disabled):active {
+      .tab:active {
         opacity: 0.6;
       }
+      .tab.even,
       .panes {
         flex: 1;
+        min-width: 0;
+      }
+      .panes {
+        position: relative;
+        z-index: 0;
       }
       .pane {
         position: absolute;

@@ -1,10 +1,10 @@
-import { API_HEADER } from '@swimtrack/api/endpoint';
+import { API_HEADER, API_VERSION } from '@swimtrack/api/endpoint';
 import { http, HttpResponse } from 'msw';
 import { getResponse } from 'msw/utils/get-response';
 
 let handlers = [];
 /** `instead` answers every call in the server's place, as a Wi-Fi sign-in page does. */
-export const network = { isUp: true, instead: undefined };
+export const network = { isUp: true, instead: undefined, serverVersion: API_VERSION };
 
 /** Answers a call with JSON, a Response, or a function of msw's request details that gives either. */
 export function mockApi(method, path, answer) {
@@ -13,18 +13,21 @@ export function mockApi(method, path, answer) {
       const result = typeof answer === 'function' ? await answer(details) : answer;
       return result instanceof Response
         ? result
-        : HttpResponse.json(result, { headers: { [API_HEADER]: '1' } });
+        : HttpResponse.json(result, { headers: { [API_HEADER]: String(network.serverVersion) } });
     }),
   );
 }
 
 export const page = (items) => ({ items, next: null });
 export const refusal = (status, code, message) =>
-  HttpResponse.json({ error: { code, message } }, { status, headers: { [API_HEADER]: '1' } });
+  HttpResponse.json(
+    { error: { code, message } },
+    { status, headers: { [API_HEADER]: String(network.serverVersion) } },
+  );
 
 export function resetApi() {
   handlers = [];
-  Object.assign(network, { isUp: true, instead: undefined });
+  Object.assign(network, { isUp: true, instead: undefined, serverVersion: API_VERSION });
   mockApi('get', '/*', () => refusal(404, 'not_found', 'Not mocked'));
   mockApi('get', '/health', { ok: true, demo: false });
   mockApi('get', '/publications', page([]));

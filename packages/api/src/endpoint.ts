@@ -5,6 +5,9 @@ export const API_BASE = '/api';
 /** On every answer, so that the app can tell this server from a Wi-Fi sign-in page that says 200. */
 export const API_HEADER = 'Swimtrack-Api';
 
+/** That header's value. Raise it in each release that changes the API, so that the app can tell which side is behind. */
+export const API_VERSION = 2;
+
 /** Names a space that the account has joined. Without it, a call acts in the account's own space. */
 export const SPACE_HEADER = 'Swimtrack-Space';
 

@@ -18,6 +18,9 @@ export const STATUS_OF_ERROR = {
   unavailable: 503,
 } as const;
 
+/** Starts the message of a `not_found` for a call that the server lacks. Installed apps rely on these words. */
+export const NO_SUCH_CALL = 'The API has no';
+
 export type ErrorCode = keyof typeof STATUS_OF_ERROR;
 
 // The code is any text, so that an installed app can still show a newer server's message.

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { TextProps, ViewProps } from 'react-native';
 
-// What the plain elements can do on both phone and web. To measure or hold a view, use React Native's `View`.
+// The props that mean the same on a phone and on the web.
 
 type Described = 'role' | 'testID' | 'accessible' | 'accessibilityHint' | `aria-${string}`;
 

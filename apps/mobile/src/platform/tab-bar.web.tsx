@@ -1,8 +1,7 @@
 import type { MouseEvent } from 'react';
+import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONT_FAMILY, radius, space, themedStyles, TOUCH_TARGET, useColors } from '@/ui/theme';
-import { cssOf } from './css.web';
-import { Box, Words } from './elements';
 import type { Tab } from './tab';
 
 interface TabBarProps {
@@ -23,8 +22,8 @@ export function TabBar({ tabs, current, isWide, onOpen }: TabBarProps) {
     onOpen(name);
   };
   return (
-    <Box style={[styles.bar, isWide ? { paddingTop: top, paddingLeft: left } : { paddingBottom: bottom }]}>
-      <Box role="tablist" style={isWide ? styles.side : styles.bottom}>
+    <View style={[styles.bar, isWide ? { paddingTop: top, paddingLeft: left } : { paddingBottom: bottom }]}>
+      <View role="tablist" style={isWide ? styles.side : styles.bottom}>
         {tabs.map(({ name, title, Icon }) => {
           const isCurrent = name === current;
           const look = isWide ? [styles.sideTab, isCurrent && styles.currentSideTab] : styles.bottomTab;
@@ -35,17 +34,19 @@ export function TabBar({ tabs, current, isWide, onOpen }: TabBarProps) {
               role="tab"
               aria-selected={isCurrent}
               onClick={follow(name)}
-              {...cssOf('box tap', look)}
+              className={isWide ? 'tab' : 'tab even'}
             >
-              <Icon size={22} color={isCurrent ? accent : muted} />
-              <Words style={[styles.label, isWide && styles.sideLabel, isCurrent && styles.currentLabel]}>
-                {title}
-              </Words>
+              <View style={look}>
+                <Icon size={22} color={isCurrent ? accent : muted} />
+                <Text style={[styles.label, isWide && styles.sideLabel, isCurrent && styles.currentLabel]}>
+                  {title}
+                </Text>
+              </View>
             </a>
           );
         })}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,6 +1,7 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import { usePathname } from 'expo-router';
 import { useAtomValue } from 'jotai';
+import { updateAdviceAtom } from '@/sync/api-version';
 import { isOfflineAtom, lastContactAtom } from '@/sync/connectivity';
 import { lapsedUserAtom } from '@/sync/session';
 import { useIsDemo } from '@/resources/refresh';
@@ -32,6 +33,7 @@ export function Banners() {
   const isOffline = useAtomValue(isOfflineAtom);
   const lastContact = useAtomValue(lastContactAtom);
   const lapsedUser = useAtomValue(lapsedUserAtom);
+  const updateAdvice = useAtomValue(updateAdviceAtom);
   const isSigningIn = usePathname() === '/sign-in';
   const today = useToday();
   return (
@@ -41,6 +43,7 @@ export function Banners() {
           You were signed out. Nothing is lost.
         </Notice>
       )}
+      {updateAdvice && <Notice>{updateAdvice}</Notice>}
       {isOffline && (
         <Notice>
           {lastContact ? `Offline – showing saved data from ${formatDate(lastContact, today)}` : 'Offline'}

@@ -8,9 +8,10 @@ import {
   type InputOf,
   type ResponseOf,
 } from '@swimtrack/api/endpoint';
-import { ApiError, errorBody, type ErrorCode } from '@swimtrack/api/errors';
+import { ApiError, errorBody, NO_SUCH_CALL, type ErrorCode } from '@swimtrack/api/errors';
 import { serverAddress } from '@/platform/server-address';
 import { COOKIES, readToken } from '@/platform/session-token';
+import { noteServerVersion, reportMismatch } from './api-version';
 import { startContact } from './connectivity';
 import { currentUser, lapseSession } from './session';
 import { currentScope } from './space';
@@ -70,6 +71,7 @@ async function exchange(
   // A Wi-Fi sign-in page or a gateway can answer with any status, and in JSON too.
   if (!response.headers.has(API_HEADER)) throw new Unreachable();
   onAnswer();
+  noteServerVersion(Number(response.headers.get(API_HEADER)));
   if (known && response.status === 304) return { json: known.json };
   const json: unknown = await response.json();
   if (!response.ok) return { refusal: errorBody.parse(json).error };
@@ -94,6 +96,8 @@ export async function send(call: Call): Promise<unknown> {
   if (!answer.refusal) return answer.json;
   // A late refusal of an earlier session says nothing of the present one.
   if (answer.refusal.code === 'signed_out' && user && user === currentUser()) lapseSession();
+  // Not passed on as `not_found`, which would say that a row is gone.
+  if (answer.refusal.message.startsWith(NO_SUCH_CALL)) throw new ApiError('invalid', reportMismatch());
   throw new ApiError(answer.refusal.code as ErrorCode, answer.refusal.message);
 }
 
@@ -103,6 +107,6 @@ export async function request<E extends Endpoint>(
   scope = currentScope(),
 ): Promise<ResponseOf<E>> {
   const answer = endpoint.response.safeParse(await send(callOf(endpoint, input, scope)));
-  if (!answer.success) throw new Error("The server's answer was not understood. The app may need an update.");
+  if (!answer.success) throw new Error(reportMismatch());
   return answer.data as ResponseOf<E>;
 }

@@ -1,3 +1,4 @@
+import { API_VERSION } from '@swimtrack/api/endpoint';
 import { gunzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { testServer } from '../../test/server.ts';
@@ -29,7 +30,7 @@ test('a kept answer gives way to an import, a correction and an undo', async () 
   const etag = first.headers.get('ETag');
   expect(await cutOf(first)).toBe(6489);
   const unchanged = await get(etag);
-  expect([unchanged.status, unchanged.headers.get('Swimtrack-Api')]).toEqual([304, '1']);
+  expect([unchanged.status, unchanged.headers.get('Swimtrack-Api')]).toEqual([304, String(API_VERSION)]);
 
   const { importId } = await importFeed(server, champs(6399));
   expect(await cutOf(await get(etag))).toBe(6399);

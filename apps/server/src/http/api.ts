@@ -1,6 +1,6 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
-import { API_BASE, API_HEADER } from '@swimtrack/api/endpoint';
-import { ApiError } from '@swimtrack/api/errors';
+import { API_BASE, API_HEADER, API_VERSION } from '@swimtrack/api/endpoint';
+import { ApiError, NO_SUCH_CALL } from '@swimtrack/api/errors';
 import { compress } from 'hono/compress';
 import { etag } from 'hono/etag';
 import type { ServerContext } from '../context.ts';
@@ -17,7 +17,7 @@ export function createApi(context: ServerContext): OpenAPIHono<ApiEnv> {
   });
   api.use(async (http, next) => {
     await next();
-    http.res.headers.set(API_HEADER, '1');
+    http.res.headers.set(API_HEADER, String(API_VERSION));
   });
   api.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', refuseCrossSite(context.settings), limitBody);
   for (const route of ROUTES) mountRoute(api, context, route);
@@ -26,11 +26,11 @@ export function createApi(context: ServerContext): OpenAPIHono<ApiEnv> {
   api.get('/openapi.json', compress(), etag());
   api.doc31('/openapi.json', {
     openapi: '3.1.0',
-    info: { title: 'Swimming Standards Tracker', version: '1' },
+    info: { title: 'Swimming Standards Tracker', version: String(API_VERSION) },
     servers: [{ url: API_BASE }],
   });
   api.all('*', (http) => {
-    throw new ApiError('not_found', `The API has no ${http.req.method} ${http.req.path}`);
+    throw new ApiError('not_found', `${NO_SUCH_CALL} ${http.req.method} ${http.req.path}`);
   });
   api.onError(errorResponse);
   return api;
