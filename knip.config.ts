@@ -8,15 +8,15 @@ export default {
   ignoreIssues: { '**/*.web.{ts,tsx}': ['exports'], 'apps/mobile/test/device.ts': ['exports'] },
   workspaces: {
     '.': {
-      entry: ['scripts/run-task.ts', 'bench/main.ts'],
+      entry: ['scripts/run-task.ts', 'bench/main.ts', 'lint/no-circles.js'],
       vitest: { config: ['vitest*.config.ts'] },
       // The packaged command loads the first, and the scripts run the second by name.
-      ignoreDependencies: ['better-sqlite3', 'prettier'],
+      ignoreDependencies: ['better-sqlite3', 'dependency-cruiser'],
     },
     'apps/mobile': {
       entry: ['src/**/*.web.{ts,tsx}'],
-      // Named in metro.config.js and jest.config.js.
-      ignoreDependencies: ['lucide-react', '@babel/plugin-transform-dynamic-import', 'babel-jest'],
+      // Named in jest.config.js.
+      ignoreDependencies: ['@babel/plugin-transform-dynamic-import', 'babel-jest'],
     },
   },
 } satisfies KnipConfig;

@@ -1,6 +1,6 @@
-import { hasSharedFiles } from '../test/shared-files.ts';
 import { buildWeb } from './build-web.ts';
 import { checkPhone } from './check-phone.ts';
+import { runTests } from './run-tests.ts';
 import { MOBILE_DIR, ROOT, run } from './shell.ts';
 
 /** In this process, so that signals reach the server directly. */
@@ -12,15 +12,6 @@ async function swimtrack(args: string[]): Promise<void> {
   await import('../apps/server/src/main.ts');
 }
 
-function test(): void {
-  run('vitest', ['run']);
-  run('jest', [], { cwd: MOBILE_DIR });
-  if (!hasSharedFiles)
-    console.log('Skipped: tests on real meets and published figures, which need ../shared.');
-  if (!process.env.TEST_DATABASE_URL) console.log('Skipped: PostgreSQL, which needs TEST_DATABASE_URL.');
-  console.log('Not part of this run: npm run e2e, test:operations and test:package.');
-}
-
 const testSlowly = (project: string, args: string[]) =>
   run('vitest', ['run', '--config', 'vitest.slow.config.ts', '--project', project, ...args]);
 
@@ -28,7 +19,7 @@ const TASKS: Record<string, (args: string[]) => void | Promise<void>> = {
   swimtrack,
   start: (args) => swimtrack(['serve', ...args]),
   demo: (args) => swimtrack(['demo', ...args]),
-  test,
+  test: (args) => runTests({ onAndroidToo: args.includes('--android') }),
   'test:operations': (args) => testSlowly('operations', args),
   'test:package': (args) => testSlowly('package', args),
   e2e: async (args) => {
@@ -42,12 +33,15 @@ const TASKS: Record<string, (args: string[]) => void | Promise<void>> = {
     run('tsdown', ['--log-level', 'warn'], { quiet: true });
     await (await import('./write-notices.ts')).writeNotices();
   },
-  check: () => {
+  openapi: async () => (await import('./openapi.ts')).writeOpenApi(),
+  check: async () => {
     run('tsc', []);
     run('tsc', [], { cwd: MOBILE_DIR });
     run('eslint', ['--max-warnings', '0']);
+    run('depcruise', ['--config', 'lint/no-circles.js', 'apps/server/src', 'apps/mobile/src', 'packages']);
     run('knip', ['--no-progress', '--treat-config-hints-as-errors']);
     run('prettier', ['--check', '--log-level', 'warn', '.']);
+    await (await import('./openapi.ts')).checkOpenApi();
   },
 };
 
