@@ -4,6 +4,7 @@ import type { Course } from '@swimtrack/core/event';
 import type { EventFile } from '@swimtrack/core/meet-entries/event-file';
 import type { EventSex, Sex } from '@swimtrack/core/sex';
 import type { Round, Split } from '@swimtrack/core/swim';
+import type { Question } from './question.ts';
 
 /** `printed` is a PDF, web page or text made for people to read: no birth dates or ids, and names may be cut short. */
 export type Format = 'hy3' | 'sdif' | 'lenex' | 'csv' | 'xlsx' | 'feed' | 'printed' | 'events';
@@ -141,6 +142,22 @@ export interface Cut extends AgeBand {
   ceilingCs: number | null;
 }
 
+export type CutsFacts = Partial<
+  Record<
+    | 'name'
+    | 'type'
+    | 'season'
+    | 'publisher'
+    | 'lsc'
+    | 'zone'
+    | 'validFrom'
+    | 'validTo'
+    | 'meetStart'
+    | 'entryDeadline',
+    string
+  >
+>;
+
 /** A file that tells of a meet and holds no results. Arrays that do not apply are empty. */
 export interface MeetDocument {
   kind: 'heatSheet' | 'psychSheet' | 'timeline' | 'standards' | 'events' | 'entries';
@@ -151,6 +168,10 @@ export interface MeetDocument {
   standards: Cut[];
   /** All that an .ev3 or .hyv holds. */
   eventFile?: EventFile;
+  /** What a table of cuts says of itself. */
+  publication?: CutsFacts;
+  /** What a table of cuts does not say. Until it is answered, its rows hold null there. */
+  questions?: { message: string; question: Question }[];
 }
 
 /** A line that looks like a swim, entry or cut, and was not understood. */
