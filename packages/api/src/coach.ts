@@ -69,6 +69,24 @@ export const enterSwimmers = endpoint({
   response: done,
 });
 
+const entryChange = z.object({
+  swimmerId: field.id,
+  add: swimmerEvents.shape.events.default([]),
+  remove: z
+    .array(field.event)
+    .max(2 * EVENT_LIMIT.most)
+    .default([]),
+});
+export type EntryChange = z.infer<typeof entryChange>;
+
+export const changeEntries = endpoint({
+  ...enterSwimmers,
+  method: 'patch',
+  summary:
+    "Enter swimmers in some events and withdraw them from others, within the meet's limit. The rest stay",
+  body: z.object({ swimmers: z.array(entryChange).max(MAX_SQUAD, tooMany) }),
+});
+
 const eventLimit = z.object({ eventLimit: z.int().min(1).max(EVENT_LIMIT.most) });
 
 export const listEntryLimits = endpoint({

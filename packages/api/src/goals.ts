@@ -3,8 +3,12 @@ import { GOAL_STATUSES } from '@swimtrack/core/goals/status';
 import { TARGET_SOURCES } from '@swimtrack/core/goals/time-goal';
 import { IMX_COURSES } from '@swimtrack/core/points/imx';
 import { z } from 'zod';
-import { done, endpoint, pageOf } from './endpoint.ts';
+import { cursorQuery, done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
+import { someOf } from './space-rows.ts';
+
+/** Of each kind, archived ones included. */
+export const MAX_GOALS = 2000;
 
 const goal = z.object({
   id: z.guid(),
@@ -19,14 +23,14 @@ const goal = z.object({
 const goalParams = z.object({ goalId: z.guid('Expected a UUID') });
 
 /** Whether a restored goal is active or achieved is for its swims to say. */
-const shelving = z.object({ status: z.enum(['active', 'archived']) });
+const statusChange = z.enum(['active', 'archived']).optional();
 
 /** The five calls that both kinds of goal have. */
-function goalEndpoints<Goal extends z.ZodType, Body extends z.ZodType>(
+function goalEndpoints<Goal extends z.ZodType, Shape extends Record<string, z.ZodType>>(
   path: string,
   noun: string,
   response: Goal,
-  body: Body,
+  body: z.ZodObject<Shape>,
 ) {
   const one = {
     path: `${path}/{goalId}`,
@@ -39,14 +43,20 @@ function goalEndpoints<Goal extends z.ZodType, Body extends z.ZodType>(
     list: endpoint({
       method: 'get',
       path,
-      summary: `Every ${noun}`,
+      summary: `Every ${noun}, oldest first. A space holds at most ${MAX_GOALS}`,
+      query: cursorQuery,
       access: 'user',
       inSpace: true,
       response: pageOf(response),
     }),
     get: endpoint({ ...one, method: 'get', summary: `One ${noun}, with its progress` }),
     put: endpoint({ ...one, method: 'put', summary: `Create one ${noun}, or change its target`, body }),
-    shelve: endpoint({ ...one, method: 'patch', summary: `Archive or restore one ${noun}`, body: shelving }),
+    patch: endpoint({
+      ...one,
+      method: 'patch',
+      summary: `Change some fields of one ${noun}, or archive or restore it`,
+      body: z.object({ ...someOf(body).shape, status: statusChange }),
+    }),
     delete: endpoint({ ...one, method: 'delete', summary: `Delete one ${noun}`, response: done }),
   };
 }

@@ -3,6 +3,7 @@ import { DOUBTS, VERDICT_STATUSES } from '@swimtrack/core/season-planning/verdic
 import { z } from 'zod';
 import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
+import { someOf } from './space-rows.ts';
 
 export const MAX_MEET_PLANS = 200;
 
@@ -63,6 +64,20 @@ export const saveMeetPlan = endpoint({
   params: z.object({ planId: field.id }),
   body: meetPlanInput,
   response: meetPlan,
+});
+
+export const editMeetPlan = endpoint({
+  ...saveMeetPlan,
+  method: 'patch',
+  summary: "Change some of a meet's details",
+  body: someOf(details),
+});
+
+export const addMeetPlan = endpoint({
+  ...saveMeetPlan,
+  method: 'post',
+  summary: 'Aim for a meet. If someone else already has, only the details given change',
+  body: someOf(details).extend({ publicationId: field.id }),
 });
 
 export const deleteMeetPlan = endpoint({

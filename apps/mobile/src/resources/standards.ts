@@ -12,7 +12,7 @@ import { isLadderEdition, nationalMeets } from '@swimtrack/core/standards/editio
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
 import { useQueries } from '@tanstack/react-query';
 import { request } from '@/sync/client';
-import { putRow, removeRow, useCollection } from '@/sync/collection';
+import { currentRows, putRow, removeRow, useCollection } from '@/sync/collection';
 import { withData, type Loadable } from '@/sync/loadable';
 import { keyOf, revisionedQuery, useApiList } from '@/sync/query';
 import type { SwimmerProfile } from './swimmers';
@@ -92,7 +92,7 @@ export const unsaveSet = (setId: string) =>
   removeRow(listSavedStandards, setId, {
     endpoint: deleteSavedStandard,
     input: { params: { setId } },
-    action: 'remove the saved standard',
+    action: `remove ${currentRows(listSavedStandards).find(({ id }) => id === setId)?.name ?? 'a table'} from saved standards`,
   });
 
 /** A profile as the cut rules take it. Cheap: their indexes are kept on `swims`. */

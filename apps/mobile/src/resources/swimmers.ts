@@ -8,7 +8,7 @@ import { replaceEqualDeep, useQueries } from '@tanstack/react-query';
 import { getDefaultStore, useAtomValue } from 'jotai';
 import { useCallback, useEffect, useMemo } from 'react';
 import { forgetStoredAnswers, queryClient } from '@/sync/cache';
-import { useCollection } from '@/sync/collection';
+import { currentRows, useCollection } from '@/sync/collection';
 import { withData, type Loadable } from '@/sync/loadable';
 import { preferenceAtom } from '@/sync/preference';
 import { keyOf, requestAll, revisionedQuery, useApi } from '@/sync/query';
@@ -28,6 +28,10 @@ export const isPrivate = (swimmer: SwimmerProfile['swimmer']): boolean =>
   isSaved(swimmer) && swimmer.isPrivate;
 
 export const useSavedSwimmers = () => useCollection(listSavedSwimmers);
+
+/** For the words of a write. */
+export const swimmerName = (swimmerId: string): string =>
+  currentRows(listSavedSwimmers).find(({ id }) => id === swimmerId)?.name ?? 'a swimmer';
 
 export const useOwnTimes = () => useCollection(listOwnTimes);
 

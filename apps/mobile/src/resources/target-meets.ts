@@ -1,10 +1,18 @@
-import { deleteMeetPlan, listMeetPlans, saveMeetPlan, type MeetPlan } from '@swimtrack/api/season';
+import {
+  addMeetPlan,
+  deleteMeetPlan,
+  editMeetPlan,
+  listMeetPlans,
+  type MeetPlan,
+} from '@swimtrack/api/season';
 import type { SavedStandard } from '@swimtrack/api/standards';
+import { formatDate, isCalendarDate } from '@swimtrack/core/calendar';
 import { compareMeets, meetOfTable, targetMeet, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { isLadderEdition, nationalMeets } from '@swimtrack/core/standards/editions';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { useMemo } from 'react';
-import { putRow, removeRow, useCollection } from '@/sync/collection';
+import { currentRows, patchRow, putRow, removeRow, useCollection } from '@/sync/collection';
+import { changedFields } from '@/sync/edit';
 import { withData, type Loadable } from '@/sync/loadable';
 import { useUser } from '@/sync/session';
 import {
@@ -88,20 +96,58 @@ export function useTargetMeets(): Loadable<PlannedMeet[]> {
   return withData(meets ? [publications] : [plans, saved, publications], meets);
 }
 
-export const savePlan = (plan: MeetPlan) =>
-  putRow(listMeetPlans, plan, {
-    endpoint: saveMeetPlan,
-    input: { params: { planId: plan.id }, body: plan },
-    action: 'save the meet',
-  });
+const DETAIL_NAMES: Partial<Record<string, string>> = {
+  name: 'Name',
+  firstDay: 'First day',
+  entryDeadline: 'Entries close',
+  windowFrom: 'Window opens',
+  windowTo: 'Window closes',
+  ageDate: 'Ages on',
+  courses: 'Courses',
+  level: 'Level',
+  ignoresAltitude: 'Altitude',
+};
+
+function describeValue(value: MeetPlan[keyof MeetPlan]): string {
+  if (value === null) return 'as published';
+  if (typeof value === 'boolean') return value ? 'not adjusted' : 'adjusted';
+  return typeof value === 'string' && isCalendarDate(value) ? formatDate(value) : [value].flat().join(', ');
+}
+
+const describeDetails = (details: Partial<MeetPlan>) =>
+  Object.entries(details)
+    .flatMap(([field, value]) =>
+      DETAIL_NAMES[field] ? `${DETAIL_NAMES[field]}: ${describeValue(value)}` : [],
+    )
+    .join('\n');
+
+/** Sends only the details that differ from `before`, the meet as the user first saw it. */
+export function saveMeet(name: string, before: MeetPlan, after: MeetPlan) {
+  const { id, publicationId } = after;
+  const isStored = currentRows(listMeetPlans).some((each) => each.id === id);
+  const { id: _, ...body } = changedFields(isStored ? before : blankPlan(publicationId), after);
+  const change = { action: `save ${name}`, detail: describeDetails(body) };
+  const params = { planId: id };
+  return isStored
+    ? patchRow(listMeetPlans, id, body, { ...change, endpoint: editMeetPlan, input: { params, body } })
+    : putRow(listMeetPlans, after, {
+        ...change,
+        endpoint: addMeetPlan,
+        input: { params, body: { ...body, publicationId } },
+      });
+}
 
 /** Also takes the star off its sets, which would otherwise keep it on the list. */
-export async function stopAimingFor({ id, savedSetIds }: PlannedMeet): Promise<void> {
+export async function stopAimingFor({
+  id,
+  name,
+  savedSetIds,
+}: Pick<PlannedMeet, 'id' | 'name' | 'savedSetIds'>): Promise<void> {
   for (const setId of savedSetIds) await unsaveSet(setId);
   await removeRow(listMeetPlans, id, {
     endpoint: deleteMeetPlan,
     input: { params: { planId: id } },
-    action: 'remove the meet',
+    action: `remove ${name}`,
   });
 }
 

@@ -7,7 +7,6 @@ import { timeGoalProgress, type Baseline, type TimeGoalProgress } from '@swimtra
 import type { PointsTables } from '@swimtrack/core/points/tables';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
-import { putRow, removeRow } from '@/sync/collection';
 import { useToday } from '@/sync/today';
 import { useGoalPublications, useStoredGoals, type TimeGoalDraft } from './goals';
 import { useMeetPlans } from './target-meets';
@@ -115,40 +114,4 @@ export function draftImxGoal(
 ): ImxGoal {
   const goal = { ...terms, ...identityOf(earlier), swimmerId: profile.swimmer.id };
   return imxGoals.get.response.parse({ ...goal, ...imxGoalProgress(tables, goal, competitorOf(profile)) });
-}
-
-const writeOf = <Body>(goalId: string, body: Body) => ({ params: { goalId }, body });
-
-export const saveTimeGoal = (goal: TimeGoal) =>
-  putRow(timeGoals.list, goal, {
-    endpoint: timeGoals.put,
-    input: writeOf(goal.id, goal),
-    action: 'save the goal',
-  });
-
-export const saveImxGoal = (goal: ImxGoal) =>
-  putRow(imxGoals.list, goal, {
-    endpoint: imxGoals.put,
-    input: writeOf(goal.id, goal),
-    action: 'save the IMX goal',
-  });
-
-const endpointsOf = ({ kind }: TrackedGoal) => (kind === 'time' ? timeGoals : imxGoals);
-
-export function setArchived(goal: TrackedGoal, archived: boolean) {
-  const { list, get, shelve } = endpointsOf(goal);
-  return putRow(list, get.response.parse({ ...goal, archived }), {
-    endpoint: shelve,
-    input: writeOf(goal.id, { status: archived ? 'archived' : 'active' } as const),
-    action: archived ? 'archive the goal' : 'restore the goal',
-  });
-}
-
-export function deleteGoal(goal: TrackedGoal) {
-  const { list, delete: endpoint } = endpointsOf(goal);
-  return removeRow(list, goal.id, {
-    endpoint,
-    input: { params: { goalId: goal.id } },
-    action: 'delete the goal',
-  });
 }

@@ -9,13 +9,8 @@ import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { Row } from '@/ui/layout';
-import {
-  deleteGoal,
-  setArchived,
-  useGoals,
-  useHasRoomForGoal,
-  type TrackedGoal,
-} from '@/resources/tracked-goals';
+import { useGoals, useHasRoomForGoal, type TrackedGoal } from '@/resources/tracked-goals';
+import { deleteGoal, setArchived } from '@/resources/goal-writes';
 import { goalTitle } from '@/parts/goal-wording';
 import { GoalCard } from './goal-card';
 import { ImxGoalDetail } from './imx/imx-goal-detail';

@@ -6,8 +6,9 @@ import { targetMeet } from '@swimtrack/core/season-planning/meet';
 import { isBonusLevel, levelsOf } from '@swimtrack/core/standards/levels';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { savePlan } from '@/resources/target-meets';
+import { saveMeet } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { goBack } from '@/shell/screen';
@@ -34,6 +35,7 @@ export function MeetDetailsForm({
   swimmerId?: string;
 }) {
   const today = useToday();
+  const [opened] = useState(plan);
   const published = targetMeet(publication, {}, today);
   const levels = levelsOf(publication.sets.flatMap((set) => set.times)).filter(
     (level) => !isBonusLevel(publication, level),
@@ -59,7 +61,10 @@ export function MeetDetailsForm({
   const markSaved = useDiscardGuard(formState.isDirty);
   const save = handleSubmit(async (details) => {
     const name = details.name ?? (publication.type === 'motivational' ? `${details.level} meet` : null);
-    await savePlan({ ...details, name, id: plan.id });
+    // The form starts on the published courses, and leaving those as they are is no change.
+    const keepsCourses = details.courses?.join() === (opened.courses ?? published.courses).join();
+    const after = { ...details, name, id: plan.id, ...(keepsCourses && { courses: opened.courses }) };
+    await saveMeet(name ?? publication.name, opened, after);
     markSaved();
     if (swimmerId) router.replace(targetMeetLink(swimmerId, plan.id));
     else goBack('/swimmers');

@@ -9,7 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { competitorOf } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { blankPlan, savePlan, useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
+import { blankPlan, saveMeet, useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
@@ -24,11 +24,11 @@ import { meetDetailsLink, targetMeetLink } from '@/parts/meets/links';
 import { MeetPicker } from '@/parts/meets/meet-picker';
 import { meetDoubts, meetTally, meetVerdict, meetWhen } from './meet-summary';
 
-async function aimFor(swimmerId: string, { id, type }: PublicationFacts, meets: PlannedMeet[]) {
+async function aimFor(swimmerId: string, { id, name, type }: PublicationFacts, meets: PlannedMeet[]) {
   // A motivational meet needs a level, and a second meet with the same cuts needs dates of its own.
   if (type === 'motivational' || meets.some((meet) => meet.publication.id === id))
     return router.push(meetDetailsLink({ planId: randomUUID(), publicationId: id, swimmerId }));
-  await savePlan(blankPlan(id));
+  await saveMeet(name, blankPlan(id), blankPlan(id));
   router.push(targetMeetLink(swimmerId, id));
 }
 

@@ -1,19 +1,21 @@
 import {
   asMeetEntry,
   asRelayEntry,
+  type EntryChange,
   type MeetEntry,
   type RelayEntry,
   type RelayLineups,
   type SwimmerEvents,
 } from '@swimtrack/api/coach';
 import { ApiError } from '@swimtrack/api/errors';
-import { meetPlanInput, type MeetPlan } from '@swimtrack/api/season';
+import { pairedEvent } from '@swimtrack/core/event';
 import { LEGS } from '@swimtrack/core/relays/relay';
 import { EVENT_LIMIT, fitsLimit } from '@swimtrack/core/season-planning/entries';
 import type { Db } from '../../db/tables.ts';
 import type { Space } from '../../http/space.ts';
+import { noSuchSwimmer } from '../../browse/swimmers/swimmers.ts';
 import { presentId, readSavedSwimmers, requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
-import { readMeetPlans, storeMeetPlan } from '../target-meets/meet-plans.ts';
+import { findMeetPlan, meetRemoved, storeDetails } from '../target-meets/meet-plans.ts';
 
 export interface AccountMeet {
   space: Space;
@@ -25,11 +27,21 @@ type Scope = Pick<AccountMeet, 'space'> & Partial<AccountMeet>;
 /** The columns that pick a space's rows, or one meet's. */
 export const keyOf = <Given extends Scope>({ space, ...meet }: Given) => ({ userId: space.id, ...meet });
 
-/** A meet that is on the list through a starred table has no plan yet, and goes by its publication's id. */
-export async function ensurePlan(db: Db, { space, planId }: AccountMeet): Promise<void> {
-  if ((await readMeetPlans(db, space.id)).some(({ id }) => id === planId)) return;
-  const plan: MeetPlan = { id: planId, ...meetPlanInput.parse({ publicationId: planId }) };
-  await storeMeetPlan(db, space.id, plan);
+/** A meet that is on the list through a starred table is not stored yet, and goes by its publication's id. */
+export async function ensureMeet(db: Db, { space, planId }: AccountMeet): Promise<void> {
+  if (!(await findMeetPlan(db, space.id, planId)))
+    await storeDetails(db, space.id, planId, { publicationId: planId });
+}
+
+/** Refuses a meet that is neither stored nor starred, so that a late entry cannot bring back one that was removed. */
+export async function requireOnList(db: Db, { space, planId }: AccountMeet): Promise<void> {
+  if (await findMeetPlan(db, space.id, planId)) return;
+  await db
+    .selectFrom('savedStandards')
+    .innerJoin('standardSets', 'standardSets.id', 'setId')
+    .select('setId')
+    .where(({ and }) => and({ userId: space.id, publicationId: planId }))
+    .executeTakeFirstOrThrow(meetRemoved);
 }
 
 export async function readEventLimit(db: Db, meet: AccountMeet): Promise<number> {
@@ -54,16 +66,35 @@ export async function readMeetEntries(db: Db, scope: Scope): Promise<MeetEntry[]
   );
 }
 
+/** A 500 Free entered while the meet was in yards is its 400 Free in metres. */
+const isAmong = (events: string[], event: string) =>
+  events.some((other) => pairedEvent(other, 'SCY') === pairedEvent(event, 'SCY'));
+
+function eventsAfter(held: string[], change: SwimmerEvents | EntryChange): string[] {
+  if ('events' in change) return change.events;
+  const kept = held.filter((event) => !isAmong(change.remove, event));
+  return [...kept, ...change.add.filter((event) => !isAmong(kept, event))];
+}
+
 /** A swimmer removed on another device is passed over, so that they do not cost the squad its entries. */
-export async function storeEntries(db: Db, meet: AccountMeet, swimmers: SwimmerEvents[]): Promise<void> {
+export async function storeEntries(
+  db: Db,
+  meet: AccountMeet,
+  changes: (SwimmerEvents | EntryChange)[],
+): Promise<void> {
   const limit = await readEventLimit(db, meet);
   const saved = new Map((await readSavedSwimmers(db, meet.space)).map((swimmer) => [swimmer.id, swimmer]));
   const held = new Map((await readMeetEntries(db, meet)).map(({ swimmerId, events }) => [swimmerId, events]));
 
-  for (const { swimmerId, events } of swimmers) {
+  for (const change of changes) {
+    const { swimmerId } = change;
     const swimmer = saved.get(swimmerId) ?? saved.get(await presentId(db, meet.space, swimmerId));
+    if (!swimmer && 'add' in change && changes.length === 1) throw noSuchSwimmer();
     if (!swimmer) continue;
-    if (!fitsLimit(events, held.get(swimmer.id) ?? [], limit)) {
+    const before = held.get(swimmer.id) ?? [];
+    const events = eventsAfter(before, change);
+    held.set(swimmer.id, events);
+    if (!fitsLimit(events, before, limit)) {
       throw new ApiError(
         'invalid',
         `${swimmer.name} would have ${events.length} events, and the limit is ${limit}`,

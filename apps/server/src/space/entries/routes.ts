@@ -1,4 +1,5 @@
 import {
+  changeEntries,
   enterRelays,
   enterSwimmers,
   getEntriesSdif,
@@ -16,10 +17,11 @@ import { DONE, onlyPage, route, type SpaceRequest } from '../../http/route.ts';
 import { saveSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 import { selectCoachedTeams } from '../../browse/teams/coach-grants.ts';
 import {
-  ensurePlan,
+  ensureMeet,
   keyOf,
   readMeetEntries,
   readRelayEntries,
+  requireOnList,
   storeEntries,
   storeRelays,
   type AccountMeet,
@@ -33,7 +35,7 @@ type MeetRequest = SpaceRequest & { params: { planId: string } };
 const meetOf = ({ space, params }: MeetRequest): AccountMeet => ({ space, planId: params.planId });
 
 async function changeMeet(request: MeetRequest, change: (db: Db, meet: AccountMeet) => Promise<unknown>) {
-  await ensurePlan(request.db, meetOf(request));
+  await ensureMeet(request.db, meetOf(request));
   await change(request.db, meetOf(request));
   return DONE;
 }
@@ -51,6 +53,11 @@ export const coachRoutes = [
   route(enterSwimmers, (request) =>
     changeMeet(request, (db, meet) => storeEntries(db, meet, request.body.swimmers)),
   ),
+
+  route(changeEntries, async (request) => {
+    await requireOnList(request.db, meetOf(request));
+    return changeMeet(request, (db, meet) => storeEntries(db, meet, request.body.swimmers));
+  }),
 
   route(listEntryLimits, async ({ db, space }) =>
     onlyPage(

@@ -4,6 +4,7 @@ import { goalCutOf } from '@swimtrack/core/goals/goal-cut';
 import { imxGoalProgress, type NeededTimes } from '@swimtrack/core/goals/imx-goal';
 import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
 import type { Db } from '../../db/tables.ts';
+import { mapInTurns } from '../../http/in-turns.ts';
 import type { SpaceRequest } from '../../http/route.ts';
 import type { Space } from '../../http/space.ts';
 import type { GoalRow } from '../../db/tables/goals.ts';
@@ -15,22 +16,25 @@ import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 
 /** Pairs goals with their swimmers, oldest first. A hidden swimmer's goals are left out with them. */
 async function withSwimmers<Row extends GoalRow>(db: Db, space: Space, rows: Row[]) {
-  const paired = [];
-  for (const [swimmerId, goals] of Map.groupBy(rows, (row) => row.swimmerId)) {
-    const [saved] = await readSavedSwimmers(db, space, swimmerId);
-    if (!saved) continue;
-    const { swims, birthWindow: birth } = await readAccountSwims(db, space, saved);
-    const swimmer = { sex: saved.sex, birth, swims };
-    paired.push(
-      ...goals.map(({ archived, ...row }) => ({ row: { ...row, archived: archived === 1 }, swimmer })),
-    );
-  }
-  return paired.sort(
-    (a, b) => a.row.createdAt.localeCompare(b.row.createdAt) || a.row.id.localeCompare(b.row.id),
+  const paired = await mapInTurns(
+    Map.groupBy(rows, (row) => row.swimmerId),
+    async ([swimmerId, goals]) => {
+      const [saved] = await readSavedSwimmers(db, space, swimmerId);
+      if (!saved) return [];
+      const { swims, birthWindow: birth } = await readAccountSwims(db, space, saved);
+      const swimmer = { sex: saved.sex, birth, swims };
+      return goals.map(({ archived, ...row }) => ({ row: { ...row, archived: archived === 1 }, swimmer }));
+    },
   );
+  return paired
+    .flat()
+    .sort((a, b) => a.row.createdAt.localeCompare(b.row.createdAt) || a.row.id.localeCompare(b.row.id));
 }
 
-export async function readTimeGoals({ db, space, now }: SpaceRequest, onlyId?: string): Promise<TimeGoal[]> {
+export async function readTimeGoals(
+  { db, engine, space, now }: SpaceRequest,
+  ids: string[],
+): Promise<TimeGoal[]> {
   const all = db
     .selectFrom('timeGoals')
     .selectAll()
@@ -41,11 +45,11 @@ export async function readTimeGoals({ db, space, now }: SpaceRequest, onlyId?: s
         .as('publicationId'),
     )
     .where('userId', '=', space.id);
-  const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
+  const rows = await all.where(engine.isIn('id', ids)).execute();
   const publicationIds = new Set(rows.flatMap(({ publicationId }) => publicationId ?? []));
   const publications = await Promise.all([...publicationIds].map((id) => readPublication(db, id)));
   const plans = publications.length > 0 ? await readMeetPlans(db, space.id) : [];
-  return (await withSwimmers(db, space, rows)).map(({ row, swimmer }) => {
+  return mapInTurns(await withSwimmers(db, space, rows), ({ row, swimmer }) => {
     const goal = { ...row, baselineWasSwum: row.baselineWasSwum === 1 };
     return {
       ...goal,
@@ -54,11 +58,11 @@ export async function readTimeGoals({ db, space, now }: SpaceRequest, onlyId?: s
   });
 }
 
-export async function readImxGoals({ db, space }: SpaceRequest, onlyId?: string): Promise<ImxGoal[]> {
+export async function readImxGoals({ db, engine, space }: SpaceRequest, ids: string[]): Promise<ImxGoal[]> {
   const all = db.selectFrom('imxGoals').selectAll().where('userId', '=', space.id);
-  const rows = await (onlyId ? all.where('id', '=', onlyId) : all).execute();
+  const rows = await all.where(engine.isIn('id', ids)).execute();
   const tables = await loadPointsTables(db);
-  return (await withSwimmers(db, space, rows)).map(({ row, swimmer }) => {
+  return mapInTurns(await withSwimmers(db, space, rows), ({ row, swimmer }) => {
     const goal = { ...row, neededTimes: JSON.parse(row.neededTimes) as NeededTimes };
     return { ...goal, ...imxGoalProgress(tables, goal, swimmer) };
   });

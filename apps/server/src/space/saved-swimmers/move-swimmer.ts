@@ -31,6 +31,22 @@ export async function moveSavedSwimmer(db: Db, fromId: string, toId: string, use
     db,
   );
 
+  const inOneMeet = await db
+    .selectFrom(db.selectFrom('meetEntries').selectAll().where(moving).as('moved'))
+    .innerJoin('meetEntries as kept', (join) =>
+      join.onRef('kept.userId', '=', 'moved.userId').onRef('kept.planId', '=', 'moved.planId'),
+    )
+    .select(['kept.userId', 'kept.planId', 'kept.events', 'moved.events as more'])
+    .where('kept.swimmerId', '=', toId)
+    .execute();
+  for (const { events, more, ...meet } of inOneMeet) {
+    await db
+      .updateTable('meetEntries')
+      .set({ events: [...new Set(`${events},${more}`.split(','))].join() })
+      .where(({ and }) => and({ ...meet, swimmerId: toId }))
+      .execute();
+  }
+
   for (const [table, { onePer }] of Object.entries(ATTACHED_TABLES)) {
     const sameKey = ['userId', ...(onePer ?? [])].map(
       (column) => sql`${sql.id('kept', column)} = ${sql.id(table, column)}`,

@@ -1,5 +1,5 @@
 import { ApiError } from '@swimtrack/api/errors';
-import { MAX_MEET_PLANS, type MeetPlan } from '@swimtrack/api/season';
+import { MAX_MEET_PLANS, meetPlanInput, type MeetPlan } from '@swimtrack/api/season';
 import type { Course } from '@swimtrack/core/event';
 import { levelsOf } from '@swimtrack/core/standards/levels';
 import type { Db } from '../../db/tables.ts';
@@ -29,21 +29,40 @@ async function requireInPublication(db: Db, { publicationId, level, courses }: M
 }
 
 /** Adds a meet, or replaces its details. */
-export async function storeMeetPlan(db: Db, userId: string, plan: MeetPlan): Promise<void> {
-  await requireInPublication(db, plan);
-  const others = (await readMeetPlans(db, userId)).filter(({ id }) => id !== plan.id);
+export async function storeMeetPlan(db: Db, userId: string, meetPlan: MeetPlan): Promise<void> {
+  await requireInPublication(db, meetPlan);
+  const others = (await readMeetPlans(db, userId)).filter(({ id }) => id !== meetPlan.id);
   if (others.length >= MAX_MEET_PLANS) {
-    throw new ApiError('too_large', `An account can aim for ${MAX_MEET_PLANS} meets. Remove one first`);
+    throw new ApiError('too_large', `There is room for ${MAX_MEET_PLANS} meets. Remove one first`);
   }
   const row = {
-    ...plan,
+    ...meetPlan,
     userId,
-    courses: plan.courses?.join() ?? null,
-    ignoresAltitude: plan.ignoresAltitude ? 1 : 0,
+    courses: meetPlan.courses?.join() ?? null,
+    ignoresAltitude: meetPlan.ignoresAltitude ? 1 : 0,
   } as const;
   await db
     .insertInto('meetPlans')
     .values(row)
     .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(row))
     .execute();
+}
+
+export const findMeetPlan = async (db: Db, userId: string, planId: string): Promise<MeetPlan | undefined> =>
+  (await readMeetPlans(db, userId)).find(({ id }) => id === planId);
+
+export const meetRemoved = () => new ApiError('not_found', 'That meet has been removed');
+
+/** Checks the details as a whole, since they may be a stored meet's with a change laid over them. */
+export async function storeDetails(
+  db: Db,
+  userId: string,
+  id: string,
+  details: Partial<MeetPlan>,
+): Promise<MeetPlan> {
+  const { data, error } = meetPlanInput.safeParse(details);
+  if (error) throw new ApiError('invalid', error.issues.map(({ message }) => message).join('. '));
+  const meetPlan = { ...data, id };
+  await storeMeetPlan(db, userId, meetPlan);
+  return meetPlan;
 }

@@ -27,11 +27,11 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import {
   draftImxGoal,
-  saveImxGoal,
   useHasRoomForGoal,
   type TrackedGoal,
   type TrackedImxGoal,
 } from '@/resources/tracked-goals';
+import { addGoal, changeTarget } from '@/resources/goal-writes';
 import { goalLink } from '@/parts/goal-wording';
 
 interface ImxPlanFormProps {
@@ -75,7 +75,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
   const plan = imxScoreOfPlan(tables, period, profile.swimmer.sex, neededTimes);
   const planProblem = neededTimesProblem(plan, targetScore);
 
-  function changeTarget(text: string) {
+  function typeTarget(text: string) {
     setTargetText(text);
     setEditedTexts({});
   }
@@ -94,7 +94,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
     );
     if (!hasRoom(goal.status, earlier?.status)) return;
 
-    await saveImxGoal(goal);
+    await (earlier ? changeTarget(goal) : addGoal(goal));
     markSaved();
     if (earlier) goBack(goalLink(goal.id));
     else router.replace(goalLink(goal.id));
@@ -110,7 +110,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
         hint={`${soFar.subtotal} points so far in ${period.season}${missing && `. Still to swim at this age: ${missing}`}.`}
         error={targetText.length >= 4 && 'problem' in proposal ? proposal.problem : undefined}
         value={targetText}
-        onChangeText={changeTarget}
+        onChangeText={typeTarget}
       />
       {'neededTimes' in proposal && (
         <Section title="Times that reach it">

@@ -8,11 +8,11 @@ import { TimeField } from '@/parts/fields/time-field';
 import { Sheet } from '@/ui/sheet';
 import {
   draftTimeGoal,
-  saveTimeGoal,
   useHasRoomForGoal,
   type TrackedGoal,
   type TrackedTimeGoal,
 } from '@/resources/tracked-goals';
+import { changeTarget } from '@/resources/goal-writes';
 
 interface EditTargetSheetProps {
   goal: TrackedTimeGoal;
@@ -36,7 +36,7 @@ export function EditTargetSheet({ goal, goals, onClose }: EditTargetSheetProps) 
       goal.profile,
       goal,
     );
-    if (hasRoom(edited.status, goal.status)) await saveTimeGoal(edited);
+    if (hasRoom(edited.status, goal.status)) await changeTarget(edited);
   }
 
   return (

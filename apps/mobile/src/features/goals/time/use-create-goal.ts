@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import type { TimeGoalDraft } from '@/resources/goals';
 import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
 import { useSaveSwimmer } from '@/parts/swimmers/data';
-import { draftTimeGoal, saveTimeGoal, useHasRoomForGoal, type TrackedGoal } from '@/resources/tracked-goals';
+import { draftTimeGoal, useHasRoomForGoal, type TrackedGoal } from '@/resources/tracked-goals';
+import { addGoal } from '@/resources/goal-writes';
 import { goalLink } from '@/parts/goal-wording';
 
 const isSameGoal = (goal: TrackedGoal, terms: TimeGoalDraft) =>
@@ -27,7 +28,7 @@ export function useCreateGoal(goals: readonly TrackedGoal[]) {
     if (!existing) {
       if (!hasRoom(goal.status)) return false;
       if (!isSaved(profile.swimmer) && !(await saveSwimmer(profile.swimmer))) return false;
-      await saveTimeGoal(goal);
+      await addGoal(goal);
     }
     markSaved?.();
     router.replace(goalLink((existing ?? goal).id));

@@ -1,24 +1,15 @@
 import {
-  asMeetEntry,
-  asRelayEntry,
-  enterRelays,
-  enterSwimmers,
   getEntriesSdif,
   getEntriesSpreadsheet,
-  listEntryLimits,
   listMeetEntries,
-  listRelayEntries,
-  setEntryLimit,
   type EntriesFile,
   type RelayEntry,
-  type RelayLineups,
-  type SwimmerEvents,
 } from '@swimtrack/api/coach';
 import { enteredEvents, EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
 import { remember } from '@swimtrack/core/standards/remember';
 import { useMemo } from 'react';
 import { request, Unreachable } from '@/sync/client';
-import { currentRows, putRow, putRows } from '@/sync/collection';
+import { currentRows } from '@/sync/collection';
 import { useStoredEntries } from '@/resources/entries';
 import type { PlannedMeet } from '@/resources/target-meets';
 import { withData, type Loadable } from '@/sync/loadable';
@@ -26,6 +17,7 @@ import { sendOutbox, pendingCount } from '@/sync/outbox';
 
 export interface Entered {
   planId: string;
+  meetName: string;
   /** By swimmer. */
   events: ReadonlyMap<string, string[]>;
   relays: RelayEntry[];
@@ -47,6 +39,7 @@ export function useEntered(meet: PlannedMeet): Loadable<Entered> {
     const own = entries.filter((entry) => entry.planId === planId && entry.events.length > 0);
     return {
       planId,
+      meetName: meet.name,
       events: new Map(own.map(({ swimmerId, events }) => [swimmerId, namedFor(meet)(events)])),
       relays: relays.filter((relay) => relay.planId === planId && relay.lineups.length > 0),
       limit: limits.find(({ id }) => id === planId)?.eventLimit ?? EVENT_LIMIT.usual,
@@ -59,35 +52,6 @@ export function useEntered(meet: PlannedMeet): Loadable<Entered> {
 export const currentEvents = (planId: string, swimmerId: string): string[] =>
   currentRows(listMeetEntries).find((entry) => entry.planId === planId && entry.swimmerId === swimmerId)
     ?.events ?? NO_EVENTS;
-
-export const saveEntries = (planId: string, swimmers: SwimmerEvents[]) =>
-  putRows(
-    listMeetEntries,
-    swimmers.map((swimmer) => asMeetEntry(planId, swimmer)),
-    {
-      endpoint: enterSwimmers,
-      input: { params: { planId }, body: { swimmers } },
-      action: 'save the entries',
-    },
-  );
-
-export const saveRelays = (planId: string, body: RelayLineups) =>
-  putRows(listRelayEntries, [asRelayEntry(planId, body)], {
-    endpoint: enterRelays,
-    input: { params: { planId }, body },
-    action: 'save the relays',
-  });
-
-export const saveLimit = (planId: string, eventLimit: number) =>
-  putRow(
-    listEntryLimits,
-    { id: planId, eventLimit },
-    {
-      endpoint: setEntryLimit,
-      input: { params: { planId }, body: { eventLimit } },
-      action: 'save the limit',
-    },
-  );
 
 /** A spreadsheet, or with a team its SDIF file. The server writes it, so every change must reach it first. */
 export async function fetchEntriesFile(planId: string, teamId?: string): Promise<EntriesFile> {

@@ -8,7 +8,8 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
 import { joinFacts } from '@/ui/wording';
-import { NO_EVENTS, saveEntries, type Entered } from './data';
+import { NO_EVENTS, type Entered } from './data';
+import { saveEntries } from '@/resources/entries';
 import { ExportSheet } from './export-sheet';
 import type { Member } from './members';
 
@@ -30,7 +31,7 @@ function tally({ events, relays, limit }: Entered, members: Member[]) {
 export const EntryBar = memo(function EntryBar({ entered, shown }: { entered: Entered; shown: Member[] }) {
   const [isExporting, setExporting] = useState(false);
   const isWide = useIsWide();
-  const { planId, events, limit } = entered;
+  const { events, limit } = entered;
   const withEntries = shown.filter(({ id }) => events.has(id));
   const picks = shown.flatMap(({ id, verdicts }) => {
     const own = events.get(id) ?? NO_EVENTS;
@@ -43,7 +44,7 @@ export const EntryBar = memo(function EntryBar({ entered, shown }: { entered: En
     const message = 'They are taken out of all their individual events. Relays stay.';
     if (!(await confirm({ title, message, action: 'Withdraw' }))) return;
     await saveEntries(
-      planId,
+      entered,
       withEntries.map(({ id }) => ({ swimmerId: id, events: [] })),
     );
   }
@@ -64,7 +65,7 @@ export const EntryBar = memo(function EntryBar({ entered, shown }: { entered: En
           kind={isStarted ? 'secondary' : 'primary'}
           label="Auto-pick"
           disabled={picks.length === 0}
-          onPress={() => saveEntries(planId, picks)}
+          onPress={() => saveEntries(entered, picks)}
         />
         <Button kind="secondary" label="Relays" onPress={() => router.push('/swimmers/squad?view=relays')} />
         <Button

@@ -3,7 +3,8 @@ import { countOf } from '@swimtrack/core/numbers';
 import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
 import { sexName, SEXES } from '@swimtrack/core/sex';
 import { plainChoices, SelectChip } from '@/ui/chip';
-import { saveLimit, type Entered } from './data';
+import { type Entered } from './data';
+import { saveLimit } from '@/resources/entries';
 import type { Member } from './members';
 
 export const NO_FILTERS = { who: 'all', ageGroup: 'all' };
@@ -57,7 +58,7 @@ export const FilterChips = ({ filters, onChange, entered }: FilterChipsProps) =>
       short={`Limit ${entered.limit}`}
       value={entered.limit}
       options={LIMITS}
-      onChange={(limit) => saveLimit(entered.planId, limit)}
+      onChange={(limit) => saveLimit(entered, limit)}
     />
   </>
 );

@@ -16,7 +16,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { saveRelays } from './data';
+import { saveRelays } from '@/resources/entries';
 import type { SquadProps } from './squad-entries';
 
 const relayName = ({ sex, ages, event }: RelayEntry) => `${groupName(sex, ages)} ${eventName(event)}`;
@@ -46,7 +46,7 @@ function EnteredRelays({ meet, entered, profiles }: SquadProps) {
                 icon={Trash}
                 tone="danger"
                 label={`Withdraw ${relayName(entry)}`}
-                onPress={() => saveRelays(entered.planId, { ...entry, lineups: [] })}
+                onPress={() => saveRelays(entered, { ...entry, lineups: [] })}
               />
             }
           />
@@ -81,7 +81,7 @@ export function SquadRelays({ meet, profiles, entered }: SquadProps) {
           isEntered ? 'Entered' : held ? 'Replace the entry' : `Enter ${countOf(relays.length, 'relay')}`
         }
         disabled={isEntered}
-        onPress={() => saveRelays(entered.planId, { event: race.event, sex: race.sex, ages, lineups })}
+        onPress={() => saveRelays(entered, { event: race.event, sex: race.sex, ages, lineups })}
       />
     );
   }

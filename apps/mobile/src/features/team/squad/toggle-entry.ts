@@ -2,7 +2,8 @@ import { compareEvents } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { enteredEvents, entryProblem, fitsLimit } from '@swimtrack/core/season-planning/entries';
 import pLimit from 'p-limit';
-import { currentEvents, saveEntries, type Entered } from './data';
+import { currentEvents, type Entered } from './data';
+import { saveEntries } from '@/resources/entries';
 import type { Member } from './members';
 
 async function toggle(
@@ -19,11 +20,13 @@ async function toggle(
   if (!fitsLimit(after, before, limit))
     return `${name} has the limit of ${countOf(limit, 'event')}. Take one out first.`;
   // The outbox tells the user when the device cannot keep a write.
-  await saveEntries(planId, [{ swimmerId: member.id, events: after }]).catch(() => null);
+  await saveEntries({ planId, meetName: member.meet.name }, [{ swimmerId: member.id, events: after }]).catch(
+    () => null,
+  );
   return null;
 }
 
-// A write holds all of a swimmer's events, so a quick second tap has to wait for the first or it undoes it.
+// A quick second tap has to see what the first one did.
 const inTurn = pLimit(1);
 
 /** Enters or withdraws a swimmer in an event, or gives the reason why not. */
