@@ -1,6 +1,6 @@
 import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '@swimtrack/server/ops/demo/cast';
 import { button } from './support/page.ts';
-import { expect, test } from './support/test.ts';
+import { expect, shot, test } from './support/test.ts';
 
 // Tabs are drawn ahead only once the service worker holds their code.
 test.use({ demo: true, serviceWorkers: 'allow' });
@@ -49,4 +49,15 @@ test('a sheet closes with its screen, and signing out closes every screen', asyn
   await button(page, 'Back').click();
   await tab('Swimmers').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(['Swimmers']);
+});
+
+test('the title and the tabs keep clear of a notch and a home bar', async ({ page }) => {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
+  await page.goto('/tools');
+  const topOf = async (locator) => (await locator.boundingBox()).y;
+  await expect.poll(() => topOf(page.getByText(/^Demo data/).filter({ visible: true }))).toBe(59);
+  const tabs = await page.getByRole('tablist').first().boundingBox();
+  expect(tabs.y + tabs.height).toBe(page.viewportSize().height - 34);
+  await shot(page, 'safe-areas');
 });

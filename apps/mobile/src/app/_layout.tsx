@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/sync/cache';
 import { useStoredEntries } from '@/resources/entries';
 import { useStoredGoals } from '@/resources/goals';
@@ -47,16 +48,19 @@ const AfterLaunch = ({ children }: { children: ReactNode }) => useHasLaunched() 
 export default function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
-      <StatusBar style="auto" />
-      <ScreenStack />
-      <Sync />
-      <AfterLaunch>
-        <OfflineCopy />
-        <SwimmersCopy />
-      </AfterLaunch>
-      <UpgradeSheet />
-      <ConfirmSheet />
-      <Toasts />
+      {/* On the web, the router's own provider reports no notch or home bar. */}
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <ScreenStack />
+        <Sync />
+        <AfterLaunch>
+          <OfflineCopy />
+          <SwimmersCopy />
+        </AfterLaunch>
+        <UpgradeSheet />
+        <ConfirmSheet />
+        <Toasts />
+      </SafeAreaProvider>
     </QueryClientProvider>
   );
 }

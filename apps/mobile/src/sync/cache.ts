@@ -1,3 +1,4 @@
+import { API_VERSION } from '@swimtrack/api/endpoint';
 import { QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 import { getDefaultStore } from 'jotai';
@@ -5,8 +6,8 @@ import { deviceStorage } from '@/platform/storage';
 import { currentUser, lapsedUserAtom } from './session';
 import { scopeOfOwner } from './space';
 
-/** Raise when a response changes shape. It discards the offline copy, never unsent writes. */
-const CACHE_VERSION = '1';
+/** Answers stored for another version of the API are discarded. Unsent writes never are. */
+const CACHE_VERSION = String(API_VERSION);
 const PREFIX = 'query';
 
 export const queryClient = new QueryClient({
