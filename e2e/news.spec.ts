@@ -55,7 +55,7 @@ test('results imported while the app is closed, and a DQ while it is open, are t
   await shot(page, 'news-banner');
   await banner.getByText('What’s new').click();
   await expect(page.getByTestId('story')).toContainText([
-    /New A cut in 100 Free SCY.*Dropped 1\.50/,
+    /Made A in 100 Free SCY.*Dropped 1\.50/,
     'Goal reached',
     'New best in 50 Back',
   ]);

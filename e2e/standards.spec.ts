@@ -116,7 +116,7 @@ test('a premium account checks a swimmer against several saved sets', async ({ p
   for (const setId of sets) await api('PUT', `/users/me/savedStandards/${setId}`);
   await page.goto('/standards/check');
   const free = page.getByTestId('cells-100 FR').filter({ visible: true });
-  await expect(free).toHaveText('BB1.21 to ATime met, window unknown13.31 to go');
+  await expect(free).toHaveText('BB1.21 to ATime met at age 1113.31 to go');
   await shot(page, 'standards-check');
   await page.getByText('3 of 3 saved standards').click();
   await page.getByRole('checkbox', { name: /^PC Age Group/ }).click();

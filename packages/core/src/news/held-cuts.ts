@@ -18,6 +18,8 @@ export interface HeldCut<S extends CutSwim = CutSwim> extends Cut {
   name: string;
   isMotivational: boolean;
   swim: S;
+  /** The swim's time as the cut takes it. */
+  countedCs: number | null;
   doubts: Doubt[];
 }
 
@@ -30,17 +32,24 @@ export function heldCuts<S extends CutSwim>({ ladder, meets }: CutSources, swimm
     const thatDay = levelsMeet(edition, swim.meetStartDate ?? swim.date);
     for (const cut of cuts) {
       const key = [cut.level, cut.event, cut.course, cut.ageMin].join();
-      const { doubts } = verdictOnCut(thatDay, { ...swimmer, swims: [swim] }, cut);
-      held.set(key, { ...cut, name: cut.level, isMotivational: true, swim, doubts });
+      const { timeCs, doubts } = verdictOnCut(thatDay, { ...swimmer, swims: [swim] }, cut);
+      held.set(key, { ...cut, name: cut.level, isMotivational: true, swim, countedCs: timeCs, doubts });
     }
   }
   for (const meet of meets) {
     for (const event of new Set(swimmer.swims.map((swim) => eventAtMeet(meet, swim.event)))) {
       const verdict = verdictOf(meet, swimmer, event);
       if (!verdict?.swim || !isMet(verdict)) continue;
-      const { cut, swim, doubts } = verdict;
+      const { cut, swim, timeCs, doubts } = verdict;
       const name = meetCutName(meet, cut.level);
-      held.set([name, event].join(), { ...cut, name, isMotivational: false, swim, doubts });
+      held.set([name, event].join(), {
+        ...cut,
+        name,
+        isMotivational: false,
+        swim,
+        countedCs: timeCs,
+        doubts,
+      });
     }
   }
   return held;

@@ -47,7 +47,7 @@ test('the swim shown counts, its gap is its time minus the cut shown, and its do
   await holds((plan, swimmer) => {
     const own = judged(plan, swimmer);
     const inTables = tablesOf(plan).flatMap((table) => tableVerdicts(table, swimmer, EVENT));
-    for (const { swim, timeCs, gapCs, cut, doubts } of [...inTables, ...(own ? [own] : [])]) {
+    for (const { swim, timeCs, gapCs, cut, bonusCut, doubts } of [...inTables, ...(own ? [own] : [])]) {
       if (!swim) {
         expect([timeCs, gapCs]).toEqual([null, null]);
         continue;
@@ -57,7 +57,7 @@ test('the swim shown counts, its gap is its time minus the cut shown, and its do
       expect(['unofficial', 'altitude', 'window-unknown'].map((doubt) => doubts.includes(doubt))).toEqual([
         swim.unofficial,
         timeCs !== swim.timeCs,
-        plan.windowFrom === null,
+        plan.windowFrom === null && (gapCs <= 0 || bonusCut !== null),
       ]);
     }
     if (!own) return;

@@ -35,8 +35,11 @@ const DOUBT_WORDS: Record<Doubt, string> = {
 export const toGo = (gapCs: number): string => `${formatTime(gapCs)} to go`;
 
 /** "Qualified", "0.31 to go" or "Time too old, 0.22 to go". A level that is no meet's cut is "Achieved". */
-export function statusLine({ status, gapCs, meet }: Verdict): string {
+export function statusLine({ status, gapCs, cut, meet }: Verdict): string {
   if (status === 'qualified' && !meet.isMeet) return 'Achieved';
+  if (status === 'cannot-tell' && gapCs !== null && gapCs <= 0 && cut.ageMax !== null) {
+    return `Time met at age ${bandName(cut)}`;
+  }
   if (status === 'not-yet') return gapCs === null ? 'No swim counts yet' : toGo(gapCs);
   const isShort = status !== 'cannot-tell' && gapCs !== null && gapCs > 0;
   return isShort ? `${STATUS_NAMES[status]}, ${toGo(gapCs)}` : STATUS_NAMES[status];
@@ -64,7 +67,10 @@ function swimPhrase(meet: TargetMeet, swim: Standing<CutSwim>): string {
 }
 
 function cutPhrase(cut: Cut): string {
-  const band = cut.ageMin === null && cut.ageMax === null ? '' : `${bandName(cut)} `;
+  const band =
+    cut.ageMin === null && cut.ageMax === null
+      ? ''
+      : `${cut.ageMin === cut.ageMax ? 'age ' : ''}${bandName(cut)} `;
   const level = /^(Qualifying|Bonus|Provisional)$/.test(cut.level) ? cut.level.toLowerCase() : cut.level;
   return `the ${band}${level} time of ${formatTime(cut.timeCs)}`;
 }

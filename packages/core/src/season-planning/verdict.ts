@@ -66,17 +66,19 @@ export const doubtsOfCuts = ({ isPastEdition, publication }: TargetMeet): Doubt[
   ...(publication.confirmed ? [] : (['unconfirmed'] as const)),
 ];
 
+const MISSES: readonly FindingStatus[] = ['too-old', 'too-late', 'not-yet', 'no-time'];
+
 function doubtsOf(meet: TargetMeet, { status, swim, timeCs, cut }: Finding<CutSwim>, ageDoubt: Doubt | null) {
   const doubts: Doubt[] = ageDoubt ? [ageDoubt] : [];
   if (status !== 'too-fast' && !meet.courses.includes(cut.course)) doubts.push('other-course');
-  if (swim && !surelyCounts(swim.date, meet.window)) doubts.push('window-unknown');
+  // A miss is a miss whatever the window turns out to be.
+  if (swim && !MISSES.includes(status) && !surelyCounts(swim.date, meet.window))
+    doubts.push('window-unknown');
   if (swim?.unofficial) doubts.push('unofficial');
   if (swim && swim.timeCs !== timeCs) doubts.push('altitude');
   doubts.push(...doubtsOfCuts(meet));
   return doubts;
 }
-
-const MISSES: readonly FindingStatus[] = ['too-old', 'too-late', 'not-yet', 'no-time'];
 
 /** Having no cut at an age comes to the same as missing it. */
 const outcomeOf = (finding: Finding<CutSwim> | null) =>

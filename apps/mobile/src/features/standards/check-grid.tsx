@@ -1,13 +1,13 @@
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import type { SavedStandard } from '@swimtrack/api/standards';
-import { bandName } from '@swimtrack/core/age-group';
 import { eventName, strokeOf, type Stroke } from '@swimtrack/core/event';
 import { canBeGoal } from '@swimtrack/core/goals/goal-cut';
 import { meetOfTable } from '@swimtrack/core/season-planning/meet';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { checkTables, type Table } from '@swimtrack/core/season-planning/table-verdicts';
 import { sharedDoubts, type Doubt, type Verdict } from '@swimtrack/core/season-planning/verdict';
-import { editionName } from '@swimtrack/core/standards/names';
+import { editionName, tableName } from '@swimtrack/core/standards/names';
+import { formatTime } from '@swimtrack/core/time';
 import { StyleSheet } from 'react-native';
 import { allOf } from '@/sync/loadable';
 import { useToday } from '@/sync/today';
@@ -23,7 +23,6 @@ import { PinnedTable } from '@/ui/pinned-table';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { formatTime } from '@swimtrack/core/time';
 
 interface CheckCellProps {
   reached: Verdict | null;
@@ -38,6 +37,7 @@ function CheckCell({ reached, next, profile, stated }: CheckCellProps) {
   const today = useToday();
   const verdict = reached ?? next;
   if (!verdict) return null;
+  const omitted = verdict.status === 'no-time' ? verdict.doubts : stated;
   const isOpen = next && canBeGoal(next, competitorOf(profile), today);
   const level = reached && !/^(Qualifying|Bonus)$/.test(reached.cut.level) && reached.cut.level;
   const isPlain = reached?.status === 'qualified' && reached.doubts.every((doubt) => stated.includes(doubt));
@@ -45,7 +45,7 @@ function CheckCell({ reached, next, profile, stated }: CheckCellProps) {
   return (
     <Touchable onPress={isOpen ? () => openGoalFor(profile.swimmer.id, next) : undefined} style={styles.cell}>
       {level && <LevelBadge level={level} />}
-      {!(level && isPlain) && <VerdictTag verdict={verdict} stated={stated} align="center" />}
+      {!(level && isPlain) && <VerdictTag verdict={verdict} stated={omitted} align="center" />}
       {next?.gapCs && (reached ?? nextLevel !== 'qualify') ? (
         <Text variant="tiny" tone="muted" center>
           {reached && `${formatTime(next.gapCs)} `}to {nextLevel}
@@ -61,10 +61,15 @@ const PARTS: Stroke[][] = [['FR'], ['BK', 'BR'], ['FL', 'IM']];
 function CheckTables({ profile, tables }: { profile: SwimmerProfile; tables: Table[] }) {
   const rows = checkTables(competitorOf(profile), tables);
   const verdictsIn = (column: number) =>
-    rows.flatMap(({ cells }) => cells[column]?.reached ?? cells[column]?.next ?? []);
+    rows
+      .flatMap(({ cells }) => cells[column]?.reached ?? cells[column]?.next ?? [])
+      .filter(({ status }) => status !== 'no-time');
   const stated = tables.map((_, column) => sharedDoubts(verdictsIn(column)));
-  const hasOwnDoubts = stated.some((shared, column) =>
-    verdictsIn(column).some(({ doubts }) => doubts.length > shared.length),
+  const isWordy = stated.some((shared, column) =>
+    verdictsIn(column).some(
+      ({ doubts, status }) =>
+        doubts.length > shared.length || (status !== 'qualified' && status !== 'not-yet'),
+    ),
   );
   const headings = tables.map(({ meet, set }, column) => (
     <Column key={set.id} gap="none" style={styles.heading}>
@@ -72,7 +77,7 @@ function CheckTables({ profile, tables }: { profile: SwimmerProfile; tables: Tab
         {editionName(meet.publication)}
       </Text>
       <Text variant="tiny" center>
-        {bandName(set)} {set.course}
+        {tableName(set)}
       </Text>
       <Text variant="tiny" tone="warning" center>
         {doubtLine({ doubts: stated[column] ?? [] })}
@@ -86,10 +91,10 @@ function CheckTables({ profile, tables }: { profile: SwimmerProfile; tables: Tab
         <PinnedTable
           key={part[0].event}
           headings={headings}
-          headingHeight={64 + 16 * Math.max(...stated.map(({ length }) => length))}
-          rowHeight={hasOwnDoubts ? 88 : 56}
+          headingHeight={76 + 20 * Math.max(...stated.map(({ length }) => length))}
+          rowHeight={isWordy ? 80 : 52}
           pinnedWidth={60}
-          minCellWidth={128}
+          minCellWidth={100}
           rows={part.map(({ event, cells }) => ({
             key: event,
             pinned: (

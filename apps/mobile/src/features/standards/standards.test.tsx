@@ -61,7 +61,7 @@ test('a meet that depends on an unknown birthday says so and asks for it', async
   mockApi('get', '/users/me/meetPlans', page([plan]));
   await renderApp('/swimmers/ada/aim?planId=spring');
   const free = within(await screen.findByTestId('standing-100 Free'));
-  await fireEvent.press(free.getByText('Cannot tell'));
+  await fireEvent.press(free.getByText(/^Time met at age/));
   expect(free.getByText(/could be 12 or 13: add the birthday/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add birthday' })).toBeOnTheScreen();
 });

@@ -5,7 +5,8 @@ import { Box } from '@/platform/elements';
 import { Tag, type StatusTone } from '@/ui/badge';
 import { Text } from '@/ui/text';
 
-const TONE_OF_STATUS: Record<VerdictStatus, StatusTone> = {
+/** A plain miss is the usual case, so it has no tag. */
+const TONE_OF_STATUS: Record<VerdictStatus, StatusTone | null> = {
   qualified: 'success',
   'window-unknown': 'accent',
   bonus: 'accent',
@@ -13,8 +14,8 @@ const TONE_OF_STATUS: Record<VerdictStatus, StatusTone> = {
   'too-late': 'warning',
   'cannot-tell': 'warning',
   'too-fast': 'danger',
-  'not-yet': 'muted',
-  'no-time': 'muted',
+  'not-yet': null,
+  'no-time': null,
 };
 
 interface VerdictTagProps {
@@ -27,10 +28,17 @@ interface VerdictTagProps {
 /** A verdict's status, with its doubts under it. */
 export function VerdictTag({ verdict, stated = [], align = 'right' }: VerdictTagProps) {
   const { status } = verdict;
+  const [tone, hasGap] = [TONE_OF_STATUS[status], verdict.gapCs !== null];
   const doubts = doubtLine({ status, doubts: verdict.doubts.filter((doubt) => !stated.includes(doubt)) });
   return (
     <Box style={[styles.verdict, styles[align]]}>
-      <Tag label={statusLine(verdict)} tone={TONE_OF_STATUS[status]} />
+      {tone ? (
+        <Tag label={statusLine(verdict)} tone={tone} />
+      ) : (
+        <Text variant="small" bold={hasGap} tone={hasGap ? 'text' : 'muted'} style={{ textAlign: align }}>
+          {statusLine(verdict)}
+        </Text>
+      )}
       {doubts ? (
         <Text variant="tiny" tone="warning" style={{ textAlign: align }}>
           {doubts}

@@ -82,6 +82,8 @@ export async function entriesSdif(
     relays,
   });
 
+  const restsOnTyped = (member: ListedSwimmer) =>
+    entriesOf(meet, member).some(({ verdict }) => verdict?.swim?.unofficial);
   const lacking = (fact: 'birthDate' | 'memberId') => members.filter((_, index) => !swimmers[index]?.[fact]);
   return {
     name: `${slugOf(`${team.name} ${meet.name}`)}-entries.cl2`,
@@ -93,6 +95,7 @@ export async function entriesSdif(
         `Left out, as they are not on ${team.name}`,
       ),
       ...entryNotes({ ...list, swimmers: members.map(officialOnly), relays: ownRelays }, 'Left out'),
+      ...noteAbout(members.filter(restsOnTyped), 'A typed time was replaced by an official one, or by NT'),
       ...noteAbout(lacking('birthDate'), 'No birth date on record'),
       ...noteAbout(lacking('memberId'), 'No member id on record'),
       ...(team.code ? [] : [`${team.name} has no team code on record, so give it to the meet's host.`]),

@@ -59,7 +59,11 @@ export function BestCard({ best, profile, motivational, nationalMeets }: BestCar
       </Touchable>
       <Row spread wrap style={styles.foot}>
         {nationalMeets && (
-          <NationalStatus verdicts={verdictsAcross(nationalMeets, swimmer, best)} profile={profile} />
+          <NationalStatus
+            verdicts={verdictsAcross(nationalMeets, swimmer, best)}
+            bestCs={best.timeCs}
+            profile={profile}
+          />
         )}
         {ladder?.next ? (
           <GoalButton

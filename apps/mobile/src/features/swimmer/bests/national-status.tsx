@@ -3,6 +3,7 @@ import { headline } from '@swimtrack/core/season-planning/national-cuts';
 import { verdictLine } from '@swimtrack/core/season-planning/reason';
 import type { Verdict } from '@swimtrack/core/season-planning/verdict';
 import { cutName, editionName } from '@swimtrack/core/standards/names';
+import { formatTime } from '@swimtrack/core/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { SwimmerProfile } from '@/resources/swimmers';
@@ -14,12 +15,21 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-/** "Futures: 0.84 to go" or "Futures: qualified (unofficial time)". */
-const shortStatus = (verdict: Verdict): string =>
-  `${cutName(verdict.meet.publication, verdict.cut.level)}: ${verdictLine(verdict).toLowerCase()}`;
+/** "Futures: 0.84 to go". It names the time that counts where that is not the best, which the card shows. */
+function shortStatus(verdict: Verdict, bestCs: number): string {
+  const { meet, cut, timeCs } = verdict;
+  const time = timeCs === null || timeCs === bestCs ? '' : `, with ${formatTime(timeCs)}`;
+  return `${cutName(meet.publication, cut.level)}: ${verdictLine(verdict).toLowerCase()}${time}`;
+}
+
+interface NationalStatusProps {
+  verdicts: Verdict[];
+  bestCs: number;
+  profile: SwimmerProfile;
+}
 
 /** The fastest national cut held and the next one, opening onto all of them. */
-export function NationalStatus({ verdicts, profile }: { verdicts: Verdict[]; profile: SwimmerProfile }) {
+export function NationalStatus({ verdicts, bestCs, profile }: NationalStatusProps) {
   const [isOpen, setOpen] = useState(false);
   const close = () => setOpen(false);
   const { held, next } = headline(verdicts);
@@ -40,12 +50,12 @@ export function NationalStatus({ verdicts, profile }: { verdicts: Verdict[]; pro
       >
         {held && (
           <Text variant="small" bold tone={held.status === 'qualified' ? 'success' : 'text'}>
-            {shortStatus(held)}
+            {shortStatus(held, bestCs)}
           </Text>
         )}
         {(next ?? !held) && (
           <Text variant="small" tone={next?.status === 'too-old' ? 'warning' : 'accent'}>
-            {shortStatus(next ?? first)}
+            {shortStatus(next ?? first, bestCs)}
           </Text>
         )}
       </Touchable>

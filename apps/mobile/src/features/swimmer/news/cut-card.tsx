@@ -1,8 +1,7 @@
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { formatDate } from '@swimtrack/core/calendar';
 import type { SwimNews } from '@swimtrack/core/news/news';
-import { doubtLine } from '@swimtrack/core/season-planning/reason';
-import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
+import { cutDoubts } from '@swimtrack/core/news/wording';
 import { MOTIVATIONAL_LEVELS } from '@swimtrack/core/standards/levels';
 import { tableName } from '@swimtrack/core/standards/names';
 import { formatTime } from '@swimtrack/core/time';
@@ -53,7 +52,7 @@ export function CutCard({ swimmer, news: { swim, cuts, dropCs } }: CutCardProps)
   const cut = cuts.find(({ isMotivational }) => isMotivational) ?? cuts.at(-1);
   if (!cut) return null;
   const color = cut.isMotivational ? levelColors(cut.level).fill : LIGHT_COLORS.accent;
-  const doubts = doubtLine({ doubts: doubtsOfAll(cuts) });
+  const doubts = cutDoubts(cuts);
   const others = cuts.filter((each) => each !== cut).map(({ name }) => name);
   return (
     <Box testID="cut-card" style={[styles.card, { backgroundColor: color }]}>

@@ -1,9 +1,7 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import type { SwimNews } from '@swimtrack/core/news/news';
-import { correctionText, cutList } from '@swimtrack/core/news/wording';
+import { correctionText, cutDoubts, cutNames } from '@swimtrack/core/news/wording';
 import { countOf } from '@swimtrack/core/numbers';
-import { doubtLine } from '@swimtrack/core/season-planning/reason';
-import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/parts/goal-wording';
 import { joinFacts, raceName } from '@/ui/wording';
@@ -23,11 +21,11 @@ export function describe(story: Story, today: string): { title: string; detail: 
   }
   const { swim, cuts } = story;
   return {
-    title: `New ${cuts.length > 0 ? cutList(cuts) : 'best'} in ${raceName(swim)}`,
+    title: `${cuts.length > 0 ? `Made ${cutNames(cuts)}` : 'New best'} in ${raceName(swim)}`,
     detail: joinFacts(
       formatTime(swim.timeCs),
       dropLine(story),
-      doubtLine({ doubts: doubtsOfAll(cuts) }),
+      cutDoubts(cuts),
       `${swim.meetName}, ${formatDate(swim.date, today)}`,
     ),
   };

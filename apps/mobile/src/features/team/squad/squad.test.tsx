@@ -73,7 +73,7 @@ test('a new cut is told after a relaunch, and its picture goes to the share shee
   serve(swim(6350, '2026-11-14'), swim(6500, '2026-10-03'));
   await renderApp('/swimmers', { now: '2027-01-07T12:00:00' });
   await fireEvent.press(await screen.findByText('1 new cut · 1 new best', {}, { timeout: 5000 }));
-  await press('Share: Ada Test, New State cut in 100 Free SCY');
+  await press('Share: Ada Test, Made State in 100 Free SCY');
   await press('Share the picture');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///cache/cut.png', expect.anything()));
 });
