@@ -7,14 +7,20 @@ import { importReading } from '../src/results/import/import-reading.ts';
 import { testDatabase } from './database.ts';
 
 const RESULT_TABLES =
-  `teams swimmers nameWords meets swims entrants meetSources imports importSteps swimmersApart
+  `teams swimmers nameWords meets swims entrants meetSources imports importSteps swimmersApart importJoins
   seasonBests bestsPerSecond`.split(/\s+/);
 
 /** Imports into a database, and reads back what it holds in a form that does not depend on ids. */
 export function importing(database) {
   const { db } = database;
-  const file = async (content, { source = 'file', dryRun, ...options } = {}) =>
-    importReading(database, await readFile(Buffer.from(content), options), { source, dryRun });
+  const file = async (content, { source = 'file', dryRun, replaces, separate, corrects, ...options } = {}) =>
+    importReading(database, await readFile(Buffer.from(content), options), {
+      source,
+      dryRun,
+      replaces,
+      separate,
+      corrects,
+    });
 
   const swims = () =>
     db

@@ -8,6 +8,7 @@ import { InvalidArgumentError, Option } from 'commander';
 import type { RunOptions } from '../results/import/files/run-import.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 import { keepHeapSmall } from './heap.ts';
+import { parseCount } from './imports.ts';
 
 interface ImportFlags extends DataOptions, Omit<RunOptions, 'columns'> {
   column?: Record<string, string>;
@@ -34,6 +35,13 @@ const choice = (flags: string, description: string, words: readonly string[]) =>
     return word;
   });
 
+function answer(flags: string, description: string): Option {
+  const option = new Option(flags, description);
+  return option.conflicts(
+    ['replaces', 'separate', 'corrects', 'watch'].filter((name) => name !== option.name()),
+  );
+}
+
 /** Lets the file in hand finish. A second signal ends the process at once. */
 function untilStopped(): AbortSignal {
   const controller = new AbortController();
@@ -49,6 +57,10 @@ export const importCommand = dataCommand('import')
   .option('--watch', 'go on to import each file that is dropped into the folders')
   .option('--skip-impossible', 'leave out impossible times, where otherwise one refuses the file')
   .option('--encoding <name>', 'the text encoding, such as windows-1252')
+  .optionsGroup('For a file that could be a correction or another meet:')
+  .addOption(answer('--replaces <number>', 'it takes the place of that import').argParser(parseCount))
+  .addOption(answer('--separate', 'it is a meet of its own'))
+  .addOption(answer('--corrects', 'it corrects the races that it holds, and the rest stands'))
   .optionsGroup('For sheets that do not say:')
   .addOption(choice('--sex <sex>', "the swimmers' sex", SEXES))
   .addOption(choice('--course <course>', 'the course', COURSES))

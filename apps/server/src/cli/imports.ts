@@ -2,7 +2,7 @@ import { Command, InvalidArgumentError } from 'commander';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 import { print, type PrintOptions } from './print.ts';
 
-function parseCount(text: string): number {
+export function parseCount(text: string): number {
   if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Use a whole number above zero.');
   return Number(text);
 }

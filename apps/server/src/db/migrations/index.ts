@@ -13,6 +13,7 @@ import { createSeason } from './011-season.ts';
 import { createCoach } from './012-coach.ts';
 import { createSpaces } from './013-spaces.ts';
 import { addMeetRules } from './014-meet-rules.ts';
+import { addImportEvidence } from './015-import-evidence.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '012-coach': createCoach,
   '013-spaces': createSpaces,
   '014-meet-rules': addMeetRules,
+  '015-import-evidence': addImportEvidence,
 };

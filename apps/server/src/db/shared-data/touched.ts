@@ -13,6 +13,8 @@ export class Touched {
   readonly rebuilt = new Set<string>();
   /** Those whose age at each swim may have changed. */
   readonly reaged = new Set<string>();
+  /** New swimmers who start out hidden. */
+  readonly hidden = new Set<string>();
   readonly changedMeets = new Set<string>();
   readonly changedTeams = new Set<string>();
   readonly renamedTeams = new Set<string>();

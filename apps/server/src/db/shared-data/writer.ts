@@ -37,6 +37,8 @@ export class Writer implements Database {
   readonly bundled: boolean;
   readonly counts: Counts = {};
   readonly steps: Step[] = [];
+  /** What the operator should hear of this change. */
+  readonly notes: string[] = [];
   readonly touched = new Touched();
 
   constructor({ db, engine }: Database, importId: number, bundled: boolean) {

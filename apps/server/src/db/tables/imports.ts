@@ -12,8 +12,11 @@ export interface ImportTables {
     undoneAt: string | null;
     /** JSON: rows added, changed and removed, by table. */
     counts: string;
+    /** Of a sheet's bytes, and of the options that it was read with. */
+    fileDigest: string | null;
+    optionsDigest: string | null;
   };
-  /** One bulk write of an import, with what it takes to reverse it. The last three are JSON. */
+  /** One bulk write of an import, with what it takes to reverse it. `keyColumns`, `addedKeys` and `previousRows` are JSON. */
   importSteps: {
     importId: number;
     step: number;
@@ -21,14 +24,18 @@ export interface ImportTables {
     keyColumns: string;
     addedKeys: string;
     previousRows: string;
+    /** Of the JSON's shape. Null in rows of release 0.1. */
+    version: number | null;
   };
   /** What one file said of one meet. A meet's swims are worked out from all of its sources. */
   meetSources: {
     meetId: string;
     importId: number;
     position: number;
-    /** Deflated JSON, in base 64. */
+    /** Deflated JSON with a version, in base 64. */
     content: string;
+    /** The import that took this one's place. */
+    replacedBy: number | null;
   };
   /** Each distinct way in which files and the feed have written a swimmer. Swimmers are worked out from these. */
   entrants: {
@@ -57,7 +64,13 @@ export interface ImportTables {
     nameKey: string;
     birthKey: string | null;
     idKey: string | null;
+    /** When a swimmer turns out to be two, their id stays with whoever was written first. Null counts as first. */
+    firstImportId: number | null;
+    /** The team as written, where that has been merged into `teamId`. */
+    homeTeamId: string | null;
   };
+  /** Merged swimmers whom an import joined to another. All other merges are the operator's, and stand. */
+  importJoins: { swimmerId: string };
   /** Swimmers whom the operator has split, so that no import joins them or lists them as a pair. */
   swimmersApart: { swimmerId: string; otherId: string };
   /** One row, which changes whenever an import, an undo or the operator changes shared data. */

@@ -12,6 +12,8 @@ export interface ResultTables {
     lsc: string | null;
     /** A file brought it and no swim of the feed names it, so it lasts only while an entrant or swimmer does. */
     fromFile: Generated<0 | 1>;
+    /** A merged team's row stays, so that files which write it that way lead to the one that remains. */
+    mergedInto: string | null;
   };
   swimmers: {
     id: string;

@@ -5,9 +5,10 @@ import { idMaker } from '../../db/shared-data/ids.ts';
 import type { Writer } from '../../db/shared-data/writer.ts';
 import { feedEntrantId, isFromFile, type EntrantRow } from '../identity/entrant.ts';
 import { joinSwimmers, keepApart } from '../identity/join.ts';
+import { moveEntrants } from '../identity/part.ts';
 import { Roster } from '../identity/roster.ts';
-import { resettle } from '../import/meets/settle.ts';
-import { amend } from '../import/turn.ts';
+import { rebuildFromSources } from '../import/meets/rebuild.ts';
+import { amend } from '../import/transaction.ts';
 
 async function swimmerRow(db: Db, id: string): Promise<Row<'swimmers'>> {
   const row = await db.selectFrom('swimmers').selectAll().where('id', '=', id).executeTakeFirst();
@@ -27,7 +28,7 @@ export async function mergeSwimmers(database: Database, keptId: string, otherId:
     const kept = await remainingSwimmer(writer.db, keptId);
     const other = await remainingSwimmer(writer.db, otherId);
     if (kept.id === other.id) throw new OperatorError(`${keptId} and ${otherId} are one swimmer already.`);
-    await resettle(writer, new Roster(writer), await joinSwimmers(writer, other.id, kept.id));
+    await rebuildFromSources(writer, new Roster(writer), await joinSwimmers(writer, other.id, kept.id));
   });
 }
 
@@ -44,40 +45,15 @@ export async function setHidden(database: Database, swimmerId: string, hidden: b
 }
 
 async function moveOut(writer: Writer, from: Row<'swimmers'>, toId: string, entrantIds: string[]) {
-  const { db, engine, touched } = writer;
-  const meets = await db
-    .selectFrom('swims')
-    .innerJoin('meetSources', 'meetSources.meetId', 'swims.meetId')
-    .select('swims.meetId')
-    .distinct()
-    .where('swimmerId', '=', from.id)
-    .execute();
-  await db
-    .updateTable('entrants')
-    .set({ swimmerId: toId, homeId: toId })
-    .where(engine.isIn('id', entrantIds))
-    .execute();
-  await db
-    .updateTable('swims')
-    .set({ swimmerId: toId })
-    .where('swimmerId', '=', from.id)
-    .where(engine.isIn('entrantId', entrantIds))
-    .execute();
+  const meetIds = await moveEntrants(writer, from.id, toId, entrantIds);
   await keepApart(writer, from.id, toId);
-  for (const id of [from.id, toId]) {
-    touched.rebuild(id);
-    touched.reaged.add(id);
-  }
-  await resettle(
-    writer,
-    new Roster(writer),
-    meets.map(({ meetId }) => meetId),
-  );
+  await rebuildFromSources(writer, new Roster(writer), meetIds);
 }
 
 async function unmerge(writer: Writer, from: Row<'swimmers'>, mergedId: string, entrants: EntrantRow[]) {
   const own = entrants.filter(({ homeId }) => homeId === mergedId).map(({ id }) => id);
   await writer.db.updateTable('swimmers').set({ mergedInto: null }).where('id', '=', mergedId).execute();
+  await writer.db.deleteFrom('importJoins').where('swimmerId', '=', mergedId).execute();
   await moveOut(writer, from, mergedId, [...own, feedEntrantId(mergedId)]);
 }
 

@@ -82,7 +82,13 @@ export async function refreshSwimmers(writer: Writer, ids: string[]): Promise<vo
       const hasOtherNames = otherNameWords(after.name, entrantsOf(id)).length > 0;
       if (hasOtherNames || !isSoughtAlike(after, before) || touched.rebuilt.has(id)) sought.push(after);
     } else if (profile)
-      added.push({ id, hidden: 0, mergedInto: null, revision: firstRevision(), ...profile });
+      added.push({
+        id,
+        hidden: touched.hidden.has(id) ? 1 : 0,
+        mergedInto: null,
+        revision: firstRevision(),
+        ...profile,
+      });
   }
   await insertRows(writer, 'swimmers', added);
   await upsertRows(writer, 'swimmers', ['id'], changed);

@@ -14,13 +14,13 @@ export type Verdict = (typeof VERDICT)[keyof typeof VERDICT];
 interface Facts {
   given: Likeness;
   family: Likeness;
-  birth: 'same' | 'fits' | 'differs';
+  /** `strained`: the ages fit only if one is a year off, as with 10 in March and 12 in April. */
+  birth: 'same' | 'fits' | 'strained' | 'differs';
 }
 
-// A file's ages can be taken on another day than it says, such as the end of the year.
-const AGE_SLACK_MS = 365 * DAY_MS;
+const YEAR_MS = 365 * DAY_MS;
 
-function compareBirths(a: EntrantRow, b: EntrantRow): Facts['birth'] {
+export function compareBirths(a: EntrantRow, b: EntrantRow): Facts['birth'] {
   if (!a.bornFrom || !a.bornTo || !b.bornFrom || !b.bornTo) return 'fits';
   if (a.birthKey && b.birthKey) return a.bornFrom === b.bornFrom ? 'same' : 'differs';
   const gap = Math.max(
@@ -28,7 +28,10 @@ function compareBirths(a: EntrantRow, b: EntrantRow): Facts['birth'] {
     Date.parse(b.bornFrom) - Date.parse(a.bornTo),
   );
   const isByAge = (entrant: EntrantRow) => !entrant.birthKey && !entrant.birthYear;
-  return gap > (isByAge(a) || isByAge(b) ? AGE_SLACK_MS : 0) ? 'differs' : 'fits';
+  if (!isByAge(a) && !isByAge(b)) return gap > 0 ? 'differs' : 'fits';
+  // A file may take ages on another day of the season than it says, as summer leagues do on 1 June.
+  if (gap <= YEAR_MS / 2) return 'fits';
+  return gap <= YEAR_MS ? 'strained' : 'differs';
 }
 
 const isAlike = (likeness: Likeness) => likeness === 'equal' || likeness === 'short';
@@ -44,7 +47,7 @@ function underOneId(
   // An old id is made of the birthday and the name's first letters, which twins can share.
   const givenFits = isAlike(given) || (given === 'near' && kind !== 'old');
   if (givenFits && family !== 'other') return VERDICT.sameId;
-  if (isAlike(given) && (birth === 'same' || (birth === 'fits' && kind === 'new'))) return VERDICT.sameId;
+  if (isAlike(given) && (birth === 'same' || (birth !== 'differs' && kind === 'new'))) return VERDICT.sameId;
   const couldBeTwins = kind === 'old' && a.nameKey.slice(0, 3) === b.nameKey.slice(0, 3);
   if (family === 'equal' && birth === 'same' && !couldBeTwins) return VERDICT.sure;
   const isVouchedFor = kind === 'new' || (kind === 'other' && a.teamId === b.teamId);
@@ -77,10 +80,10 @@ function withoutOneId(a: EntrantRow, b: EntrantRow, { given, family, birth }: Fa
       : VERDICT.namesake;
   }
   if (!sameName) return sameTeam ? VERDICT.unsure : VERDICT.namesake;
-  return sameTeam && !kind ? VERDICT.likely : VERDICT.unsure;
+  return sameTeam && !kind && birth === 'fits' ? VERDICT.likely : VERDICT.unsure;
 }
 
-function compareEntrants(a: EntrantRow, b: EntrantRow): Verdict {
+export function compareEntrants(a: EntrantRow, b: EntrantRow): Verdict {
   const birth = compareBirths(a, b);
   const isSameName = a.name === b.name || ((a.idKey === b.idKey || birth === 'same') && haveSameWords(a, b));
   const facts: Facts = isSameName

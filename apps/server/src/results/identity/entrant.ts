@@ -1,5 +1,5 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
-import { birthWindow } from '@swimtrack/core/age';
+import { ageOn, birthWindow } from '@swimtrack/core/age';
 import { yearOf } from '@swimtrack/core/calendar';
 import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
 import type { Row } from '../../db/tables.ts';
@@ -7,6 +7,15 @@ import { digestText } from '../../digest.ts';
 import { birthDateInId, lookupKeys } from './keys.ts';
 
 export type EntrantRow = Row<'entrants'>;
+
+/** An entrant whom no earlier file wrote in just this way, so that their swimmer has to be found. */
+export interface Newcomer {
+  row: EntrantRow;
+  entrant: Entrant;
+  meet: MeetResults;
+  /** The entrants of its meet in this file whose swimmer is known so far. */
+  field: Set<EntrantRow>;
+}
 
 const FEED_PREFIX = 'feed:';
 
@@ -35,9 +44,29 @@ export function entrantOfFeed(swimmer: NonNullable<Feed['swimmers']>[number], sw
     lsc: swimmer.lsc ?? null,
     ageGroup: swimmer.ageGroup ?? null,
     zone: swimmer.zone ?? null,
+    firstImportId: null,
+    homeTeamId: null,
     ...written,
     ...lookupKeys(written),
   };
+}
+
+/**
+ * Entry programs insist on a birth date, so someone who lacks it types one, most often a 1 January. An eight-year-old
+ * "born 01/01/2001" shows that by her stated age. Beside any other date, an age a few years off is just out of date.
+ */
+function hasFalseBirthDate({ birthDate, age }: Entrant, { ageDate }: MeetResults): boolean {
+  if (!birthDate || !age || !ageDate) return false;
+  return Math.abs(ageOn(birthDate, ageDate) - age) > (birthDate.endsWith('-01-01') ? 1 : 5);
+}
+
+/** Gives the same object if it has none. */
+export function withoutFalseBirthDates(meet: MeetResults): MeetResults {
+  if (!meet.entrants.some((entrant) => hasFalseBirthDate(entrant, meet))) return meet;
+  const entrants = meet.entrants.map((entrant) =>
+    hasFalseBirthDate(entrant, meet) ? { ...entrant, birthDate: null, birthYear: null } : entrant,
+  );
+  return { ...meet, entrants };
 }
 
 /**
@@ -70,13 +99,8 @@ export function entrantIds(meet: MeetResults): string[] {
   });
 }
 
-/** The row of an entrant whose swimmer is yet to be found. */
-export function entrantOfFile(
-  id: string,
-  entrant: Entrant,
-  meet: MeetResults,
-  teamId: string | null,
-): EntrantRow {
+/** The row of an entrant whose swimmer and team are yet to be found. */
+export function entrantOfFile(id: string, entrant: Entrant, meet: MeetResults): EntrantRow {
   const {
     givenName,
     familyName,
@@ -110,7 +134,9 @@ export function entrantOfFile(
     bornFrom: born?.earliest ?? null,
     bornTo: born?.latest ?? null,
     memberId,
-    teamId,
+    teamId: null,
+    homeTeamId: null,
+    firstImportId: null,
     lsc,
     ageGroup: null,
     zone: null,

@@ -38,6 +38,16 @@ export class Pool {
     this.#bySwimmer.delete(fromId);
   }
 
+  /** Takes note that some of a swimmer's entrants are now someone else. */
+  moveSome(fromId: string, moves: Map<string, string>) {
+    const entrants = this.of(fromId);
+    this.#bySwimmer.delete(fromId);
+    for (const entrant of entrants) {
+      entrant.swimmerId = moves.get(entrant.id) ?? fromId;
+      file(this.#bySwimmer, entrant.swimmerId, entrant);
+    }
+  }
+
   async loadIds({ db, engine }: Database, ids: string[]) {
     const missing = ids.filter((id) => !this.#byId.has(id));
     if (missing.length === 0) return;

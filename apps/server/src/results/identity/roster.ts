@@ -1,20 +1,16 @@
 import type { Entrant, MeetResults } from '@swimtrack/formats/batch';
 import { idMaker } from '../../db/shared-data/ids.ts';
 import type { Writer } from '../../db/shared-data/writer.ts';
-import { compareSwimmers, contradict, VERDICT, type Verdict } from './compare.ts';
-import { entrantIds, entrantOfFile, isFromFile, type EntrantRow } from './entrant.ts';
+import { compareSwimmers, contradict, haveOtherNewIds, VERDICT, type Verdict } from './compare.ts';
+import { entrantIds, entrantOfFile, isFromFile, type EntrantRow, type Newcomer } from './entrant.ts';
 import { areKnownApart, joinSwimmers } from './join.ts';
+import { hideLookalikes } from './hidden.ts';
+import { givenLikeness } from './names.ts';
+import { likeness, partEntrants } from './part.ts';
 import { Pool } from './pool.ts';
 import { holdersOfTimes, swimmersWithSameSwim } from './same-swim.ts';
-import { matchTeams, teamText } from './teams.ts';
-
-export interface Newcomer {
-  row: EntrantRow;
-  entrant: Entrant;
-  meet: MeetResults;
-  /** The entrants of its meet in this file whose swimmer is known so far. */
-  field: Set<EntrantRow>;
-}
+import { teamText } from './team-names.ts';
+import { matchTeams } from './teams.ts';
 
 interface Candidate {
   swimmerId: string;
@@ -27,10 +23,14 @@ const isMatch = ({ verdict }: Candidate) => verdict >= VERDICT.likely;
 /** Someone known only from a relay is often a second entry of a swimmer in the same file. */
 const racesAlone = ({ swims }: Entrant) => swims.some(({ leadOff }) => !leadOff);
 
+/** A results file lists a swimmer once, unless it gives the very same name and id under two teams. */
+const isListedTwice = (a: EntrantRow, b: EntrantRow) =>
+  a.idKey !== null && a.idKey === b.idKey && a.name === b.name;
+
 /** Decides, for one transaction, which swimmer each entrant is. */
 export class Roster {
-  /** Meets whose swims have to be worked out anew, because two swimmers there turned out to be one. */
-  readonly unsettledMeets = new Set<string>();
+  /** Meets whose swims have to be worked out anew, as when two swimmers there turned out to be one. */
+  readonly meetsToRebuild = new Set<string>();
   readonly #writer: Writer;
   readonly #pool = new Pool();
   readonly #newId = idMaker();
@@ -61,11 +61,35 @@ export class Roster {
       unknown.flatMap(({ entrant }) => entrant.team ?? []),
     );
     const newcomers = unknown.map(({ id, entrant, meet, field }) => {
-      const teamId = (entrant.team && teamIds.get(teamText(entrant.team))) ?? null;
-      return { row: entrantOfFile(id, entrant, meet, teamId), entrant, meet, field };
+      const team = entrant.team && teamIds.get(teamText(entrant.team));
+      const row = { ...entrantOfFile(id, entrant, meet), ...team, firstImportId: this.#writer.importId };
+      return { row, entrant, meet, field };
     });
     if (newcomers.length > 0) await this.#admit(newcomers);
-    return ids.map((own) => own.map((id) => this.#pool.get(id)));
+    const rows = ids.map((own) => own.map((id) => this.#pool.get(id)));
+    for (const [position, meet] of meets.entries())
+      if (meet.coverage === 'whole-teams') await this.#partThoseListedApart(meet, rows[position] ?? []);
+    return rows;
+  }
+
+  /** An entry each in one results file makes two people, even of twins whom earlier files had made one. */
+  async #partThoseListedApart(meet: MeetResults, rows: (EntrantRow | undefined)[]) {
+    const racing = meet.entrants.flatMap((entrant, index) =>
+      racesAlone(entrant) ? (rows[index] ?? []) : [],
+    );
+    for (const [swimmerId, listed] of Map.groupBy(racing, (row) => row.swimmerId)) {
+      const people = listed.filter(
+        (row, index) => !listed.slice(0, index).some((other) => isListedTwice(row, other)),
+      );
+      if (people.length < 2) continue;
+      const { moves, meetIds } = await partEntrants(
+        this.#writer,
+        swimmerId,
+        people.map((row) => [row]),
+      );
+      this.#pool.moveSome(swimmerId, moves);
+      for (const id of meetIds) this.meetsToRebuild.add(id);
+    }
   }
 
   async #admit(newcomers: Newcomer[]) {
@@ -88,16 +112,50 @@ export class Roster {
     // The surest go first, so that a twin or a namesake cannot take another's place.
     const certainty = (newcomer: Newcomer) => firstLook.get(newcomer)?.[0]?.verdict ?? 0;
     const added = [];
+    const lookalikes = new Map<EntrantRow, string[]>();
     for (const newcomer of newcomers.toSorted((a, b) => certainty(b) - certainty(a))) {
       const { row, entrant, field } = newcomer;
       if (this.#pool.get(row.id)) continue;
-      row.swimmerId = row.homeId =
-        (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ?? this.#newId();
+      const known =
+        (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ?? this.#mistakenFor(newcomer);
+      row.swimmerId = row.homeId = known ?? this.#newId();
+      if (!known)
+        lookalikes.set(row, idsOf(this.#candidates(newcomer).filter((one) => this.#mayBe(row, one))));
       this.#pool.add(row);
       if (racesAlone(entrant)) field.add(row);
       added.push(row);
     }
     await this.#writer.writeDerived('entrants', ['id'], { added, changed: [], removed: [] });
+    await hideLookalikes(this.#writer, lookalikes);
+  }
+
+  /** Another current member id rules a swimmer out, and so does another given name, which may be a twin's. */
+  #canShareName(row: EntrantRow, swimmerId: string): boolean {
+    const theirs = this.#pool.of(swimmerId);
+    return !haveOtherNewIds([row], theirs) && theirs.some((other) => givenLikeness(row, other) !== 'other');
+  }
+
+  #mayBe(row: EntrantRow, { swimmerId, verdict }: Candidate): boolean {
+    return verdict >= VERDICT.unsure && this.#canShareName(row, swimmerId);
+  }
+
+  /**
+   * A swimmer who is already in this file, and who has an entry that looks more like the newcomer's: Alexandra's old
+   * entry, given to her twin Alex. The newcomer goes there first, and takes that entry along when the two are parted.
+   */
+  #mistakenFor(newcomer: Newcomer): string | undefined {
+    const { row, field } = newcomer;
+    return this.#pool.swimmersLike(row).find((swimmerId) => {
+      if (!this.#isTaken(newcomer, swimmerId)) return false;
+      const { listed = [], others = [] } = Object.groupBy(this.#pool.of(swimmerId), (one) =>
+        field.has(one) ? 'listed' : 'others',
+      );
+      return others.some(
+        (other) =>
+          compareSwimmers([row], [other]) >= VERDICT.likely &&
+          likeness(other, [row]) > likeness(other, listed),
+      );
+    });
   }
 
   #candidates(newcomer: Newcomer): Candidate[] {
@@ -113,23 +171,24 @@ export class Roster {
       .sort((a, b) => b.verdict - a.verdict);
   }
 
-  /** A results file lists a swimmer once, unless it gives the very same name and id under two teams. */
+  /** Whether another entry of this file is that swimmer. */
   #isTaken({ row, entrant, meet, field }: Newcomer, swimmerId: string): boolean {
     if (meet.coverage === 'some-rows' || !racesAlone(entrant)) return false;
-    const isRepeat = (other: EntrantRow) =>
-      row.idKey !== null && other.idKey === row.idKey && other.name === row.name;
-    return this.#pool.of(swimmerId).some((other) => field.has(other) && !isRepeat(other));
+    return this.#pool.of(swimmerId).some((other) => field.has(other) && !isListedTwice(row, other));
   }
 
   async #choose(newcomer: Newcomer, sharers: string[]): Promise<string | undefined> {
     const { row } = newcomer;
     const matches = this.#candidates(newcomer).filter(
-      (candidate) => isMatch(candidate) || sharers.includes(candidate.swimmerId),
+      (candidate) =>
+        isMatch(candidate) ||
+        (sharers.includes(candidate.swimmerId) && this.#canShareName(row, candidate.swimmerId)),
     );
     const [best] = matches;
     if (!best || matches.length === 1) return best?.swimmerId;
 
     if (await this.#canBeOne(matches)) return this.#join(idsOf(matches));
+    // The verdict counts most, then a shared time, the very name and the team.
     const fit = ({ swimmerId, verdict }: Candidate) => {
       const has = (column: 'name' | 'teamId') =>
         this.#pool.of(swimmerId).some((other) => other[column] === row[column]);
@@ -152,7 +211,10 @@ export class Roster {
     const fromFeed = written.filter((entrants) => entrants.some(({ id }) => !isFromFile(id)));
     const firm = idsOf(matches.filter(isMatch)).map((id) => this.#pool.of(id));
     const differ = firm.some((a, index) => firm.slice(index + 1).some((b) => contradict(a, b)));
-    return fromFeed.length < 2 && !differ && !(await areKnownApart(this.#writer, ids));
+    const haveTwoIds = written.some((a, index) =>
+      written.slice(index + 1).some((b) => haveOtherNewIds(a, b)),
+    );
+    return fromFeed.length < 2 && !differ && !haveTwoIds && !(await areKnownApart(this.#writer, ids));
   }
 
   async #join(ids: string[]): Promise<string | undefined> {
@@ -167,7 +229,12 @@ export class Roster {
     const keptId = given ?? stored[0]?.id ?? ids[0];
     for (const id of ids) {
       if (!keptId || id === keptId) continue;
-      for (const meetId of await joinSwimmers(this.#writer, id, keptId)) this.unsettledMeets.add(meetId);
+      for (const meetId of await joinSwimmers(this.#writer, id, keptId)) this.meetsToRebuild.add(meetId);
+      await db
+        .insertInto('importJoins')
+        .values({ swimmerId: id })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
       this.#pool.move(id, keptId);
     }
     return keptId;

@@ -1,7 +1,7 @@
 import { addDays, daysBetween } from '@swimtrack/core/calendar';
 import type { Database } from '../../db/database.ts';
-import { areNamedAlike } from './meet-names.ts';
-import type { Newcomer } from './roster.ts';
+import type { Newcomer } from './entrant.ts';
+import { indexByName } from './meet-names.ts';
 
 /** One race can be dated differently: SDIF and sheets may give any day of the meet. */
 export const SAME_RACE_DAYS = 6;
@@ -34,9 +34,9 @@ export async function holdersOfTimes(
     .select(['id', 'name', 'startDate'])
     .where(engine.isIn('startDate', startDates))
     .execute();
-  const byDay = Map.groupBy(stored, ({ startDate }) => startDate);
+  const namedLike = indexByName(stored);
   const meetIds = meets.flatMap(({ name, startDate }) =>
-    (byDay.get(startDate) ?? []).flatMap((other) => (areNamedAlike(name, other.name) ? other.id : [])),
+    namedLike(name).flatMap((other) => (other.startDate === startDate ? other.id : [])),
   );
   if (meetIds.length === 0) return new Map();
   const swims = await db

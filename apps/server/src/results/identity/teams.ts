@@ -3,31 +3,18 @@ import { differs } from '../../db/compare-rows.ts';
 import type { Row } from '../../db/tables.ts';
 import { idMaker } from '../../db/shared-data/ids.ts';
 import type { Writer } from '../../db/shared-data/writer.ts';
-import { isMixedCase, plainName } from './keys.ts';
+import { isMixedCase } from './keys.ts';
+import {
+  comparableTeam,
+  CUT_OFF_LENGTH,
+  isSameTeam,
+  lscOf,
+  teamText,
+  type ComparableTeam,
+} from './team-names.ts';
 
-type Team = Pick<Row<'teams'>, 'code' | 'lsc' | 'nameKey'>;
-
-export const teamText = ({ code, name, lsc }: EntrantTeam) => `${code}\0${name}\0${lsc}`;
-
-export const comparableTeam = ({ code, name, lsc }: EntrantTeam): Team => ({
-  code: code?.toUpperCase() ?? null,
-  lsc,
-  nameKey: plainName(name),
-});
-
-const CUT_OFF_LENGTH = 25;
-
-/** Codes repeat between LSCs, and between a club and a school in one LSC, so a code alone is not enough. */
-export function isSameTeam(a: Team, b: Team): boolean {
-  if (a.lsc && b.lsc && a.lsc !== b.lsc) return false;
-  const [short = '', long = ''] = [a.nameKey ?? '', b.nameKey ?? ''].sort((x, y) => x.length - y.length);
-  const inOneLsc = !!a.lsc && a.lsc === b.lsc;
-  if (a.code && a.code === b.code) return inOneLsc ? short[0] === long[0] : long.startsWith(short);
-  const sameName = short === long || (short.length >= CUT_OFF_LENGTH && long.startsWith(short));
-  if (a.code && b.code) return sameName && inOneLsc;
-  // A sheet may give a team's code where its name would be.
-  return sameName || a.nameKey === b.code?.toLowerCase() || b.nameKey === a.code?.toLowerCase();
-}
+type TeamRow = Row<'teams'>;
+type WrittenTeam = ComparableTeam & { name: string };
 
 /** SDIF gives "Dart Swimming" for "DART Swimming", and some clubs write in capitals alone. */
 function hasBetterCapitals(name: string, other: string): boolean {
@@ -37,15 +24,30 @@ function hasBetterCapitals(name: string, other: string): boolean {
   );
 }
 
-/** What a stored team lacks that a file can give. The feed's word on a name stands. */
-const completed = (stored: Row<'teams'>, { name, code, lsc }: Team & { name: string }) => ({
-  name: stored.fromFile && hasBetterCapitals(name, stored.name) ? name : stored.name,
-  code: stored.code ?? code,
-  lsc: stored.lsc ?? lsc,
-});
+/** What a stored team lacks that a file can give, such as a name where it had only a code. The feed's name stands. */
+function completed(stored: TeamRow, team: WrittenTeam) {
+  const isOnlyCode = stored.nameKey === team.code?.toLowerCase() && stored.nameKey !== team.nameKey;
+  const { name, nameKey } =
+    stored.fromFile && (isOnlyCode || hasBetterCapitals(team.name, stored.name)) ? team : stored;
+  return { name, nameKey, code: stored.code ?? team.code, lsc: lscOf(stored.lsc) ?? team.lsc };
+}
 
-/** The id of each team as written, by `teamText`. Teams that are new are stored. */
-export async function matchTeams(writer: Writer, teams: EntrantTeam[]): Promise<Map<string, string>> {
+/** The very name comes first, so that a split holds. Between teams of other LSCs, nothing decides. */
+function bestFit(team: WrittenTeam, known: TeamRow[]): TeamRow | undefined {
+  const fits = known.filter((other) => isSameTeam(team, other));
+  const named = fits.filter(({ nameKey }) => nameKey === team.nameKey);
+  const best = named.length > 0 ? named : fits;
+  const coded = best.filter(({ code }) => code === team.code);
+  const inLsc = [...coded, ...best].find(({ lsc }) => lscOf(lsc) === team.lsc);
+  return (
+    inLsc ?? (new Set(best.map(({ id, mergedInto }) => mergedInto ?? id)).size === 1 ? best[0] : undefined)
+  );
+}
+
+type EntrantsTeam = Pick<Row<'entrants'>, 'teamId' | 'homeTeamId'>;
+
+/** The stored team for each team as written, by `teamText`. Teams that are new are stored. */
+export async function matchTeams(writer: Writer, teams: EntrantTeam[]): Promise<Map<string, EntrantsTeam>> {
   const { db, engine } = writer;
   const written = [...new Map(teams.map((team) => [teamText(team), team]))].map(([text, team]) => ({
     text,
@@ -63,18 +65,26 @@ export async function matchTeams(writer: Writer, teams: EntrantTeam[]): Promise<
     .execute();
 
   const newId = idMaker();
-  const known = [...stored];
-  const changed = new Set<Row<'teams'>>();
-  const ids = new Map<string, string>();
+  // Two ways of writing one team share a code or the start of a name, so few have to be compared.
+  const index = new Map<string, TeamRow[]>();
+  const keysOf = ({ code, nameKey }: ComparableTeam) =>
+    [code?.toLowerCase(), nameKey?.slice(0, CUT_OFF_LENGTH)].filter((key) => key !== undefined);
+  const addToIndex = (row: TeamRow) => {
+    for (const key of keysOf(row)) index.set(key, [...(index.get(key) ?? []), row]);
+  };
+  stored.forEach(addToIndex);
+
+  const news = new Set<TeamRow>();
+  const matches = new Map<string, EntrantsTeam>();
   for (const { text, ...team } of written) {
-    const fits = known.filter((other) => isSameTeam(team, other));
-    const match = fits.find(({ lsc }) => lsc === team.lsc) ?? (fits.length === 1 ? fits[0] : undefined);
-    const row = match ?? { id: newId(), ...team, fromFile: 1 };
-    if (!match) known.push(row);
-    else if (differs(match, completed(match, team), ['name', 'code', 'lsc']))
-      changed.add(Object.assign(match, completed(match, team)));
-    ids.set(text, row.id);
+    const match = bestFit(team, [...new Set(keysOf(team).flatMap((key) => index.get(key) ?? []))]);
+    const row = match ?? { id: newId(), ...team, fromFile: 1, mergedInto: null };
+    if (!match || differs(match, completed(match, team), ['name', 'code', 'lsc'])) {
+      news.add(Object.assign(row, completed(row, team)));
+      addToIndex(row);
+    }
+    matches.set(text, { teamId: row.mergedInto ?? row.id, homeTeamId: row.mergedInto && row.id });
   }
-  await writer.put('teams', ['id'], [...known.slice(stored.length), ...changed]);
-  return ids;
+  await writer.put('teams', ['id'], [...news]);
+  return matches;
 }

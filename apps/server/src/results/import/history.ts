@@ -1,7 +1,9 @@
 import type { Db, Row } from '../../db/tables.ts';
 import type { Counts } from '../../db/shared-data/writer.ts';
 
-export type ImportRecord = Omit<Row<'imports'>, 'bundled' | 'counts'> & { counts: Counts };
+export type ImportRecord = Omit<Row<'imports'>, 'bundled' | 'counts' | 'fileDigest' | 'optionsDigest'> & {
+  counts: Counts;
+};
 
 /** The operator's imports, newest first. */
 export async function listImports(db: Db, limit: number): Promise<ImportRecord[]> {

@@ -78,6 +78,10 @@ describe.skipIf(!hasSharedFiles)('real files', () => {
     for (const { folder, expected } of files) {
       // The whole dual meet is older than its one-club extract, which would keep that club's swims.
       if (expected.file.includes('summer-dual-one-club')) continue;
+      if (expected.file.includes('entries-not-results')) {
+        await expect(load(folder, expected.file)).rejects.toThrow(/no swim.*an entries file/s);
+        continue;
+      }
       expectFigures(await swimsOfImport((await load(folder, expected.file)).importId), expected);
     }
     const exported = await data.exported();

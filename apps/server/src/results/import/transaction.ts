@@ -1,67 +1,63 @@
-import type { Format } from '@swimtrack/formats/batch';
-import { insertRows } from '../../db/bulk.ts';
 import type { Database } from '../../db/database.ts';
-import { addCounts, type Counts, type Writer } from '../../db/shared-data/writer.ts';
-import { Turn, type Work } from './turn.ts';
+import { reviseShared } from '../../db/shared-data/revision.ts';
+import { Writer, type Counts } from '../../db/shared-data/writer.ts';
+import { refreshProfiles, refreshRankings } from '../derived/refresh.ts';
 
-export interface ImportOptions {
-  /** The file's name, or another word on where the data came from. */
-  source: string;
-  /** Data that ships with the program. It is neither listed nor undone. */
-  bundled?: boolean;
-  dryRun?: boolean;
+export type Work = (writer: Writer) => Promise<void>;
+
+/** A transaction on the data that all accounts share. It can hold several imports, each with its own writer. */
+export interface SharedTransaction extends Database {
+  writers: Writer[];
 }
 
-/** One import: a single transaction, or several for a long feed. It is recorded once it changes something. */
-export class Import {
-  id: number | null = null;
-  readonly counts: Counts = {};
-  readonly #database: Database;
-  readonly #format: Format;
-  readonly #options: ImportOptions;
-  #steps = 0;
-
-  constructor(database: Database, format: Format, options: ImportOptions) {
-    this.#database = database;
-    this.#format = format;
-    this.#options = options;
-  }
-
-  transaction(work: Work): Promise<void> {
-    return Turn.take(this.#database, (turn) => this.within(turn, work), this.#options.dryRun);
-  }
-
-  /** Writes in a transaction that other imports may share. */
-  async within(turn: Turn, work: Work): Promise<void> {
-    const writer = await turn.write(work, this.id, this.#options.bundled);
-    addCounts(this.counts, writer.counts);
-    if (!this.#options.dryRun && writer.hasChanges) await this.#record(writer);
-  }
-
-  async #record(writer: Writer): Promise<void> {
-    const counts = JSON.stringify(this.counts);
-    await writer.db
-      .insertInto('imports')
-      .values({
-        id: writer.importId,
-        source: this.#options.source,
-        format: this.#format,
-        bundled: writer.bundled ? 1 : 0,
-        importedAt: new Date().toISOString(),
-        counts,
-      })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ counts }))
-      .execute();
-    this.id = writer.importId;
-    if (writer.bundled) return;
-    const steps = writer.steps.map(({ table, key, addedKeys, previousRows }) => ({
-      importId: writer.importId,
-      step: this.#steps++,
-      tableName: table,
-      keyColumns: JSON.stringify(key),
-      addedKeys: JSON.stringify(addedKeys),
-      previousRows: JSON.stringify(previousRows),
-    }));
-    await insertRows(writer, 'importSteps', steps);
+/** Waits until no other change to shared data is running, runs `work`, updates the rankings and commits. */
+export async function inSharedTransaction<T>(
+  { db, engine }: Database,
+  work: (transaction: SharedTransaction) => Promise<T>,
+  dryRun = false,
+): Promise<T> {
+  const open = await db.startTransaction().execute();
+  try {
+    await engine.lock(open, 'import');
+    const transaction: SharedTransaction = { db: open, engine, writers: [] };
+    const result = await work(transaction);
+    const { writers } = transaction;
+    await refreshRankings(
+      transaction,
+      writers.map(({ touched }) => touched),
+    );
+    if (writers.some(({ hasChanges }) => hasChanges)) await reviseShared(open);
+    await (dryRun ? open.rollback() : open.commit()).execute();
+    return result;
+  } catch (error) {
+    // The first error names the cause; a rollback that fails too, on a lost connection, would hide it.
+    await open
+      .rollback()
+      .execute()
+      .catch(() => {});
+    throw error;
   }
 }
+
+async function nextImportId({ db }: Database): Promise<number> {
+  const last = await db.selectFrom('imports').select('id').orderBy('id', 'desc').limit(1).executeTakeFirst();
+  return (last?.id ?? 0) + 1;
+}
+
+/** Runs one change and updates the swimmers that it touched at once, as the next file is matched against them. */
+export async function applyChange(
+  transaction: SharedTransaction,
+  work: Work,
+  importId: number | null = null,
+  bundled = false,
+): Promise<Writer> {
+  const writer = new Writer(transaction, importId ?? (await nextImportId(transaction)), bundled);
+  await work(writer);
+  await refreshProfiles(writer);
+  transaction.writers.push(writer);
+  return writer;
+}
+
+/** Changes shared data outside any import, as undoing and merging do. */
+export const amend = (database: Database, work: Work, dryRun = false): Promise<Counts> =>
+  inSharedTransaction(database, async (transaction) => (await applyChange(transaction, work)).counts, dryRun);

@@ -144,8 +144,9 @@ test('undo keeps the swimmer, team and meet that a later import still needs', as
 });
 
 test('a results file and an export of it are the same swims, which a reissue then corrects', async () => {
-  const issue = (...swims) => meet([team([swimmer('Ada Quill', swims)])]);
-  const first = issue(swim('100 FR', 6520), swim('50 BK', 3500));
+  const issue = (timeCs, ...others) =>
+    meet([team([swimmer('Ada Quill', [swim('100 FR', timeCs), swim('50 BK', 3500)]), ...others])]);
+  const first = issue(6520, swimmer('Bea Rowan', [swim('50 BK', 3600)]));
   await data.hy3(first);
   const exported = await data.exported();
   expect((await data.file(exported)).counts).toEqual({});
@@ -154,8 +155,8 @@ test('a results file and an export of it are the same swims, which a reissue the
   await data.file(exported);
   await data.hy3(first);
   expect(await data.exported()).toBe(exported);
-  const { importId } = await data.hy3({ ...issue(swim('100 FR', 6510)), writtenAt: '2026-10-09T08:00' });
-  expect(await times()).toEqual([6510]);
+  const { importId } = await data.hy3({ ...issue(6510), writtenAt: '2026-10-09T08:00' });
+  expect(await data.results()).toEqual(['Ada Quill 100 FR 6510', 'Ada Quill 50 BK 3500']);
   await undoImport(data, importId);
   expect(await data.exported()).toBe(exported);
 });

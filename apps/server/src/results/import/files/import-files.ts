@@ -1,12 +1,15 @@
-import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { MeetResults, Reading } from '@swimtrack/formats/batch';
 import type { Database } from '../../../db/database.ts';
 import { storageFault } from '../../../db/storage-fault.ts';
-import { importMeets, swimsIn } from '../import-reading.ts';
-import { Turn } from '../turn.ts';
+import { PAUSE_MS, resultOf } from '../import-reading.ts';
+import { startImport, storePart } from '../import-run.ts';
+import { hasChoice } from '../meets/conflict.ts';
+import { storeMeets } from '../meets/store-meets.ts';
+import { meetParts, swimsIn } from '../parts.ts';
+import { inSharedTransaction, type SharedTransaction } from '../transaction.ts';
 import type { FoundFile } from './find-files.ts';
-import { importAlone, readFound, successOf } from './import-file.ts';
+import { failureOf, importAlone, readFound, successOf } from './import-file.ts';
 import type { FileOptions, FileOutcome, ReadFile } from './import-file.ts';
 
 /** How far files are read ahead of their transaction, so that it waits for no reader. */
@@ -15,9 +18,6 @@ const AHEAD = { files: 20, swims: 30_000 };
 /** A transaction takes no further file after this long, so that with its rankings it lasts about a second. */
 const STORING_MS = 600;
 
-/** Long enough for a server that is waiting to write to notice that it can. */
-const PAUSE_MS = 10;
-
 /** A file of results yet to be stored, or one that could not be read and has yet to be reported. */
 type Waiting = (ReadFile & { meets: MeetResults[] }) | FileOutcome;
 
@@ -25,26 +25,30 @@ const areEnough = (files: Waiting[]) =>
   files.length >= AHEAD.files ||
   swimsIn(files.flatMap((file) => ('reading' in file ? file.meets : []))) >= AHEAD.swims;
 
-/** Nothing if there is more in it than meets: that is checked against what the files before it stored. */
+/** The meets of a file that holds nothing else and is stored in one part. Any other file is imported by itself. */
 async function onlyMeets({ format, batches }: Reading): Promise<MeetResults[] | undefined> {
   if (format === 'feed') return undefined;
   const all = await Array.fromAsync(batches());
   const meets = all.flatMap((batch) => (batch.kind === 'meet' ? batch.meet : []));
-  return meets.length > 0 && meets.length === all.length ? meets : undefined;
+  return swimsIn(meets) > 0 && meets.length === all.length && meetParts(meets).length === 1
+    ? meets
+    : undefined;
 }
 
-async function outcomeOf(turn: Turn, file: Waiting): Promise<FileOutcome> {
+async function outcomeOf(transaction: SharedTransaction, file: Waiting): Promise<FileOutcome> {
   if ('status' in file) return file;
-  return successOf(file, await importMeets(turn, file.meets, file.reading.format, path.resolve(file.path)));
+  const run = startImport(file.reading.format, file.origin);
+  await storePart(transaction, run, (writer) => storeMeets(writer, file.meets, run));
+  return successOf(file, resultOf(run, file.meets));
 }
 
 /** Stores the first of the files, and as many more as one transaction has time for. */
 const storeTogether = (database: Database, files: Waiting[]) =>
-  Turn.take(database, async (turn) => {
+  inSharedTransaction(database, async (transaction) => {
     const deadline = performance.now() + STORING_MS;
     const outcomes = [];
     for (const file of files) {
-      outcomes.push(await outcomeOf(turn, file));
+      outcomes.push(await outcomeOf(transaction, file));
       if (performance.now() > deadline) break;
     }
     return outcomes;
@@ -57,9 +61,12 @@ async function* storeNext(database: Database, waiting: Waiting[]): AsyncGenerato
     waiting.splice(0, outcomes.length);
     yield* outcomes;
   } catch (error) {
-    if (waiting.length === 1 || storageFault(error)) throw error;
-    // One at a time, so that the files before the one at fault go in.
-    for (const file of waiting.splice(0)) yield* await storeTogether(database, [file]);
+    if (storageFault(error)) throw error;
+    // One at a time, so that only the file at fault stays out.
+    for (const file of waiting.splice(0)) {
+      if ('status' in file) yield file;
+      else yield* await storeTogether(database, [file]).catch(async (own) => [await failureOf(file, own)]);
+    }
   }
 }
 
@@ -90,7 +97,7 @@ export async function* importFiles(database: Database, files: FoundFile[], optio
       else yield file;
       continue;
     }
-    const meets = options.dryRun ? undefined : await onlyMeets(file.reading);
+    const meets = options.dryRun || hasChoice(options) ? undefined : await onlyMeets(file.reading);
     if (meets) {
       waiting.push({ ...file, meets });
       yield* storeWaiting(database, waiting, areEnough);

@@ -4,6 +4,7 @@ import { stripVTControlCharacters } from 'node:util';
 import cliProgress from 'cli-progress';
 import type { Database } from '../../../db/database.ts';
 import { OperatorError } from '../../../operator-error.ts';
+import { hasChoice } from '../meets/conflict.ts';
 import { findFiles, type FoundFile } from './find-files.ts';
 import type { FileOptions, FileOutcome } from './import-file.ts';
 import { importFiles } from './import-files.ts';
@@ -52,6 +53,8 @@ async function importAll(
 export async function importPaths(database: Database, paths: string[], options: RunOptions): Promise<number> {
   const files = await findFiles(paths);
   if (files.length === 0) throw new OperatorError(`There are no files in ${paths.join(', ')}.`);
+  if (files.length > 1 && hasChoice(options))
+    throw new OperatorError('--replaces, --separate and --corrects are for one file at a time.');
   return importAll(database, files, options);
 }
 

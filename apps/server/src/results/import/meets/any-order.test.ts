@@ -54,7 +54,7 @@ describe('any files of one meet', () => {
     maxLength: 4,
     selector: ({ format, day }) => format + day,
   });
-  const load = ({ format, day, teams }) => data[format](meet(teams, written(day)));
+  const load = ({ format, day, teams }) => data[format](meet(teams, written(day)), { corrects: true });
 
   async function swimsAfter(files) {
     await data.clear();

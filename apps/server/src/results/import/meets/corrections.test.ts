@@ -15,16 +15,31 @@ import { undoImport } from '../undo/undo.ts';
 const data = await testImporter({ cleanUp: afterAll });
 beforeEach(data.clear);
 
+const CORRECTED = [
+  'Ada Quill 100 FR 6510',
+  'Ada Quill 50 BK 3500',
+  'Bea Rowan 50 FR 3000',
+  'Cy Thistle 50 FL 3200',
+];
+
 test('the newest issue wins in either order, DQs and removals included', async () => {
   const reissue = meet(
-    [team([ada(swim('100 FR', 6520, { status: 'dq' }))]), team([cy(swim('50 FL', 3190))], SEALS)],
+    [
+      team([ada(swim('100 FR', 6520, { status: 'dq' }), swim('50 BK', 3500), swim('50 FR', 3100))]),
+      team([cy(swim('50 FL', 3190))], SEALS),
+    ],
     written('05'),
   );
   await data.inBothOrders(
     () => data.hy3(FIRST),
     () => data.hy3(reissue),
     async () => {
-      expect(await data.results()).toEqual(['Ada Quill 100 FR 6520 DQ', 'Cy Thistle 50 FL 3190']);
+      expect(await data.results()).toEqual([
+        'Ada Quill 100 FR 6520 DQ',
+        'Ada Quill 50 BK 3500',
+        'Ada Quill 50 FR 3100',
+        'Cy Thistle 50 FL 3190',
+      ]);
       expect((await data.swimmers()).map(({ name }) => name)).toEqual(['Ada Quill', 'Cy Thistle']);
     },
   );
@@ -52,12 +67,12 @@ test('of undated files the last import wins', async () => {
   }
 });
 
-test("a one-club extract corrects its own club and leaves the others' swims", async () => {
+test('a one-club extract corrects the races that it holds, and leaves the rest', async () => {
   const extract = meet([team([ada(swim('100 FR', 6510))])], written('06'));
   await data.inBothOrders(
     () => data.hy3(FIRST),
     () => data.hy3(extract),
-    async () => expect(await data.results()).toEqual(['Ada Quill 100 FR 6510', 'Cy Thistle 50 FL 3200']),
+    async () => expect(await data.results()).toEqual(CORRECTED),
   );
 });
 
@@ -71,13 +86,17 @@ test('a one-club extract leaves what its swimmer swam for another club, until it
   expect((await data.swims()).map(({ team }) => team)).toEqual(['Otter Swim Club', 'Otter Swim Club']);
 });
 
-test('a reissue of the whole meet can drop a club', async () => {
-  await data.hy3({
+test('a club goes only when the operator says that the file replaces the earlier one, until that is undone', async () => {
+  const first = await data.hy3({
     ...FIRST,
     teams: [...FIRST.teams, team([swimmer('Di Umber', [swim('50 FR', 2900)])], EELS)],
   });
   await data.hy3({ ...FIRST, ...written('05') });
+  expect(await data.results()).toContain('Di Umber 50 FR 2900');
+  const { importId } = await data.hy3({ ...FIRST, ...written('05') }, { replaces: first.importId });
   expect(await data.results()).not.toContain('Di Umber 50 FR 2900');
+  await undoImport(data, importId);
+  expect(await data.results()).toContain('Di Umber 50 FR 2900');
 });
 
 test("the boys' file and the second day's file add to the first", async () => {
@@ -92,7 +111,7 @@ test('a zip that holds a meet and its extract holds one meet', async () => {
   const extract = meet([team([ada(swim('100 FR', 6510))])], written('06'));
   const zip = zipSync({ 'a.hy3': hy3File(extract), 'b.hy3': hy3File(FIRST) });
   const { importId } = await data.file(zip);
-  expect(await data.results()).toEqual(['Ada Quill 100 FR 6510', 'Cy Thistle 50 FL 3200']);
+  expect(await data.results()).toEqual(CORRECTED);
   expect(await data.file(zip)).toMatchObject({ importId: null });
   await undoImport(data, importId);
   expect([await data.meets(), await data.swimmers()]).toEqual([[], []]);

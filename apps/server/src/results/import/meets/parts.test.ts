@@ -1,8 +1,7 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { toBytes } from '../../../../../../packages/formats/test/fixed-width.ts';
-import { hy3File, hy3Lines } from '../../../../../../packages/formats/test/hy3.ts';
+import { hy3Lines } from '../../../../../../packages/formats/test/hy3.ts';
 import { meet, swim, swimmer, team } from '../../../../../../packages/formats/test/sample-meet.ts';
-import { sdifFile } from '../../../../../../packages/formats/test/sdif.ts';
 import { testImporter } from '../../../../test/imports.ts';
 import { LONG_NAME, written } from '../../../../test/small-meet.ts';
 
@@ -22,17 +21,14 @@ const issue = (count, timeCs, more) =>
     { name: LONG_NAME, ...more },
   );
 
-test('time trials under the same cut-off name add to the meet, and can be corrected', async () => {
-  const trials = (timeCs, day) => issue(3, timeCs, { name: LONG_NAME.slice(0, 30), ...written(day) });
-  for (const day of ['03', '05']) {
-    const files = [hy3File(issue(12, 7000)), sdifFile(trials(6800, day))];
-    for (const order of [files, files.toReversed()]) {
-      await data.clear();
-      for (const file of order) await data.file(file);
-      expect(await data.results()).toHaveLength(15);
-    }
-  }
-  await data.sdif(trials(6790, '06'));
+test('time trials under the same cut-off name are asked about, and can be corrected as a meet of their own', async () => {
+  const trials = issue(3, 6800, { name: LONG_NAME.slice(0, 30), ...written('05') });
+  await data.hy3(issue(12, 7000));
+  await expect(data.sdif(trials)).rejects.toThrow(/--replaces 1.*--separate.*/s);
+  await data.sdif(trials, { separate: true });
+  trials.teams[0].swimmers[0].swims[0].timeCs = 6790;
+  await data.sdif({ ...trials, ...written('06') });
+  expect(await data.results()).toHaveLength(15);
   expect((await data.results()).filter((text) => text.startsWith('Joy'))).toEqual([
     'Joy Joyson 100 FR 6790',
     'Joy Joyson 100 FR 7009',
@@ -74,9 +70,12 @@ test("one day's or one sex's export corrects its part and leaves the rest", asyn
   expect(results).toEqual(expect.arrayContaining(['Ada Quill 100 FR 7090', 'Ada Thistle 100 FR 7050']));
 });
 
-test('a reissue can mend every time', async () => {
+test('a reissue can mend every time, once the operator says that it is one', async () => {
   await data.hy3(issue(12, 7000));
-  await data.hy3(issue(12, 7100, written('05')));
+  await expect(data.hy3(issue(12, 7100, written('05')))).rejects.toThrow(
+    'agree on 0 swims and disagree on 12',
+  );
+  await data.hy3(issue(12, 7100, written('05')), { corrects: true });
   expect((await data.swims()).map(({ timeCs }) => timeCs >= 7100)).toEqual(NAMES.map(() => true));
 });
 

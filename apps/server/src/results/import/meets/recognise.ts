@@ -1,15 +1,15 @@
 import { addDays } from '@swimtrack/core/calendar';
 import type { Database } from '../../../db/database.ts';
-import { areNamedAlike, meetKey } from '../../identity/meet-names.ts';
-import { SAME_RACE_DAYS, swimsAround } from '../../identity/same-swim.ts';
+import { indexByName, meetKey } from '../../identity/meet-names.ts';
+import { SAME_RACE_DAYS } from '../../identity/same-swim.ts';
 import { lastDayOf, type MeetRow } from './header.ts';
-import { swimsOf } from './held.ts';
-import { clubsOf } from './reissue.ts';
+import { swimsOf } from './source-swim.ts';
 import { isSheet, type Source } from './source.ts';
 
 const LONGEST_MEET_DAYS = 10;
 const SHEET_GAP_DAYS = 3;
 const FEWEST_SWIMS_TO_TELL_BY = 3;
+const MOST_DAYS_MENDED = 366;
 
 const daysAround = (date: string) =>
   Array.from({ length: LONGEST_MEET_DAYS + SAME_RACE_DAYS + 1 }, (_, index) =>
@@ -51,62 +51,57 @@ function onSameDays(source: Source, meets: MeetRow[]): MeetRow[] {
   return meets.filter((meet) => isClose[meet.origin](meet));
 }
 
-/** For each candidate meet, how many swims the source's swimmers have there, and whether those are its own. */
-async function overlapWith(database: Database, source: Source, candidates: MeetRow[]) {
-  const ids = new Set(candidates.map(({ id }) => id));
-  const swimmerIds = source.entrants.flatMap((entrant) => entrant?.swimmerId ?? []);
-  const stored = (await swimsAround(database, swimmerIds, [source.meet.startDate])).filter(({ meetId }) =>
-    ids.has(meetId),
-  );
-  const own = stored.length > 0 ? swimsOf(source) : [];
-  const times = new Set(own.map(({ entrant, swim }) => `${entrant.swimmerId} ${swim.event} ${swim.timeCs}`));
-  return new Map(
-    [...Map.groupBy(stored, ({ meetId }) => meetId)].map(([meetId, swims]) => {
-      const same = swims.filter(({ swimmerId, event, timeCs }) =>
-        times.has(`${swimmerId} ${event} ${timeCs}`),
-      ).length;
-      return [
-        meetId,
-        { swims: swims.length, holdsSameSwims: same >= FEWEST_SWIMS_TO_TELL_BY && same * 2 > swims.length },
-      ];
-    }),
-  );
+/** For each of some meets: how many swims the source's swimmers have there, and how many of those are its own. */
+async function overlapWith({ db, engine }: Database, source: Source, meets: MeetRow[]) {
+  const own = swimsOf(source);
+  const swimmerIds = new Set(own.map(({ swimmerId }) => swimmerId));
+  const times = new Set(own.map(({ swimmerId, swim }) => `${swimmerId} ${swim.event} ${swim.timeCs}`));
+  const meetIds = new Set(meets.map(({ id }) => id));
+  const stored = await db
+    .selectFrom('swims')
+    .select(['meetId', 'swimmerId', 'event', 'timeCs'])
+    .where(engine.isIn('swimmerId', swimmerIds))
+    .where(engine.isIn('meetId', meetIds))
+    .execute();
+  const byMeet = Map.groupBy(stored, ({ meetId }) => meetId);
+  return meets.map((meet) => {
+    const swims = byMeet.get(meet.id) ?? [];
+    const same = swims.filter(({ swimmerId, event, timeCs }) => times.has(`${swimmerId} ${event} ${timeCs}`));
+    return { meet, swims: swims.length, same: same.length };
+  });
 }
 
-async function recognise(
-  database: Database,
-  source: Source,
-  nearby: MeetRow[],
-): Promise<MeetRow | undefined> {
-  const { name, startDate } = source.meet;
-  const key = meetKey(name);
-  const hasName = (meet: MeetRow) => meetKey(meet.name) === key;
-  const alike = nearby.filter((meet) => areNamedAlike(name, meet.name));
-  const candidates = onSameDays(source, alike);
-  const named = candidates.filter(hasName);
-  if (named.length === 1 && candidates.length === 1) return named[0];
-  const begunTogether = named.find((meet) => meet.startDate === startDate);
-  if (isSheet(source) && begunTogether) return begunTogether;
+/** Meets that a results file may be a reissue of, with its name, date (even the year) or course mended. */
+async function mendableMeets({ db }: Database, { meet }: Source, alike: MeetRow[]): Promise<MeetRow[]> {
+  const { name, startDate } = meet;
+  const others = await db
+    .selectFrom('meets')
+    .selectAll()
+    .where('startDate', '>=', addDays(startDate, -MOST_DAYS_MENDED))
+    .where('startDate', '<=', addDays(startDate, MOST_DAYS_MENDED))
+    .where(({ or, eb }) => or([eb('name', '=', name), eb('startDate', '=', startDate)]))
+    .execute();
+  return [...alike, ...others].filter(({ origin }) => origin !== 'sheet');
+}
 
-  // A reissue can mend the name, the date or the course, and is then known by its times.
-  const amended = isSheet(source)
-    ? []
-    : nearby.filter(
-        (meet) => meet.origin !== 'sheet' && (meet.startDate === startDate || alike.includes(meet)),
-      );
-  if (candidates.length + amended.length === 0) return undefined;
-  const overlap = await overlapWith(database, source, [...candidates, ...amended]);
-  const sharedSwims = (meet: MeetRow) => overlap.get(meet.id)?.swims ?? 0;
-  const [closest] = candidates.toSorted((a, b) => sharedSwims(b) - sharedSwims(a));
-  if (closest && sharedSwims(closest) > 0) return closest;
+async function recognise(database: Database, source: Source, alike: MeetRow[]): Promise<MeetRow | undefined> {
+  const candidates = onSameDays(source, alike);
+  const named = candidates.filter(({ name }) => meetKey(name) === meetKey(source.meet.name));
+  if (named.length === 1 && candidates.length === 1) return named[0];
+  const begunTogether = named.filter(({ startDate }) => startDate === source.meet.startDate);
+  if (isSheet(source) && begunTogether.length === 1) return begunTogether[0];
+
+  const mendable = isSheet(source) ? [] : await mendableMeets(database, source, alike);
+  if (candidates.length + mendable.length === 0) return undefined;
+  const overlaps = await overlapWith(database, source, [...candidates, ...mendable]);
+  const [closest] = overlaps.slice(0, candidates.length).sort((a, b) => b.same - a.same || b.swims - a.swims);
+  if (closest && closest.swims > 0) return closest.meet;
+  const reissued = overlaps.find(({ same, swims }) => same >= FEWEST_SWIMS_TO_TELL_BY && same * 2 > swims);
 
   // Two whole meets can differ only in what was cut off ("... North", "... South").
-  const isPart = isSheet(source) || closest?.origin === 'sheet' || clubsOf(source).size <= 1;
-  return (
-    amended.find((meet) => overlap.get(meet.id)?.holdsSameSwims) ??
-    named[0] ??
-    (isPart && candidates.length === 1 ? closest : undefined)
-  );
+  const clubs = new Set(source.meet.entrants.flatMap(({ team }) => team?.name ?? []));
+  const isPart = isSheet(source) || closest?.meet.origin === 'sheet' || clubs.size <= 1;
+  return reissued?.meet ?? named[0] ?? (isPart && candidates.length === 1 ? closest?.meet : undefined);
 }
 
 /** The stored meet that each source speaks of, if there is one. */
@@ -114,16 +109,9 @@ export async function recogniseMeets(
   database: Database,
   sources: Source[],
 ): Promise<(MeetRow | undefined)[]> {
-  const meets = await meetsAround(
-    database,
-    sources.map(({ meet }) => meet.startDate),
-  );
-  const byDay = Map.groupBy(meets, ({ startDate }) => startDate);
+  const startDates = sources.map(({ meet }) => meet.startDate);
+  const namedLike = indexByName(await meetsAround(database, startDates));
   const found = [];
-  for (const source of sources) {
-    const nearby =
-      meets.length > 0 ? daysAround(source.meet.startDate).flatMap((day) => byDay.get(day) ?? []) : [];
-    found.push(await recognise(database, source, nearby));
-  }
+  for (const source of sources) found.push(await recognise(database, source, namedLike(source.meet.name)));
   return found;
 }

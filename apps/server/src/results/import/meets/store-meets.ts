@@ -1,76 +1,141 @@
 import type { Format, MeetResults } from '@swimtrack/formats/batch';
 import { idMaker } from '../../../db/shared-data/ids.ts';
 import type { Writer } from '../../../db/shared-data/writer.ts';
+import { withoutFalseBirthDates } from '../../identity/entrant.ts';
 import { Roster } from '../../identity/roster.ts';
-import { foldSources } from './fold.ts';
+import type { ImportOptions } from '../import-run.ts';
+import { combineSources } from './combine.ts';
+import {
+  askWhichItIs,
+  ChoiceNeeded,
+  differencesOf,
+  isInDoubt,
+  noteOnKeptRaces,
+  type Choice,
+} from './conflict.ts';
+import { rebuildFromSources, rebuildMeets } from './rebuild.ts';
 import { recogniseMeets } from './recognise.ts';
-import { resettle, settle } from './settle.ts';
+import { meetsOfImport, misreadImports, setAside } from './replace.ts';
 import { isSheet, pack, type Source, type Statement } from './source.ts';
-import { readSources } from './stored-sources.ts';
+import { readSources, wasReplaced, type StoredSource } from './stored-sources.ts';
+
+type MeetFile = ImportOptions & Choice & { format: Format };
+
+/** Release 0.1 kept no event numbers, and its files have to be known again. */
+const textOf = (value: object) =>
+  JSON.stringify(value, (key, member) => (key === 'eventNumber' ? undefined : member));
+
+const isSameAccount = (a: Statement, b: Statement) =>
+  a.format === b.format &&
+  a.sheetPath === b.sheetPath &&
+  a.meet.writtenAt === b.meet.writtenAt &&
+  textOf(a.meet) === textOf(b.meet);
 
 const outcomeOf = (sources: Source[]) =>
-  foldSources(sources)
-    .map(({ entrant, swim }) => entrant.id + JSON.stringify(swim))
+  combineSources(sources)
+    .map(({ entrant, swim }) => entrant.id + textOf(swim))
     .sort()
     .join();
 
-async function storeStatements(writer: Writer, statements: Statement[], firstPosition: number) {
-  const packing = statements.map(pack);
+/** The same file again is news only if it overrules something that came between. */
+const isRepeat = (source: Source, content: string | undefined, earlier: StoredSource[]) =>
+  earlier.some((other) => other.content === content || isSameAccount(other, source)) &&
+  (earlier.length === 1 || outcomeOf(earlier) === outcomeOf([...earlier, source]));
+
+/**
+ * The stored meet that each source speaks of, if any, once what the file replaces has been set aside. A sheet
+ * replaces a whole import, and a results file that import's account of one meet.
+ */
+async function findMeets(writer: Writer, roster: Roster, sources: Source[], file: MeetFile) {
+  const meetIds = (await recogniseMeets(writer, sources)).map((meet) => meet?.id);
+  const replaced = await misreadImports(writer, file);
+  let onlyMeetId: string | undefined;
+  if (file.replaces) {
+    const theirs = await meetsOfImport(writer, file.replaces);
+    replaced.push(file.replaces);
+    if (!sources.every(isSheet) && theirs.length > 0) {
+      onlyMeetId = theirs.length === 1 ? theirs[0] : theirs.find((id) => id === meetIds[0]);
+      if (!onlyMeetId)
+        throw new ChoiceNeeded(`import ${file.replaces} holds several meets, and this is none of them`);
+      meetIds[0] = onlyMeetId;
+    }
+  }
+  const affected = await setAside(writer, replaced, onlyMeetId);
+  for (const id of affected) roster.meetsToRebuild.add(id);
+  return { meetIds, isReplacing: affected.length > 0 };
+}
+
+async function nextPosition({ db, importId }: Writer): Promise<number> {
+  const { last } = await db
+    .selectFrom('meetSources')
+    .select(({ fn }) => fn.max('position').as('last'))
+    .where('importId', '=', importId)
+    .executeTakeFirstOrThrow();
+  return (last ?? -1) + 1;
+}
+
+async function storeStatements(writer: Writer, statements: Statement[], file: MeetFile) {
+  const packing = pack(statements);
   const roster = new Roster(writer);
   const entrants = await roster.identify(statements.map(({ meet }) => meet));
+  const { importId } = writer;
   const incoming = statements.map((statement, index) => ({
     ...statement,
-    importId: writer.importId,
+    importId,
     entrants: entrants[index] ?? [],
   }));
-  const known = await recogniseMeets(writer, incoming);
-  const stored = Map.groupBy(
-    await readSources(
-      writer,
-      roster,
-      known.flatMap((meet) => meet?.id ?? []),
-    ),
-    ({ meetId }) => meetId,
-  );
+  const { meetIds, isReplacing } = await findMeets(writer, roster, incoming, file);
+  const knownIds = meetIds.filter((id) => id !== undefined);
+  const stored = Map.groupBy(await readSources(writer, roster, knownIds), ({ meetId }) => meetId);
+  const firstPosition = await nextPosition(writer);
 
   const newId = idMaker();
   const sources = new Map<string, Source[]>();
-  const rows = [];
-  const news = new Set<Source>();
-  for (const [position, source] of incoming.entries()) {
-    const meetId = known[position]?.id ?? newId();
-    const earlier = stored.get(meetId) ?? [];
-
-    const content = earlier.length > 0 ? await packing[position] : undefined;
-    const isRepeat = earlier.some((other) => other.content === content);
-    if (isRepeat && (earlier.length === 1 || outcomeOf(earlier) === outcomeOf([...earlier, source])))
-      continue;
-    sources.set(meetId, [...(sources.get(meetId) ?? earlier), source]);
-    news.add(source);
-    rows.push({ meetId, importId: writer.importId, position });
+  const added = new Map<Source, { meetId: string; index: number }>();
+  for (const [index, source] of incoming.entries()) {
+    let meetId = meetIds[index];
+    const earlier = stored.get(meetId ?? '') ?? [];
+    if (meetId) {
+      const content = (await packing)[index];
+      if (isRepeat(source, content, earlier)) continue;
+      const hasChosen = isReplacing || file.corrects || file.separate;
+      if (!hasChosen && (await wasReplaced(writer, meetId, content))) continue;
+      const differences = differencesOf(source, earlier);
+      if (!hasChosen && isInDoubt(differences)) throw askWhichItIs(source, differences);
+      // In a zip, a club's extract still belongs with the meet before it.
+      if (file.separate && (earlier[0]?.importId !== importId || isInDoubt(differences))) meetId = undefined;
+      const note = meetId && noteOnKeptRaces(source, differences);
+      if (note) writer.notes.push(note);
+    }
+    meetId ??= newId();
+    sources.set(meetId, [...(sources.get(meetId) ?? stored.get(meetId) ?? []), source]);
+    added.set(source, { meetId, index });
   }
-  if (news.size > 0) await settle(writer, roster, sources, news);
+  if (added.size > 0) await rebuildMeets(writer, roster, sources, new Set(added.keys()));
 
-  const contents = await Promise.all(packing);
-  const added = rows.map((row) => ({
-    ...row,
-    position: firstPosition + row.position,
-    content: contents[row.position],
+  const contents = await packing;
+  const rows = [...added.values()].map(({ meetId, index }) => ({
+    meetId,
+    importId,
+    position: firstPosition + index,
+    content: contents[index],
   }));
-  await writer.writeDerived('meetSources', ['importId', 'position'], { added, changed: [], removed: [] });
-  await resettle(writer, roster);
+  await writer.writeDerived('meetSources', ['importId', 'position'], {
+    added: rows,
+    changed: [],
+    removed: [],
+  });
+  await rebuildFromSources(writer, roster);
 }
 
 /** Stores what one file says of its meets, and works their swims out anew. */
-export async function storeMeetResults(
-  writer: Writer,
-  meets: MeetResults[],
-  format: Format,
-  fileName: string,
-) {
-  const statements = meets.map((meet) => ({ format, sheetName: isSheet({ meet }) ? fileName : null, meet }));
-  if (statements.every(isSheet)) return storeStatements(writer, statements, 0);
+export async function storeMeets(writer: Writer, meets: MeetResults[], file: MeetFile): Promise<void> {
+  const statements = meets.map((meet) => ({
+    format: file.format,
+    sheetPath: isSheet({ meet }) ? file.source : null,
+    meet: withoutFalseBirthDates(meet),
+  }));
+  if (statements.every(isSheet)) return storeStatements(writer, statements, file);
   // A zip can hold one meet twice, as a reissue or a club's extract, so each has to meet those before it.
-  for (const [position, statement] of statements.entries())
-    await storeStatements(writer, [statement], position);
+  for (const statement of statements) await storeStatements(writer, [statement], file);
 }

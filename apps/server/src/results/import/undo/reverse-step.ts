@@ -14,6 +14,7 @@ const USERS: Partial<Record<Table, [Table, string][]>> = {
     ['swimmers', 'teamId'],
     ['entrants', 'teamId'],
     ['swims', 'teamId'],
+    ['teams', 'mergedInto'],
   ],
   meets: [
     ['meetSources', 'meetId'],
@@ -57,7 +58,8 @@ async function unused(writer: Writer, table: Table, rows: AnyRow[]): Promise<Any
   if (table === 'entrants') return unusedEntrants(writer, rows);
   const { db, engine } = writer;
   const idOf = (row: AnyRow) => String(row.id);
-  let left = rows;
+  // A merged team's row is the operator's decision.
+  let left = rows.filter((row) => !row.mergedInto);
   for (const [user, column] of USERS[table] ?? []) {
     if (left.length === 0) break;
     // Looking for a team reads every swim. Only the feed's swims can name one without an entrant who does.
@@ -110,9 +112,15 @@ export async function reverseStep(writer: Writer, step: Step): Promise<AnyRow[]>
   const added = previous.filter((row) => !present.has(keyText(key, row)));
   const changed = previous.flatMap((after) => {
     const before = present.get(keyText(key, after));
-    // A team that the feed has named since stays the feed's.
+    // A team that the feed has named since stays the feed's, and one that was merged since stays merged.
     return before
-      ? { before, after: table === 'teams' ? { ...after, fromFile: before.fromFile } : after }
+      ? {
+          before,
+          after:
+            table === 'teams'
+              ? { ...after, fromFile: before.fromFile, mergedInto: before.mergedInto }
+              : after,
+        }
       : [];
   });
   await writer.writeDerived(table, key, { added, changed, removed });

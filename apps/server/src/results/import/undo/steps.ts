@@ -1,10 +1,28 @@
+import { insertRows } from '../../../db/bulk.ts';
 import { keyText } from '../../../db/compare-rows.ts';
 import type { Db, Tables } from '../../../db/tables.ts';
-import type { Step } from '../../../db/shared-data/writer.ts';
+import type { Step, Writer } from '../../../db/shared-data/writer.ts';
+import { checkVersion } from '../stored-version.ts';
+
+/** Release 0.1 wrote this shape too, without a number. */
+const STEP_VERSION = 1;
 
 export interface StoredStep extends Step {
   importId: number;
   step: number;
+}
+
+export async function saveSteps(writer: Writer, firstNumber: number): Promise<void> {
+  const rows = writer.steps.map(({ table, key, addedKeys, previousRows }, index) => ({
+    importId: writer.importId,
+    step: firstNumber + index,
+    version: STEP_VERSION,
+    tableName: table,
+    keyColumns: JSON.stringify(key),
+    addedKeys: JSON.stringify(addedKeys),
+    previousRows: JSON.stringify(previousRows),
+  }));
+  await insertRows(writer, 'importSteps', rows);
 }
 
 /** The numbers of an import's steps, last first. */
@@ -24,6 +42,7 @@ export async function readStep(db: Db, importId: number, step: number): Promise<
     .where('importId', '=', importId)
     .where('step', '=', step)
     .executeTakeFirst();
+  checkVersion(row?.version, STEP_VERSION);
   return (
     row && {
       importId,

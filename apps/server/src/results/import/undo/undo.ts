@@ -3,9 +3,9 @@ import { OperatorError } from '../../../operator-error.ts';
 import { addCounts, type Counts, type Writer } from '../../../db/shared-data/writer.ts';
 import { entrantIds } from '../../identity/entrant.ts';
 import { Roster } from '../../identity/roster.ts';
-import { resettle } from '../meets/settle.ts';
+import { rebuildFromSources } from '../meets/rebuild.ts';
 import { unpack } from '../meets/source.ts';
-import { amend } from '../turn.ts';
+import { amend } from '../transaction.ts';
 import { forgetEntrants } from './forget-entrants.ts';
 import { removeUnusedTeams, reverseStep } from './reverse-step.ts';
 import { laterImportOver, readStep, stepNumbers } from './steps.ts';
@@ -35,7 +35,14 @@ async function reverse(writer: Writer, importId: number, steps: number[]) {
   const sources = await db
     .deleteFrom('meetSources')
     .where('importId', '=', importId)
-    .returning(['meetId', 'content'])
+    .returning(['meetId', 'content', 'replacedBy'])
+    .execute();
+  // What this import replaced stands again, unless a later one has replaced this in turn.
+  const restored = await db
+    .updateTable('meetSources')
+    .set({ replacedBy: sources.find(({ replacedBy }) => replacedBy)?.replacedBy ?? null })
+    .where('replacedBy', '=', importId)
+    .returning('meetId')
     .execute();
   const meetIds = new Set<string>();
   for (const number of steps) {
@@ -55,10 +62,10 @@ async function reverse(writer: Writer, importId: number, steps: number[]) {
     .select('meetId')
     .where(engine.isIn('meetId', meetIds))
     .execute();
-  await resettle(
+  await rebuildFromSources(
     writer,
     new Roster(writer),
-    [...sources, ...withFiles].map(({ meetId }) => meetId),
+    [...sources, ...restored, ...withFiles].map(({ meetId }) => meetId),
   );
   return forgetEntrants(
     writer,

@@ -1,0 +1,48 @@
+import type { MeetResults } from '@swimtrack/formats/batch';
+import type { Row } from '../../../db/tables.ts';
+import type { SwimRow } from '../swim-row.ts';
+import { isSameResult, pairSwims, type RaceSwim } from './race.ts';
+import { ageInFile, type SourceSwim } from './source-swim.ts';
+import type { Source } from './source.ts';
+import { withdrawnSwims } from './withdrawn.ts';
+
+type Swimmers = Map<string, Pick<Row<'swimmers'>, 'sex' | 'birthDate'>>;
+
+function asRaceSwim(row: SwimRow, swimmers: Swimmers, meet?: MeetResults): RaceSwim & { row: SwimRow } {
+  const { sex = 'F', birthDate = null } = swimmers.get(row.swimmerId) ?? {};
+  return {
+    row,
+    swim: { ...row, dq: row.dq === 1, leadOff: row.leadOff === 1 },
+    swimmerId: row.swimmerId,
+    sex,
+    age: (meet && ageInFile({ age: null, birthDate, birthYear: null }, meet)) ?? row.age,
+    teamId: row.teamId,
+    team: null,
+    format: 'feed',
+  };
+}
+
+/**
+ * Sets the swims that a meet's files give beside those that the feed gave. The last import wins, so the feed's give
+ * way only to a results file that is being imported now (`news`), by the same rule as another file's would.
+ */
+export function againstFeed(
+  swims: SourceSwim[],
+  feedRows: SwimRow[],
+  swimmers: Swimmers,
+  news: Source | undefined,
+) {
+  if (feedRows.length === 0) return { unmatched: swims, corrected: [], withdrawn: [] };
+  const earlier = feedRows.map((row) => asRaceSwim(row, swimmers, news?.meet));
+  const pairs = pairSwims(swims, earlier);
+  const later = swims.filter(({ source }) => source === news);
+  return {
+    /** The files' swims that the feed does not have. */
+    unmatched: swims.filter((swim) => !pairs.has(swim)),
+    corrected: later.flatMap((swim): [SourceSwim, SwimRow][] => {
+      const row = pairs.get(swim)?.row;
+      return row && !isSameResult(row, swim.swim) ? [[swim, row]] : [];
+    }),
+    withdrawn: news ? withdrawnSwims({ meet: news.meet, later, earlier, pairs }).map(({ row }) => row) : [],
+  };
+}

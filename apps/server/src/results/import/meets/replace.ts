@@ -1,0 +1,49 @@
+import type { Writer } from '../../../db/shared-data/writer.ts';
+import type { ImportOptions } from '../import-run.ts';
+import { ChoiceNeeded } from './conflict.ts';
+
+/** The meets of which an import's account still stands. */
+export async function meetsOfImport({ db }: Writer, importId: number): Promise<string[]> {
+  const rows = await db
+    .selectFrom('meetSources')
+    .select(['meetId', 'replacedBy'])
+    .where('importId', '=', importId)
+    .execute();
+  if (rows.length === 0)
+    throw new ChoiceNeeded(
+      `import ${importId} holds no results file or sheet. "swimtrack imports list" shows the numbers`,
+    );
+  return [...new Set(rows.flatMap(({ meetId, replacedBy }) => (replacedBy === null ? meetId : [])))];
+}
+
+/** Earlier imports of these very bytes under other options, as when `--course LCM` was a mistake. */
+export async function misreadImports({ db }: Writer, { fingerprint }: ImportOptions): Promise<number[]> {
+  if (!fingerprint) return [];
+  const rows = await db
+    .selectFrom('imports')
+    .select('id')
+    .where('fileDigest', '=', fingerprint.fileDigest)
+    .where('optionsDigest', '!=', fingerprint.optionsDigest)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/**
+ * Sets aside what some imports said, of one meet or of all. It is kept, and stands again if this import is undone.
+ * Gives the meets concerned.
+ */
+export async function setAside(writer: Writer, importIds: number[], meetId?: string): Promise<string[]> {
+  if (importIds.length === 0) return [];
+  const rows = await writer.db
+    .updateTable('meetSources')
+    .set({ replacedBy: writer.importId })
+    .where('importId', 'in', importIds)
+    .where('replacedBy', 'is', null)
+    .$if(meetId !== undefined, (query) => query.where('meetId', '=', meetId ?? ''))
+    .returning(['meetId', 'importId'])
+    .execute();
+  writer.count('meetSources', { added: 0, changed: rows.length, removed: 0 });
+  for (const id of new Set(rows.map(({ importId }) => importId)))
+    writer.notes.push(`takes the place of import ${id}`);
+  return rows.map((row) => row.meetId);
+}

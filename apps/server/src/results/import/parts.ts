@@ -1,0 +1,55 @@
+import type { Feed } from '@swimtrack/api/feed/feed';
+import { compareDates } from '@swimtrack/core/calendar';
+import type { Batch, MeetResults } from '@swimtrack/formats/batch';
+import { isSheet } from './meets/source.ts';
+
+// SQLite has one writer, so users' writes wait while a part is stored. These sizes take about half a second.
+export const FEED_ROWS_PER_PART = 3000;
+const SHEET_ROWS_PER_PART = 6000;
+
+export const rowsIn = (feed: Feed) =>
+  Math.max(
+    1,
+    Object.values(feed).reduce((sum, rows) => sum + rows.length, 0),
+  );
+
+export function swimsIn(meets: MeetResults[]): number {
+  let count = 0;
+  for (const { entrants } of meets) for (const { swims } of entrants) count += swims.length;
+  return count;
+}
+
+/** Short lines of a feed share a part. */
+export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>) {
+  let feeds: Feed[] = [];
+  let rows = 0;
+  for await (const batch of batches) {
+    if (batch.kind !== 'feed') continue;
+    feeds.push(batch.feed);
+    rows += rowsIn(batch.feed);
+    if (rows < FEED_ROWS_PER_PART) continue;
+    yield { feeds, rows };
+    feeds = [];
+    rows = 0;
+  }
+  if (rows > 0) yield { feeds, rows };
+}
+
+/** A meet and an entrant each cost about as much to store as a swim. */
+const rowsOfMeet = (meet: MeetResults) => 1 + meet.entrants.length + swimsIn([meet]);
+
+/** A long sheet is stored some meets at a time, oldest first. A meet is never divided, nor is a results file. */
+export function meetParts(meets: MeetResults[]): MeetResults[][] {
+  if (!meets.every((meet) => isSheet({ meet }))) return [meets];
+  const parts: MeetResults[][] = [];
+  let rows = Infinity;
+  for (const meet of meets.toSorted((a, b) => compareDates(a.startDate, b.startDate))) {
+    if (rows + rowsOfMeet(meet) > SHEET_ROWS_PER_PART) {
+      parts.push([]);
+      rows = 0;
+    }
+    parts.at(-1)?.push(meet);
+    rows += rowsOfMeet(meet);
+  }
+  return parts;
+}
