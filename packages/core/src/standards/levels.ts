@@ -8,6 +8,8 @@ const SLOWEST_FIRST = [
   ...['Silver', 'Gold', 'Qualifying', 'Automatic', 'All-America'],
 ];
 
+export const isKnownLevel = (level: string): boolean => SLOWEST_FIRST.includes(level);
+
 /** Slowest first. Levels that no bundled publisher uses tie, ahead of the rest. */
 export const compareLevels = (a: string, b: string): number =>
   SLOWEST_FIRST.indexOf(a) - SLOWEST_FIRST.indexOf(b);

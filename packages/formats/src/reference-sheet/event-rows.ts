@@ -1,4 +1,3 @@
-import { parseBand } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
 import type { ReadContext } from '../read-context.ts';
 import { quoted, ReadError } from '../read-error.ts';
@@ -6,7 +5,7 @@ import { coursesMentioned } from '../sheet/cells.ts';
 import type { Row } from '../sheet/grid.ts';
 import { headingKey, unreadable } from '../sheet/table.ts';
 import { titleText } from './facts.ts';
-import { plainScope, readBanner, readHeadings, readLabel, type Scope } from './labels.ts';
+import { optionScope, plainScope, readBanner, readHeadings, readLabel, type Scope } from './labels.ts';
 import { raceOf, type Race } from './race.ts';
 import { parseEventCell, rowScopeReader, type ScopedTable } from './scope-cells.ts';
 
@@ -15,11 +14,11 @@ function courseInTitle(table: ScopedTable): Course | undefined {
   return other ? undefined : course;
 }
 
-function sheetScope(table: ScopedTable, { options: { sex, course, ages } }: ReadContext): Scope {
-  const band = ages === undefined ? undefined : parseBand(ages);
-  if (band === null) throw new ReadError('expected an age group such as 11-12, 10U or Open', '--ages');
-  return { sex, course: course ?? courseInTitle(table), band, ...plainScope(table.name ?? '') };
-}
+const sheetScope = (table: ScopedTable, { options }: ReadContext): Scope => ({
+  course: courseInTitle(table),
+  ...optionScope(options),
+  ...plainScope(table.name ?? ''),
+});
 
 /** A footnote is passed over. A label that was only half understood would put times in the wrong table. */
 function passOver(row: Row, context: ReadContext): void {
@@ -36,6 +35,7 @@ export function* eventRows(
   table: ScopedTable,
   columns: number[],
   context: ReadContext,
+  onUnknownEvent: (row: Row, fault: ReadError) => void,
 ): Generator<{ row: Row; raceAt: (column: number) => Race }> {
   const eventColumn = table.indexOf('event');
   const eventHeading = headingKey(table.header.cells[eventColumn] ?? '');
@@ -75,9 +75,13 @@ export function* eventRows(
     distance = table.text(row, 'distance') || (/\d/.test(written) ? '' : distance);
     const eventText = `${distance} ${named}`.trim();
     const spelled = parseEventCell(eventText);
-    if (!spelled) throw unreadable(table.cell(row, 'event'), 'an event, such as 100 Free');
+    const ofRow = scopeOfRow(row);
+    if (!spelled) {
+      onUnknownEvent(row, unreadable(table.cell(row, 'event'), 'an event, such as 100 Free'));
+      continue;
+    }
     const own: Scope = {
-      ...scopeOfRow(row),
+      ...ofRow,
       ...spelled.scope,
       ...(spelled.course && { course: spelled.course }),
     };

@@ -7,6 +7,8 @@ import type { ReadContext } from '../read-context.ts';
 export interface Figure extends Omit<Cut, 'ceilingCs'> {
   /** The time is a too-fast limit. */
   isCeiling: boolean;
+  /** The limit is for its own level alone, as it shares a row with that level's cut. */
+  isOfLevel?: boolean;
   place: string;
   page: number | null;
 }
@@ -36,7 +38,9 @@ function cutsOfEvent(figures: Figure[], context: ReadContext): Cut[] {
   const cuts = distinct.filter(({ isCeiling }) => !isCeiling);
   const levels = new Set(cuts.map(({ level }) => level));
   const ceilings = new Map(distinct.flatMap((each) => (each.isCeiling ? [[each.level, each]] : [])));
-  const general = [...ceilings.values()].find(({ level }) => level === 'Qualifying' || !levels.has(level));
+  const general = [...ceilings.values()].find(
+    ({ level, isOfLevel }) => !isOfLevel && (level === 'Qualifying' || !levels.has(level)),
+  );
   if (cuts.length === 0 && general) context.skip('too-fast limit without a cut');
   return cuts.map(({ sex, ageMin, ageMax, event, course, level, timeCs }) => ({
     ...{ sex, ageMin, ageMax, event, course, level, timeCs },

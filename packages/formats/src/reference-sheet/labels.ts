@@ -2,6 +2,9 @@ import { parseBand, type AgeBand } from '@swimtrack/core/age-group';
 import type { Course } from '@swimtrack/core/event';
 import { parseCourse } from '@swimtrack/core/event-spelling';
 import type { EventSex } from '@swimtrack/core/sex';
+import type { ReadOptions } from '../options.ts';
+import { ask } from '../question.ts';
+import { ReadError } from '../read-error.ts';
 import { parseSex, YEARS } from '../sheet/cells.ts';
 import { readLevel } from './levels.ts';
 
@@ -33,7 +36,7 @@ const PARTIAL_COURSES: [Course[], RegExp][] = [
   [['SCM', 'LCM'], /^(m|met(er|re)s?)$/i],
 ];
 
-function readPhrase(phrase: string): Scope | null {
+export function readPhrase(phrase: string): Scope | null {
   // Alone, B is a level and not "boys", and a small number counts sheets or tiers.
   if (/^[0-4bgsx]$/i.test(phrase)) return null;
   const band = parseBand(phrase);
@@ -80,6 +83,13 @@ export function readLabel(text: string): { scope: Scope; isPlain: boolean } {
     scope: { ...merge(meanings), ...(level && { level }), ...(isCeiling && { isCeiling }) },
     isPlain: isUsual && (rest.length < 4 || !level),
   };
+}
+
+/** What the user has said of a sheet. */
+export function optionScope({ sex, course, ages }: ReadOptions): Scope {
+  const band = ages === undefined ? undefined : parseBand(ages);
+  if (band === null) throw new ReadError('the ages should be such as 11-12, 10U or Open', null, ask('ages'));
+  return { ...(sex && { sex }), ...(course && { course }), ...(band && { band }) };
 }
 
 interface PlacedLabel {

@@ -2,10 +2,19 @@ const CEILING = /\b(ceiling|((no|not) )?faster than|(no|not) faster|de-?qual\w*|
 const FILLER = /\b(times?|cuts?|standards?|((no|not) )?slower than)\b/gi;
 const LETTER_LEVEL = /^(a{1,4}|bb?|b\+|c)( min)?$/i;
 
+export const CUT_OFF = 'Cut Off';
+
+/** A whole heading that names a level, or the plain cut, or a too-fast limit. */
+export const LEVEL_HEADING =
+  /^(cut.?offs?|cut times?|((no|not) )?(faster|slower) than|too fast|ceiling|de-?qual\w*|nft|qt|(a{1,4}|bb?|b\+|c)( min)?|(bonus|provisional|consideration|automatic|qualifying|silver|gold)( (times?|cuts?|standards?))?)$/i;
+
 const LEVEL_SPELLINGS: [string, RegExp][] = [
   ['Bonus', /\bbonus\b/i],
   ['Provisional', /\bprovisional\b/i],
-  ['Qualifying', /^(q|qt|qual|qualifier|qualifying|qualification)$/i],
+  ['Qualifying', /^(q|qt|qual|qualifier|qualifying|qualification|qual\.)$/i],
+  ['Automatic', /^auto(matic)?$/i],
+  ['Consideration', /^consider(ation)?$/i],
+  [CUT_OFF, /^(cut.?|-)?offs?$/i],
   ['Silver', /^silver$/i],
   ['Gold', /^gold$/i],
 ];

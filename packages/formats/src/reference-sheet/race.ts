@@ -1,44 +1,56 @@
-import { pairedEvent, type Course } from '@swimtrack/core/event';
+import { pairedEvent } from '@swimtrack/core/event';
+import { ask, type Question } from '../question.ts';
 import { quoted, ReadError } from '../read-error.ts';
 import type { Scope } from './labels.ts';
+import type { EventName } from './scope-cells.ts';
 
-export type Race = Scope & { event: string; course: Course };
-
-interface WrittenEvent {
-  event: string;
-  inMetres: boolean;
-  /** Written with both its distances, as in "400/500 Free". */
-  isPair: boolean;
-  text: string;
-  place: string;
-}
+export type Race = Scope & { event: string };
 
 /** What speaks of one cell, from the least believed to the most. */
 interface Sources {
-  /** The sheet's name and the options. */
+  /** The sheet's name, its title and the options. */
   fallback: Scope;
   banner: Scope | undefined;
   own: Scope;
   heading: Scope | undefined;
 }
 
+/** What a time is for. Whatever no source says is left out. */
 export function raceOf(
-  { event, inMetres, isPair, text, place }: WrittenEvent,
+  { event, course: named, inMetres, isPair, text, place }: EventName & { place: string },
   { fallback, banner, own, heading }: Sources,
 ): Race {
-  const { course, ...scope } = { ...fallback, ...banner, ...own, ...heading };
-  const courses = [heading, own, banner].find((source) => source?.course ?? source?.courses)?.courses;
   if (new Set([banner, own, heading].flatMap((source) => source?.sex ?? [])).size > 1) {
     throw new ReadError('the row, its column and the label above do not agree on the sex', place);
   }
-  if (courses && !(course && courses.includes(course))) {
-    throw new ReadError(`a heading leaves the course open. Head it ${courses.join(' or ')}`, place);
-  }
-  if (!course) throw new ReadError('nothing says which course this is. Add --course SCY, SCM or LCM', place);
+  const sources: (Scope | undefined)[] = [heading, { course: named ?? undefined }, own, banner, fallback];
+  const courses = sources.find((source) => source?.course ?? source?.courses)?.courses;
+  const given = sources.find((source) => source?.course)?.course;
+  const course = given && (!courses || courses.includes(given)) ? given : undefined;
+  const scope = { ...fallback, ...banner, ...own, ...heading, course, courses };
+  if (!course) return { ...scope, event };
   // A row that several courses share names the distance of only one of them.
   const isShared = isPair || heading?.course || heading?.courses || banner?.course;
   if (inMetres && course === 'SCY' && !isShared) {
     throw new ReadError(`${quoted(text)} is in metres, but the course is SCY`, place);
   }
-  return { ...scope, course, event: isShared || course !== 'SCY' ? pairedEvent(event, course) : event };
+  return { ...scope, event: isShared || course !== 'SCY' ? pairedEvent(event, course) : event };
+}
+
+const MENTIONS_AGES =
+  /\b\d\d? ?(u|(&|and) ?(u|o|under|over))\b|(?<![\d/-])(9-10|1[1357]-1[2468])(?![\d/-])|age group/i;
+
+/** What must be asked about a race. Open ages are assumed only where the titles give no reason to doubt it. */
+export function unsaid({ sex, course, courses, band }: Race, titles: string) {
+  const open: { cause: string; question: Question }[] = [];
+  if (!course) {
+    const cause = courses
+      ? `a heading leaves the course open: ${courses.join(' or ')}`
+      : 'nothing says which course this is';
+    open.push({ cause, question: ask('course', courses) });
+  }
+  if (!sex) open.push({ cause: 'nothing says which sex this is for', question: ask('sex') });
+  if (!band && MENTIONS_AGES.test(titles))
+    open.push({ cause: 'nothing says which ages this is for', question: ask('ages') });
+  return open;
 }

@@ -1,7 +1,16 @@
 import { formatTime } from '@swimtrack/core/time';
 import { describe, expect, test } from 'vitest';
-import { readMeets, readText } from '../../test/read.ts';
 import { workbook } from '../../test/workbook.ts';
+import { readFile } from '../read-file.ts';
+import { withCutsAsFeed } from './cuts-feed.ts';
+
+/** Reads as an import does. */
+async function readMeets(file, options = {}) {
+  const reading = await withCutsAsFeed(await readFile(file, options), options);
+  const batches = await Array.fromAsync(reading.batches());
+  return { ...reading, batches, meets: batches.filter(({ kind }) => kind === 'meet') };
+}
+const readText = (text, options) => readMeets(Buffer.from(text), options);
 
 const NAMED = { standards: 'Otter Champs' };
 
@@ -152,20 +161,20 @@ Otter Regionals,100 Free,1:08.09,1:02.09,,,,`,
   const GIRLS = { ...NAMED, sex: 'F' };
 
   test.each([
-    ['Event,Girls SCY\n50 Free,28.09', {}, /Add --standards NAME/],
-    ['Event,SCY\n50 Free,28.09', NAMED, /line 2: .*which sex/],
-    ['Event,Girls\n50 Free,28.09', NAMED, /line 2: .*which course/],
+    ['Event,Girls SCY\n50 Free,28.09', {}, /nothing names them/],
+    ['Event,SCY\n50 Free,28.09', NAMED, /line 2.*which sex/],
+    ['Event,Girls\n50 Free,28.09', NAMED, /line 2.*which course/],
     ['Event,SCY\n50 Free,28.09', { standards: '14 & Under Champs', sex: 'F' }, /which ages/],
     ['Ages,Event,SCY\n11-12,50 Free,28.09\n11-12,50 Fly,30.09\n,50 Back,31.09', GIRLS, /line 4.*age group/],
     ['Event,SCY\n50 Free,28.09\n50 Free,27.09', GIRLS, /line 3.*a second 50 FR time.*line 2/],
-    ['Event,SCY\n50 Free,28.09\n100 Free,9.00', GIRLS, /line 3.*impossibly fast/],
+    ['Event,SCY\n50 Free,28.09\n100 Free,9.00', GIRLS, /9.00 is impossibly fast for the 100 FR/],
     ['Event,SCY\n50 Free,28.09\n100 Free,1:O2.09', GIRLS, /line 3, column "SCY".*not a time/],
     ['Event,SCY\n50 Free,28.09\n100 Fre,1:02.09', GIRLS, /line 3.*not an event/],
     ['Event,SCY\n50 Free,28.09\nBoys Upper\n50 Fly,30.09', GIRLS, /line 3.*not a plain label/],
     ['Event,2026-11-14\n50 Free SCY,28.09', GIRLS, /the heading is a date/],
     ['LCM\nEvent,Time\n50 Free,31.09\nShort course from now\n50 Fly,30.09', GIRLS, /line 4.*plain label/],
     ['Cuts in yards and meters\nEvent,Time\n50 Free,28.09', GIRLS, /which course/],
-    ['Event,SCY,Meters\n50 Free,28.09,31.09', { ...GIRLS, course: 'SCY' }, /Head it SCM or LCM/],
+    ['Event,SCY,Meters\n50 Free,28.09,31.09', { ...GIRLS, course: 'SCY' }, /course open: SCM or LCM/],
     ['Event,Girls SCY\n50 Free,28.09\nBoys\n50 Fly,30.09', NAMED, /line 4.*agree on the sex/],
     ['Girls & Boys\nEvent,SCY\n50 Free,28.09', NAMED, /which sex/],
     ['Event,SCY,SCY ceiling\n50 Free,28.09,29.09', GIRLS, /ceiling is not faster/],
@@ -174,7 +183,7 @@ Otter Regionals,100 Free,1:08.09,1:02.09,,,,`,
       { ...GIRLS, qualifyFrom: '2027-02-01', qualifyTo: '2026-02-01' },
       /ends before it starts/,
     ],
-    ['Event,SCY\n50 Free,28.09', { ...GIRLS, meetDate: 'soon' }, /--meet-date: .*not a day/],
+    ['Event,SCY\n50 Free,28.09', { ...GIRLS, meetDate: 'soon' }, /the meet's date: .*not a day/],
   ])('%j is refused', async (sheet, options, message) => {
     await expect(readText(sheet, options)).rejects.toThrow(message);
   });
@@ -218,6 +227,30 @@ Boys 13-14 LCM
     });
   });
 
+  test.each([
+    `Otter Team Records - Short Course Yards
+Girls,,,11-12,Boys
+Year,Name,Time,Event,Time,Name,Year
+1998,Nell Swift,25.50,50 Free,24.10,Abe Fox,2004
+,,,13-14
+,,,50 Free,22.10,Abe Fox,2006`,
+    `Otter Team Records - Short Course Yards
+Girls 11-12,,,,,Boys 11-12
+Event,Time,Name,Year,,Event,Time,Name,Year
+50 Free,25.50,Nell Swift,1998,,50 Free,24.10,Abe Fox,2004
+Girls 13-14,,,,,Boys 13-14
+,,,,,50 Free,22.10,Abe Fox,2006`,
+  ])("a club's board with girls and boys side by side (%#)", async (sheet) => {
+    const { records } = (await readText(sheet)).batches[0].feed.recordLists[0];
+    expect(
+      records.map((each) => [each.sex, each.ageMin, each.course, each.timeCs, each.holder, each.date]),
+    ).toEqual([
+      ['F', 11, 'SCY', 2550, 'Nell Swift', '1998'],
+      ['M', 11, 'SCY', 2410, 'Abe Fox', '2004'],
+      ['M', 13, 'SCY', 2210, 'Abe Fox', '2006'],
+    ]);
+  });
+
   test("a relay's commas do not outweigh the semicolons between cells", async () => {
     const sheet = 'Event;Holder;Time\n200 Free Relay SCY;A Fox, B Fox, C Fox, D Fox;1:40.00';
     const { batches } = await readText(sheet, { records: 'Foxes', sex: 'M' });
@@ -225,11 +258,11 @@ Boys 13-14 LCM
   });
 
   test.each([
-    ['Event,Time,Holder\n50 Free SCY,23.50,Nell Swift', { sex: 'F' }, /Add --records NAME/],
+    ['Event,Time,Holder\n50 Free SCY,23.50,Nell Swift', { sex: 'F' }, /nothing names it/],
     ['Event,Time,Holder\n50 Free SCY,23.50,', { sex: 'F', records: 'Otters' }, /line 2.*holder's name/],
     [
-      'Holder,Time,Event,Time,Holder\nNell,23.50,50 Free SCY,22.10,Abe',
-      { records: 'Otters' },
+      'Event,Holder,Time,Holder,Time,Holder,Time\n50 Free SCY,Nell,23.50,Abe,22.10,Ida,24.10',
+      { records: 'Otters', sex: 'F' },
       /side by side/,
     ],
   ])('%j is refused', async (sheet, options, message) => {

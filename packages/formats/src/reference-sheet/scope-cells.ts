@@ -46,15 +46,28 @@ export function rowScopeReader(table: ScopedTable): (row: Row) => Scope {
     });
 }
 
-const DISTANCE_PAIR = /\b(400|500|800|1000|1500|1650) ?[my]? ?\/ ?(400|500|800|1000|1500|1650) ?[my]?\b/i;
+const PAIRED = '(400|500|800|1,?000|1,?500|1,?650) ?(?:m|y|yds?)?';
+const DISTANCE_PAIR = new RegExp(`\\b${PAIRED}(?: free| fr)? ?(?:/ ?${PAIRED}\\b|\\(${PAIRED}\\))`, 'i');
 
-/** "100 Free", "400/500 Free" or "Girls 11-12 100 Free". */
-export function parseEventCell(text: string): (SpelledEvent & { scope: Scope; isPair: boolean }) | null {
+export interface EventName extends SpelledEvent {
+  /** Written with both its distances, as in "400/500 Free". */
+  isPair: boolean;
+  text: string;
+}
+
+/** "100 Free", "400/500 Free" or "400 (500) Free". */
+export function parseEventName(text: string): EventName | null {
   const single = text.replace(DISTANCE_PAIR, '$1 ');
-  for (const { index } of [...single.matchAll(/(?<=^|\s)\d/g)].slice(0, 5)) {
-    const spelled = parseEvent(single.slice(index));
-    const scope = plainScope(single.slice(0, index));
-    if (spelled && scope) return { ...spelled, scope, isPair: single !== text };
+  const spelled = parseEvent(single);
+  return spelled && { ...spelled, text, isPair: single !== text };
+}
+
+/** An event's name, which may follow a label: "Girls 11-12 100 Free". */
+export function parseEventCell(text: string): (EventName & { scope: Scope }) | null {
+  for (const { index } of [...text.matchAll(/(?<=^|\s)\d/g)].slice(0, 5)) {
+    const name = parseEventName(text.slice(index));
+    const scope = name && plainScope(text.slice(0, index));
+    if (name && scope) return { ...name, scope };
   }
   return null;
 }

@@ -1,34 +1,30 @@
-import { bandName } from '@swimtrack/core/age-group';
 import { STANDARD_TYPES } from '@swimtrack/core/standards/publication';
-import { formatTime } from '@swimtrack/core/time';
-import type { Batch } from '../batch.ts';
+import { unguard } from '@swimtrack/core/own-cuts/csv';
+import type { Batch, CutsFacts } from '../batch.ts';
 import type { ReadOptions } from '../options.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 import { dateReader } from '../sheet/dates.ts';
 import type { Row } from '../sheet/grid.ts';
-import type { Cell, SheetKind, Table } from '../sheet/table.ts';
+import type { SheetKind, Table } from '../sheet/table.ts';
+import { CutsCollector } from './cuts-collector.ts';
 import { eventRows } from './event-rows.ts';
-import {
-  factCell,
-  feedBatch,
-  readChoice,
-  readRaceTime,
-  requireSwimmers,
-  titleOf,
-  titleText,
-} from './facts.ts';
+import { readCellTime, readChoice, titleOf, titleText } from './facts.ts';
 import { readLabel } from './labels.ts';
+import { readCutsGrids } from './layout/read-layout.ts';
 import { readLevel } from './levels.ts';
-import { SCOPE_COLUMNS } from './scope-cells.ts';
+import { parseEventCell, SCOPE_COLUMNS } from './scope-cells.ts';
+import { gridOf } from './side-by-side.ts';
 import { timeColumns } from './time-columns.ts';
 import { withEventHeading } from './unheaded-events.ts';
 
 const COLUMNS = {
   ...SCOPE_COLUMNS,
   level: ['level', 'standard level'],
+  /** Taken as written, where `level` is put in the usual spelling. */
+  levelName: ['level name'],
   time: ['time', 'cut', 'cut time', 'qualifying time', 'standard time'],
-  ceiling: ['ceiling'],
+  ceiling: ['ceiling', 'too fast at'],
   standards: ['set name', 'publication', 'standards', 'meet', 'meet name'],
   type: ['type'],
   season: ['season'],
@@ -48,122 +44,67 @@ const DATE = /^(\d{4}-\d\d-\d\d|\d\d?-[a-z]{3}|[a-z]{3}-\d\d)$/i;
 const OF_A_SWIM = /name|swimmer|athlete|holder|^(first|last)$|date|best|^pb$/i;
 
 /** Reads the facts of the publication that a row belongs to. */
-function factsReader(table: StandardsTable, { options }: ReadContext) {
-  const texts = DATE_FIELDS.flatMap((field) => [
-    options[field] ?? '',
-    ...table.rows.map((row) => table.text(row, field)),
-  ]);
+function factsReader(table: StandardsTable, { options }: ReadContext): (row: Row) => CutsFacts {
+  const texts = DATE_FIELDS.flatMap((field) => table.rows.map((row) => table.text(row, field)));
   const readDate = dateReader(texts, options.dateOrder);
   const title = options.standards ?? titleOf(table, TITLE);
-  return (row: Row) => {
-    const cell = (field: (typeof DATE_FIELDS)[number] | 'type' | 'season' | 'publisher' | 'lsc' | 'zone') =>
-      factCell(table, row, field, [`--${field.replace(/[A-Z]/, '-$&').toLowerCase()}`, options[field]]);
-    const [validFrom, validTo, meetStart, entryDeadline] = DATE_FIELDS.map(cell).map((date) =>
-      date.text ? readDate(date) : undefined,
+  return (row) => {
+    const [validFrom, validTo, meetStart, entryDeadline] = DATE_FIELDS.map((field) =>
+      table.text(row, field) ? readDate(table.cell(row, field)) : undefined,
     );
-    const [season, publisher, lsc, zone] = (['season', 'publisher', 'lsc', 'zone'] as const).map(
-      (field) => cell(field).text || undefined,
-    );
-    const name = table.text(row, 'standards') || title;
-    if (!name) {
-      throw new ReadError(
-        'this looks like time standards, but nothing names them. Add --standards NAME, or --swimmer NAME if they are swims',
-      );
-    }
-    const type = readChoice(cell('type'), STANDARD_TYPES);
+    const [name = title, season, publisher, lsc, zone] = (
+      ['standards', 'season', 'publisher', 'lsc', 'zone'] as const
+    ).map((field) => unguard(table.text(row, field)) || undefined);
+    const type = readChoice(table.cell(row, 'type'), STANDARD_TYPES);
     return { name, type, season, publisher, lsc, zone, validFrom, validTo, meetStart, entryDeadline };
   };
 }
 
-interface Figure {
-  facts: ReturnType<ReturnType<typeof factsReader>>;
-  table: { course: string; sex: string; ageGroup: string };
-  event: string;
-  level: string;
-  isCeiling: boolean;
-  timeCs: number;
-  cell: Cell;
-}
-
-function* figuresOf(table: StandardsTable, context: ReadContext): Generator<Figure> {
+function collect(table: StandardsTable, cuts: CutsCollector, context: ReadContext): void {
   const columns = timeColumns(table);
-  const titles = titleText(table);
   const factsOf = factsReader(table, context);
-  for (const { row, raceAt } of eventRows(table, columns, context)) {
+  const leaveUnread = (row: Row, { message }: ReadError) =>
+    context.leaveUnread({ page: null, text: row.cells.filter(Boolean).join(' '), reason: message });
+  for (const { row, raceAt } of eventRows(table, columns, context, leaveUnread)) {
     const facts = factsOf(row);
+    const rowLevel = unguard(table.text(row, 'levelName')) || readLevel(table.text(row, 'level')).level;
     for (const column of columns) {
       const cell = table.cell(row, column);
-      const timeCs = readRaceTime(cell, () => raceAt(column), context);
-      if (timeCs === null) continue;
-      const { event, course, ...scope } = raceAt(column);
-      const swimmers = requireSwimmers(scope, titles + facts.name, row);
-      if (DATE.test(scope.level ?? '')) {
+      let timeCs;
+      try {
+        timeCs = readCellTime(cell);
+      } catch (error) {
+        if (!(error instanceof ReadError)) throw error;
+        leaveUnread(row, error);
+      }
+      if (!timeCs) continue;
+      const race = raceAt(column);
+      if (DATE.test(race.level ?? ''))
         throw new ReadError(
           'the heading is a date. Type an age group as text, such as Ages 11-14',
           cell.place,
         );
-      }
-      const isCeiling = scope.isCeiling ?? column === table.indexOf('ceiling');
-      const unnamed = /bonus/i.test(facts.name) && !/qualif/i.test(facts.name) ? 'Bonus' : 'Qualifying';
-      yield {
-        ...{ facts, event, timeCs, cell, isCeiling },
-        table: { course, sex: swimmers.sex, ageGroup: bandName(swimmers) },
-        level: readLevel(table.text(row, 'level')).level || (scope.level ?? unnamed),
-      };
+      if (column === table.indexOf('ceiling')) race.isCeiling = true;
+      if (rowLevel) race.level = rowLevel;
+      cuts.add({ race, timeCs, facts, place: cell.place, page: null, isOfLevel: table.has('levelName') });
     }
   }
 }
 
-const groups = <Item>(items: Item[], keyOf: (item: Item) => unknown) =>
-  [...Map.groupBy(items, (item) => JSON.stringify(keyOf(item))).values()] as [Item, ...Item[]][];
-
-/** The cuts of one event in one table. A ceiling that names no level of its own is for them all. */
-function cutsOf(figures: Figure[]) {
-  const distinct = groups(figures, ({ level, isCeiling }) => [level, isCeiling]).map(
-    ([first, ...repeats]) => {
-      const rival = repeats.find(({ timeCs }) => timeCs !== first.timeCs);
-      if (!rival) return first;
-      const cause = `a second ${first.event} time for the same course, sex, ages and level: ${first.cell.place} has ${formatTime(first.timeCs)}`;
-      throw new ReadError(cause, rival.cell.place);
-    },
+const hasTablesAbreast = ({ rows }: StandardsTable) =>
+  rows.some(
+    ({ cells }) => cells.filter((text) => /^\d+\W*\d* ?[a-z]/i.test(text) && parseEventCell(text)).length > 1,
   );
-  const cuts = distinct.filter(({ isCeiling }) => !isCeiling);
-  const ceilings = distinct.filter(({ isCeiling }) => isCeiling);
-  return cuts.map(({ event, level, timeCs }) => {
-    const ceiling =
-      ceilings.find((each) => each.level === level) ??
-      ceilings.find((each) => each.level === 'Qualifying' || !cuts.some((cut) => cut.level === each.level));
-    if (ceiling && ceiling.timeCs >= timeCs) {
-      throw new ReadError(
-        `the ceiling is not faster than the cut, ${formatTime(timeCs)}`,
-        ceiling.cell.place,
-      );
-    }
-    return { event, level, timeCs, ceilingCs: ceiling?.timeCs };
-  });
-}
-
-function publicationOf(figures: [Figure, ...Figure[]]) {
-  // A fact may be written once, in any row; two rows may not disagree on it.
-  const facts: Record<string, string> = {};
-  for (const figure of figures) {
-    for (const [fact, value] of Object.entries(figure.facts)) {
-      if (value && (facts[fact] ??= value) !== value) {
-        throw new ReadError(`an earlier row gives these standards another ${fact}`, figure.cell.place);
-      }
-    }
-  }
-  const sets = groups(figures, ({ table }) => table).map((ofTable) => ({
-    ...ofTable[0].table,
-    times: groups(ofTable, ({ event }) => event).flatMap(cutsOf),
-  }));
-  return { ...facts, sets };
-}
 
 function read(tables: StandardsTable[], context: ReadContext): Batch[] {
-  const figures = tables.flatMap((table) => [...figuresOf(table, context)]);
-  if (figures.length === 0) throw new ReadError('there are no times below the header');
-  return [feedBatch({ publications: groups(figures, ({ facts }) => facts.name).map(publicationOf) })];
+  const abreast = tables.some((table) => !table.has('levelName') && hasTablesAbreast(table));
+  const laidOut = abreast ? readCutsGrids(tables.map(gridOf), context) : null;
+  if (laidOut) return laidOut;
+  const cuts = new CutsCollector(context, tables.map(titleText).join(''));
+  for (const table of tables) collect(table, cuts, context);
+  const batches = cuts.batches();
+  if (batches.length > 0) return batches;
+  throw new ReadError(context.unread[0]?.reason ?? 'there are no times below the header');
 }
 
 /** Times with no swimmer or day, under headings or a title that a list of one swimmer's swims would not have. */
@@ -177,7 +118,11 @@ function recognises(table: StandardsTable, options: ReadOptions): boolean {
     !/^(time)?$/i.test(table.text(table.header, column)) &&
     readLabel(table.text(table.header, column)).isPlain;
   return (
-    !isOfSwims && (table.has('level') || columns.some(isCutColumn) || titleOf(table, TITLE) !== undefined)
+    !isOfSwims &&
+    (table.has('level') ||
+      table.has('levelName') ||
+      columns.some(isCutColumn) ||
+      titleOf(table, TITLE) !== undefined)
   );
 }
 

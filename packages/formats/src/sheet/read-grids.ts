@@ -2,6 +2,7 @@ import type { Batch } from '../batch.ts';
 import { askColumns } from '../question.ts';
 import type { ReadContext } from '../read-context.ts';
 import { quoted, ReadError } from '../read-error.ts';
+import { readCutsGrids } from '../reference-sheet/layout/read-layout.ts';
 import type { Grid } from './grid.ts';
 import { SHEET_KINDS } from './kinds.ts';
 import { previewOf } from './preview.ts';
@@ -66,6 +67,8 @@ function readRecognised(grids: Grid[], context: ReadContext): Batch[] {
   checkMapping(grids, context.options.columns);
   const found = grids.map((grid) => ({ grid, sheet: recognise(grid, context) }));
   if (!found.some(({ sheet }) => sheet)) {
+    const cuts = context.options.swimmer ? null : readCutsGrids(grids, context);
+    if (cuts) return cuts;
     const needs = SHEET_KINDS.map((kind) => kind.needs).join('; ');
     throw new ReadError(
       `this is not a results file, and no row is a header that is recognised: ${needs}`,

@@ -1,9 +1,12 @@
 import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { bandName } from '@swimtrack/core/age-group';
+import { cutDoubts } from '@swimtrack/core/own-cuts/doubts';
+import { cutRowsOf } from '@swimtrack/core/own-cuts/rows';
 import { progressionOf } from '@swimtrack/core/records/record';
 import { formatTime } from '@swimtrack/core/time';
 import { readFile as readImport } from '@swimtrack/formats/read-file';
+import { withCutsAsFeed } from '@swimtrack/formats/reference-sheet/cuts-feed';
 import Papa from 'papaparse';
 import { afterAll, describe, expect, test } from 'vitest';
 import { hasSharedFiles, readSharedCsv, sharedPath } from '../../../../../test/shared-files.ts';
@@ -115,6 +118,12 @@ test('the API serves the whole bundle', async () => {
   expect(ids.size).toBe(publications.flatMap(({ sets }) => sets).length);
 });
 
+test('the check for slips doubts fewer than one bundled cut in a thousand', () => {
+  const doubts = publications.flatMap((publication) => cutDoubts(cutRowsOf(publication)));
+  expect(doubts.filter(({ kind }) => kind === 'implausible' || kind === 'ceiling')).toEqual([]);
+  expect(doubts.length).toBeLessThan(cuts.length / 1000);
+});
+
 test('a search finds every swim of a holder, former records and relays included', async () => {
   const { items, next } = await get('/records?q=phelps+michael');
   expect([items.length, next]).toEqual([
@@ -173,7 +182,7 @@ describe.skipIf(!hasSharedFiles)('against the compiled figures', () => {
     'standards/lsc-or-a-b-standards-2025-2026',
     'records/olympic-lcm',
   ])('%s, imported as a sheet, is known to be there already', async (file) => {
-    const reading = await readImport(sharedPath(`reference/${file}.csv`));
+    const reading = await withCutsAsFeed(await readImport(sharedPath(`reference/${file}.csv`)), {});
     expect((await importReading(server, reading, { source: file })).counts).toEqual({});
   });
 });

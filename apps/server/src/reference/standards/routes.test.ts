@@ -1,4 +1,5 @@
 import { readFile } from '@swimtrack/formats/read-file';
+import { withCutsAsFeed } from '@swimtrack/formats/reference-sheet/cuts-feed';
 import { afterAll, expect, test } from 'vitest';
 import { testServer } from '../../../test/server.ts';
 import { importFeed, importReading } from '../../results/import/import-reading.ts';
@@ -6,7 +7,11 @@ import { importFeed, importReading } from '../../results/import/import-reading.t
 const server = await testServer({ cleanUp: afterAll });
 const get = async (url) => (await server.visitor.get(url)).body;
 const importSheet = async (text, options) =>
-  (await importReading(server, await readFile(Buffer.from(text), options), { source: 'sheet' })).counts;
+  (
+    await importReading(server, await withCutsAsFeed(await readFile(Buffer.from(text), options), options), {
+      source: 'sheet',
+    })
+  ).counts;
 
 const set = { name: 'Otter Cup', type: 'lsc', season: '2026-2027', course: 'SCY', sex: 'F' };
 const cut = (setId, level, timeCs) => ({ setId, event: '100 FR', level, timeCs });

@@ -5,6 +5,7 @@ import type { Format, Reading } from '@swimtrack/formats/batch';
 import type { ReadOptions } from '@swimtrack/formats/options';
 import { ReadError } from '@swimtrack/formats/read-error';
 import { readFile } from '@swimtrack/formats/read-file';
+import { withCutsAsFeed } from '@swimtrack/formats/reference-sheet/cuts-feed';
 import type { Database } from '../../../db/database.ts';
 import { digestOf } from '../../../digest.ts';
 import { systemReason } from '../../../operator-error.ts';
@@ -66,7 +67,7 @@ async function fingerprintOf(file: string, options: ReadOptions): Promise<Import
 
 export async function readFound(found: FoundFile, options: ReadOptions): Promise<ReadFile | FileOutcome> {
   try {
-    const reading = await readFile(found.path, options);
+    const reading = await withCutsAsFeed(await readFile(found.path, options), options);
     const fingerprint = NEED_NO_OPTIONS.includes(reading.format)
       ? undefined
       : await fingerprintOf(found.path, options);
