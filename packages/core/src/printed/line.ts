@@ -20,14 +20,20 @@ export interface Line {
   column: number;
 }
 
+/** A line without its words: enough to show it to the user. */
+export type Quote = Pick<Line, 'text' | 'page' | 'column'>;
+
 /** No report has wider lines. The rest of a longer one is not looked at. */
 const LONGEST_LINE = 400;
 
 // A long team name runs into the seed: "Swim and Di2:38.32". One or two marks, as in "XJ", belong to the time.
 const RUNS_INTO_TIME = /^(?![xXJ*]{1,2}\d|r:)(.*[^\d:.(+])((?:\d{1,2}:)?\d\d\.\d\d\D*)$/;
+const SHORTEST_JOINED = 'Di38.32'.length;
 
 /** Adds the words of a run of text that starts at `start` and whose characters are `step` wide. */
 export function addWords(words: Word[], run: string, start: number, step: number): void {
+  if (run.length < SHORTEST_JOINED && !run.includes(' '))
+    return void words.push({ text: run, start, end: start + run.length * step, opensCell: true });
   let at = 0;
   let opensCell = true;
   const add = (text: string) => {
@@ -35,7 +41,7 @@ export function addWords(words: Word[], run: string, start: number, step: number
     at += text.length;
   };
   for (const text of run.slice(0, LONGEST_LINE).split(' ')) {
-    const joined = text.length > 6 ? RUNS_INTO_TIME.exec(text) : null;
+    const joined = text.length >= SHORTEST_JOINED ? RUNS_INTO_TIME.exec(text) : null;
     if (joined) joined.slice(1).forEach(add);
     else if (text) add(text);
     opensCell = text === '';
@@ -43,4 +49,8 @@ export function addWords(words: Word[], run: string, start: number, step: number
   }
 }
 
-export const textOf = (words: readonly Word[]): string => words.map(({ text }) => text).join(' ');
+export const textOf = (words: readonly Word[]): string =>
+  words
+    .map(({ text }) => text)
+    .join(' ')
+    .slice(0, LONGEST_LINE);

@@ -4,7 +4,7 @@ import { readColumns, type Columns } from './columns.ts';
 import { readEventHeading, type EventHeading } from './event-heading.ts';
 import { readHeat, readRoundTitle, type Heat } from './heat.ts';
 import { readBareLegs, readNumberedLegs, type Leg } from './legs.ts';
-import type { Line } from './line.ts';
+import type { Line, Quote } from './line.ts';
 import { holdsOutcome } from './outcome.ts';
 import { readRow, ROW_NUMBER, type Row } from './row.ts';
 import { readSplitLine } from './splits.ts';
@@ -12,7 +12,7 @@ import { readTitle, type ReportKind, type Title } from './title.ts';
 
 /** A row, with all that the lines above and below it say about it. */
 export interface ReportRow extends Row {
-  line: Line;
+  line: Quote;
   title: Title;
   /** Null where neither the title nor the headings tell. */
   kind: ReportKind | null;
@@ -157,9 +157,8 @@ class ReportReader {
     const kind = title.kind ?? kindUnder(columns, heat);
     const { event } = heading;
     const isAlternate = this.isAlternates;
-    this.row = {
-      ...row,
-      line,
+    this.row = Object.assign(row, {
+      line: { text: line.text, page: line.page, column: line.column },
       title,
       kind,
       heading,
@@ -170,7 +169,7 @@ class ReportReader {
       isAlternate,
       legs: [],
       splitTimes: [],
-    };
+    });
     this.report.rows.push(this.row);
     return true;
   }

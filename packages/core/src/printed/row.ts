@@ -149,5 +149,6 @@ export function readRow(line: Line, columns: Columns | null, isRelay: boolean): 
   const placed = layout ? timesByLayout(outcomes, layout) : [];
   // The first outcome of a row is always a time. Under no heading, the row has been shifted.
   const times = placed[0]?.outcome === outcomes[0] ? placed : timesByOrder(outcomes, columns);
-  return { number: lead[1] ? Number(lead[1]) : null, ...who, times };
+  const { name, age, year, team, relayLetter } = who;
+  return { number: lead[1] ? Number(lead[1]) : null, name, age, year, team, relayLetter, times };
 }

@@ -1,6 +1,6 @@
 import { COURSES, distanceOf, isRelay, type Course } from '@swimtrack/core/event';
 import type { EventName } from '@swimtrack/core/printed/event-heading';
-import type { Line } from '@swimtrack/core/printed/line';
+import type { Quote } from '@swimtrack/core/printed/line';
 import type { Sex } from '@swimtrack/core/sex';
 import type { ReadContext } from '../read-context.ts';
 
@@ -22,7 +22,7 @@ export function courseOfMeet(events: readonly EventName[], context: ReadContext)
 export const possibleCourses = (events: readonly EventName[]): Course[] =>
   COURSES.filter((course) => course !== 'SCY' || !events.some(({ inMetres }) => inMetres));
 
-export const leaveUnread = ({ page, text }: Line, reason: string, context: ReadContext): void =>
+export const leaveUnread = ({ page, text }: Quote, reason: string, context: ReadContext): void =>
   context.leaveUnread({ page, text, reason });
 
 /** Keeps the order in which the groups first appear. */

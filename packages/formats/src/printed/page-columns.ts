@@ -10,6 +10,7 @@ interface Stretch {
 
 /** The names of one column start within this many points of each other. */
 const SAME_COLUMN = 6;
+const MOST_CANDIDATES = 12;
 const NUMBER_THEN_NAME = /^(\*?\d{1,3}|-{2,3}) \p{L}/u;
 const STARTS_WITH_LETTER = /^\p{L}/u;
 
@@ -53,6 +54,7 @@ export function commonStretches(stretches: readonly Stretch[]): Stretch[] {
   }
   return groups
     .sort((a, b) => b.length - a.length)
+    .slice(0, MOST_CANDIDATES)
     .map((group) => ({
       start: median(group.map(({ start }) => start)),
       end: median(group.map(({ end }) => end)),

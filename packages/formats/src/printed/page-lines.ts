@@ -1,6 +1,5 @@
 import { readEventHeading } from '@swimtrack/core/printed/event-heading';
 import { addWords, textOf, type Line, type Word } from '@swimtrack/core/printed/line';
-import { holdsTime } from '@swimtrack/core/printed/outcome';
 import { LONGEST_TITLE, reportKindOf } from '@swimtrack/core/printed/title';
 import { columnOffsets, commonStretches, stretchesIn } from './page-columns.ts';
 import { rowsOf, type Cell, type Page } from './positioned-text.ts';
@@ -37,42 +36,60 @@ const textOfRow = (row: readonly Cell[]) => row.map(({ text }) => text).join(' '
 
 /** A page's title ends by naming the kind of report. Without that, only the first page has one. */
 function countTitleRows(rows: readonly Cell[][], page: Page): number {
-  const texts = rows.slice(0, LONGEST_TITLE).map(textOfRow);
-  const body = texts.findIndex((text) => readEventHeading(text) ?? holdsTime(text));
-  const kind = texts.slice(0, body < 0 ? undefined : body).findIndex(reportKindOf);
-  return kind >= 0 ? kind + 1 : page.number === 1 ? Math.max(body, 0) : 0;
+  const head = rows.slice(0, LONGEST_TITLE);
+  const texts = head.map(textOfRow);
+  const kind = texts.findIndex(reportKindOf);
+  if (kind >= 0 && stretchesIn(head.slice(0, kind)).length === 0) return kind + 1;
+  return page.number === 1 ? Math.max(texts.findIndex(readEventHeading), 0) : 0;
 }
 
-/** The lines of each page in the order in which they are read: the title, then down each column. */
-export function linesOfPages(pages: readonly Page[]): Line[][] {
+/** The cells of each column, given where the second and later ones start. */
+function cellsByColumn(rows: readonly Cell[][], edges: readonly number[]): Cell[][] {
+  const columns: Cell[][] = [[], ...edges.map(() => [])];
+  for (const row of rows) {
+    let column = 0;
+    for (const cell of row) {
+      while (cell.x >= (edges[column] ?? Infinity)) column++;
+      columns[column]?.push(cell);
+    }
+  }
+  return columns;
+}
+
+/**
+ * The lines of each page in the order in which they are read: the title, then down each column. A page's lines
+ * are made when it is reached, so that a long report's words are never all in memory.
+ */
+export function linesOfPages(pages: readonly Page[]): Iterable<Line[]> {
   const sheets = pages.map((page) => {
     const body = rowsOf(page.cells);
     const title = body.splice(0, countTitleRows(body, page));
     return { page: page.number, title, body, stretches: stretchesIn(body) };
   });
-  // A page's own rows come first, since a packet may join reports of different layouts.
   const usual = commonStretches(sheets.flatMap(({ stretches }) => stretches));
-  const unit = characterWidth(sheets.flatMap(({ body }) => body.flatMap((row) => row[0]?.height ?? [])));
-  const margin = leftMargin(sheets.flatMap(({ body }) => body));
-  return sheets.map(({ page, title, body, stretches }) => {
+  const firstCells = sheets.flatMap(({ body }) => body.flatMap((row) => row[0] ?? []));
+  const unit = characterWidth(firstCells.map(({ height }) => height));
+  const margin = leftMargin(firstCells);
+
+  function linesOf({ page, title, body, stretches }: (typeof sheets)[number]): Line[] {
+    // A page's own rows come first, since a packet may join reports of different layouts.
     const offsets = columnOffsets([...commonStretches(stretches), ...usual]);
+    const edges = offsets.slice(1).map((offset) => margin + offset - MARGIN_SLACK);
+    const columns = edges.length > 0 ? cellsByColumn(body, edges).map(rowsOf) : [body];
     const lines = title.map((row): Line => ({ ...lineOf(row, 0, unit, page, 1), isTitle: true }));
-    const cells = offsets.length > 1 ? body.flat() : [];
-    offsets.forEach((offset, index) => {
-      const from = index === 0 ? -Infinity : margin + offset - MARGIN_SLACK;
-      const to = margin + (offsets[index + 1] ?? Infinity) - MARGIN_SLACK;
-      const rows = offsets.length > 1 ? rowsOf(cells.filter(({ x }) => x >= from && x < to)) : body;
-      for (const row of rows) lines.push(lineOf(row, offset, unit, page, index + 1));
+    columns.forEach((rows, index) => {
+      for (const row of rows) lines.push(lineOf(row, offsets[index] ?? 0, unit, page, index + 1));
     });
     return lines;
-  });
+  }
+  return { [Symbol.iterator]: () => sheets.values().map(linesOf) };
 }
 
 const characterWidth = (fontSizes: number[]) =>
   CHARACTER_WIDTH * (fontSizes.sort((a, b) => a - b)[fontSizes.length >> 1] || 9);
 
 /** Events are headed at a column's left edge. A browser's own head and foot may lie further out. */
-function leftMargin(rows: readonly Cell[][]): number {
-  const headings = rows.flatMap(([first]) => (first && /^\(?(Event|#)/.test(first.text) ? first.x : []));
-  return headings.reduce((least, x) => Math.min(least, x), headings[0] ?? 0);
+function leftMargin(firstCells: readonly Cell[]): number {
+  const headings = firstCells.filter(({ text }) => /^\(?(Event|#)/.test(text));
+  return headings.reduce((least, { x }) => Math.min(least, x), headings[0]?.x ?? 0);
 }

@@ -26,18 +26,25 @@ export function readPrintedPages(pages: Page[], context: ReadContext): Batch[] |
 }
 
 /** Null when the pages are not a team's report of times. */
-export function readTimesReport(pages: readonly Line[][], context: ReadContext): ReportedSwim[] | null {
+export function readTimesReport(pages: Iterable<Line[]>, context: ReadContext): ReportedSwim[] | null {
   const [first = []] = pages;
-  if (isTeamManagerReport(first, 'Top Times')) return readTopTimes(pages.flat(), context);
-  if (isTeamManagerReport(first, 'Individual Meet Results')) return readMeetResults(pages.flat(), context);
-  return isTeamUnifyReport(first) ? readTeamUnify(pages.flat(), context) : null;
+  if (isTeamManagerReport(first, 'Top Times')) return readTopTimes([...pages].flat(), context);
+  if (isTeamManagerReport(first, 'Individual Meet Results'))
+    return readMeetResults([...pages].flat(), context);
+  return isTeamUnifyReport(first) ? readTeamUnify([...pages].flat(), context) : null;
 }
 
 /** Reads the pages of results, a heat sheet, a psych sheet or a timeline, or of a packet that joins them. */
-export function readMeetReport(pages: readonly Line[][], context: ReadContext): Batch[] | null {
-  const timelinePages = pages.filter(isTimeline);
+export function readMeetReport(pages: Iterable<Line[]>, context: ReadContext): Batch[] | null {
+  const timelinePages: Line[][] = [];
+  function* otherLines() {
+    for (const page of pages) {
+      if (isTimeline(page)) timelinePages.push(page);
+      else yield* page;
+    }
+  }
+  const report = readReport(otherLines());
   const timeline = timelinePages.length > 0 ? readTimeline(timelinePages, context) : null;
-  const report = readReport(pages.filter((page) => !isTimeline(page)).flat());
   const rowsOf = (kind: ReportRow['kind']) => report.rows.filter((row) => row.kind === kind);
   const results = rowsOf('results');
   const heats = rowsOf('heatSheet');

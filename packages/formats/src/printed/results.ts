@@ -10,7 +10,7 @@ import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 import { courseOfMeet, groupsOf, leaveUnread, possibleCourses, sexOf } from './meet-facts.ts';
 import { addLeadOffs } from './relays.ts';
-import { Roll, type Listed } from './roll.ts';
+import { Roll } from './roll.ts';
 
 /** Why a row that is not a DQ has no time, as the summary of a file counts it. */
 export const NO_SWIM: Record<Exclude<Status, 'DQ'>, string> = {
@@ -47,21 +47,19 @@ function meetOf(rows: [ReportRow, ...ReportRow[]], context: ReadContext): MeetRe
   if (fault) throw new ReadError(fault, "the meet's title");
 
   const roll = new Roll();
-  const printed = new Map<Listed, Map<string, EntrantSwim>>();
+  const printed = new Map<string, EntrantSwim>();
   for (const row of rows) {
     if (row.name === null) continue;
     const swimmer = roll.find({ name: row.name, sex: sexOf(row.heading), age: row.age, team: row.team });
-    const known = printed.get(swimmer) ?? new Map<string, EntrantSwim>();
-    printed.set(swimmer, known);
     for (const swim of swimsOf(row, row.heading.course ?? course, date, context)) {
       // A prelim is printed beside its final, and often again in a list of its own.
-      const key = `${row.heading.number} ${swim.event} ${swim.round} ${swim.timeCs}`;
-      const earlier = known.get(key);
+      const key = `${row.name}|${row.team}|${row.age}|${swim.eventNumber} ${swim.event} ${swim.round} ${swim.timeCs}`;
+      const earlier = printed.get(key);
       if (earlier) {
         earlier.place ??= swim.place;
         earlier.splits ??= swim.splits;
       } else {
-        known.set(key, swim);
+        printed.set(key, swim);
         swimmer.swims.push(swim);
       }
     }
@@ -84,21 +82,14 @@ function swimsOf(row: ReportRow, course: Course, date: string, context: ReadCont
   const { event, line } = row;
   const swims = swimsOfRow(row);
   if (swims.length === 0) leaveUnread(line, ONLY_A_SEED, context);
-  return swims.flatMap(({ status, ...swim }) => {
+  const eventNumber = row.heading.number;
+  return swims.flatMap(({ status, round, timeCs, place, splits }) => {
     context.countItem();
-    const fault = status ? null : tooFast(event, course, swim.timeCs ?? 0);
+    const dq = status === 'DQ';
+    const fault = status ? null : tooFast(event, course, timeCs ?? 0);
     if (fault) leaveUnread(line, fault, context);
-    else if (status && status !== 'DQ') context.skip(NO_SWIM[status]);
-    else
-      return {
-        ...swim,
-        event,
-        course,
-        date,
-        dq: status === 'DQ',
-        leadOff: false,
-        eventNumber: row.heading.number,
-      };
+    else if (status && !dq) context.skip(NO_SWIM[status]);
+    else return { event, course, timeCs, dq, date, round, leadOff: false, place, splits, eventNumber };
     return [];
   });
 }

@@ -3,6 +3,7 @@ import { zoneOf } from '@swimtrack/core/lsc';
 import type { Sex } from '@swimtrack/core/sex';
 import { parseName } from '@swimtrack/core/written-name';
 import type { EntrantOfUnknownSex, MeetResults } from '../batch.ts';
+import { pastLimit } from '../limits.ts';
 import { affiliationOf, NO_TEAM, type Affiliation } from '../meet/team.ts';
 
 /** A swimmer as a line of a report gives them. */
@@ -12,6 +13,8 @@ export interface Mention {
   age: number | null;
   team: string | null;
 }
+
+const MOST_NAMESAKES = 100;
 
 export type Listed = EntrantOfUnknownSex & { sex: Sex | null };
 
@@ -43,9 +46,16 @@ export class Roll {
       known.sex ??= sex;
       return known;
     }
+    if (namesakes.length >= MOST_NAMESAKES)
+      throw pastLimit('the number of swimmers of one name', MOST_NAMESAKES);
+    const { givenName, familyName, middleInitial } = parseName(name);
+    const affiliation = affiliationPrinted(team);
     const swimmer: Listed = {
-      ...parseName(name),
-      ...affiliationPrinted(team),
+      givenName,
+      familyName,
+      middleInitial,
+      team: affiliation.team,
+      lsc: affiliation.lsc,
       preferredName: null,
       sex,
       birthDate: null,

@@ -27,7 +27,7 @@ async function rowsOf(path) {
   const bytes = readFileSync(path);
   const context = new ReadContext({});
   const lines = path.endsWith('.pdf')
-    ? linesOfPages(await readPdfPages(bytes, context)).flat()
+    ? [...linesOfPages(await readPdfPages(bytes, context))].flat()
     : linesOfText(reportText(bytes, bytes.includes('<pre>'), context));
   return readReport(lines).rows.filter((row) => row.name !== null);
 }
