@@ -29,7 +29,8 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
   await expect(saveAll).toBeVisible();
   await shot(page, 'coach-roster');
   await saveAll.click();
-  await press('All saved. Enter a meet');
+  // The same button, so a tap sooner than this would be taken for a double tap.
+  await page.getByRole('button', { name: 'All saved. Enter a meet' }).click({ delay: 600 });
   await press('Add a meet');
   await page.getByLabel('Search meets').fill('USA Swimming motivational age group');
   await page.getByRole('dialog').getByText('For a meet that asks for a level').first().click();

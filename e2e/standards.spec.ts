@@ -118,6 +118,9 @@ test('a premium account checks a swimmer against several saved sets', async ({ p
   const free = page.getByTestId('cells-100 FR').filter({ visible: true });
   await expect(free).toHaveText('BB1.21 to ATime met at age 1113.31 to go');
   await shot(page, 'standards-check');
+  await page.getByRole('main').getByTestId('cells-400 IM').scrollIntoViewIfNeeded();
+  for (const heading of ['Motivational 2024-2028', 'Girls 11-12 SCY', 'Girls 11 SCY'])
+    await expect(page.getByText(heading).last()).toBeInViewport();
   await page.getByText('3 of 3 saved standards').click();
   await page.getByRole('checkbox', { name: /^PC Age Group/ }).click();
   await expect(free).toHaveText('BB1.21 to A13.31 to go');

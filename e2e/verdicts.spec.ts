@@ -1,4 +1,4 @@
-import { button, storedKeys } from './support/page.ts';
+import { button, inDays, storedKeys } from './support/page.ts';
 import { addDays, dateOf } from '@swimtrack/core/calendar';
 import { expect, shot, test } from './support/test.ts';
 
@@ -85,6 +85,17 @@ test('a cut made at altitude keeps its doubts in the news, picture, goal, plan, 
   await page.getByText('Qualified in 1 event').click();
   await expect(page.getByTestId('standing-500 Free')).toContainText(`Qualified${doubts}`);
   await shot(page, 'verdict-meet');
+
+  await page.goto(`/swimmers/${ID}/season`);
+  await button(page, 'Add a meet').click();
+  await page.getByLabel('Search meets').fill('Mountain State');
+  await page.getByRole('dialog').getByText('Mountain State').click();
+  await page.getByLabel('Name (optional)').fill('Summer State');
+  await page.getByLabel('First day').fill(inDays(150));
+  await page.getByRole('tab', { name: 'As swum' }).click();
+  await shot(page, 'verdict-form');
+  await button(page, 'Save meet').click();
+  await expect(page.getByTestId('standing-500 Free').filter({ visible: true })).toContainText('4.00 to go');
 
   await page.goto('/standards/event?publicationId=high-state&setId=high-state-scy-f-open&event=100 FR');
   await expect(page.getByTestId(`swimmer-${ID}`)).toContainText(

@@ -4,6 +4,7 @@ import { bandName } from '@swimtrack/core/age-group';
 import { cutDoubts } from '@swimtrack/core/own-cuts/doubts';
 import { cutRowsOf } from '@swimtrack/core/own-cuts/rows';
 import { progressionOf } from '@swimtrack/core/records/record';
+import { editionName } from '@swimtrack/core/standards/names';
 import { formatTime } from '@swimtrack/core/time';
 import { readFile as readImport } from '@swimtrack/formats/read-file';
 import { withCutsAsFeed } from '@swimtrack/formats/reference-sheet/cuts-feed';
@@ -253,4 +254,9 @@ test('a newer bundle revises its own rows and leaves what the operator and users
   await own.db.deleteFrom('performerLists').execute();
   await loadBundle(own, dir);
   expect((await get('/topPerformers', own)).items, 'the same files are not read in again').toEqual([]);
+});
+
+test('no two bundled publications have one label', () => {
+  const labels = publications.map(editionName);
+  expect(labels.filter((label, index) => labels.indexOf(label) !== index)).toEqual([]);
 });

@@ -77,3 +77,14 @@ test('a new cut is told after a relaunch, and its picture goes to the share shee
   await press('Share the picture');
   await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('file:///cache/cut.png', expect.anything()));
 });
+
+test('a stored relay that cannot be entered says why', async () => {
+  serve(swim(6350, '2026-11-14'));
+  const lineups = [['ada', null, null, null]];
+  const relay = { id: 'relay', planId: 'state', event: '200 FR-R', sex: 'F', ages: '10 & under', lineups };
+  mockApi('get', '/users/me/relayEntries', page([relay]));
+  await renderApp('/swimmers/squad?view=relays', { premium: true });
+  expect(await screen.findByTestId('entered-relay')).toHaveTextContent(
+    /Cannot be entered: Ada Test is 12 at the meet, not 10 & under; it has 1 of its 4 swimmers/,
+  );
+});
