@@ -7,8 +7,8 @@ const STROKE_SPELLINGS: [Stroke, RegExp][] = [
   ['FR', /^(freestyle|free|fr|fs|front crawl)$/],
   ['BK', /^(back ?stroke|back|bk|ba)$/],
   ['BR', /^(breast ?stroke|breast|br|brst)$/],
-  ['FL', /^(butterfly|fly|fl|bf)$/],
-  ['IM', /^(individual medley|ind medley|medley|im|i m)$/],
+  ['FL', /^(butterfly|fly|fl|bf|bu)$/],
+  ['IM', /^(individual medley|ind medley|medley|im|i m|me)$/],
 ];
 
 const COURSE_SPELLINGS: [Course, RegExp][] = [

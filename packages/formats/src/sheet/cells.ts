@@ -1,5 +1,6 @@
-import type { Course } from '@swimtrack/core/event';
+import { distanceOf, type Course } from '@swimtrack/core/event';
 import { parseCourse } from '@swimtrack/core/event-spelling';
+import { fastestPlausibleCs } from '@swimtrack/core/plausible-time';
 import type { EventSex } from '@swimtrack/core/sex';
 import { isValidTime, parseTime } from '@swimtrack/core/time';
 import { quoted, ReadError } from '../read-error.ts';
@@ -24,6 +25,14 @@ const COURSE_MENTIONS: [Course[], RegExp][] = [
 
 const DAY_CS = 24 * 60 * 60 * 100;
 const EXCEL_TENTHS = /^(00?:)?\d\d:\d\d[.,]\d$/;
+
+const TIME_OF_DAY = /^(\d\d?):(\d\d):(\d\d)( ?AM)?$/i;
+
+/** Hundredths with any marks. A date such as 17.10.26 does not match. */
+export const LIKE_A_TIME = /^[xXJ*]?(\d\d?:)*\d{2,3}[.,]\d\d(?![\d%]|[-/.]\d)|^\d\d?:\d\d[.:]\d\d?(?! ?PM)/;
+
+/** Slower than this, 2831 was typed for 28.31, or a spreadsheet took minutes for hours. */
+export const slowestPlausibleCs = (event: string): number => (distanceOf(event) / 25) * 3 * 60 * 100;
 
 /** Whether a cell is empty, or holds one of the marks that people put in an empty one. */
 export const isBlank = (text: string): boolean => /^([-–—.?]*|n\/?a|#n\/a|null|none|nan)$/i.test(text);
@@ -65,15 +74,33 @@ function parseSheetTime(text: string): number | null {
   );
 }
 
+/**
+ * A spreadsheet takes a typed 1:05:20, 28:31 or 0:28:31 for a time of day. It is read where only one of its meanings
+ * is possible in the event.
+ */
+function parseTimeOfDay(text: string, event: string): number | null {
+  const [, hours, minutes, seconds] = TIME_OF_DAY.exec(text.replace(/^12(?=:.*AM$)/i, '0')) ?? [];
+  if (!hours) return null;
+  const meanings = [`${hours}:${minutes}.${seconds}`];
+  if (Number(hours) === 0) meanings.push(`${minutes}:${seconds}`);
+  if (seconds === '00') meanings.push(`${hours}.${minutes}`);
+  const possible = meanings
+    .map(parseTime)
+    .filter(
+      (timeCs) => timeCs && timeCs >= fastestPlausibleCs(event, 'SCY') && timeCs <= slowestPlausibleCs(event),
+    );
+  return possible.length === 1 ? (possible[0] ?? null) : null;
+}
+
 /** In hundredths. */
-export function readTime(cell: Cell): number {
+export function readTime(cell: Cell, event?: string): number {
   if (EXCEL_TENTHS.test(cell.text)) {
     throw new ReadError(
       `${quoted(cell.text)} was rounded to tenths by a spreadsheet. Format the column as mm:ss.00 and save again, or import the XLSX`,
       cell.place,
     );
   }
-  const timeCs = parseSheetTime(cell.text);
+  const timeCs = parseSheetTime(cell.text) ?? (event && parseTimeOfDay(cell.text, event));
   if (!timeCs) throw unreadable(cell, 'a time, such as 28.31 or 1:05.20');
   return timeCs;
 }

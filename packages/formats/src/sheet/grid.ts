@@ -5,6 +5,8 @@ export interface Row {
   place: string;
   /** Trimmed. A workbook's dates read "2026-11-14", and its times "1:05.20". */
   cells: string[];
+  /** By field: what a heading or the row above says for a cell that is empty or missing. */
+  implied?: Partial<Record<string, string>>;
 }
 
 /** A CSV file, or one sheet of a workbook, without its empty rows. */

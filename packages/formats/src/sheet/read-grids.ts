@@ -82,10 +82,11 @@ function readRecognised(grids: Grid[], context: ReadContext): Batch[] {
     if (!sheet)
       context.note(`The sheet ${quoted(grid.name ?? '')} has no recognised header and was not read.`);
   }
+  const unrecognised = found.flatMap(({ grid, sheet }) => (sheet ? [] : grid));
   return SHEET_KINDS.flatMap((kind) => {
     const tables = found.flatMap(({ sheet }) =>
       sheet?.kind === kind && sheet.table.rows.length ? sheet.table : [],
     );
-    return tables.length > 0 ? kind.read(tables, context) : [];
+    return tables.length > 0 ? kind.read(tables, context, unrecognised) : [];
   });
 }

@@ -21,11 +21,20 @@ export interface SheetKind<Field extends string = string> {
   recognises(table: Table<Field>, options: ReadOptions): boolean;
   /** Supplies the header that such a sheet can lack, among its first rows. Tried when no row is recognised. */
   withHeader?(grid: Grid, within: number): Grid | null;
-  /** Given every sheet of the file that is of this kind. */
-  read(tables: Table<Field>[], context: ReadContext): Batch[];
+  /** Given every sheet of the file that is of this kind, and those that are of no kind. */
+  read(tables: Table<Field>[], context: ReadContext, unrecognised: Grid[]): Batch[];
 }
 
 export const headingKey = (heading: string): string => nameWords(heading).join('');
+
+const KEYS = new WeakMap<string[], string[]>();
+
+/** Remembered, since every early row of every sheet is tried as the header. */
+function keysOf(headings: string[]): string[] {
+  const keys = KEYS.get(headings) ?? headings.map(headingKey);
+  KEYS.set(headings, keys);
+  return keys;
+}
 
 /** A grid seen from one header row, with its columns named by field. */
 export class Table<Field extends string = string> {
@@ -35,6 +44,8 @@ export class Table<Field extends string = string> {
   private readonly grid: Grid;
   private readonly headerIndex: number;
   private readonly columns = new Map<string, number>();
+  private readonly spellings: Record<Field, string[]>;
+  private readonly mapped: Record<string, string>;
   private body: Row[] | undefined;
 
   constructor(
@@ -45,6 +56,8 @@ export class Table<Field extends string = string> {
   ) {
     this.name = grid.name;
     this.grid = grid;
+    this.spellings = spellings;
+    this.mapped = mapped;
     this.headerIndex = headerIndex;
     this.header = grid.rows[headerIndex] ?? { place: '', cells: [] };
     // "Event #" numbers the events, which another column names.
@@ -52,7 +65,9 @@ export class Table<Field extends string = string> {
       headingKey(heading.replace(/^event ?#$/i, 'event number')),
     );
     const claim = (field: string, headings: string[]) => {
-      const column = headings.map((heading) => keys.indexOf(headingKey(heading))).find((index) => index >= 0);
+      const column = keysOf(headings)
+        .map((key) => keys.indexOf(key))
+        .find((index) => index >= 0);
       if (column === undefined || this.columns.has(field)) return;
       this.columns.set(field, column);
       keys[column] = '';
@@ -60,6 +75,16 @@ export class Table<Field extends string = string> {
     for (const [field, heading] of Object.entries(mapped))
       if (Object.hasOwn(spellings, field)) claim(field, [heading]);
     for (const [field, headings] of Object.entries<string[]>(spellings)) claim(field, headings);
+  }
+
+  /** Other rows of the same sheet, such as one of several tables on it. */
+  rearranged(titles: Row[], header: Row, rows: Row[]): Table<Field> {
+    const grid = { name: this.name, rows: titles.concat(header, rows) };
+    return new Table(grid, titles.length, this.spellings, this.mapped);
+  }
+
+  rowsBelow(count: number): Row[] {
+    return this.grid.rows.slice(this.headerIndex + 1, this.headerIndex + 1 + count);
   }
 
   /** The rows above the header. */
@@ -94,7 +119,7 @@ export class Table<Field extends string = string> {
   /** Empty when there is no such column. */
   text(row: Row, column: Field | number): string {
     const index = this.indexOf(column);
-    return (index >= 0 && row.cells[index]) || '';
+    return (index >= 0 && row.cells[index]) || (typeof column === 'string' && row.implied?.[column]) || '';
   }
 
   cell(row: Row, column: Field | number): Cell {

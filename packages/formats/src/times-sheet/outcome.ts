@@ -1,11 +1,10 @@
-import type { Course } from '@swimtrack/core/event';
-import { parseCourse, parseRound } from '@swimtrack/core/event-spelling';
-import type { Round } from '@swimtrack/core/swim';
+import { parseRound } from '@swimtrack/core/event-spelling';
 import { ReadError } from '../read-error.ts';
-import { isBlank, readTime } from '../sheet/cells.ts';
+import { isBlank } from '../sheet/cells.ts';
 import type { Row } from '../sheet/grid.ts';
 import { unreadable, type Cell } from '../sheet/table.ts';
 import type { TimesTable } from './columns.ts';
+import { parseMarkedTime, type MarkedTime } from './time-cell.ts';
 
 const NOT_SWUM: [string, RegExp][] = [
   ['no-show', /^(ns|dns|dfs|no.?show)$/i],
@@ -17,24 +16,19 @@ const NOT_SWUM: [string, RegExp][] = [
 const REMARKS = ['status', 'round', 'place', 'notes'] as const;
 const NO = /^(no?|false|0)$/i;
 const DQ = /(?<!\bnot? )\b(dq|dsq|disqualified)\b/i;
-const PRAISE = /(?<=\d) ?(\*+|!+|\(?(pb|pr|q)\)?)$/i;
 const LEAD_OFF = /\blead.?off\b/i;
 const NOT_A_FLAT_START = /^(relay|split)$|\brelay (split|leg)|\bflying start|\bconverted\b/i;
 
-// An x marks an exhibition swim and a J a judge's decision. A small s is seconds, and a capital short course metres.
-const MARKED_TIME = /^[xXJ]?([\d:.,'"]+(?:[eE]-\d+)?) ?(?:s|sec|([YySLl]|[SsLl][Cc][YyMm]))? ?([rR])?$/;
+export const NOT_A_SWIM = 'relay leg, split, goal or converted time';
 
-export interface Outcome {
-  timeCs: number | null;
+/** `digits` is empty for a DQ without a time. */
+export interface Outcome extends MarkedTime {
   dq: boolean;
-  leadOff: boolean;
-  course: Course | null;
-  round: Round | null;
 }
 
 function isTicked(cell: Cell): boolean {
   if (isBlank(cell.text) || NO.test(cell.text)) return false;
-  if (/^(y|yes|true|1|x|✓|dq|dsq)$/i.test(cell.text)) return true;
+  if (/^(y|yes|true|1|x|l|✓|dq|dsq)$/i.test(cell.text)) return true;
   throw unreadable(cell, 'yes or no');
 }
 
@@ -67,23 +61,14 @@ export function readOutcome(table: TimesTable, row: Row, time: Cell, isOnlyTime:
   const texts = [time.text, ...(isOnlyTime ? remarks.filter(Boolean) : [])];
   const dq = texts.some((text) => DQ.test(text));
   const isLeadOff = texts.some((text) => LEAD_OFF.test(text));
-  const round = parseRound(table.text(row, 'round'));
-  const written = time.text.replace(DQ, '').replace(PRAISE, '').replace(/\(\)/, '').trim();
+  const round = parseRound(table.text(row, 'round')) ?? undefined;
+  const written = time.text.replace(DQ, '').replace(LEAD_OFF, '').replace(/\(\)/, '').trim();
   const notSwum = NOT_SWUM.find(
     ([, spelling]) => spelling.test(written) || (isOnlyTime && spelling.test(table.text(row, 'status'))),
   )?.[0];
-  if (!isLeadOff && texts.some((text) => NOT_A_FLAT_START.test(text)))
-    return 'relay leg, split or converted time';
-  if (notSwum || isBlank(written)) {
-    return dq ? { timeCs: null, dq, leadOff: isLeadOff, course: null, round } : (notSwum ?? 'no time');
-  }
-  const [, digits = written, course, leadOffMark] = MARKED_TIME.exec(written) ?? [];
-  const timeCs = readTime(digits === time.text ? time : { text: digits, place: time.place });
-  return {
-    timeCs,
-    dq,
-    leadOff: isLeadOff || !!leadOffMark,
-    course: course ? parseCourse(course) : null,
-    round,
-  };
+  if (!isLeadOff && texts.some((text) => NOT_A_FLAT_START.test(text))) return NOT_A_SWIM;
+  if (notSwum || isBlank(written))
+    return dq ? { digits: '', dq, leadOff: isLeadOff, round } : (notSwum ?? 'no time');
+  const marked = parseMarkedTime(written);
+  return marked.isConverted ? NOT_A_SWIM : { dq, leadOff: isLeadOff, round, ...marked };
 }

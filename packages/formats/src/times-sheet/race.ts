@@ -1,28 +1,31 @@
-import { distanceOf, isRelay, type Course } from '@swimtrack/core/event';
-import { parseCourse, type SpelledEvent } from '@swimtrack/core/event-spelling';
+import { COURSES, distanceOf, isRelay, type Course } from '@swimtrack/core/event';
+import type { SpelledEvent } from '@swimtrack/core/event-spelling';
 import { ask } from '../question.ts';
 import { ReadError } from '../read-error.ts';
-import { isBlank, readCourse } from '../sheet/cells.ts';
+import { isBlank } from '../sheet/cells.ts';
 import type { Row } from '../sheet/grid.ts';
-import type { Cell } from '../sheet/table.ts';
+import { unreadable, type Cell } from '../sheet/table.ts';
 import type { TimesTable } from './columns.ts';
+import { parseCourses } from './label.ts';
 
-const POOL_LENGTHS: [Course, RegExp][] = [
-  ['SCY', /^25 ?y(ds?|ards?)?$/i],
-  ['SCM', /^25 ?m(et(er|re)s?)?$/i],
-  ['LCM', /^50 ?m(et(er|re)s?)?$/i],
-];
+/** Any one of these, or undefined where nothing is said. */
+type Courses = readonly Course[] | undefined;
 
-/** The cell that names a row's event, put together where distance and stroke have a column each. */
-export function eventCell(table: TimesTable, row: Row): Cell {
+const YARDS_ONLY = [500, 1000, 1650];
+// In a column of courses these need no unit.
+const SHORTHAND: Record<string, string> = { m: 'metres', 25: 'sc', 50: 'lcm', long: 'lcm' };
+
+/** The cell that names a row's event, put together where the distance has a column of its own. */
+export function eventCell(table: TimesTable, row: Row, strokeOfSection = ''): Cell {
   const event = table.cell(row, 'event');
-  if (!table.has('distance') || /\d.*[a-z]{2}/i.test(event.text)) return event;
-  const stroke = table.text(row, 'stroke') || event.text;
-  return { text: `${table.text(row, 'distance')} ${stroke}`.trim(), place: row.place };
+  const distance = table.text(row, 'distance') || (strokeOfSection && event.text);
+  if (!distance || /\d.*[a-z]{2}/i.test(event.text)) return event;
+  const stroke = table.text(row, 'stroke') || (event.text !== distance && event.text) || strokeOfSection;
+  return { text: `${distance} ${stroke}`.trim(), place: row.place };
 }
 
 /** Why an event is not an individual swim, if it plainly is not. */
-export function notASwim(text: string, event: SpelledEvent | null | undefined): string | null {
+export function notASwim(text: string, event: SpelledEvent | undefined): string | null {
   if (event)
     return isRelay(event.event) ? 'relay result' : distanceOf(event.event) < 25 ? 'novelty event' : null;
   if (/\b(diving|dives?)\b/i.test(text)) return 'diving';
@@ -31,29 +34,38 @@ export function notASwim(text: string, event: SpelledEvent | null | undefined): 
 }
 
 /** A column headed "Pool" may hold the name of one, so only a column headed as the course must hold a course. */
-export function courseOfRow(table: TimesTable, row: Row): Course | null {
+export function coursesOfCell(table: TimesTable, row: Row): Courses {
   const cell = table.cell(row, 'course');
-  if (isBlank(cell.text)) return null;
-  const byLength = POOL_LENGTHS.find(([, spelling]) => spelling.test(cell.text))?.[0];
-  return (
-    byLength ??
-    (/^pool$/i.test(table.text(table.header, 'course')) ? parseCourse(cell.text) : readCourse(cell))
-  );
+  if (isBlank(cell.text)) return undefined;
+  const word = cell.text.toLowerCase();
+  const courses = parseCourses((Object.hasOwn(SHORTHAND, word) && SHORTHAND[word]) || word);
+  if (courses || /^pool$/i.test(table.text(table.header, 'course'))) return courses ?? undefined;
+  throw unreadable(cell, 'a course (SCY, SCM or LCM)');
 }
 
-/** The course on which everything in a row agrees, else the fallback. */
+const allowedBy = (courses: readonly Course[], allowed: Courses) =>
+  allowed ? courses.filter((course) => allowed.includes(course)) : courses;
+
+/** The one course that all of a row allows. Its section, then the option, settle what the row leaves open. */
 export function agreedCourse(
   event: SpelledEvent,
-  stated: (Course | null | undefined)[],
-  fallback: Course | undefined,
+  stated: Courses[],
+  { section, option }: { section: Courses; option: Course | undefined },
   row: Row,
 ): Course {
-  const [course = fallback, other] = new Set([event.course, ...stated].filter((each) => each != null));
-  if (other) throw new ReadError(`the row names two courses, ${course} and ${other}`, row.place);
-  if (!course) {
-    throw new ReadError('the course is not given', row.place, ask('course'));
+  const said = [event.course ? [event.course] : undefined, ...stated];
+  let courses = said.reduce<readonly Course[]>(allowedBy, COURSES);
+  if (courses.length === 0) {
+    const [one, other] = new Set(said.flatMap((each) => each?.join(' or ') ?? []));
+    throw new ReadError(`the row names two courses, ${one} and ${other}`, row.place);
   }
-  if (event.inMetres && course === 'SCY')
-    throw new ReadError('the event is in metres, but the course is SCY', row.place);
-  return course;
+  if (courses.length > 1 && allowedBy(courses, section).length > 0) courses = allowedBy(courses, section);
+  if (event.inMetres) courses = allowedBy(courses, ['SCM', 'LCM']);
+  else if (courses.join() === 'SCY,SCM' && !option && YARDS_ONLY.includes(distanceOf(event.event)))
+    return 'SCY';
+  if (courses.length === 0) throw new ReadError('the event is in metres, but the course is SCY', row.place);
+  const course = courses.length === 1 ? courses[0] : courses.find((each) => each === option);
+  if (course) return course;
+  const doubt = courses.length < COURSES.length ? `, and can be ${courses.join(' or ')}` : '';
+  throw new ReadError(`the course is not given${doubt}`, row.place, ask('course', courses));
 }

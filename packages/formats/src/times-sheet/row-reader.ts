@@ -5,62 +5,80 @@ import { admitSwim, impossibleTime } from '../meet/times.ts';
 import { ask, askColumns } from '../question.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { isBlank } from '../sheet/cells.ts';
+import { isBlank, readTime, slowestPlausibleCs } from '../sheet/cells.ts';
 import { dateReader } from '../sheet/dates.ts';
 import type { Row } from '../sheet/grid.ts';
 import { headingKey, unreadable, type Cell } from '../sheet/table.ts';
-import type { TimesTable } from './columns.ts';
-import type { SheetSwim } from './group-meets.ts';
+import { completeRow } from './blank-cells.ts';
+import { namesSwimmers, type TimesTable } from './columns.ts';
+import type { MeetGrouper } from './group-meets.ts';
+import { HeadingReader } from './heading-reader.ts';
+import { datesIn } from './heading.ts';
 import { parseLabel, type Label } from './label.ts';
-import { checkDecimalComma, readOutcome } from './outcome.ts';
-import { agreedCourse, courseOfRow, eventCell, notASwim } from './race.ts';
-import { nextSection, NO_SECTION, type Section } from './section.ts';
+import { checkDecimalComma, NOT_A_SWIM, readOutcome } from './outcome.ts';
+import { agreedCourse, coursesOfCell, eventCell, notASwim } from './race.ts';
+import type { Section } from './section.ts';
 import type { Slot } from './slots.ts';
-import { readSwimmer, storedText } from './swimmer.ts';
+import { storedText, SwimmerReader } from './swimmer.ts';
 
-// Slower than this, 2831 was typed for 28.31, or a spreadsheet took minutes for hours.
-const SLOWEST_CS_PER_25 = 3 * 60 * 100;
 const SUMMARY = /^((grand |sub)?totals?|averages?):?$/i;
+const PLACE = /^[*=]?(\d{1,4})(st|nd|rd|th|\.0?)?$/i;
 
-/** Reads the rows of one sheet of times, in order. */
+/** Every date of a sheet, in its columns, headings and time cells: together they may show the order of day and month. */
+function* datesOf(table: TimesTable, slots: Slot[]): Generator<string> {
+  const columns = new Set(slots.flatMap(({ date }) => (typeof date === 'object' ? [] : date)));
+  yield* table.header.cells.flatMap(datesIn);
+  for (const row of table.rows) {
+    for (const column of columns) yield table.text(row, column);
+    yield table.text(row, 'birthDate');
+    if (!table.has('date')) yield* row.cells.flatMap(datesIn);
+  }
+}
+
+/** Reads the rows of one table of times, in order. */
 export class RowReader {
-  readonly swims: SheetSwim[] = [];
   private readonly table: TimesTable;
   private readonly slots: Slot[];
+  private readonly meets: MeetGrouper;
   private readonly context: ReadContext;
+  private readonly headings: HeadingReader;
+  private readonly swimmers: SwimmerReader;
   private readonly readDate: (cell: Cell) => string;
   private readonly labels = new Map<string, Label | null>();
-  private section: Section;
+  private above: Row | null = null;
 
-  constructor(table: TimesTable, slots: Slot[], context: ReadContext) {
+  constructor(table: TimesTable, slots: Slot[], meets: MeetGrouper, context: ReadContext, above?: Section) {
     this.table = table;
     this.slots = slots;
+    this.meets = meets;
     this.context = context;
-    this.section = nextSection(NO_SECTION, table.name ?? '');
-    const sources = [...new Set(slots.map(({ date }) => date)), 'birthDate' as const];
-    const dates = table.rows.flatMap((row) => sources.map((source) => this.cell(row, source).text));
-    const isUsaSwimmingReport = headingKey(table.text(table.header, 'time')) === 'swimtimeformatted';
-    this.readDate = dateReader(dates, context.options.dateOrder ?? (isUsaSwimmingReport ? 'mdy' : undefined));
-    for (const title of table.titles) this.readHeading(title);
+    this.headings = new HeadingReader(table, context, above);
+    // These two reports are only made in the United States.
+    const isAmerican = table.header.cells.some((cell) => /^(swimtimeformatted|pfs)$/.test(headingKey(cell)));
+    this.readDate = dateReader(
+      datesOf(table, slots),
+      context.options.dateOrder ?? (isAmerican ? 'mdy' : undefined),
+    );
+    this.swimmers = new SwimmerReader(table, context.options, this.readDate);
   }
 
-  read(row: Row): void {
+  get section(): Section {
+    return this.headings.section;
+  }
+
+  /** Whether the row's times are accounted for: taken, or left out for a reason. */
+  read(written: Row, next: Row | undefined): boolean {
     const { table, slots, context } = this;
-    const first = row.cells.find(Boolean) ?? '';
-    if (this.readHeading(row) || SUMMARY.test(first)) return context.skip('heading or total');
-    const filled = slots.filter((slot) => slots.length === 1 || !isBlank(table.text(row, slot.time)));
-    for (const slot of filled) this.readSlot(row, slot, filled.length <= 1);
-  }
-
-  /** Whether the row is a heading: a single cell of words, or an event's name over several cells. */
-  private readHeading({ cells }: Row): boolean {
-    const filled = cells.filter(Boolean);
-    const isHeading =
-      filled.length === 1
-        ? /\p{L}/u.test(filled.join())
-        : filled.length <= 3 && !!parseLabel(filled.join(' '))?.event;
-    if (isHeading) this.section = nextSection(this.section, filled.join(' '));
-    return isHeading;
+    const isSummary = SUMMARY.test(written.cells.find(Boolean) ?? '');
+    if (isSummary || this.headings.read(written, next)) {
+      this.above = null;
+      context.skip('heading or total');
+      return isSummary;
+    }
+    const row = (this.above = completeRow(table, written, this.above, this.section));
+    const filled = slots.filter((slot) => !isBlank(table.text(row, slot.time)));
+    for (const slot of slots.length === 1 ? slots : filled) this.readSlot(row, slot, filled.length <= 1);
+    return filled.length > 0;
   }
 
   private cell(row: Row, source: Slot['date']): Cell {
@@ -73,13 +91,14 @@ export class RowReader {
   }
 
   private readSlot(row: Row, slot: Slot, isOnlyTime: boolean): void {
-    const { table, context } = this;
+    const { table, context, section } = this;
     const { options } = context;
-    const named = eventCell(table, row);
+    const named = eventCell(table, row, section.stroke);
     const label = this.labelOf(named.text);
-    const spelled = slot.event ?? (named.text ? label?.event : this.section.event);
-    const otherKind = notASwim(named.text || this.section.heading, spelled);
+    const spelled = slot.event ?? (named.text ? label?.event : section.event);
+    const otherKind = notASwim(named.text || (section.unknown ?? ''), spelled);
     if (otherKind) return context.skip(otherKind);
+    if (section.isNotSwum || label?.isNotSwum) return context.skip(NOT_A_SWIM);
     const time = table.cell(row, slot.time);
     checkDecimalComma(table, row, time);
     const outcome = readOutcome(table, row, time, isOnlyTime);
@@ -95,39 +114,34 @@ export class RowReader {
       throw unreadable(named, 'an event, such as 100 Free');
 
     const { event } = spelled;
-    const { timeCs, dq, leadOff } = outcome;
-    const stated = [slot.course, outcome.course, courseOfRow(table, row)];
-    const fallback = this.section.course ?? options.course;
+    const { digits, dq, leadOff = false } = outcome;
+    const timeCs = digits
+      ? readTime(digits === time.text ? time : { text: digits, place: time.place }, event)
+      : null;
+    const stated = [slot.courses, outcome.courses, coursesOfCell(table, row)];
     // Where only the letter after a time gives the course, a bare DQ has none, and is not worth a refusal.
-    if (!timeCs && !fallback && !spelled.course && !stated.some(Boolean))
+    if (!timeCs && ![...stated, section.courses, options.course, spelled.course].some(Boolean))
       return context.skip('DQ in no known course');
-    const course = agreedCourse(spelled, stated, fallback, row);
-    const date = this.swimDate(this.cell(row, slot.date));
-    const place =
-      (isOnlyTime &&
-        !dq &&
-        Number(/^[*=]?(\d{1,4})(st|nd|rd|th|\.0?)?$/i.exec(table.text(row, 'place'))?.[1])) ||
-      null;
-    const swim = {
-      event,
-      course,
-      timeCs,
-      dq,
-      date,
-      round: slot.round ?? outcome.round,
-      leadOff,
-      place,
-      splits: null,
-    };
-    if (timeCs && !dq && timeCs > (distanceOf(event) / 25) * SLOWEST_CS_PER_25) {
+    const course = agreedCourse(spelled, stated, { section: section.courses, option: options.course }, row);
+    const date = this.swimDate(
+      outcome.date ? { text: outcome.date, place: time.place } : this.cell(row, slot.date),
+    );
+    const place = (isOnlyTime && !dq && Number(PLACE.exec(table.text(row, 'place'))?.[1])) || null;
+    const round = slot.round ?? outcome.round ?? label?.round ?? section.round ?? null;
+    const swim = { event, course, timeCs, dq, date, round, leadOff, place, splits: null };
+    if (timeCs && !dq && timeCs > slowestPlausibleCs(event)) {
       return impossibleTime(`${formatTime(timeCs)} is impossibly slow for the ${event}`, time.place, context);
     }
     if (!admitSwim(swim, time, context)) return;
-    this.swims.push({
+    const swimmer = this.swimmers.read(row, slot.sex ?? label?.sex ?? section.sex, date);
+    if (!swimmer.sex) throw new ReadError("the swimmer's sex is not given", row.place, ask('sex'));
+    this.meets.add({
       meet: storedText(this.cell(row, slot.meet)) || (options.meet ?? ''),
-      swimmer: readSwimmer({ table, row, options }, label?.sex ?? this.section.sex, date, this.readDate),
-      localId: table.text(row, 'localId'),
+      swimmer,
+      sex: swimmer.sex,
       swim,
+      sheet: table.name,
+      namedUnder: namesSwimmers(table) ? null : (section.cells?.team ?? ''),
     });
   }
 

@@ -1,88 +1,94 @@
-import { parseCourse, parseEvent, type SpelledEvent } from '@swimtrack/core/event-spelling';
-import type { Course } from '@swimtrack/core/event';
-import type { Round } from '@swimtrack/core/swim';
+import { quoted, ReadError } from '../read-error.ts';
 import { headingKey, type Cell } from '../sheet/table.ts';
 import type { Field, TimesTable } from './columns.ts';
+import { parseDated, type Heading } from './heading.ts';
+import { parseLabel, type Label } from './label.ts';
 
 /** A column of times, and where the rest of each swim is found. A row holds one swim for each slot. */
-export interface Slot {
-  time: Field | number;
+export interface Slot extends Label {
+  time: number;
   /** A column, or a heading that holds for the whole column. */
   date: Field | number | Cell;
   meet: Field | number | Cell;
-  event?: SpelledEvent;
-  course?: Course;
-  round?: Round;
 }
 
-const DATED_HEADING =
-  /^(.{0,100}?)[\s,(–-]{0,5}(\d{4}-\d\d-\d\d|\d\d?[-/.]\d\d?[-/.]\d{2,4}|[a-z]{3,9}\.? \d\d?,? \d{4})\)?$/i;
+const ROUND_FIELDS = { prelimTime: 'prelim', finalTime: 'final' } as const;
+const TIME_WITH_UNIT = /^time ?\((s|sec|secs|seconds|m+:ss.*)\)$/i;
 
-/** "Time", "Prelim time", "Time (SCY)". */
-function timeColumns(table: TimesTable): Slot[] {
-  const slots: Slot[] = [];
-  const rest = { date: 'date', meet: 'meet' } as const;
-  if (table.has('time')) return [{ time: 'time', ...rest }];
-  if (table.has('prelimTime')) slots.push({ time: 'prelimTime', round: 'prelim', ...rest });
-  if (table.has('finalTime')) slots.push({ time: 'finalTime', round: 'final', ...rest });
-  for (const { column, heading } of table.otherColumns) {
-    const course = parseCourse(heading.replace(/\b(best )?time\b/i, ''));
-    if (course) slots.push({ time: column, course, ...rest });
-    else if (/^time ?\((s|sec|secs|seconds|m+:ss.*)\)$/i.test(heading)) slots.push({ time: column, ...rest });
-  }
-  return slots.length === 0 && table.has('bestTime') ? [{ time: 'bestTime', ...rest }] : slots;
-}
+export const parseColumnHeading = (text: string): Heading | null => parseLabel(text) ?? parseDated(text);
 
-/** "Meet1-Name, Meet1-Result, Meet1-Date", or a meet's name and date as the heading. */
-function meetColumns(table: TimesTable): Slot[] {
+const slotAt = (time: number): Slot => ({ time, date: 'date', meet: 'meet' });
+
+/** The columns whose heading names their event, course, round or meet: "50 Free", "Time (SCY)", "Dual 1 (10/17/26)". */
+function labelledSlots(table: TimesTable): Slot[] {
+  const { place } = table.header;
   const keys = table.header.cells.map(headingKey);
-  return table.otherColumns.flatMap(({ column, heading }): Slot[] => {
+  const rounds = Object.entries(ROUND_FIELDS).flatMap(([field, round]) =>
+    table.has(field as Field) ? { ...slotAt(table.indexOf(field as Field)), round } : [],
+  );
+  const others = table.otherColumns.flatMap(({ column, heading }): Slot[] => {
     const group = /^(meet\d+)(result|time)$/.exec(headingKey(heading))?.[1];
     if (group)
       return [{ time: column, date: keys.indexOf(`${group}date`), meet: keys.indexOf(`${group}name`) }];
-    const [, name = '', date] = DATED_HEADING.exec(heading) ?? [];
-    const { place } = table.header;
-    return date ? [{ time: column, date: { text: date, place }, meet: { text: name, place } }] : [];
+    if (TIME_WITH_UNIT.test(heading)) return [slotAt(column)];
+    const { cells, ...label } = parseColumnHeading(heading) ?? {};
+    if (label.isNotSwum || !(label.event ?? label.courses ?? label.round ?? cells)) return [];
+    const dated = cells?.date && {
+      date: { text: cells.date, place },
+      meet: { text: cells.meet ?? '', place },
+    };
+    return [{ ...slotAt(column), ...label, ...dated }];
+  });
+  return [...rounds, ...others].sort((a, b) => a.time - b.time);
+}
+
+/** Where a Date or Meet column stands between two columns of times, each has its own. Otherwise one serves the row. */
+function withOwnColumns(table: TimesTable, slots: Slot[], field: 'date' | 'meet'): Slot[] {
+  const details = table.header.cells.flatMap((heading, column) =>
+    headingKey(heading).endsWith(field) && !/birth/i.test(heading) ? column : [],
+  );
+  const between = (from = -1, to = Infinity) => details.filter((column) => column > from && column < to);
+  const [first, last] = [slots[0]?.time, slots.at(-1)?.time];
+  if (between(first, last).length === 0) return slots;
+  const comesFirst = between(last).length === 0 && between(-1, first).length > 0;
+  return slots.map((slot, index) => {
+    const own = comesFirst
+      ? between(slots[index - 1]?.time, slot.time).at(-1)
+      : between(slot.time, slots[index + 1]?.time)[0];
+    return slot[field] === field ? { ...slot, [field]: own ?? -1 } : slot;
   });
 }
 
-/** "50 Free, 100 Free", each of which may be followed by its own date and meet. */
-function eventColumns(table: TimesTable): Slot[] {
-  const headings = table.header.cells;
-  const events = headings.map((heading) => parseEvent(heading.replace(/ (time|best|pb)$/i, '')));
-  const columns = events.flatMap((event, column) => (event ? [{ event, column }] : []));
-  const detailColumns = (field: 'date' | 'meet') => {
-    const isDetail = headings.map(
-      (heading) => headingKey(heading).endsWith(field) && !/birth/i.test(heading),
-    );
-    // Unless one stands between two events, the column belongs to the whole row.
-    const isPerEvent = isDetail.slice(columns[0]?.column, columns.at(-1)?.column).includes(true);
-    return columns.map(({ column }, index) => {
-      const offset = isDetail.slice(column, columns[index + 1]?.column).indexOf(true);
-      return isPerEvent ? (offset < 0 ? -1 : column + offset) : field;
-    });
-  };
-  const [dates, meets] = [detailColumns('date'), detailColumns('meet')];
-  return columns.map(({ event, column }, index) => ({
-    time: column,
-    event,
-    date: dates[index] ?? -1,
-    meet: meets[index] ?? -1,
-  }));
+function timeSlots(table: TimesTable): Slot[] {
+  const labelled = labelledSlots(table);
+  const has = (...fields: Field[]) => fields.some((field) => table.has(field));
+  if (!has('event') && !(has('distance') && has('stroke', 'time'))) {
+    const events = labelled.filter(({ event }) => event);
+    if (events.length > 0) return has('name', 'familyName', 'givenName', 'meet', 'date') ? events : [];
+    // With no event in the header, the events are headings between the rows.
+    if (!has('name', 'familyName', 'meet', 'date') || !has('time', 'bestTime', 'prelimTime', 'finalTime'))
+      return [];
+  }
+  if (has('time')) return [slotAt(table.indexOf('time'))];
+  const slots = labelled.filter(({ event }) => !event);
+  return slots.length === 0 && has('bestTime') ? [slotAt(table.indexOf('bestTime'))] : slots;
 }
 
 /** Empty when the header is not that of a sheet of times. */
-export function slotsOf(table: TimesTable): Slot[] {
-  if (table.has('event') || (table.has('distance') && table.has('stroke'))) {
-    const slots = meetColumns(table);
-    return slots.length > 0 && !table.has('time') ? slots : timeColumns(table);
+export const slotsOf = (table: TimesTable): Slot[] =>
+  withOwnColumns(table, withOwnColumns(table, timeSlots(table), 'date'), 'meet');
+
+/** Two columns of one event are most often two courses, and reading both in one would make false bests. */
+export function checkSlotsDiffer(table: TimesTable, slots: Slot[]): void {
+  const seen = new Set<string>();
+  for (const { time, ...slot } of slots) {
+    const key = JSON.stringify(slot);
+    if (slot.event && seen.has(key)) {
+      throw new ReadError(
+        `two columns are headed ${quoted(table.text(table.header, time))}, and nothing tells them apart. Put the course or date above each`,
+        table.header.place,
+      );
+    }
+    seen.add(key);
   }
-  const hasRowSubject = (['name', 'familyName', 'meet', 'date'] as const).some((field) => table.has(field));
-  const slots = hasRowSubject ? eventColumns(table) : [];
-  // With no event in the header, the events are headings between the rows.
-  const hasSwimmer = table.has('name') || table.has('familyName');
-  const hasTime = (['time', 'bestTime', 'prelimTime', 'finalTime'] as const).some((field) =>
-    table.has(field),
-  );
-  return slots.length === 0 && hasSwimmer && hasTime ? timeColumns(table) : slots;
 }

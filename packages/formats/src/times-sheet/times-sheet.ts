@@ -3,23 +3,14 @@ import type { ReadContext } from '../read-context.ts';
 import { quoted } from '../read-error.ts';
 import type { SheetKind } from '../sheet/table.ts';
 import { COLUMNS, namesSwimmers, type Field, type TimesTable } from './columns.ts';
-import { groupMeets } from './group-meets.ts';
+import { MeetGrouper } from './group-meets.ts';
+import { sideBySide, stacked } from './layout/blocks.ts';
+import { withJoinedHeader } from './layout/joined-header.ts';
+import { withEveryColumnHeaded } from './layout/unheaded-columns.ts';
 import { RowReader } from './row-reader.ts';
-import { slotsOf, type Slot } from './slots.ts';
-
-const LIKE_A_TIME = /^(\d\d?:)?\d\d[.,]\d\d[a-z]?$/i;
-const NOT_A_RESULT = /seed|entry|adj|conver|improve|drop|diff|split|point|goal|cut|standard|resultsec/i;
-
-/** A column of times under a misspelt or repeated heading must not go unread in silence. */
-function noteUnreadTimes(table: TimesTable, slots: Slot[], context: ReadContext): void {
-  for (const { column, heading } of table.otherColumns) {
-    if (NOT_A_RESULT.test(heading) || slots.some(({ time }) => time === column)) continue;
-    if (!table.rows.some((row) => LIKE_A_TIME.test(table.text(row, column)))) continue;
-    context.note(
-      `${table.header.place}: column ${column + 1} (${quoted(heading)}) seems to hold times and was not read.`,
-    );
-  }
-}
+import type { Section } from './section.ts';
+import { checkSlotsDiffer, slotsOf } from './slots.ts';
+import { UnreadTimes } from './unread-times.ts';
 
 /** In a workbook with a sheet for each swimmer, the swimmer who is named must not get everyone's times. */
 function sheetsOfSwimmer(tables: TimesTable[], context: ReadContext): TimesTable[] {
@@ -36,22 +27,40 @@ function sheetsOfSwimmer(tables: TimesTable[], context: ReadContext): TimesTable
   });
 }
 
+/** Reads tables that stand one under another, so a heading over one holds for the next. */
+function readTables(
+  tables: TimesTable[],
+  meets: MeetGrouper,
+  unread: UnreadTimes,
+  context: ReadContext,
+): void {
+  let section: Section | undefined;
+  for (const table of tables.map(withEveryColumnHeaded)) {
+    const slots = slotsOf(table);
+    checkSlotsDiffer(table, slots);
+    // Counted first, so that a sheet past the limit is refused before the slow part.
+    for (const row of table.rows)
+      for (const { time } of slots) if (table.text(row, time)) context.countItem();
+    const reader = new RowReader(table, slots, meets, context, section);
+    const checkRow = unread.watch(table, slots);
+    checkRow(table.header, false);
+    table.rows.forEach((row, index) => checkRow(row, reader.read(row, table.rows[index + 1])));
+    section = reader.section;
+  }
+}
+
 /** Swims: one to a row, or a column for each event or each meet. */
 export const timesSheet: SheetKind<Field> = {
-  needs: 'times need an Event and a Time column, or a column for each event (a roster holds no times)',
+  needs: 'times need an Event and a Time column, or a column for each event',
   columns: COLUMNS,
-  recognises: (table) => slotsOf(table).length > 0,
-  read(tables, context) {
-    const swims = sheetsOfSwimmer(tables, context).flatMap((table) => {
-      const slots = slotsOf(table);
-      // Counted first, so that a sheet past the limit is refused before the slow part.
-      for (const row of table.rows)
-        for (const { time } of slots) if (table.text(row, time)) context.countItem();
-      noteUnreadTimes(table, slots, context);
-      const reader = new RowReader(table, slots, context);
-      for (const row of table.rows) reader.read(row);
-      return reader.swims;
-    });
-    return groupMeets(swims).map((meet) => ({ kind: 'meet', meet }));
+  recognises: (table) => slotsOf(withJoinedHeader(table)).length > 0,
+  read(tables, context, unrecognised) {
+    const meets = new MeetGrouper();
+    const unread = new UnreadTimes(context);
+    for (const sheet of sheetsOfSwimmer(tables.map(withJoinedHeader), context))
+      for (const table of sideBySide(sheet)) readTables(stacked(table), meets, unread, context);
+    for (const grid of unrecognised) unread.addSheet(grid);
+    unread.check(meets.count);
+    return meets.meets(context).map((meet) => ({ kind: 'meet', meet }));
   },
 };
