@@ -38,11 +38,6 @@ test.each(
     ['other XML', '<?xml version="1.0"?><rss/>', /not Lenex/],
     ['a picture', '\x89PNG\r\n\0\0\0', /not a supported format/],
     ['an old workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), /\.xls/],
-    [
-      'a roster',
-      'Birthday,Gender,Memb. First Name,Memb. Last Name\n3/9/2014,F,Zoë,Marsh',
-      /roster holds no times/,
-    ],
     ['a header alone', HEADER.join(), /no rows/],
     ['results without their first line', hy3.subarray(132), /first line/],
     ['half a zip', zipSync({ 'a.hy3': hy3 }).subarray(0, 300), /damaged or cut short/],

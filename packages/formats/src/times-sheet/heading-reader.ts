@@ -92,7 +92,7 @@ export class HeadingReader {
     const { options } = this.context;
     const filled = row.cells.filter(Boolean);
     const text = filled.join(' ');
-    const heading =
+    const heading: Heading | null =
       (filled.length <= 3 && text.length > 1 ? parseLabel(text) : null) ??
       parseLabelled(filled) ??
       (namesSwimmer(text) === 'surely' && /[(\d]/.test(text) ? { cells: { name: text } } : null) ??

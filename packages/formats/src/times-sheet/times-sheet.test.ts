@@ -173,7 +173,7 @@ describe('layouts', () => {
       { timeCs: 6400, leadOff: true },
     ]);
     expect(Object.keys(skipped)).toEqual([
-      'relay leg, split or converted time',
+      'relay leg, split, goal or converted time',
       'no-show',
       'relay result',
       'diving',

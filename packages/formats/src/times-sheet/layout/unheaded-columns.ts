@@ -1,10 +1,30 @@
-import { LIKE_A_TIME } from '../../sheet/cells.ts';
+import { parseRound } from '@swimtrack/core/event-spelling';
+import { LIKE_A_TIME, parseSex } from '../../sheet/cells.ts';
 import { fieldOfHeading, type Field, type TimesTable } from '../columns.ts';
 import { holdsDate } from '../heading.ts';
-import { parseLabel } from '../label.ts';
+import { parseCourses, parseLabel } from '../label.ts';
 import { slotsOf } from '../slots.ts';
 
 const FARTHEST_SHIFT = 4;
+
+const isTime = (value: string) => LIKE_A_TIME.test(value);
+const isWords = (value: string) => /\p{L}{2}/u.test(value) && !parseLabel(value)?.event;
+
+/** What the values under each heading look like. Other headings stay where they are. */
+const LOOKS: Partial<Record<Field, (value: string) => unknown>> = {
+  name: isWords,
+  givenName: isWords,
+  familyName: isWords,
+  team: isWords,
+  meet: isWords,
+  sex: parseSex,
+  age: (value) => /^(\d\d?|FR|SO|JR|SR)$/.test(value),
+  event: (value) => parseLabel(value)?.event,
+  course: parseCourses,
+  round: parseRound,
+  date: holdsDate,
+  birthDate: holdsDate,
+};
 
 /** The different values in each column, over the rows that hold a time. */
 function columnValues(table: TimesTable): string[][] {
@@ -24,13 +44,13 @@ function columnValues(table: TimesTable): string[][] {
 function moveHeadings(table: TimesTable, headings: string[], values: string[][]): void {
   const timeColumns = slotsOf(table).map(({ time }) => time);
   table.header.cells.forEach((heading, column) => {
-    if (!heading || values[column]?.length) return;
-    const isOfTimes = timeColumns.includes(column);
+    const field = fieldOfHeading(heading);
+    const looksRight = timeColumns.includes(column) ? isTime : field && LOOKS[field];
+    if (!looksRight || values[column]?.length) return;
     const fits = (near: number) =>
       !headings[near] &&
       !headings.slice(Math.min(near, column) + 1, Math.max(near, column)).some(Boolean) &&
-      !!values[near]?.length &&
-      values[near].some((value) => LIKE_A_TIME.test(value)) === isOfTimes;
+      values[near]?.some(looksRight);
     const nearby = Array.from({ length: FARTHEST_SHIFT }, (_, index) => [
       column - index - 1,
       column + index + 1,
