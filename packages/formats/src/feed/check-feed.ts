@@ -22,7 +22,6 @@ export function checkFeed(json: object): { feed: Feed } | FeedFault {
       return { path: [], message: `${quoted(key)} is not one of the feed's arrays (${keys})` };
     }
     if (!Array.isArray(rows)) return { path: [key], message: 'expected an array' };
-    const checked: unknown[] = [];
     for (let first = 0; first < rows.length; first += ROWS_AT_ONCE) {
       const { data, error } = feedSchema.shape[key].safeParse(rows.slice(first, first + ROWS_AT_ONCE));
       const [issue] = error?.issues ?? [];
@@ -30,9 +29,10 @@ export function checkFeed(json: object): { feed: Feed } | FeedFault {
         const [index, ...rest] = issue.path;
         return { path: [key, first + Number(index), ...rest], message: issue.message };
       }
-      checked.push(...(data ?? []));
+      // In place, so that a large object is not held twice.
+      data?.forEach((row, index) => (rows[first + index] = row));
     }
-    Object.assign(feed, { [key]: checked });
+    Object.assign(feed, { [key]: rows });
   }
   return impossibleIn(feed) ?? { feed };
 }

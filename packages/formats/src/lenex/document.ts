@@ -28,10 +28,21 @@ export const faultAt = (element: Element, cause: string): ReadError => new ReadE
 
 export const placeOf = ({ line, name }: Element): string => `line ${line}, ${name}`;
 
-/** Most elements are one of these two, and the parser's own attribute tables are slow to hold on to. */
+/** What is read of the elements that come in thousands. The parser's own attribute tables take ten times the memory. */
+const READ_ATTRIBUTES: Partial<Record<string, string[]>> = {
+  SPLIT: ['distance', 'swimtime'],
+  RANKING: ['resultid', 'place'],
+  RESULT: ['resultid', 'eventid', 'swimtime', 'status'],
+  RELAYPOSITION: ['number', 'athleteid', 'status'],
+  ATHLETE: ['athleteid', 'firstname', 'lastname', 'nameprefix', 'gender', 'birthdate', 'license'],
+};
+
 function slim(name: string, attributes: Attributes): Attributes {
-  if (name === 'SPLIT') return { distance: attributes.distance, swimtime: attributes.swimtime };
-  return name === 'RANKING' ? { resultid: attributes.resultid, place: attributes.place } : attributes;
+  const names = READ_ATTRIBUTES[name];
+  if (!names) return attributes;
+  const kept: Attributes = {};
+  for (const each of names) kept[each] = attributes[each];
+  return kept;
 }
 
 /** Parses XML into its LENEX element. */

@@ -28,6 +28,25 @@ const personOf = ({
     .join('|')
     .toLowerCase();
 
+function entrantOf({ swimmer, sex }: SheetSwim, age: number | null): Entrant {
+  const { givenName, familyName, preferredName, middleInitial, birthDate, birthYear, memberId, team, lsc } =
+    swimmer;
+  return {
+    givenName,
+    familyName,
+    preferredName,
+    middleInitial,
+    sex,
+    birthDate,
+    birthYear,
+    age,
+    memberId,
+    team,
+    lsc,
+    swims: [],
+  };
+}
+
 /** Rows under one name are one meet while their dates run on, so that each year's edition is its own. */
 function splitByMeet(rows: SheetSwim[]): SheetSwim[][] {
   const meets: SheetSwim[][] = [];
@@ -93,8 +112,8 @@ export class MeetGrouper {
     const namesakes = new Map<string, Entrant[]>();
     const seen = new Map<string, SheetSwim>();
     for (const row of rows) {
-      const { listedAge, localId: _, ...swimmer } = row.swimmer;
-      const age = swimmer.age ?? (file.isOfOneMeet ? listedAge : null);
+      const { swimmer } = row;
+      const age = swimmer.age ?? (file.isOfOneMeet ? swimmer.listedAge : null);
       const key = `${personOf(row)}|${row.namedUnder ?? swimmer.team?.name.toLowerCase()}`;
       const alike = namesakes.get(key) ?? [];
       namesakes.set(key, alike);
@@ -103,7 +122,7 @@ export class MeetGrouper {
         alike.find((each) => each.age === age) ??
         alike.find((each) => !age || !each.age || each.age === age - 1);
       if (!entrant) {
-        entrant = { ...swimmer, sex: row.sex, age, swims: [] };
+        entrant = entrantOf(row, age);
         if (row.namedUnder !== null) entrant.personInFile = this.personInFile(key);
         else if (file.isOfOneSwimmer) entrant.personInFile = this.personInFile('');
         alike.push(entrant);
