@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { strFromU8, unzipSync, zipSync } from 'fflate';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { feed } from '@swimtrack/api/feed/feed';
 import { hy3File } from '../test/hy3.ts';
 import { lenexFile } from '../test/lenex.ts';
@@ -37,7 +37,14 @@ test.each(
     ['a web page', '<!DOCTYPE html><html>', /web page/],
     ['other XML', '<?xml version="1.0"?><rss/>', /not Lenex/],
     ['a picture', '\x89PNG\r\n\0\0\0', /not a supported format/],
-    ['an old workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), /\.xls/],
+    ['the start of an old workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), /damaged workbook/],
+    [
+      'a link over a whole sheet',
+      withSheet(
+        sheetXml.replace('</sheetData>', '$&<hyperlinks><hyperlink ref="A1:XFD1048576"/></hyperlinks>'),
+      ),
+      /number of cells/,
+    ],
     ['a header alone', HEADER.join(), /no rows/],
     ['results without their first line', hy3.subarray(132), /first line/],
     ['half a zip', zipSync({ 'a.hy3': hy3 }).subarray(0, 300), /damaged or cut short/],
@@ -96,10 +103,13 @@ describe('a mutated file is read soundly or refused, and never gives a birth dat
     { name: 'zip', bytes: zipSync({ 'a.hy3': hy3 }) },
     { name: 'CSV', bytes: Buffer.from([HEADER, ROW, ROW].join('\n')) },
     { name: 'XLSX', bytes: Buffer.from(sheetXml), pack: withSheet, runs: 25 },
+    { name: 'XLS', bytes: workbook({ Times: [HEADER, ROW] }, { bookType: 'xls' }), runs: 100 },
     { name: 'feed', bytes: Buffer.from(JSON.stringify({ swimmers }, null, 1)) },
   ];
 
   test.each(samples)('$name', async ({ bytes, pack = (same) => same, runs = 300 }) => {
+    // The workbook library reports each XLS record that it does not know.
+    vi.spyOn(console, 'error').mockImplementation(() => {});
     const property = fc.asyncProperty(
       fc.array(mutation, { minLength: 1, maxLength: 3 }),
       async (mutations) => {

@@ -48,12 +48,21 @@ export interface Entrant {
   team: EntrantTeam | null;
   /** Known even for most unattached swimmers. */
   lsc: string | null;
+  /** Set where the file shows that entrants are one swimmer, whatever their teams. It means nothing in another file. */
+  personInFile?: string;
   /** Empty for someone who was entered and has no result. */
   swims: EntrantSwim[];
 }
 
 /** Printed results give a swimmer's sex only through their events, and a mixed event does not. */
 export type EntrantOfUnknownSex = Omit<Entrant, 'sex'>;
+
+/** A row of a club's roster. Its age is today's. */
+export interface RosterSwimmer extends Omit<Entrant, 'sex' | 'swims'> {
+  sex: Sex | null;
+  /** The training group. */
+  group: string | null;
+}
 
 export interface MeetResults {
   name: string;
@@ -185,6 +194,7 @@ export interface UnreadLine {
 export type Batch =
   | { kind: 'meet'; meet: MeetResults }
   | { kind: 'feed'; feed: Feed; line: number | null }
+  | { kind: 'roster'; swimmers: RosterSwimmer[] }
   | { kind: 'document'; document: MeetDocument };
 
 /** What a reader makes of bytes that are held whole. */

@@ -2,13 +2,25 @@ import { ReadError } from './read-error.ts';
 import { peekText } from './text.ts';
 
 export type Content =
-  'zip' | 'pdf' | 'hy3' | 'sdif' | 'ev3' | 'hyv' | 'xml' | 'json' | 'report' | 'web-page' | 'delimited';
+  | 'zip'
+  | 'xls'
+  | 'pdf'
+  | 'hy3'
+  | 'sdif'
+  | 'ev3'
+  | 'hyv'
+  | 'xml'
+  | 'json'
+  | 'report'
+  | 'web-page'
+  | 'delimited';
 
 /** Enough of a file to tell what it is. */
 export const HEAD_BYTES = 4096;
 
 const SIGNATURES: [Content, RegExp][] = [
   ['zip', /^PK[\cC\cE\cG]/],
+  ['xls', /^\xD0\xCF\cQ\xE0/],
   ['pdf', /^%PDF/],
   ['ev3', /^([^;\r\n]*;){2}(\d\d?\/\d\d?\/\d{4};){3}[YSL]/],
   ['hyv', /^[^;\r\n]*;(\d\d?\/\d\d?\/\d{4};){3}[YSL]/],
@@ -27,7 +39,6 @@ const SIGNATURES: [Content, RegExp][] = [
 const WRONG_FILES: [RegExp, string][] = [
   [/^$/, 'the file is empty'],
   [/^<(!doctype html|html|table)/i, 'this is a web page. Save its table as CSV or XLSX'],
-  [/^\xD0\xCF\cQ\xE0/, 'this is an old (.xls) or password-protected workbook. Save it as XLSX or CSV'],
   [/^[A-Z]\d.{126}\d\d(.{30})?\r?\n[A-Z]\d/, 'the first line (A0 or A1) of this results file is missing'],
 ];
 

@@ -29,6 +29,11 @@ export async function readContent(bytes: Uint8Array, context: ReadContext): Prom
       const { readZip } = await import('./zip/read-zip.ts');
       return readZip(bytes, context, readContent);
     }
+    case 'xls': {
+      const { readXls } = await import('./sheet/read-workbook.ts');
+      // One name for workbooks, old or new, since an import treats them alike.
+      return { format: 'xlsx', batches: await readXls(bytes, context) };
+    }
     case 'pdf': {
       const { readPdf } = await import('./printed/read-pdf.ts');
       return readPdf(bytes, context);

@@ -31,12 +31,27 @@ function tidy(cell: string): string {
     .trim();
 }
 
+const MOST_SHARED_TEXTS = 50_000;
+const SHARED_TEXTS = new WeakMap<Grid, Map<string, string>>();
+
+/** A long sheet repeats its names, events and dates, so each is tidied and held once. */
+function sharedText(grid: Grid, cell: string): string {
+  let texts = SHARED_TEXTS.get(grid);
+  if (!texts) SHARED_TEXTS.set(grid, (texts = new Map()));
+  let text = texts.get(cell);
+  if (text === undefined) {
+    text = tidy(cell);
+    if (texts.size < MOST_SHARED_TEXTS) texts.set(cell, text);
+  }
+  return text;
+}
+
 /** Adds a row to a grid, unless it is empty. */
 export function addRow(grid: Grid, written: string[], place: string): void {
   if (written.some((cell) => cell.length > LIMITS.cellLength)) {
     throw pastLimit("a cell's length", LIMITS.cellLength, place);
   }
-  const cells = written.map(tidy);
+  const cells = written.map((cell) => sharedText(grid, cell));
   cells.length = cells.findLastIndex(Boolean) + 1;
   if (cells.length > LIMITS.sheetColumns)
     throw pastLimit('the number of columns', LIMITS.sheetColumns, place);
