@@ -80,7 +80,8 @@ export async function operationsOf({ visitor }) {
           .map(({ name, schema }) => [name, exampleOf(name, schema, values)]);
         const path = pattern.replace(/\{(\w+)\}/g, (_, name) => Object.fromEntries(given)[name]);
         const query = new URLSearchParams(given.filter(([name]) => !pattern.includes(`{${name}}`)));
-        const body = requestBody && exampleOf('', requestBody.content['application/json'].schema, values);
+        const json = requestBody?.content['application/json'];
+        const body = json && exampleOf('', json.schema, values);
         return client[method](`${path}?${query}`, body);
       },
     })),

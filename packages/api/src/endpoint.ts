@@ -29,10 +29,12 @@ export interface Endpoint {
   /** For a POST in a space that only works something out. */
   storesNothing?: true;
   /** Calls that share a name share an allowance, for each account or else each address. */
-  rateLimit?: 'password' | 'search' | 'costly';
+  rateLimit?: 'password' | 'search' | 'costly' | 'files';
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The body is a file's bytes, of at most this size. */
+  uploadMb?: number;
   response: z.ZodType;
 }
 

@@ -87,6 +87,8 @@ export const fileEntry = z.object({
   /** The course that the seed is marked with, if any. */
   seedCourse: field.course.nullable(),
   exhibition: z.boolean(),
+  /** The heat is listed with the prelims, and swum in the finals session. */
+  swimsWithFinals: z.boolean(),
   /** The seed is the whole relay's. */
   relay: z.object({ letter: text, leg: count }).nullable(),
 });
@@ -108,6 +110,8 @@ export const fileEvent = z.object({
   startsAt: text,
   entryCount: count,
   heatCount: count,
+  /** Set where a timed final's fastest heats are swum in another session than the rest. */
+  heats: z.enum(['slower', 'fastest']).optional(),
 });
 export type FileEvent = z.infer<typeof fileEvent>;
 
@@ -132,6 +136,24 @@ export const fileCut = z.object({
   ceilingCs: count,
 });
 export type FileCut = z.infer<typeof fileCut>;
+
+/** What a table of cuts says of itself. */
+export const cutsFacts = z.partialRecord(
+  z.enum([
+    'name',
+    'type',
+    'season',
+    'publisher',
+    'lsc',
+    'zone',
+    'validFrom',
+    'validTo',
+    'meetStart',
+    'entryDeadline',
+  ]),
+  z.string(),
+);
+export type CutsFacts = z.infer<typeof cutsFacts>;
 
 export const fileRecord = z.object({
   sex: field.eventSex.nullable(),

@@ -18,6 +18,23 @@ export const FILE_KINDS = [
   'records',
 ] as const;
 
+/** What a file does not say. Send the file again with `option` in the query. */
+export const fileQuestion = z.object({
+  option: z.string(),
+  /** Empty where the answer is typed, or is yes. For `columns` they are the sheet's headings. */
+  choices: z.array(z.string()).readonly(),
+  /** For `columns`: the fields whose headings are wanted, such as "time". */
+  fields: z.array(z.string()).optional(),
+  preview: z
+    .object({
+      sheet: z.string().nullable(),
+      headings: z.array(z.string()),
+      rows: z.array(z.array(z.string())),
+    })
+    .optional(),
+});
+export type FileQuestion = z.infer<typeof fileQuestion>;
+
 /** Arrays that do not apply are empty. */
 export const fileContents = z.object({
   kind: z.enum(FILE_KINDS),
@@ -32,6 +49,9 @@ export const fileContents = z.object({
   sessions: z.array(row.fileSession),
   records: z.array(row.fileRecord),
   eventFile: eventFile.nullable(),
+  publication: row.cutsFacts.nullable(),
+  /** What a table of cuts does not say. Until it is answered, its rows hold null there. */
+  questions: z.array(z.object({ message: z.string(), question: fileQuestion })),
   unread: z.array(row.unreadLine),
   /** What was left out, counted by reason, such as "diving". */
   skipped: z.record(z.string(), z.int()),
@@ -58,23 +78,6 @@ export const fileAnswers = z
   })
   .partial();
 export type FileAnswers = z.infer<typeof fileAnswers>;
-
-/** In the `details` of a refusal with the code `question`. Send the file again with `option` in the query. */
-export const fileQuestion = z.object({
-  option: z.string(),
-  /** Empty where the answer is typed, or is yes. For `columns` they are the sheet's headings. */
-  choices: z.array(z.string()),
-  /** For `columns`: the fields whose headings are wanted, such as "time". */
-  fields: z.array(z.string()).optional(),
-  preview: z
-    .object({
-      sheet: z.string().nullable(),
-      headings: z.array(z.string()),
-      rows: z.array(z.array(z.string())),
-    })
-    .optional(),
-});
-export type FileQuestion = z.infer<typeof fileQuestion>;
 
 export const readFile = endpoint({
   method: 'post',

@@ -20,8 +20,9 @@ export class Answer {
   #etag: string | undefined;
   #gzipped: Uint8Array<ArrayBuffer> | undefined;
 
-  constructor(value: unknown) {
-    this.json = JSON.stringify(value);
+  constructor(json: string, gzipped?: Uint8Array<ArrayBuffer>) {
+    this.json = json;
+    this.#gzipped = gzipped;
   }
 
   send(http: Context): Response {

@@ -5,7 +5,7 @@ import { compress } from 'hono/compress';
 import { etag } from 'hono/etag';
 import type { ServerContext } from '../context.ts';
 import { errorResponse, invalidInput } from './errors.ts';
-import { limitBody, refuseCrossSite } from './guards.ts';
+import { refuseCrossSite } from './guards.ts';
 import { mountRoute, type ApiEnv } from './mount-route.ts';
 import { ROUTES } from './routes.ts';
 
@@ -19,7 +19,7 @@ export function createApi(context: ServerContext): OpenAPIHono<ApiEnv> {
     await next();
     http.res.headers.set(API_HEADER, String(API_VERSION));
   });
-  api.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', refuseCrossSite(context.settings), limitBody);
+  api.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', refuseCrossSite(context.settings));
   for (const route of ROUTES) mountRoute(api, context, route);
 
   api.openAPIRegistry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });

@@ -28,6 +28,6 @@ function toApiError(error: Error, http: Context): ApiError {
 }
 
 export function errorResponse(error: Error, http: Context): Response {
-  const { code, message } = toApiError(error, http);
-  return http.json({ error: { code, message } }, STATUS_OF_ERROR[code]);
+  const { code, message, details } = toApiError(error, http);
+  return http.json({ error: { code, message, details } }, STATUS_OF_ERROR[code]);
 }

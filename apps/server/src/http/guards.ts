@@ -6,12 +6,16 @@ import type { OperatorSettings } from '../settings.ts';
 
 const MAX_BODY_MB = 1;
 
-export const limitBody = bodyLimit({
-  maxSize: MAX_BODY_MB * 2 ** 20,
-  onError: () => {
-    throw new ApiError('too_large', `A request may hold at most ${MAX_BODY_MB} MB`);
-  },
-});
+export const limitBody = (uploadMb?: number) =>
+  bodyLimit({
+    maxSize: (uploadMb ?? MAX_BODY_MB) * 2 ** 20,
+    onError: () => {
+      throw new ApiError(
+        'too_large',
+        uploadMb ? `A file may be at most ${uploadMb} MB` : `A request may hold at most ${MAX_BODY_MB} MB`,
+      );
+    },
+  });
 
 export const securityHeaders = secureHeaders({
   strictTransportSecurity: 'max-age=15552000',

@@ -10,6 +10,7 @@ import { requireUser } from '../account/sign-in/session.ts';
 import { requirePremium } from '../account/subscription/plan.ts';
 import { Answer } from './answer.ts';
 import { clientAddress } from './client-address.ts';
+import { limitBody } from './guards.ts';
 import type { Route } from './route.ts';
 import { enterSpace, writeToSpace, type Space } from './space.ts';
 
@@ -24,13 +25,19 @@ const WRITE_PARAMETER = header(WRITE_HEADER, 'An id for this write. A repeat is 
 
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 
+const FILE_BODY = {
+  required: true,
+  content: { 'application/octet-stream': { schema: { type: 'string', format: 'binary' } } },
+} as const;
+
 /** `?age=` asks for any age, as a form with an empty field does. An empty search is still a search. */
 const withoutBlanks = (query: unknown) =>
   Object.fromEntries(Object.entries(Object(query)).filter(([name, value]) => value !== '' || name === 'q'));
 
 export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, route: Route) {
   const { endpoint, handle, isShared } = route;
-  const { method, path, summary, access, inSpace, rateLimit, params, query, body, response } = endpoint;
+  const { method, path, summary, access, inSpace, rateLimit, params, query, body, uploadMb, response } =
+    endpoint;
   const isSpaceWrite = inSpace && method !== 'get' && !endpoint.storesNothing;
   let compiledResponse: z.ZodType | undefined;
 
@@ -54,11 +61,14 @@ export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, rou
       'x-access': access,
       security: access === 'public' ? [] : [{ bearer: [] }],
       parameters: inSpace ? [SPACE_PARAMETER, ...(isSpaceWrite ? [WRITE_PARAMETER] : [])] : [],
-      middleware: checkAccess,
+      // Only someone who is signed in gets to send a whole file.
+      middleware: uploadMb
+        ? [checkAccess, limitBody(uploadMb)]
+        : [...(method === 'get' ? [] : [limitBody()]), checkAccess],
       request: {
         params,
         query: query && z.preprocess<unknown, z.ZodType>(withoutBlanks, query),
-        body: body && { required: true, content: json(body) },
+        body: uploadMb ? FILE_BODY : body && { required: true, content: json(body) },
       },
       responses: {
         200: { description: summary, content: json(response) },
@@ -71,8 +81,9 @@ export function mountRoute(api: OpenAPIHono<ApiEnv>, context: ServerContext, rou
       const [user, space] = [http.get('user'), http.get('space')];
       const answerFrom = async (db: Db) => {
         const result = await handle({ ...context, ...input, db, user, space, http } as never);
+        if (result instanceof Answer) return result;
         // Parsing drops whatever the contract does not name, so a stray column cannot leak.
-        return new Answer((compiledResponse ??= z.compile(response)).parse(result));
+        return new Answer(JSON.stringify((compiledResponse ??= z.compile(response)).parse(result)));
       };
       const makeAnswer = () =>
         space && isSpaceWrite ? writeToSpace(context, space, http, answerFrom) : answerFrom(context.db);

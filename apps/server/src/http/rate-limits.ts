@@ -9,6 +9,8 @@ export const RATES = {
   // By address, so it has room for a whole club that signs up on one Wi-Fi.
   password: { points: 1000, duration: 600 },
   search: { points: 1200, duration: 60 },
+  // A coach may open five seasons of results in one sitting.
+  files: { points: 200, duration: 600 },
   costly: { points: 60, duration: 60 },
 } satisfies Record<RateName, { points: number; duration: number }>;
 

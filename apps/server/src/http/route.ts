@@ -3,6 +3,7 @@ import type { Endpoint, Page, RequestPart, ResponseOf } from '@swimtrack/api/end
 import type { Context } from 'hono';
 import type { z } from 'zod';
 import type { ServerContext } from '../context.ts';
+import type { Answer } from './answer.ts';
 import type { Space } from './space.ts';
 
 /** In a write, `db` is that write's transaction. */
@@ -26,7 +27,7 @@ export interface Route {
 /** The handler runs once access and input are checked. It refuses by throwing an `ApiError`. */
 export const route = <E extends Endpoint>(
   endpoint: E,
-  handle: (request: RouteRequest<E>) => Promise<ResponseOf<E>>,
+  handle: (request: RouteRequest<E>) => Promise<ResponseOf<E> | Answer>,
 ): Route => ({ endpoint, handle });
 
 /** A public route whose answer follows from its input and shared data alone, and so is kept until that changes. */

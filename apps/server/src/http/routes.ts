@@ -16,6 +16,7 @@ import { seasonRoutes } from '../space/target-meets/routes.ts';
 import { standardRoutes } from '../reference/standards/routes.ts';
 import { swimmerRoutes } from '../browse/swimmers/routes.ts';
 import { teamRoutes } from '../browse/teams/routes.ts';
+import { fileRoutes } from '../space/files/routes.ts';
 import type { Route } from './route.ts';
 
 export const ROUTES: Route[] = [
@@ -37,4 +38,5 @@ export const ROUTES: Route[] = [
   ...memberRoutes,
   ...relaySwimmerRoutes,
   ...pointsRoutes,
+  ...fileRoutes,
 ];

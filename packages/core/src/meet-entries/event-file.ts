@@ -48,16 +48,18 @@ export interface MeetSession {
 }
 
 /** The facts whose place in the file is inferred, as its maker publishes no description of it. */
-export type GuessedFact =
-  | 'courses'
-  | 'entryDeadline'
-  | 'timesSince'
-  | 'limits'
-  | 'sessionLimits'
-  | 'surcharges'
-  | 'altitudeFeet'
+export const GUESSED_FACTS = [
+  'courses',
+  'entryDeadline',
+  'timesSince',
+  'limits',
+  'sessionLimits',
+  'surcharges',
+  'altitudeFeet',
   /** Which course each column of cuts is for, in the .hyv of a short course metres meet. */
-  | 'cutCourses';
+  'cutCourses',
+] as const;
+export type GuessedFact = (typeof GUESSED_FACTS)[number];
 
 /** A meet as its host set it up in Hy-Tek's Meet Manager. What the file does not hold is null. */
 export interface EventFile {

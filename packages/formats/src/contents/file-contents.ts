@@ -40,6 +40,8 @@ function addDocument(contents: FileContents, document: MeetDocument): void {
   contents.events = contents.events.concat(document.events);
   contents.sessions = contents.sessions.concat(document.sessions);
   contents.standards = contents.standards.concat(document.standards);
+  contents.questions.push(...(document.questions ?? []));
+  contents.publication ??= document.publication ?? null;
   contents.eventFile ??= eventFile ?? null;
 }
 
@@ -68,6 +70,8 @@ export async function contentsOf(reading: Reading): Promise<FileContents> {
     sessions: [],
     records: [],
     eventFile: null,
+    publication: null,
+    questions: [],
     unread,
     skipped,
     notes,

@@ -28,8 +28,7 @@ async function read({ bytes, options, limits }: ReaderJob): Promise<ReaderMessag
   } catch (error) {
     // The frames alone, since a message may quote the file.
     if (!(error instanceof ReadError)) return { bugAt: String((error as Error).stack?.match(/^ +at .*/gm)) };
-    const { message, question } = error;
-    return { refusal: message, question: question && { ...question, choices: [...question.choices] } };
+    return { refusal: error.message, question: error.question };
   }
 }
 
