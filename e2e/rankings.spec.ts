@@ -82,9 +82,9 @@ test('a parent reads ranks and the leaderboard behind one, and filters need Prem
 
   await page
     .getByTestId('ranks 100 FR 11-12')
-    .getByRole('button', { name: /^LSC T-151st of 156/ })
+    .getByRole('button', { name: /^Team T-151st of 156/ })
     .click();
-  await expect(page.getByText('Pacific Swimming · 156 ranked on this server')).toBeVisible();
+  await expect(page.getByText('Ranked Rays · 156 ranked on this server')).toBeVisible();
   const rows = page.getByTestId('leaderboard-row');
   await expect(rows.filter({ hasText: 'Crowd Number6' })).toHaveText(/^1Crowd.*1:00.06/);
   await scrollToEnd(page, rows.filter({ hasText: /^156Fay Touchpad/ }));

@@ -167,7 +167,7 @@ test("a swimmer's IMX tab names what is missing, and the calculator tries it out
   await signIn({ saved });
   await page.goto(`/swimmers/${saved[0]}`);
   await page.getByRole('tab', { name: 'IMX' }).click();
-  await expect(answer(page)).toContainText('IncompleteNeeds 100 Fly · 1640 points so far');
+  await expect(answer(page)).toContainText('IncompleteNeeds 100 Fly · 1,640 points so far');
   await expect(page.getByTestId('imx-100 BK')).toContainText('4921:09.88 · Harvest Invite');
   await shot(page, 'imx-tab');
   await choose(page, 'Program', 'IMR');

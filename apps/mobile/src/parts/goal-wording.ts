@@ -1,4 +1,5 @@
 import { bandName, OPEN_BAND } from '@swimtrack/core/age-group';
+import { countOf } from '@swimtrack/core/numbers';
 import { eventName, lengthsIn } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
 import { joinFacts, raceName } from '@/ui/wording';
@@ -37,7 +38,7 @@ function pointsLeft({ score, targetScore, percent }: TrackedImxGoal): string {
   if (percent === 100) return `Achieved with ${score.total} points`;
   const gap = targetScore - score.subtotal;
   const missing = score.missing.length > 0 && `still to swim: ${score.missing.map(eventName).join(', ')}`;
-  return joinFacts(gap > 0 ? `${gap} points to go` : 'Enough points', missing);
+  return joinFacts(gap > 0 ? `${countOf(gap, 'point')} to go` : 'Enough points', missing);
 }
 
 export const whatIsLeft = (goal: TrackedGoal): string =>

@@ -1,4 +1,5 @@
 import { eventName } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import { IM_PROGRAMS, type ImProgram, type ImxScope, type ImxScore } from '@swimtrack/core/points/imx';
 import { AnswerCard } from './calculator/answer-card';
 import { SelectChip } from '@/ui/chip';
@@ -15,9 +16,9 @@ export function ProgramChoice(props: { value: ImProgram; onChange: (program: ImP
 
 function detailOf({ events, missing, subtotal }: ImxScore) {
   if (missing.length === 0)
-    return `${events.length} events, averaging ${Math.round(subtotal / events.length)} points`;
+    return `${events.length} events, averaging ${countOf(Math.round(subtotal / events.length), 'point')}`;
   const needs = `Needs ${missing.map(eventName).join(', ')}`;
-  return missing.length === events.length ? needs : `${needs} · ${subtotal} points so far`;
+  return missing.length === events.length ? needs : `${needs} · ${countOf(subtotal, 'point')} so far`;
 }
 
 export function ImxTotal({ scope: { program, course, age }, score }: { scope: ImxScope; score: ImxScore }) {

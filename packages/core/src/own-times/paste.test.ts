@@ -2,9 +2,15 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { COURSES, distanceOf, eventName, individualEvents } from '../event.ts';
 import { formatTime } from '../time.ts';
-import { MAX_PASTED_CHARACTERS, readPastedTimes } from './paste.ts';
+import { MAX_PASTED_CHARACTERS, readPastedTimes, swimmersInPaste } from './paste.ts';
 
-const defaults = { course: 'SCY', date: '2027-01-06', today: '2027-01-06', birthday: null };
+const defaults = {
+  course: 'SCY',
+  date: '2027-01-06',
+  today: '2027-01-06',
+  birthday: null,
+  name: 'Ada May Quill',
+};
 
 const read = (text, more = {}) =>
   readPastedTimes(text, { ...defaults, ...more }).map(
@@ -162,3 +168,40 @@ test.each([
   ['1,500 free LCM 21:10.44', '1500 FR LCM 21:10.44'],
   ['1,500 Free,6:10.44', '500 FR SCY 6:10.44'],
 ])('reads the distance of %j', (text, swim) => expect(read(text)).toEqual([`${swim} 2027-01-06`]));
+
+const RESULTS = `Harvest Moon Open - 10/3/2026
+Event 1  Girls 11-12 100 Yard Freestyle
+    Name                Age Team             Seed     Finals
+  1 Brook, Ann           12 OTTR-PC       1:01.20    1:00.07
+  2 Quill, Ada M         12 OTTR-PC       1:05.20    1:04.07
+  3 Quill, Adaline       11 SEAL-PC       1:07.20    1:06.07`;
+
+test("of a meet's results, only the swimmer's own line is read, and never its seed", () => {
+  expect(read(RESULTS)).toEqual(['100 FR SCY 1:04.07 2026-10-03 Harvest Moon Open']);
+  expect(read(RESULTS.replace('   1:04.07', 'DQ 1:04.07'))).toEqual([expect.stringContaining('Marked DQ')]);
+});
+
+test('where the name finds nobody, or two swimmers, the family picks', () => {
+  expect(read(RESULTS, { name: 'Addie' })).toEqual([expect.stringContaining('Choose the swimmer')]);
+  expect(read(RESULTS.replace('Adaline', 'Ada    '))).toEqual([expect.stringContaining('Two swimmers')]);
+  const picked = swimmersInPaste(RESULTS).find((label) => label.startsWith('Adaline'));
+  expect(read(RESULTS, { name: 'Addie', picked })).toEqual([expect.stringContaining('1:06.07')]);
+});
+
+test.each([
+  '#1 Girls 100 Yard Free\nName Age Team Seed Time\n1 Brook, Ann 12 OTTR-PC 1:01.20\n2 Quill, Ada 12 OTTR-PC 1:05.20',
+  '100 Free\n1 Brook, Ann 12 OTTR-PC 1:01.20',
+  '100 Free\nAnn Brook 1:01.20\nBea Marsh 1:05.20',
+  'Girls 11-12 100 Yard Freestyle\n1\tAnn Brook\tOtters\t1:01.20\n2\tBea Marsh\tSeals\t1:05.20',
+])("no seed and nobody else's time is taken from %j", (text) => {
+  const rows = readPastedTimes(text, defaults);
+  expect(rows.length).toBeGreaterThan(0);
+  expect(rows.filter((row) => row.time)).toEqual([]);
+});
+
+test.each([
+  'Girls 11-12 100 Yard Freestyle\n1:05.20\t12\tAA\tFall Classic\t11/14/2026',
+  '100 Free\nFall Classic\t11/14/2026\t1:05.20',
+])("one swimmer's history is not taken for results: %j", (text) => {
+  expect(read(text)).toEqual(['100 FR SCY 1:05.20 2026-11-14 Fall Classic']);
+});

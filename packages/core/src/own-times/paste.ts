@@ -1,9 +1,11 @@
 import { eventName, isRelay, type Course } from '../event.ts';
 import type { SpelledEvent } from '../event-spelling.ts';
 import { timeProblem } from '../plausible-time.ts';
+import { readPastedResults, type PastedSwim } from '../printed/pasted-results.ts';
 import { formatTime } from '../time.ts';
 import { eventProblem, swimDateProblem } from './checks.ts';
 import { unfoldCourseColumns } from './course-columns.ts';
+import { ownResults, swimmersIn, type Wanted } from './own-results.ts';
 import { readPastedLine, splitAtEvents, type PastedLine } from './pasted-line.ts';
 
 export interface PastedTime {
@@ -17,7 +19,7 @@ export interface PastedTime {
 /** One swim of the pasted text: what it means, or why it cannot be saved. */
 export type PastedRow = { text: string } & ({ time: PastedTime } | { problem: string });
 
-export interface PasteDefaults {
+export interface PasteDefaults extends Wanted {
   course: Course;
   /** Never assumed: the date decides whether a swim falls in a qualifying window. */
   date: string | null;
@@ -28,8 +30,16 @@ export interface PasteDefaults {
 export const MAX_PASTED_CHARACTERS = 60_000;
 const MAX_LINE_LENGTH = 1000;
 
-type Entry = PastedLine & { text: string };
+type Entry = PastedLine & {
+  text: string;
+  /** A line of a list of swimmers, so perhaps someone else's. */
+  isListed?: boolean;
+};
+
 type Heading = Pick<PastedLine, 'course' | 'inMetres' | 'isShort' | 'date' | 'badDate' | 'meetName'>;
+
+/** As in "1 Brook, Ann". */
+const STARTS_WITH_PLACE = /^\*?\d{1,3}[.)]?\s+[A-Z][A-Za-z'’-]+,?\s+[A-Z]/;
 
 const namesPool = (line: PastedLine) => Boolean(line.course ?? line.inMetres ?? line.isShort);
 
@@ -41,6 +51,8 @@ const hasResult = (line: PastedLine) => line.times.length > 0 || line.mark !== u
 function readEntry(entry: Entry & { event: SpelledEvent }, defaults: PasteDefaults): PastedTime | string {
   const { event } = entry.event;
   const { course = defaults.course, date = defaults.date } = entry;
+  if (entry.isListed)
+    return 'Whose time is this? Keep only your swimmer’s line, or paste the results with their heading.';
   if (isRelay(event)) return 'Relay times are not kept. Enter a lead-off leg as its own event.';
   if (entry.mark && (entry.mark !== 'NT' || entry.times.length === 0))
     return `Marked ${entry.mark}, so it does not count`;
@@ -117,12 +129,19 @@ function gather(lines: Entry[]): Entry[] {
     } else if (hasResult(line)) {
       if (open && !hasResult(open.entry)) {
         const { entry } = open;
-        open.entry = { ...fillFrom(line, entry), event: entry.event, text: `${entry.text} ${line.text}` };
+        const isListed = STARTS_WITH_PLACE.test(line.text);
+        open.entry = {
+          ...fillFrom(line, entry),
+          isListed,
+          event: entry.event,
+          text: `${entry.text} ${line.text}`,
+        };
       } else if (open && line.date) {
         // A history: several dated times under one event.
         const { event, course } = open.entry;
         swims.push({ entry: { ...line, event, course: line.course ?? course }, heading });
       } else {
+        if (open && line.meetName && open.entry.meetName && !open.entry.date) open.entry.isListed = true;
         swims.push({ entry: line, heading });
       }
     } else if (open && addsTo(open, line, coursesTrail)) {
@@ -153,19 +172,48 @@ function addsTo(
   return line.meetName ? !entry.meetName && !heading.meetName : !namesPool(line);
 }
 
-/** Reads times as people paste them: a note, a message, or a table from a spreadsheet or results site. */
+const asEntry = ({ text, event, course, inMetres, timeCs, status, date, meetName }: PastedSwim): Entry => ({
+  text,
+  event: { event, course, inMetres },
+  times: timeCs === null ? [] : [timeCs],
+  bareTimes: [],
+  course: course ?? undefined,
+  inMetres: inMetres || undefined,
+  mark: status ?? undefined,
+  date: date ?? undefined,
+  meetName: meetName ?? undefined,
+});
+
+function rowOf({ event, ...entry }: Entry, defaults: PasteDefaults): PastedRow {
+  const read = event ? readEntry({ ...entry, event }, defaults) : 'Which event? Add one, such as 100 Free.';
+  return typeof read === 'string' ? { text: entry.text, problem: read } : { text: entry.text, time: read };
+}
+
+/** The swimmers to choose from, where the text is a meet's results. */
+export function swimmersInPaste(text: string): string[] {
+  const results = text.length <= MAX_PASTED_CHARACTERS && readPastedResults(text);
+  return results ? swimmersIn(results) : [];
+}
+
+/** Reads times as people paste them: a note, a message, a table of one swimmer's times, or a meet's results. */
 export function readPastedTimes(text: string, defaults: PasteDefaults): PastedRow[] {
   if (text.length > MAX_PASTED_CHARACTERS) {
     return [{ text: text.slice(0, 40), problem: 'This is too much at once. Paste it in parts.' }];
   }
+  const results = readPastedResults(text);
+  if (results) {
+    const { swims, unread } = ownResults(results, defaults);
+    return [
+      ...swims.map((swim) => rowOf(asEntry(swim), defaults)),
+      ...unread.map((line) => ({ text: line.text, problem: line.reason })),
+    ];
+  }
+
   const split = unfoldCourseColumns(text.normalize('NFKC').split(/[\r\n]+/)).map(splitAtEvents);
   const tooLong = split.flat().find((piece) => piece.length > MAX_LINE_LENGTH);
   if (tooLong) return [{ text: tooLong.slice(0, 40), problem: 'This line is too long to be a swim' }];
 
   const readPiece = (piece: string) => ({ ...readPastedLine(piece, defaults.today), text: piece.trim() });
   const lines = split.flatMap((pieces) => shareAlongLine(pieces.map(readPiece)));
-  return gather(lines.filter((line) => line.text)).map(({ event, ...entry }) => {
-    const read = event ? readEntry({ ...entry, event }, defaults) : 'Which event? Add one, such as 100 Free.';
-    return typeof read === 'string' ? { text: entry.text, problem: read } : { text: entry.text, time: read };
-  });
+  return gather(lines.filter((line) => line.text)).map((entry) => rowOf(entry, defaults));
 }

@@ -2,8 +2,10 @@ import type { SavedStandard } from '@swimtrack/api/standards';
 import { editionName, tableName } from '@swimtrack/core/standards/names';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
 import { router } from 'expo-router';
+import { atom, useAtom } from 'jotai';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Star from 'lucide-react-native/icons/star';
+import { useEffect } from 'react';
 import { usePlan } from '@/resources/subscription';
 import { useUser } from '@/sync/session';
 import { saveSet, unsaveSet, useCatalogue, useSavedStandards } from '@/resources/standards';
@@ -15,14 +17,28 @@ import { SelectChip } from '@/ui/chip';
 import { ListRow } from '@/ui/list-row';
 import { toast } from '@/ui/toast';
 
+async function star(publication: Publication, set: StandardSet) {
+  await saveSet(publication, set);
+  if (publication.type !== 'motivational') toast("Saved, and added to your swimmers' season plans");
+}
+
+/** What a visitor starred, which is saved once they have signed in. */
+const waitingStarAtom = atom<Parameters<typeof star> | null>(null);
+
 export function SaveStar({ publication, set }: { publication: Publication; set: StandardSet }) {
   const user = useUser();
   const isSaved = useSavedStandards().data?.some(({ id }) => id === set.id) ?? false;
-  async function toggle() {
-    if (!user) return askToSignIn();
-    if (isSaved) return unsaveSet(set.id);
-    await saveSet(publication, set);
-    if (publication.type !== 'motivational') toast("Saved, and added to your swimmers' season plans");
+  const [waiting, setWaiting] = useAtom(waitingStarAtom);
+  useEffect(() => {
+    if (!user || !waiting) return;
+    setWaiting(null);
+    void star(...waiting);
+  }, [user, waiting, setWaiting]);
+
+  function toggle() {
+    if (user) return isSaved ? unsaveSet(set.id) : star(publication, set);
+    setWaiting([publication, set]);
+    return askToSignIn();
   }
   return (
     <IconButton

@@ -26,7 +26,7 @@ function CutCell({ cut, isMet, isDense }: { cut: Cut; isMet: boolean; isDense: b
       <Time
         cs={timeCs}
         aria-label={`${level} ${formatTime(timeCs)}${isMet ? ', reached' : ''}`}
-        variant={isDense ? 'tiny' : 'body'}
+        variant={isDense ? 'small' : 'body'}
         bold={isMet}
         style={[
           isDense && (timeCs < TEN_MINUTES_CS ? styles.tight : styles.tighter),
@@ -104,7 +104,7 @@ export function StandardsTable({ publication, set, profile, openEvent, onOpen }:
               rows={part}
               headings={headings}
               pinnedWidth={isDense ? 50 : 104}
-              minCellWidth={isDense ? 47 : levels.length > 2 ? 80 : 100}
+              minCellWidth={isDense ? 49 : levels.length > 2 ? 80 : 100}
             />
           ),
       )}
@@ -120,8 +120,8 @@ export function StandardsTable({ publication, set, profile, openEvent, onOpen }:
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'flex-end', paddingRight: space.xs },
-  cell: { flex: 1, justifyContent: 'center', paddingRight: space.xs },
+  cell: { flex: 1, justifyContent: 'center', paddingRight: 3 },
   roomy: { paddingRight: space.md },
-  tight: { letterSpacing: -0.2 },
-  tighter: { fontSize: 10, letterSpacing: -0.6 },
+  tight: { letterSpacing: -0.5 },
+  tighter: { fontSize: 12, letterSpacing: -0.8 },
 });

@@ -3,7 +3,8 @@ import { MOTIVATIONAL, publicationOf } from '../../../../../packages/core/test/s
 import { deviceItems } from '../../../test/device';
 import { savedSwimmer, swimOf } from '../../../test/family';
 import { mockApi, network, page, refusal } from '../../../test/mock-api';
-import { renderApp } from '../../../test/render-app';
+import { renderApp, USER } from '../../../test/render-app';
+import { press, type } from '../../../test/user';
 
 const FUTURES = publicationOf(
   {
@@ -64,4 +65,17 @@ test('a meet that depends on an unknown birthday says so and asks for it', async
   await fireEvent.press(free.getByText(/^Time met at age/));
   expect(free.getByText(/could be 12 or 13: add the birthday/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add birthday' })).toBeOnTheScreen();
+});
+
+test('a table starred while signed out is saved after signing up', async () => {
+  const save = jest.fn(() => refusal(503, 'unavailable', 'The server is busy'));
+  mockApi('put', '/users/me/savedStandards/:id', save);
+  mockApi('post', '/auth/signup', { token: 'token', user: USER });
+  await renderApp('/standards', { signedIn: false });
+  await press('Save this standard');
+  await press('Create an account');
+  await type('Email', USER.email);
+  await type('Password', 'lane-four-finals');
+  await press('Create account');
+  await waitFor(() => expect(save).toHaveBeenCalled());
 });

@@ -49,7 +49,7 @@ export function EditionFilters({ catalogue, shown, home, onChange }: EditionFilt
         value={series.find((each) => seriesOf(each) === seriesOf(shown))?.id}
         options={series.map((each) => ({
           value: each.id,
-          label: isLadderEdition(each) ? 'Two-year' : (each.shortName ?? each.name),
+          label: isLadderEdition(each) ? 'Age groups' : (each.shortName ?? each.name),
           detail: each.shortName ? each.name : each.season,
         }))}
         onChange={open}

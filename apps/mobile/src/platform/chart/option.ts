@@ -5,7 +5,7 @@ import type { GridComponentOption } from 'echarts/components';
 import type { ComposeOption } from 'echarts/core';
 import { FONT_FAMILY, type Colors } from '@/ui/theme';
 import type { ChartData, ChartLine, ChartMark } from './chart-data';
-import { MARGIN, scaleOf } from './scale';
+import { marginOf, scaleOf, timeTicks } from './scale';
 
 export type ChartOption = ComposeOption<LineSeriesOption | GridComponentOption>;
 type Scale = ReturnType<typeof scaleOf>;
@@ -114,11 +114,19 @@ export function chartOption(data: ChartData, colors: Colors): ChartOption {
   const isWithinMonth = isoDate(firstDay).slice(0, 7) === isoDate(lastDay).slice(0, 7);
   // A date known only by its year must not be labelled January.
   const dateLength = Math.min(isWithinMonth ? 10 : 7, ...data.points.map(({ date }) => date.length));
-  const bare = { axisLine: { show: false }, axisTick: { show: false } };
+  const bare = {
+    axisLine: { show: true, onZero: false, lineStyle: { color: colors.border } },
+    axisTick: { show: false },
+  };
   const hasLevels = lines.some(({ steps }) => isInView(steps.at(-1)?.timeCs ?? null, scale.y));
+  const dayLabel = (day: number) => formatDate(isoDate(day).slice(0, dateLength));
+  const middleDay = (firstDay + lastDay) / 2;
+  const hasMiddle = ![firstDay, lastDay].map(dayLabel).includes(dayLabel(middleDay));
+  const ticks = timeTicks(scale.y);
+  const hasTenths = ticks.some((timeCs) => timeCs % 100 !== 0);
   return {
     animation: false,
-    grid: { ...MARGIN, outerBoundsMode: 'none' },
+    grid: { ...marginOf(data), outerBoundsMode: 'none' },
     xAxis: {
       ...bare,
       ...scale.x,
@@ -127,12 +135,12 @@ export function chartOption(data: ChartData, colors: Colors): ChartOption {
       axisLabel: {
         ...TEXT,
         color: colors.muted,
-        customValues: [firstDay, lastDay],
+        customValues: hasMiddle ? [firstDay, middleDay, lastDay] : [firstDay, lastDay],
         showMinLabel: true,
         showMaxLabel: true,
         alignMinLabel: 'left',
         alignMaxLabel: firstDay === lastDay ? 'center' : 'right',
-        formatter: (day: number) => formatDate(isoDate(day).slice(0, dateLength)),
+        formatter: dayLabel,
       },
     },
     yAxis: {
@@ -140,21 +148,18 @@ export function chartOption(data: ChartData, colors: Colors): ChartOption {
       ...scale.y,
       type: 'value',
       inverse: true,
-      position: 'right',
-      minInterval: 1,
-      splitLine: {
-        show: !hasLevels,
-        showMinLine: false,
-        showMaxLine: false,
-        lineStyle: { color: colors.border },
-      },
+      axisTick: { show: false, customValues: ticks },
+      // Beside the dashed levels, more lines would be a thicket.
+      splitLine: { show: !hasLevels, lineStyle: { color: colors.border } },
       axisLabel: {
         ...TEXT,
-        show: !hasLevels,
         color: colors.muted,
-        showMinLabel: false,
-        showMaxLabel: false,
-        formatter: (timeCs: number) => formatTime(Math.round(timeCs)),
+        margin: 4,
+        customValues: ticks,
+        showMinLabel: true,
+        showMaxLabel: true,
+        formatter: (timeCs: number) =>
+          formatTime(timeCs).slice(0, hasTenths ? -1 : -3) + (timeCs < 6000 ? ' s' : ''),
       },
     },
     series: [

@@ -1,6 +1,22 @@
 import type { ChartData, ChartPoint, Size } from './chart-data';
 
-export const MARGIN = { left: 4, right: 62, top: 18, bottom: 26 };
+/** The left holds the time axis, and the right the names of the lines. */
+export const marginOf = ({ lines = [] }: ChartData) => ({
+  left: 40,
+  right: lines.length > 0 ? 58 : 8,
+  top: 18,
+  bottom: 26,
+});
+
+const TIME_STEPS_CS = [10, 20, 50, 100, 200, 500, 1000, 1500, 3000, 6000, 12_000, 30_000, 60_000];
+const MOST_TICKS = 6;
+
+/** Round times within a range, as a clock would have them. */
+export function timeTicks({ min, max }: { min: number; max: number }): number[] {
+  const step = TIME_STEPS_CS.find((each) => (max - min) / each <= MOST_TICKS) ?? 60_000;
+  const first = Math.max(1, Math.ceil(min / step));
+  return Array.from({ length: Math.floor(max / step) - first + 1 }, (_, at) => (first + at) * step);
+}
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -26,12 +42,13 @@ export function scaleOf({ points, lines = [], until }: ChartData) {
 /** The index of the point nearest to a place on the chart, so that a thumb need not hit the dot. */
 export function nearestPoint(data: ChartData, size: Size, tap: { x: number; y: number }): number {
   const { x, y } = scaleOf(data);
-  const width = size.width - MARGIN.left - MARGIN.right;
-  const height = size.height - MARGIN.top - MARGIN.bottom;
+  const margin = marginOf(data);
+  const width = size.width - margin.left - margin.right;
+  const height = size.height - margin.top - margin.bottom;
   const distanceTo = ({ date, timeCs }: ChartPoint) =>
     Math.hypot(
-      MARGIN.left + (width * (Date.parse(date) - x.min)) / (x.max - x.min) - tap.x,
-      MARGIN.top + (height * (timeCs - y.min)) / (y.max - y.min) - tap.y,
+      margin.left + (width * (Date.parse(date) - x.min)) / (x.max - x.min) - tap.x,
+      margin.top + (height * (timeCs - y.min)) / (y.max - y.min) - tap.y,
     );
   const distances = data.points.map(distanceTo);
   return distances.indexOf(Math.min(...distances));

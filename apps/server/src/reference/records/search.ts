@@ -15,7 +15,7 @@ const PAGE_SIZE = 300;
 
 /** Narrows the search to likely rows; `queryMatches` then decides. Name words hold no SQL wildcards. */
 function mayMatch(eb: ExpressionBuilder<Tables, 'recordSwims'>, query: RecordQuery) {
-  const { names, distance, strokes, courses, sex } = query;
+  const { names, distance, strokes, courses, sex, ages, listIds } = query;
   const hasWord = (start: string) => eb('holderWords', 'like', `% ${start}%`);
   return eb.and([
     ...names.map((name) =>
@@ -23,6 +23,8 @@ function mayMatch(eb: ExpressionBuilder<Tables, 'recordSwims'>, query: RecordQue
     ),
     eb.or((strokes ?? ['%']).map((stroke) => eb('event', 'like', `${distance ?? '%'} ${stroke}`))),
     ...(courses ? [eb('course', 'in', courses)] : []),
+    ...(ages ? [eb('ageMin', 'is not', null).or('ageMax', 'is not', null)] : []),
+    ...(listIds ? [eb.or(listIds.map((id) => eb('listId', '=', id)))] : []),
     eb.and({ sex }),
   ]);
 }
@@ -49,12 +51,12 @@ function selectLikely(db: Db, queries: RecordQuery[]) {
 
 /** Standing records first, then former ones from the newest. */
 export async function findRecords(db: Db, text: string, cursor?: string): Promise<Page<RecordMatch>> {
-  const queries = readRecordQuery(text);
+  const lists = new Map((await listsInOrder(db)).map((list, order) => [list.id, { ...list, order }]));
+  const queries = readRecordQuery(text, [...lists.values()]);
   if (queries.length === 0) return onlyPage([]);
   const { items, next } = await readPage(cursor, PAGE_SIZE, ({ offset, limit }) =>
     selectLikely(db, queries).limit(limit).offset(offset).execute(),
   );
-  const lists = new Map((await listsInOrder(db)).map((list, order) => [list.id, { ...list, order }]));
   const listOrder = ({ listId }: RecordMatch) => lists.get(listId)?.order ?? 0;
 
   const matches = withoutRepeats(items.filter((swim) => queries.some((query) => queryMatches(query, swim))))

@@ -59,7 +59,7 @@ export function SearchResults({ search, onOpen }: SearchResultsProps) {
               <ListRow
                 first
                 title={swimmer.name}
-                subtitle={isPrivate(swimmer) ? 'Private swimmer' : searchFacts(swimmer)}
+                subtitle={isPrivate(swimmer) ? 'Added by you' : searchFacts(swimmer)}
                 trailing={false}
                 onPress={() => onOpen(swimmer)}
               />

@@ -48,7 +48,7 @@ export const SwimmerCard = memo(function SwimmerCard({
           <Text variant="small" tone="muted">
             {joinFacts(
               profile && ageOf(profile, today),
-              swimmer.isPrivate ? 'Private swimmer' : swimmer.teamName,
+              swimmer.isPrivate ? 'Added by you' : swimmer.teamName,
             )}
           </Text>
         </Column>

@@ -2,7 +2,7 @@ import { MAX_TIMES_PER_SAVE } from '@swimtrack/api/own-times';
 import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES, type Course } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
-import { readPastedTimes } from '@swimtrack/core/own-times/paste';
+import { readPastedTimes, swimmersInPaste } from '@swimtrack/core/own-times/paste';
 import { readTypedDate } from '@swimtrack/core/written-date';
 import { randomUUID } from 'expo-crypto';
 import { atom, useAtom } from 'jotai';
@@ -15,6 +15,7 @@ import { useAction } from '@/sync/use-action';
 import { Tag } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { plainChoices, SelectChip } from '@/ui/chip';
 import { TextField } from '@/ui/field';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -71,12 +72,22 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
   const [course, setCourse] = useState(startCourse);
   const [typedDate, setTypedDate] = useState('');
 
+  const [lastPicked, pick] = useState<string>();
+  const swimmers = useMemo(() => swimmersInPaste(text), [text]);
+  const picked = swimmers.find((each) => each === lastPicked);
   const date = readTypedDate(typedDate, today, 'latest');
 
   const { rows, problems, fresh } = useMemo(() => {
-    const pasted = readPastedTimes(text, { course, date, today, birthday: birthdayOf(profile) });
+    const pasted = readPastedTimes(text, {
+      course,
+      date,
+      today,
+      birthday: birthdayOf(profile),
+      name: profile.swimmer.name,
+      picked,
+    });
     return checkPaste(pasted, profile);
-  }, [text, course, date, today, profile]);
+  }, [text, picked, course, date, today, profile]);
 
   const save = useAction(async () => {
     const times = fresh.slice(0, MAX_TIMES_PER_SAVE).map((time) => ({ ...time, id: randomUUID() }));
@@ -109,6 +120,16 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
         <CourseChip value={course} among={COURSES} onChange={setCourse} />
       </Row>
       {!date && typedDate !== '' && <Notice tone="danger">{DATE_HELP}</Notice>}
+      {swimmers.length > 0 && (picked !== undefined || rows.length === problems.length) && (
+        <Row>
+          <SelectChip
+            label="Choose the swimmer"
+            value={picked}
+            options={plainChoices(swimmers)}
+            onChange={pick}
+          />
+        </Row>
+      )}
       {text.trim() !== '' && rows.length === 0 && (
         <Notice>No times found. Each needs an event and a time, such as 100 Free 1:05.20.</Notice>
       )}

@@ -16,7 +16,7 @@ export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
   const { teamId, teamName, lsc } = profile.swimmer;
   const age = ageOf(profile, useToday());
   const region = lsc && lscName(lsc);
-  if (!teamId || !teamName) return joinFacts(age, region, isPrivate(profile.swimmer) && 'Private swimmer');
+  if (!teamId || !teamName) return joinFacts(age, region, isPrivate(profile.swimmer) && 'Added by you');
   return (
     <>
       {age && `${age} · `}

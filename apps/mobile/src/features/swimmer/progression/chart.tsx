@@ -80,7 +80,7 @@ export function ProgressionChart({
       />
       <Row>
         <Text variant="tiny" tone="muted" grow>
-          Filled dots were bests. Tap any dot.
+          Higher is faster. Filled dots were bests. Tap any dot.
         </Text>
         {action}
       </Row>

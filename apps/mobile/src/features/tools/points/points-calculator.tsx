@@ -1,4 +1,5 @@
 import type { Race } from '@swimtrack/core/event';
+import { countOf } from '@swimtrack/core/numbers';
 import { pointsFor, timeFor, type PointsScale } from '@swimtrack/core/points/scale';
 import { formatTime, MAX_TIME_CS } from '@swimtrack/core/time';
 import { readTypedTime } from '@swimtrack/core/typed-time';
@@ -34,7 +35,7 @@ function pointsAnswer(scale: PointsScale, timeCs: number | null) {
 function timeAnswer(scale: PointsScale, points: number | null) {
   if (points === null) return { answer: null, detail: 'Type points to see the time they take' };
   const timeCs = timeFor(scale, points);
-  if (timeCs === null) return { answer: null, detail: `No time earns ${points} points` };
+  if (timeCs === null) return { answer: null, detail: `No time earns ${countOf(points, 'point')}` };
   if (timeCs === MAX_TIME_CS) return { answer: 'Any time', detail: 'Every finish earns at least that' };
   return { answer: formatTime(timeCs), unit: 'or faster', detail: `The slowest time that earns ${points}` };
 }
