@@ -1,6 +1,6 @@
 import { getBOMEncoding, legacyHookDecode, TextDecoder } from '@exodus/bytes/encoding.js';
 import { LIMITS, pastLimit } from './limits.ts';
-import { ask } from './question.ts';
+import { ask, type Question } from './question.ts';
 import { quoted, ReadError } from './read-error.ts';
 
 /** Enough of a decoding to find ASCII marks at the start of a file. */
@@ -19,12 +19,24 @@ export function decoderFor(head: Uint8Array, encoding: string) {
 const placeOf = (mark: string, text: string, firstLine: number) =>
   `line ${firstLine + countMarks('\n', text.slice(0, text.indexOf(mark)))}`;
 
+const WORD_WITH_ACCENT = /[a-z]{0,20}[\x80-\xFF][a-z\x80-\xFF]{0,20}/i;
+
+/** The preview shows one accented word as each choice would read it. */
+function askEncoding(bytes: Uint8Array): Question {
+  const question = ask('encoding');
+  const start = Math.max(0, bytes.findIndex((byte) => byte > 0x7f) - 20);
+  const near = Buffer.from(bytes.subarray(start, start + 60)).toString('latin1');
+  const word = Buffer.from(WORD_WITH_ACCENT.exec(near)?.[0] ?? '', 'latin1');
+  const readings = question.choices.map((choice) => legacyHookDecode(word, choice));
+  return { ...question, preview: { sheet: null, headings: [...question.choices], rows: [readings] } };
+}
+
 /** The fault of bytes that a decoder refused. Reading on would store garbled names. */
 export const wrongEncoding = (bytes: Uint8Array, encoding: string, firstLine = 1): ReadError =>
   new ReadError(
     `a letter is not in the encoding ${encoding}`,
     placeOf('\uFFFD', legacyHookDecode(bytes, encoding), firstLine),
-    ask('encoding'),
+    askEncoding(bytes),
   );
 
 export function decodeText(bytes: Uint8Array, encoding: string): string {

@@ -35,6 +35,20 @@ test('a hidden sheet is named', async () => {
   ]);
 });
 
+test('a CSV from Excel on Windows asks for its encoding, and shows what each choice gives', async () => {
+  const { question } = await readMeets(pathOf('win1252.csv')).catch((error) => error);
+  expect([question.choices[0], question.preview.rows[0][0]]).toEqual(['windows-1252', 'Zoë']);
+});
+
+test.each([
+  ['"Yard, Ivo (Boy 9)"', 'Ivo Yard'],
+  ['Ivo Marsh - DOB 3/19/2014', 'Ivo Marsh'],
+  ['Ivo Marsh,Herons,3/19/2014', 'Ivo Marsh'],
+])('the heading %s starts another swimmer', async (heading, swimmer) => {
+  const text = `Event,Time,Date\nAda Quill\n50 Y Free,29.10,10/17/26\n${heading}\n50 Y Free,31.20,10/17/26\n`;
+  expect(await swimsIn(text, { sex: 'F' })).toMatchObject([{ swimmer: 'Ada Quill' }, { swimmer }]);
+});
+
 const brief = ({ swimmer, entrant, event, course, timeCs, date }) =>
   [swimmer, entrant.sex, event, course, timeCs, date.slice(5)].join(' ');
 const swimsIn = async (text, options) => swimsOf((await readText(text, options)).meets);

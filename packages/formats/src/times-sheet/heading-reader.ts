@@ -71,11 +71,16 @@ export class HeadingReader {
     if (stated || filled.length > MOST_CELLS) return stated;
     const isLone = filled.length === 1;
     if (!isLone && filled.some((cell) => parseLabel(cell)?.event)) return null;
-    const swimmer = isLone || !namesSwimmers(this.table) ? namesSwimmer(text) : null;
-    if (swimmer === 'surely' && !namesSwimmers(this.table)) return { cells: { name: text } };
-    if (holdsDate(text)) return isLone || !this.table.has('date') ? parseDated(filled.join(' | ')) : null;
-    if (swimmer && this.takesBareNames) return { cells: { name: text } };
-    return isLone ? parseNamed(text) : null;
+    const { table } = this;
+    const [first = '', ...details] = filled;
+    const name = isLone ? first : `${first} (${details.join(' ')})`;
+    const swimmer = namesSwimmers(table) ? null : namesSwimmer(name);
+    // Where the rows have no dates, a name with a date is their meet.
+    const isMeet = holdsDate(text) && !table.has('date');
+    if (swimmer === 'surely' || (swimmer && this.takesBareNames && !isMeet)) return { cells: { name } };
+    if (holdsDate(text)) return isLone || isMeet ? parseDated(filled.join(' | ')) : null;
+    const named = isLone ? parseNamed(text) : null;
+    return named?.cells?.meet && table.has('meet') && !named.courses ? null : named;
   }
 
   /** A row that fills only columns which the next row leaves empty, such as Name and Sex, or Meet and Date. */

@@ -80,9 +80,10 @@ export function namesSwimmer(text: string): 'surely' | 'perhaps' | null {
   const cell = parseNameCell(text);
   const words = cell?.name.split(/[ ,]+/) ?? [];
   if (!cell || words.length < 2 || words.length > 5 || /[:&]/.test(cell.name)) return null;
-  if (TEAM_WORD.test(cell.name) || MEET_WORD.test(cell.name) || coursesMentioned(cell.name).length)
-    return null;
-  if (cell.memberId || (cell.sex && (cell.age || cell.name.includes(',')))) return 'surely';
-  if (OTHER_WORD.test(cell.name.replace(/,.*|\bday$/i, ''))) return null;
+  if (cell.memberId || /\b(dob|born)\b/i.test(cell.rest)) return 'surely';
+  const isOther =
+    TEAM_WORD.test(cell.name) || MEET_WORD.test(cell.name) || coursesMentioned(cell.name).length > 0;
+  if (cell.sex && (cell.name.includes(',') ? cell.age || !isOther : cell.age && !isOther)) return 'surely';
+  if (isOther || OTHER_WORD.test(cell.name.replace(/,.*|\bday$/i, ''))) return null;
   return cell.sex || cell.age || cell.name.includes(',') ? 'surely' : 'perhaps';
 }

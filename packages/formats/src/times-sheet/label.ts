@@ -29,7 +29,8 @@ const COURSE_SETS: [Course[], RegExp][] = [
   [['SCY'], /^25 ?y(ds?|ards?)?( pool)?$/i],
   [['SCM'], /^25 ?m(et(er|re)s?)?( pool)?$/i],
   [['LCM'], /^50 ?m(et(er|re)s?)?( pool)?$/i],
-  [['SCY', 'SCM'], /^(sc|short( course)?)$/i],
+  [['SCY', 'SCM'], /^(s\/?c|short( course)?)$/i],
+  [['LCM'], /^l\/c$/i],
   [['SCM', 'LCM'], /^met(er|re)s?$/i],
 ];
 

@@ -21,13 +21,14 @@ import type { Section } from './section.ts';
 import type { Slot } from './slots.ts';
 import { storedText, SwimmerReader } from './swimmer.ts';
 
-const SUMMARY = /^((grand |sub)?totals?|averages?):?$/i;
+const SUMMARY = /^((grand |sub)?totals?|averages?|(goal|target)s?( times?)?|\w+ (cuts?|standards?)):?$/i;
 const PLACE = /^[*=]?(\d{1,4})(st|nd|rd|th|\.0?)?$/i;
 
 /** Every date of a sheet, in its columns, headings and time cells: together they may show the order of day and month. */
 function* datesOf(table: TimesTable, slots: Slot[]): Generator<string> {
   const columns = new Set(slots.flatMap(({ date }) => (typeof date === 'object' ? [] : date)));
   yield* table.header.cells.flatMap(datesIn);
+  if (!table.has('date')) yield* table.titles.flatMap(({ cells }) => cells.flatMap(datesIn));
   for (const row of table.rows) {
     for (const column of columns) yield table.text(row, column);
     yield table.text(row, 'birthDate');

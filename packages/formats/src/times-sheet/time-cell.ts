@@ -18,7 +18,7 @@ const TIME = /^[xXJ*#]? ?([\d:.,'"]*\d(?:[eE]-\d+)?(?: ?[AP]M\b)?)(.*)$/;
 const MARK = /\([^)]*\)|\[[^\]]*\]|\d\S*|[\p{L}-]+|\S/gu;
 // A small s is seconds. Then wins, bests, qualifiers, levels, records, hand timing, places and drops.
 const SAYS_NOTHING_MORE =
-  /^(s|secs?|[^\p{L}\d?~≈]+|[xX]|[Ee]xh?|EXH?|[PpSs][Bb]|[Pp][Rr]|[Nn]ew|[Bb]est|[qQ]T?|A{1,4}|BB?|[NMTCLW]R|REC|[hH]|\d+(st|nd|rd|th)|[-+−]\d+\.\d+)$/u;
+  /^(s|secs?|[^\p{L}\d?~≈]+|[xX]|[Ee]xh?|EXH?|[PpSs][Bb]|[Pp][Rr]|[Nn]ew|[Bb]est|[qQ]T?|A{1,4}|BB?|[NMTCLW]R|REC|NEW|JO|SECT|ZONES?|STATE|FW|CH|FUT|NAT|OT|[hH]|\d+(st|nd|rd|th)|[-+−]\d+\.\d+)$/u;
 // In 32.18YL the first letter is the course, so the second is a lead-off.
 const COURSE_AND_MORE = /^(scy|scm|lcm|[ysl])([lrpf])$/i;
 
