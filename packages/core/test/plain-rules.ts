@@ -7,7 +7,7 @@ import { publicationOf } from './standards.ts';
 // The rules of docs/rules/cuts.md, stated slowly and with none of the code that they check.
 
 export const EVENT = '200 FR';
-export const FIRST_DAY = '2027-03-01';
+const FIRST_DAY = '2027-03-01';
 const [OPENS, CLOSES] = ['2026-06-01', '2027-02-20'];
 
 const levels = (qualifying, bonus, ceiling) => ({

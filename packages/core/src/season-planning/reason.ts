@@ -8,7 +8,7 @@ import { formatTime } from '../time.ts';
 import { timeAtMeet, type TargetMeet } from './meet.ts';
 import type { Doubt, Verdict, VerdictStatus } from './verdict.ts';
 
-export const STATUS_NAMES: Record<VerdictStatus, string> = {
+const STATUS_NAMES: Record<VerdictStatus, string> = {
   qualified: 'Qualified',
   'window-unknown': 'Time met, window unknown',
   bonus: 'Bonus',

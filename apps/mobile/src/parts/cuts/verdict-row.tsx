@@ -78,6 +78,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
   },
   padded: { paddingRight: 14 },
-  status: { maxWidth: '45%' },
+  status: { maxWidth: '54%' },
   reason: { paddingHorizontal: 14, paddingBottom: space.md },
 }));

@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
   reached: { backgroundColor: WHITE },
   rungLabel: { fontSize: 10, lineHeight: 16 },
   drop: {
+    marginVertical: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.sm,

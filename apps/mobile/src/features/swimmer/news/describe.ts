@@ -2,6 +2,7 @@ import { formatDate } from '@swimtrack/core/calendar';
 import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutDoubts, cutNames } from '@swimtrack/core/news/wording';
 import { countOf } from '@swimtrack/core/numbers';
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/parts/goal-wording';
 import { joinFacts, raceName } from '@/ui/wording';
@@ -14,9 +15,14 @@ export function describe(story: Story, today: string): { title: string; detail: 
   if (story.kind === 'correction')
     return { title: `${raceName(story.was)} corrected`, detail: correctionText(story) };
   if (story.kind === 'goal') {
+    const verdict = story.goal.kind === 'time' && story.goal.verdict;
     return {
       title: story.isReached ? 'Goal reached' : 'Goal open again',
-      detail: joinFacts(goalTitle(story.goal), `target ${goalFigures(story.goal).target}`),
+      detail: joinFacts(
+        goalTitle(story.goal),
+        `target ${goalFigures(story.goal).target}`,
+        verdict && doubtLine(verdict),
+      ),
     };
   }
   const { swim, cuts } = story;
