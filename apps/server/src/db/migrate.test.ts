@@ -1,6 +1,6 @@
 import { readdir, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { allRows } from '../../test/all-rows.ts';
 import { onPostgres, testDatabase, testLocation } from '../../test/database.ts';
 import { becomeLaterRelease } from '../../test/later-release.ts';

@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { deflateRawSync, gunzipSync, inflateRawSync } from 'node:zlib';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { onPostgres, testDatabase, testLocation } from '../../../test/database.ts';
 import { importing } from '../../../test/imports.ts';
 import { openData } from '../../ops/data-folder/open-data.ts';
