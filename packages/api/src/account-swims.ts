@@ -1,6 +1,6 @@
-import { ageRangeOn, birthWindow, type BirthWindow } from '@swimtrack/core/age';
+import { birthWindow, certainAge, type BirthWindow } from '@swimtrack/core/age';
 import { compareDates } from '@swimtrack/core/calendar';
-import { stillUnofficial } from '@swimtrack/core/own-times/give-way';
+import { matchOwnSwims } from '@swimtrack/core/own-times/same-swim';
 import type { OwnTime } from './own-times.ts';
 import type { SavedSwimmer } from './saved-swimmers.ts';
 import type { Swim } from './swimmers.ts';
@@ -16,15 +16,13 @@ export interface AccountSwims {
   birthWindow: BirthWindow | null;
 }
 
-function certainAge(born: BirthWindow | null, date: string): number | null {
-  const ages = born && ageRangeOn(born, date);
-  return ages && ages.min === ages.max ? ages.min : null;
-}
+/** Stands for the meet of a time that was typed without one. */
+export const NO_MEET_NAME = 'Typed times';
 
 const asSwim = ({ meetName, ...time }: OwnTime, born: BirthWindow | null): AccountSwim => ({
   ...time,
   meetId: `typed:${time.date}:${meetName ?? ''}`,
-  meetName: meetName ?? 'Typed times',
+  meetName: meetName ?? NO_MEET_NAME,
   meetStartDate: time.date,
   altitudeFeet: null,
   teamId: null,
@@ -58,7 +56,7 @@ export function accountSwims(
       age: swim.age ?? certainAge(born, swim.meetStartDate),
       unofficial: false,
     })),
-    ...stillUnofficial(typed, official).map((time) => asSwim(time, born)),
+    ...matchOwnSwims(typed, official).counted.map((time) => asSwim(time, born)),
   ];
   return { swims: swims.sort((a, b) => compareDates(b.date, a.date)), birthWindow: born };
 }

@@ -1,3 +1,4 @@
+import { OLDEST_AGE } from '@swimtrack/core/age';
 import { COURSES, EVENT_PATTERN } from '@swimtrack/core/event';
 import { EVENT_SEXES, SEXES } from '@swimtrack/core/sex';
 import { ROUNDS } from '@swimtrack/core/swim';
@@ -11,8 +12,6 @@ export const text = (maxLength: number) =>
     .max(maxLength)
     .refine((value) => !value.includes('\0'), 'Must not contain a NUL character');
 
-export const MAX_AGE = 120;
-
 export const id = text(200).min(1);
 export const name = text(200).trim().min(1);
 export const optionalText = z.string().nullable();
@@ -23,7 +22,9 @@ export const course = z.enum(COURSES);
 export const sex = z.enum(SEXES);
 export const eventSex = z.enum(EVENT_SEXES);
 export const round = z.enum(ROUNDS);
-export const age = z.int().min(0).max(MAX_AGE);
+export const age = z.int().min(0).max(OLDEST_AGE);
+/** The top of an open-ended band is often written as a round number past any real age. */
+export const ageLimit = z.int().min(0).max(999);
 export const event = z.string().regex(EVENT_PATTERN, 'Expected an event such as "100 FR"');
 export const timeCs = z
   .int('A time is a whole number of hundredths')

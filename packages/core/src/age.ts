@@ -55,6 +55,16 @@ export const ageRangeOn = (window: BirthWindow, date: string): AgeRange => ({
   max: ageOn(window.earliest, date),
 });
 
+/** The age on a date, where what is known leaves only one and it is an age that someone can be. */
+export function certainAge(birth: BirthWindow | null, date: string): number | null {
+  const ages = birth && ageRangeOn(birth, date);
+  return ages && ages.min === ages.max && ages.min >= 0 && ages.min <= OLDEST_AGE ? ages.min : null;
+}
+
+/** Null where the birth date is unknown, or cannot be right. */
+export const ageByBirthDate = (birthDate: string | null | undefined, date: string): number | null =>
+  birthDate ? certainAge({ earliest: birthDate, latest: birthDate }, date) : null;
+
 /** While the birthday leaves two ages open, the younger one is assumed. */
 export const assumedAge = (birth: BirthWindow | null | undefined, date: string): number | null =>
   birth ? ageRangeOn(birth, date).min : null;

@@ -9,7 +9,7 @@ export const feedAges = {
     .refine(parseBand, 'Expected an age group such as "11-12", "10 & under" or "Open"')
     .nullish(),
   ageMin: field.age.nullish(),
-  ageMax: field.age.nullish(),
+  ageMax: field.ageLimit.nullish(),
 };
 
 type FeedAges = z.output<z.ZodObject<typeof feedAges>>;

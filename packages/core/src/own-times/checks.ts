@@ -3,10 +3,15 @@ import { formatDate, yearOf } from '../calendar.ts';
 import { eventName, individualEvents, type Course } from '../event.ts';
 
 /** Why a date cannot be a swimmer's birthday, or null. */
-export function birthdayProblem(birthday: string, today: string): string | null {
+export function birthdayProblem(
+  birthday: string,
+  today: string,
+  swims: readonly { date: string }[] = [],
+): string | null {
   if (birthday >= today) return 'A birthday must be in the past';
   if (ageOn(birthday, today) > OLDEST_AGE) return 'Check the year of the birthday';
-  return null;
+  const tooEarly = swims.find(({ date }) => date <= birthday);
+  return tooEarly ? `A birthday must be before the swim of ${formatDate(tooEarly.date)}` : null;
 }
 
 /** Why a swim cannot have taken place on a date, or null. */

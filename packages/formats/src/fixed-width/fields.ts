@@ -1,3 +1,4 @@
+import { OLDEST_AGE } from '@swimtrack/core/age';
 import type { Course } from '@swimtrack/core/event';
 import type { Sex } from '@swimtrack/core/sex';
 import type { Records } from './records.ts';
@@ -32,5 +33,5 @@ export function distanceAt(records: Records, from: number, to: number): number {
 /** An age is null when it is 0 or a school class. */
 export function ageAt(records: Records, from: number, to: number): number | null {
   const age = records.integer(from, to);
-  return age > 0 && age <= 120 ? age : null;
+  return age > 0 && age <= OLDEST_AGE ? age : null;
 }

@@ -1,6 +1,6 @@
+import { ageByBirthDate } from '@swimtrack/core/age';
 import type { Writer } from '../../db/shared-data/writer.ts';
 import { isFromFile } from '../identity/entrant.ts';
-import { ageAtMeet } from '../import/swim-row.ts';
 
 /** Works out anew the age at each swim of some swimmers, and gives those whose ages changed. */
 export async function updateAges(writer: Writer, birthDates: Map<string, string | null>): Promise<string[]> {
@@ -12,7 +12,7 @@ export async function updateAges(writer: Writer, birthDates: Map<string, string 
     .where(writer.engine.isIn('swimmerId', birthDates.keys()))
     .execute();
   const changed = swims.flatMap(({ startDate, ...before }) => {
-    const byBirthDate = ageAtMeet(birthDates.get(before.swimmerId), startDate);
+    const byBirthDate = ageByBirthDate(birthDates.get(before.swimmerId), startDate);
     // The feed's age is its word; a file's stands in only until the birth date is known.
     const age = isFromFile(before.entrantId)
       ? (byBirthDate ?? before.statedAge)

@@ -14,6 +14,7 @@ import { latestToday } from '@swimtrack/core/calendar';
 import { birthdayProblem } from '@swimtrack/core/own-times/checks';
 import { DONE, onlyPage, route, type SpaceRequest } from '../../http/route.ts';
 import { requireSwimmer } from '../../browse/swimmers/swimmers.ts';
+import { readAccountSwims } from '../own-times/account-swims.ts';
 import { moveSavedSwimmer } from './move-swimmer.ts';
 import {
   ensureSaved,
@@ -24,8 +25,8 @@ import {
   requireSavedSwimmer,
 } from './saved-swimmers.ts';
 
-function checkBirthday(birthday: string, now: Date) {
-  const problem = birthdayProblem(birthday, latestToday(now));
+function checkBirthday(birthday: string, now: Date, swims: { date: string }[] = []) {
+  const problem = birthdayProblem(birthday, latestToday(now), swims);
   if (problem) throw new ApiError('invalid', problem);
 }
 
@@ -35,7 +36,8 @@ async function editDetails(
   saved: SavedSwimmer,
   { name, sex, birthday }: Partial<PrivateSwimmer>,
 ) {
-  if (birthday) checkBirthday(birthday, now());
+  if (birthday && birthday !== saved.enteredBirthday)
+    checkBirthday(birthday, now(), (await readAccountSwims(db, space, saved)).swims);
   await db
     .updateTable('savedSwimmers')
     .set({
@@ -62,8 +64,9 @@ export const savedSwimmerRoutes = [
   }),
 
   route(setBirthday, async ({ db, space, now, params, body: { birthday } }) => {
-    const { id, isPrivate } = await requireSavedSwimmer(db, space, params.swimmerId);
-    if (birthday) checkBirthday(birthday, now());
+    const saved = await requireSavedSwimmer(db, space, params.swimmerId);
+    const { id, isPrivate } = saved;
+    if (birthday) checkBirthday(birthday, now(), (await readAccountSwims(db, space, saved)).swims);
     else if (isPrivate) throw new ApiError('invalid', 'A private swimmer needs a birthday');
     await db
       .updateTable('savedSwimmers')

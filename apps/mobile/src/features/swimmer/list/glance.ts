@@ -1,3 +1,4 @@
+import { NO_MEET_NAME } from '@swimtrack/api/account-swims';
 import { formatDate } from '@swimtrack/core/calendar';
 import { countOf } from '@swimtrack/core/numbers';
 import { meetHistory } from '@swimtrack/core/progression';
@@ -17,7 +18,9 @@ function latestMeetOf({ swims }: SwimmerProfile, today: string): string {
   const { name, startDate, bestTimes } = summaryOf(latest, new Map(), today);
   return joinFacts(
     formatDate(startDate, today),
-    bestTimes > 0 ? `${countOf(bestTimes, 'best')} at ${name}` : name,
+    bestTimes > 0
+      ? countOf(bestTimes, 'best') + (name === NO_MEET_NAME ? ', typed in' : ` at ${name}`)
+      : name,
   );
 }
 

@@ -2,7 +2,7 @@ import { privateSwimmer } from '@swimtrack/api/saved-swimmers';
 import * as field from '@swimtrack/api/fields';
 import { formatDate } from '@swimtrack/core/calendar';
 import { birthdayProblem, swimDateProblem } from '@swimtrack/core/own-times/checks';
-import { stillUnofficial } from '@swimtrack/core/own-times/give-way';
+import { matchOwnSwims } from '@swimtrack/core/own-times/same-swim';
 import type { PastedTime } from '@swimtrack/core/own-times/paste';
 import { SEXES } from '@swimtrack/core/sex';
 import type { SwimResult } from '@swimtrack/core/swim';
@@ -26,19 +26,22 @@ const checkedDate = (
     return date ?? z.NEVER;
   });
 
-const birthday = (today: string) =>
+type Swims = SwimmerProfile['swims'];
+
+const birthday = (today: string, swims: Swims) =>
   checkedDate([today, 'refused'], 'Type a birthday such as 3/14/2014', (date) =>
-    birthdayProblem(date, today),
+    birthdayProblem(date, today, swims),
   );
 
-export const privateSwimmerForm = (today: string) =>
+export const privateSwimmerForm = (today: string, swims: Swims = []) =>
   z.object({
     name: z.string().trim().min(1, "Type the swimmer's name").pipe(privateSwimmer.shape.name),
     sex: privateSwimmer.shape.sex.optional().pipe(z.enum(SEXES, 'Choose which standards apply')),
-    birthday: birthday(today),
+    birthday: birthday(today, swims),
   });
 
-export const birthdayForm = (today: string) => z.object({ birthday: birthday(today) });
+export const birthdayForm = (today: string, swims: Swims = []) =>
+  z.object({ birthday: birthday(today, swims) });
 
 export const birthdayOf = ({ swimmer }: SwimmerProfile) =>
   isSaved(swimmer) ? swimmer.enteredBirthday : null;
@@ -50,9 +53,12 @@ export const swimKey = ({ event, course, timeCs, date }: Omit<SwimResult, 'dq'>)
 /** Why saving a time would show nothing new, or null. */
 export function alreadyThere(time: PastedTime, { swims }: SwimmerProfile, editedId?: string): string | null {
   const others = swims.filter(({ id, event }) => event === time.event && id !== editedId);
-  const official = others.find((swim) => !swim.unofficial && stillUnofficial([time], [swim]).length === 0);
-  if (official)
-    return `The official swim is already here: ${official.meetName}, ${formatDate(official.date)}`;
+  const [match] = matchOwnSwims(
+    [time],
+    others.filter((swim) => !swim.unofficial),
+  ).matches;
+  if (match?.likeness === 'same')
+    return `The official swim is already here: ${match.official.meetName}, ${formatDate(match.official.date)}`;
   return others.some((swim) => swimKey(swim) === swimKey(time)) ? 'Already saved' : null;
 }
 

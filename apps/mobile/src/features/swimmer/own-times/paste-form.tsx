@@ -24,13 +24,14 @@ import { CourseChip } from '@/ui/race-chips';
 import { Time } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { joinFacts, raceName } from '@/ui/wording';
-import { checkPaste, type CheckedRow } from './check-paste';
+import { checkPaste, pastedKey, type CheckedRow } from './check-paste';
 import { saveTimes } from '@/resources/own-times';
 import { birthdayOf, DATE_HELP } from './forms';
 import { SwimDateField } from '@/parts/fields/date-field';
 
 /** Pasted text outlives the screen, so that leaving it to copy more loses nothing. */
-const draftsAtom = atom<Record<string, string>>({});
+const draftsAtom = atom<Record<string, { text: string; savedKeys: string[] }>>({});
+const NO_DRAFT = { text: '', savedKeys: [] };
 
 const SHOWN_ROWS = 60;
 
@@ -67,8 +68,12 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
   const today = useToday();
   const [drafts, setDrafts] = useAtom(draftsAtom);
   const draftKey = `${useUser()?.id}/${profile.swimmer.id}`;
-  const setText = (typed: string) => setDrafts({ ...drafts, [draftKey]: typed });
-  const text = useDeferredValue(drafts[draftKey] ?? '');
+  const draft = drafts[draftKey] ?? NO_DRAFT;
+  const { savedKeys } = draft;
+  const change = (part: Partial<typeof draft>) =>
+    setDrafts((all) => ({ ...all, [draftKey]: { ...NO_DRAFT, ...all[draftKey], ...part } }));
+  const setText = (typed: string) => change(typed ? { text: typed } : NO_DRAFT);
+  const text = useDeferredValue(draft.text);
   const [course, setCourse] = useState(startCourse);
   const [typedDate, setTypedDate] = useState('');
 
@@ -86,15 +91,16 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
       name: profile.swimmer.name,
       picked,
     });
-    return checkPaste(pasted, profile);
-  }, [text, picked, course, date, today, profile]);
+    return checkPaste(pasted, profile, savedKeys);
+  }, [text, picked, course, date, today, profile, savedKeys]);
 
   const save = useAction(async () => {
-    const times = fresh.slice(0, MAX_TIMES_PER_SAVE).map((time) => ({ ...time, id: randomUUID() }));
-
+    const saving = fresh.slice(0, MAX_TIMES_PER_SAVE);
+    const times = saving.map(({ time }) => ({ ...time, id: randomUUID() }));
     await saveTimes(profile.swimmer.id, times);
     toast(`Saved ${countOf(times.length, 'time')}`);
-    if (problems.length > 0 || times.length < fresh.length) return;
+    if (problems.length > 0 || times.length < fresh.length)
+      return change({ savedKeys: [...savedKeys, ...saving.map(pastedKey)] });
     setText('');
     onDone();
   });
@@ -106,7 +112,7 @@ export function PasteForm({ profile, startCourse, onDone }: PasteFormProps) {
         label="Times"
         hint="From a note, a spreadsheet or a results page. Courses, dates and meets are read too."
         placeholder={'50 Free 28.31\n100 Back LCM 1:19.88 7/12/2026'}
-        value={drafts[draftKey] ?? ''}
+        value={draft.text}
         onChangeText={setText}
         style={styles.text}
       />
