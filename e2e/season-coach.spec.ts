@@ -21,9 +21,12 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
 }) => {
   const { email } = await signIn({ premium: true });
   await expect(server.swimtrack('coach', 'grant', email, 'Demo')).rejects.toThrow(DEMO_TEAM.id);
-  await server.swimtrack('coach', 'grant', email, DEMO_TEAM.name);
+  const link = new URL((await server.swimtrack('coach', 'grant', email, DEMO_TEAM.name)).stdout);
   const press = (name) => page.getByRole('button', { name, exact: true }).click();
 
+  await page.goto(link.pathname + link.search);
+  await press('Accept');
+  await expect(page.getByText(`You are now a coach of ${DEMO_TEAM.name}.`)).toBeVisible();
   await page.goto(`/swimmers/team/${DEMO_TEAM.id}`);
   const saveAll = page.getByRole('button', { name: /^Save 1[2-9]\d swimmers$/ });
   await expect(saveAll).toBeVisible();

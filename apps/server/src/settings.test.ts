@@ -29,3 +29,11 @@ test('a half-made or mistyped setting stops the server and names the variable', 
   });
   await expect(openStores(settings)).rejects.toThrow(/App Store settings.*missing\.cer/);
 });
+
+test('Premium cannot be both given to everyone and sold', () => {
+  expect(readSettings({ PREMIUM_FOR_ALL: 'true' })).toEqual({ premiumForAll: true });
+  expect(() => readSettings({ PREMIUM_FOR_ALL: 'true', ...APPLE })).toThrow('what APPLE_BUNDLE_ID sells');
+  expect(() => readSettings({ PREMIUM_FOR_ALL: '1', GOOGLE_PACKAGE_NAME: 'swim' })).toThrow(
+    'what GOOGLE_PACKAGE_NAME sells',
+  );
+});

@@ -33,6 +33,8 @@ export interface OperatorSettings {
   apple?: AppleSettings;
   google?: GoogleSettings;
   acceptsTestPurchases?: boolean;
+  /** Every account has Premium, as on a club's own server. */
+  premiumForAll?: boolean;
   termsUrl?: string;
   privacyUrl?: string;
 }
@@ -57,6 +59,7 @@ const general = z
   .object({
     PUBLIC_URL: origin,
     TRUSTED_PROXIES: count,
+    PREMIUM_FOR_ALL: z.stringbool('must be true or false'),
     STORE_TEST_PURCHASES: z.stringbool('must be true or false'),
     ...storePages,
   })
@@ -64,6 +67,7 @@ const general = z
   .transform((env) => ({
     publicUrl: env.PUBLIC_URL,
     trustedProxies: env.TRUSTED_PROXIES,
+    premiumForAll: env.PREMIUM_FOR_ALL,
     acceptsTestPurchases: env.STORE_TEST_PURCHASES,
     termsUrl: env.TERMS_URL,
     privacyUrl: env.PRIVACY_URL,
@@ -119,8 +123,15 @@ function parse<T>(schema: z.ZodType<T>, env: Environment): T {
 /** A service is on once its first variable is set, and then needs all of them. */
 export function readSettings(environment: Environment): OperatorSettings {
   const env = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const settings = parse(general, env);
+  const store = ['APPLE_BUNDLE_ID', 'GOOGLE_PACKAGE_NAME'].find((name) => env[name]);
+  if (settings.premiumForAll && store) {
+    throw new OperatorError(
+      `PREMIUM_FOR_ALL gives away what ${store} sells. Unset one of them. See docs/accounts.md.`,
+    );
+  }
   return {
-    ...parse(general, env),
+    ...settings,
     mail: env.SMTP_URL ? parse(mail, env) : undefined,
     apple: env.APPLE_BUNDLE_ID ? parse(apple, env) : undefined,
     google: env.GOOGLE_PACKAGE_NAME ? parse(google, env) : undefined,

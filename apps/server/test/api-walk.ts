@@ -73,6 +73,7 @@ export async function operationsOf({ visitor }) {
       name: `${method.toUpperCase()} ${pattern}`,
       method,
       access,
+      inSpace: parameters.some(({ name }) => name === 'Swimtrack-Space'),
       call(client, changes) {
         const values = { ...EXAMPLES, ...changes };
         const given = parameters

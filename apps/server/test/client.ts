@@ -21,3 +21,19 @@ export function clientOf(app, token) {
     delete: call('DELETE'),
   };
 }
+
+/** An account's client, with the header that names another account's space. */
+export function inSpaceOf(owner, account) {
+  const header = { 'Swimtrack-Space': owner.user.id };
+  const methods = ['get', 'put', 'post', 'patch', 'delete'].map((method) => [
+    method,
+    (path, body, headers) => account[method](path, body, { ...header, ...headers }),
+  ]);
+  return { ...account, ...Object.fromEntries(methods) };
+}
+
+export async function join(owner, account) {
+  const { code } = (await owner.post('/users/me/invites')).body;
+  await account.post(`/invites/${code}/accept`);
+  return inSpaceOf(owner, account);
+}

@@ -55,6 +55,14 @@ export const renewSession = endpoint({
   summary: 'Keep this session for a year from now',
 });
 
+export const explainSignOut = endpoint({
+  method: 'get',
+  path: '/auth/ended',
+  summary: "Whether this token's session ended because its account was deleted",
+  access: 'public',
+  response: z.object({ accountDeleted: z.boolean() }),
+});
+
 export const requestPasswordReset = endpoint({
   method: 'post',
   path: '/auth/forgot-password',

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { cursorQuery, done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
+import { someOf } from './space-rows.ts';
 import { swimmerParams } from './swimmers.ts';
 
 export const MAX_TIMES_PER_SAVE = 500;
 export const MAX_OWN_TIMES = 20_000;
+export const MAX_OWN_TIMES_PER_SWIMMER = 2000;
 
 const typedTime = z.object({
   id: z.uuid(),
@@ -54,4 +56,12 @@ export const deleteOwnTime = endpoint({
   inSpace: true,
   params: z.object({ timeId: z.uuid() }),
   response: done,
+});
+
+export const editOwnTime = endpoint({
+  ...deleteOwnTime,
+  method: 'patch',
+  summary: 'Change some fields of an unofficial time',
+  body: someOf(typedTime.omit({ id: true })),
+  response: ownTime,
 });

@@ -7,7 +7,15 @@ export const MAX_JOINED_SPACES = 10;
 export const INVITE_DAYS = 7;
 
 /** A space has its owner's id, and is named by the owner's email. */
-const space = z.object({ id: z.string(), name: z.string(), isOwner: z.boolean() });
+const space = z.object({
+  id: z.string(),
+  name: z.string(),
+  isOwner: z.boolean(),
+  unused: z
+    .literal(true)
+    .optional()
+    .describe("On the account's own space, if it is empty and another has been joined"),
+});
 export type SpaceSummary = z.infer<typeof space>;
 
 export const listSpaces = endpoint({

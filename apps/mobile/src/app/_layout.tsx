@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/sync/cache';
 import { useStoredEntries } from '@/resources/entries';
 import { useStoredGoals } from '@/resources/goals';
+import { useRelaySwimmersOffline } from '@/resources/relay-swimmers';
 import { useHasLaunched } from '@/sync/launched';
 import { useSwimmersOffline } from '@/resources/swimmers';
 import { useSync } from '@/resources/refresh';
@@ -25,6 +26,7 @@ function OfflineCopy() {
   usePurchaseSync();
   useStoredGoals();
   useStoredEntries();
+  useRelaySwimmersOffline();
   useStandardsOffline();
   useImportedPointsRows();
   useEffect(() => void loadEveryScreen().catch(() => null), []);

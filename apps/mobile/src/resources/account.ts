@@ -1,18 +1,21 @@
-import { renewSession, signOut, type Session } from '@swimtrack/api/account';
-import { getDefaultStore } from 'jotai';
+import { explainSignOut, renewSession, signOut, type Session } from '@swimtrack/api/account';
+import { ApiError } from '@swimtrack/api/errors';
+import { getDefaultStore, useAtomValue } from 'jotai';
 import { keepToken } from '@/platform/session-token';
 import { deviceStorage } from '@/platform/storage';
 import { forgetAccountData } from '@/sync/cache';
-import { forgetAnswers, request, Unreachable } from '@/sync/client';
+import { forgetAnswers, request } from '@/sync/client';
 import { forgetPreferences, preferenceAtom } from '@/sync/preference';
+import { useApi } from '@/sync/query';
 import { currentUser, lapsedUserAtom, userAtom } from '@/sync/session';
 
 const store = getDefaultStore();
 
-/** Only the server can remove a browser's cookie, so a sign-out with no signal is finished later. */
+/** A session ends only when the server hears of it. Until then the token or cookie is kept, to tell it with. */
 const owesSignOutAtom = preferenceAtom('owes-sign-out', false);
 
 export async function startSession(open: () => Promise<Session>): Promise<void> {
+  await finishSignOut();
   // Put off meanwhile, or a sign-out that is still owed could end the new session.
   const owesSignOut = store.get(owesSignOutAtom);
   store.set(owesSignOutAtom, false);
@@ -28,30 +31,49 @@ export async function startSession(open: () => Promise<Session>): Promise<void> 
   deviceStorage.protect();
 }
 
-/** Removes the device's copy of the account, unsent writes included. */
-export async function forgetAccount(userId: string): Promise<void> {
+async function forgetCopy(userId: string): Promise<void> {
   forgetPreferences();
   forgetAnswers();
   await forgetAccountData(userId);
+}
+
+/** Removes the device's copy of an account whose session has ended, unsent writes included. */
+export async function forgetAccount(userId: string): Promise<void> {
+  await forgetCopy(userId);
   await keepToken(null);
 }
 
-const isServerTold = () =>
-  request(signOut, {}).then(
-    () => true,
-    (error: unknown) => !(error instanceof Unreachable),
-  );
+let finishing: Promise<void> | undefined;
 
-export async function endSession(userId: string): Promise<void> {
-  const telling = isServerTold();
-  const forgetting = forgetAccount(userId);
-  store.set(owesSignOutAtom, true);
-  await forgetting;
-  if (await telling) store.set(owesSignOutAtom, false);
+async function tellServer(): Promise<void> {
+  const isEnded = await request(signOut, {}).then(
+    () => true,
+    (error: unknown) => error instanceof ApiError && error.code === 'signed_out',
+  );
+  if (!isEnded) return;
+  await keepToken(null);
+  store.set(owesSignOutAtom, false);
 }
 
-/** Keeps a session from running out, or finishes a sign-out. */
-export async function settleSession(): Promise<void> {
+/** Tells the server of a sign-out that it has not heard of, if there is one. */
+export async function finishSignOut(): Promise<void> {
+  if (store.get(owesSignOutAtom)) await (finishing ??= tellServer().finally(() => (finishing = undefined)));
+}
+
+export async function endSession(userId: string): Promise<void> {
+  const forgetting = forgetCopy(userId);
+  store.set(owesSignOutAtom, true);
+  await Promise.all([forgetting, finishSignOut()]);
+}
+
+/** Keeps a session from running out. */
+export async function keepSession(): Promise<void> {
   if (currentUser()) await request(renewSession, {}).catch(() => null);
-  else if (store.get(owesSignOutAtom) && (await isServerTold())) store.set(owesSignOutAtom, false);
+}
+
+/** The account whose session the server ended, and whether that was because it was deleted. */
+export function useLapsedUser() {
+  const user = useAtomValue(lapsedUserAtom);
+  const ended = useApi(explainSignOut, {}, { enabled: user !== null }).data;
+  return user && { ...user, isDeleted: ended?.accountDeleted };
 }

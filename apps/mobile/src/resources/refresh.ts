@@ -4,7 +4,7 @@ import { getDefaultStore } from 'jotai';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { onNetworkChange } from '@/platform/network-changes';
-import { settleSession } from './account';
+import { finishSignOut, keepSession } from './account';
 import { forgetOtherAccounts, queryClient } from '@/sync/cache';
 import { request } from '@/sync/client';
 import { isOfflineAtom } from '@/sync/connectivity';
@@ -29,10 +29,10 @@ function watchConnection(): () => void {
   );
   const stopWatchingNetwork = onNetworkChange(checkConnection);
   const stopWatchingServer = store.sub(isOfflineAtom, () => {
-    if (!store.get(isOfflineAtom)) void Promise.all([settleSession(), refreshEverything()]);
+    if (!store.get(isOfflineAtom)) void Promise.all([keepSession(), refreshEverything()]);
   });
   checkConnection();
-  void settleSession();
+  void keepSession();
   return () => {
     foreground.remove();
     stopWatchingNetwork();
@@ -55,6 +55,6 @@ export function useSync(): void {
 
   useEffect(() => void restoreOutbox(userId), [userId]);
   useEffect(() => void forgetOtherAccounts(), [userId]);
-  useEffect(() => void sendOutbox(), [lastAnswerAt]);
+  useEffect(() => void Promise.all([sendOutbox(), finishSignOut()]), [lastAnswerAt]);
   useEffect(() => watchConnection(), []);
 }

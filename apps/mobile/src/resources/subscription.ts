@@ -5,11 +5,17 @@ import { useApi } from '@/sync/query';
 import { useIsPast } from '@/sync/today';
 import { offerUpgrade } from '@/sync/upgrade-offer';
 
-/** `isUnconfirmed`: the device's copy says Premium, and is too old to be believed. */
-export function usePlanStatus() {
-  const status = useApi(getPlan, {}, { offline: true });
+/** The account's own plan, also while it is in a space that it has joined. */
+const getOwnPlan = { ...getPlan, inSpace: undefined };
+
+/**
+ * The plan that applies in the present space, or with `own` the account's. `isUnconfirmed`: the device's copy is of
+ * a subscription, and too old to be believed.
+ */
+export function usePlanStatus({ own = false } = {}) {
+  const status = useApi(own ? getOwnPlan : getPlan, {}, { offline: true });
   const isOld = useIsPast(status.dataUpdatedAt + PLAN_KEPT_MS);
-  return { status, isUnconfirmed: isOld && status.data?.plan === 'premium' };
+  return { status, isUnconfirmed: isOld && Boolean(status.data?.premiumExpires) };
 }
 
 export function usePlan(): Loadable<Plan> {

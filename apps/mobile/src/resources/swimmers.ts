@@ -12,7 +12,7 @@ import { currentRows, useCollection } from '@/sync/collection';
 import { withData, type Loadable } from '@/sync/loadable';
 import { preferenceAtom } from '@/sync/preference';
 import { keyOf, requestAll, revisionedQuery, useApi } from '@/sync/query';
-import { useUser } from '@/sync/session';
+import { useOwner } from '@/sync/space';
 
 export interface SwimmerProfile {
   swimmer: Swimmer | SavedSwimmer;
@@ -69,18 +69,18 @@ function profileOf(
 export function useProfiles(
   swimmers: readonly SwimmerProfile['swimmer'][] | undefined,
 ): Loadable<SwimmerProfile[]> {
-  const userId = useUser()?.id;
+  const owner = useOwner();
   const ownTimes = useOwnTimes();
   const imported = useMemo(() => swimmers?.filter((swimmer) => !isPrivate(swimmer)) ?? [], [swimmers]);
   const queries = useMemo(
     () =>
       imported.map(({ id, revision }) => {
         const input = { params: { swimmerId: id }, query: {} };
-        return revisionedQuery(keyOf(userId, pathOf(listSwims, input)), revision, () =>
+        return revisionedQuery(keyOf(owner, pathOf(listSwims, input)), revision, () =>
           requestAll(listSwims, input),
         );
       }),
-    [imported, userId],
+    [imported, owner],
   );
   const official = useQueries({
     queries,
@@ -117,16 +117,16 @@ export function useSavedProfiles(): Loadable<SwimmerProfile[]> {
 
 /** Keeps every saved swimmer's swims on the device, and clears out those of swimmers only looked at before. */
 export function useSwimmersOffline(): SwimmerProfile[] | undefined {
-  const userId = useUser()?.id;
+  const owner = useOwner();
   const profiles = useSavedProfiles().data;
   const isLoaded = profiles !== undefined;
   useEffect(() => {
-    if (!userId || !isLoaded) return;
+    if (!owner || !isLoaded) return;
     void forgetStoredAnswers(
-      (owner, path) =>
-        owner === userId && path.startsWith('/swims/') && !queryClient.getQueryState(keyOf(owner, path)),
+      (whose, path) =>
+        whose === owner && path.startsWith('/swims/') && !queryClient.getQueryState(keyOf(owner, path)),
     );
-  }, [userId, isLoaded]);
+  }, [owner, isLoaded]);
   return profiles;
 }
 

@@ -1,9 +1,12 @@
 import { formatDate } from '@swimtrack/core/calendar';
-import { usePathname } from 'expo-router';
-import { useAtomValue } from 'jotai';
+import { countOf } from '@swimtrack/core/numbers';
+import { router, usePathname } from 'expo-router';
+import { atom, useAtomValue } from 'jotai';
 import { updateAdviceAtom } from '@/sync/api-version';
 import { isOfflineAtom, lastContactAtom } from '@/sync/connectivity';
 import { lapsedUserAtom } from '@/sync/session';
+import { outboxAtom } from '@/sync/outbox';
+import { useLapsedUser } from '@/resources/account';
 import { useIsDemo } from '@/resources/refresh';
 import { useToday } from '@/sync/today';
 import { Button } from '@/ui/button';
@@ -11,6 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 import { askToSignIn } from './gates';
+import { SpaceSwitcher } from './space-switcher';
 
 export function DemoStrip() {
   const backgroundColor = useColors().sunken;
@@ -29,18 +33,42 @@ export function DemoStrip() {
   );
 }
 
+const refusedCountAtom = atom((get) => get(outboxAtom).filter(({ refusal }) => refusal).length);
+
+const openAccount = () => router.push('/account');
+
+function SignedOutNotice({ path }: { path: string }) {
+  const lapsed = useLapsedUser();
+  if (!lapsed || path === '/sign-in') return null;
+  if (lapsed.isDeleted) {
+    return (
+      <Notice action={path !== '/account' && <Button kind="quiet" label="Remove it" onPress={openAccount} />}>
+        {`The account ${lapsed.email} was deleted. A copy of its data is still on this device.`}
+      </Notice>
+    );
+  }
+  return (
+    <Notice action={<Button kind="quiet" label="Sign in" onPress={askToSignIn} />}>
+      {lapsed.isDeleted === false ? 'You were signed out. Nothing is lost.' : 'You were signed out.'}
+    </Notice>
+  );
+}
+
 export function Banners() {
   const isOffline = useAtomValue(isOfflineAtom);
   const lastContact = useAtomValue(lastContactAtom);
-  const lapsedUser = useAtomValue(lapsedUserAtom);
+  const refusedCount = useAtomValue(refusedCountAtom);
+  const isLapsed = useAtomValue(lapsedUserAtom) !== null;
   const updateAdvice = useAtomValue(updateAdviceAtom);
-  const isSigningIn = usePathname() === '/sign-in';
+  const path = usePathname();
   const today = useToday();
   return (
     <>
-      {lapsedUser && !isSigningIn && (
-        <Notice action={<Button kind="quiet" label="Sign in" onPress={askToSignIn} />}>
-          You were signed out. Nothing is lost.
+      {['/swimmers', '/goals'].includes(path) && <SpaceSwitcher />}
+      {isLapsed && <SignedOutNotice path={path} />}
+      {refusedCount > 0 && path !== '/account' && (
+        <Notice action={<Button kind="quiet" label="Review" onPress={openAccount} />}>
+          {`${countOf(refusedCount, 'change')} could not be saved`}
         </Notice>
       )}
       {updateAdvice && <Notice>{updateAdvice}</Notice>}

@@ -2,16 +2,19 @@ import { useNavigation } from 'expo-router';
 import { useAtomValue } from 'jotai';
 import { useEffect, useRef } from 'react';
 import { lapsedUserAtom, useUser } from '@/sync/session';
+import { joinedSpaceIdAtom, ownerOf } from '@/sync/space';
 
-/** Starts the tabs again when an account leaves the device, so that the next finds none of its screens open. */
+/** Starts the tabs again when an account leaves the device or changes space, so that no earlier screen stays open. */
 export function useFreshTabs(): void {
   const navigation = useNavigation();
   const lapsedUser = useAtomValue(lapsedUserAtom);
-  const accountId = (useUser() ?? lapsedUser)?.id;
-  const lastId = useRef(accountId);
+  const userId = (useUser() ?? lapsedUser)?.id;
+  const spaceId = useAtomValue(joinedSpaceIdAtom) ?? undefined;
+  const owner = userId && ownerOf({ userId, spaceId });
+  const lastOwner = useRef(owner);
   useEffect(() => {
-    const hasLeft = lastId.current !== undefined && lastId.current !== accountId;
-    lastId.current = accountId;
+    const hasLeft = lastOwner.current !== undefined && lastOwner.current !== owner;
+    lastOwner.current = owner;
     // The index route redirects home. `target` replaces the tabs rather than the screen on top, such as Account.
     if (hasLeft)
       navigation.dispatch({
@@ -19,5 +22,5 @@ export function useFreshTabs(): void {
         payload: { name: 'index' },
         target: navigation.getState()?.key,
       });
-  }, [accountId, navigation]);
+  }, [owner, navigation]);
 }

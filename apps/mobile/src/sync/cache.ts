@@ -4,7 +4,7 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import { getDefaultStore } from 'jotai';
 import { deviceStorage } from '@/platform/storage';
 import { currentUser, lapsedUserAtom } from './session';
-import { scopeOfOwner } from './space';
+import { ownerOf, scopeOfOwner } from './space';
 
 /** Answers stored for another version of the API are discarded. Unsent writes never are. */
 const CACHE_VERSION = String(API_VERSION);
@@ -50,8 +50,10 @@ export async function restoreAnswers(queryHashes: string[]): Promise<void> {
   await experimental_createQueryPersister({ ...STORED_AS, storage }).restoreQueries(queryClient);
 }
 
-async function removeStored(matches: (key: string) => boolean): Promise<void> {
-  await Promise.all((await deviceStorage.keys()).filter(matches).map((key) => deviceStorage.removeItem(key)));
+async function removeStored(matches: (key: string) => boolean): Promise<number> {
+  const keys = (await deviceStorage.keys()).filter(matches);
+  await Promise.all(keys.map((key) => deviceStorage.removeItem(key)));
+  return keys.length;
 }
 
 /** Removes the stored answers that are picked. Unsent writes stay. */
@@ -60,6 +62,14 @@ export const forgetStoredAnswers = (isPicked: (owner: string, path: string) => b
 
 /** Whatever is left of an account that is neither signed in nor expected back. */
 export const forgetOtherAccounts = () => forgetStoredAnswers((owner) => !belongsHere(owner));
+
+/** Removes what is held of any joined space but these. Says whether there was any. Unsent writes stay. */
+export async function forgetOtherSpaces(userId: string, spaceIds: readonly string[]): Promise<boolean> {
+  const kept = spaceIds.map((spaceId) => ownerOf({ userId, spaceId }));
+  const isLeft = (key: string) => key.includes(`${userId}@`) && !kept.some((owner) => key.includes(owner));
+  queryClient.removeQueries({ predicate: ({ queryHash }) => isLeft(queryHash) });
+  return (await removeStored(isLeft)) > 0;
+}
 
 export async function forgetAccountData(userId: string): Promise<void> {
   queryClient.removeQueries({ predicate: ({ queryKey }) => String(queryKey[0]).startsWith(userId) });

@@ -1,37 +1,43 @@
 import { ApiError } from '@swimtrack/api/errors';
-import { getRevision, listSpaces, type SpaceSummary } from '@swimtrack/api/spaces';
+import { getRevision, listSpaces } from '@swimtrack/api/spaces';
 import { getDefaultStore } from 'jotai';
 import { toast } from '@/ui/toast';
-import { forgetStoredAnswers, queryClient } from './cache';
+import { forgetOtherSpaces, queryClient } from './cache';
 import { forgetAnswers, request } from './client';
-import { refreshAccount } from './outbox';
+import { outboxAtom, refreshAccount } from './outbox';
 import { requestAll } from './query';
-import { currentUser } from './session';
-import { currentScope, joinedSpaceIdAtom, ownerOf, scopeOfOwner, type Scope } from './space';
+import { currentScope, joinedSpaceIdAtom, ownerOf, type Scope } from './space';
 
 const store = getDefaultStore();
 
-/** Removes the device's copy of each space that the account is no longer in, and leaves it if it is on screen. */
-export async function keepOnlySpaces(userId: string, spaces: readonly SpaceSummary[]): Promise<void> {
-  if (userId !== currentUser()?.id) return;
-  const isLeft = (spaceId?: string | null) => Boolean(spaceId) && !spaces.some(({ id }) => id === spaceId);
-  const isStale = (owner: string) => owner.startsWith(userId) && isLeft(scopeOfOwner(owner).spaceId);
-  if (isLeft(store.get(joinedSpaceIdAtom))) store.set(joinedSpaceIdAtom, null);
-  queryClient.removeQueries({ predicate: ({ queryKey }) => isStale(String(queryKey[0])) });
-  await forgetStoredAnswers(isStale);
+/**
+ * Asks which spaces the account is in. It leaves one that it has been removed from, clears the device's copy of any
+ * such, and moves someone who has nothing of their own into the space that they joined.
+ */
+export async function settleSpaces(): Promise<void> {
+  const scope = currentScope();
+  const spaces = await requestAll(listSpaces, {});
+  if (!scope || scope !== currentScope()) return;
+  const joinedIds = spaces.filter(({ isOwner }) => !isOwner).map(({ id }) => id);
+  const hasOwn =
+    !spaces.some(({ unused }) => unused) || store.get(outboxAtom).some(({ call }) => !call.spaceId);
+  const staying = joinedIds.find((id) => id === scope.spaceId);
+  const shownId = staying ?? (hasOwn ? undefined : joinedIds[0]);
+  if (shownId !== scope.spaceId) store.set(joinedSpaceIdAtom, shownId ?? null);
+  if (await forgetOtherSpaces(scope.userId, joinedIds)) forgetAnswers();
 }
 
 /** The last revision after which everything was fetched. */
 let fetchedAt: string | undefined;
+
+const isLasting = (error: Error) =>
+  error instanceof ApiError && !['internal', 'unavailable'].includes(error.code);
 
 const hasFailures = (scope: Scope) =>
   queryClient
     .getQueryCache()
     .findAll({ queryKey: [ownerOf(scope)], type: 'active' })
     .some(({ state }) => state.error !== null && !isLasting(state.error));
-
-const isLasting = (error: Error) =>
-  error instanceof ApiError && !['internal', 'unavailable'].includes(error.code);
 
 /** One poll: asks for the space's revision, and fetches its lists again if that has changed. */
 export async function pollSpace(): Promise<void> {
@@ -40,12 +46,11 @@ export async function pollSpace(): Promise<void> {
   try {
     const revision = `${ownerOf(scope)} ${(await request(getRevision, {}, scope)).revision}`;
     if (revision === fetchedAt) return;
-    await refreshAccount(scope.userId);
+    await Promise.all([refreshAccount(scope.userId), settleSpaces()]);
     fetchedAt = hasFailures(scope) ? undefined : revision;
   } catch (error) {
-    if (!(error instanceof ApiError && error.code === 'not_member')) throw error;
-    await keepOnlySpaces(scope.userId, await requestAll(listSpaces, {}));
-    forgetAnswers();
+    if (!(error instanceof ApiError && error.code === 'not_member') || scope !== currentScope()) throw error;
+    await settleSpaces();
     toast('Those swimmers are no longer shared with you, and have been removed from this device.');
   }
 }

@@ -69,6 +69,10 @@ test.each([
   ['a Wi-Fi sign-in page', () => new Response('<h1>Welcome</h1>')],
   ['a Wi-Fi gateway that answers in JSON', () => Response.json({ ok: true, items: [], next: null })],
   ['a proxy that wants a password', () => Response.json({ error: 'Unauthorized' }, { status: 401 })],
+  [
+    'a gateway whose errors look like ours',
+    () => Response.json({ error: { code: 'not_found', message: 'No route' } }, { status: 404 }),
+  ],
 ])('%s counts as offline, and nothing is lost', async (_, instead) => {
   await typeTimeOffline();
   Object.assign(network, { isUp: true, instead });
@@ -90,7 +94,7 @@ test.each([
   expect([saves.mock.calls.length, storedKeys('outbox/')]).toEqual([1, []]);
 });
 
-test('a write waits through a server fault, and once refused is rolled back with a toast', async () => {
+test('a write waits through a server fault, and once refused leaves the lists and stays to be retried', async () => {
   await typeTimeOffline();
   const path = '/users/me/savedSwimmers/ada/ownTimes';
   mockApi('put', path, () => refusal(500, 'internal', 'Try again.'));
@@ -104,6 +108,16 @@ test('a write waits through a server fault, and once refused is rolled back with
   await shown(/^Couldn't .* There is no such swimmer$/);
   expect(screen.queryByText('1:04.10')).toBeNull();
   await shown('1:05.20');
+
+  const saves = acceptTimes();
+  await relaunch('/swimmers/ada');
+  await shown('1 change could not be saved');
+  await pressTopmost('Review');
+  await shown('Save 1 time for Ada Rungley');
+  await shown(/^100 Free SCY 1:04.10/);
+  expect(saves).not.toHaveBeenCalled();
+  await pressTopmost(/^Retry/);
+  await waitFor(() => expect([saves.mock.calls.length, storedKeys('outbox/')]).toEqual([1, []]));
 });
 
 test("an update that discards the offline copy still sends the first release's queued writes, in order", async () => {
@@ -142,7 +156,7 @@ test('an ended session keeps unsent writes until the account signs in again', as
   await typeTimeOffline();
   Object.assign(network, { isUp: true, instead: () => refusal(401, 'signed_out', 'Sign in to continue') });
   await pass(11);
-  await shown('You were signed out. Nothing is lost.');
+  await shown(/^You were signed out/);
 
   network.instead = undefined;
   const saves = acceptTimes();
@@ -156,13 +170,16 @@ test('an ended session keeps unsent writes until the account signs in again', as
 
 test('an account that was deleted elsewhere can be removed from the device', async () => {
   await loadThenLoseSignal();
-  Object.assign(network, { isUp: true, instead: () => refusal(401, 'signed_out', 'Sign in to continue') });
+  mockApi('all', '/users/me/*', () => refusal(401, 'signed_out', 'Sign in to continue'));
+  mockApi('get', '/auth/ended', { accountDeleted: true });
+  network.isUp = true;
   await pass(11);
+  await shown(/^The account pat@example.com was deleted/);
   expect(storedKeys('/swims/ada')).toHaveLength(1);
   await pressTopmost('Remove my data from this device');
   await pressTopmost('Remove');
   await waitFor(() => expect(storedKeys(USER.id)).toEqual([]));
-  expect(screen.queryByText(/You were signed out/)).toBeNull();
+  expect(screen.queryByText(/was deleted/)).toBeNull();
 });
 
 test("signing out asks about unsent writes, clears the device's copy, and tells the server later", async () => {
@@ -180,13 +197,17 @@ test("signing out asks about unsent writes, clears the device's copy, and tells 
   await shown('Sign in to continue');
   await pass(11);
   expect(JSON.stringify([...deviceItems])).not.toMatch(/user-1|pat@|ada|Rungley/);
-  expect(keychain.size).toBe(0);
 
+  mockApi('post', '/auth/signout', () => refusal(503, 'unavailable', 'Try again later.'));
+  network.isUp = true;
+  await pass(11);
   const signOuts = jest.fn(() => ({ ok: true }));
   mockApi('post', '/auth/signout', signOuts);
-  network.isUp = true;
   await pass(30);
-  expect(signOuts).toHaveBeenCalledTimes(1);
+  expect(signOuts.mock.calls.map(([{ request }]) => request.headers.get('Authorization'))).toEqual([
+    'Bearer token',
+  ]);
+  expect(keychain.size).toBe(0);
 });
 
 test('a swimmer who was only looked at leaves the device at the next launch', async () => {

@@ -22,6 +22,12 @@ export const currentScope = () => getDefaultStore().get(scopeAtom);
 /** Names a scope in the keys of what the device stores. It holds the account's id, by which signing out finds them. */
 export const ownerOf = ({ userId, spaceId }: Scope): string => (spaceId ? `${userId}@${spaceId}` : userId);
 
+/** The present scope's name in stored keys. Undefined while signed out. */
+export function useOwner(): string | undefined {
+  const scope = useScope();
+  return scope && ownerOf(scope);
+}
+
 export function scopeOfOwner(owner: string): Scope {
   const [userId = '', spaceId] = owner.split('@');
   return { userId, spaceId };

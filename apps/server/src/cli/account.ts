@@ -14,6 +14,12 @@ export async function requireAccount(db: Db, email: string) {
   return user;
 }
 
+/** What a link that the operator hands over starts with. */
+export async function linkOrigin(): Promise<string> {
+  const { readSettings } = await import('../settings.ts');
+  return readSettings(process.env).publicUrl ?? `http://127.0.0.1:${process.env.PORT ?? 3000}`;
+}
+
 async function openAccount(database: Database, email: string) {
   const user = await requireAccount(database.db, email);
   const { openAccounts } = await import('../account/sign-in/accounts.ts');
@@ -37,8 +43,7 @@ const resetPassword = dataCommand('reset-password')
   .action((email: string, options: DataOptions) =>
     withData(options, async (database) => {
       const { resetLink } = await import('../account/sign-in/reset-link.ts');
-      const { readSettings } = await import('../settings.ts');
-      const { publicUrl = `http://127.0.0.1:${process.env.PORT ?? 3000}` } = readSettings(process.env);
+      const publicUrl = await linkOrigin();
       const { user, accounts } = await openAccount(database, email);
       const token = await (await accounts.auth()).createResetToken(user.email);
       if (!token) throw new OperatorError(`The account of ${email} has just been deleted.`);
@@ -55,8 +60,12 @@ const remove = dataCommand('delete')
     withData(options, async (database) => {
       const { eraseAccount } = await import('../account/sign-in/account-data.ts');
       const { user, accounts } = await openAccount(database, email);
-      if (!options.yes)
-        throw new OperatorError(`Deleting ${user.email} cannot be undone. Add --yes to go on.`);
+      if (!options.yes) {
+        const { readMembers } = await import('../space/members/members.ts');
+        const members = (await readMembers(database.db, user.id)).map((member) => member.email).join(', ');
+        const others = members && ` It also takes the shared swimmers from ${members}.`;
+        throw new OperatorError(`Deleting ${user.email} cannot be undone.${others} Add --yes to go on.`);
+      }
       await eraseAccount(database.db, accounts, user);
       console.error(
         `Deleted ${user.email}. A store subscription goes on billing until its owner cancels it.`,

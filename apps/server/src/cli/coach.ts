@@ -1,8 +1,8 @@
 import { Command } from 'commander';
 import type { Db } from '../db/tables.ts';
-import { grantTeam, listGrants, revokeTeam } from '../browse/teams/coach-grants.ts';
+import { listGrants, revokeTeam } from '../browse/teams/coach-grants.ts';
 import { OperatorError } from '../operator-error.ts';
-import { requireAccount } from './account.ts';
+import { linkOrigin, requireAccount } from './account.ts';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
 import { print, type PrintOptions } from './print.ts';
 
@@ -32,31 +32,52 @@ function pickTeam(teams: Team[], wanted: string): Team {
 const readTeams = (db: Db) =>
   db.selectFrom('teams').select(['id', 'name', 'code', 'lsc']).orderBy('name').execute();
 
-const teamCommand = (name: string) =>
-  dataCommand(name)
-    .argument('<email>', "the coach's account")
-    .argument('<team>', "the team's name, code or id");
-
-const grant = teamCommand('grant')
-  .description("let a coach use a team's birth dates and member ids, for exact ages and entries files")
-  .action((email: string, wanted: string, options: DataOptions) =>
+// Addresses are not verified at sign-up, so having an account under one proves nothing. Having the link does.
+const grant = dataCommand('grant')
+  .description("print a one-time link that gives a coach a team's birth dates and member ids")
+  .usage('[options] [email] <team>')
+  .argument('[email]', 'the only account that may use the link; it need not exist yet')
+  .argument('[team]', "the team's name, code or id")
+  .action((first: string | undefined, second: string | undefined, options: DataOptions) =>
     withData(options, async ({ db }) => {
-      const user = await requireAccount(db, email);
+      const [forEmail, wanted] = second ? [first?.trim().toLowerCase(), second] : [undefined, first];
+      if (!wanted) throw new OperatorError('Name a team, as in: coach grant "Harbor Aquatics"');
+      if (forEmail && !forEmail.includes('@')) {
+        throw new OperatorError(`${first} is not an email address. Put a team's name in quotes.`);
+      }
       const team = pickTeam(await readTeams(db), wanted);
-      await grantTeam(db, user.id, team.id);
-      console.error(`${user.email} now has the birth dates and member ids of ${team.name}.`);
+      const { storeInvite } = await import('../space/members/invites.ts');
+      const { url, expires } = await storeInvite(
+        db,
+        { teamId: team.id, forEmail },
+        await linkOrigin(),
+        new Date(),
+      );
+      console.error(
+        `This link gives the birth dates and member ids of ${team.name} to ${forEmail ?? 'whoever opens it'}.\n` +
+          `It works once, until ${expires.slice(0, 10)}. Hand it to the coach yourself:`,
+      );
+      console.log(url);
     }),
   );
 
-const revoke = teamCommand('revoke')
+const revoke = dataCommand('revoke')
+  .argument('<email>', "the coach's account")
+  .argument('<team>', "the team's name, code or id")
   .description('take a team away from a coach')
-  .action((email: string, wanted: string, options: DataOptions) =>
+  .action((typed: string, wanted: string, options: DataOptions) =>
     withData(options, async ({ db }) => {
-      const user = await requireAccount(db, email);
+      const email = typed.trim().toLowerCase();
       const team = pickTeam(await readTeams(db), wanted);
-      const wasGranted = await revokeTeam(db, user.id, team.id);
-      if (!wasGranted) throw new OperatorError(`${user.email} has not been granted ${team.name}.`);
-      console.error(`${user.email} no longer has ${team.name}.`);
+      const unused = await db
+        .deleteFrom('invites')
+        .where(({ and }) => and({ teamId: team.id, forEmail: email }))
+        .executeTakeFirstOrThrow();
+      const grant = (await listGrants(db)).find((each) => each.email === email && each.id === team.id);
+      if (grant) await revokeTeam(db, (await requireAccount(db, email)).id, team.id);
+      else if (unused.numDeletedRows === 0n)
+        throw new OperatorError(`${email} has not been granted ${team.name}.`);
+      console.error(`${email} no longer has ${team.name}, or a link to it.`);
     }),
   );
 

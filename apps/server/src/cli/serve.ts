@@ -24,6 +24,13 @@ function commandAsTyped(): string {
   return process.env.npm_package_name === 'swimtrack' ? 'npm run -s swimtrack --' : 'swimtrack';
 }
 
+async function aboutPremium(): Promise<string> {
+  const { premiumForAll, apple, google } = (await import('../settings.ts')).readSettings(process.env);
+  if (premiumForAll) return 'Every account has Premium.';
+  if (apple || google) return 'Premium is on sale in the phone app.';
+  return 'Premium is not on sale here. To give it to every account, start with PREMIUM_FOR_ALL=true.';
+}
+
 export const serveCommand = withAddressOptions(dataCommand('serve'), 3000)
   .description('serve the API and the web app')
   .action(async (options: DataOptions & Address, serve: Command) => {
@@ -33,6 +40,7 @@ export const serveCommand = withAddressOptions(dataCommand('serve'), 3000)
     const place = database.engine.name === 'sqlite' ? path.resolve(options.data) : 'PostgreSQL';
     console.error(`Swimming Standards Tracker is at ${url}
 Its data is in ${place}
+${await aboutPremium()}
 
 Next: open it, create an account and add a swimmer.
 To load meet results, in another terminal:  ${commandAsTyped()} import FILE_OR_FOLDER${sameData}`);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { CHILD, dumpTables, operationsOf, ROW_ID, seedWalk } from '../../test/api-walk.ts';
+import { inSpaceOf, join } from '../../test/client.ts';
 import { testServer } from '../../test/server.ts';
 import { log } from '../log.ts';
 
@@ -31,7 +32,7 @@ const EVERY_METHOD = ['get', 'put', 'post', 'patch', 'delete'];
 
 test('a visitor reaches standards, records, points and sign-in, and is told to sign in for the rest', async () => {
   const OPEN =
-    /^GET \/(health|publications|standards|records|topPerformers|points|purchases|invites)\b|^POST \/(purchases|auth\/(signup|signin|\w+-password))\b/;
+    /^GET \/(health|publications|standards|records|topPerformers|points|purchases|invites|auth\/ended)\b|^POST \/(purchases|auth\/(signup|signin|\w+-password))\b/;
   for (const { name, call } of operations) {
     const { body } = await call(server.visitor);
     expect(body.error?.code === 'signed_out', name).toBe(!OPEN.test(name));
@@ -95,6 +96,55 @@ test("another account can neither see nor change an account's rows, even knowing
   }
   await other.delete('/users/me');
   expect(await ownRows()).toEqual(before);
+});
+
+const SPACE_WORDS = { name: 'Space only', label: 'Space only', meetName: 'Space only' };
+const rowsOf = async (account) => (await account.get('/users/me/data')).body.tables;
+
+test('a member reads and changes all that the owner can in the space, and nothing of their account', async () => {
+  const [owner, account] = await Promise.all([server.signUp({ premium: true }), server.signUp()]);
+  const member = await join(owner, account);
+  const [ownersBefore, membersBefore] = [await rowsOf(owner), await rowsOf(account)];
+  const revision = async () => (await owner.get('/users/me/revision')).body.revision;
+
+  // Everything under /users/me is in the space, but for these.
+  const OF_THE_ACCOUNT =
+    /^(DELETE \/users\/me|POST \/users\/me\/(plan|password)|GET \/users\/me\/(data|spaces|coachedTeams))$/;
+  for (const { name, inSpace } of operations.filter((each) => each.name.includes('/users/me'))) {
+    expect(inSpace, name).toBe(!OF_THE_ACCOUNT.test(name));
+  }
+
+  for (const { name, call } of inOrder('put', 'patch').filter((each) => each.inSpace)) {
+    const before = await revision();
+    const { status, body } = await call(member, SPACE_WORDS);
+    expect(['internal', 'not_member', 'premium_only'], name).not.toContain(body.error?.code);
+    expect((await revision()) !== before, name).toBe(status === 200);
+  }
+  const [byOwner, byMember] = [await walk(owner, ['get']), await walk(member, ['get'])];
+  expect(holding(byMember, 'Space only')).toEqual(
+    holding(byOwner, 'Space only').filter((name) => !OF_THE_ACCOUNT.test(name)),
+  );
+  expect(holding(byMember, 'Space only').length).toBeGreaterThan(3);
+  expect(await rowsOf(account)).toEqual(membersBefore);
+
+  await walk(member, ['post', 'delete']);
+  await member.delete('/users/me');
+  expect((await rowsOf(owner)).purchases).toEqual(ownersBefore.purchases);
+});
+
+test('a removed member, and a stranger who names the space, are refused every call in it', async () => {
+  const [owner, account, stranger] = await Promise.all([1, 2, 3].map(() => server.signUp({ premium: true })));
+  await walk(owner, ['put'], SPACE_WORDS);
+  const removed = await join(owner, account);
+  await owner.delete(`/users/me/members/${account.user.id}`);
+  const before = await rowsOf(owner);
+  for (const outsider of [removed, inSpaceOf(owner, stranger)]) {
+    const answers = await walk(outsider, EVERY_METHOD);
+    for (const { name, inSpace } of inOrder(...EVERY_METHOD))
+      expect(answers[name].code === 'not_member', name).toBe(inSpace);
+    expect(holding(answers, 'Space only', owner.user.email)).toEqual([]);
+  }
+  expect(await rowsOf(owner)).toEqual(before);
 });
 
 test('no answer holds a birth date or member id, and no read writes', async () => {

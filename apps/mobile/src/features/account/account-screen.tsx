@@ -21,23 +21,27 @@ import { ListRow } from '@/ui/list-row';
 import { toast } from '@/ui/toast';
 import { ChangePasswordSheet } from './change-password-sheet';
 import { deleteAccount, downloadMyData } from '@/resources/sign-in';
+import { fetchOwnMembers } from '@/resources/sharing';
 import { PlanCard } from './plan-card';
+import { SharingRow } from './sharing/sharing-row';
 import { UnsentChanges } from './unsent-changes';
 
 async function askToSignOut({ id }: User) {
   const unsent = unsentCount();
   const question = {
     title: 'Sign out and lose changes?',
-    message: `${unsent === 1 ? '1 change has' : `${unsent} changes have`} not reached the server. Stay signed in until you have a connection to keep your work.`,
+    message: `${unsent === 1 ? '1 change has' : `${unsent} changes have`} not reached the server. Stay signed in to keep your work.`,
     action: 'Sign out anyway',
   };
   if (unsent === 0 || (await confirm(question))) await endSession(id);
 }
 
 async function askToDelete({ id, email }: User) {
+  const members = (await fetchOwnMembers(id)).map((member) => member.email).join(', ');
+  const others = members && ` You share them with ${members}, who will lose them too.`;
   const question = {
     title: 'Delete your account?',
-    message: `This removes ${email} with its saved swimmers, typed times and goals, for good.\n\nA Premium subscription keeps billing until you cancel it in the App Store or Google Play, and cannot move to a new account.`,
+    message: `This removes ${email} with its saved swimmers, typed times and goals, for good.${others}\n\nA Premium subscription keeps billing until you cancel it in the App Store or Google Play, and cannot move to a new account.`,
     action: 'Delete for good',
   };
   if (!(await confirm(question))) return;
@@ -62,8 +66,9 @@ function AccountDetails({ user }: { user: User }) {
   const remove = useAction(askToDelete, report('delete your account'));
   return (
     <>
-      <PlanCard userId={user.id} />
       <UnsentChanges />
+      <PlanCard userId={user.id} />
+      <SharingRow />
       <Section title="Sign-in and data">
         <Card flush>
           <ListRow

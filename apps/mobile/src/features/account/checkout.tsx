@@ -23,7 +23,7 @@ function whereToBuy({ apple, google }: Offer): string {
   const phones = [apple.length > 0 && 'iPhone', google.length > 0 && 'Android'].filter(Boolean);
   return phones.length > 0
     ? `Premium is sold in the ${phones.join(' or ')} app. Sign in there with this account and subscribe, and it works here too.`
-    : 'This server does not sell Premium yet. Ask whoever runs it to set up the App Store or Google Play.';
+    : 'Premium is not sold on this server. Whoever runs it, often your club, can give it to everyone for free: ask them to set PREMIUM_FOR_ALL=true.';
 }
 
 function StoreCheckout({ service, userId, onPremium }: CheckoutProps & { service: PurchaseService }) {

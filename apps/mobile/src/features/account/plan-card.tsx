@@ -1,10 +1,12 @@
+import type { PlanStatus } from '@swimtrack/api/account';
 import { dateOf, formatDate } from '@swimtrack/core/calendar';
 import { limitOf } from '@swimtrack/core/plan';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { ActivityIndicator, Linking } from 'react-native';
-import { usePlanStatus } from '@/resources/subscription';
+import { usePlan, usePlanStatus } from '@/resources/subscription';
+import { useScope } from '@/sync/space';
 import { offerUpgrade } from '@/sync/upgrade-offer';
 import { useAction } from '@/sync/use-action';
 import type { PurchaseService } from '@/platform/purchases/purchase-service';
@@ -17,6 +19,11 @@ import { toast } from '@/ui/toast';
 import { NOTHING_TO_RESTORE, restorePurchases, useShop } from './purchases';
 
 const FREE_LIMITS = `${limitOf('savedSwimmers', 'free')} saved swimmers, ${limitOf('activeGoals', 'free')} active goals, and every standard, record and calculator.`;
+
+function describePremium({ plan, premiumExpires }: PlanStatus): string {
+  if (premiumExpires) return `Active until ${formatDate(dateOf(Date.parse(premiumExpires)))}`;
+  return plan === 'premium' ? 'Everyone on this server has it' : 'For the swimmers who are shared with you';
+}
 
 function StoreRows({
   service,
@@ -54,13 +61,15 @@ function StoreRows({
 }
 
 export function PlanCard({ userId }: { userId: string }) {
-  const { status, isUnconfirmed } = usePlanStatus();
+  const { status, isUnconfirmed } = usePlanStatus({ own: true });
+  const isMember = useScope()?.spaceId !== undefined;
+  const isCovered = usePlan().data === 'premium' && isMember;
   const service = useShop().data?.service;
   return (
     <Loaded from={status}>
-      {({ premiumExpires }) => (
+      {({ plan, premiumExpires }) => (
         <>
-          {premiumExpires ? (
+          {plan === 'premium' || isCovered ? (
             <Card tone="accent">
               <Text variant="figure" tone="onAccent">
                 Premium
@@ -68,7 +77,7 @@ export function PlanCard({ userId }: { userId: string }) {
               <Text tone="onAccent">
                 {isUnconfirmed
                   ? 'Paused until you next have a connection'
-                  : `Active until ${formatDate(dateOf(Date.parse(premiumExpires)))}`}
+                  : describePremium({ plan, premiumExpires })}
               </Text>
             </Card>
           ) : (

@@ -22,7 +22,7 @@ const MODES = {
     schema: api.signIn.body,
     send: signIn,
     Password: PasswordField,
-    other: { label: 'Create an account', href: '/sign-up' },
+    other: { label: 'Create an account', mode: 'signUp' },
   },
   signUp: {
     title: 'Create an account',
@@ -30,25 +30,30 @@ const MODES = {
     schema: api.signUp.body,
     send: signUp,
     Password: NewPasswordField,
-    other: { label: 'I already have an account', href: '/sign-in' },
+    other: { label: 'I already have an account', mode: 'signIn' },
   },
 } as const;
 
-function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
-  const { title, action, schema, send, Password, other } = MODES[mode];
+export type CredentialsMode = keyof typeof MODES;
+
+interface CredentialsFormProps {
+  mode: CredentialsMode;
+  onSwitch: (mode: CredentialsMode) => void;
+  onSignedIn: () => void;
+}
+
+export function CredentialsForm({ mode, onSwitch, onSignedIn }: CredentialsFormProps) {
+  const { action, schema, send, Password, other } = MODES[mode];
   const lapsedEmail = useAtomValue(lapsedUserAtom)?.email ?? '';
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { email: mode === 'signIn' ? lapsedEmail : '', password: '' },
   });
-  const { mutate, isPending, error } = useAction(send);
-  const submit = handleSubmit((values) => mutate(values, { onSuccess: () => goBack('/swimmers') }));
+  const { mutate, isPending, error } = useAction((values: api.Credentials) => send(values).then(onSignedIn));
+  const submit = handleSubmit((values) => mutate(values));
 
   return (
-    <Screen title={title} back="/" narrow>
-      <Text tone="muted">
-        Keep your swimmers, standards and goals on every device, even at a pool with no signal.
-      </Text>
+    <>
       <FormField
         control={control}
         name="email"
@@ -72,15 +77,28 @@ function CredentialsScreen({ mode }: { mode: keyof typeof MODES }) {
       )}
       <Failure error={error} unreachable="Can't sign in, try again" />
       <Button label={action} busy={isPending} onPress={submit} />
-      <Button kind="secondary" label={other.label} onPress={() => router.replace(other.href)} />
+      <Button kind="secondary" label={other.label} onPress={() => onSwitch(other.mode)} />
       {mode === 'signIn' && (
         <Button kind="quiet" label="Forgot password?" onPress={() => router.push('/forgot-password')} />
       )}
-      <ServerRow />
       <PrivacyButton />
-    </Screen>
+    </>
   );
 }
+
+const CredentialsScreen = ({ mode }: { mode: CredentialsMode }) => (
+  <Screen title={MODES[mode].title} back="/" narrow>
+    <Text tone="muted">
+      Keep your swimmers, standards and goals on every device, even at a pool with no signal.
+    </Text>
+    <CredentialsForm
+      mode={mode}
+      onSwitch={(other) => router.replace(other === 'signIn' ? '/sign-in' : '/sign-up')}
+      onSignedIn={() => goBack('/swimmers')}
+    />
+    <ServerRow />
+  </Screen>
+);
 
 export const SignInScreen = () => <CredentialsScreen mode="signIn" />;
 export const SignUpScreen = () => <CredentialsScreen mode="signUp" />;

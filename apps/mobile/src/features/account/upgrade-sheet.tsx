@@ -1,6 +1,9 @@
 import { limitOf } from '@swimtrack/core/plan';
 import { useAtom } from 'jotai';
 import Check from 'lucide-react-native/icons/check';
+import { useEffect } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { useSpaces } from '@/resources/sharing';
 import { usePlanStatus } from '@/resources/subscription';
 import { useUser } from '@/sync/session';
 import { upgradeReasonAtom } from '@/sync/upgrade-offer';
@@ -25,15 +28,34 @@ const BENEFITS = [
 
 function NextStep({ onDone }: { onDone: () => void }) {
   const user = useUser();
-  const { isUnconfirmed } = usePlanStatus();
-  if (isUnconfirmed)
-    return <Notice>Your Premium has not been confirmed for 3 days. Connect to get it back.</Notice>;
-  if (user) return <Checkout userId={user.id} onPremium={onDone} />;
+  const { current } = useSpaces();
+  const { status, isUnconfirmed } = usePlanStatus();
+  const { refetch, isFetchedAfterMount } = status;
+  // It may have been bought on another device since this one last asked.
+  useEffect(() => void (user && refetch()), [user, refetch]);
+
   const signIn = () => {
     onDone();
     askToSignIn();
   };
-  return <Button label="Sign in to upgrade" onPress={signIn} />;
+  if (!user) return <Button label="Sign in to upgrade" onPress={signIn} />;
+  if (isUnconfirmed)
+    return <Notice>Your Premium has not been confirmed for 3 days. Connect to get it back.</Notice>;
+  if (!isFetchedAfterMount) return <ActivityIndicator aria-label="Checking your plan" />;
+  if (status.data?.plan === 'premium') {
+    return (
+      <>
+        <Notice tone="accent">You already have Premium.</Notice>
+        <Button label="Carry on" onPress={onDone} />
+      </>
+    );
+  }
+  if (current && !current.isOwner) {
+    return (
+      <Notice tone="accent">{`These swimmers go by the plan of ${current.name}, who shared them. Once that account has Premium, so do you here.`}</Notice>
+    );
+  }
+  return <Checkout userId={user.id} onPremium={onDone} />;
 }
 
 export function UpgradeSheet() {

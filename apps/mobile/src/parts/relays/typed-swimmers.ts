@@ -1,27 +1,32 @@
 import type { Course } from '@swimtrack/core/event';
-import { useAtom } from 'jotai';
 import { useMemo } from 'react';
-import { preferenceAtom } from '@/sync/preference';
+import { useRelaySwimmers } from '@/resources/relay-swimmers';
 import type { RelayMember } from './member';
 
-type Times = RelayMember['times'];
-type TypedSwimmer = Omit<RelayMember, 'times'> & { timesByCourse: Partial<Record<Course, Times>> };
-
-const typedAtom = preferenceAtom<TypedSwimmer[]>('relay-swimmers', []);
-
-/** The swimmers typed into the relay builder, who stay on this device, with their times in one course. */
+/** The swimmers typed into the relay builder, with their times in one course. */
 export function useTypedSwimmers(course: Course) {
-  const [typed, setTyped] = useAtom(typedAtom);
+  const { typed, add, edit, remove } = useRelaySwimmers();
+  const find = (wanted: string) => typed.find(({ id }) => id === wanted);
 
-  function save({ times, ...swimmer }: RelayMember) {
-    const before = typed.find(({ id }) => id === swimmer.id);
-    const after = { ...swimmer, timesByCourse: { ...before?.timesByCourse, [course]: times } };
-    setTyped(before ? typed.map((each) => (each === before ? after : each)) : [...typed, after]);
+  function save({ id, name, sex, age, times }: RelayMember) {
+    const before = find(id);
+    const after = { id, name, sex, age, timesByCourse: { ...before?.timesByCourse, [course]: times } };
+    void (before ? edit(before, after) : add(after));
+  }
+
+  function removeById(id: string) {
+    const swimmer = find(id);
+    if (swimmer) void remove(swimmer);
   }
 
   const members = useMemo(
-    () => typed.map(({ timesByCourse, ...swimmer }) => ({ ...swimmer, times: timesByCourse[course] ?? {} })),
+    (): RelayMember[] =>
+      typed.map(({ timesByCourse, ...swimmer }) => ({
+        ...swimmer,
+        ageAssumed: false,
+        times: timesByCourse[course] ?? {},
+      })),
     [typed, course],
   );
-  return { members, save, remove: (id: string) => setTyped(typed.filter((each) => each.id !== id)) };
+  return { members, save, remove: removeById };
 }

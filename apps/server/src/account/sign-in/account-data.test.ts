@@ -50,11 +50,17 @@ test('an account downloads its rows from every table, and deleting it leaves the
     userTables.map(({ name }) => name).sort(),
   );
   expect(body.user).toEqual({ ...parent.user, createdAt: expect.any(String) });
-  expect(body.tables.timeGoals).toMatchObject([{ label: 'Saved words' }]);
+  expect(body.tables.timeGoals).toMatchObject([
+    { label: 'Saved words', swimmer: 'Ada Walker', target: '1:00.00' },
+  ]);
   expect(JSON.stringify(body)).not.toMatch(/password|token/i);
 
   expect((await parent.delete('/users/me')).status).toBe(200);
-  expect(await dumpTables(db)).toEqual(before);
+  const { deletedSessions, ...after } = await dumpTables(db);
+  expect({ ...after, deletedSessions: '[]' }).toEqual(before);
+  expect(Object.keys(JSON.parse(deletedSessions)[0])).toEqual(['token', 'expiresAt']);
+  expect((await parent.get('/auth/ended')).body).toEqual({ accountDeleted: true });
+  expect((await bystander.get('/auth/ended')).body).toEqual({ accountDeleted: false });
   expect((await parent.get('/users/me/plan')).status).toBe(401);
   expect((await visitor.post('/auth/signup', { email: parent.user.email, password: PASSWORD })).status).toBe(
     200,

@@ -14,6 +14,7 @@ import {
   endSession,
   extendSession,
   setSessionCookie,
+  wasAccountDeleted,
 } from './session.ts';
 
 async function checkPassword(
@@ -58,6 +59,10 @@ export const accountRoutes = [
     await extendSession(request, request.http);
     return DONE;
   }),
+
+  route(api.explainSignOut, async (request) => ({
+    accountDeleted: await wasAccountDeleted(request, request.http),
+  })),
 
   route(api.requestPasswordReset, async ({ accounts, settings, body: { email }, http }) => {
     const { mail, publicUrl } = settings;

@@ -92,3 +92,11 @@ export async function endOtherSessions(
     .where('token', '!=', hashToken(tokenOf(context, http)))
     .execute();
 }
+
+export async function wasAccountDeleted(context: SessionContext, http: Context): Promise<boolean> {
+  const token = hashToken(tokenOf(context, http));
+  return (
+    (await context.db.selectFrom('deletedSessions').select('token').where('token', '=', token).execute())
+      .length > 0
+  );
+}

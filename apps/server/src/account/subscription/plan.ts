@@ -7,6 +7,7 @@ import type { Db } from '../../db/tables.ts';
 type PlanContext = Pick<ServerContext, 'db' | 'now' | 'settings'>;
 
 export async function readPlan({ db, now, settings }: PlanContext, userId: string): Promise<PlanStatus> {
+  if (settings.premiumForAll) return { plan: 'premium', premiumExpires: null };
   const purchase = await db
     .selectFrom('purchases')
     .select('expiresAt')

@@ -4,6 +4,7 @@ import { MAX_JOINED_SPACES, MAX_MEMBERS, type SpaceSummary } from '@swimtrack/ap
 import { grantTeam, selectCoachedTeams } from '../../browse/teams/coach-grants.ts';
 import type { ServerContext } from '../../context.ts';
 import type { Db } from '../../db/tables.ts';
+import { isSpaceEmpty } from '../../db/user-tables.ts';
 import { lockSpace, raiseRevision } from '../../http/space.ts';
 import { deadLink, readInvite, spendInvite } from './invites.ts';
 
@@ -29,7 +30,14 @@ export async function readJoinedSpaces(db: Db, userId: string): Promise<SpaceSum
   return owners.map((owner) => ({ ...owner, isOwner: false }));
 }
 
-export const ownSpace = ({ id, email }: User): SpaceSummary => ({ id, name: email, isOwner: true });
+const ownSpace = ({ id, email }: User): SpaceSummary => ({ id, name: email, isOwner: true });
+
+export async function readSpaces(db: Db, user: User): Promise<SpaceSummary[]> {
+  const joined = await readJoinedSpaces(db, user.id);
+  const isUnused =
+    joined.length > 0 && (await isSpaceEmpty(db, user.id)) && (await readMembers(db, user.id)).length === 0;
+  return [{ ...ownSpace(user), unused: isUnused || undefined }, ...joined];
+}
 
 export async function requireRoomForMember(db: Db, spaceId: string): Promise<void> {
   if ((await readMembers(db, spaceId)).length < MAX_MEMBERS) return;

@@ -7,7 +7,7 @@ import { DONE, onlyPage, route } from '../../http/route.ts';
 import { readRevision, type Space } from '../../http/space.ts';
 import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 import { deadLink, readInvite, storeInvite } from './invites.ts';
-import { acceptLink, ownSpace, readJoinedSpaces, readMembers, requireRoomForMember } from './members.ts';
+import { acceptLink, readJoinedSpaces, readMembers, readSpaces, requireRoomForMember } from './members.ts';
 
 function requireOwner({ id, viewerId }: Space): void {
   if (id !== viewerId)
@@ -15,9 +15,7 @@ function requireOwner({ id, viewerId }: Space): void {
 }
 
 export const memberRoutes = [
-  route(api.listSpaces, async ({ db, user }) =>
-    onlyPage([ownSpace(user), ...(await readJoinedSpaces(db, user.id))]),
-  ),
+  route(api.listSpaces, async ({ db, user }) => onlyPage(await readSpaces(db, user))),
 
   route(api.getRevision, async (request) => {
     const { db, space } = request;

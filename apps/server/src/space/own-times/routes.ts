@@ -1,57 +1,88 @@
 import { ApiError } from '@swimtrack/api/errors';
-import { deleteOwnTime, listOwnTimes, MAX_OWN_TIMES, putOwnTimes } from '@swimtrack/api/own-times';
+import * as api from '@swimtrack/api/own-times';
+import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { latestToday } from '@swimtrack/core/calendar';
 import { eventProblem, swimDateProblem } from '@swimtrack/core/own-times/checks';
 import { timeProblem } from '@swimtrack/core/plausible-time';
-import { DONE, route } from '../../http/route.ts';
 import { readPage } from '../../http/paging.ts';
-import { ensureSaved } from '../saved-swimmers/saved-swimmers.ts';
+import { DONE, route, type SpaceRequest } from '../../http/route.ts';
+import { ensureSaved, requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
 import { selectOwnTimes } from './account-swims.ts';
 
 const PAGE_SIZE = 2000;
 
+function checkTime({ event, course, timeCs, date }: api.TypedTime, swimmer: SavedSwimmer, now: Date): void {
+  const problem =
+    eventProblem(event, course) ??
+    timeProblem(event, course, timeCs) ??
+    swimDateProblem(date, latestToday(now), swimmer.enteredBirthday);
+  if (problem) throw new ApiError('invalid', problem);
+}
+
+async function countTimes({ db, space }: SpaceRequest, swimmerId?: string): Promise<number> {
+  const { held } = await db
+    .selectFrom('ownTimes')
+    .select(({ fn }) => fn.countAll<number>().as('held'))
+    .where(({ and }) => and({ userId: space.id, swimmerId }))
+    .executeTakeFirstOrThrow();
+  return held;
+}
+
+async function requireRoomForTimes(
+  request: SpaceRequest,
+  swimmer: SavedSwimmer,
+  adding: number,
+): Promise<void> {
+  const noRoom = (limit: string) =>
+    new ApiError('too_large', `There is room for ${limit}. Remove some first.`);
+  if ((await countTimes(request)) + adding > api.MAX_OWN_TIMES)
+    throw noRoom(`${api.MAX_OWN_TIMES} typed times`);
+  if ((await countTimes(request, swimmer.id)) + adding > api.MAX_OWN_TIMES_PER_SWIMMER) {
+    throw noRoom(`${api.MAX_OWN_TIMES_PER_SWIMMER} typed times for ${swimmer.name}`);
+  }
+}
+
 export const ownTimeRoutes = [
-  route(listOwnTimes, ({ db, space, query }) =>
+  route(api.listOwnTimes, ({ db, space, query }) =>
     readPage(query.cursor, PAGE_SIZE, ({ offset, limit }) =>
       selectOwnTimes(db, space).limit(limit).offset(offset).execute(),
     ),
   ),
 
-  route(putOwnTimes, async (request) => {
-    const {
-      db,
-      space,
-      params,
-      body: { times },
-    } = request;
+  route(api.putOwnTimes, async (request) => {
+    const { db, space, params, body } = request;
     const swimmer = await ensureSaved(request, params.swimmerId);
-    const today = latestToday(request.now());
-    for (const { event, course, timeCs, date } of times) {
-      const problem =
-        eventProblem(event, course) ??
-        timeProblem(event, course, timeCs) ??
-        swimDateProblem(date, today, swimmer.enteredBirthday);
-      if (problem) throw new ApiError('invalid', problem);
-    }
-
-    const ids = times.map(({ id }) => id);
-    await db.deleteFrom('ownTimes').where('userId', '=', space.id).where('id', 'in', ids).execute();
-    const { held } = await db
-      .selectFrom('ownTimes')
-      .select(({ fn }) => fn.countAll<number>().as('held'))
+    for (const time of body.times) checkTime(time, swimmer, request.now());
+    const ids = body.times.map(({ id }) => id);
+    const replaced = await db
+      .deleteFrom('ownTimes')
       .where('userId', '=', space.id)
+      .where('id', 'in', ids)
       .executeTakeFirstOrThrow();
-    if (held + times.length > MAX_OWN_TIMES) {
-      throw new ApiError('too_large', `There is room for ${MAX_OWN_TIMES} typed times. Remove some first.`);
-    }
+    if (replaced.numDeletedRows < ids.length) await requireRoomForTimes(request, swimmer, ids.length);
     await db
       .insertInto('ownTimes')
-      .values(times.map((time) => ({ ...time, userId: space.id, swimmerId: swimmer.id })))
+      .values(body.times.map((time) => ({ ...time, userId: space.id, swimmerId: swimmer.id })))
       .execute();
     return DONE;
   }),
 
-  route(deleteOwnTime, async ({ db, space, params }) => {
+  route(api.editOwnTime, async ({ db, space, now, params, body }) => {
+    const stored = await selectOwnTimes(db, space)
+      .where('id', '=', params.timeId)
+      .executeTakeFirstOrThrow(() => new ApiError('not_found', 'That time has been deleted'));
+    const time = { ...stored, ...body };
+    checkTime(time, await requireSavedSwimmer(db, space, time.swimmerId), now());
+    await db
+      .updateTable('ownTimes')
+      .set(time)
+      .where('userId', '=', space.id)
+      .where('id', '=', time.id)
+      .execute();
+    return time;
+  }),
+
+  route(api.deleteOwnTime, async ({ db, space, params }) => {
     await db.deleteFrom('ownTimes').where('userId', '=', space.id).where('id', '=', params.timeId).execute();
     return DONE;
   }),

@@ -4,7 +4,8 @@ import { asSeen, changesSince, type Changes, type SeenSwim } from '@swimtrack/co
 import { remember } from '@swimtrack/core/standards/remember';
 import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { currentUser, useUser } from '@/sync/session';
+import { currentUser } from '@/sync/session';
+import { scopeOfOwner, useOwner } from '@/sync/space';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { deviceStorage } from '@/platform/storage';
 
@@ -17,7 +18,7 @@ interface Seen {
 }
 
 export interface Unseen {
-  userId: string;
+  owner: string;
   profile: SwimmerProfile;
   seenOn: string;
   changes: Changes<AccountSwim>;
@@ -29,8 +30,8 @@ const unseenAtom = atom<Unseen[]>([]);
 /** The saved swimmers whose results have changed since they were last seen on this device. */
 export const useUnseen = () => useAtomValue(unseenAtom);
 
-// Signing out removes every key that holds the account's id.
-const prefixOf = (userId: string) => `seen/${userId}/`;
+// Signing out, or leaving a space, removes every key that holds its owner's name.
+const prefixOf = (owner: string) => `seen/${owner}/`;
 
 /** Whoever typed a time needs no telling. */
 const officialSwims = ({ swims }: SwimmerProfile) => swims.filter(({ unofficial }) => !unofficial);
@@ -38,29 +39,29 @@ const officialSwims = ({ swims }: SwimmerProfile) => swims.filter(({ unofficial 
 /** Each profile is compared once, since it keeps its identity until its swimmer's data changes. */
 const comparisonOf = remember((_: SwimmerProfile): { unseen?: Promise<Unseen | null> } => ({}));
 
-async function keepAsSeen(userId: string, profile: SwimmerProfile): Promise<null> {
-  if (userId !== currentUser()?.id) return null;
+async function keepAsSeen(owner: string, profile: SwimmerProfile): Promise<null> {
+  if (scopeOfOwner(owner).userId !== currentUser()?.id) return null;
   const seen: Seen = { on: dateOf(Date.now()), swims: asSeen(officialSwims(profile)) };
-  await deviceStorage.setItem(prefixOf(userId) + profile.swimmer.id, JSON.stringify(seen));
+  await deviceStorage.setItem(prefixOf(owner) + profile.swimmer.id, JSON.stringify(seen));
   return null;
 }
 
-async function compare(userId: string, profile: SwimmerProfile): Promise<Unseen | null> {
-  const stored = await deviceStorage.getItem(prefixOf(userId) + profile.swimmer.id);
-  if (!stored) return keepAsSeen(userId, profile);
+async function compare(owner: string, profile: SwimmerProfile): Promise<Unseen | null> {
+  const stored = await deviceStorage.getItem(prefixOf(owner) + profile.swimmer.id);
+  if (!stored) return keepAsSeen(owner, profile);
   const seen = JSON.parse(stored) as Seen;
   const changes = changesSince(seen.swims, officialSwims(profile));
-  return changes && { userId, profile, seenOn: seen.on, changes };
+  return changes && { owner, profile, seenOn: seen.on, changes };
 }
 
-async function findUnseen(userId: string, profiles: SwimmerProfile[]): Promise<Unseen[]> {
-  const wanted = new Set(profiles.map(({ swimmer }) => prefixOf(userId) + swimmer.id));
+async function findUnseen(owner: string, profiles: SwimmerProfile[]): Promise<Unseen[]> {
+  const wanted = new Set(profiles.map(({ swimmer }) => prefixOf(owner) + swimmer.id));
   for (const key of await deviceStorage.keys()) {
-    if (key.startsWith(prefixOf(userId)) && !wanted.has(key)) await deviceStorage.removeItem(key);
+    if (key.startsWith(prefixOf(owner)) && !wanted.has(key)) await deviceStorage.removeItem(key);
   }
   const found: Unseen[] = [];
   for (const profile of profiles) {
-    const unseen = await (comparisonOf(profile).unseen ??= compare(userId, profile).catch(() => null));
+    const unseen = await (comparisonOf(profile).unseen ??= compare(owner, profile).catch(() => null));
     if (unseen) found.push(unseen);
   }
   return found;
@@ -69,21 +70,21 @@ async function findUnseen(userId: string, profiles: SwimmerProfile[]): Promise<U
 /** On a full device the news comes back at the next launch, which loses nothing. */
 export function markSeen(seen: readonly Unseen[]): void {
   if (seen.length === 0) return;
-  for (const { userId, profile } of seen)
-    comparisonOf(profile).unseen = keepAsSeen(userId, profile).catch(() => null);
+  for (const { owner, profile } of seen)
+    comparisonOf(profile).unseen = keepAsSeen(owner, profile).catch(() => null);
   store.set(unseenAtom, (all) => all.filter((each) => !seen.includes(each)));
 }
 
 /** Notes each swimmer's results on first sight, and watches for changes for as long as the app runs. */
 export function useLastSeen(profiles: SwimmerProfile[] | undefined): void {
-  const userId = useUser()?.id;
+  const owner = useOwner();
 
-  useEffect(() => () => store.set(unseenAtom, []), [userId]);
+  useEffect(() => () => store.set(unseenAtom, []), [owner]);
   useEffect(() => {
-    if (!userId || !profiles) return;
+    if (!owner || !profiles) return;
     let isCurrent = true;
     const timer = setTimeout(async () => {
-      const found = await findUnseen(userId, profiles).catch(() => []);
+      const found = await findUnseen(owner, profiles).catch(() => []);
       const held = store.get(unseenAtom);
       const isSame = found.length === held.length && found.every((each, at) => each === held[at]);
       if (isCurrent && !isSame) store.set(unseenAtom, found);
@@ -92,5 +93,5 @@ export function useLastSeen(profiles: SwimmerProfile[] | undefined): void {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [userId, profiles]);
+  }, [owner, profiles]);
 }

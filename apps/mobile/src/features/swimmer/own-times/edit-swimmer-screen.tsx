@@ -3,6 +3,7 @@ import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { toTypedDate } from '@swimtrack/core/calendar';
 import { birthdayConflict } from '@swimtrack/core/own-times/checks';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
@@ -14,7 +15,7 @@ import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { DateField } from '@/parts/fields/date-field';
 import { FormField } from '@/ui/form-field';
-import { saveBirthday, savePrivateSwimmer } from '@/resources/own-times';
+import { editSwimmerDetails, saveBirthday } from '@/resources/own-times';
 import { birthdayForm } from './forms';
 import { PrivateSwimmerForm } from './private-swimmer-form';
 import { SavedSwimmerScreen } from './saved-swimmer-screen';
@@ -44,7 +45,7 @@ function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: 
         control={control}
         name="birthday"
         label="Birthday"
-        hint="It settles the age group and the day of the next age-up. Only you see it."
+        hint="It settles the age group and the day of the next age-up. Only you and those you share with see it."
         onSubmitEditing={() => submit()}
       />
       <Button label="Save birthday" disabled={formState.isSubmitting} onPress={submit} />
@@ -53,14 +54,16 @@ function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: 
   );
 }
 
-function PrivateDetails({ swimmer: { id, name, sex, enteredBirthday, addedAt } }: { swimmer: SavedSwimmer }) {
+function PrivateDetails({ swimmer }: { swimmer: SavedSwimmer }) {
+  const [opened] = useState(swimmer);
+  const { id, name, sex, enteredBirthday } = opened;
   return (
     <>
       <PrivateSwimmerForm
         start={{ name, sex, birthday: enteredBirthday ?? undefined }}
         action="Save changes"
         onSave={(details, markSaved) =>
-          savePrivateSwimmer(id, details, addedAt)
+          editSwimmerDetails(opened, details)
             .then(markSaved)
             .then(() => goBack(profileLink(id)))
         }

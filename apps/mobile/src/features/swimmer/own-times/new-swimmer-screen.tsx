@@ -24,7 +24,12 @@ export function NewSwimmerScreen() {
   }
 
   return (
-    <Screen title="Add a swimmer" subtitle="Seen by you alone" back="/swimmers" narrow>
+    <Screen
+      title="Add a swimmer"
+      subtitle="Seen only by you and those you share with"
+      back="/swimmers"
+      narrow
+    >
       <SignedInOnly reason="An account keeps your swimmers and their times on all your devices.">
         <PrivateSwimmerForm start={{ name }} action="Next: add a time" onSave={add} />
         <Text variant="small" tone="muted">

@@ -49,7 +49,7 @@ export function PrivateSwimmerForm({ start, action, onSave }: PrivateSwimmerForm
         control={control}
         name="birthday"
         label="Birthday"
-        hint="It decides the age group. Only you see it."
+        hint="It decides the age group. Only you and those you share with see it."
         onSubmitEditing={() => submit()}
       />
       <Button label={action} disabled={formState.isSubmitting} onPress={submit} />

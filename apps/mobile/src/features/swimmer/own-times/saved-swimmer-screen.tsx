@@ -27,7 +27,7 @@ export function SavedSwimmerScreen({ title, children }: SavedSwimmerScreenProps)
             <EmptyState
               icon={UserRoundPlus}
               title="Save this swimmer first"
-              message="What you add is seen by you alone."
+              message="What you add is seen only by you and those you share with."
             >
               <Button label="Save swimmer" onPress={() => save(profile.swimmer)} />
             </EmptyState>

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TypedTime } from '@swimtrack/api/own-times';
+import type { OwnTime, TypedTime } from '@swimtrack/api/own-times';
 import { toTypedDate } from '@swimtrack/core/calendar';
 import { compareEvents, COURSES, eventName, pairedEvent, type Course } from '@swimtrack/core/event';
 import { typeableEvents } from '@swimtrack/core/own-times/checks';
@@ -7,6 +7,7 @@ import { ladderOn, type RaceTime } from '@swimtrack/core/standards/ladder';
 import { formatTime } from '@swimtrack/core/time';
 import { readTypedTime } from '@swimtrack/core/typed-time';
 import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { competitorOf, useMotivational } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
@@ -23,7 +24,7 @@ import { Row } from '@/ui/layout';
 import { CourseChip, EventChip } from '@/ui/race-chips';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { saveTimes } from '@/resources/own-times';
+import { editTime, saveTimes } from '@/resources/own-times';
 import { timeForm } from './forms';
 
 /** The answer, while the time is still being typed. */
@@ -44,12 +45,15 @@ function CutPreview({ profile, race }: { profile: SwimmerProfile; race: RaceTime
 interface TimeFormProps {
   profile: SwimmerProfile;
   /** An event to start on, or the whole of a time to edit. */
-  start: Pick<TypedTime, 'event' | 'course'> & Partial<TypedTime>;
+  start:
+    | OwnTime
+    | (Pick<TypedTime, 'event' | 'course'> & Partial<Record<'id' | 'timeCs' | 'date' | 'meetName', never>>);
   onDone: () => void;
 }
 
 export function TimeForm({ profile, start, onDone }: TimeFormProps) {
   const today = useToday();
+  const [opened] = useState(start);
   const { control, handleSubmit, setValue, getValues, reset, setFocus, formState } = useForm({
     resolver: zodResolver(timeForm(profile, today, start.id)),
     defaultValues: {
@@ -70,7 +74,9 @@ export function TimeForm({ profile, start, onDone }: TimeFormProps) {
   }
 
   const save = async (values: Omit<TypedTime, 'id'>) =>
-    saveTimes(profile.swimmer.id, [{ ...values, id: start.id ?? randomUUID() }]);
+    opened.id !== undefined
+      ? editTime(opened, values)
+      : saveTimes(profile.swimmer.id, [{ ...values, id: randomUUID() }]);
   const markSaved = useDiscardGuard(formState.isDirty);
   const saveAndClose = handleSubmit((values) => save(values).then(markSaved).then(onDone));
   const saveAndStay = handleSubmit(async (values) => {

@@ -35,8 +35,8 @@ function AddTimes({ profile }: { profile: SwimmerProfile }) {
         <PasteForm profile={profile} startCourse={course} onDone={onDone} />
       )}
       <Text variant="small" tone="muted">
-        Your times are unofficial and seen by you alone. They count for cuts and goals, never for rankings,
-        and give way when the official result arrives.
+        Your times are unofficial and seen only by you and those you share with. They count for cuts and
+        goals, never for rankings, and give way when the official result arrives.
       </Text>
     </>
   );
@@ -54,7 +54,7 @@ function EditTime({ profile }: { profile: SwimmerProfile }) {
     const title = `Delete ${eventName(time.event)} ${formatTime(time.timeCs)}?`;
     if (!(await confirm({ title, message: 'It will stop counting for cuts and goals.', action: 'Delete' })))
       return;
-    await deleteTime(time.id);
+    await deleteTime(time);
     onDone();
   };
   return (

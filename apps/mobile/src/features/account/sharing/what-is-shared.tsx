@@ -1,0 +1,26 @@
+import Eye from 'lucide-react-native/icons/eye';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Card } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+
+export const WhatIsShared = () => (
+  <Card flush>
+    <ListRow
+      first
+      icon={Eye}
+      title="Everyone sees"
+      subtitle="The saved swimmers with their birthdays, typed times, goals, saved standards, meets and entries, and each other’s email"
+    />
+    <ListRow
+      icon={Pencil}
+      title="Everyone can change"
+      subtitle="All of those swimmers’ details: add, edit and delete"
+    />
+    <ListRow
+      icon={Lock}
+      title="Never shared"
+      subtitle="Passwords, purchases, and the birth dates of a team that a coach was granted"
+    />
+  </Card>
+);
