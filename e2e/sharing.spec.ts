@@ -11,10 +11,6 @@ async function addSwimmer(api, name) {
 }
 
 async function typeTime(page, digits) {
-  await page
-    .getByRole('button', { name: /^Add (a )?times?/ })
-    .first()
-    .click();
   await page.getByLabel('Time', { exact: true }).fill(digits);
   await button(page, 'Today').click();
   await button(page, 'Save time').click();
@@ -55,8 +51,10 @@ test("two parents share a swimmer by link, see each other's times, and one is re
   await expect(other.getByRole('button', { name: /^Whose swimmers/ })).toHaveCount(0);
 
   await page.goto(`/swimmers/${adaId}`);
+  await button(other, 'Add times').first().click();
   await typeTime(other, '3412');
   await sees(page, '34.12', WITHIN_A_POLL);
+  await button(page, 'Add times').first().click();
   await typeTime(page, '3355');
   await sees(other, '33.55', WITHIN_A_POLL);
 
@@ -121,10 +119,10 @@ test('a swimmer past the limit stays on the device with her times, and arrives o
   await expect.poll(async () => (await storedKeys(page)).join()).toMatch(/relaySwimmers/);
   await page.waitForLoadState('networkidle');
   await context.route('**/api/**', (route) => route.abort());
-  await page.getByLabel('Name').fill('Dee Fourth');
+  await page.getByLabel('Name', { exact: true }).fill('Dee Fourth');
   await page.getByText('Girls / Women').click();
   await page.getByLabel('Birthday').fill('6/1/2014');
-  await button(page, 'Add swimmer').click();
+  await button(page, 'Next: add a time').click();
   await typeTime(page, '3412');
   for (const name of ['One', 'Two', 'Three']) await addSwimmer(api, name);
 

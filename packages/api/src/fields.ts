@@ -31,3 +31,7 @@ export const timeCs = z
   .min(1, 'A time must be above zero')
   .max(MAX_TIME_CS, 'A time must be under 60:00.00');
 export const splits = z.array(z.object({ distance: z.int().positive(), timeCs })).max(200);
+export const savedOnly = z
+  .boolean()
+  .optional()
+  .describe('Refuse a swimmer who is not saved, rather than saving them');

@@ -50,7 +50,12 @@ function goalEndpoints<Goal extends z.ZodType, Shape extends Record<string, z.Zo
       response: pageOf(response),
     }),
     get: endpoint({ ...one, method: 'get', summary: `One ${noun}, with its progress` }),
-    put: endpoint({ ...one, method: 'put', summary: `Create one ${noun}, or change its target`, body }),
+    put: endpoint({
+      ...one,
+      method: 'put',
+      summary: `Create one ${noun}, or change its target`,
+      body: z.object({ ...body.shape, savedOnly: field.savedOnly }),
+    }),
     patch: endpoint({
       ...one,
       method: 'patch',

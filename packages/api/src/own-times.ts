@@ -39,6 +39,7 @@ export const putOwnTimes = endpoint({
   inSpace: true,
   params: swimmerParams,
   body: z.object({
+    savedOnly: field.savedOnly,
     times: z
       .array(typedTime)
       .min(1)

@@ -20,7 +20,7 @@ export function addGoal(goal: Goal) {
   const { list, put: endpoint } = callsFor(goal);
   return putRow(list, goal, {
     endpoint,
-    input: { params: { goalId: goal.id }, body: goal },
+    input: { params: { goalId: goal.id }, body: { ...goal, savedOnly: true } },
     ...wordsFor('save', goal),
   });
 }

@@ -37,7 +37,7 @@ export const saveTimes = (swimmerId: string, times: TypedTime[]) =>
     times.map((time) => ({ ...time, swimmerId })),
     {
       endpoint: putOwnTimes,
-      input: { params: { swimmerId }, body: { times } },
+      input: { params: { swimmerId }, body: { times, savedOnly: true } },
       action: `save ${countOf(times.length, 'time')} for ${swimmerName(swimmerId)}`,
       detail: times.map(describeTime).join('\n'),
     },

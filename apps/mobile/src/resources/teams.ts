@@ -2,6 +2,7 @@ import { saveRoster } from '@swimtrack/api/coach';
 import { asSavedSwimmer, listSavedSwimmers } from '@swimtrack/api/saved-swimmers';
 import type { Swimmer } from '@swimtrack/api/swimmers';
 import { getRoster, getTeam, listTeamRecords } from '@swimtrack/api/teams';
+import { countOf } from '@swimtrack/core/numbers';
 import { putRows } from '@/sync/collection';
 import { useApi, useApiList } from '@/sync/query';
 
@@ -21,7 +22,8 @@ export function saveSwimmers(swimmers: Swimmer[]) {
     {
       endpoint: saveRoster,
       input: { body: { swimmerIds: swimmers.map(({ id }) => id) } },
-      action: 'save the roster',
+      action: `save ${countOf(swimmers.length, 'swimmer')}`,
+      detail: swimmers.map(({ name }) => name).join('\n'),
     },
   );
 }

@@ -24,13 +24,18 @@ const SUBSCRIBE = 'Subscribe for 24,99 € per year';
 const shown = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const receipts = jest.fn();
 
+function grantPremium() {
+  mockApi('get', '/users/me/plan', PREMIUM);
+  return PREMIUM;
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
   store.owned = [];
   mockApi('get', '/purchases/offer', OFFER);
   mockApi('post', '/users/me/plan', async ({ request }) => {
     receipts(await request.json());
-    return PREMIUM;
+    return grantPremium();
   });
 });
 
@@ -120,7 +125,7 @@ test('restoring says when there is nothing, or it belongs to another account, an
   await shown("Couldn't restore purchases. It was bought with another account.");
   expect(iap.finishTransaction).not.toHaveBeenCalled();
 
-  mockApi('post', '/users/me/plan', PREMIUM);
+  mockApi('post', '/users/me/plan', grantPremium);
   await pressTopmost('Restore purchases');
   await shown('Active until Jan 6, 2028');
 });
@@ -178,4 +183,14 @@ test.each(['/sign-up', '/account'])('the privacy policy opens from %s without an
   await fireEvent.press(await screen.findByText('Privacy policy'));
   await fireEvent.press(await screen.findByText('Read the full policy'));
   expect(openURL).toHaveBeenCalledWith(OFFER.privacyUrl);
+});
+
+test('the upgrade sheet checks the plan before it sells', async () => {
+  await renderApp('/account');
+  await shown('Free plan');
+  await pass(1);
+  grantPremium();
+  await pressTopmost('Upgrade');
+  await shown('You already have Premium.');
+  expect(screen.queryByText(SUBSCRIBE)).toBeNull();
 });

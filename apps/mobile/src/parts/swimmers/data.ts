@@ -1,11 +1,5 @@
-import {
-  asSavedSwimmer,
-  deleteSavedSwimmer,
-  listSavedSwimmers,
-  saveSwimmer,
-} from '@swimtrack/api/saved-swimmers';
 import { searchSwimmers, type Swimmer } from '@swimtrack/api/swimmers';
-import { putRow, removeRow } from '@/sync/collection';
+import { addSavedSwimmer, removeSavedSwimmer } from '@/resources/saved-swimmers';
 import { useHasRoom } from '@/resources/subscription';
 import { useApi } from '@/sync/query';
 import { useSavedSwimmers } from '@/resources/swimmers';
@@ -26,23 +20,16 @@ export function useSaveSwimmer(): (swimmer: Swimmer) => Promise<boolean> {
   const hasRoom = useHasRoomForSwimmer();
   return async (swimmer) => {
     if (!hasRoom()) return false;
-    await putRow(listSavedSwimmers, asSavedSwimmer(swimmer, new Date().toISOString()), {
-      endpoint: saveSwimmer,
-      input: { params: { swimmerId: swimmer.id } },
-      action: `save ${swimmer.name}`,
-    });
+    await addSavedSwimmer(swimmer);
     return true;
   };
 }
 
 /** Asks first, and says whether the answer was yes. */
-export async function deleteSwimmer({ id, name }: Swimmer): Promise<boolean> {
-  const message = 'Their goals, and any times and birthday that you typed, are deleted too.';
-  if (!(await confirm({ title: `Delete ${name}?`, message, action: 'Delete' }))) return false;
-  await removeRow(listSavedSwimmers, id, {
-    endpoint: deleteSavedSwimmer,
-    input: { params: { swimmerId: id } },
-    action: `delete ${name}`,
-  });
+export async function deleteSwimmer(swimmer: Swimmer): Promise<boolean> {
+  const message =
+    'Their goals, and any times and birthday typed for them, are deleted too, also for anyone you share with.';
+  if (!(await confirm({ title: `Delete ${swimmer.name}?`, message, action: 'Delete' }))) return false;
+  await removeSavedSwimmer(swimmer);
   return true;
 }

@@ -13,8 +13,12 @@ import { LEGS } from '@swimtrack/core/relays/relay';
 import { EVENT_LIMIT, fitsLimit } from '@swimtrack/core/season-planning/entries';
 import type { Db } from '../../db/tables.ts';
 import type { Space } from '../../http/space.ts';
-import { noSuchSwimmer } from '../../browse/swimmers/swimmers.ts';
-import { presentId, readSavedSwimmers, requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
+import {
+  notSaved,
+  presentId,
+  readSavedSwimmers,
+  requireSavedSwimmer,
+} from '../saved-swimmers/saved-swimmers.ts';
 import { findMeetPlan, meetRemoved, storeDetails } from '../target-meets/meet-plans.ts';
 
 export interface AccountMeet {
@@ -89,7 +93,7 @@ export async function storeEntries(
   for (const change of changes) {
     const { swimmerId } = change;
     const swimmer = saved.get(swimmerId) ?? saved.get(await presentId(db, meet.space, swimmerId));
-    if (!swimmer && 'add' in change && changes.length === 1) throw noSuchSwimmer();
+    if (!swimmer && 'add' in change && changes.length === 1) throw notSaved();
     if (!swimmer) continue;
     const before = held.get(swimmer.id) ?? [];
     const events = eventsAfter(before, change);

@@ -54,10 +54,15 @@ export function goalHandlers<Input extends { swimmerId: string }, Goal extends T
     return goal;
   }
 
-  async function write(request: GoalRequest, input: Input, earlier: Goal | undefined) {
+  async function write(
+    request: GoalRequest,
+    given: Input & { savedOnly?: boolean },
+    earlier: Goal | undefined,
+  ) {
     const { db, space } = request;
+    const { savedOnly, ...input } = given;
     const now = request.now();
-    const saved = await ensureSaved(request, input.swimmerId);
+    const saved = await ensureSaved(request, input.swimmerId, savedOnly);
     requireSame<{ swimmerId: string }>(earlier, { swimmerId: saved.id });
     const row: GoalRow = {
       userId: space.id,
@@ -68,7 +73,7 @@ export function goalHandlers<Input extends { swimmerId: string }, Goal extends T
       updatedAt: now.toISOString(),
     };
     const { swims, birthWindow: birth } = await readAccountSwims(db, space, saved);
-    await store({ db, input, earlier, row, swimmer: { sex: saved.sex, birth, swims }, now });
+    await store({ db, input: input as Input, earlier, row, swimmer: { sex: saved.sex, birth, swims }, now });
   }
 
   return {

@@ -51,7 +51,7 @@ export const ownTimeRoutes = [
 
   route(api.putOwnTimes, async (request) => {
     const { db, space, params, body } = request;
-    const swimmer = await ensureSaved(request, params.swimmerId);
+    const swimmer = await ensureSaved(request, params.swimmerId, body.savedOnly);
     for (const time of body.times) checkTime(time, swimmer, request.now());
     const ids = body.times.map(({ id }) => id);
     const replaced = await db

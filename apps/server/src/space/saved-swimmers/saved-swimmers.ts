@@ -1,15 +1,11 @@
+import { ApiError } from '@swimtrack/api/errors';
 import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { prepared, type Slots } from '../../db/prepared.ts';
 import type { Db } from '../../db/tables.ts';
 import { requireRoom } from '../../account/subscription/plan.ts';
 import type { SpaceRequest } from '../../http/route.ts';
 import type { Space } from '../../http/space.ts';
-import {
-  noSuchSwimmer,
-  remainingId,
-  requireSwimmer,
-  selectSwimmers,
-} from '../../browse/swimmers/swimmers.ts';
+import { remainingId, requireSwimmer, selectSwimmers } from '../../browse/swimmers/swimmers.ts';
 import { selectCoachedSwimmers } from '../../browse/teams/coach-grants.ts';
 
 type OfSpace = Slots<Space & { onlyId: string | null }>;
@@ -81,9 +77,11 @@ export async function findSavedSwimmer(
   return saved;
 }
 
+export const notSaved = () => new ApiError('not_found', 'There is no such swimmer among those saved');
+
 export async function requireSavedSwimmer(db: Db, space: Space, swimmerId: string): Promise<SavedSwimmer> {
   const saved = await findSavedSwimmer(db, space, swimmerId);
-  if (!saved) throw noSuchSwimmer();
+  if (!saved) throw notSaved();
   return saved;
 }
 
@@ -92,10 +90,15 @@ export async function requireRoomForSwimmer(request: SpaceRequest): Promise<void
 }
 
 /** Saves a swimmer unless they are saved already. Attach rows to the id returned: a link or a merge changes it. */
-export async function ensureSaved(request: SpaceRequest, swimmerId: string): Promise<SavedSwimmer> {
+export async function ensureSaved(
+  request: SpaceRequest,
+  swimmerId: string,
+  savedOnly = false,
+): Promise<SavedSwimmer> {
   const { db, space } = request;
   const saved = await findSavedSwimmer(db, space, swimmerId);
   if (saved) return saved;
+  if (savedOnly) throw notSaved();
 
   const swimmer = await requireSwimmer(db, swimmerId);
   await requireRoomForSwimmer(request);

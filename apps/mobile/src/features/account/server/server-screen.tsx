@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { countOf } from '@swimtrack/core/numbers';
 import { Redirect } from 'expo-router';
 import { useForm } from 'react-hook-form';
-import { endSession } from '@/resources/account';
+import { endSession, forgetAccount } from '@/resources/account';
 import { unsentCount } from '@/sync/outbox';
 import { currentUser } from '@/sync/session';
 import { restartOnServer, serverAddress } from '@/platform/server-address';
@@ -33,6 +33,8 @@ async function leaveAccount(): Promise<boolean> {
         };
   if (!(await confirm(question))) return false;
   await endSession(user.id);
+  // There will be no later contact with this server, so a token kept for one goes too.
+  await forgetAccount(user.id);
   return true;
 }
 

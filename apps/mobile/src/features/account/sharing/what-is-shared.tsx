@@ -15,7 +15,7 @@ export const WhatIsShared = () => (
     <ListRow
       icon={Pencil}
       title="Everyone can change"
-      subtitle="All of those swimmers’ details: add, edit and delete"
+      subtitle="They can add, edit and delete any of it, just as you can"
     />
     <ListRow
       icon={Lock}
