@@ -34,6 +34,8 @@ export class Roster {
   readonly #writer: Writer;
   readonly #pool = new Pool();
   readonly #newId = idMaker();
+  /** The swimmer of each `personInFile` so far. */
+  readonly #peopleInFile = new Map<string, string>();
   #holdersOfTimes = new Map<Newcomer, string[]>();
 
   constructor(writer: Writer) {
@@ -53,6 +55,7 @@ export class Roster {
         const id = ids[position]?.[index];
         const known = id && this.#pool.get(id);
         if (known && racesAlone(entrant)) field.add(known);
+        if (known && entrant.personInFile) this.#peopleInFile.set(entrant.personInFile, known.swimmerId);
         return id && !known ? { id, entrant, meet, field } : [];
       });
     });
@@ -117,16 +120,26 @@ export class Roster {
       const { row, entrant, field } = newcomer;
       if (this.#pool.get(row.id)) continue;
       const known =
-        (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ?? this.#mistakenFor(newcomer);
+        (await this.#choose(newcomer, sharers.get(newcomer) ?? [])) ??
+        this.#sameInFile(newcomer) ??
+        this.#mistakenFor(newcomer);
       row.swimmerId = row.homeId = known ?? this.#newId();
       if (!known)
         lookalikes.set(row, idsOf(this.#candidates(newcomer).filter((one) => this.#mayBe(row, one))));
       this.#pool.add(row);
+      if (entrant.personInFile) this.#peopleInFile.set(entrant.personInFile, row.swimmerId);
       if (racesAlone(entrant)) field.add(row);
       added.push(row);
     }
     await this.#writer.writeDerived('entrants', ['id'], { added, changed: [], removed: [] });
     await hideLookalikes(this.#writer, lookalikes);
+  }
+
+  /** A sheet of one swimmer's history shows that her swims for a club and unattached are one person's. */
+  #sameInFile({ row, entrant }: Newcomer): string | undefined {
+    const swimmerId = this.#peopleInFile.get(entrant.personInFile ?? '');
+    const theirs = swimmerId ? this.#pool.of(swimmerId) : [];
+    return theirs.length > 0 && !contradict([row], theirs) ? swimmerId : undefined;
   }
 
   /** Another current member id rules a swimmer out, and so does another given name, which may be a twin's. */

@@ -14,6 +14,7 @@ import type { ImportOptions } from '../import-run.ts';
 import { ChoiceNeeded, type Choice } from '../meets/conflict.ts';
 import type { FoundFile } from './find-files.ts';
 import { withFlagHint } from './flag-hint.ts';
+import { saveMemoryIfLarge } from './large-file.ts';
 import { isStray } from './stray-files.ts';
 
 export type FileOutcome =
@@ -67,6 +68,7 @@ async function fingerprintOf(file: string, options: ReadOptions): Promise<Import
 
 export async function readFound(found: FoundFile, options: ReadOptions): Promise<ReadFile | FileOutcome> {
   try {
+    await saveMemoryIfLarge(found.path);
     const reading = await withCutsAsFeed(await readFile(found.path, options), options);
     const fingerprint = NEED_NO_OPTIONS.includes(reading.format)
       ? undefined

@@ -69,3 +69,16 @@ test('a sheet saved again mends its own times and removes nothing', async () => 
     'Ada Quill 50 BK 3500',
   ]);
 });
+
+test.each([
+  [14, 1],
+  [8, 2],
+])('a sheet of one name at 14 for a club and at %d unattached is %d swimmers', async (age, count) => {
+  const rows = [
+    'Event,Time,Age,Club,Date',
+    '50 Free,27.83,14,Heron Aquatics,2026-01-17',
+    `50 Free,37.41,${age},Unattached,2026-03-14`,
+  ];
+  await data.file(rows.join('\n'), { swimmer: 'Wren Tallowmere', sex: 'F', course: 'SCY' });
+  expect(await data.swimmers()).toHaveLength(count);
+});
