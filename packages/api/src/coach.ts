@@ -178,4 +178,6 @@ export const getEntriesSdif = endpoint({
   path: '/users/me/meetEntries/{planId}/sdif/{teamId}',
   summary: "A granted team's entries as an SDIF file, which holds birth dates and member ids",
   params: planParams.extend({ teamId: field.id }),
+  // SDIF requires someone whom the host can call about the file.
+  query: z.object({ contactName: field.text(60).optional(), contactPhone: field.text(30).optional() }),
 });

@@ -3,6 +3,7 @@ import { detectContent } from './detect.ts';
 import { readHy3 } from './hy3/read-hy3.ts';
 import type { ReadContext } from './read-context.ts';
 import { ReadError } from './read-error.ts';
+import { readSdifEntries } from './sdif/read-entries.ts';
 import { readSdif } from './sdif/read-sdif.ts';
 
 const asBatches = (meets: MeetResults[]): Batch[] => meets.map((meet) => ({ kind: 'meet', meet }));
@@ -13,8 +14,11 @@ export async function readContent(bytes: Uint8Array, context: ReadContext): Prom
   switch (content) {
     case 'hy3':
       return { format: 'hy3', batches: asBatches(readHy3(bytes, context)) };
-    case 'sdif':
-      return { format: 'sdif', batches: asBatches(readSdif(bytes, context)) };
+    case 'sdif': {
+      const meets = readSdif(bytes, context);
+      if (meets.length > 0) return { format: 'sdif', batches: asBatches(meets) };
+      return { format: 'sdif', batches: [{ kind: 'document', document: readSdifEntries(bytes, context) }] };
+    }
     case 'ev3':
     case 'hyv': {
       const { readEventFile } = await import('./event-file/read-event-file.ts');

@@ -246,7 +246,7 @@ test.each([
   ],
 ])('%s entries give no meet, and say why', async (_, file) => {
   expect(await readMeets(file)).toMatchObject({
-    batches: [],
+    meets: [],
     notes: [expect.stringContaining('entries file')],
   });
 });

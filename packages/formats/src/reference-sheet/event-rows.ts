@@ -36,7 +36,7 @@ export function* eventRows(
   columns: number[],
   context: ReadContext,
   onUnknownEvent: (row: Row, fault: ReadError) => void,
-): Generator<{ row: Row; raceAt: (column: number) => Race }> {
+): Generator<{ row: Row; event: string; raceAt: (column: number) => Race }> {
   const eventColumn = table.indexOf('event');
   const eventHeading = headingKey(table.header.cells[eventColumn] ?? '');
   const byColumn = (scopeOf: (column: number) => Scope) =>
@@ -89,6 +89,7 @@ export function* eventRows(
     const event = { ...spelled, text: eventText, place: row.place };
     yield {
       row,
+      event: spelled.event,
       raceAt: (column) =>
         raceOf(event, { fallback, banner: banners.get(column), own, heading: headings.get(column) }),
     };

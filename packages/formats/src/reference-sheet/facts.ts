@@ -15,8 +15,8 @@ export const holdsNoTime = (text: string): boolean =>
   isBlank(text) || /^(nt|ns|x+|tb[ad]|vacant|\d+ (cut|standard))$/i.test(text);
 
 /** Null for a cell with no time. Marks that point to a footnote are dropped. */
-export const readCellTime = ({ text, place }: Cell): number | null =>
-  holdsNoTime(text) ? null : readTime({ text: text.replace(/(?<=\d) ?[*#^+-]{1,3}$/, ''), place });
+export const readCellTime = ({ text, place }: Cell, event: string): number | null =>
+  holdsNoTime(text) ? null : readTime({ text: text.replace(/(?<=\d) ?[*#^+-]{1,3}$/, ''), place }, event);
 
 export function readChoice<Value extends string>(cell: Cell, values: readonly Value[]): Value | undefined {
   const value = values.find((each) => each === cell.text.toLowerCase());

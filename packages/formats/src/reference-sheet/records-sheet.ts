@@ -91,8 +91,8 @@ function* recordsOf(table: RecordsTable, context: ReadContext) {
   const refuse = (_: Row, fault: ReadError) => {
     throw fault;
   };
-  for (const { row, raceAt } of eventRows(table, [column], context, refuse)) {
-    const timeCs = readCellTime(table.cell(row, 'time'));
+  for (const { row, event: named, raceAt } of eventRows(table, [column], context, refuse)) {
+    const timeCs = readCellTime(table.cell(row, 'time'), named);
     if (timeCs === null) {
       context.skip('event without a record');
       continue;

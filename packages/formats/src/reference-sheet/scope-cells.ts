@@ -57,7 +57,9 @@ export interface EventName extends SpelledEvent {
 
 /** "100 Free", "400/500 Free" or "400 (500) Free". */
 export function parseEventName(text: string): EventName | null {
-  const single = text.replace(DISTANCE_PAIR, '$1 ');
+  // "4/500" is short for 400/500, and a pair needs no stroke, since only freestyle has one.
+  const whole = text.replace(/^([48]|15)\/(?=\d{3})/, (_, hundreds: string) => `${hundreds}00/`);
+  const single = whole.replace(DISTANCE_PAIR, '$1 ').replace(/^[\d,]+ $/, '$&Free');
   const spelled = parseEvent(single);
   return spelled && { ...spelled, text, isPair: single !== text };
 }

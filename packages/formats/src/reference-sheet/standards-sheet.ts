@@ -65,14 +65,14 @@ function collect(table: StandardsTable, cuts: CutsCollector, context: ReadContex
   const factsOf = factsReader(table, context);
   const leaveUnread = (row: Row, { message }: ReadError) =>
     context.leaveUnread({ page: null, text: row.cells.filter(Boolean).join(' '), reason: message });
-  for (const { row, raceAt } of eventRows(table, columns, context, leaveUnread)) {
+  for (const { row, event, raceAt } of eventRows(table, columns, context, leaveUnread)) {
     const facts = factsOf(row);
     const rowLevel = unguard(table.text(row, 'levelName')) || readLevel(table.text(row, 'level')).level;
     for (const column of columns) {
       const cell = table.cell(row, column);
       let timeCs;
       try {
-        timeCs = readCellTime(cell);
+        timeCs = readCellTime(cell, event);
       } catch (error) {
         if (!(error instanceof ReadError)) throw error;
         leaveUnread(row, error);

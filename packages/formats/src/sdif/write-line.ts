@@ -1,6 +1,6 @@
 import { windows1252fromString } from '@exodus/bytes/single-byte.js';
 
-const CHECKED_COLUMNS = 156;
+const COLUMNS = 160;
 
 /** Fields keyed by the column in which each starts, counting from 1. */
 export type Fields = Record<number, string>;
@@ -29,13 +29,16 @@ export const left = (text: string | number | null, width: number): string =>
 
 export const right = (value: string | number, width: number): string => String(value).padStart(width);
 
-/** 160 columns that end in Hy-Tek's check digits, and CRLF. */
+/** SDIF sets text to the left of its field, unless it is all digits. */
+export const alpha = (text: string | number | null, width: number): string =>
+  /^\d+$/.test(String(text)) ? right(left(text, width), width) : left(text, width);
+
+/** 160 columns and CRLF. What no field fills stays blank, as SDIF requires. */
 export function writeLine(fields: Fields): string {
-  let text = ' '.repeat(CHECKED_COLUMNS);
+  let text = ' '.repeat(COLUMNS);
   for (const [column, field] of Object.entries(fields)) {
     const at = Number(column) - 1;
     text = text.slice(0, at) + field + text.slice(at + field.length);
   }
-  const check = Math.floor(windows1252fromString(text).reduce((sum, byte) => sum + byte, 0) / 19) + 211;
-  return `${text} N${check % 10}${Math.floor(check / 10) % 10}\r\n`;
+  return `${text}\r\n`;
 }

@@ -89,7 +89,14 @@ export const coachRoutes = [
     entriesSpreadsheet(await readEntryList(request.db, meetOf(request), dateOf(request.now()))),
   ),
 
-  route(getEntriesSdif, (request) =>
-    entriesSdif(request.db, meetOf(request), request.params.teamId, dateOf(request.now())),
-  ),
+  route(getEntriesSdif, (request) => {
+    const { contactName: name = null, contactPhone: phone = null } = request.query;
+    return entriesSdif(
+      request.db,
+      meetOf(request),
+      request.params.teamId,
+      { name, phone },
+      dateOf(request.now()),
+    );
+  }),
 ];

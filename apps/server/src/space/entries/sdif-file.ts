@@ -1,10 +1,12 @@
 import type { EntriesFile } from '@swimtrack/api/coach';
 import { ApiError } from '@swimtrack/api/errors';
+import type { EnteredSwimmer, Entries } from '@swimtrack/core/meet-entries/entries';
+import { hostRejections } from '@swimtrack/core/meet-entries/rejections';
 import { slugOf } from '@swimtrack/core/names';
 import { courseOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { relayEntryOf } from '@swimtrack/core/season-planning/entries';
 import { ageAtMeet } from '@swimtrack/core/season-planning/verdict';
-import { writeSdifEntries, type EnteredSwimmer } from '@swimtrack/formats/sdif/write-entries';
+import { writeSdifEntries } from '@swimtrack/formats/sdif/write-entries';
 import type { Db } from '../../db/tables.ts';
 import { selectCoachedSwimmers, selectCoachedTeams } from '../../browse/teams/coach-grants.ts';
 import type { AccountMeet } from './entries.ts';
@@ -28,7 +30,7 @@ function asEntered(meet: TargetMeet, listed: ListedSwimmer, memberId: string | n
       if (!verdict || problem) return [];
       const { timeCs, cut } = verdict;
       const seed = timeCs === null ? null : { timeCs, course: cut.course };
-      return { event, ageMin: cut.ageMin, ageMax: cut.ageMax, seed };
+      return { event, number: null, ageMin: cut.ageMin, ageMax: cut.ageMax, seed };
     }),
   };
 }
@@ -37,6 +39,7 @@ export async function entriesSdif(
   db: Db,
   scope: AccountMeet,
   teamId: string,
+  contact: Entries['contact'],
   today: string,
 ): Promise<EntriesFile> {
   const team = await selectCoachedTeams(db, scope.space.viewerId)
@@ -71,22 +74,22 @@ export async function entriesSdif(
     const { problems, timeCs } = relayEntryOf(meet, relay, relay.legs);
     if (problems.length > 0) return [];
     const seed = timeCs === null ? null : { timeCs, course };
-    return { ...relay, seed, legs: relay.legs.map((leg) => (leg ? enter(leg) : null)) };
+    return { ...relay, number: null, seed, legs: relay.legs.map((leg) => (leg ? enter(leg) : null)) };
   });
-  const swimmers = members.map(enter);
-  const bytes = writeSdifEntries({
+  const entries: Entries = {
     writtenOn: today,
+    contact,
     meet: { name: meet.name, firstDay: meet.firstDay, course },
     team,
-    swimmers,
+    swimmers: members.map(enter),
     relays,
-  });
+  };
+  const bytes = writeSdifEntries(entries);
 
   const restsOnTyped = (member: ListedSwimmer) =>
     entriesOf(meet, member).some(({ verdict }) => verdict?.swim?.unofficial);
-  const lacking = (fact: 'birthDate' | 'memberId') => members.filter((_, index) => !swimmers[index]?.[fact]);
   return {
-    name: `${slugOf(`${team.name} ${meet.name}`)}-entries.cl2`,
+    name: `${slugOf(`${team.name} ${meet.name}`)}-entries.sd3`,
     mimeType: 'application/octet-stream',
     base64: Buffer.from(bytes).toString('base64'),
     notes: [
@@ -96,9 +99,7 @@ export async function entriesSdif(
       ),
       ...entryNotes({ ...list, swimmers: members.map(officialOnly), relays: ownRelays }, 'Left out'),
       ...noteAbout(members.filter(restsOnTyped), 'A typed time was replaced by an official one, or by NT'),
-      ...noteAbout(lacking('birthDate'), 'No birth date on record'),
-      ...noteAbout(lacking('memberId'), 'No member id on record'),
-      ...(team.code ? [] : [`${team.name} has no team code on record, so give it to the meet's host.`]),
+      ...hostRejections(entries).map(({ message }) => message),
     ],
   };
 }

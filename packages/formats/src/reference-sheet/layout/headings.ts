@@ -1,5 +1,5 @@
 import { coursesMentioned } from '../../sheet/cells.ts';
-import { readLabel, type Scope } from '../labels.ts';
+import { readLabel, readPhrase, type Scope } from '../labels.ts';
 import type { EventName } from '../scope-cells.ts';
 import { itemsOf, lineOf, type Item, type Line } from './lines.ts';
 import { middleOf, overlaps, phrasesOf, spanOf, textOf, type Span } from './words.ts';
@@ -37,7 +37,7 @@ export function splitHeadings(items: Item[]): Item[][] {
   const parts: Item[][] = [];
   let said: Labelled = {};
   items.forEach((item, index) => {
-    const scope = scopeOf(item);
+    const scope = item.kind === 'number' ? (readPhrase(item.text) ?? {}) : scopeOf(item);
     const before = items[index - 1]?.text ?? '';
     const isRepeat = ASPECTS.some((aspect) => speaksOf(said, aspect) && speaksOf(scope, aspect));
     const isByEvents = /^events?$/i.test(item.text) || /^events?$/i.test(before);
@@ -58,6 +58,10 @@ export function headingOf(text: string, span: Span, items: Item[] = []): Heading
   return { ...span, text, isPlain, scope: { ...scope, ...(event && scopeOf(event)) } };
 }
 
+/** "March 11-14" is no age group, and "Friday" no level. */
+export const OF_THE_CALENDAR =
+  /\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\.? \d[\d\s&,–-]*|\b(mon|tues|wednes|thurs|fri|satur|sun)day\b|\b(session|day|page) \d/i;
+
 /** The headings in a line, or null for a title or sentence. */
 export function headingsIn(line: Line): Heading[] | null {
   const phrases = phrasesOf(line.words).map((words) => lineOf({ ...line, words }).items);
@@ -68,7 +72,8 @@ export function headingsIn(line: Line): Heading[] | null {
   if (unknown.length === 0) return headings;
   const isName = ({ text, scope }: Heading) =>
     text.split(' ').length <= 5 &&
-    !/\d[/.]\d|^page\b|\b(updated|revised|published)\b/i.test(scope.level ?? '');
+    !OF_THE_CALENDAR.test(text) &&
+    !/\d[/.]\d|\b(updated|revised|published)\b/i.test(scope.level ?? '');
   return phrases.length > 1 && unknown.every(isName) ? headings : null;
 }
 
@@ -109,9 +114,10 @@ export const isTitle = ({ words }: Line): boolean =>
 export function titleScope(line: Line): Scope {
   if (!isTitle(line)) return {};
   const text = textOf(line.words);
-  const labels = itemsOf(line, 'label').filter(
-    (item) => item.text.length > 2 && !/^(senior|open|all)$/i.test(item.text),
-  );
+  const dates = OF_THE_CALENDAR.exec(text)?.[0] ?? '';
+  const labels = itemsOf(line, 'label')
+    .filter(({ words }) => !dates.includes(textOf(words)))
+    .filter((item) => item.text.length > 2 && !/^(senior|open|all)$/i.test(item.text));
   const [sex, band] = (['sex', 'band'] as const).map((aspect) => {
     const found = labels.filter(({ scope }) => scope[aspect]);
     return found.length === 1 ? found[0]?.scope : undefined;

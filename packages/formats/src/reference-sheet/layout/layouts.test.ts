@@ -79,6 +79,27 @@ Event      No Faster Than    District Cut
 50 Free    24.09             27.09`,
     'M 13-14 50 FR SCY District 27.09 > 24.09',
   ],
+  'dates in a title, short names for events, and FR as the free relay': [
+    `Otter Sectional Yards Standards
+March 11-14, 2027 in Reed
+Session 1     Friday
+Women                    Men
+5:13.17     4/500 Fr     X
+18:19.78#   1500/1650    X
+1.44.69     200 FR       X
+X           200 MR       1:44.69`,
+    'F Open 1650 FR SCY Qualifying 18:19.78,F Open 200 FR-R SCY Qualifying 1:44.69,F Open 500 FR SCY Qualifying 5:13.17,M Open 200 MED-R SCY Qualifying 1:44.69',
+  ],
+  'an event that wraps round its times, and a bonus table before a plain one': [
+    `Women      Bonus Standards      Men
+29.09      50 FR SCY            X
+~          200 MED-R
+2:16.49                         X
+~             SCY
+Women      Standards            Men
+31.09      50 FR SCM            X`,
+    'F Open 200 MED-R SCY Bonus 2:16.49,F Open 50 FR SCM Qualifying 31.09,F Open 50 FR SCY Bonus 29.09',
+  ],
   '"Cut Off" as the only time': [
     `Boys 13-14 Yards
 Event      Cut-Off Time
@@ -127,6 +148,11 @@ test('a misprint, an unknown event and two times for one cut are reported, and n
     '50 Kick 45.09',
     'F 11-12 50 FL SCY 32.09',
   ]);
+});
+
+test('no time is taken from columns that the headings do not tell apart', () => {
+  const drawing = 'Girls 11-12 SCY\n50 Free     28.09     29.09\n50 Back     33.09';
+  expect(read(draw(drawing), { standards: 'State' }).document).toBeUndefined();
 });
 
 test("a list of records or of a swimmer's times is not taken for cuts", () => {
@@ -248,6 +274,12 @@ Event SCY LCM
 400/500 Free 5:45.99 5:10.09
 Boys 11-12
 400/500 Free 5:41.19 -`,
+    'copied text with a label between the sexes, and a wrapped event': `Meet of March 13-14, 2027
+GIRLS 11-12 QUALIFYING BOYS
+5:45.99 * 500 FR SCY 5:41.19 *
+5:10.09 * 400 FR x
+LCM
+Page 1 of 1`,
     'a sheet with two tables abreast': `Girls 11-12,,,,Boys 11-12
 Event,SCY,LCM,,Event,SCY,LCM
 400/500 Free,5:45.99,5:10.09,,400/500 Free,5:41.19,`,

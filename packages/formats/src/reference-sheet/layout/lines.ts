@@ -34,7 +34,7 @@ function readTimeWord(written: string): number | null {
 function meaningOf(words: Word[]): Meaning | null {
   const text = textOf(words);
   if (SEE_ANOTHER_EVENT.test(text)) return { kind: 'blank' };
-  const event = /^\d.*[a-z).]$/i.test(text) ? parseEventName(text) : null;
+  const event = /^\d.*[a-z).]$|^\d+\/\d{3,}$/i.test(text) ? parseEventName(text) : null;
   if (event) return { kind: 'event', event };
   if (/^#?\d+[A-Z]?$/.test(text) && !/^\d\d?[UO]$/.test(text)) return { kind: 'number' };
   if (LEVEL_HEADING.test(text)) {

@@ -1,8 +1,10 @@
 import type { Row } from '../../sheet/grid.ts';
+import { LEVEL_HEADING } from '../levels.ts';
 import { blocksOf } from './blocks.ts';
 import { headingOf, headingsIn, NAMES_A_COLUMN, splitHeadings } from './headings.ts';
 import { cellsOf, isBodyLine, itemsOf, lineOf, type Item, type Line } from './lines.ts';
 import { middleOf, rowHeight, SLOT, textOf, wordsInColumns, type Word } from './words.ts';
+import { joinWrappedEvents } from './wrapped-events.ts';
 
 const wordsAt = (text: string, middle: number): Word[] =>
   wordsInColumns([text]).map((word) => ({
@@ -28,6 +30,19 @@ function placeBody(line: Line, shape: string): Line {
   return lineOf({ ...line, words: words.sort((a, b) => a.from - b.from) });
 }
 
+/** In "Women Bonus Men" the middle is for both, so it takes a line of its own. */
+function partMiddleLabel(line: Line): Line[] {
+  const [first, ...middle] = line.items;
+  const last = middle.pop();
+  const isSex = (item: Item | undefined) => item?.kind === 'label' && item.scope.sex !== undefined;
+  if (!first || !last || !isSex(first) || !isSex(last) || middle.length === 0 || middle.some(isSex))
+    return [line];
+  const words = middle.flatMap((item) => item.words);
+  return /^(&|and|or)$/i.test(textOf(words))
+    ? [line]
+    : [lineOf({ ...line, words }), lineOf({ ...line, words: [...first.words, ...last.words] })];
+}
+
 /** Headings share the columns equally. Null where their number does not allow that. */
 function placeHeadings(line: Line, cells: Item[]): Line | null {
   const isUnderEvent = /^(events?|strokes?)$/i.test(line.words[0]?.text ?? '');
@@ -36,7 +51,12 @@ function placeHeadings(line: Line, cells: Item[]): Line | null {
     .flatMap((items) => (items.every(({ kind }) => kind !== 'label') ? items.map((item) => [item]) : [items]))
     .map(textOf)
     .filter((text) => !NAMES_A_COLUMN.test(text))
-    .filter((text) => /^\d/.test(text) || Object.keys(headingOf(text, { from: 0, to: 0 }).scope).length > 0);
+    .filter(
+      (text) =>
+        /^\d/.test(text) ||
+        LEVEL_HEADING.test(text) ||
+        Object.keys(headingOf(text, { from: 0, to: 0 }).scope).length > 0,
+    );
   if (parts.length < 2) return line;
   const width = cells.length / parts.length;
   if (!Number.isInteger(width)) return null;
@@ -56,7 +76,7 @@ export function layOutPasted(rows: Row[], unread: (line: Line, reason: string) =
     lineOf({ y: rowHeight(index), place, page: null, words: wordsInColumns([cells.join(' ')]) }),
   );
   let fullest: Line | undefined;
-  return blocksOf(lines).flatMap(({ above, lines: body }) => {
+  return blocksOf(joinWrappedEvents(lines)).flatMap(({ above, lines: body }) => {
     const isHeaded = above.some((line) => (headingsIn(line)?.length ?? 0) > 1);
     fullest = [...(fullest && !isHeaded ? [fullest] : []), ...body].sort(
       (a, b) => shapeOf(b).length - shapeOf(a).length,
@@ -64,7 +84,7 @@ export function layOutPasted(rows: Row[], unread: (line: Line, reason: string) =
     if (!fullest) return above;
     const shape = shapeOf(fullest);
     const cells = cellsOf(placeBody(fullest, shape));
-    const headings = above.map((line) => placeHeadings(line, cells));
+    const headings = above.flatMap(partMiddleLabel).map((line) => placeHeadings(line, cells));
     const placed = body.flatMap((line) => {
       const isWhole = cellsOf(line).length === cells.length || cellsOf(line).length === 0;
       if (isWhole && !headings.includes(null)) return placeBody(line, shape);

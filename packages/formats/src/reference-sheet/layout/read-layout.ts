@@ -10,11 +10,21 @@ import { raceOf } from '../race.ts';
 import { titleFacts } from '../title-facts.ts';
 import { blocksOf, eventColumnsOf, splitAbreast, type Block } from './blocks.ts';
 import type { HeadingsInForce } from './columns.ts';
-import { ASPECTS, headingsIn, isTitle, joinWrapped, speaksOf, titleScope, type Heading } from './headings.ts';
+import {
+  ASPECTS,
+  headingsIn,
+  isTitle,
+  joinWrapped,
+  OF_THE_CALENDAR,
+  speaksOf,
+  titleScope,
+  type Heading,
+} from './headings.ts';
 import { itemsOf, lineOf, type Line } from './lines.ts';
 import { layOutPasted } from './pasted.ts';
 import { readTable, type PlacedTime } from './table.ts';
 import { nearest, rowHeight, textOf, wordRowsOf, wordsInColumns, type Span, type WordRow } from './words.ts';
+import { joinWrappedEvents } from './wrapped-events.ts';
 
 /** Far more than any table of cuts has. Placing cells takes longer the more there are in a line. */
 const MOST_WORDS_IN_A_LINE = 300;
@@ -26,6 +36,8 @@ interface Said extends Span {
   headings: HeadingsInForce;
   ageColumn?: Span;
 }
+
+const namesOneLevel = (row: Heading[] = []) => row.filter(({ scope }) => scope.level).length === 1;
 
 /** Reads tables of cuts by where their words stand, for documents whose columns are not named by field. */
 class LayoutReader {
@@ -44,12 +56,12 @@ class LayoutReader {
   readonly unread = (line: Line, reason: string): void => void this.unreadLines.set(line, reason);
 
   readPage(lines: Line[], title: Scope = {}): void {
-    const blocks = blocksOf(lines);
+    const blocks = blocksOf(joinWrappedEvents(lines));
     // A level named over a page, such as "Bonus", does not carry to a page with headings of its own.
     if (blocks[0]?.above.some((line) => (headingsIn(line)?.length ?? 0) > 1)) {
       for (const said of this.tables) {
         delete said.title.level;
-        if (said.headings.level?.length === 1) delete said.headings.level;
+        if (namesOneLevel(said.headings.level)) delete said.headings.level;
       }
     }
     for (const block of blocks) {
@@ -85,7 +97,7 @@ class LayoutReader {
     }
     // Lines under the last table are footnotes.
     if (block.rows.length === 0 && this.times.length > 0 && rows.length === 0) return;
-    this.name ??= titles.map(({ words }) => textOf(words));
+    this.name ??= titles.map(({ words }) => textOf(words)).filter((text) => !OF_THE_CALENDAR.test(text));
     for (const title of titles) {
       const scope = titleScope(title);
       said.title = { ...said.title, ...scope };
@@ -97,6 +109,10 @@ class LayoutReader {
         if (speaksOf(scope, aspect) && said.headings[aspect]?.length === 1) delete said.headings[aspect];
     }
     for (const row of joinWrapped(rows)) {
+      // "Women, Bonus, Men" ends at the next "Women, Men".
+      const { level, sex } = said.headings;
+      if (level === sex && namesOneLevel(level) && row.some(({ scope }) => scope.sex))
+        delete said.headings.level;
       said.ageColumn = row.find(({ text }) => /^ages?$/i.test(text)) ?? said.ageColumn;
       for (const aspect of ASPECTS)
         if (row.some(({ scope }) => speaksOf(scope, aspect))) said.headings[aspect] = row;
@@ -132,7 +148,9 @@ class LayoutReader {
     for (const [{ page, place, words }, reason] of this.unreadLines)
       context.leaveUnread({ page, text: textOf(words), reason: `${place}: ${reason}` });
     const batches = cuts.batches();
-    return batches.length > 0 ? batches : null;
+    return batches.some((batch) => batch.kind === 'document' && batch.document.standards.length > 0)
+      ? batches
+      : null;
   }
 }
 

@@ -1,7 +1,7 @@
 import { distanceOf } from '@swimtrack/core/event';
 import { plainScope, type Scope } from '../labels.ts';
 import type { EventName } from '../scope-cells.ts';
-import { headedColumns, type HeadingsInForce } from './columns.ts';
+import { headedColumns, type Column, type HeadingsInForce } from './columns.ts';
 import { ASPECTS, only, speaksOf, type Labelled } from './headings.ts';
 import { cellsOf, itemsOf, type Item, type Line } from './lines.ts';
 import { spread } from './spread.ts';
@@ -37,18 +37,22 @@ function labelsOf(line: Line, ageColumn: Span | undefined): Labelled {
 /** Each line's labels, with those of merged cells shared among the lines beside them. */
 function labelLines(lines: Line[], rows: Line[], ageColumn: Span | undefined) {
   const own = new Map(lines.map((line) => [line, labelsOf(line, ageColumn)]));
+  const isRow = new Set(rows);
+  const namesCourses = [...own.values()].some(({ event }) => event?.course);
   const labelled = rows.map((line) => ({ line, scope: { ...own.get(line) } }));
   for (const aspect of ASPECTS) {
     const labels = [...own].flatMap(([line, scope]) =>
-      speaksOf(scope, aspect) ? { ...atHeight(line), scope: only(scope, aspect) } : [],
+      speaksOf(scope, aspect)
+        ? { ...atHeight(line), scope: only(scope, aspect), isBetween: !isRow.has(line) }
+        : [],
     );
     // A course within an event's name, or a level on one line, is for that line alone.
     if (aspect === 'level' || aspect === 'isCeiling') continue;
     spread(labels, rows.map(atHeight)).forEach((label, index) => {
       const { line, scope } = labelled[index] ?? {};
       if (!line || !scope || !label || speaksOf(scope, aspect)) return;
-      if (aspect === 'course' && [...own.values()].some(({ event }) => event?.course)) return;
-      if (aspect !== 'event' || itemsOf(line, 'label', 'number').length > 0)
+      if (aspect === 'course' && namesCourses) return;
+      if (aspect !== 'event' || label.isBetween || itemsOf(line, 'label', 'number').length > 0)
         Object.assign(scope, label.scope);
     });
   }
@@ -58,9 +62,23 @@ function labelLines(lines: Line[], rows: Line[], ageColumn: Span | undefined) {
 /** In a table that writes "Free" and "MR", FR is the free relay. */
 function relaySpelling(lines: Line[]): (event: EventName) => EventName {
   const names = lines.flatMap((line) => itemsOf(line, 'event').map(({ text }) => text));
-  const isRelay = names.some((name) => /\bMR$/i.test(name)) && names.some((name) => /\bfree/i.test(name));
+  const isRelay =
+    names.some((name) => /\bMR$/i.test(name)) &&
+    names.some((name) => /\b(Fr|[Ff]ree\w*|FREE\w*)$/.test(name));
   return (name) =>
-    isRelay && /\bFR$/i.test(name.text) ? { ...name, event: `${distanceOf(name.event)} FR-R` } : name;
+    isRelay && /\bFR$/.test(name.text) ? { ...name, event: `${distanceOf(name.event)} FR-R` } : name;
+}
+
+/** Columns that were given the same meaning and hold different times, which shows that a heading was missed. */
+function twinColumns(columns: Column[], rows: Line[]): Set<Column> {
+  const alike = [...Map.groupBy(columns, ({ scope }) => JSON.stringify(scope)).values()];
+  const disagree = (group: Column[], line: Line) => {
+    const times = itemsOf(line, 'time').filter((time) => group.some((column) => overlaps(column, time)));
+    return new Set(times.map(({ timeCs }) => timeCs)).size > 1;
+  };
+  return new Set(
+    alike.filter((group) => group.length > 1 && rows.some((line) => disagree(group, line))).flat(),
+  );
 }
 
 /** `rows` are the lines that hold cells. The other `lines` hold labels that stand between them. */
@@ -71,8 +89,10 @@ export function readTable(
   reader: TableReader,
 ): void {
   const columns = headedColumns(rows.concat(lines.filter((line) => cellsOf(line).length === 0)), inForce);
+  const hasCourseColumns = new Set(columns.map(({ scope }) => scope.course)).size > 1;
   const respell = relaySpelling(lines);
   const isInCell = (item: Item) => columns.some((column) => overlaps(column, item));
+  const twins = twinColumns(columns, rows);
   for (const { line, scope } of labelLines(lines, rows, ageColumn)) {
     const times = itemsOf(line, 'time');
     if (times.length === 0) continue;
@@ -83,9 +103,13 @@ export function readTable(
     else if (!ownEvent && !inForce.event) reader.unread(line, 'the line names no event');
     else if (homes.some(({ length }) => length > 1) || new Set(homes.flat()).size < times.length) {
       reader.unread(line, 'its times do not line up with the columns');
+    } else if (homes.flat().some((column) => twins.has(column))) {
+      reader.unread(line, 'the headings do not tell its columns apart');
     } else {
       for (const time of times) {
         const { event = ownEvent, ...heading } = nearest(homes[times.indexOf(time)] ?? [], time)?.scope ?? {};
+        // A line's own course outweighs one that heads the whole table.
+        if (own.course && !hasCourseColumns) heading.course = heading.courses = undefined;
         if (time.timeCs && event)
           reader.found({ timeCs: time.timeCs, event: respell(event), own, heading, line });
         else reader.unread(line, `"${time.text}" is not a time, such as 28.31 or 1:05.20`);

@@ -77,6 +77,12 @@ function wordsIn({ text, x, width, height }: Cell): Word[] {
   }));
 }
 
+/** Some text, set in the space that other words take. */
+export function wordsAcross(text: string, words: readonly Word[]): Word[] {
+  const { from, to } = spanOf(words);
+  return wordsIn({ text, x: from, y: 0, width: to - from, height: words[0]?.size ?? 0 });
+}
+
 /** The words of a PDF's page. A word can be stored in parts, or drawn twice to look bold. */
 export function wordRowsOf(cells: readonly Cell[], page: number): WordRow[] {
   return rowsOf(cells).map((row) => {
@@ -105,5 +111,11 @@ export const rowHeight = (index: number): number => index * 0.3 * SLOT;
 /** The words of a sheet's row, with each cell in the middle of a column. */
 export const wordsInColumns = (cells: readonly string[]): Word[] =>
   cells.flatMap((text, column) =>
-    wordsIn({ text, x: (column + 0.4) * SLOT, y: 0, width: 0.2 * SLOT, height: 0.2 * SLOT }),
+    wordsIn({
+      text: restoreLetters(text),
+      x: (column + 0.4) * SLOT,
+      y: 0,
+      width: 0.2 * SLOT,
+      height: 0.2 * SLOT,
+    }),
   );

@@ -58,6 +58,6 @@ export async function fetchEntriesFile(planId: string, teamId?: string): Promise
   await sendOutbox();
   if (pendingCount() > 0) throw new Unreachable();
   return teamId
-    ? request(getEntriesSdif, { params: { planId, teamId } })
+    ? request(getEntriesSdif, { params: { planId, teamId }, query: {} })
     : request(getEntriesSpreadsheet, { params: { planId } });
 }
