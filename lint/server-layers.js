@@ -1,4 +1,4 @@
-const IMPORTER = ['results/import', 'results/identity', 'results/curation'];
+const IMPORTER = ['results/import', 'results/identity', 'results/curation', 'results/recheck'];
 
 // What each folder of the server may not import.
 const FORBIDDEN = {

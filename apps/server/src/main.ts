@@ -11,6 +11,7 @@ import { importsCommand } from './cli/imports.ts';
 import { readCommand } from './cli/read.ts';
 import { serveCommand } from './cli/serve.ts';
 import { swimmersCommand } from './cli/swimmers.ts';
+import { teamsCommand } from './cli/teams.ts';
 import { storageFault } from './db/storage-fault.ts';
 import { OperatorError } from './operator-error.ts';
 
@@ -25,6 +26,7 @@ program.addCommand(importsCommand);
 program.addCommand(readCommand);
 program.addCommand(exportCommand);
 program.addCommand(swimmersCommand);
+program.addCommand(teamsCommand);
 program.addCommand(accountCommand);
 program.addCommand(coachCommand);
 program.addCommand(backupCommand);

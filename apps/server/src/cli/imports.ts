@@ -1,5 +1,7 @@
+import { stripVTControlCharacters } from 'node:util';
 import { Command, InvalidArgumentError } from 'commander';
 import { dataCommand, withData, type DataOptions } from './data-command.ts';
+import { keepHeapSmall } from './heap.ts';
 import { print, type PrintOptions } from './print.ts';
 
 export function parseCount(text: string): number {
@@ -33,7 +35,33 @@ const undo = dataCommand('undo')
     console.error(`Import ${id} is undone: ${describeCounts(counts)}.`);
   });
 
+const recheckCommand = dataCommand('recheck')
+  .description('list the swims that release 0.1 dropped, and the people and teams that it joined')
+  .option('--repair', 'put them right')
+  .option(
+    '--separate <number>',
+    'an import that the list asks about is a meet of its own; repeatable',
+    (text, all: number[] = []) => [...all, parseCount(text)],
+  )
+  .action((options: DataOptions & { repair?: boolean; separate?: number[] }) =>
+    withData(options, async (database) => {
+      const { recheck } = await import('../results/recheck/recheck.ts');
+      keepHeapSmall();
+      let found = 0;
+      for await (const line of recheck(database, options)) {
+        console.log(stripVTControlCharacters(line));
+        if (!line.startsWith('your choice')) found++;
+      }
+      if (found === 0) console.error('There is nothing to repair.');
+      else
+        console.error(
+          options.repair ? 'These are repaired.' : 'Nothing was changed. Add --repair to put these right.',
+        );
+    }),
+  );
+
 export const importsCommand = new Command('imports')
-  .description('list and undo imports')
+  .description('list, undo and recheck imports')
   .addCommand(list)
-  .addCommand(undo);
+  .addCommand(undo)
+  .addCommand(recheckCommand);

@@ -1,21 +1,27 @@
 import type { Expression } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 
-export const selectCoachedTeams = (db: Db, userId: string) =>
+/** A grant of a team that has been merged into another reaches that one, for as long as the merge stands. */
+const grantedTeamIds = (db: Db, userId: string | Expression<string>) =>
   db
     .selectFrom('coachGrants')
-    .innerJoin('teams', 'teams.id', 'coachGrants.teamId')
+    .innerJoin('teams as granted', 'granted.id', 'coachGrants.teamId')
+    .select(({ fn }) => fn.coalesce('granted.mergedInto', 'granted.id').as('id'))
+    .where('coachGrants.userId', '=', userId);
+
+export const selectCoachedTeams = (db: Db, userId: string) =>
+  db
+    .selectFrom('teams')
     .select(['teams.id', 'teams.name', 'teams.code', 'teams.lsc'])
-    .where('coachGrants.userId', '=', userId)
+    .where('teams.id', 'in', grantedTeamIds(db, userId))
     .orderBy('teams.name');
 
 /** The one way by which birth dates and member ids leave the server: to a coach granted the swimmer's team. */
 export const selectCoachedSwimmers = (db: Db, userId: string | Expression<string>) =>
   db
-    .selectFrom('coachGrants')
-    .innerJoin('swimmers', 'swimmers.teamId', 'coachGrants.teamId')
+    .selectFrom('swimmers')
     .select(['swimmers.id', 'swimmers.birthDate', 'swimmers.memberId'])
-    .where('coachGrants.userId', '=', userId);
+    .where('swimmers.teamId', 'in', grantedTeamIds(db, userId));
 
 export async function grantTeam(db: Db, userId: string, teamId: string): Promise<void> {
   await db

@@ -9,11 +9,15 @@ import { readTeamRecords } from './team-records.ts';
 
 const ROSTER_PAGE = 2000;
 
+/** An old link to a merged team leads to the one that remains. */
 const requireTeam = (db: Db, teamId: string) =>
   db
-    .selectFrom('teams')
-    .select(['id', 'name', 'lsc'])
-    .where('id', '=', teamId)
+    .selectFrom('teams as asked')
+    .innerJoin('teams', (join) =>
+      join.on(({ eb, fn }) => eb('teams.id', '=', fn.coalesce('asked.mergedInto', 'asked.id'))),
+    )
+    .select(['teams.id', 'teams.name', 'teams.lsc'])
+    .where('asked.id', '=', teamId)
     .executeTakeFirstOrThrow(() => new ApiError('not_found', 'There is no such team'));
 
 async function readRoster(db: Db, teamId: string, { offset, limit }: { offset: number; limit: number }) {

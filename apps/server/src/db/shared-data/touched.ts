@@ -1,6 +1,6 @@
 import type { AnyRow } from '../engine.ts';
 import type { Row, Tables } from '../tables.ts';
-import type { Difference } from './writer.ts';
+import type { Difference } from './difference.ts';
 
 /** What a transaction has written that other data is derived from. */
 export class Touched {

@@ -4,18 +4,13 @@ import { differs, keyText } from '../compare-rows.ts';
 import type { Database } from '../database.ts';
 import type { AnyRow, Engine } from '../engine.ts';
 import type { Db, Tables } from '../tables.ts';
+import type { Difference } from './difference.ts';
 import { Touched } from './touched.ts';
 
 type Table = keyof Tables;
 type Key<T extends Table> = readonly (keyof Tables[T] & string)[];
 
 export type Counts = Partial<Record<Table, { added: number; changed: number; removed: number }>>;
-
-export interface Difference<R = AnyRow> {
-  added: R[];
-  changed: { before: R; after: R }[];
-  removed: R[];
-}
 
 export interface Step {
   table: Table;

@@ -13,6 +13,7 @@ async function pagesOf(db: Db): Promise<Record<string, Page>> {
       db
         .selectFrom('teams')
         .select(['id', 'name', 'code', 'lsc'])
+        .where('mergedInto', 'is', null)
         .where('id', '>', after)
         .orderBy('id')
         .limit(limit)

@@ -90,7 +90,7 @@ export async function partEntrants(writer: Writer, swimmerId: string, people: En
     const own = sorted.find((person) => person.some(({ id }) => id === entrant.id));
     return own ?? sorted.toSorted((a, b) => likeness(entrant, b) - likeness(entrant, a))[0];
   });
-  const [, ...others] = sorted.map((person) => groups.get(person) ?? []).sort(byClaim);
+  const [kept = [], ...others] = sorted.map((person) => groups.get(person) ?? []).sort(byClaim);
 
   const swimmer = await db
     .selectFrom('swimmers')
@@ -114,7 +114,8 @@ export async function partEntrants(writer: Writer, swimmerId: string, people: En
       )),
     );
     for (const entrant of group) moves.set(entrant.id, id);
-    writer.notes.push(`${group[0]?.name} is now swimmer ${id}, and no longer part of ${swimmerId}`);
+    const names = [kept, group].map((own) => own.map(({ name }) => name).sort()[0]).sort();
+    writer.notes.push(`two people: ${names.join(' and ')}, joined as ${swimmerId}`);
   }
   return { moves, meetIds };
 }

@@ -8,9 +8,9 @@ export async function findTeamIds(db: Db, team: string): Promise<string[]> {
   const isNamed = starts.length > 0 ? sql.join(starts, sql` and `) : sql`false`;
   const teams = await db
     .selectFrom('teams')
-    .select('id')
+    .select(['id', 'mergedInto'])
     .where(sql<boolean>`id = ${team} or upper(code) = ${team.toUpperCase()} or (${isNamed})`)
     .execute();
-  const ids = teams.map(({ id }) => id);
-  return ids.includes(team) ? [team] : ids;
+  const byId = teams.filter(({ id }) => id === team);
+  return [...new Set((byId.length > 0 ? byId : teams).map(({ id, mergedInto }) => mergedInto ?? id))];
 }

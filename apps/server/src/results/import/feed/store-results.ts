@@ -48,5 +48,10 @@ export const storeSwimmers: FeedStore = async (writer, { swimmers = [] }) => {
     const isPending = writer.touched.swimmers.has(swimmer.id);
     return row && !isPending && !differs(row, entrant, STATED) ? [] : entrant;
   });
-  await writer.put('entrants', ['id'], entrants);
+  // A team merge has noted where the swimmer came from, which the feed does not overwrite.
+  await writer.put(
+    'entrants',
+    ['id'],
+    entrants.map(({ homeTeamId: _, ...entrant }) => entrant),
+  );
 };

@@ -2,7 +2,8 @@ import type { Feed } from '@swimtrack/api/feed/feed';
 
 import { feedEntrantId } from '../../identity/entrant.ts';
 import { ageAtMeet, swimsDiffer, type SwimRow } from '../swim-row.ts';
-import type { Difference, Writer } from '../../../db/shared-data/writer.ts';
+import type { Difference } from '../../../db/shared-data/difference.ts';
+import type { Writer } from '../../../db/shared-data/writer.ts';
 import { numberIdlessSwims } from './idless-swims.ts';
 
 type FeedSwim = NonNullable<Feed['swims']>[number];

@@ -1,3 +1,4 @@
+import { holdsOtherRaces } from './other-races.ts';
 import { isFuller, isSameResult, pairSwims } from './race.ts';
 import { addSheet, withoutOfficialRows } from './sheet-rows.ts';
 import { swimsOf, type SourceSwim } from './source-swim.ts';
@@ -27,12 +28,15 @@ function addResults(earlier: SourceSwim[], source: Source): SourceSwim[] {
   const later = swimsOf(source);
   if (earlier.length === 0) return later;
   const pairs = pairSwims(later, earlier);
+  const comparison = { meet: source.meet, later, earlier, pairs };
+  if (source.isFromFirstRelease && holdsOtherRaces(comparison)) {
+    const repeated = new Set([...pairs].flatMap(([a, b]) => (isSameResult(a.swim, b.swim) ? b : [])));
+    return [...earlier.filter((swim) => !repeated.has(swim)), ...later];
+  }
   const wholeCopies = new Set(
     [...new Set(earlier.map((swim) => swim.source))].filter((other) => isCutShort(source, other)),
   );
-  const withdrawn = withdrawnSwims({ meet: source.meet, later, earlier, pairs }).filter(
-    (swim) => !wholeCopies.has(swim.source),
-  );
+  const withdrawn = withdrawnSwims(comparison).filter((swim) => !wholeCopies.has(swim.source));
 
   // The earlier places no longer hold in an event in which a result came, went or changed.
   const news = later.filter((swim) => {

@@ -32,13 +32,15 @@ export function againstFeed(
   swimmers: Swimmers,
   news: Source | undefined,
 ) {
-  if (feedRows.length === 0) return { unmatched: swims, corrected: [], withdrawn: [] };
+  if (feedRows.length === 0) return { unmatched: swims, matched: [], corrected: [], withdrawn: [] };
   const earlier = feedRows.map((row) => asRaceSwim(row, swimmers, news?.meet));
   const pairs = pairSwims(swims, earlier);
   const later = swims.filter(({ source }) => source === news);
   return {
     /** The files' swims that the feed does not have. */
     unmatched: swims.filter((swim) => !pairs.has(swim)),
+    /** The feed's swims that a file has too. */
+    matched: [...pairs.values()].map(({ row }) => row),
     corrected: later.flatMap((swim): [SourceSwim, SwimRow][] => {
       const row = pairs.get(swim)?.row;
       return row && !isSameResult(row, swim.swim) ? [[swim, row]] : [];

@@ -1,7 +1,8 @@
 import { upsertRows } from '../../../db/bulk.ts';
 import { differs } from '../../../db/compare-rows.ts';
 import { serialIdMaker } from '../../../db/shared-data/ids.ts';
-import type { Difference, Writer } from '../../../db/shared-data/writer.ts';
+import type { Difference } from '../../../db/shared-data/difference.ts';
+import type { Writer } from '../../../db/shared-data/writer.ts';
 import { isFromFile } from '../../identity/entrant.ts';
 import type { Roster } from '../../identity/roster.ts';
 import type { SwimRow } from '../swim-row.ts';

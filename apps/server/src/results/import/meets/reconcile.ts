@@ -1,5 +1,5 @@
 import { ageRangeOn } from '@swimtrack/core/age';
-import type { Difference } from '../../../db/shared-data/writer.ts';
+import type { Difference } from '../../../db/shared-data/difference.ts';
 import { ageAtMeet, swimsDiffer, type SwimRow } from '../swim-row.ts';
 import type { MeetRow } from './header.ts';
 import { pairUp } from './pair.ts';

@@ -10,6 +10,8 @@ export interface Statement {
   /** A sheet saved again in the same place corrects this one. */
   sheetPath: string | null;
   meet: MeetResults;
+  /** Stored by release 0.1, which never asked what a file was. */
+  isFromFirstRelease?: boolean;
 }
 
 /** A statement with its import, and with who its entrants are. */
@@ -30,8 +32,9 @@ const deflate = promisify(deflateRaw);
 /** A results file is compressed on another thread while the import carries on. A sheet's meets are many and small. */
 export const pack = (statements: Statement[]): Promise<string[]> =>
   Promise.all(
-    statements.map(async ({ format, sheetPath, meet }) => {
-      const json = Buffer.from(JSON.stringify({ version: SOURCE_VERSION, format, sheetPath, meet }));
+    statements.map(async ({ format, sheetPath, meet, isFromFirstRelease }) => {
+      const version = isFromFirstRelease ? undefined : SOURCE_VERSION;
+      const json = Buffer.from(JSON.stringify({ version, format, sheetPath, meet }));
       const options = {
         level: constants.Z_BEST_SPEED,
         chunkSize: Math.max(constants.Z_MIN_CHUNK, json.length >> 1),
@@ -48,7 +51,12 @@ export function unpack(content: string, importPath: string | null = null): State
     inflateRawSync(Buffer.from(content, 'base64')).toString(),
   );
   checkVersion(version, SOURCE_VERSION);
-  return { format, sheetPath: version || !isSheet({ meet }) ? (sheetPath ?? null) : importPath, meet };
+  return {
+    format,
+    sheetPath: version || !isSheet({ meet }) ? (sheetPath ?? null) : importPath,
+    meet,
+    isFromFirstRelease: !version,
+  };
 }
 
 /** SDIF gives only the day on which it was written, and yields to any fuller file of that day. */

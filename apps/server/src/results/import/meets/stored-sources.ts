@@ -1,15 +1,21 @@
 import type { Database } from '../../../db/database.ts';
 import type { Roster } from '../../identity/roster.ts';
-import { unpack, type Source } from './source.ts';
+import { unpack, type Source, type Statement } from './source.ts';
 
-export interface StoredSource extends Source {
+export interface StoredStatement extends Statement {
   meetId: string;
+  importId: number;
   position: number;
   content: string;
 }
 
+export type StoredSource = StoredStatement & Source;
+
 /** What files said of some meets, in the order of import, without those that a later file replaced. */
-export async function readStatements({ db, engine }: Database, meetIds: string[]) {
+export async function readStatements(
+  { db, engine }: Database,
+  meetIds: string[],
+): Promise<StoredStatement[]> {
   if (meetIds.length === 0) return [];
   const rows = await db
     .selectFrom('meetSources')
