@@ -1,4 +1,8 @@
 import { formatTime } from '@swimtrack/core/time';
+import { extractText } from 'unpdf';
+
+/** All that the PDF library does by itself: the yardstick for the speed of reading. */
+export const extractBareText = (pdf: Uint8Array) => extractText(new Uint8Array(pdf));
 
 /** Text and where it is drawn, from the page's top left. `right` sets it flush right. */
 export interface Drawn {
@@ -43,7 +47,7 @@ export function pdfOf(pages: Drawn[][], { width = 612, height = 792, trailer = '
   return Buffer.from(body + end, 'latin1');
 }
 
-export interface PrintedResult {
+interface PrintedResult {
   name: string;
   age: number;
   team: string;

@@ -27,7 +27,7 @@ export interface ReportRow extends Row {
   splitTimes: number[];
 }
 
-export interface Unread {
+interface Unread {
   line: Line;
   reason: string;
 }

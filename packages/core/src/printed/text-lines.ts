@@ -19,6 +19,8 @@ export function linesOfText(text: string): Line[] {
   for (const line of lines) {
     if (readEventHeading(line.text)) break;
     line.isTitle = !holdsTime(line.text);
+    // A timeline has no event headings.
+    if (reportKindOf(line.text) === 'timeline') break;
   }
   lines.forEach((line, index) => {
     if (!isBanner(line.text)) return;

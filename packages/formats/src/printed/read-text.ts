@@ -42,7 +42,7 @@ export function readPrintedText(bytes: Uint8Array, isWebPage: boolean, context: 
   if (batches) return { format: 'printed', batches };
   throw new ReadError(
     isWebPage
-      ? "this web page holds no results. On a meet's live results, open one event and save that page"
+      ? "this web page is not Meet Manager's results. In a meet's live results, open one event and save that page. Save a table of times as CSV or XLSX"
       : 'this text has the headings of meet results, but no swims under them',
   );
 }

@@ -74,7 +74,7 @@ function meetOf(rows: [ReportRow, ...ReportRow[]], context: ReadContext): MeetRe
     altitudeFeet: null,
     writtenAt: title.printedOn,
     coverage: 'some-rows',
-    ...roll.entrants(options.sex),
+    ...roll.entrants(context),
   };
 }
 

@@ -1,10 +1,12 @@
 import { nameWords } from '@swimtrack/core/names';
 import { zoneOf } from '@swimtrack/core/lsc';
+import { countOf } from '@swimtrack/core/numbers';
 import type { Sex } from '@swimtrack/core/sex';
 import { parseName } from '@swimtrack/core/written-name';
 import type { EntrantOfUnknownSex, MeetResults } from '../batch.ts';
 import { pastLimit } from '../limits.ts';
 import { affiliationOf, NO_TEAM, type Affiliation } from '../meet/team.ts';
+import type { ReadContext } from '../read-context.ts';
 
 /** A swimmer as a line of a report gives them. */
 export interface Mention {
@@ -69,18 +71,21 @@ export class Roll {
     return swimmer;
   }
 
-  /** `sexOfRest` is the user's answer for swimmers whose events do not tell. */
-  entrants(sexOfRest: Sex | undefined): Pick<MeetResults, 'entrants' | 'entrantsOfUnknownSex'> {
+  /** The user's answer gives the sex of swimmers whose events do not. */
+  entrants(context: ReadContext): Pick<MeetResults, 'entrants' | 'entrantsOfUnknownSex'> {
     const entrants: MeetResults['entrants'] = [];
     const entrantsOfUnknownSex: EntrantOfUnknownSex[] = [];
     for (const {
       swimmer: { sex: printed, ...swimmer },
     } of [...this.byName.values()].flat()) {
-      const sex = printed ?? sexOfRest;
+      const sex = printed ?? context.options.sex;
       if (sex) entrants.push({ ...swimmer, sex });
       else entrantsOfUnknownSex.push(swimmer);
     }
-    return entrantsOfUnknownSex.length > 0 ? { entrants, entrantsOfUnknownSex } : { entrants };
+    if (entrantsOfUnknownSex.length === 0) return { entrants };
+    const count = countOf(entrantsOfUnknownSex.length, 'swimmer');
+    context.note(`${count} swam only in mixed events, and cannot be saved until their sex is given.`);
+    return { entrants, entrantsOfUnknownSex };
   }
 
   private keyOf(name: string): string {

@@ -80,7 +80,7 @@ export function meetsOfReport(swims: readonly ReportedSwim[], context: ReadConte
       altitudeFeet: null,
       writtenAt: null,
       coverage: 'some-rows',
-      ...roll.entrants(context.options.sex),
+      ...roll.entrants(context),
     };
   });
 }
