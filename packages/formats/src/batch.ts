@@ -1,8 +1,15 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
-import type { AgeBand } from '@swimtrack/core/age-group';
+import type {
+  CutsFacts,
+  FileCut,
+  FileEntry,
+  FileEvent,
+  FileSession,
+  UnreadLine,
+} from '@swimtrack/api/file-rows';
 import type { Course } from '@swimtrack/core/event';
 import type { EventFile } from '@swimtrack/core/meet-entries/event-file';
-import type { EventSex, Sex } from '@swimtrack/core/sex';
+import type { Sex } from '@swimtrack/core/sex';
 import type { Round, Split } from '@swimtrack/core/swim';
 import type { Question } from './question.ts';
 
@@ -80,115 +87,20 @@ export interface MeetResults {
   entrantsOfUnknownSex?: EntrantOfUnknownSex[];
 }
 
-/** A swimmer's place in a heat sheet or psych sheet. A relay gives one for each leg that it names. */
-export interface Entry {
-  /** "First Last". Null for a relay that names nobody, whose seed still tells how long its heat takes. */
-  name: string | null;
-  sex: Sex | null;
-  age: number | null;
-  /** As printed, such as "FAST-AZ". */
-  team: string | null;
-  event: string;
-  course: Course | null;
-  /** As printed, such as "4" or "12A". */
-  eventNumber: string;
-  round: Round | null;
-  /** Heat and lane are null in a psych sheet, and for an alternate. */
-  heat: number | null;
-  lane: number | null;
-  /** The heat's printed start, as HH:MM on the 24-hour clock. */
-  startsAt: string | null;
-  /** The heat is listed with the prelims, and swum in the finals session. */
-  swimsWithFinals: boolean;
-  /** The place in a psych sheet. */
-  rank: number | null;
-  /** 1 for the first alternate of a final. */
-  alternate: number | null;
-  /** Null for no time. In a finals program, the prelim time. */
-  seedCs: number | null;
-  /** The course that the seed is marked with, if any. */
-  seedCourse: Course | null;
-  exhibition: boolean;
-  /** The seed is the whole relay's. */
-  relay: { letter: string | null; leg: number | null } | null;
-}
-
-/** One round of an event, in the order swum. */
-export interface ScheduledEvent extends AgeBand {
-  number: string;
-  sex: EventSex | null;
-  event: string;
-  course: Course | null;
-  round: Round | null;
-  /** 1 is the meet's first day. */
-  day: number | null;
-  /** A session's `number`. */
-  session: string | null;
-  /** HH:MM on the 24-hour clock. */
-  startsAt: string | null;
-  entryCount: number | null;
-  heatCount: number | null;
-  /** Set where a timed final's fastest heats are swum in another session than the rest. */
-  heats?: 'slower' | 'fastest';
-}
-
-export interface Session {
-  /** As printed, such as "1" or "1A". Null where a heat sheet gives only a title. */
-  number: string | null;
-  title: string | null;
-  day: number | null;
-  startsAt: string | null;
-  finishesAt: string | null;
-}
-
-export interface Cut extends AgeBand {
-  sex: EventSex | null;
-  event: string;
-  course: Course | null;
-  level: string;
-  timeCs: number;
-  /** The too-fast limit printed beside the cut. */
-  ceilingCs: number | null;
-}
-
-export type CutsFacts = Partial<
-  Record<
-    | 'name'
-    | 'type'
-    | 'season'
-    | 'publisher'
-    | 'lsc'
-    | 'zone'
-    | 'validFrom'
-    | 'validTo'
-    | 'meetStart'
-    | 'entryDeadline',
-    string
-  >
->;
-
 /** A file that tells of a meet and holds no results. Arrays that do not apply are empty. */
 export interface MeetDocument {
   kind: 'heatSheet' | 'psychSheet' | 'timeline' | 'standards' | 'events' | 'entries';
   meet: { name: string; startDate: string | null; endDate: string | null; course: Course | null } | null;
-  entries: Entry[];
-  events: ScheduledEvent[];
-  sessions: Session[];
-  standards: Cut[];
+  entries: FileEntry[];
+  events: FileEvent[];
+  sessions: FileSession[];
+  standards: FileCut[];
   /** All that an .ev3 or .hyv holds. */
   eventFile?: EventFile;
   /** What a table of cuts says of itself. */
   publication?: CutsFacts;
   /** What a table of cuts does not say. Until it is answered, its rows hold null there. */
   questions?: { message: string; question: Question }[];
-}
-
-/** A line that looks like a swim, entry or cut, and was not understood. */
-export interface UnreadLine {
-  /** Null in a file without pages. */
-  page: number | null;
-  text: string;
-  reason: string;
 }
 
 export type Batch =

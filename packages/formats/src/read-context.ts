@@ -1,4 +1,4 @@
-import type { UnreadLine } from './batch.ts';
+import type { UnreadLine } from '@swimtrack/api/file-rows';
 import { LIMITS, pastLimit } from './limits.ts';
 import type { ReadOptions } from './options.ts';
 

@@ -1,9 +1,10 @@
+import type { FileEntry, FileEvent } from '@swimtrack/api/file-rows';
 import { addDays, daysBetween } from '@swimtrack/core/calendar';
 import type { ReportRow } from '@swimtrack/core/printed/report';
 import type { Title } from '@swimtrack/core/printed/title';
 import type { Round } from '@swimtrack/core/swim';
 import { givenNameFirst } from '@swimtrack/core/written-name';
-import type { Entry, MeetDocument, ScheduledEvent } from '../batch.ts';
+import type { MeetDocument } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 import { courseOfMeet, groupsOf, sexOf } from './meet-facts.ts';
 import { ageOfLeg, LEG_COUNT, legNumber, legsGiveAges } from './relays.ts';
@@ -25,12 +26,12 @@ function dayOf({ startDate, endDate, session }: Title): number | null {
   return named.length === 1 ? (named[0] ?? null) : null;
 }
 
-function entriesOf(row: ReportRow, course: Entry['course'], givesAges: boolean): Entry[] {
+function entriesOf(row: ReportRow, course: FileEntry['course'], givesAges: boolean): FileEntry[] {
   const { heading, number, isAlternate } = row;
   const seed = row.times.at(-1)?.outcome;
   const isRanked = row.kind === 'psychSheet';
   const heat = isAlternate ? null : row.heat;
-  const entry: Entry = {
+  const entry: FileEntry = {
     name: row.name && givenNameFirst(row.name),
     sex: sexOf(heading),
     age: row.age,
@@ -65,7 +66,7 @@ function entriesOf(row: ReportRow, course: Entry['course'], givesAges: boolean):
   });
 }
 
-function eventOf(rows: [ReportRow, ...ReportRow[]], course: Entry['course']): ScheduledEvent {
+function eventOf(rows: [ReportRow, ...ReportRow[]], course: FileEntry['course']): FileEvent {
   const [first] = rows;
   const { number, sex, ageMin, ageMax } = first.heading;
   const heatCount = rows.reduce((most, { heat }) => Math.max(most, heat?.count ?? heat?.number ?? 0), 0);

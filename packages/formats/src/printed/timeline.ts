@@ -1,9 +1,10 @@
+import type { FileEvent, FileSession } from '@swimtrack/api/file-rows';
 import type { Course } from '@swimtrack/core/event';
 import { readEventName } from '@swimtrack/core/printed/event-heading';
 import type { Line } from '@swimtrack/core/printed/line';
 import { readClockTime, readTitle } from '@swimtrack/core/printed/title';
 import type { Round } from '@swimtrack/core/swim';
-import type { MeetDocument, ScheduledEvent, Session } from '../batch.ts';
+import type { MeetDocument } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 import { leaveUnread } from './meet-facts.ts';
 
@@ -23,10 +24,10 @@ export function readTimeline(pages: readonly Line[][], context: ReadContext): Me
   const title = readTitle((pages[0] ?? []).filter(({ isTitle }) => isTitle).map(({ text }) => text));
   const { meetName, startDate, endDate } = title;
   const course = courseIn(meetName ?? '') ?? context.options.course ?? null;
-  const events: ScheduledEvent[] = [];
-  const sessions: Session[] = [];
+  const events: FileEvent[] = [];
+  const sessions: FileSession[] = [];
 
-  function readEvent(line: Line, session: Session | undefined) {
+  function readEvent(line: Line, session: FileSession | undefined) {
     const [, round = '', number, name = '', entries = '', heats, clock = ''] =
       EVENT_LINE.exec(line.text) ?? [];
     const { event, sex, ageMin, ageMax, isDiving, ...named } = readEventName(name);

@@ -1,5 +1,6 @@
+import type { CutsFacts } from '@swimtrack/api/file-rows';
 import { OPEN_BAND } from '@swimtrack/core/age-group';
-import type { Batch, CutsFacts, MeetDocument } from '../batch.ts';
+import type { Batch, MeetDocument } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 import { cutsOf, type Figure } from './figures.ts';

@@ -1,7 +1,8 @@
+import type { FileCut, CutsFacts } from '@swimtrack/api/file-rows';
 import { bandName } from '@swimtrack/core/age-group';
 import { STANDARD_TYPES } from '@swimtrack/core/standards/publication';
 import { formatTime } from '@swimtrack/core/time';
-import type { Batch, Cut, CutsFacts, MeetDocument, Reading } from '../batch.ts';
+import type { Batch, MeetDocument, Reading } from '../batch.ts';
 import { tooFast } from '../meet/times.ts';
 import type { ReadOptions } from '../options.ts';
 import { ask } from '../question.ts';
@@ -49,7 +50,7 @@ function factsOf({ publication, eventFile }: MeetDocument, options: ReadOptions)
   };
 }
 
-function faultOf({ event, course, timeCs, ceilingCs }: Cut): string | null {
+function faultOf({ event, course, timeCs, ceilingCs }: FileCut): string | null {
   if (ceilingCs !== null && ceilingCs >= timeCs)
     return `the ${event} ${course} ceiling is not faster than the cut, ${formatTime(timeCs)}`;
   return course && tooFast(event, course, timeCs);
@@ -65,7 +66,7 @@ export async function withCutsAsFeed(reading: Reading, options: ReadOptions): Pr
   const notes = [...reading.notes];
   const skipped = { ...reading.skipped };
 
-  function isSound(cut: Cut): boolean {
+  function isSound(cut: FileCut): boolean {
     const fault = faultOf(cut);
     if (!fault) return true;
     const place = `${cut.sex} ${bandName(cut)}`;

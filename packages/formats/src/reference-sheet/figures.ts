@@ -1,10 +1,10 @@
+import type { FileCut } from '@swimtrack/api/file-rows';
 import { bandName } from '@swimtrack/core/age-group';
 import { formatTime } from '@swimtrack/core/time';
-import type { Cut } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 
 /** One time in a table of cuts, with what it is for. */
-export interface Figure extends Omit<Cut, 'ceilingCs'> {
+export interface Figure extends Omit<FileCut, 'ceilingCs'> {
   /** The time is a too-fast limit. */
   isCeiling: boolean;
   /** The limit is for its own level alone, as it shares a row with that level's cut. */
@@ -31,7 +31,7 @@ function agreedFigure([first, ...repeats]: [Figure, ...Figure[]], context: ReadC
 }
 
 /** A too-fast limit that names no level of its own is for them all. */
-function cutsOfEvent(figures: Figure[], context: ReadContext): Cut[] {
+function cutsOfEvent(figures: Figure[], context: ReadContext): FileCut[] {
   const distinct = groups(figures, ({ level, isCeiling }) => [level, isCeiling]).flatMap((same) =>
     agreedFigure(same, context),
   );
@@ -49,7 +49,7 @@ function cutsOfEvent(figures: Figure[], context: ReadContext): Cut[] {
 }
 
 /** Puts each too-fast limit with its cut, and drops repeats. Unlikely times stay, for the user to check. */
-export const cutsOf = (figures: Figure[], context: ReadContext): Cut[] =>
+export const cutsOf = (figures: Figure[], context: ReadContext): FileCut[] =>
   groups(figures, ({ sex, ageMin, ageMax, event, course }) => [sex, ageMin, ageMax, event, course]).flatMap(
     (ofEvent) => cutsOfEvent(ofEvent, context),
   );

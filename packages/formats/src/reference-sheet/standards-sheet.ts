@@ -1,6 +1,7 @@
+import type { CutsFacts } from '@swimtrack/api/file-rows';
 import { STANDARD_TYPES } from '@swimtrack/core/standards/publication';
 import { unguard } from '@swimtrack/core/own-cuts/csv';
-import type { Batch, CutsFacts } from '../batch.ts';
+import type { Batch } from '../batch.ts';
 import type { ReadOptions } from '../options.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';

@@ -1,4 +1,4 @@
-import type { CutsFacts } from '../batch.ts';
+import type { CutsFacts } from '@swimtrack/api/file-rows';
 import { calendarDate } from '../meet/dates.ts';
 import type { ReadOptions } from '../options.ts';
 

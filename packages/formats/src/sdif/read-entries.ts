@@ -1,6 +1,7 @@
 import { STROKES } from '@swimtrack/core/event';
 import { givenNameFirst } from '@swimtrack/core/written-name';
-import type { Entry, MeetDocument } from '../batch.ts';
+import type { FileEntry } from '@swimtrack/api/file-rows';
+import type { MeetDocument } from '../batch.ts';
 import { ageAt, courseAt, sexAt } from '../fixed-width/fields.ts';
 import { Records } from '../fixed-width/records.ts';
 import { eventOf } from '../meet/event.ts';
@@ -26,10 +27,10 @@ const swimmerOn = (records: Records, name: number, age: number) => ({
 /** The entries in an SDIF file that holds no results. A relay gives one for each leg that it names. */
 export function readSdifEntries(bytes: Uint8Array, context: ReadContext): MeetDocument {
   const records = new Records(bytes, WIDTH, context.options.encoding);
-  const entries: Entry[] = [];
+  const entries: FileEntry[] = [];
   let meet: MeetDocument['meet'] = null;
   let team: string | null = null;
-  let relay: Entry | undefined;
+  let relay: FileEntry | undefined;
   while (records.next()) {
     const shared = {
       ...NOT_SEEDED,
