@@ -6,7 +6,7 @@ import { parseEventName, type EventName } from '../scope-cells.ts';
 import { spanOf, textOf, type Span, type Word, type WordRow } from './words.ts';
 
 /** What a few words are. A `time` of null is a misprint, and a `blank` marks a cell with no cut. */
-export type Meaning =
+type Meaning =
   | { kind: 'time'; timeCs: number | null }
   | { kind: 'event'; event: EventName }
   | { kind: 'label'; scope: Scope }

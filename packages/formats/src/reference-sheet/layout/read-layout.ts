@@ -106,7 +106,7 @@ class LayoutReader {
       if (firstPage === undefined) this.titlePages.set(textOf(title.words), title.page);
       else if (firstPage !== title.page) continue;
       for (const aspect of ASPECTS)
-        if (speaksOf(scope, aspect) && said.headings[aspect]?.length === 1) delete said.headings[aspect];
+        if (speaksOf(scope, aspect) && said.headings[aspect]?.length === 1) said.headings[aspect] = [];
     }
     for (const row of joinWrapped(rows)) {
       // "Women, Bonus, Men" ends at the next "Women, Men".
