@@ -95,11 +95,12 @@ export function findingFor<S extends CutSwim>(
   swims: readonly S[],
   cuts: readonly EntryCut[],
 ): Finding<S> {
-  const findings = cuts.flatMap((entry) => {
-    if (!entry.isAccepted && entry.cut.ceilingCs === null) return [];
+  const findings: Finding<S>[] = [];
+  for (const entry of cuts) {
+    if (!entry.isAccepted && entry.cut.ceilingCs === null) continue;
     const finding = findingInCourse(meet, swims, entry);
-    return entry.isAccepted || finding.status === 'too-fast' ? finding : [];
-  });
+    if (entry.isAccepted || finding.status === 'too-fast') findings.push(finding);
+  }
   const best = findings.reduce((a, b) => (isBetter(b, a) ? b : a));
   if (best.status !== 'too-old' && best.status !== 'too-late') return best;
   // A time outside the window names the status, but must not hide a swim that counts in another course.

@@ -97,10 +97,17 @@ function judge<S extends CutSwim>(
   const isUndecided = findings.some((other) => outcomeOf(other) !== outcomeOf(found));
   const dependsOnAge = isUndecided || findings.some((other) => other?.cut.timeCs !== found.cut.timeCs);
   const missing = age && meet.ageDays.from !== meet.ageDays.to ? 'first-day' : 'birthday';
+  // Named one by one: a squad makes thousands of these, and a spread is several times slower.
+  const { cut, swim, timeCs, gapCs, bonusCut, outside } = found;
   return {
-    ...found,
+    cut,
+    swim,
+    timeCs,
+    gapCs,
+    bonusCut,
+    outside,
     meet,
-    event: eventAtMeet(meet, found.cut.event),
+    event: eventAtMeet(meet, cut.event),
     status: isUndecided ? 'cannot-tell' : found.status,
     age,
     needs: dependsOnAge ? missing : null,
