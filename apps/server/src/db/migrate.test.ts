@@ -45,6 +45,8 @@ test('a failed upgrade changes nothing, and an older release refuses an upgraded
 });
 
 test.skipIf(onPostgres)('an upgrade first takes a backup that the earlier release restores', async () => {
+  // It says that it is backing up before the upgrade.
+  vi.spyOn(console, 'error').mockImplementation(() => {});
   const { dataDir } = await testLocation();
   const old = await closedAfter(openData({ data: dataDir }, ''));
   const before = await allRows(old);

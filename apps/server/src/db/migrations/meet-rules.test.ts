@@ -16,6 +16,8 @@ const highMeets = ({ db }) =>
 test.skipIf(onPostgres)(
   'a meet that release 0.1 stored gets its altitude, and its swimmers a new revision',
   async () => {
+    // It says that it is backing up before the upgrade.
+    vi.spyOn(console, 'error').mockImplementation(() => {});
     const { dataDir } = await testLocation();
     writeFileSync(sqliteFile(dataDir), gunzipSync(fixture('swimtrack.db.gz')));
     const old = new DatabaseSync(sqliteFile(dataDir));

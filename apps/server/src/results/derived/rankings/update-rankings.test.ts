@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { testDatabase } from '../../../../test/database.ts';
 import { mergeSwimmers, remainingSwimmer, setHidden } from '../../curation/decisions.ts';
 import { importFeed } from '../../import/import-reading.ts';
-import { amend } from '../../import/turn.ts';
+import { amend } from '../../import/transaction.ts';
 import { undoImport } from '../../import/undo/undo.ts';
 import { readLeaderboard } from '../../../browse/rankings/leaderboard.ts';
 import { readRanks } from '../../../browse/rankings/swimmer-ranks.ts';
