@@ -17,6 +17,16 @@ export default defineConfig({
           isolate: false,
         },
       },
+      {
+        resolve: { alias: { '@': `${import.meta.dirname}/apps/mobile/src` } },
+        test: {
+          name: 'sync',
+          include: ['test/sync/*.test.ts'],
+          setupFiles: ['test/seed-properties.ts', 'test/quiet-console.ts'],
+          env: { TEST_ENGINE: engines.at(-1), LOG_LEVEL: 'silent' },
+          testTimeout: 120_000,
+        },
+      },
       ...engines.map((engine) => ({
         test: {
           name: engine,
