@@ -6,6 +6,14 @@ export const MAX_MEMBERS = 5;
 export const MAX_JOINED_SPACES = 10;
 export const INVITE_DAYS = 7;
 
+/** On any plan. Typed times, goals, meets and the lists of `rowEndpoints` state theirs beside their calls. */
+export const LIST_LIMITS = {
+  savedSwimmers: { most: 2000, noun: 'saved swimmers' },
+  savedStandards: { most: 500, noun: 'saved standards' },
+  meetEntries: { most: 20_000, noun: 'swimmers entered, over all meets' },
+  relayLegs: { most: 20_000, noun: 'relay legs, over all meets' },
+};
+
 /** A space has its owner's id, and is named by the owner's email. */
 const space = z.object({
   id: z.string(),

@@ -3,6 +3,7 @@ import { formatTime } from '@swimtrack/core/time';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 import { tablesOfUsers } from '../../db/user-tables.ts';
+import { mapInTurns } from '../../http/in-turns.ts';
 import type { Accounts } from './accounts.ts';
 
 /** Credentials and bookkeeping. */
@@ -67,7 +68,7 @@ export const readAccountData = (database: Db, userId: string) =>
         if (LEFT_OUT.includes(name)) continue;
         const { rows } =
           await sql<Fields>`select * from ${sql.table(name)} where "userId" = ${userId}`.execute(db);
-        tables[name] = rows.map(({ userId, ...row }) => inWords(row, names));
+        tables[name] = await mapInTurns(rows, ({ userId, ...row }) => inWords(row, names));
       }
       return { user: { ...user, createdAt: new Date(user.createdAt).toISOString() }, tables };
     });

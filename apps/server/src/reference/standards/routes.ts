@@ -8,6 +8,7 @@ import {
   saveStandard,
 } from '@swimtrack/api/standards';
 import type { Db } from '../../db/tables.ts';
+import { withinLimit } from '../../http/list-limits.ts';
 import { readPage } from '../../http/paging.ts';
 import { DONE, onlyPage, route, sharedRoute } from '../../http/route.ts';
 import { coversSeason, describeSet, listSummaries, readPublication, readSet, selectSets } from './queries.ts';
@@ -50,13 +51,21 @@ export const standardRoutes = [
     onlyPage(await selectSaved(db, space.id).orderBy('addedAt').orderBy('setId').execute()),
   ),
 
-  route(saveStandard, async ({ db, space, params: { setId }, now }) => {
+  route(saveStandard, async (request) => {
+    const {
+      db,
+      space,
+      params: { setId },
+      now,
+    } = request;
     await readSet(db, setId);
-    await db
-      .insertInto('savedStandards')
-      .values({ userId: space.id, setId, addedAt: now().toISOString() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await withinLimit(request, 'savedStandards', () =>
+      db
+        .insertInto('savedStandards')
+        .values({ userId: space.id, setId, addedAt: now().toISOString() })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute(),
+    );
     return selectSaved(db, space.id).where('setId', '=', setId).executeTakeFirstOrThrow();
   }),
 

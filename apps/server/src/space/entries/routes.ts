@@ -13,6 +13,7 @@ import {
 } from '@swimtrack/api/coach';
 import { dateOf } from '@swimtrack/core/calendar';
 import type { Db } from '../../db/tables.ts';
+import { withinLimit } from '../../http/list-limits.ts';
 import { DONE, onlyPage, route, type SpaceRequest } from '../../http/route.ts';
 import { saveSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 import { selectCoachedTeams } from '../../browse/teams/coach-grants.ts';
@@ -41,8 +42,15 @@ async function changeMeet(request: MeetRequest, change: (db: Db, meet: AccountMe
 }
 
 export const coachRoutes = [
-  route(saveRoster, async ({ db, space, now, body: { swimmerIds } }) => {
-    if (swimmerIds.length > 0) await saveSwimmers(db, space.id, swimmerIds, now());
+  route(saveRoster, async (request) => {
+    const {
+      db,
+      space,
+      now,
+      body: { swimmerIds },
+    } = request;
+    if (swimmerIds.length > 0)
+      await withinLimit(request, 'savedSwimmers', () => saveSwimmers(db, space.id, swimmerIds, now()));
     return DONE;
   }),
 
@@ -51,12 +59,16 @@ export const coachRoutes = [
   route(listMeetEntries, async ({ db, space }) => onlyPage(await readMeetEntries(db, { space }))),
 
   route(enterSwimmers, (request) =>
-    changeMeet(request, (db, meet) => storeEntries(db, meet, request.body.swimmers)),
+    changeMeet(request, (db, meet) =>
+      withinLimit(request, 'meetEntries', () => storeEntries(db, meet, request.body.swimmers)),
+    ),
   ),
 
   route(changeEntries, async (request) => {
     await requireOnList(request.db, meetOf(request));
-    return changeMeet(request, (db, meet) => storeEntries(db, meet, request.body.swimmers));
+    return changeMeet(request, (db, meet) =>
+      withinLimit(request, 'meetEntries', () => storeEntries(db, meet, request.body.swimmers)),
+    );
   }),
 
   route(listEntryLimits, async ({ db, space }) =>
@@ -83,7 +95,11 @@ export const coachRoutes = [
 
   route(listRelayEntries, async ({ db, space }) => onlyPage(await readRelayEntries(db, { space }))),
 
-  route(enterRelays, (request) => changeMeet(request, (db, meet) => storeRelays(db, meet, request.body))),
+  route(enterRelays, (request) =>
+    changeMeet(request, (db, meet) =>
+      withinLimit(request, 'relayLegs', () => storeRelays(db, meet, request.body)),
+    ),
+  ),
 
   route(getEntriesSpreadsheet, async (request) =>
     entriesSpreadsheet(await readEntryList(request.db, meetOf(request), dateOf(request.now()))),

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { LIST_LIMITS } from '@swimtrack/api/spaces';
 import { afterAll, expect, test } from 'vitest';
 import { CHILD, seedWalk } from '../../../test/api-walk.ts';
 import { inSpaceOf, join } from '../../../test/client.ts';
 import { NOW, testServer } from '../../../test/server.ts';
+import { insertRows } from '../../db/bulk.ts';
 import { storeInvite } from './invites.ts';
 
 let now = NOW;
@@ -121,4 +123,33 @@ test("on a club's own server every account has Premium", async () => {
   const parent = await club.signUp();
   expect((await parent.get('/users/me/plan')).body).toEqual({ plan: 'premium', premiumExpires: null });
   expect((await parent.post('/users/me/savedSwimmers', { swimmerIds: [] })).status).toBe(200);
+});
+
+test('a full list takes no more, says its limit, and can still be edited', async () => {
+  const coach = await signUp({ premium: true });
+  const row = {
+    userId: coach.user.id,
+    addedAt: NOW.toISOString(),
+    privateName: 'Ada',
+    privateSex: 'F',
+    enteredBirthday: ADA.birthday,
+  };
+  const rows = Array.from({ length: LIST_LIMITS.savedSwimmers.most }, () => ({
+    ...row,
+    swimmerId: randomUUID(),
+  }));
+  await insertRows(server, 'savedSwimmers', rows);
+  for (const answer of [
+    await coach.put(`/users/me/savedSwimmers/${CHILD.id}`),
+    await coach.post('/users/me/savedSwimmers', { swimmerIds: [CHILD.id] }),
+  ]) {
+    expect(answer.body.error).toEqual({
+      code: 'too_large',
+      message: 'There is room for 2000 saved swimmers. Remove some first.',
+    });
+  }
+  expect((await coach.patch(`/users/me/privateSwimmers/${rows[0].swimmerId}`, { name: 'Bea' })).status).toBe(
+    200,
+  );
+  expect(await items(coach, 'savedSwimmers')).toHaveLength(rows.length);
 });

@@ -17,11 +17,11 @@ import { requireSwimmer } from '../../browse/swimmers/swimmers.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { moveSavedSwimmer } from './move-swimmer.ts';
 import {
+  addSavedSwimmer,
   ensureSaved,
   findSavedSwimmer,
   presentId,
   readSavedSwimmers,
-  requireRoomForSwimmer,
   requireSavedSwimmer,
 } from './saved-swimmers.ts';
 
@@ -91,12 +91,8 @@ export const savedSwimmerRoutes = [
     const saved = await findSavedSwimmer(db, space, swimmerId);
     if (saved) return editDetails(request, saved, body);
     checkBirthday(body.birthday, now());
-    await requireRoomForSwimmer(request);
     const details = { privateName: body.name, privateSex: body.sex, enteredBirthday: body.birthday };
-    await db
-      .insertInto('savedSwimmers')
-      .values({ userId: space.id, swimmerId, addedAt: now().toISOString(), ...details })
-      .execute();
+    await addSavedSwimmer(request, swimmerId, details);
     return requireSavedSwimmer(db, space, swimmerId);
   }),
 

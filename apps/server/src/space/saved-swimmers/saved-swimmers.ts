@@ -1,8 +1,9 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { prepared, type Slots } from '../../db/prepared.ts';
-import type { Db } from '../../db/tables.ts';
+import type { Db, Row } from '../../db/tables.ts';
 import { requireRoom } from '../../account/subscription/plan.ts';
+import { withinLimit } from '../../http/list-limits.ts';
 import type { SpaceRequest } from '../../http/route.ts';
 import type { Space } from '../../http/space.ts';
 import { remainingId, requireSwimmer, selectSwimmers } from '../../browse/swimmers/swimmers.ts';
@@ -85,8 +86,19 @@ export async function requireSavedSwimmer(db: Db, space: Space, swimmerId: strin
   return saved;
 }
 
-export async function requireRoomForSwimmer(request: SpaceRequest): Promise<void> {
-  await requireRoom(request, 'savedSwimmers', (await readSavedSwimmers(request.db, request.space)).length);
+type Details = Partial<Pick<Row<'savedSwimmers'>, 'privateName' | 'privateSex' | 'enteredBirthday'>>;
+
+/** Within the plan's limit. Gives the time of adding. */
+export async function addSavedSwimmer(
+  request: SpaceRequest,
+  swimmerId: string,
+  details: Details = {},
+): Promise<string> {
+  const { db, space, now } = request;
+  await requireRoom(request, 'savedSwimmers', (await readSavedSwimmers(db, space)).length);
+  const row = { userId: space.id, swimmerId, addedAt: now().toISOString(), ...details };
+  await withinLimit(request, 'savedSwimmers', () => db.insertInto('savedSwimmers').values(row).execute());
+  return row.addedAt;
 }
 
 /** Saves a swimmer unless they are saved already. Attach rows to the id returned: a link or a merge changes it. */
@@ -101,10 +113,7 @@ export async function ensureSaved(
   if (savedOnly) throw notSaved();
 
   const swimmer = await requireSwimmer(db, swimmerId);
-  await requireRoomForSwimmer(request);
-  const addedAt = request.now().toISOString();
-  await db.insertInto('savedSwimmers').values({ userId: space.id, swimmerId: swimmer.id, addedAt }).execute();
-  return asSavedSwimmer(swimmer, addedAt);
+  return asSavedSwimmer(swimmer, await addSavedSwimmer(request, swimmer.id));
 }
 
 /** Saves those of many imported swimmers who can be shown, following merges. It checks no plan limit. */
