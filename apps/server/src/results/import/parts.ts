@@ -19,18 +19,38 @@ export function swimsIn(meets: MeetResults[]): number {
   return count;
 }
 
+/** Far more than any meet has, so that a meet's object is still stored in one transaction. */
+const MOST_SWIMS_UNDIVIDED = 30_000;
+
+/** An object of whole seasons, as shorter lines. Id-less swims that replace earlier ones together stay together. */
+export function divideFeed(feed: Feed): Feed[] {
+  const { swims = [], ...others } = feed;
+  if (swims.length <= MOST_SWIMS_UNDIVIDED) return [feed];
+  const lineOfGroup = new Map<string, number>();
+  const lines = Map.groupBy(swims, ({ id, swimmerId, meetId }, index) => {
+    const line = Math.floor(index / FEED_ROWS_PER_PART);
+    if (id) return line;
+    const group = `${meetId}\0${swimmerId}`;
+    if (!lineOfGroup.has(group)) lineOfGroup.set(group, line);
+    return lineOfGroup.get(group);
+  });
+  return [others, ...lines.values().map((own) => ({ swims: own }))];
+}
+
 /** Short lines of a feed share a part. */
 export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>) {
   let feeds: Feed[] = [];
   let rows = 0;
   for await (const batch of batches) {
     if (batch.kind !== 'feed') continue;
-    feeds.push(batch.feed);
-    rows += rowsIn(batch.feed);
-    if (rows < FEED_ROWS_PER_PART) continue;
-    yield { feeds, rows };
-    feeds = [];
-    rows = 0;
+    for (const feed of divideFeed(batch.feed)) {
+      feeds.push(feed);
+      rows += rowsIn(feed);
+      if (rows < FEED_ROWS_PER_PART) continue;
+      yield { feeds, rows };
+      feeds = [];
+      rows = 0;
+    }
   }
   if (rows > 0) yield { feeds, rows };
 }
