@@ -8,6 +8,7 @@ import { OperatorError } from '../../operator-error.ts';
 import { entrantIds } from '../identity/entrant.ts';
 import { plainName } from '../identity/keys.ts';
 import { comparableTeam, teamText } from '../identity/team-names.ts';
+import { joinTeams } from '../identity/teams.ts';
 import { readStatements } from '../import/meets/stored-sources.ts';
 import { amend, applyChange, inSharedTransaction } from '../import/transaction.ts';
 
@@ -86,28 +87,10 @@ export async function moveToTeam(writer: Writer, fromId: string, toId: string, i
 /** Makes two teams one, under the first id. The coaches of either are then coaches of all of it. */
 export async function mergeTeams(database: Database, keptId: string, otherId: string): Promise<void> {
   await amend(database, async (writer) => {
-    const { db, touched } = writer;
+    const { db } = writer;
     const [kept, other] = [await remainingTeam(db, keptId), await remainingTeam(db, otherId)];
     if (kept.id === other.id) throw new OperatorError(`${keptId} and ${otherId} are one team already.`);
-    await db
-      .updateTable('teams')
-      .set({ mergedInto: kept.id })
-      .where(({ or, eb }) => or([eb('id', '=', other.id), eb('mergedInto', '=', other.id)]))
-      .execute();
-    const entrants = await db
-      .updateTable('entrants')
-      .set(({ fn }) => ({ teamId: kept.id, homeTeamId: fn.coalesce('homeTeamId', 'teamId') }))
-      .where('teamId', '=', other.id)
-      .returning('swimmerId')
-      .execute();
-    const swims = await db
-      .updateTable('swims')
-      .set({ teamId: kept.id })
-      .where('teamId', '=', other.id)
-      .returning('swimmerId')
-      .execute();
-    for (const { swimmerId } of [...entrants, ...swims]) touched.rebuild(swimmerId);
-    writer.count('teams', { added: 0, changed: 1, removed: 0 });
+    await joinTeams(writer, other.id, kept.id);
   });
 }
 

@@ -113,6 +113,40 @@ test('twins in one file stay two, each with her own swims, and are not listed', 
   expect(await data.swimmers()).toHaveLength(2);
 });
 
+test('a join goes when the file that made it is undone, and the old id comes back', async () => {
+  await importInTurn([{ memberId: NEW_ID, ...UNBORN }, { club: SEALS }], [0, 1]);
+  const before = await data.exported();
+  const { importId } = await data.hy3(meetOf(2, { memberId: NEW_ID }));
+  expect(await data.swimmers()).toHaveLength(1);
+  await undoImport(data, importId);
+  expect(await data.exported()).toBe(before);
+});
+
+test('twins who were taken for one are parted by a file that has both, and the first keeps the id', async () => {
+  const [alex, alexandra] = [{ name: 'Alex Quill' }, { name: 'Alexandra Quill' }];
+  for (const facts of [{}, { middleInitial: 'J' }]) {
+    await data.clear();
+    await data.hy3(meetOf(0, alexandra));
+    const [{ id }] = await data.swimmers();
+    await data.hy3(meetOf(1, alex));
+    await data.hy3(meetOf(2, alex, { ...alexandra, ...facts }));
+    expect(await findSwimmers(data, 'quill')).toMatchObject([
+      { ...alex, swims: 2 },
+      { ...alexandra, swims: 2, id },
+    ]);
+  }
+});
+
+test("one swimmer's own sheet is one swimmer, whatever her teams", async () => {
+  const rows = [
+    'Event,Time,Date,Team',
+    '50 Free,31.00,2026-01-10,Otter Swim Club',
+    '50 Free,30.00,2026-05-09,Seals',
+  ];
+  await data.file(rows.join('\n'), { swimmer: 'Ada Quill', sex: 'F', course: 'SCY' });
+  expect(await data.swimmers()).toHaveLength(1);
+});
+
 test('namesakes in one club, of whom nothing else is known, are told apart by their times', async () => {
   const results = meet([
     team([6500, 7000].map((timeCs) => swimmer('Madison Quill', [swim('100 FR', timeCs)], UNBORN))),

@@ -77,3 +77,13 @@ export async function joinSwimmers(writer: Writer, fromId: string, toId: string)
 
   return ours.flatMap((a) => theirs.flatMap((b) => (areNear(a.date, b.date) ? [a.meetId, b.meetId] : [])));
 }
+
+/** The same, noted as an import's doing, so that later evidence or an undo can part the two again. */
+export async function joinByImport(writer: Writer, fromId: string, toId: string): Promise<string[]> {
+  await writer.db
+    .insertInto('importJoins')
+    .values({ swimmerId: fromId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return joinSwimmers(writer, fromId, toId);
+}

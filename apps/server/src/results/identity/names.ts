@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import type { EntrantRow } from './entrant.ts';
 import { familyWords } from './keys.ts';
 
-/** `short` is a short or cut-off form (Alex, Alexandra); `near` is a letter off, as a typing slip or a twin is. */
+/** `short` is a short or cut-off form (Alex, Alexandra); `near` is a letter off, as a typing slip or a twin is, or only an initial. */
 export type Likeness = 'equal' | 'short' | 'near' | 'other';
 
 const within = (few: string[], many: string[]) => few.length > 0 && few.every((word) => many.includes(word));
@@ -13,6 +13,7 @@ const isShortFor = (short: string, long: string) =>
 function wordLikeness(a: string, b: string): Likeness {
   if (a === b) return 'equal';
   if (isShortFor(a, b) || isShortFor(b, a)) return 'short';
+  if (a.startsWith(b) || b.startsWith(a)) return 'near';
   return distance(a, b) <= (Math.min(a.length, b.length) > 6 ? 2 : 1) ? 'near' : 'other';
 }
 

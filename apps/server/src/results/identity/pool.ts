@@ -20,8 +20,8 @@ export class Pool {
   add(entrant: EntrantRow) {
     if (this.#byId.has(entrant.id)) return;
     this.#byId.set(entrant.id, entrant);
-    file(this.#bySwimmer, entrant.swimmerId, entrant);
-    for (const key of LOOKUP_KEYS) if (entrant[key]) file(this.#byKey, entrant[key], entrant);
+    addTo(this.#bySwimmer, entrant.swimmerId, entrant);
+    for (const key of LOOKUP_KEYS) if (entrant[key]) addTo(this.#byKey, entrant[key], entrant);
   }
 
   /** The swimmers who share a lookup key with the entrant. */
@@ -33,7 +33,7 @@ export class Pool {
   move(fromId: string, toId: string) {
     for (const entrant of this.of(fromId)) {
       entrant.swimmerId = toId;
-      file(this.#bySwimmer, toId, entrant);
+      addTo(this.#bySwimmer, toId, entrant);
     }
     this.#bySwimmer.delete(fromId);
   }
@@ -44,7 +44,7 @@ export class Pool {
     this.#bySwimmer.delete(fromId);
     for (const entrant of entrants) {
       entrant.swimmerId = moves.get(entrant.id) ?? fromId;
-      file(this.#bySwimmer, entrant.swimmerId, entrant);
+      addTo(this.#bySwimmer, entrant.swimmerId, entrant);
     }
   }
 
@@ -74,8 +74,8 @@ export class Pool {
   }
 }
 
-function file(index: Map<string, EntrantRow[]>, key: string, entrant: EntrantRow) {
+export function addTo<T>(index: Map<string, T[]>, key: string, item: T) {
   const list = index.get(key);
-  if (list) list.push(entrant);
-  else index.set(key, [entrant]);
+  if (list) list.push(item);
+  else index.set(key, [item]);
 }

@@ -3,7 +3,7 @@ import { idMaker } from '../../db/shared-data/ids.ts';
 import type { Writer } from '../../db/shared-data/writer.ts';
 import { compareSwimmers, contradict, haveOtherNewIds, VERDICT, type Verdict } from './compare.ts';
 import { entrantIds, entrantOfFile, isFromFile, type EntrantRow, type Newcomer } from './entrant.ts';
-import { areKnownApart, joinSwimmers } from './join.ts';
+import { areKnownApart, joinByImport } from './join.ts';
 import { hideLookalikes } from './hidden.ts';
 import { givenLikeness } from './names.ts';
 import { likeness, partEntrants } from './part.ts';
@@ -242,12 +242,7 @@ export class Roster {
     const keptId = given ?? stored[0]?.id ?? ids[0];
     for (const id of ids) {
       if (!keptId || id === keptId) continue;
-      for (const meetId of await joinSwimmers(this.#writer, id, keptId)) this.meetsToRebuild.add(meetId);
-      await db
-        .insertInto('importJoins')
-        .values({ swimmerId: id })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+      for (const meetId of await joinByImport(this.#writer, id, keptId)) this.meetsToRebuild.add(meetId);
       this.#pool.move(id, keptId);
     }
     return keptId;

@@ -1,10 +1,29 @@
 import { addDays, daysBetween } from '@swimtrack/core/calendar';
 import type { Database } from '../../db/database.ts';
 import type { Newcomer } from './entrant.ts';
+import { addTo } from './pool.ts';
 import { indexByName } from './meet-names.ts';
 
 /** One race can be dated differently: SDIF and sheets may give any day of the meet. */
 export const SAME_RACE_DAYS = 6;
+
+interface Result {
+  event: string;
+  timeCs: number | null;
+  dq: boolean | number;
+}
+
+/** What another file may know a swim by: its time, or that it was a DQ, to which printed results give no time. */
+const resultsOf = ({ event, timeCs, dq }: Result) => [
+  ...(timeCs ? [`${event} ${timeCs}`] : []),
+  ...(dq ? [`${event} DQ`] : []),
+];
+
+function byResult<Swim extends Result>(swims: Swim[], prefixOf: (swim: Swim) => string): Map<string, Swim[]> {
+  const index = new Map<string, Swim[]>();
+  for (const swim of swims) for (const result of resultsOf(swim)) addTo(index, prefixOf(swim) + result, swim);
+  return index;
+}
 
 export const areNear = (a: string, b: string) => Math.abs(daysBetween(a, b)) <= SAME_RACE_DAYS;
 
@@ -15,7 +34,7 @@ export async function swimsAround({ db, engine }: Database, swimmerIds: Iterable
   if (!first || !last) return [];
   return db
     .selectFrom('swims')
-    .select(['swimmerId', 'meetId', 'event', 'course', 'timeCs', 'date', 'importId'])
+    .select(['swimmerId', 'meetId', 'event', 'course', 'timeCs', 'dq', 'date', 'importId'])
     .where(engine.isIn('swimmerId', swimmerIds))
     .where('date', '>=', addDays(first, -SAME_RACE_DAYS))
     .where('date', '<=', addDays(last, SAME_RACE_DAYS))
@@ -41,17 +60,16 @@ export async function holdersOfTimes(
   if (meetIds.length === 0) return new Map();
   const swims = await db
     .selectFrom('swims')
-    .select(['swimmerId', 'event', 'timeCs'])
+    .select(['swimmerId', 'event', 'timeCs', 'dq'])
     .where(engine.isIn('meetId', meetIds))
-    .where('timeCs', 'is not', null)
     .execute();
-  const keyOf = ({ event, timeCs }: { event: string; timeCs: number | null }) => `${event} ${timeCs}`;
-  const byTime = Map.groupBy(swims, keyOf);
+  const byTime = byResult(swims, () => '');
   return new Map(
     newcomers.map((newcomer) => [
       newcomer,
       newcomer.entrant.swims
-        .flatMap((swim) => byTime.get(keyOf(swim)) ?? [])
+        .flatMap(resultsOf)
+        .flatMap((result) => byTime.get(result) ?? [])
         .map(({ swimmerId }) => swimmerId),
     ]),
   );
@@ -71,15 +89,12 @@ export async function swimmersWithSameSwim(
     new Set(open.flatMap(({ swimmerIds }) => swimmerIds)),
     open.flatMap(({ newcomer }) => newcomer.entrant.swims.map(({ date }) => date)),
   );
-  const byRace = Map.groupBy(
-    swims,
-    ({ swimmerId, event, course, timeCs }) => `${swimmerId} ${event} ${course} ${timeCs}`,
-  );
+  const byRace = byResult(swims, ({ swimmerId, course }) => `${swimmerId} ${course} `);
   const hasSwimOf = (swimmerId: string, { entrant }: Newcomer) =>
-    entrant.swims.some(
-      ({ event, course, timeCs, date }) =>
-        timeCs !== null &&
-        byRace.get(`${swimmerId} ${event} ${course} ${timeCs}`)?.some((swim) => areNear(swim.date, date)),
+    entrant.swims.some((own) =>
+      resultsOf(own).some((result) =>
+        byRace.get(`${swimmerId} ${own.course} ${result}`)?.some((swim) => areNear(swim.date, own.date)),
+      ),
     );
   return new Map(
     open.map(({ newcomer, swimmerIds }) => [newcomer, swimmerIds.filter((id) => hasSwimOf(id, newcomer))]),

@@ -16,8 +16,16 @@ export const comparableTeam = ({ code, name, lsc }: EntrantTeam): ComparableTeam
   nameKey: plainName(name),
 });
 
-/** No format that holds a team's code cuts its name shorter. */
-export const CUT_OFF_LENGTH = 25;
+/** Printed results cut a team's name to fit, though never shorter than this. */
+export const SHORTEST_CUT = 10;
+const SHORTEST_CUT_BETWEEN_WORDS = 25;
+
+/** "Otter Swim Cl" is cut from "Otter Swim Club". "Lincoln High" may be the whole of another name than "Lincoln High North". */
+export const isCutFrom = (short: string, long: string) =>
+  short.length >= SHORTEST_CUT &&
+  long.length > short.length &&
+  long.startsWith(short) &&
+  (short.length >= SHORTEST_CUT_BETWEEN_WORDS || /\p{L}/u.test(long.charAt(short.length)));
 
 const COMMON_WORDS = new Set(['of', 'the', 'inc', 'swim', 'swimming', 'team', 'club', 'aquatic', 'aquatics']);
 
@@ -44,12 +52,13 @@ const isSchoolAndClub = (a: string, b: string) => /\b(school|hs)\b/.test(a) && /
 export function isSameTeam(a: ComparableTeam, b: ComparableTeam): boolean {
   const [ourLsc, theirLsc] = [lscOf(a.lsc), lscOf(b.lsc)];
   if (ourLsc && theirLsc && ourLsc !== theirLsc) return false;
-  const [short = '', long = ''] = [a.nameKey ?? '', b.nameKey ?? ''].sort((x, y) => x.length - y.length);
+  const [ours, theirs] = [a.nameKey ?? '', b.nameKey ?? ''];
+  const [short, long] = ours.length <= theirs.length ? [ours, theirs] : [theirs, ours];
   if (a.code && a.code === b.code) {
     if (isSchoolAndClub(short, long) || isSchoolAndClub(long, short)) return false;
     return short === a.code.toLowerCase() || hasWordsOf(long, short) || hasWordsOf(short, long);
   }
-  const sameName = short === long || (short.length >= CUT_OFF_LENGTH && long.startsWith(short));
+  const sameName = short === long || isCutFrom(short, long);
   if (a.code && b.code) return sameName && !!ourLsc && ourLsc === theirLsc;
   // A sheet may give a team's code where its name would be.
   return sameName || a.nameKey === b.code?.toLowerCase() || b.nameKey === a.code?.toLowerCase();

@@ -5,6 +5,7 @@ import { ageAtMeet, swimsDiffer, type SwimRow } from '../swim-row.ts';
 import type { Difference } from '../../../db/shared-data/difference.ts';
 import type { Writer } from '../../../db/shared-data/writer.ts';
 import { numberIdlessSwims } from './idless-swims.ts';
+import { joinToMeetFiles } from './meet-files.ts';
 
 type FeedSwim = NonNullable<Feed['swims']>[number];
 
@@ -110,4 +111,5 @@ export async function storeSwims(writer: Writer, { swims = [] }: Feed, seenBy: s
     .execute();
   if (unchanged.length > 0)
     await db.updateTable('swims').set({ seenBy }).where(engine.isIn('id', unchanged)).execute();
+  await joinToMeetFiles(writer, new Set([...wanted.values()].map(({ meetId }) => meetId)));
 }

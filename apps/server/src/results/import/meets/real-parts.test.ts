@@ -114,12 +114,13 @@ async function check({ accounts }, cutName, kind, hasWhole, order) {
     sdif: () => files.hy3(),
     'hy3, and sdif parts': () => shuffled([...fileParts(accounts.at(-1), cut), whole]),
     feed: () => shuffled([...feedParts(feed, cut), ...(hasWhole ? [{ feed }] : [])]),
-    'feed, then file parts': () => [{ feed }, ...shuffled(fileParts(whole, cut))],
+    'feed, and file parts': () => shuffled([...fileParts(whole, cut), { feed }]),
+    'hy3, and feed parts': () => shuffled([...feedParts(feed, cut), whole]),
   };
   expect(await importInTurn(files[kind]())).toEqual(expected);
 }
 
-const KINDS = ['hy3', 'sdif', 'hy3, and sdif parts', 'feed', 'feed, then file parts'];
+const KINDS = ['hy3', 'sdif', 'hy3, and sdif parts', 'feed', 'feed, and file parts', 'hy3, and feed parts'];
 const orders = fc.shuffledSubarray([0, 1, 2, 3], { minLength: MOST_PARTS + 1 });
 const meets = hasSharedFiles ? await realMeets() : [];
 
