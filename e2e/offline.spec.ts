@@ -147,7 +147,7 @@ test('a time and a goal made offline survive a relaunch and are sent once, even 
   await page.getByLabel('Time', { exact: true }).fill('10410');
   await button(page, 'Today').click();
   await button(page, 'Save time').click();
-  await expect(page.getByTestId('swimmer-queued-ada')).toContainText('Typed times');
+  await expect(page.getByTestId('swimmer-queued-ada')).toContainText('typed in');
   await page.goto('/goals/new');
   await page.getByRole('tab', { name: 'A time' }).click();
   await page.getByLabel('Target time').fill('59.00');

@@ -139,7 +139,7 @@ export const EDITS = {
   addMeet({ app, shown }) {
     // Two devices that aim for the same cuts give the meet the same id.
     const id = shown.meets.some((meet) => meet.id === PUBLICATION) ? randomUUID() : PUBLICATION;
-    const blank = { ...app.blankPlan(PUBLICATION), id };
+    const blank = { ...app.blankMeetPlan(PUBLICATION), id };
     return {
       kind: 'add',
       list: 'meets',

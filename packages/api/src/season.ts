@@ -30,18 +30,22 @@ const details = z.object({
 const inOrder = (earlier: string | null, later: string | null) => !earlier || !later || earlier <= later;
 
 export const meetPlanInput = details
-  .refine((plan) => inOrder(plan.entryDeadline, plan.firstDay), {
+  .refine((meetPlan) => inOrder(meetPlan.entryDeadline, meetPlan.firstDay), {
     path: ['entryDeadline'],
     error: 'Entries must close by the first day',
   })
-  .refine((plan) => inOrder(plan.windowTo, plan.firstDay), {
+  .refine((meetPlan) => inOrder(meetPlan.windowTo, meetPlan.firstDay), {
     path: ['windowTo'],
     error: 'The window must close by the first day',
   })
-  .refine((plan) => inOrder(plan.windowFrom, plan.windowTo ?? plan.entryDeadline ?? plan.firstDay), {
-    path: ['windowFrom'],
-    error: 'The window must open before it closes',
-  });
+  .refine(
+    (meetPlan) =>
+      inOrder(meetPlan.windowFrom, meetPlan.windowTo ?? meetPlan.entryDeadline ?? meetPlan.firstDay),
+    {
+      path: ['windowFrom'],
+      error: 'The window must open before it closes',
+    },
+  );
 
 const meetPlan = details.extend({ id: field.id });
 export type MeetPlan = z.infer<typeof meetPlan>;

@@ -28,13 +28,13 @@ import { useToday } from '@/sync/today';
 export interface PlannedMeet extends TargetMeet {
   id: string;
   /** What the user set. */
-  plan: MeetPlan;
+  meetPlan: MeetPlan;
   /** The starred sets that put this meet on the list, unless another meet uses them too. */
   savedSetIds: string[];
 }
 
 /** A meet with every detail left to its publication. */
-export const blankPlan = (publicationId: string): MeetPlan => ({
+export const blankMeetPlan = (publicationId: string): MeetPlan => ({
   id: publicationId,
   publicationId,
   name: null,
@@ -50,50 +50,53 @@ export const blankPlan = (publicationId: string): MeetPlan => ({
 
 function meetsOf(
   publication: Publication,
-  plans: MeetPlan[],
+  meetPlans: MeetPlan[],
   saved: SavedStandard[],
   today: string,
 ): PlannedMeet[] {
   const isOwn = (row: { publicationId: string }) => row.publicationId === publication.id;
   const savedSetIds = publication.type === 'motivational' ? [] : saved.filter(isOwn).map(({ id }) => id);
-  const own = plans.filter(isOwn);
-  return (own.length === 0 && savedSetIds.length > 0 ? [blankPlan(publication.id)] : own).map((plan) => ({
-    ...targetMeet(publication, plan, today),
-    id: plan.id,
-    plan,
-    savedSetIds: own.length > 1 ? [] : savedSetIds,
-  }));
+  const own = meetPlans.filter(isOwn);
+  return (own.length === 0 && savedSetIds.length > 0 ? [blankMeetPlan(publication.id)] : own).map(
+    (meetPlan) => ({
+      ...targetMeet(publication, meetPlan, today),
+      id: meetPlan.id,
+      meetPlan,
+      savedSetIds: own.length > 1 ? [] : savedSetIds,
+    }),
+  );
 }
 
 export const useMeetPlans = () => useCollection(listMeetPlans);
 
 /** The rules by which a publication's tables are read. */
 export function useMeetOfTable(publication: Publication): TargetMeet {
-  const plans = useMeetPlans().data;
+  const meetPlans = useMeetPlans().data;
   const today = useToday();
-  return useMemo(() => meetOfTable(publication, plans ?? [], today), [publication, plans, today]);
+  return useMemo(() => meetOfTable(publication, meetPlans ?? [], today), [publication, meetPlans, today]);
 }
 
 /** The publications behind the account's saved sets and meet plans. */
 export function useSavedPublications() {
-  const plans = useMeetPlans();
+  const meetPlans = useMeetPlans();
   const saved = useSavedStandards();
-  const ids = plans.data && saved.data && [...plans.data, ...saved.data].map((row) => row.publicationId);
+  const ids =
+    meetPlans.data && saved.data && [...meetPlans.data, ...saved.data].map((row) => row.publicationId);
   const publications = usePublicationsById(ids, { partial: true });
-  return { plans, saved, publications };
+  return { meetPlans, saved, publications };
 }
 
 /** The meets to aim for: those planned, and those with a starred set. Soonest first, then undated, then past. */
 export function useTargetMeets(): Loadable<PlannedMeet[]> {
   const today = useToday();
-  const { plans, saved, publications } = useSavedPublications();
+  const { meetPlans, saved, publications } = useSavedPublications();
   const meets = useMemo(() => {
     return publications.data
-      ?.flatMap((publication) => meetsOf(publication, plans.data ?? [], saved.data ?? [], today))
+      ?.flatMap((publication) => meetsOf(publication, meetPlans.data ?? [], saved.data ?? [], today))
       .sort((a, b) => compareMeets(a, b, today) || a.name.localeCompare(b.name));
-  }, [publications.data, plans.data, saved.data, today]);
+  }, [publications.data, meetPlans.data, saved.data, today]);
   // Beside data, an error means that some meets' cuts are not on the device.
-  return withData(meets ? [publications] : [plans, saved, publications], meets);
+  return withData(meets ? [publications] : [meetPlans, saved, publications], meets);
 }
 
 const DETAIL_NAMES: Partial<Record<string, string>> = {
@@ -125,7 +128,7 @@ const describeDetails = (details: Partial<MeetPlan>) =>
 export function saveMeet(name: string, before: MeetPlan, after: MeetPlan) {
   const { id, publicationId } = after;
   const isStored = currentRows(listMeetPlans).some((each) => each.id === id);
-  const { id: _, ...body } = changedFields(isStored ? before : blankPlan(publicationId), after);
+  const { id: _, ...body } = changedFields(isStored ? before : blankMeetPlan(publicationId), after);
   const change = { action: `save ${name}`, detail: describeDetails(body) };
   const params = { planId: id };
   return isStored

@@ -61,14 +61,14 @@ export function useGoals(): Loadable<TrackedGoal[]> {
   const points = usePointsTables();
   const today = useToday();
   const sources = useGoalPublications();
-  const meetPlans = useMeetPlans();
-  const [timeRows, publications, plans] = [stored.data?.time, sources.data, meetPlans.data];
+  const storedMeets = useMeetPlans();
+  const [timeRows, publications, meetPlans] = [stored.data?.time, sources.data, storedMeets.data];
   const time = useMemo(
     () =>
       publications &&
-      plans &&
-      timeRows?.map((goal) => ({ ...goal, from: goalCutOf(goal, publications, plans, today) })),
-    [timeRows, publications, plans, today],
+      meetPlans &&
+      timeRows?.map((goal) => ({ ...goal, from: goalCutOf(goal, publications, meetPlans, today) })),
+    [timeRows, publications, meetPlans, today],
   );
   const imx = stored.data?.imx;
   const profiles = saved.data;
@@ -77,7 +77,7 @@ export function useGoals(): Loadable<TrackedGoal[]> {
     () => time && imx && profiles && tables && track(time, imx, profiles, tables),
     [time, imx, profiles, tables],
   );
-  return withData([stored, saved, points, sources, meetPlans], goals);
+  return withData([stored, saved, points, sources, storedMeets], goals);
 }
 
 /** Gives a check that a goal may go from one status to another. When not, the upgrade sheet opens. */

@@ -22,7 +22,7 @@ export interface CutReference extends Race {
 export function goalCutOf(
   { event, targetCs, standardRef, meetPlanId }: CutReference,
   publications: readonly Publication[],
-  plans: MeetPlans,
+  meetPlans: MeetPlans,
   today: string,
 ): GoalCut | null {
   for (const publication of publications) {
@@ -33,10 +33,12 @@ export function goalCutOf(
         .get(event)
         ?.find(({ timeCs }) => timeCs === targetCs);
     if (!cut) continue;
-    const plan = plans.find(({ id, publicationId }) => id === meetPlanId && publicationId === publication.id);
+    const meetPlan = meetPlans.find(
+      ({ id, publicationId }) => id === meetPlanId && publicationId === publication.id,
+    );
     return {
       cut,
-      meet: plan ? targetMeet(publication, plan, today) : meetOfTable(publication, plans, today),
+      meet: meetPlan ? targetMeet(publication, meetPlan, today) : meetOfTable(publication, meetPlans, today),
     };
   }
   return null;

@@ -2,6 +2,7 @@ import { compareDates } from '../calendar.ts';
 import type { Race } from '../event.ts';
 import { verdictOf, type Verdict } from '../season-planning/verdict.ts';
 import { ageAtSwim, fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
+import { remember } from '../standards/remember.ts';
 import { isInWindow } from '../standards/window.ts';
 import type { Standing, SwimResult } from '../swim.ts';
 import { formatTime } from '../time.ts';
@@ -59,6 +60,11 @@ export interface TimeGoalProgress<S extends CutSwim> {
   baselineWithdrawn: boolean;
 }
 
+/** Sorted once for all of a swimmer's goals in one event. */
+const oldestFirst = remember((swims: readonly Standing<CutSwim>[]) =>
+  [...swims].sort((a, b) => compareDates(a.date, b.date) || b.timeCs - a.timeCs),
+);
+
 /**
  * Worked out afresh from the swims, so that late results, corrections and DQs need no special care. A goal made
  * from a cut keeps that cut's window and age, so its time can be reached while the goal is not.
@@ -70,9 +76,11 @@ export function timeGoalProgress<S extends CutSwim>(
 ): TimeGoalProgress<S> {
   const { baselineCs, targetCs } = goal;
   const standing = fastestFirst(swimmer.swims, goal.event, goal.course);
-  const counting = from ? standing.filter(({ date }) => isInWindow(date, from.meet.window)) : standing;
+  const inWindow = (swims: readonly Standing<S>[]) =>
+    from ? swims.filter(({ date }) => isInWindow(date, from.meet.window)) : swims;
+  const counting = inWindow(standing);
   const currentCs = Math.min(baselineCs, counting[0]?.timeCs ?? baselineCs);
-  const inOrder = [...counting].sort((a, b) => compareDates(a.date, b.date) || b.timeCs - a.timeCs);
+  const inOrder = inWindow(oldestFirst(standing) as Standing<S>[]);
 
   const updates: Standing<S>[] = [];
   for (const swim of inOrder) if (swim.timeCs < (updates.at(-1)?.timeCs ?? baselineCs)) updates.push(swim);

@@ -145,10 +145,10 @@ export const levelsMeet = (publication: Publication, day: string): TargetMeet =>
 export type MeetPlans = readonly (MeetDetails & { id: string; publicationId: string })[];
 
 /** The rules by which a publication's tables are read: those of the user's next meet with these cuts. */
-export function meetOfTable(publication: Publication, plans: MeetPlans, today: string): TargetMeet {
+export function meetOfTable(publication: Publication, meetPlans: MeetPlans, today: string): TargetMeet {
   if (publication.type === 'motivational') return levelsMeet(publication, today);
-  const [plan = {}] = plans
+  const [meetPlan = {}] = meetPlans
     .filter(({ publicationId }) => publicationId === publication.id)
     .sort((a, b) => compareMeets(a, b, today));
-  return targetMeet(publication, plan, today);
+  return targetMeet(publication, meetPlan, today);
 }

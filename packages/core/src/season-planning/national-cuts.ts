@@ -9,8 +9,9 @@ import { isMet, verdictOf, type Verdict } from './verdict.ts';
 export const nationalTargets = (
   publications: readonly Publication[],
   today: string,
-  plans: MeetPlans = [],
-): TargetMeet[] => nationalMeets(publications).map((publication) => meetOfTable(publication, plans, today));
+  meetPlans: MeetPlans = [],
+): TargetMeet[] =>
+  nationalMeets(publications).map((publication) => meetOfTable(publication, meetPlans, today));
 
 /** Where a swimmer stands in one event and course at each meet that has a cut for them, slowest cut first. */
 export const verdictsAcross = <S extends CutSwim>(

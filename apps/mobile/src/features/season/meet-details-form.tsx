@@ -26,16 +26,16 @@ const hintFor = (published: string | null, otherwise: string) =>
   published ? `Leave empty for the published ${formatDate(published)}` : otherwise;
 
 export function MeetDetailsForm({
-  plan,
+  meetPlan,
   publication,
   swimmerId,
 }: {
-  plan: MeetPlan;
+  meetPlan: MeetPlan;
   publication: Publication;
   swimmerId?: string;
 }) {
   const today = useToday();
-  const [opened] = useState(plan);
+  const [opened] = useState(meetPlan);
   const published = targetMeet(publication, {}, today);
   const levels = levelsOf(publication.sets.flatMap((set) => set.times)).filter(
     (level) => !isBonusLevel(publication, level),
@@ -43,7 +43,7 @@ export function MeetDetailsForm({
   const asksForLevel = publication.type === 'motivational' || levels.length > 1;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(meetDetailsForm(today)),
-    defaultValues: formValuesOf(plan, {
+    defaultValues: formValuesOf(meetPlan, {
       courses: published.courses,
       level: asksForLevel ? (levels[0] ?? null) : null,
     }),
@@ -63,10 +63,10 @@ export function MeetDetailsForm({
     const name = details.name ?? (publication.type === 'motivational' ? `${details.level} meet` : null);
     // The form starts on the published courses, and leaving those as they are is no change.
     const keepsCourses = details.courses?.join() === (opened.courses ?? published.courses).join();
-    const after = { ...details, name, id: plan.id, ...(keepsCourses && { courses: opened.courses }) };
+    const after = { ...details, name, id: meetPlan.id, ...(keepsCourses && { courses: opened.courses }) };
     await saveMeet(name ?? publication.name, opened, after);
     markSaved();
-    if (swimmerId) router.replace(targetMeetLink(swimmerId, plan.id));
+    if (swimmerId) router.replace(targetMeetLink(swimmerId, meetPlan.id));
     else goBack('/swimmers');
   });
 

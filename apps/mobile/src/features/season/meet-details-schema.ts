@@ -34,26 +34,29 @@ const typedPlan = (today: string) =>
     level: z.string().nullable(),
   });
 
-type TypedPlan = z.input<ReturnType<typeof typedPlan>>;
+type TypedDetails = z.input<ReturnType<typeof typedPlan>>;
 
 /** Reads what was typed, then applies the server's own rules. */
 export const meetDetailsForm = (today: string) =>
   typedPlan(today)
-    .transform((plan): z.input<typeof meetPlanInput> => plan)
+    .transform((meetPlan): z.input<typeof meetPlanInput> => meetPlan)
     .pipe(meetPlanInput);
 
-export function formValuesOf(plan: MeetPlan, published: Pick<TypedPlan, 'courses' | 'level'>): TypedPlan {
+export function formValuesOf(
+  meetPlan: MeetPlan,
+  published: Pick<TypedDetails, 'courses' | 'level'>,
+): TypedDetails {
   const typed = (date: string | null) => (date ? toTypedDate(date) : '');
   return {
-    publicationId: plan.publicationId,
-    name: plan.name ?? '',
-    firstDay: typed(plan.firstDay),
-    entryDeadline: typed(plan.entryDeadline),
-    windowFrom: typed(plan.windowFrom),
-    windowTo: typed(plan.windowTo),
-    ageDate: typed(plan.ageDate),
-    ignoresAltitude: plan.ignoresAltitude,
-    courses: plan.courses ?? published.courses,
-    level: plan.level ?? published.level,
+    publicationId: meetPlan.publicationId,
+    name: meetPlan.name ?? '',
+    firstDay: typed(meetPlan.firstDay),
+    entryDeadline: typed(meetPlan.entryDeadline),
+    windowFrom: typed(meetPlan.windowFrom),
+    windowTo: typed(meetPlan.windowTo),
+    ageDate: typed(meetPlan.ageDate),
+    ignoresAltitude: meetPlan.ignoresAltitude,
+    courses: meetPlan.courses ?? published.courses,
+    level: meetPlan.level ?? published.level,
   };
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { allOf } from '@/sync/loadable';
 import { usePublication } from '@/resources/standards';
-import { blankPlan, useTargetMeets } from '@/resources/target-meets';
+import { blankMeetPlan, useTargetMeets } from '@/resources/target-meets';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
@@ -24,9 +24,9 @@ export function MeetDetailsScreen() {
           {({ publication, meets: planned }) =>
             publication ? (
               <MeetDetailsForm
-                plan={
-                  planned.find(({ id }) => id === planId)?.plan ?? {
-                    ...blankPlan(publication.id),
+                meetPlan={
+                  planned.find(({ id }) => id === planId)?.meetPlan ?? {
+                    ...blankMeetPlan(publication.id),
                     id: planId,
                   }
                 }

@@ -9,7 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { competitorOf } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { blankPlan, saveMeet, useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
+import { blankMeetPlan, saveMeet, useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
@@ -28,7 +28,7 @@ async function aimFor(swimmerId: string, { id, name, type }: PublicationFacts, m
   // A motivational meet needs a level, and a second meet with the same cuts needs dates of its own.
   if (type === 'motivational' || meets.some((meet) => meet.publication.id === id))
     return router.push(meetDetailsLink({ planId: randomUUID(), publicationId: id, swimmerId }));
-  await saveMeet(name, blankPlan(id), blankPlan(id));
+  await saveMeet(name, blankMeetPlan(id), blankMeetPlan(id));
   router.push(targetMeetLink(swimmerId, id));
 }
 

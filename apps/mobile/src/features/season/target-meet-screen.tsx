@@ -127,7 +127,7 @@ function TargetMeet({ profile }: { profile: SwimmerProfile }) {
   const meet = meets.data?.find(({ id }) => id === planId);
   return (
     <Screen
-      title={meet ? (meet.plan.name ?? editionName(meet.publication)) : 'Meet'}
+      title={meet ? (meet.meetPlan.name ?? editionName(meet.publication)) : 'Meet'}
       subtitle={profile.swimmer.name}
       back={seasonLink(profile.swimmer.id)}
       actions={

@@ -116,15 +116,15 @@ export function CheckGrid({ swimmer, sets }: { swimmer: SavedSwimmer; sets: Save
   const needed = allOf({
     profile: useProfileOf(swimmer),
     publications: usePublicationsById(sets.map(({ publicationId }) => publicationId)),
-    plans: useMeetPlans(),
+    meetPlans: useMeetPlans(),
   });
   return (
     <Loaded from={needed}>
-      {({ profile, publications, plans }) => {
+      {({ profile, publications, meetPlans }) => {
         const tables = sets.flatMap(({ id, publicationId }) => {
           const publication = publications.find((each) => each.id === publicationId);
           const set = publication?.sets.find((each) => each.id === id);
-          return publication && set ? { meet: meetOfTable(publication, plans, today), set } : [];
+          return publication && set ? { meet: meetOfTable(publication, meetPlans, today), set } : [];
         });
         return (
           <>

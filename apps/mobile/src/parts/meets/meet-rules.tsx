@@ -13,10 +13,10 @@ export const editMeet = (meet: PlannedMeet): void =>
 
 /** The dates and rules by which a meet's events were judged. */
 export function MeetRules({ meet }: { meet: PlannedMeet }) {
-  const { firstDay, entryDeadline, window, courses, level, ignoresAltitude, plan } = meet;
+  const { firstDay, entryDeadline, window, courses, level, ignoresAltitude, meetPlan } = meet;
   const rules = {
     'First day': firstDay ? formatDate(firstDay) : 'Not set',
-    ...(plan.ageDate && { 'Ages as of': formatDate(plan.ageDate) }),
+    ...(meetPlan.ageDate && { 'Ages as of': formatDate(meetPlan.ageDate) }),
     'Entry deadline': entryDeadline ? formatDate(entryDeadline) : 'Not set',
     Window: windowLine(window),
     Courses: courses.join(', '),

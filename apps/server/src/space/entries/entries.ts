@@ -21,24 +21,24 @@ import {
 } from '../saved-swimmers/saved-swimmers.ts';
 import { findMeetPlan, meetRemoved, storeDetails } from '../target-meets/meet-plans.ts';
 
-export interface AccountMeet {
+export interface SpaceMeet {
   space: Space;
   planId: string;
 }
 
-type Scope = Pick<AccountMeet, 'space'> & Partial<AccountMeet>;
+type Scope = Pick<SpaceMeet, 'space'> & Partial<SpaceMeet>;
 
 /** The columns that pick a space's rows, or one meet's. */
 export const keyOf = <Given extends Scope>({ space, ...meet }: Given) => ({ userId: space.id, ...meet });
 
 /** A meet that is on the list through a starred table is not stored yet, and goes by its publication's id. */
-export async function ensureMeet(db: Db, { space, planId }: AccountMeet): Promise<void> {
+export async function ensureMeet(db: Db, { space, planId }: SpaceMeet): Promise<void> {
   if (!(await findMeetPlan(db, space.id, planId)))
     await storeDetails(db, space.id, planId, { publicationId: planId });
 }
 
 /** Refuses a meet that is neither stored nor starred, so that a late entry cannot bring back one that was removed. */
-export async function requireOnList(db: Db, { space, planId }: AccountMeet): Promise<void> {
+export async function requireOnList(db: Db, { space, planId }: SpaceMeet): Promise<void> {
   if (await findMeetPlan(db, space.id, planId)) return;
   await db
     .selectFrom('savedStandards')
@@ -48,7 +48,7 @@ export async function requireOnList(db: Db, { space, planId }: AccountMeet): Pro
     .executeTakeFirstOrThrow(meetRemoved);
 }
 
-export async function readEventLimit(db: Db, meet: AccountMeet): Promise<number> {
+export async function readEventLimit(db: Db, meet: SpaceMeet): Promise<number> {
   const row = await db
     .selectFrom('entryLimits')
     .select('eventLimit')
@@ -83,7 +83,7 @@ function eventsAfter(held: string[], change: SwimmerEvents | EntryChange): strin
 /** A swimmer removed on another device is passed over, so that they do not cost the squad its entries. */
 export async function storeEntries(
   db: Db,
-  meet: AccountMeet,
+  meet: SpaceMeet,
   changes: (SwimmerEvents | EntryChange)[],
 ): Promise<void> {
   const limit = await readEventLimit(db, meet);
@@ -140,7 +140,7 @@ export async function readRelayEntries(db: Db, scope: Scope): Promise<RelayEntry
 
 export async function storeRelays(
   db: Db,
-  meet: AccountMeet,
+  meet: SpaceMeet,
   { lineups, ...race }: RelayLineups,
 ): Promise<void> {
   const key = { ...keyOf(meet), ...race };

@@ -25,7 +25,7 @@ import { readAccountSwims } from '../own-times/account-swims.ts';
 import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 import { readMeetPlans } from '../target-meets/meet-plans.ts';
 import { readPublication } from '../../reference/standards/queries.ts';
-import { readEventLimit, readMeetEntries, readRelayEntries, type AccountMeet } from './entries.ts';
+import { readEventLimit, readMeetEntries, readRelayEntries, type SpaceMeet } from './entries.ts';
 
 export interface ListedSwimmer extends RelayMember<AccountSwim>, Name {
   swimmer: SavedSwimmer;
@@ -49,10 +49,10 @@ export interface EntryList {
 
 const nobodyEntered = () => new ApiError('not_found', 'Nobody is entered in this meet yet');
 
-export async function readEntryList(db: Db, scope: AccountMeet, today: string): Promise<EntryList> {
-  const plan = (await readMeetPlans(db, scope.space.id)).find(({ id }) => id === scope.planId);
-  if (!plan) throw nobodyEntered();
-  const meet = targetMeet(await readPublication(db, plan.publicationId), plan, today);
+export async function readEntryList(db: Db, scope: SpaceMeet, today: string): Promise<EntryList> {
+  const meetPlan = (await readMeetPlans(db, scope.space.id)).find(({ id }) => id === scope.planId);
+  if (!meetPlan) throw nobodyEntered();
+  const meet = targetMeet(await readPublication(db, meetPlan.publicationId), meetPlan, today);
   const events = new Map((await readMeetEntries(db, scope)).map((entry) => [entry.swimmerId, entry.events]));
   const races = await readRelayEntries(db, scope);
   const inRelays = new Set(races.flatMap(({ lineups }) => lineups.flat()));

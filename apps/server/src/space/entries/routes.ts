@@ -25,7 +25,7 @@ import {
   requireOnList,
   storeEntries,
   storeRelays,
-  type AccountMeet,
+  type SpaceMeet,
 } from './entries.ts';
 import { readEntryList } from './entry-list.ts';
 import { entriesSdif } from './sdif-file.ts';
@@ -33,9 +33,9 @@ import { entriesSpreadsheet } from './spreadsheet.ts';
 
 type MeetRequest = SpaceRequest & { params: { planId: string } };
 
-const meetOf = ({ space, params }: MeetRequest): AccountMeet => ({ space, planId: params.planId });
+const meetOf = ({ space, params }: MeetRequest): SpaceMeet => ({ space, planId: params.planId });
 
-async function changeMeet(request: MeetRequest, change: (db: Db, meet: AccountMeet) => Promise<unknown>) {
+async function changeMeet(request: MeetRequest, change: (db: Db, meet: SpaceMeet) => Promise<unknown>) {
   await ensureMeet(request.db, meetOf(request));
   await change(request.db, meetOf(request));
   return DONE;

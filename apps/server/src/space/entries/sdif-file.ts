@@ -9,7 +9,7 @@ import { ageAtMeet } from '@swimtrack/core/season-planning/verdict';
 import { writeSdifEntries } from '@swimtrack/formats/sdif/write-entries';
 import type { Db } from '../../db/tables.ts';
 import { selectCoachedSwimmers, selectCoachedTeams } from '../../browse/teams/coach-grants.ts';
-import type { AccountMeet } from './entries.ts';
+import type { SpaceMeet } from './entries.ts';
 import { entriesOf, entryNotes, noteAbout, readEntryList, type ListedSwimmer } from './entry-list.ts';
 
 /** SDIF has no way to mark a time as unofficial, so typed times stay out of it. */
@@ -37,7 +37,7 @@ function asEntered(meet: TargetMeet, listed: ListedSwimmer, memberId: string | n
 
 export async function entriesSdif(
   db: Db,
-  scope: AccountMeet,
+  scope: SpaceMeet,
   teamId: string,
   contact: Entries['contact'],
   today: string,

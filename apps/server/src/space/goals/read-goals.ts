@@ -48,12 +48,12 @@ export async function readTimeGoals(
   const rows = await all.where(engine.isIn('id', ids)).execute();
   const publicationIds = new Set(rows.flatMap(({ publicationId }) => publicationId ?? []));
   const publications = await Promise.all([...publicationIds].map((id) => readPublication(db, id)));
-  const plans = publications.length > 0 ? await readMeetPlans(db, space.id) : [];
+  const meetPlans = publications.length > 0 ? await readMeetPlans(db, space.id) : [];
   return mapInTurns(await withSwimmers(db, space, rows), ({ row, swimmer }) => {
     const goal = { ...row, baselineWasSwum: row.baselineWasSwum === 1 };
     return {
       ...goal,
-      ...timeGoalProgress(goal, swimmer, goalCutOf(goal, publications, plans, dateOf(now()))),
+      ...timeGoalProgress(goal, swimmer, goalCutOf(goal, publications, meetPlans, dateOf(now()))),
     };
   });
 }

@@ -35,11 +35,11 @@ export async function checkSwimmer(
   const sets = await Promise.all(setIds.map((setId) => readSet(db, setId)));
   const other = sets.find((set) => set.sex !== swimmer.sex);
   if (other) throw new ApiError('invalid', `That table of ${other.name} is not for ${swimmer.name}'s sex`);
-  const plans = await readMeetPlans(db, space.id);
+  const meetPlans = await readMeetPlans(db, space.id);
   const { swims, birthWindow: birth } = await readAccountSwims(db, space, swimmer);
   const tables: Table[] = [];
   for (const set of sets) {
-    tables.push({ set, meet: meetOfTable(await readPublication(db, set.publicationId), plans, today) });
+    tables.push({ set, meet: meetOfTable(await readPublication(db, set.publicationId), meetPlans, today) });
   }
   return {
     rows: checkTables({ sex: swimmer.sex, birth, swims }, tables).map(({ event, cells }) => ({

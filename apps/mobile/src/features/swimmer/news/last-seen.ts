@@ -12,7 +12,9 @@ import { deviceStorage } from '@/platform/storage';
 /** Leaves the launch to the saved bests, and waits out a squad's swims as they arrive one by one. */
 const SETTLE_MS = 300;
 
+/** As the device stores it. Release 0.1 wrote the same with no version. */
 interface Seen {
+  version?: 1;
   on: string;
   swims: SeenSwim[];
 }
@@ -41,7 +43,7 @@ const comparisonOf = remember((_: SwimmerProfile): { unseen?: Promise<Unseen | n
 
 async function keepAsSeen(owner: string, profile: SwimmerProfile): Promise<null> {
   if (scopeOfOwner(owner).userId !== currentUser()?.id) return null;
-  const seen: Seen = { on: dateOf(Date.now()), swims: asSeen(officialSwims(profile)) };
+  const seen: Seen = { version: 1, on: dateOf(Date.now()), swims: asSeen(officialSwims(profile)) };
   await deviceStorage.setItem(prefixOf(owner) + profile.swimmer.id, JSON.stringify(seen));
   return null;
 }
