@@ -4,7 +4,7 @@ import { PAGE, PAGE_FONT, type PdfPage } from './page';
 
 const escapeText = (text: string) => text.replace(/[<>&]/g, (character) => `&#${character.charCodeAt(0)};`);
 
-function toHtml(title: string, { boxes, labels }: PdfPage): string {
+function toSvg({ boxes, labels }: PdfPage): string {
   const shapes = [
     ...boxes.map(
       ({ x, y, width, height, color }) =>
@@ -15,14 +15,19 @@ function toHtml(title: string, { boxes, labels }: PdfPage): string {
         `<text x="${x}" y="${y}" font-size="${size}" fill="${color}" font-weight="${bold ? 700 : 400}" text-anchor="${alignRight ? 'end' : 'start'}">${escapeText(text)}</text>`,
     ),
   ];
-  // Just under the full width, so that rounding cannot spill onto a second page.
-  return `<!doctype html><meta charset="utf-8"><title>${escapeText(title)}</title>
-<style>@page { margin: 0 } body { margin: 0 } svg { display: block; width: 99.5% }</style>
-<svg viewBox="0 0 ${PAGE.width} ${PAGE.height}" font-family="${PAGE_FONT}">${shapes.join('')}</svg>`;
+  return `<svg viewBox="0 0 ${PAGE.width} ${PAGE.height}" font-family="${PAGE_FONT}">${shapes.join('')}</svg>`;
 }
 
+// Just under the full width, so that rounding cannot spill onto another page.
+const toHtml = (
+  title: string,
+  pages: PdfPage[],
+) => `<!doctype html><meta charset="utf-8"><title>${escapeText(title)}</title>
+<style>@page { margin: 0 } body { margin: 0 } svg { display: block; width: 99.5% } svg + svg { page-break-before: always }</style>
+${pages.map(toSvg).join('')}`;
+
 /** Opens the share sheet with the PDF on a phone, and downloads it on the web. */
-export async function sharePdf(title: string, page: PdfPage): Promise<void> {
-  const { uri } = await printToFileAsync({ html: toHtml(title, page), ...PAGE });
+export async function sharePdf(title: string, ...pages: PdfPage[]): Promise<void> {
+  const { uri } = await printToFileAsync({ html: toHtml(title, pages), ...PAGE });
   await shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
 }

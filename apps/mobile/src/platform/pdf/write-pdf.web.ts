@@ -23,9 +23,7 @@ function drawnByBrowser({ text, size, bold, color }: Label) {
   };
 }
 
-export async function writePdf(title: string, { boxes, labels }: PdfPage): Promise<Uint8Array> {
-  const pdf = await PDFDocument.create();
-  pdf.setTitle(title);
+async function addPage(pdf: PDFDocument, { boxes, labels }: PdfPage): Promise<void> {
   const page = pdf.addPage([PAGE.width, PAGE.height]);
   const regular = pdf.embedStandardFont(StandardFonts.Helvetica);
   const heavy = pdf.embedStandardFont(StandardFonts.HelveticaBold);
@@ -52,5 +50,11 @@ export async function writePdf(title: string, { boxes, labels }: PdfPage): Promi
       page.drawImage(await pdf.embedPng(png), { x: startOf(width), y: y - size * DESCENT, width, height });
     }
   }
+}
+
+export async function writePdf(title: string, pages: PdfPage[]): Promise<Uint8Array> {
+  const pdf = await PDFDocument.create();
+  pdf.setTitle(title);
+  for (const page of pages) await addPage(pdf, page);
   return pdf.save();
 }
