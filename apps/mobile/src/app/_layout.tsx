@@ -12,6 +12,7 @@ import { useSync } from '@/resources/refresh';
 import { useStandardsOffline } from '@/resources/target-meets';
 import { usePurchaseSync } from '@/features/account/purchases';
 import { UpgradeSheet } from '@/features/account/upgrade-sheet';
+import { FileOpener } from '@/features/files/opening/file-opener';
 import { useLastSeen } from '@/features/swimmer/news/last-seen';
 import { useImportedPointsRows } from '@/resources/points';
 import { keepAppOffline, loadEveryScreen } from '@/platform/offline-shell';
@@ -59,6 +60,7 @@ export default function RootLayout() {
           <OfflineCopy />
           <SwimmersCopy />
         </AfterLaunch>
+        <FileOpener />
         <UpgradeSheet />
         <ConfirmSheet />
         <Toasts />

@@ -35,6 +35,12 @@ export interface Call {
   writeId?: string;
 }
 
+/** A file sent as the body. It may take minutes, so the user decides when to give up. */
+interface Upload {
+  bytes: Uint8Array<ArrayBuffer>;
+  cancelled: AbortSignal;
+}
+
 export const callOf = <E extends Endpoint>(endpoint: E, input: InputOf<E>, scope = currentScope()): Call => ({
   method: endpoint.method,
   path: pathOf(endpoint, input),
@@ -52,6 +58,7 @@ async function exchange(
   { method, path, body, spaceId, writeId }: Call,
   signal: AbortSignal,
   onAnswer: () => void,
+  bytes?: Upload['bytes'],
 ) {
   const token = await readToken();
   const known = method === 'get' ? lastAnswers.get(path) : undefined;
@@ -64,9 +71,9 @@ async function exchange(
       ...(spaceId && { [SPACE_HEADER]: spaceId }),
       ...(writeId && { [WRITE_HEADER]: writeId }),
       ...(known && { 'If-None-Match': known.etag }),
-      ...(method !== 'get' && { 'Content-Type': 'application/json' }),
+      ...(method !== 'get' && { 'Content-Type': bytes ? 'application/octet-stream' : 'application/json' }),
     },
-    body: method === 'get' ? undefined : JSON.stringify(body ?? {}),
+    body: method === 'get' ? undefined : (bytes ?? JSON.stringify(body ?? {})),
   });
   // A Wi-Fi sign-in page or a gateway can answer with any status, and in JSON too.
   if (!response.headers.has(API_HEADER)) throw new Unreachable();
@@ -82,15 +89,18 @@ async function exchange(
 }
 
 /** Throws `ApiError` when our server refuses, and `Unreachable` when nothing, or something else, answers. */
-export async function send(call: Call): Promise<unknown> {
+export async function send(call: Call, upload?: Upload): Promise<unknown> {
   if (!serverAddress()) throw new Unreachable();
   const [user, noteContact, abort] = [currentUser(), startContact(), new AbortController()];
   let timer = setTimeout(() => abort.abort(), ANSWER_PATIENCE_MS);
-  const answer = await exchange(call, abort.signal, () => {
+  const onAnswer = () => {
     clearTimeout(timer);
     timer = setTimeout(() => abort.abort(), DOWNLOAD_PATIENCE_MS);
-  }).catch(() => null);
+  };
+  const signal = upload?.cancelled ?? abort.signal;
+  const answer = await exchange(call, signal, onAnswer, upload?.bytes).catch(() => null);
   clearTimeout(timer);
+  if (upload?.cancelled.aborted) throw new Error('Cancelled');
   noteContact(answer !== null);
   if (!answer) throw new Unreachable();
   if (!answer.refusal) return answer.json;
@@ -98,15 +108,16 @@ export async function send(call: Call): Promise<unknown> {
   if (answer.refusal.code === 'signed_out' && user && user === currentUser()) lapseSession();
   // Not passed on as `not_found`, which would say that a row is gone.
   if (answer.refusal.message.startsWith(NO_SUCH_CALL)) throw new ApiError('invalid', reportMismatch());
-  throw new ApiError(answer.refusal.code as ErrorCode, answer.refusal.message);
+  throw new ApiError(answer.refusal.code as ErrorCode, answer.refusal.message, answer.refusal.details);
 }
 
 export async function request<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   scope = currentScope(),
+  upload?: Upload,
 ): Promise<ResponseOf<E>> {
-  const answer = endpoint.response.safeParse(await send(callOf(endpoint, input, scope)));
+  const answer = endpoint.response.safeParse(await send(callOf(endpoint, input, scope), upload));
   if (!answer.success) throw new Error(reportMismatch());
   return answer.data as ResponseOf<E>;
 }
