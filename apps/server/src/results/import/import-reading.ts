@@ -90,7 +90,7 @@ export async function importReading(
   }
 
   const seenBy = idMaker()();
-  const file = { ...options, format: reading.format };
+  const file = { ...options, format: reading.format, isOneMeet: meets.length === 1 };
   try {
     for (const part of meetParts(meets))
       await store(swimsIn(part), (writer) => storeMeets(writer, part, file));

@@ -1,17 +1,36 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
 import { compareDates } from '@swimtrack/core/calendar';
 import type { Batch, MeetResults } from '@swimtrack/formats/batch';
+import { chunksOf } from '../../chunks.ts';
 import { isSheet } from './meets/source.ts';
 
 // SQLite has one writer, so users' writes wait while a part is stored. These sizes take about half a second.
 export const FEED_ROWS_PER_PART = 3000;
-const SHEET_ROWS_PER_PART = 6000;
+const MEET_ROWS_PER_PART = 6000;
+
+/** A file or feed object up to this size, which is that of the largest meets, is one part whatever it holds. */
+const MOST_ROWS_UNDIVIDED = 15_000;
 
 export const rowsIn = (feed: Feed) =>
   Math.max(
     1,
     Object.values(feed).reduce((sum, rows) => sum + rows.length, 0),
   );
+
+/** Runs of items, each of which ends once it has `size` rows. */
+function inParts<T>(items: T[], rowsOf: (item: T) => number, size: number): T[][] {
+  const parts: T[][] = [];
+  let rows = size;
+  for (const item of items) {
+    if (rows >= size) {
+      parts.push([]);
+      rows = 0;
+    }
+    parts.at(-1)?.push(item);
+    rows += rowsOf(item);
+  }
+  return parts;
+}
 
 export function swimsIn(meets: MeetResults[]): number {
   let count = 0;
@@ -37,6 +56,20 @@ export function divideFeed(feed: Feed): Feed[] {
   return [others, ...lines.values().map((own) => ({ swims: own }))];
 }
 
+/** A large feed object as several smaller ones, in an order in which each refers only to what came before. */
+function divided(feed: Feed): Feed[] {
+  const { teams = [], swimmers = [], swims = [], ...rest } = feed;
+  if (swimmers.length + swims.length <= MOST_ROWS_UNDIVIDED) return [feed];
+  // A swimmer's swims at a meet stay together, as those without ids would otherwise replace each other.
+  const groups = [...Map.groupBy(swims, ({ meetId, swimmerId }) => `${meetId} ${swimmerId}`).values()];
+  return [
+    { teams },
+    ...chunksOf(swimmers, FEED_ROWS_PER_PART).map((some) => ({ swimmers: some })),
+    rest,
+    ...inParts(groups, (own) => own.length, FEED_ROWS_PER_PART).map((part) => ({ swims: part.flat() })),
+  ];
+}
+
 /** Short lines of a feed share a part. */
 export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>) {
   let feeds: Feed[] = [];
@@ -58,18 +91,12 @@ export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>
 /** A meet and an entrant each cost about as much to store as a swim. */
 const rowsOfMeet = (meet: MeetResults) => 1 + meet.entrants.length + swimsIn([meet]);
 
-/** A long sheet is stored some meets at a time, oldest first. A meet is never divided, nor is a results file. */
+/** A file of many meets is stored a few at a time, a sheet's in order of date. A meet is never divided. */
 export function meetParts(meets: MeetResults[]): MeetResults[][] {
-  if (!meets.every((meet) => isSheet({ meet }))) return [meets];
-  const parts: MeetResults[][] = [];
-  let rows = Infinity;
-  for (const meet of meets.toSorted((a, b) => compareDates(a.startDate, b.startDate))) {
-    if (rows + rowsOfMeet(meet) > SHEET_ROWS_PER_PART) {
-      parts.push([]);
-      rows = 0;
-    }
-    parts.at(-1)?.push(meet);
-    rows += rowsOfMeet(meet);
-  }
-  return parts;
+  if (meets.length === 0) return [];
+  const ordered = meets.every((meet) => isSheet({ meet }))
+    ? meets.toSorted((a, b) => compareDates(a.startDate, b.startDate))
+    : meets;
+  const rows = meets.reduce((sum, meet) => sum + rowsOfMeet(meet), 0);
+  return rows <= MOST_ROWS_UNDIVIDED ? [ordered] : inParts(ordered, rowsOfMeet, MEET_ROWS_PER_PART);
 }

@@ -59,6 +59,16 @@ test('a sheet saved under another name mends the one whose rows it repeats', asy
   expect(await data.results()).toEqual(['Ada Quill 100 FR 6520', 'Ada Quill 50 BK 3500']);
 });
 
+test('a long sheet goes in by parts, each row once, and a second time changes nothing', async () => {
+  const rows = Array.from(
+    { length: 5200 },
+    (_, index) => `Ada Quill,100 Free,${60 + (index % 30)}.${10 + (index % 89)},2026-10-03,Dual ${index}`,
+  );
+  const { counts } = await sheet(rows);
+  expect([counts.swims.added, counts.meets.added, counts.swimmers.added]).toEqual([5200, 5200, 1]);
+  expect(await sheet(rows)).toMatchObject({ importId: null });
+});
+
 test('a sheet saved again mends its own times and removes nothing', async () => {
   await sheet(['Ada Quill,100 Free,1:05.20,2026-10-03,Dual', 'Ada Quill,50 Back,35.00,2026-10-03,Dual']);
   await sheet(['Ada Quill,100 Free,1:06.20,2026-10-03,Dual']);

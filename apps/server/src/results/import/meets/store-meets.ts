@@ -19,7 +19,7 @@ import { meetsOfImport, misreadImports, setAside } from './replace.ts';
 import { isSheet, pack, type Source, type Statement } from './source.ts';
 import { readSources, wasReplaced, type StoredSource } from './stored-sources.ts';
 
-type MeetFile = ImportOptions & Choice & { format: Format };
+type MeetFile = ImportOptions & Choice & { format: Format; isOneMeet?: boolean };
 
 /** Release 0.1 kept no event numbers, and its files have to be known again. */
 const textOf = (value: object) =>
@@ -53,11 +53,12 @@ async function findMeets(writer: Writer, roster: Roster, sources: Source[], file
   if (file.replaces) {
     const theirs = await meetsOfImport(writer, file.replaces);
     replaced.push(file.replaces);
-    if (!sources.every(isSheet) && theirs.length > 0) {
-      onlyMeetId = theirs.length === 1 ? theirs[0] : theirs.find((id) => id === meetIds[0]);
-      if (!onlyMeetId)
+    if (!sources.every(isSheet)) {
+      // Between two files of one meet each, the operator's word is enough, however different they look.
+      if (file.isOneMeet && theirs.length === 1) meetIds[0] = theirs[0];
+      onlyMeetId = meetIds[0] ?? '';
+      if (file.isOneMeet && theirs.length > 0 && !theirs.includes(onlyMeetId))
         throw new ChoiceNeeded(`import ${file.replaces} holds several meets, and this is none of them`);
-      meetIds[0] = onlyMeetId;
     }
   }
   const affected = await setAside(writer, replaced, onlyMeetId);
