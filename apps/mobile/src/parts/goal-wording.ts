@@ -2,7 +2,8 @@ import { bandName, OPEN_BAND } from '@swimtrack/core/age-group';
 import { countOf } from '@swimtrack/core/numbers';
 import { eventName, lengthsIn } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
-import { joinFacts, raceName } from '@/ui/wording';
+import { raceName } from './race-name';
+import { joinFacts } from '@/ui/wording';
 import type { TrackedGoal, TrackedImxGoal, TrackedTimeGoal } from '@/resources/tracked-goals';
 
 export const goalLink = (goalId: string) => `/goals/${goalId}` as const;

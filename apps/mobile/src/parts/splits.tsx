@@ -1,7 +1,8 @@
 import type { Split } from '@swimtrack/core/swim';
 import { formatTime } from '@swimtrack/core/time';
 import { Column, Row } from '@/ui/layout';
-import { Text, Time } from '@/ui/text';
+import { Time } from './time';
+import { Text } from '@/ui/text';
 import { ruleAbove, space, themedStyles } from '@/ui/theme';
 
 /** Each part of a race, with the running time beneath it. */

@@ -2,7 +2,6 @@ import {
   createStandardRouterNavigator,
   router,
   TabRouter,
-  unstable_useReconcileTabHistory as useTabHistory,
   useIsFocused,
   type NavigatorContentProps,
 } from 'expo-router';
@@ -32,7 +31,6 @@ function usePreparedTab(name: string | undefined): void {
 }
 
 function Tabs({ tabs, state, descriptors, actions }: TabsProps) {
-  useTabHistory();
   usePreparedTab(tabs.find((tab) => !state.routes.some(({ name }) => name === tab.name))?.name);
   const isWide = useIsWide();
   const current = state.routes[state.index]?.name;
@@ -54,8 +52,8 @@ const Navigator = createStandardRouterNavigator(Tabs, TabRouter);
 
 /**
  * The router's own tabs animate and measure themselves at every navigation. These cut the median tap's CPU
- * time from 64 ms to 50, and halve a change of tab. They rest on an unstable call of the router, so
- * e2e/navigation.spec.ts pins what they need of it: history, hidden tabs and drawing a tab ahead.
+ * time from 64 ms to 50, and halve a change of tab. They are a custom navigator, and
+ * e2e/navigation.spec.ts pins what they need of the router: history, hidden tabs and drawing a tab ahead.
  */
 export const TabNavigator = ({ tabs }: { tabs: Tab[] }) => (
   <Navigator tabs={tabs} backBehavior="fullHistory">

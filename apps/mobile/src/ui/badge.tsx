@@ -1,19 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Box } from '@/platform/elements';
-import { useLevelColors } from './level-colors';
 import { Text } from './text';
 import { radius, space, useColors } from './theme';
-
-export function LevelBadge({ level, compact }: { level: string; compact?: boolean }) {
-  const { fill } = useLevelColors()(level);
-  return (
-    <Box style={[styles.badge, compact && styles.compact, { backgroundColor: fill }]}>
-      <Text variant="tiny" center style={styles.level}>
-        {level}
-      </Text>
-    </Box>
-  );
-}
 
 export const SOFT_COLOR_OF_TONE = {
   muted: 'sunken',
@@ -38,6 +26,6 @@ export function Tag({ label, tone = 'muted' }: { label: string; tone?: StatusTon
 
 const styles = StyleSheet.create({
   badge: { minWidth: 36, paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: radius.sm },
-  compact: { paddingHorizontal: space.xs },
-  level: { color: '#FFFFFF', fontWeight: '700' },
 });
+
+export const badgeShape = styles.badge;

@@ -1,4 +1,3 @@
-import { formatGap, formatTime } from '@swimtrack/core/time';
 import { StyleSheet } from 'react-native';
 import type { WordsProps } from '@/platform/element-props';
 import { Words } from '@/platform/elements';
@@ -19,7 +18,6 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
-  time: { fontVariant: ['tabular-nums'], textAlign: 'right' },
 });
 
 const useTones = themedStyles((colors) => ({
@@ -52,17 +50,5 @@ export function Text({ variant = 'body', tone = 'text', bold, center, grow, styl
       {...props}
       style={[styles.text, variants[variant], options, color, style]}
     />
-  );
-}
-
-/** From here a time has one more digit than narrow columns allow for. */
-export const TEN_MINUTES_CS = 60_000;
-
-/** A time, or with `gap` a signed difference, right-aligned in equal-width digits. */
-export function Time({ cs, gap, style, ...props }: TextProps & { cs: number; gap?: boolean }) {
-  return (
-    <Text {...props} style={[styles.time, style]}>
-      {gap ? formatGap(cs) : formatTime(cs)}
-    </Text>
   );
 }

@@ -8,7 +8,7 @@ import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
+import { CourseChip, EventChip, SexChip } from '@/parts/race-chips';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { Comparison } from './comparison';

@@ -7,7 +7,7 @@ import { Loaded } from '@/shell/loaded';
 import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row } from '@/ui/layout';
-import { EventChip, SexChip } from '@/ui/race-chips';
+import { EventChip, SexChip } from '@/parts/race-chips';
 import { useChaser } from './chaser';
 import { usePerformerLists, useRecordList } from '@/resources/records';
 import { distinct, pick, useRecordFilters } from './filters';

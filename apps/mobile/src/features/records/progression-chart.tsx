@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { TimeChart } from '@/platform/chart/time-chart';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { Text, Time } from '@/ui/text';
+import { Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { holderText, originText } from './wording';
 
 interface ProgressionChartProps {

@@ -1,7 +1,8 @@
 import { standingMarks, type SwimRecord } from '@swimtrack/core/records/record';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
-import { Text, Time } from '@/ui/text';
+import { Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { ChaseStrip } from './chase-strip';
 import type { ChasingSwim } from './chaser';
 import { Holders } from './holders';

@@ -10,7 +10,7 @@ import { Screen } from '@/shell/screen';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Grid, Row } from '@/ui/layout';
-import { CourseChip, SexChip } from '@/ui/race-chips';
+import { CourseChip, SexChip } from '@/parts/race-chips';
 import { joinFacts } from '@/ui/wording';
 import { useChaser } from './chaser';
 import { useRecordList, type FullRecordList } from '@/resources/records';

@@ -23,8 +23,10 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row, Section } from '@/ui/layout';
-import { Text, Time } from '@/ui/text';
-import { joinFacts, raceName } from '@/ui/wording';
+import { Time } from '@/parts/time';
+import { Text } from '@/ui/text';
+import { raceName } from '@/parts/race-name';
+import { joinFacts } from '@/ui/wording';
 import { useChases } from '@/resources/season';
 
 interface AimCardProps {

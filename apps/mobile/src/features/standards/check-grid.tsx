@@ -17,7 +17,7 @@ import { useMeetPlans } from '@/resources/target-meets';
 import { openGoalFor } from '@/parts/cuts/goal-link';
 import { VerdictTag } from '@/parts/cuts/verdict-tag';
 import { Loaded } from '@/shell/loaded';
-import { LevelBadge } from '@/ui/badge';
+import { LevelBadge } from '@/parts/cuts/level-badge';
 import { Column } from '@/ui/layout';
 import { PinnedTable } from '@/ui/pinned-table';
 import { Text } from '@/ui/text';

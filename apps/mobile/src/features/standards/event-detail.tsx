@@ -12,12 +12,13 @@ import { useSavedProfiles, useSelectedSwimmer, type SwimmerProfile } from '@/res
 import { useToday } from '@/sync/today';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
-import { LevelBadge } from '@/ui/badge';
+import { LevelBadge } from '@/parts/cuts/level-badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
-import { Text, Time } from '@/ui/text';
+import { Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { EventSwimmerCard, type EventCuts } from './event-swimmer-card';
 
 export function eventCutsOf(

@@ -12,7 +12,7 @@ import { useToday } from '@/sync/today';
 import { CutRow } from '@/parts/cuts/cut-row';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
-import { Time } from '@/ui/text';
+import { Time } from '@/parts/time';
 import { joinFacts } from '@/ui/wording';
 
 export interface EventCuts {

@@ -12,10 +12,11 @@ import type { SwimmerProfile } from '@/resources/swimmers';
 import { useMeetOfTable } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
 import { Box } from '@/platform/elements';
-import { LevelBadge } from '@/ui/badge';
-import { useLevelColors } from '@/ui/level-colors';
+import { LevelBadge } from '@/parts/cuts/level-badge';
+import { useLevelColors } from '@/parts/cuts/level-colors';
 import { PinnedTable } from '@/ui/pinned-table';
-import { TEN_MINUTES_CS, Text, Time } from '@/ui/text';
+import { TEN_MINUTES_CS, Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 
 function CutCell({ cut, isMet, isDense }: { cut: Cut; isMet: boolean; isDense: boolean }) {

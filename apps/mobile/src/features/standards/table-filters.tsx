@@ -12,7 +12,7 @@ import {
 } from '@swimtrack/core/standards/publication';
 import { useToday } from '@/sync/today';
 import { SelectChip } from '@/ui/chip';
-import { CourseChip, SexChip } from '@/ui/race-chips';
+import { CourseChip, SexChip } from '@/parts/race-chips';
 import { choiceOf, newestFirst, seriesOf, seriesOfType, type TableChoice } from './table-choice';
 
 const TYPE_NAMES: Record<StandardType, string> = {

@@ -1,7 +1,7 @@
 import { altitudeAllowanceCs, convertTime, type Conversion } from '@swimtrack/core/conversion/convert';
 import { eventName, pairedEvent, type Course } from '@swimtrack/core/event';
 import { formatTime } from '@swimtrack/core/time';
-import { raceName } from '@/ui/wording';
+import { raceName } from '@/parts/race-name';
 
 export const pairedName = (event: string, course: Course) =>
   raceName({ event: pairedEvent(event, course), course });

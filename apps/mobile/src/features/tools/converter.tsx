@@ -14,8 +14,9 @@ import { ChoiceField } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { TimeField } from '@/parts/fields/time-field';
-import { EventChip, SexChip } from '@/ui/race-chips';
-import { Text, Time } from '@/ui/text';
+import { EventChip, SexChip } from '@/parts/race-chips';
+import { Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { answerTo, pairedName } from './conversion-answer';
 
 const METHODS = [

@@ -9,10 +9,11 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Box } from '@/platform/elements';
 import { Row } from '@/ui/layout';
-import { useLevelColors } from '@/ui/level-colors';
+import { useLevelColors } from './level-colors';
 import { Text, type TextProps } from '@/ui/text';
 import { LIGHT_COLORS, radius, space } from '@/ui/theme';
-import { joinFacts, raceName } from '@/ui/wording';
+import { raceName } from '../race-name';
+import { joinFacts } from '@/ui/wording';
 
 const WIDTH = 288;
 /** Long names wrap and make the picture taller, so the water runs on well past its usual foot. */

@@ -1,7 +1,7 @@
 import type { Ladder as LadderFacts } from '@swimtrack/core/standards/ladder';
 import { formatTime } from '@swimtrack/core/time';
 import { Box } from '@/platform/elements';
-import { useLevelColors } from '@/ui/level-colors';
+import { useLevelColors } from './level-colors';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 

@@ -3,7 +3,8 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { Sheet } from '@/ui/sheet';
-import { Text, Time } from '@/ui/text';
+import { Time } from '../time';
+import { Text } from '@/ui/text';
 import type { RelayMember } from './member';
 
 interface LegSheetProps {

@@ -4,7 +4,7 @@ import { EVENT_SEXES } from '@swimtrack/core/sex';
 import type { ReactNode } from 'react';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { Row } from '@/ui/layout';
-import { CourseChip, SexChip } from '@/ui/race-chips';
+import { CourseChip, SexChip } from '../race-chips';
 import { Segmented } from '@/ui/segmented';
 import { useRelayChoices } from './relay-choices';
 

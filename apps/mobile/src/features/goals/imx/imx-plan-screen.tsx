@@ -15,7 +15,7 @@ import { Screen } from '@/shell/screen';
 import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
-import { CourseChip } from '@/ui/race-chips';
+import { CourseChip } from '@/parts/race-chips';
 import type { TrackedGoal } from '@/resources/tracked-goals';
 import { NoSuchGoal } from '../no-such-goal';
 import { WithGoals } from '../with-goals';

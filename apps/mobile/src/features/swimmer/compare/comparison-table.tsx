@@ -8,7 +8,8 @@ import { ageOf } from '@/parts/swimmers/describe';
 import { Box } from '@/platform/elements';
 import { Column } from '@/ui/layout';
 import { PinnedTable } from '@/ui/pinned-table';
-import { TEN_MINUTES_CS, Text, Time } from '@/ui/text';
+import { TEN_MINUTES_CS, Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 
 interface CellProps {

@@ -10,7 +10,7 @@ import { useToday } from '@/sync/today';
 import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
-import { CourseChip } from '@/ui/race-chips';
+import { CourseChip } from '@/parts/race-chips';
 import { ComparisonTable } from './comparison-table';
 import { EVENT_SETS } from './event-sets';
 

@@ -7,12 +7,13 @@ import { useProfileOf } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { Ladder } from '@/parts/cuts/ladder';
 import { ageOf } from '@/parts/swimmers/describe';
-import { LevelBadge } from '@/ui/badge';
+import { LevelBadge } from '@/parts/cuts/level-badge';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
-import { joinFacts, raceName } from '@/ui/wording';
+import { raceName } from '@/parts/race-name';
+import { joinFacts } from '@/ui/wording';
 import { glanceAt } from './glance';
 
 interface SwimmerCardProps {

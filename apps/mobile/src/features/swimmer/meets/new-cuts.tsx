@@ -1,6 +1,6 @@
 import { eventName } from '@swimtrack/core/event';
 import type { Cut } from '@swimtrack/core/standards/cuts';
-import { LevelBadge } from '@/ui/badge';
+import { LevelBadge } from '@/parts/cuts/level-badge';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 

@@ -5,7 +5,8 @@ import { countOf } from '@swimtrack/core/numbers';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/parts/goal-wording';
-import { joinFacts, raceName } from '@/ui/wording';
+import { raceName } from '@/parts/race-name';
+import { joinFacts } from '@/ui/wording';
 import { topicOf, TOPICS, type Story } from './data';
 
 const dropLine = ({ isBest, dropCs }: SwimNews): string | null =>

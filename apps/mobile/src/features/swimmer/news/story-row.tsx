@@ -8,7 +8,7 @@ import { useToday } from '@/sync/today';
 import { goalLink } from '@/parts/goal-wording';
 import { progressionLink } from '@/parts/swimmers/links';
 import { Box } from '@/platform/elements';
-import { LevelBadge } from '@/ui/badge';
+import { LevelBadge } from '@/parts/cuts/level-badge';
 import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';

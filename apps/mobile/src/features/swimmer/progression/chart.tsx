@@ -16,7 +16,7 @@ import { useToday } from '@/sync/today';
 import { TimeChart } from '@/platform/chart/time-chart';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
-import { useLevelColors } from '@/ui/level-colors';
+import { useLevelColors } from '@/parts/cuts/level-colors';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import type { FirstCuts } from '../meets/history';
 import { raceFacts, SwimResult, TimeAndChange } from '../meets/swim-result';
 import { swimLink } from '@/parts/swimmers/links';
-import { LevelBadge } from '@/ui/badge';
+import { LevelBadge } from '@/parts/cuts/level-badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row, Section } from '@/ui/layout';

@@ -4,7 +4,7 @@ import { AGE_GROUP_NAMES, SCOPE_NAMES, SCOPES } from '@swimtrack/core/ranking';
 import { router } from 'expo-router';
 import { plainChoices } from '@/ui/chip';
 import { Row } from '@/ui/layout';
-import { eventChoices } from '@/ui/race-chips';
+import { eventChoices } from '@/parts/race-chips';
 import { useRankedSwimmer } from '@/resources/rankings';
 import { PremiumChip } from './premium-chip';
 

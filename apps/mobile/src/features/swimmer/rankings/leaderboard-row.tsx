@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { profileLink } from '@/parts/swimmers/links';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { Text, Time } from '@/ui/text';
+import { Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 
 interface RowProps {

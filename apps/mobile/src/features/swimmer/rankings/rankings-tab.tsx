@@ -15,7 +15,7 @@ import { Card } from '@/ui/card';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Grid, Row } from '@/ui/layout';
-import { CourseChip } from '@/ui/race-chips';
+import { CourseChip } from '@/parts/race-chips';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { useRankings } from '@/resources/rankings';

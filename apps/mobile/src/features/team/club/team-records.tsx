@@ -17,8 +17,9 @@ import { plainChoices, SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
-import { CourseChip, SexChip } from '@/ui/race-chips';
-import { Text, Time } from '@/ui/text';
+import { CourseChip, SexChip } from '@/parts/race-chips';
+import { Time } from '@/parts/time';
+import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { useTeamRecords } from '@/resources/teams';
 

@@ -9,9 +9,9 @@ import { useCalculatorChoices } from '@/parts/calculator/calculator-choices';
 import { Loaded } from '@/shell/loaded';
 import { Row } from '@/ui/layout';
 import { TimeField } from '@/parts/fields/time-field';
-import { CourseChip, EventChip, SexChip } from '@/ui/race-chips';
+import { CourseChip, EventChip, SexChip } from '@/parts/race-chips';
 import { Text } from '@/ui/text';
-import { raceName } from '@/ui/wording';
+import { raceName } from '@/parts/race-name';
 import { usePointsTables } from '@/resources/points';
 import { PointsCalculator } from './points-calculator';
 

@@ -16,7 +16,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { TimeField } from '@/parts/fields/time-field';
-import { CourseChip, SexChip } from '@/ui/race-chips';
+import { CourseChip, SexChip } from '@/parts/race-chips';
 import { Text } from '@/ui/text';
 import { ImxTotal, ProgramChoice } from '@/parts/imx-total';
 

@@ -11,7 +11,7 @@ import { Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { TimeField } from '@/parts/fields/time-field';
 import { Segmented } from '@/ui/segmented';
-import { Time } from '@/ui/text';
+import { Time } from '@/parts/time';
 
 const DIRECTIONS = [
   { value: 'points', label: 'Time to points' },

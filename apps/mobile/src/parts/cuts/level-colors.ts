@@ -1,4 +1,4 @@
-import { useIsDark } from './theme';
+import { useIsDark } from '@/ui/theme';
 
 const HUES = {
   slate: { fill: '#5B6B82', light: '#4F5F75', dark: '#B6C2D2' },

@@ -1,6 +1,6 @@
 import { eventName, type Course } from '@swimtrack/core/event';
 import { sexName, type EventSex } from '@swimtrack/core/sex';
-import { SelectChip, type Choice } from './chip';
+import { SelectChip, type Choice } from '@/ui/chip';
 
 interface ChipProps<Value> {
   value: Value | undefined;
