@@ -62,3 +62,13 @@ test('a double tap opens Account once', async ({ page }) => {
   await button(page, 'Back').click();
   await expect(page).toHaveURL(/\/tools$/);
 });
+
+test('a time typed under an early date is offered as the official swim', async ({ page, api }) => {
+  const time = { id: crypto.randomUUID(), event: '100 FR', course: 'SCY', timeCs: 6320, date: '2026-11-01' };
+  await api('PUT', `/users/me/savedSwimmers/${SWIMMER}/ownTimes`, { times: [time] });
+  await page.goto(`/swimmers/${SWIMMER}`);
+  await button(page, 'Check').click();
+  await shot(page, 'same-swim');
+  await button(page, 'Same swim: remove mine').click();
+  await expect.poll(async () => (await api('GET', '/users/me/ownTimes')).items).toEqual([]);
+});

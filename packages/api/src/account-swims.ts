@@ -19,7 +19,7 @@ export interface AccountSwims {
 /** Stands for the meet of a time that was typed without one. */
 export const NO_MEET_NAME = 'Typed times';
 
-const asSwim = ({ meetName, ...time }: OwnTime, born: BirthWindow | null): AccountSwim => ({
+const asSwim = ({ meetName, separateFrom: _, ...time }: OwnTime, born: BirthWindow | null): AccountSwim => ({
   ...time,
   meetId: `typed:${time.date}:${meetName ?? ''}`,
   meetName: meetName ?? NO_MEET_NAME,

@@ -15,6 +15,11 @@ const typedTime = z.object({
   timeCs: field.timeCs,
   date: field.date,
   meetName: field.name.nullable().default(null),
+  /** The official swims, each as date/timeCs, that the user has said are different swims from this one. */
+  separateFrom: z
+    .array(z.string().regex(/^[\d-]{10}\/(\d{1,6}|DQ)$/))
+    .max(50)
+    .optional(),
 });
 export type TypedTime = z.infer<typeof typedTime>;
 

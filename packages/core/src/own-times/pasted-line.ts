@@ -64,7 +64,7 @@ function timeFrom({ minutes, seconds, hundredths }: Record<string, string | unde
 /** Splits "50 free 28.31, 100 back 1:09.88" into one piece for each event. */
 export function splitAtEvents(written: string): string[] {
   const line = written.replace(THOUSANDS_COMMA, '1');
-  const events = allMatches(line, new RegExp(EVENT, 'i'));
+  const events = allMatches(line, new RegExp(EVENT, 'gi'));
   if (events.length < 2) return [line];
   const timeComesFirst = line.slice(0, events[0]?.index).search(TIME) >= 0;
   const cuts = timeComesFirst

@@ -14,6 +14,7 @@ import { createCoach } from './012-coach.ts';
 import { createSpaces } from './013-spaces.ts';
 import { addMeetRules } from './014-meet-rules.ts';
 import { addImportEvidence } from './015-import-evidence.ts';
+import { addSeparateSwims } from './016-separate-swims.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -32,4 +33,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '013-spaces': createSpaces,
   '014-meet-rules': addMeetRules,
   '015-import-evidence': addImportEvidence,
+  '016-separate-swims': addSeparateSwims,
 };

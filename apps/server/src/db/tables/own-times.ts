@@ -1,5 +1,9 @@
 import type { OwnTime } from '@swimtrack/api/own-times';
 
 export interface OwnTimeTables {
-  ownTimes: OwnTime & { userId: string };
+  ownTimes: Omit<OwnTime, 'separateFrom'> & {
+    userId: string;
+    /** Separated by spaces. */
+    separateFrom: string | null;
+  };
 }

@@ -22,5 +22,3 @@ const SHOWN = [
 
 /** Whether two rows differ in more than where they came from. */
 export const swimsDiffer = (before: SwimRow, after: SwimRow) => differs(before, after, SHOWN);
-
-export { ageByBirthDate as ageAtMeet } from '@swimtrack/core/age';

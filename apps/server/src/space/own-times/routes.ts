@@ -7,7 +7,7 @@ import { timeProblem } from '@swimtrack/core/plausible-time';
 import { readPage } from '../../http/paging.ts';
 import { DONE, route, type SpaceRequest } from '../../http/route.ts';
 import { ensureSaved, requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
-import { selectOwnTimes } from './account-swims.ts';
+import { asOwnTime, selectOwnTimes } from './account-swims.ts';
 
 const PAGE_SIZE = 2000;
 
@@ -42,10 +42,12 @@ async function requireRoomForTimes(
   }
 }
 
+const asStored = (time: api.TypedTime) => ({ ...time, separateFrom: time.separateFrom?.join(' ') || null });
+
 export const ownTimeRoutes = [
   route(api.listOwnTimes, ({ db, space, query }) =>
-    readPage(query.cursor, PAGE_SIZE, ({ offset, limit }) =>
-      selectOwnTimes(db, space).limit(limit).offset(offset).execute(),
+    readPage(query.cursor, PAGE_SIZE, async ({ offset, limit }) =>
+      (await selectOwnTimes(db, space).limit(limit).offset(offset).execute()).map(asOwnTime),
     ),
   ),
 
@@ -62,7 +64,7 @@ export const ownTimeRoutes = [
     if (replaced.numDeletedRows < ids.length) await requireRoomForTimes(request, swimmer, ids.length);
     await db
       .insertInto('ownTimes')
-      .values(body.times.map((time) => ({ ...time, userId: space.id, swimmerId: swimmer.id })))
+      .values(body.times.map((time) => ({ ...asStored(time), userId: space.id, swimmerId: swimmer.id })))
       .execute();
     return DONE;
   }),
@@ -71,11 +73,11 @@ export const ownTimeRoutes = [
     const stored = await selectOwnTimes(db, space)
       .where('id', '=', params.timeId)
       .executeTakeFirstOrThrow(() => new ApiError('not_found', 'That time has been deleted'));
-    const time = { ...stored, ...body };
+    const time = { ...asOwnTime(stored), ...body };
     checkTime(time, await requireSavedSwimmer(db, space, time.swimmerId), now());
     await db
       .updateTable('ownTimes')
-      .set(time)
+      .set(asStored(time))
       .where('userId', '=', space.id)
       .where('id', '=', time.id)
       .execute();

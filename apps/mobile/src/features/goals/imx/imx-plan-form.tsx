@@ -7,6 +7,7 @@ import {
   planImx,
   type NeededTimes,
 } from '@swimtrack/core/goals/imx-goal';
+import { countOf } from '@swimtrack/core/numbers';
 import type { ImxPeriod } from '@swimtrack/core/points/imx';
 import type { PointsTables } from '@swimtrack/core/points/tables';
 import { formatTime } from '@swimtrack/core/time';
@@ -107,7 +108,7 @@ export function ImxPlanForm({ profile, tables, goals, period, earlier }: ImxPlan
         label="Target score"
         inputMode="numeric"
         maxLength={5}
-        hint={`${soFar.subtotal} points so far in ${period.season}${missing && `. Still to swim at this age: ${missing}`}.`}
+        hint={`${countOf(soFar.subtotal, 'point')} so far in ${period.season}${missing && `. Still to swim at this age: ${missing}`}.`}
         error={targetText.length >= 4 && 'problem' in proposal ? proposal.problem : undefined}
         value={targetText}
         onChangeText={typeTarget}

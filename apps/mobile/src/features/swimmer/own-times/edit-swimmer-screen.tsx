@@ -23,7 +23,7 @@ import { SavedSwimmerScreen } from './saved-swimmer-screen';
 function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: SavedSwimmer }) {
   const { enteredBirthday } = swimmer;
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(birthdayForm(useToday())),
+    resolver: zodResolver(birthdayForm(useToday(), profile.swims)),
     defaultValues: { birthday: enteredBirthday ? toTypedDate(enteredBirthday) : '' },
   });
   const markSaved = useDiscardGuard(formState.isDirty);
@@ -54,12 +54,13 @@ function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: 
   );
 }
 
-function PrivateDetails({ swimmer }: { swimmer: SavedSwimmer }) {
+function PrivateDetails({ profile, swimmer }: { profile: SwimmerProfile; swimmer: SavedSwimmer }) {
   const [opened] = useState(swimmer);
   const { id, name, sex, enteredBirthday } = opened;
   return (
     <>
       <PrivateSwimmerForm
+        swims={profile.swims}
         start={{ name, sex, birthday: enteredBirthday ?? undefined }}
         action="Save changes"
         onSave={(details, markSaved) =>
@@ -86,7 +87,7 @@ export const EditSwimmerScreen = () => (
     {(profile, swimmer) => (
       <>
         {swimmer.isPrivate ? (
-          <PrivateDetails swimmer={swimmer} />
+          <PrivateDetails profile={profile} swimmer={swimmer} />
         ) : (
           <BirthdayForm profile={profile} swimmer={swimmer} />
         )}

@@ -33,15 +33,14 @@ const birthday = (today: string, swims: Swims) =>
     birthdayProblem(date, today, swims),
   );
 
-export const privateSwimmerForm = (today: string, swims: Swims = []) =>
+export const privateSwimmerForm = (today: string, swims: Swims) =>
   z.object({
     name: z.string().trim().min(1, "Type the swimmer's name").pipe(privateSwimmer.shape.name),
     sex: privateSwimmer.shape.sex.optional().pipe(z.enum(SEXES, 'Choose which standards apply')),
     birthday: birthday(today, swims),
   });
 
-export const birthdayForm = (today: string, swims: Swims = []) =>
-  z.object({ birthday: birthday(today, swims) });
+export const birthdayForm = (today: string, swims: Swims) => z.object({ birthday: birthday(today, swims) });
 
 export const birthdayOf = ({ swimmer }: SwimmerProfile) =>
   isSaved(swimmer) ? swimmer.enteredBirthday : null;

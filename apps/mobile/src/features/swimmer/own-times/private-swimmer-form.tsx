@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { PrivateSwimmer } from '@swimtrack/api/saved-swimmers';
 import { toTypedDate } from '@swimtrack/core/calendar';
 import { useController, useForm } from 'react-hook-form';
+import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { useDiscardGuard } from '@/shell/discard-guard';
 import { Button } from '@/ui/button';
@@ -17,14 +18,16 @@ const SEX_CHOICES = [
 
 interface PrivateSwimmerFormProps {
   start: Partial<PrivateSwimmer>;
+  /** The birthday must come before them. */
+  swims?: SwimmerProfile['swims'];
   action: string;
   /** Calls `markSaved` before it leaves the screen. */
   onSave: (details: PrivateSwimmer, markSaved: () => void) => Promise<void>;
 }
 
-export function PrivateSwimmerForm({ start, action, onSave }: PrivateSwimmerFormProps) {
+export function PrivateSwimmerForm({ start, swims = [], action, onSave }: PrivateSwimmerFormProps) {
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(privateSwimmerForm(useToday())),
+    resolver: zodResolver(privateSwimmerForm(useToday(), swims)),
     defaultValues: {
       name: start.name ?? '',
       sex: start.sex,

@@ -5,6 +5,7 @@ import { isPrivate, isSaved } from '@/resources/swimmers';
 import { addTimesLink } from '@/parts/swimmers/links';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { SameSwimQuestion } from '../own-times/same-swim-question';
 import { LinkNotice } from './link-notice';
 import { ProfileTabs } from './tabs';
 
@@ -29,6 +30,7 @@ export function ProfileBody(props: ProfileBodyProps) {
   return (
     <>
       {isPrivate(swimmer) && <LinkNotice key={swimmer.id} swimmer={swimmer} />}
+      <SameSwimQuestion profile={props.profile} />
       <Results {...props} />
     </>
   );

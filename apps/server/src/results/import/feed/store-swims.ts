@@ -1,7 +1,8 @@
+import { ageByBirthDate } from '@swimtrack/core/age';
 import type { Feed } from '@swimtrack/api/feed/feed';
 
 import { feedEntrantId } from '../../identity/entrant.ts';
-import { ageAtMeet, swimsDiffer, type SwimRow } from '../swim-row.ts';
+import { swimsDiffer, type SwimRow } from '../swim-row.ts';
 import type { Difference } from '../../../db/shared-data/difference.ts';
 import type { Writer } from '../../../db/shared-data/writer.ts';
 import { numberIdlessSwims } from './idless-swims.ts';
@@ -72,7 +73,7 @@ async function rowsOf(writer: Writer, swims: FeedSwim[]): Promise<SwimRow[]> {
       dq: swim.dq ? 1 : 0,
       round: swim.round ?? null,
       leadOff: swim.leadOff ? 1 : 0,
-      age: swim.age ?? ageAtMeet(swimmer?.birthDate, startDate),
+      age: swim.age ?? ageByBirthDate(swimmer?.birthDate, startDate),
       place: swim.place ?? null,
       splits: swim.splits ? JSON.stringify(swim.splits) : null,
       statedAge: swim.age ?? null,

@@ -1,6 +1,6 @@
-import { ageRangeOn } from '@swimtrack/core/age';
+import { ageByBirthDate, ageRangeOn } from '@swimtrack/core/age';
 import type { Difference } from '../../../db/shared-data/difference.ts';
-import { ageAtMeet, swimsDiffer, type SwimRow } from '../swim-row.ts';
+import { swimsDiffer, type SwimRow } from '../swim-row.ts';
 import type { MeetRow } from './header.ts';
 import { pairUp } from './pair.ts';
 import { isSameResult } from './race.ts';
@@ -13,7 +13,7 @@ function statedAgeOf({ entrant, written, source }: SourceSwim, startDate: string
   if (isSheet(source) && written.age) return written.age;
   if (entrant.birthDate || !entrant.bornFrom || !entrant.bornTo) return null;
   const { min, max } = ageRangeOn({ earliest: entrant.bornFrom, latest: entrant.bornTo }, startDate);
-  return min === max ? ageAtMeet(entrant.bornFrom, startDate) : null;
+  return min === max ? ageByBirthDate(entrant.bornFrom, startDate) : null;
 }
 
 export function swimRowOf(given: SourceSwim, id: string, meet: MeetRow, birthDate: string | null): SwimRow {
@@ -32,7 +32,7 @@ export function swimRowOf(given: SourceSwim, id: string, meet: MeetRow, birthDat
     dq: swim.dq ? 1 : 0,
     round: swim.round,
     leadOff: swim.leadOff ? 1 : 0,
-    age: ageAtMeet(birthDate, meet.startDate) ?? statedAge,
+    age: ageByBirthDate(birthDate, meet.startDate) ?? statedAge,
     place: swim.place,
     splits: swim.splits && JSON.stringify(swim.splits),
     statedAge,
