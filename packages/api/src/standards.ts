@@ -19,6 +19,7 @@ const publicationFacts = z.object({
   zone: field.optionalText,
   lsc: field.optionalText,
   note: field.optionalText,
+  isOwn: z.boolean().optional().describe("True for a space's own cuts"),
 });
 
 const ageBand = z.object({ ageMin: z.int().nullable(), ageMax: z.int().nullable() });
@@ -36,6 +37,10 @@ const publicationSummary = publicationFacts.extend({
 });
 export type PublicationSummary = z.infer<typeof publicationSummary>;
 
+export const publication = publicationSummary.extend({
+  sets: z.array(setScope.extend({ times })),
+}) satisfies z.ZodType<Publication>;
+
 export const listPublications = endpoint({
   method: 'get',
   path: '/publications',
@@ -50,9 +55,7 @@ export const getPublication = endpoint({
   summary: 'A publication with all its sets and times',
   access: 'public',
   params: z.object({ publicationId: field.id }),
-  response: publicationSummary.extend({
-    sets: z.array(setScope.extend({ times })),
-  }) satisfies z.ZodType<Publication>,
+  response: publication,
 });
 
 const standardSet = publicationFacts.extend({

@@ -11,15 +11,21 @@ import type { Competitor } from '@swimtrack/core/standards/competitor';
 import { isLadderEdition, nationalMeets } from '@swimtrack/core/standards/editions';
 import type { Publication, StandardSet } from '@swimtrack/core/standards/publication';
 import { useQueries } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { request } from '@/sync/client';
 import { currentRows, putRow, removeRow, useCollection } from '@/sync/collection';
 import { withData, type Loadable } from '@/sync/loadable';
 import { keyOf, revisionedQuery, useApiList } from '@/sync/query';
+import { useOwnPublications } from './own-standards';
 import type { SwimmerProfile } from './swimmers';
 
-/** Every publication on the server, without its times. */
-export const useCatalogue = ({ poll = false } = {}): Loadable<PublicationSummary[]> =>
-  useApiList(listPublications, {}, { offline: true, poll });
+/** Every publication that the space can use: the server's, without their times, and then its own. */
+export function useCatalogue({ poll = false } = {}): Loadable<PublicationSummary[]> {
+  const shared = useApiList(listPublications, {}, { offline: true, poll });
+  const own = useOwnPublications().data;
+  const all = useMemo(() => shared.data && own && [...shared.data, ...own], [shared.data, own]);
+  return withData([shared], all);
+}
 
 function timesQuery({ id, revision }: PublicationSummary) {
   const input = { params: { publicationId: id } };
@@ -48,10 +54,17 @@ export function usePublications(
 ): Loadable<Publication[]> {
   const catalogue = useCatalogue();
   const picked = catalogue.data && pick(catalogue.data);
-  const { publications, missing } = useQueries({
-    queries: (picked ?? []).map(timesQuery),
+  const { publications: shared, missing } = useQueries({
+    queries: (picked ?? []).filter(({ isOwn }) => !isOwn).map(timesQuery),
     combine: whatArrived,
   });
+  const own = useOwnPublications().data;
+  // As text, so that the answer keeps its identity although `pick` makes a new list each time.
+  const ownIds = picked?.flatMap(({ id, isOwn }) => (isOwn ? id : [])).join();
+  const publications = useMemo(
+    () => (own && ownIds ? [...shared, ...own.filter(({ id }) => ownIds.includes(id))] : shared),
+    [shared, own, ownIds],
+  );
   const isSettled = missing.every(({ error }) => partial && error);
   return withData(picked ? missing : [catalogue], picked && isSettled ? publications : undefined);
 }

@@ -3,7 +3,7 @@ import { atom, getDefaultStore, useAtomValue } from 'jotai';
 import { useMemo } from 'react';
 import { queryClient } from './cache';
 import { callOf } from './client';
-import { applyEdit, type Edit, type Row, type SetChange } from './edit';
+import { applyEdit, type Edit, type ItemChange, type Row, type SetChange } from './edit';
 import { withData, type Loadable } from './loadable';
 import { pendingAtom, queueWrite } from './outbox';
 import { identify, useApiList, type ItemOf, type ListEndpoint } from './query';
@@ -87,6 +87,13 @@ export async function patchRow<List extends ListEndpoint, E extends Endpoint>(
 ): Promise<void> {
   if (Object.keys(fields).length > 0) await queueEdit(list, { kind: 'patch', id, fields }, change);
 }
+
+/** As `patchRow`, and also changes single items of a list that the row holds. */
+export const patchItems = <List extends ListEndpoint, E extends Endpoint>(
+  list: List,
+  patch: { id: string; fields: Partial<ItemOf<List>> & object; items: ItemChange },
+  change: Change<E>,
+) => queueEdit(list, { kind: 'patch', ...patch }, change);
 
 /** Adds values to a field that holds a set, or takes some out, in one row or several. */
 export const changeSets = <List extends ListEndpoint, E extends Endpoint>(

@@ -6,6 +6,7 @@ import { healthRoutes } from '../ops/health/routes.ts';
 import { memberRoutes } from '../space/members/routes.ts';
 import { relaySwimmerRoutes } from '../space/relay-swimmers/routes.ts';
 import { ownTimeRoutes } from '../space/own-times/routes.ts';
+import { ownStandardRoutes } from '../space/own-standards/routes.ts';
 import { planRoutes } from '../account/subscription/routes.ts';
 import { pointsRoutes } from '../reference/points/routes.ts';
 import { purchaseRoutes } from '../account/stores/routes.ts';
@@ -25,6 +26,7 @@ export const ROUTES: Route[] = [
   ...planRoutes,
   ...purchaseRoutes,
   ...standardRoutes,
+  ...ownStandardRoutes,
   ...seasonRoutes,
   ...coachRoutes,
   ...recordRoutes,

@@ -2,9 +2,8 @@ import { bandName, compareBands } from '../age-group.ts';
 import { compareCourses, distanceOf, eventName, pairedEvent, strokeOf } from '../event.ts';
 import { fastestPlausibleCs } from '../plausible-time.ts';
 import { compareLevels, isKnownLevel } from '../standards/levels.ts';
-import { tableName } from '../standards/names.ts';
 import { formatTime } from '../time.ts';
-import type { CutRow } from './rows.ts';
+import { cutTitle, type CutRow } from './rows.ts';
 
 /** A cut that may be a slip. It is only pointed out, since publishers do print odd times on purpose. */
 export interface CutDoubt {
@@ -72,19 +71,16 @@ const SERIES: Series[] = [
   },
 ];
 
-const subjectOf = (row: CutRow) =>
-  `${tableName(row)} ${eventName(row.event)}${row.level === 'Qualifying' ? '' : ` (${row.level})`}`;
-
 function faultOf(row: CutRow): Pick<CutDoubt, 'kind' | 'message'> | null {
   const { event, course, timeCs, ceilingCs } = row;
   const fastestCs = fastestPlausibleCs(event, course);
   const time = formatTime(timeCs);
   if (timeCs < fastestCs)
-    return { kind: 'implausible', message: `${subjectOf(row)}: ${time} is faster than anyone has swum.` };
+    return { kind: 'implausible', message: `${cutTitle(row)}: ${time} is faster than anyone has swum.` };
   if (timeCs > SLOWEST_MULTIPLE * fastestCs)
-    return { kind: 'implausible', message: `${subjectOf(row)}: ${time} is far too slow for this distance.` };
+    return { kind: 'implausible', message: `${cutTitle(row)}: ${time} is far too slow for this distance.` };
   if (!ceilingCs || ceilingCs < timeCs) return null;
-  const message = `${subjectOf(row)}: the too-fast limit, ${formatTime(ceilingCs)}, is not faster than the cut, ${time}, so nobody could enter.`;
+  const message = `${cutTitle(row)}: the too-fast limit, ${formatTime(ceilingCs)}, is not faster than the cut, ${time}, so nobody could enter.`;
   return { kind: 'ceiling', message };
 }
 
@@ -137,7 +133,7 @@ export function cutDoubts(rows: readonly CutRow[]): CutDoubt[] {
       (counts.get(before) ?? 0) > (counts.get(after) ?? 0) ? [before, after] : [after, before];
     if (doubts.has(row.index)) continue;
     const look = isSlow === (row === after) ? 'slow' : 'fast';
-    const message = `${subjectOf(row)}: ${formatTime(row.timeCs)} looks too ${look} beside the ${series.nameOf(other)} cut, ${formatTime(other.timeCs)}.`;
+    const message = `${cutTitle(row)}: ${formatTime(row.timeCs)} looks too ${look} beside the ${series.nameOf(other)} cut, ${formatTime(other.timeCs)}.`;
     doubts.set(row.index, { row: row.index, other: other.index, kind: series.kind, message });
   }
   return [...doubts.values()].sort((a, b) => a.row - b.row);

@@ -18,6 +18,9 @@ export function motivationalOn<P extends PublicationFacts>(
   return inForce;
 }
 
+/** "2026-2027" in "2026-2027 State Cuts". */
+export const seasonInName = (name: string): string | null => /\b20\d\d(-20\d\d)?\b/.exec(name)?.[0] ?? null;
+
 /** 2027 for the seasons "2027" and "2026-2027"; null for an undated publication. */
 export function lastYearOf({ season }: PublicationFacts): number | null {
   const year = season?.match(/\d{4}/g)?.pop();

@@ -19,7 +19,11 @@ export const tableName = (set: Omit<StandardSet, 'id' | 'times'>): string =>
   `${sexName(set.sex, set.ageMax)} ${bandName(set)} ${set.course}`;
 
 /** "USA Swimming 2024-2028", with a warning where the table is unconfirmed. */
-export const sourceLine = ({ publisher, season, confirmed }: PublicationFacts): string =>
-  [[publisher, season ?? '(undated)'].filter(Boolean).join(' '), ...(confirmed ? [] : ['unconfirmed'])].join(
-    ' · ',
-  );
+export const sourceLine = ({ publisher, season, confirmed, isOwn }: PublicationFacts): string =>
+  [
+    isOwn && 'Your own cuts',
+    [publisher, season ?? (!isOwn && '(undated)')].filter(Boolean).join(' '),
+    !confirmed && 'unconfirmed',
+  ]
+    .filter(Boolean)
+    .join(' · ');

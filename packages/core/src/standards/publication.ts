@@ -43,6 +43,8 @@ export interface PublicationFacts {
   zone: string | null;
   lsc: string | null;
   note: string | null;
+  /** Brought by a user, and seen only in their space. */
+  isOwn?: boolean;
 }
 
 export interface Publication extends PublicationFacts {

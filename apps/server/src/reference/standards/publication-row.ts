@@ -1,6 +1,7 @@
 import type { FeedPublication } from '@swimtrack/api/feed/standards';
 import { zoneOf } from '@swimtrack/core/lsc';
 import { slugOf } from '@swimtrack/core/names';
+import { seasonInName } from '@swimtrack/core/standards/editions';
 import type { Tables } from '../../db/tables.ts';
 
 type PublicationRow = Omit<Tables['publications'], 'bundled'>;
@@ -38,7 +39,7 @@ function publicationRow(facts: Facts, namesakes: PublicationRow[]): PublicationR
     series: facts.series ?? sibling?.series ?? slugOf(`${owner} ${withoutYears(name)}`),
     shortName: facts.shortName ?? sibling?.shortName ?? null,
     publisher: facts.publisher ?? sibling?.publisher ?? null,
-    season: season ?? same?.season ?? /\b20\d\d(-20\d\d)?\b/.exec(name)?.[0] ?? null,
+    season: season ?? same?.season ?? seasonInName(name),
     confirmed: Number(facts.confirmed ?? same?.confirmed ?? true),
     validFrom: facts.validFrom ?? same?.validFrom ?? null,
     validTo: facts.validTo ?? same?.validTo ?? null,

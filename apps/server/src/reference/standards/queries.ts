@@ -3,6 +3,7 @@ import type { PublicationSummary } from '@swimtrack/api/standards';
 import { bandName, compareBands } from '@swimtrack/core/age-group';
 import { COURSES } from '@swimtrack/core/event';
 import type { Publication, StandardTime } from '@swimtrack/core/standards/publication';
+import { bandsOf } from '@swimtrack/core/standards/sets';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 import { digestOf } from '../../digest.ts';
@@ -12,13 +13,12 @@ type SetScope = Omit<Tables['standardSets'], 'times' | 'bundled'>;
 export const timesOf = ({ times }: { times: string }) => JSON.parse(times) as StandardTime[];
 
 function summarise({ bundled, ...facts }: Tables['publications'], sets: SetScope[]): PublicationSummary {
-  const bands = new Map(sets.map(({ ageMin, ageMax }) => [`${ageMin}-${ageMax}`, { ageMin, ageMax }]));
   const tables = sets.map((set) => [set.id, set.course, set.sex, set.ageMin, set.ageMax, set.timesDigest]);
   return {
     ...facts,
     confirmed: facts.confirmed === 1,
     courses: COURSES.filter((course) => sets.some((set) => set.course === course)),
-    ageBands: [...bands.values()].sort(compareBands),
+    ageBands: bandsOf(sets),
     hasRelays: sets.some((set) => set.hasRelays === 1),
     revision: digestOf([facts, tables]),
   };

@@ -1,7 +1,7 @@
-import { bandName, type AgeBand } from '@swimtrack/core/age-group';
-import { compareEvents, isRelay } from '@swimtrack/core/event';
-import { slugOf } from '@swimtrack/core/names';
+import type { AgeBand } from '@swimtrack/core/age-group';
+import { isRelay } from '@swimtrack/core/event';
 import type { StandardTime } from '@swimtrack/core/standards/publication';
+import { compareTimes } from '@swimtrack/core/standards/sets';
 import type { Tables } from '../../db/tables.ts';
 import { digestOf } from '../../digest.ts';
 
@@ -9,10 +9,6 @@ export type SetRow = Omit<Tables['standardSets'], 'bundled'>;
 export type SetScope = Pick<SetRow, 'publicationId' | 'course' | 'sex'> & AgeBand;
 
 type GivenTime = Omit<StandardTime, 'ceilingCs'> & { ceilingCs?: number | null };
-
-/** Such as "usas-futures-2026-scy-f-18-under". Users save these, so the form never changes. */
-export const setIdOf = (scope: SetScope): string =>
-  `${scope.publicationId}-${slugOf(`${scope.course} ${scope.sex} ${bandName(scope)}`)}`;
 
 /** Of two times for one event and level, the later stands. */
 export function timesColumns(
@@ -22,9 +18,7 @@ export function timesColumns(
   for (const { event, level, timeCs, ceilingCs = null } of given) {
     times.set(`${event} ${level}`, { event, level, timeCs, ceilingCs });
   }
-  const json = JSON.stringify(
-    [...times.values()].sort((a, b) => compareEvents(a.event, b.event) || b.timeCs - a.timeCs),
-  );
+  const json = JSON.stringify([...times.values()].sort(compareTimes));
   return {
     times: json,
     timesDigest: digestOf(json),

@@ -1,3 +1,4 @@
+import { setIdOf } from '@swimtrack/core/standards/sets';
 import { bandOf } from '@swimtrack/api/feed/age-band';
 import type { Feed } from '@swimtrack/api/feed/feed';
 import type { FeedPublication, FeedStandardSet, FeedStandardTime } from '@swimtrack/api/feed/standards';
@@ -6,7 +7,7 @@ import { rowsToWrite, withdrawnRows } from '../../db/shared-data/ownership.ts';
 import type { Writer } from '../../db/shared-data/writer.ts';
 import { publicationRowMaker } from './publication-row.ts';
 import { timesOf } from './queries.ts';
-import { overlap, setIdOf, timesColumns, type SetRow } from './set-row.ts';
+import { overlap, timesColumns, type SetRow } from './set-row.ts';
 
 const ID = ['id'] as const;
 

@@ -19,6 +19,7 @@ import {
   readSavedSwimmers,
   requireSavedSwimmer,
 } from '../saved-swimmers/saved-swimmers.ts';
+import { readSavedSets } from '../own-standards/saved-sets.ts';
 import { findMeetPlan, meetRemoved, storeDetails } from '../target-meets/meet-plans.ts';
 
 export interface SpaceMeet {
@@ -40,12 +41,8 @@ export async function ensureMeet(db: Db, { space, planId }: SpaceMeet): Promise<
 /** Refuses a meet that is neither stored nor starred, so that a late entry cannot bring back one that was removed. */
 export async function requireOnList(db: Db, { space, planId }: SpaceMeet): Promise<void> {
   if (await findMeetPlan(db, space.id, planId)) return;
-  await db
-    .selectFrom('savedStandards')
-    .innerJoin('standardSets', 'standardSets.id', 'setId')
-    .select('setId')
-    .where(({ and }) => and({ userId: space.id, publicationId: planId }))
-    .executeTakeFirstOrThrow(meetRemoved);
+  const starred = await readSavedSets(db, space.id);
+  if (!starred.some(({ publicationId }) => publicationId === planId)) throw meetRemoved();
 }
 
 export async function readEventLimit(db: Db, meet: SpaceMeet): Promise<number> {

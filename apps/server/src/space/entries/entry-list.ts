@@ -24,7 +24,7 @@ import type { Db } from '../../db/tables.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 import { readMeetPlans } from '../target-meets/meet-plans.ts';
-import { readPublication } from '../../reference/standards/queries.ts';
+import { readSpacePublication } from '../own-standards/lookups.ts';
 import { readEventLimit, readMeetEntries, readRelayEntries, type SpaceMeet } from './entries.ts';
 
 export interface ListedSwimmer extends RelayMember<AccountSwim>, Name {
@@ -52,7 +52,11 @@ const nobodyEntered = () => new ApiError('not_found', 'Nobody is entered in this
 export async function readEntryList(db: Db, scope: SpaceMeet, today: string): Promise<EntryList> {
   const meetPlan = (await readMeetPlans(db, scope.space.id)).find(({ id }) => id === scope.planId);
   if (!meetPlan) throw nobodyEntered();
-  const meet = targetMeet(await readPublication(db, meetPlan.publicationId), meetPlan, today);
+  const meet = targetMeet(
+    await readSpacePublication(db, scope.space.id, meetPlan.publicationId),
+    meetPlan,
+    today,
+  );
   const events = new Map((await readMeetEntries(db, scope)).map((entry) => [entry.swimmerId, entry.events]));
   const races = await readRelayEntries(db, scope);
   const inRelays = new Set(races.flatMap(({ lineups }) => lineups.flat()));

@@ -10,7 +10,7 @@ import type { Space } from '../../http/space.ts';
 import type { GoalRow } from '../../db/tables/goals.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { loadPointsTables } from '../../reference/points/scorer.ts';
-import { readPublication } from '../../reference/standards/queries.ts';
+import { publicationsOfSets } from '../own-standards/lookups.ts';
 import { readMeetPlans } from '../target-meets/meet-plans.ts';
 import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 
@@ -35,22 +35,15 @@ export async function readTimeGoals(
   { db, engine, space, now }: SpaceRequest,
   ids: string[],
 ): Promise<TimeGoal[]> {
-  const all = db
-    .selectFrom('timeGoals')
-    .selectAll()
-    .select(({ selectFrom }) =>
-      selectFrom('standardSets')
-        .select('publicationId')
-        .whereRef('standardSets.id', '=', 'standardRef')
-        .as('publicationId'),
-    )
-    .where('userId', '=', space.id);
+  const all = db.selectFrom('timeGoals').selectAll().where('userId', '=', space.id);
   const rows = await all.where(engine.isIn('id', ids)).execute();
-  const publicationIds = new Set(rows.flatMap(({ publicationId }) => publicationId ?? []));
-  const publications = await Promise.all([...publicationIds].map((id) => readPublication(db, id)));
+  const setIds = rows.flatMap(({ standardRef }) => standardRef ?? []);
+  const publicationOf = await publicationsOfSets(db, space.id, setIds);
+  const publications = [...new Set(publicationOf.values())];
   const meetPlans = publications.length > 0 ? await readMeetPlans(db, space.id) : [];
   return mapInTurns(await withSwimmers(db, space, rows), ({ row, swimmer }) => {
-    const goal = { ...row, baselineWasSwum: row.baselineWasSwum === 1 };
+    const publicationId = publicationOf.get(row.standardRef ?? '')?.id ?? null;
+    const goal = { ...row, publicationId, baselineWasSwum: row.baselineWasSwum === 1 };
     return {
       ...goal,
       ...timeGoalProgress(goal, swimmer, goalCutOf(goal, publications, meetPlans, dateOf(now()))),

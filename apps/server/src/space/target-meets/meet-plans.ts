@@ -3,7 +3,7 @@ import { MAX_MEET_PLANS, meetPlanInput, type MeetPlan } from '@swimtrack/api/sea
 import type { Course } from '@swimtrack/core/event';
 import { levelsOf } from '@swimtrack/core/standards/levels';
 import type { Db } from '../../db/tables.ts';
-import { readPublication } from '../../reference/standards/queries.ts';
+import { readSpacePublication } from '../own-standards/lookups.ts';
 
 export async function readMeetPlans(db: Db, userId: string): Promise<MeetPlan[]> {
   const rows = await db
@@ -19,8 +19,8 @@ export async function readMeetPlans(db: Db, userId: string): Promise<MeetPlan[]>
   }));
 }
 
-async function requireInPublication(db: Db, { publicationId, level, courses }: MeetPlan) {
-  const publication = await readPublication(db, publicationId);
+async function requireInPublication(db: Db, userId: string, { publicationId, level, courses }: MeetPlan) {
+  const publication = await readSpacePublication(db, userId, publicationId);
   if (level !== null && !levelsOf(publication.sets.flatMap((set) => set.times)).includes(level)) {
     throw new ApiError('invalid', `${publication.name} has no level called ${level}`);
   }
@@ -30,7 +30,7 @@ async function requireInPublication(db: Db, { publicationId, level, courses }: M
 
 /** Adds a meet, or replaces its details. */
 export async function storeMeetPlan(db: Db, userId: string, meetPlan: MeetPlan): Promise<void> {
-  await requireInPublication(db, meetPlan);
+  await requireInPublication(db, userId, meetPlan);
   const others = (await readMeetPlans(db, userId)).filter(({ id }) => id !== meetPlan.id);
   if (others.length >= MAX_MEET_PLANS) {
     throw new ApiError('too_large', `There is room for ${MAX_MEET_PLANS} meets. Remove one first`);

@@ -7,7 +7,7 @@ import type { Db } from '../../db/tables.ts';
 import type { Space } from '../../http/space.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
-import { readPublication, readSet } from '../../reference/standards/queries.ts';
+import { publicationsOfSets } from '../own-standards/lookups.ts';
 import { readMeetPlans } from './meet-plans.ts';
 
 function stateOf(verdict: Verdict): CutState {
@@ -32,15 +32,17 @@ export async function checkSwimmer(
   today: string,
 ) {
   const swimmer = await requireSavedSwimmer(db, space, swimmerId);
-  const sets = await Promise.all(setIds.map((setId) => readSet(db, setId)));
-  const other = sets.find((set) => set.sex !== swimmer.sex);
-  if (other) throw new ApiError('invalid', `That table of ${other.name} is not for ${swimmer.name}'s sex`);
+  const publications = await publicationsOfSets(db, space.id, setIds);
   const meetPlans = await readMeetPlans(db, space.id);
+  const tables = setIds.map((setId): Table => {
+    const publication = publications.get(setId);
+    const set = publication?.sets.find(({ id }) => id === setId);
+    if (!publication || !set) throw new ApiError('not_found', 'This standard is not on this server');
+    if (set.sex !== swimmer.sex)
+      throw new ApiError('invalid', `That table of ${publication.name} is not for ${swimmer.name}'s sex`);
+    return { set, meet: meetOfTable(publication, meetPlans, today) };
+  });
   const { swims, birthWindow: birth } = await readAccountSwims(db, space, swimmer);
-  const tables: Table[] = [];
-  for (const set of sets) {
-    tables.push({ set, meet: meetOfTable(await readPublication(db, set.publicationId), meetPlans, today) });
-  }
   return {
     rows: checkTables({ sex: swimmer.sex, birth, swims }, tables).map(({ event, cells }) => ({
       event,
