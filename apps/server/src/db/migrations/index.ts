@@ -15,6 +15,7 @@ import { createSpaces } from './013-spaces.ts';
 import { addMeetRules } from './014-meet-rules.ts';
 import { addImportEvidence } from './015-import-evidence.ts';
 import { addSeparateSwims } from './016-separate-swims.ts';
+import { createOwnStandards } from './017-own-standards.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -34,4 +35,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '014-meet-rules': addMeetRules,
   '015-import-evidence': addImportEvidence,
   '016-separate-swims': addSeparateSwims,
+  '017-own-standards': createOwnStandards,
 };

@@ -57,7 +57,7 @@ test('own cuts serve a meet, a star, the check, a goal and the entries sheet', a
   });
   expect(goal.body).toMatchObject({ publicationId: id, status: 'active' });
 
-  await account.put('/users/me/meetEntries/state', { entries: [{ swimmerId: 'ada', events: ['100 FR'] }] });
+  await account.put('/users/me/meetEntries/state', { swimmers: [{ swimmerId: 'ada', events: ['100 FR'] }] });
   const sheet = await account.get('/users/me/meetEntries/state/spreadsheet');
   expect(sheet.status).toBe(200);
 });
