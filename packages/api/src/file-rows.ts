@@ -132,7 +132,7 @@ export const fileCut = z.object({
   course: field.course.nullable(),
   level: z.string(),
   timeCs: z.int(),
-  /** The too-fast limit printed beside the cut. */
+  /** The too-fast limit printed beside the cut. A sheet of cuts also lists it as a row of level "Cut Off". */
   ceilingCs: count,
 });
 export type FileCut = z.infer<typeof fileCut>;

@@ -8,13 +8,7 @@ import {
 } from '@swimtrack/api/own-standards';
 import type { PublicationSummary } from '@swimtrack/api/standards';
 import { ownPublication, type OwnCuts } from '@swimtrack/core/own-cuts/publication';
-import {
-  changesBetween,
-  CUT_KEY,
-  cutTitle,
-  withoutRepeats,
-  type CutRow,
-} from '@swimtrack/core/own-cuts/rows';
+import { changesBetween, CUT_KEY, cutTitle, tidyCuts, type CutRow } from '@swimtrack/core/own-cuts/rows';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { remember } from '@swimtrack/core/standards/remember';
 import { formatTime } from '@swimtrack/core/time';
@@ -44,7 +38,7 @@ export function useOwnPublications(): Loadable<(PublicationSummary & Publication
 function tidied(input: OwnCutsInput) {
   const { data, error } = ownCutsInput.safeParse(input);
   if (error) throw new Error(error.issues[0]?.message);
-  return { ...data, times: withoutRepeats(data.times).rows };
+  return { ...data, times: tidyCuts(data.times) };
 }
 
 const MOST_DESCRIBED = 20;

@@ -3,6 +3,7 @@ import { eventName, type Course } from '../event.ts';
 import type { EventSex } from '../sex.ts';
 import { tableName } from '../standards/names.ts';
 import type { Publication } from '../standards/publication.ts';
+import { withoutLimitRows } from './limits.ts';
 
 /** One cut with all that it is for, as a file gives it and a user edits it. */
 export interface CutRow extends AgeBand {
@@ -60,15 +61,14 @@ const hasSameTimes = (row: CutRow, other: CutRow | undefined) =>
   row.timeCs === other?.timeCs && (row.ceilingCs ?? null) === (other.ceilingCs ?? null);
 
 /**
- * One row for each key, and the rows that were given a second, different time. Of those the faster stands, so that
- * nobody is told of a cut that they may not have.
+ * Rows as they are stored: each limit on its cut, and one time for each key. Of two the faster stands, so that nobody
+ * is told of a cut that they may not have.
  */
-export function withoutRepeats(given: readonly CutRow[]): { rows: CutRow[]; dropped: CutRow[] } {
+export function tidyCuts(given: readonly CutRow[]): CutRow[] {
   const cuts = new Map<string, CutRow>();
-  for (const row of given) {
+  for (const row of withoutLimitRows(given)) {
     const key = cutKeyOf(row);
     if (row.timeCs < (cuts.get(key)?.timeCs ?? Infinity)) cuts.set(key, row);
   }
-  const dropped = given.filter((row) => row.timeCs !== cuts.get(cutKeyOf(row))?.timeCs);
-  return { rows: [...cuts.values()], dropped };
+  return [...cuts.values()];
 }

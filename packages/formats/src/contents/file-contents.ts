@@ -1,6 +1,7 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
 import type { FileSwimmer } from '@swimtrack/api/file-rows';
 import { fileContents, type FileContents } from '@swimtrack/api/files';
+import { withLimitRows } from '@swimtrack/core/own-cuts/limits';
 import type { MeetDocument, MeetResults, Reading, RosterSwimmer } from '../batch.ts';
 import { ReadError } from '../read-error.ts';
 import { addFeeds } from './feed-contents.ts';
@@ -89,6 +90,8 @@ export async function contentsOf(reading: Reading): Promise<FileContents> {
     }
   }
   addFeeds(contents, feeds);
+  const kind = kindOf(contents, documentKind);
+  if (kind === 'standards') contents.standards = withLimitRows(contents.standards);
   // Parsing drops the fields that rows were spread from and the contract does not name.
-  return fileContents.parse({ ...contents, kind: kindOf(contents, documentKind) });
+  return fileContents.parse({ ...contents, kind });
 }

@@ -1,10 +1,10 @@
+import { CUT_OFF } from '@swimtrack/core/own-cuts/limits';
 import type { CutsFacts } from '@swimtrack/api/file-rows';
 import { OPEN_BAND } from '@swimtrack/core/age-group';
 import type { Batch, MeetDocument } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 import { cutsOf, type Figure } from './figures.ts';
-import { CUT_OFF } from './levels.ts';
 import { unsaid, type Race } from './race.ts';
 
 interface FoundTime {

@@ -1,8 +1,8 @@
+import { CUT_OFF } from '@swimtrack/core/own-cuts/limits';
+
 const CEILING = /\b(ceiling|((no|not) )?faster than|(no|not) faster|de-?qual\w*|nft|too fast)\b/i;
 const FILLER = /\b(times?|cuts?|standards?|((no|not) )?slower than)\b/gi;
 const LETTER_LEVEL = /^(a{1,4}|bb?|b\+|c)( min)?$/i;
-
-export const CUT_OFF = 'Cut Off';
 
 /** A whole heading that names a level, or the plain cut, or a too-fast limit. */
 export const LEVEL_HEADING =

@@ -1,7 +1,7 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { OWN_CUTS_LIMITS } from '@swimtrack/api/own-standards';
 import type { OwnCuts } from '@swimtrack/core/own-cuts/publication';
-import { withoutRepeats } from '@swimtrack/core/own-cuts/rows';
+import { tidyCuts } from '@swimtrack/core/own-cuts/rows';
 import { levelsOf } from '@swimtrack/core/standards/levels';
 import { upsertRows } from '../../db/bulk.ts';
 import type { SpaceRequest } from '../../http/route.ts';
@@ -39,7 +39,7 @@ async function dropStars({ db, engine, space }: SpaceRequest, id: string, kept: 
 
 export async function storeOwnCuts(request: SpaceRequest, given: OwnCuts) {
   const { db, space } = request;
-  const cuts = { ...given, times: withoutRepeats(given.times).rows };
+  const cuts = { ...given, times: tidyCuts(given.times) };
   await requireRoom(request, cuts);
   const row = {
     ...cuts,

@@ -11,7 +11,8 @@ import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { joinFacts, raceName } from '@/ui/wording';
+import { raceName } from '@/parts/race-name';
+import { joinFacts } from '@/ui/wording';
 
 /** Asks about a time that the family added and an official swim that may be the same one. */
 export function SameSwimQuestion({ profile: { swimmer, swims } }: { profile: SwimmerProfile }) {
