@@ -42,3 +42,10 @@ export function familyLikeness(a: EntrantRow, b: EntrantRow): Likeness {
 /** The same words, in any order and however they are divided into given and family name. */
 export const haveSameWords = (a: EntrantRow, b: EntrantRow) =>
   nameWords(a.name).sort().join(' ') === nameWords(b.name).sort().join(' ');
+
+/** Whether two names differ at most by being cut short, as printed results cut them. */
+export const startAlike = (a: EntrantRow, b: EntrantRow) =>
+  (['givenName', 'familyName'] as const).every((part) => {
+    const [ours, theirs] = [nameWords(a[part]).join(''), nameWords(b[part]).join('')];
+    return ours.startsWith(theirs) || theirs.startsWith(ours);
+  });

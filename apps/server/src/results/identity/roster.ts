@@ -110,7 +110,7 @@ export class Roster {
         candidates.filter(isMatch).length > 1 ? candidates : candidates.filter((one) => !isMatch(one)),
       ),
     }));
-    const sharers = await swimmersWithSameSwim(this.#writer, inDoubt);
+    const sharers = await swimmersWithSameSwim(this.#writer, inDoubt, this.#pool);
 
     // The surest go first, so that a twin or a namesake cannot take another's place.
     const certainty = (newcomer: Newcomer) => firstLook.get(newcomer)?.[0]?.verdict ?? 0;

@@ -1,8 +1,10 @@
 import { addDays, daysBetween } from '@swimtrack/core/calendar';
 import type { Database } from '../../db/database.ts';
+import { compareBirths } from './compare.ts';
 import type { Newcomer } from './entrant.ts';
-import { addTo } from './pool.ts';
 import { indexByName } from './meet-names.ts';
+import { startAlike } from './names.ts';
+import { addTo, type Pool } from './pool.ts';
 
 /** One race can be dated differently: SDIF and sheets may give any day of the meet. */
 export const SAME_RACE_DAYS = 6;
@@ -82,6 +84,7 @@ export async function holdersOfTimes(
 export async function swimmersWithSameSwim(
   database: Database,
   doubts: { newcomer: Newcomer; swimmerIds: string[] }[],
+  pool: Pool,
 ) {
   const open = doubts.filter(({ swimmerIds }) => swimmerIds.length > 0);
   const swims = await swimsAround(
@@ -90,12 +93,17 @@ export async function swimmersWithSameSwim(
     open.flatMap(({ newcomer }) => newcomer.entrant.swims.map(({ date }) => date)),
   );
   const byRace = byResult(swims, ({ swimmerId, course }) => `${swimmerId} ${course} `);
-  const hasSwimOf = (swimmerId: string, { entrant }: Newcomer) =>
-    entrant.swims.some((own) =>
-      resultsOf(own).some((result) =>
+  function hasSwimOf(swimmerId: string, { entrant, row }: Newcomer): boolean {
+    // Many swimmers share a DQ, so it counts only where the name and age agree as far as they go.
+    const countsDq = pool
+      .of(swimmerId)
+      .some((other) => startAlike(row, other) && ['same', 'fits'].includes(compareBirths(row, other)));
+    return entrant.swims.some((own) =>
+      resultsOf({ ...own, dq: own.dq && countsDq }).some((result) =>
         byRace.get(`${swimmerId} ${own.course} ${result}`)?.some((swim) => areNear(swim.date, own.date)),
       ),
     );
+  }
   return new Map(
     open.map(({ newcomer, swimmerIds }) => [newcomer, swimmerIds.filter((id) => hasSwimOf(id, newcomer))]),
   );

@@ -2,6 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { feed as feedSchema } from '@swimtrack/api/feed/feed';
 import { latestToday } from '@swimtrack/core/calendar';
 import type { Batch, MeetResults, Reading } from '@swimtrack/formats/batch';
+import { pastLimit } from '@swimtrack/formats/limits';
 import { ReadError } from '@swimtrack/formats/read-error';
 import type { z } from 'zod';
 import type { Database } from '../../db/database.ts';
@@ -12,7 +13,7 @@ import { storeFeed } from './feed/store-feed.ts';
 import { commitPart, startImport, type ImportOptions, type ImportRun } from './import-run.ts';
 import type { Choice } from './meets/conflict.ts';
 import { storeMeets } from './meets/store-meets.ts';
-import { FEED_ROWS_PER_PART, feedParts, meetParts, rowsIn, swimsIn } from './parts.ts';
+import { FEED_ROWS_PER_PART, feedParts, meetParts, MOST_SWIMS_IN_MEET, rowsIn, swimsIn } from './parts.ts';
 import type { Work } from './transaction.ts';
 import { undoImport } from './undo/undo.ts';
 
@@ -52,6 +53,8 @@ async function checkWhole(database: Database, reading: Reading) {
   let swimsRead = 0;
   for await (const batch of reading.batches()) {
     if (batch.kind === 'meet') {
+      if (swimsIn([batch.meet]) > MOST_SWIMS_IN_MEET)
+        throw pastLimit(`the number of swims at "${batch.meet.name}"`, MOST_SWIMS_IN_MEET);
       meets.push(batch.meet);
       swimsRead += swimsIn([batch.meet]);
     } else if (batch.kind === 'feed') {

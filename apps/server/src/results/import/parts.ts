@@ -1,15 +1,17 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
 import { compareDates } from '@swimtrack/core/calendar';
 import type { Batch, MeetResults } from '@swimtrack/formats/batch';
-import { chunksOf } from '../../chunks.ts';
 import { isSheet } from './meets/source.ts';
 
 // SQLite has one writer, so users' writes wait while a part is stored. These sizes take about half a second.
 export const FEED_ROWS_PER_PART = 3000;
 const MEET_ROWS_PER_PART = 6000;
 
-/** A file or feed object up to this size, which is that of the largest meets, is one part whatever it holds. */
+/** A file up to this size is one part, however many meets it holds. */
 const MOST_ROWS_UNDIVIDED = 15_000;
+
+/** A meet is stored in one transaction, so its size has a limit: far more than any real one has. */
+export const MOST_SWIMS_IN_MEET = 30_000;
 
 export const rowsIn = (feed: Feed) =>
   Math.max(
@@ -38,13 +40,10 @@ export function swimsIn(meets: MeetResults[]): number {
   return count;
 }
 
-/** Far more than any meet has, so that a meet's object is still stored in one transaction. */
-const MOST_SWIMS_UNDIVIDED = 30_000;
-
 /** An object of whole seasons, as shorter lines. Id-less swims that replace earlier ones together stay together. */
 export function divideFeed(feed: Feed): Feed[] {
   const { swims = [], ...others } = feed;
-  if (swims.length <= MOST_SWIMS_UNDIVIDED) return [feed];
+  if (swims.length <= MOST_SWIMS_IN_MEET) return [feed];
   const lineOfGroup = new Map<string, number>();
   const lines = Map.groupBy(swims, ({ id, swimmerId, meetId }, index) => {
     const line = Math.floor(index / FEED_ROWS_PER_PART);
@@ -54,20 +53,6 @@ export function divideFeed(feed: Feed): Feed[] {
     return lineOfGroup.get(group);
   });
   return [others, ...lines.values().map((own) => ({ swims: own }))];
-}
-
-/** A large feed object as several smaller ones, in an order in which each refers only to what came before. */
-function divided(feed: Feed): Feed[] {
-  const { teams = [], swimmers = [], swims = [], ...rest } = feed;
-  if (swimmers.length + swims.length <= MOST_ROWS_UNDIVIDED) return [feed];
-  // A swimmer's swims at a meet stay together, as those without ids would otherwise replace each other.
-  const groups = [...Map.groupBy(swims, ({ meetId, swimmerId }) => `${meetId} ${swimmerId}`).values()];
-  return [
-    { teams },
-    ...chunksOf(swimmers, FEED_ROWS_PER_PART).map((some) => ({ swimmers: some })),
-    rest,
-    ...inParts(groups, (own) => own.length, FEED_ROWS_PER_PART).map((part) => ({ swims: part.flat() })),
-  ];
 }
 
 /** Short lines of a feed share a part. */

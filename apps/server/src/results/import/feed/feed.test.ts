@@ -204,3 +204,31 @@ test("a file's team goes with the last file that names it, unless a swim of the 
       .sort(),
   ).toEqual(['Otters', 'Seals']);
 });
+
+const dual = (free, back) =>
+  meet([team([swimmer('Ada Quill', [swim('100 FR', free), swim('50 BK', back)])])]);
+
+async function exportedElsewhere(file) {
+  await data.hy3(file);
+  const exported = await data.exported();
+  await data.clear();
+  return exported;
+}
+
+test("another server's export of a meet that a file gave doubles nothing, and can be undone", async () => {
+  const exported = await exportedElsewhere(dual(6520, 3500));
+  await data.hy3(dual(6520, 3500));
+  const swims = await data.swims();
+  const { importId } = await data.file(exported);
+  expect(await data.exported()).toBe(exported);
+  await undoImport(data, importId);
+  expect(await data.swims()).toEqual(swims);
+  expect(await data.swimmers()).toHaveLength(1);
+});
+
+test("a file that changes most of the feed's times is asked about", async () => {
+  const { importId } = await data.file(await exportedElsewhere(dual(6520, 3500)));
+  await expect(data.hy3(dual(6600, 3600))).rejects.toThrow(/--replaces 1.*--separate/s);
+  await data.hy3(dual(6600, 3600), { replaces: importId });
+  expect(await data.results()).toEqual(['Ada Quill 100 FR 6600', 'Ada Quill 50 BK 3600']);
+});

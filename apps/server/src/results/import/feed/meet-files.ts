@@ -9,6 +9,19 @@ import { isSameTeam } from '../../identity/team-names.ts';
 import { joinTeams } from '../../identity/teams.ts';
 import { rebuildFromSources } from '../meets/rebuild.ts';
 
+/** Whether swimmers who have an event at both meets mostly have other times in it, as at two duals of one day. */
+async function disagree(writer: Writer, meetId: string, otherId: string): Promise<boolean> {
+  const entries = Map.groupBy(
+    await swimsAt(writer, [meetId, otherId]),
+    ({ swimmerId, event }) => `${swimmerId} ${event}`,
+  );
+  const atBoth = [...entries.values()].filter((swims) => new Set(swims.map((swim) => swim.meetId)).size > 1);
+  const differing = atBoth.filter(
+    (swims) => new Set(swims.map(({ timeCs }) => timeCs)).size === swims.length,
+  );
+  return differing.length * 2 > atBoth.length;
+}
+
 /** Moves to each of the feed's meets the results files that have its name, first day and course. */
 async function adoptFiles(writer: Writer, meetIds: Set<string>): Promise<void> {
   const { db, engine } = writer;
@@ -25,7 +38,7 @@ async function adoptFiles(writer: Writer, meetIds: Set<string>): Promise<void> {
   const alike = pairs.filter(({ name, knownName }) => areNamedAlike(name, knownName));
   for (const [id, [twin, another]] of Map.groupBy(alike, (pair) => pair.id)) {
     // Two meets of one name and day are the operator's doing, and nothing says which this is.
-    if (!twin || another) continue;
+    if (!twin || another || (await disagree(writer, id, twin.knownId))) continue;
     for (const table of ['meetSources', 'swims'] as const)
       await db.updateTable(table).set({ meetId: id }).where('meetId', '=', twin.knownId).execute();
     await db.deleteFrom('meets').where('id', '=', twin.knownId).execute();

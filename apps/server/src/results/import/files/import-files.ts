@@ -6,7 +6,7 @@ import { PAUSE_MS, resultOf } from '../import-reading.ts';
 import { startImport, storePart } from '../import-run.ts';
 import { hasChoice } from '../meets/conflict.ts';
 import { storeMeets } from '../meets/store-meets.ts';
-import { meetParts, swimsIn } from '../parts.ts';
+import { meetParts, MOST_SWIMS_IN_MEET, swimsIn } from '../parts.ts';
 import { inSharedTransaction, type SharedTransaction } from '../transaction.ts';
 import type { FoundFile } from './find-files.ts';
 import { failureOf, importAlone, readFound, successOf } from './import-file.ts';
@@ -30,7 +30,11 @@ async function onlyMeets({ format, batches }: Reading): Promise<MeetResults[] | 
   if (format === 'feed') return undefined;
   const all = await Array.fromAsync(batches());
   const meets = all.flatMap((batch) => (batch.kind === 'meet' ? batch.meet : []));
-  return swimsIn(meets) > 0 && meets.length === all.length && meetParts(meets).length === 1
+  const swims = swimsIn(meets);
+  return swims > 0 &&
+    swims <= MOST_SWIMS_IN_MEET &&
+    meets.length === all.length &&
+    meetParts(meets).length === 1
     ? meets
     : undefined;
 }

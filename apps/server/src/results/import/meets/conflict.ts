@@ -78,16 +78,21 @@ export function rivalOf({ lost, earlier }: Differences): number | undefined {
   return mainImportOf(earlier.filter((swim) => entries.has(entryOf(swim)))) ?? mainImportOf(earlier);
 }
 
+export const questionFor = ({ meet }: Source, rival: string, agreed: number, disagreed: number) =>
+  `this could be a correction of "${meet.name}" (${rival}) or another meet of that name: ` +
+  `the two agree on ${countOf(agreed, 'swim')} and disagree on ${disagreed}. Import it again with`;
+
+export const SEPARATE = '--separate    if it is another meet';
+
 export function askWhichItIs(source: Source, differences: Differences): ChoiceNeeded {
   const { repeated, lost, kept } = differences;
   const rival = rivalOf(differences);
   const others = kept.filter((swim) => swim.source.importId === rival).length;
   const isInThisFile = rival === source.importId;
   const lines = [
-    `this could be a correction of "${source.meet.name}" (${isInThisFile ? 'earlier in this file' : `import ${rival}`}) ` +
-      `or another meet of that name: the two agree on ${countOf(repeated, 'swim')} and disagree on ${lost.length}. Import it again with`,
+    questionFor(source, isInThisFile ? 'earlier in this file' : `import ${rival}`, repeated, lost.length),
     !isInThisFile && `--replaces ${rival}  if it takes the place of all of import ${rival}`,
-    '--separate    if it is another meet',
+    SEPARATE,
     (isInThisFile || others > 0) &&
       '--corrects    if it corrects the races that it holds, and the rest stands',
   ];

@@ -1,8 +1,11 @@
 import type { MeetResults } from '@swimtrack/formats/batch';
+import type { Database } from '../../../db/database.ts';
 import type { Row } from '../../../db/tables.ts';
+import { feedEntrantId } from '../../identity/entrant.ts';
 import type { SwimRow } from '../swim-row.ts';
+import { ChoiceNeeded, questionFor, SEPARATE } from './conflict.ts';
 import { isSameResult, pairSwims, type RaceSwim } from './race.ts';
-import { ageInFile, type SourceSwim } from './source-swim.ts';
+import { ageInFile, swimsOf, type SourceSwim } from './source-swim.ts';
 import type { Source } from './source.ts';
 import { withdrawnSwims } from './withdrawn.ts';
 
@@ -47,4 +50,27 @@ export function againstFeed(
     }),
     withdrawn: news ? withdrawnSwims({ meet: news.meet, later, earlier, pairs }).map(({ row }) => row) : [],
   };
+}
+
+/** Refuses a results file that changes more of the feed's times than it repeats, as `isInDoubt` does between files. */
+export async function checkAgainstFeed({ db }: Database, source: Source, meetId: string): Promise<void> {
+  const rows = await db
+    .selectFrom('swims')
+    .selectAll()
+    .where('meetId', '=', meetId)
+    .where('entrantId', 'like', `${feedEntrantId('')}%`)
+    .execute();
+  if (rows.length === 0) return;
+  const { matched, corrected } = againstFeed(swimsOf(source), rows, new Map(), source);
+  const changed = corrected.filter(([{ swim }, row]) => swim.timeCs !== row.timeCs).map(([, row]) => row);
+  const repeated = matched.length - changed.length;
+  if (changed.length <= Math.max(repeated, 1)) return;
+  const importId = changed[0]?.importId;
+  throw new ChoiceNeeded(
+    [
+      questionFor(source, `import ${importId}`, repeated, changed.length),
+      `--replaces ${importId}  if it corrects the races that it holds`,
+      SEPARATE,
+    ].join('\n    '),
+  );
 }

@@ -141,8 +141,8 @@ test.runIf(hasSharedFiles)('the parts of a real meet and the whole, in any order
 const cases = meets.flatMap((meet) =>
   Object.keys(CUTS).flatMap((cut) => KINDS.map((kind) => [meet.file, cut, kind, meet])),
 );
-const draws = fc.sample(fc.tuple(fc.boolean(), orders), cases.length);
 if (EVERY_CUT) {
+  const draws = await fc.sample(fc.tuple(fc.boolean(), orders), { numRuns: cases.length, unbiased: true });
   test.each(cases.map((own, index) => [...own, draws[index]]))(
     '%s by %s, as %s',
     (_, cut, kind, meet, draw) => check(meet, cut, kind, ...draw),

@@ -4,16 +4,24 @@ import { ChoiceNeeded } from './conflict.ts';
 
 /** The meets of which an import's account still stands. */
 export async function meetsOfImport({ db }: Writer, importId: number): Promise<string[]> {
+  const record = db
+    .selectFrom('imports')
+    .select('id')
+    .where('id', '=', importId)
+    .where('bundled', '=', 0)
+    .where('undoneAt', 'is', null);
+  if (!(await record.executeTakeFirst()))
+    throw new ChoiceNeeded(
+      `there is no import ${importId} to replace. "swimtrack imports list" shows the numbers`,
+    );
   const rows = await db
     .selectFrom('meetSources')
-    .select(['meetId', 'replacedBy'])
+    .select('meetId')
+    .distinct()
     .where('importId', '=', importId)
+    .where('replacedBy', 'is', null)
     .execute();
-  if (rows.length === 0)
-    throw new ChoiceNeeded(
-      `import ${importId} holds no results file or sheet. "swimtrack imports list" shows the numbers`,
-    );
-  return [...new Set(rows.flatMap(({ meetId, replacedBy }) => (replacedBy === null ? meetId : [])))];
+  return rows.map(({ meetId }) => meetId);
 }
 
 /** Earlier imports of these very bytes under other options, as when `--course LCM` was a mistake. */

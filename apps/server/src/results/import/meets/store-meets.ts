@@ -9,10 +9,12 @@ import {
   askWhichItIs,
   ChoiceNeeded,
   differencesOf,
+  hasChoice,
   isInDoubt,
   noteOnKeptRaces,
   type Choice,
 } from './conflict.ts';
+import { checkAgainstFeed } from './feed-swims.ts';
 import { rebuildFromSources, rebuildMeets } from './rebuild.ts';
 import { recogniseMeets } from './recognise.ts';
 import { meetsOfImport, misreadImports, setAside } from './replace.ts';
@@ -99,10 +101,11 @@ async function storeStatements(writer: Writer, statements: Statement[], file: Me
     if (meetId) {
       const content = (await packing)[index];
       if (isRepeat(source, content, earlier)) continue;
-      const hasChosen = isReplacing || file.corrects || file.separate;
+      const hasChosen = isReplacing || hasChoice(file);
       if (!hasChosen && (await wasReplaced(writer, meetId, content))) continue;
       const differences = differencesOf(source, earlier);
       if (!hasChosen && isInDoubt(differences)) throw askWhichItIs(source, differences);
+      if (!hasChosen && !isSheet(source)) await checkAgainstFeed(writer, source, meetId);
       // In a zip, a club's extract still belongs with the meet before it.
       if (file.separate && (earlier[0]?.importId !== importId || isInDoubt(differences))) meetId = undefined;
       const note = meetId && noteOnKeptRaces(source, differences);
