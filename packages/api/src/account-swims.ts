@@ -1,13 +1,20 @@
 import { birthWindow, certainAge, type BirthWindow } from '@swimtrack/core/age';
 import { compareDates } from '@swimtrack/core/calendar';
+import { slugOf } from '@swimtrack/core/names';
+import { countedKeptSwims } from '@swimtrack/core/own-times/kept-swims';
 import { matchOwnSwims } from '@swimtrack/core/own-times/same-swim';
+import type { KeptSwim } from './kept-swims.ts';
 import type { OwnTime } from './own-times.ts';
 import type { SavedSwimmer } from './saved-swimmers.ts';
 import type { Swim } from './swimmers.ts';
 
 export type AccountSwim = Swim & {
-  /** Typed by this account, whose id it carries. It has no points until the app scores it. */
+  /** Typed or kept in this space, under the id that it has there. It has no points until the app scores it. */
   unofficial: boolean;
+  /** Where it was kept from a results file. */
+  file?: { id: string; name: string };
+  /** The meet's last day, where a file does not give the day of the swim. */
+  lastDate?: string | null;
 };
 
 export interface AccountSwims {
@@ -19,44 +26,71 @@ export interface AccountSwims {
 /** Stands for the meet of a time that was typed without one. */
 export const NO_MEET_NAME = 'Typed times';
 
-const asSwim = ({ meetName, separateFrom: _, ...time }: OwnTime, born: BirthWindow | null): AccountSwim => ({
-  ...time,
-  meetId: `typed:${time.date}:${meetName ?? ''}`,
-  meetName: meetName ?? NO_MEET_NAME,
-  meetStartDate: time.date,
-  altitudeFeet: null,
-  teamId: null,
-  dq: false,
-  round: null,
-  leadOff: false,
-  age: certainAge(born, time.date),
-  place: null,
-  splits: null,
-  powerPoints: null,
-  finaPoints: null,
-  unofficial: true,
+export const isTyped = ({ unofficial, file }: AccountSwim): boolean => unofficial && !file;
+
+const UNOFFICIAL = { teamId: null, powerPoints: null, finaPoints: null, unofficial: true };
+
+function typedAsSwim({ separateFrom: _, ...time }: OwnTime, born: BirthWindow | null): AccountSwim {
+  const { meetName, meetStartDate = time.date, round, dq = false, leadOff = false, place, splits } = time;
+  return {
+    ...time,
+    ...UNOFFICIAL,
+    meetId: `typed:${meetStartDate}:${meetName ?? ''}`,
+    meetName: meetName ?? NO_MEET_NAME,
+    meetStartDate,
+    altitudeFeet: null,
+    dq,
+    leadOff,
+    round: round ?? null,
+    age: certainAge(born, meetStartDate),
+    place: place ?? null,
+    splits: splits ?? null,
+  };
+}
+
+const keptAsSwim = (
+  { fileId, fileName, ageDate, ...swim }: KeptSwim,
+  born: BirthWindow | null,
+): AccountSwim => ({
+  ...swim,
+  ...UNOFFICIAL,
+  meetId: `file:${swim.meetStartDate}:${slugOf(swim.meetName)}`,
+  age: (ageDate ? null : swim.age) ?? certainAge(born, swim.meetStartDate),
+  file: { id: fileId, name: fileName },
 });
 
-/** A swimmer as one account sees them, the same in the app and on the server: official and typed together. */
+/**
+ * A swimmer as one space sees them, the same in the app and on the server. A typed time gives way to a results
+ * file's swim, and both to the official one.
+ */
 export function accountSwims(
   swimmer: Pick<SavedSwimmer, 'birthYear'> &
-    Partial<Pick<SavedSwimmer, 'enteredBirthday' | 'rosterBirthday'>>,
+    Partial<Pick<SavedSwimmer, 'enteredBirthday' | 'rosterBirthday' | 'seenAge'>>,
   official: readonly Swim[],
   typed: readonly OwnTime[],
+  kept: readonly KeptSwim[] = [],
 ): AccountSwims {
-  const meetAges = new Map(official.map(({ meetStartDate, age }) => [meetStartDate, age]));
+  const fromFiles = countedKeptSwims(kept, official);
+  const ages = new Map([
+    ...(swimmer.seenAge ? [[swimmer.seenAge.date, swimmer.seenAge.age] as const] : []),
+    ...fromFiles.flatMap(({ ageDate, meetStartDate, age }) =>
+      age === null ? [] : [[ageDate ?? meetStartDate, age] as const],
+    ),
+    ...official.map(({ meetStartDate, age }) => [meetStartDate, age] as const),
+  ]);
   const born = birthWindow({
     birthDate: swimmer.enteredBirthday ?? swimmer.rosterBirthday,
     birthYear: swimmer.birthYear,
-    sightings: [...meetAges].flatMap(([date, age]) => (age === null ? [] : { date, age })),
+    sightings: [...ages].flatMap(([date, age]) => (age === null ? [] : { date, age })),
   });
-  const swims = [
+  const results = [
     ...official.map((swim) => ({
       ...swim,
       age: swim.age ?? certainAge(born, swim.meetStartDate),
       unofficial: false,
     })),
-    ...matchOwnSwims(typed, official).counted.map((time) => asSwim(time, born)),
+    ...fromFiles.map((swim) => keptAsSwim(swim, born)),
   ];
+  const swims = [...results, ...matchOwnSwims(typed, results).counted.map((time) => typedAsSwim(time, born))];
   return { swims: swims.sort((a, b) => compareDates(b.date, a.date)), birthWindow: born };
 }

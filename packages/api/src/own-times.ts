@@ -12,9 +12,16 @@ const typedTime = z.object({
   id: z.uuid(),
   event: field.event,
   course: field.course,
-  timeCs: field.timeCs,
+  timeCs: field.timeCs.nullable().describe('Null only for a DQ'),
   date: field.date,
   meetName: field.name.nullable().default(null),
+  /** The swimmer's age is taken on it. The swim's own date, if left out. */
+  meetStartDate: field.date.optional(),
+  round: field.round.optional(),
+  dq: z.boolean().optional(),
+  leadOff: z.boolean().optional(),
+  place: z.int().min(1).max(100_000).optional(),
+  splits: field.splits.optional(),
   /** The official swims, each as date/timeCs, that the user has said are different swims from this one. */
   separateFrom: z
     .array(z.string().regex(/^[\d-]{10}\/(\d{1,6}|DQ)$/))

@@ -5,6 +5,9 @@ import * as field from './fields.ts';
 import { someOf } from './space-rows.ts';
 import { swimmer, swimmerParams, type Swimmer } from './swimmers.ts';
 
+/** An age that a file gave, and the day on which it held. */
+const seenAge = z.object({ date: field.date, age: field.age });
+
 const savedSwimmer = swimmer.extend({
   swimmerId: field.id,
   addedAt: field.timestamp,
@@ -14,6 +17,12 @@ const savedSwimmer = swimmer.extend({
   enteredBirthday: field.date.nullable(),
   /** From the results, and only for a coach whom the operator has granted the swimmer's team. */
   rosterBirthday: field.date.optional(),
+  /** These three are a private swimmer's, from the file that they were added from. */
+  teamCode: field.optionalText.optional(),
+  memberId: field.optionalText.optional(),
+  seenAge: seenAge.nullable().optional(),
+  /** Changes whenever their swims from files do. Absent until some are kept. */
+  keptRevision: z.string().optional(),
 });
 export type SavedSwimmer = z.infer<typeof savedSwimmer>;
 
@@ -39,7 +48,7 @@ export const saveSwimmer = endpoint({
 export const deleteSavedSwimmer = endpoint({
   ...saveSwimmer,
   method: 'delete',
-  summary: 'Remove a saved swimmer, with their goals and typed times',
+  summary: 'Remove a saved swimmer, with their goals and own times',
   response: done,
 });
 
@@ -50,7 +59,18 @@ export const setBirthday = endpoint({
   body: z.object({ birthday: field.date.nullable() }),
 });
 
-export const privateSwimmer = z.object({ name: field.name, sex: field.sex, birthday: field.date });
+export const privateSwimmer = z.object({
+  name: field.name,
+  sex: field.sex,
+  /** Without one, the age is narrowed from `birthYear`, `seenAge` and the ages on their swims. */
+  birthday: field.date.nullable(),
+  birthYear: z.int().min(1900).max(2200).nullable().optional(),
+  seenAge: seenAge.nullable().optional(),
+  teamName: field.name.nullable().optional(),
+  teamCode: field.text(20).nullable().optional(),
+  lsc: field.text(20).nullable().optional(),
+  memberId: field.text(40).nullable().optional(),
+});
 export type PrivateSwimmer = z.infer<typeof privateSwimmer>;
 
 export const putPrivateSwimmer = endpoint({
@@ -89,21 +109,24 @@ export const asSavedSwimmer = (swimmer: Swimmer, addedAt: string): SavedSwimmer 
 
 export const asSavedPrivateSwimmer = (
   id: string,
-  { name, sex, birthday }: PrivateSwimmer,
+  { name, sex, birthday, birthYear, seenAge, teamName, teamCode, lsc, memberId }: PrivateSwimmer,
   addedAt: string,
 ): SavedSwimmer => ({
   id,
   name,
   sex,
-  birthYear: yearOf(birthday),
+  birthYear: birthday ? yearOf(birthday) : (birthYear ?? null),
   ageGroup: null,
   teamId: null,
-  teamName: null,
-  lsc: null,
+  teamName: teamName ?? null,
+  lsc: lsc ?? null,
   zone: null,
   revision: 0,
   swimmerId: id,
   addedAt,
   isPrivate: true,
   enteredBirthday: birthday,
+  ...(teamCode && { teamCode }),
+  ...(memberId && { memberId }),
+  ...(seenAge && { seenAge }),
 });

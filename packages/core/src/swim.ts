@@ -1,4 +1,5 @@
 import { compareRaces, type Course } from './event.ts';
+import { formatTime } from './time.ts';
 
 export const ROUNDS = ['prelim', 'semi', 'swim-off', 'final', 'time-trial'] as const;
 export type Round = (typeof ROUNDS)[number];
@@ -23,6 +24,10 @@ export type Standing<S extends SwimResult> = S & { timeCs: number };
 
 export const stands = <S extends SwimResult>(swim: S): swim is Standing<S> =>
   !swim.dq && swim.timeCs !== null;
+
+/** "1:03.50", or "DQ". */
+export const outcomeText = ({ timeCs, dq }: { timeCs: number | null; dq?: boolean }): string =>
+  dq || timeCs === null ? 'DQ' : formatTime(timeCs);
 
 /** Of two equal times, the earlier swim is the best. */
 const beats = (swim: Standing<SwimResult>, best: Standing<SwimResult> | undefined) =>

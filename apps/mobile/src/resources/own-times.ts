@@ -19,7 +19,7 @@ import {
 import { formatDate, yearOf } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
-import { formatTime } from '@swimtrack/core/time';
+import { outcomeText } from '@swimtrack/core/swim';
 import { request } from '@/sync/client';
 import { patchRow, putRow, putRows, removeRow } from '@/sync/collection';
 import { changedFields } from '@/sync/edit';
@@ -28,8 +28,8 @@ import { joinFacts } from '@/ui/wording';
 import { refreshEverything } from './refresh';
 import { swimmerName } from './swimmers';
 
-const describeTime = ({ event, course, timeCs, date, meetName }: TypedTime) =>
-  joinFacts(`${eventName(event)} ${course} ${formatTime(timeCs)}`, formatDate(date), meetName);
+const describeTime = ({ event, course, date, meetName, ...time }: TypedTime) =>
+  joinFacts(`${eventName(event)} ${course} ${outcomeText(time)}`, formatDate(date), meetName);
 
 export const saveTimes = (swimmerId: string, times: TypedTime[]) =>
   putRows(

@@ -1,9 +1,12 @@
 import { accountSwims, type AccountSwim } from '@swimtrack/api/account-swims';
 import { pathOf } from '@swimtrack/api/endpoint';
+import { listKeptSwims, type KeptSwim } from '@swimtrack/api/kept-swims';
 import { listOwnTimes, type OwnTime } from '@swimtrack/api/own-times';
 import { listSavedSwimmers, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { getSwimmer, listSwims, type Swim, type Swimmer } from '@swimtrack/api/swimmers';
 import type { BirthWindow } from '@swimtrack/core/age';
+import { groupsOf } from '@swimtrack/core/groups';
+import { remember } from '@swimtrack/core/standards/remember';
 import { replaceEqualDeep, useQueries } from '@tanstack/react-query';
 import { getDefaultStore, useAtomValue } from 'jotai';
 import { useCallback, useEffect, useMemo } from 'react';
@@ -12,13 +15,21 @@ import { currentRows, useCollection } from '@/sync/collection';
 import { withData, type Loadable } from '@/sync/loadable';
 import { preferenceAtom } from '@/sync/preference';
 import { keyOf, requestAll, revisionedQuery, useApi } from '@/sync/query';
-import { useOwner } from '@/sync/space';
+import { scopeOfOwner, useOwner } from '@/sync/space';
 
 export interface SwimmerProfile {
   swimmer: Swimmer | SavedSwimmer;
-  /** Newest first: the official swims, and the typed times that have not given way to one. */
+  /** Newest first: the official swims, and the own times that have not given way to one. */
   swims: AccountSwim[];
   birth: BirthWindow | null;
+  /** What `swims` was made from. */
+  sources: SwimSources;
+}
+
+export interface SwimSources {
+  official: Swim[];
+  typed: OwnTime[];
+  kept: KeptSwim[];
 }
 
 export const isSaved = (swimmer: SwimmerProfile['swimmer']): swimmer is SavedSwimmer => 'addedAt' in swimmer;
@@ -46,61 +57,95 @@ export function useSelectedSwimmer(): SavedSwimmer | undefined {
   return saved?.find((swimmer) => swimmer.id === id) ?? saved?.[0];
 }
 
-const NO_SWIMS: Swim[] = [];
+const NONE: never[] = [];
+
+const bySwimmer = remember(
+  (times: OwnTime[]) =>
+    new Map(groupsOf(times, ({ swimmerId }) => swimmerId).map((own) => [own[0].swimmerId, own])),
+);
 
 /** A profile keeps its identity until its swimmer's data changes, since the cut rules cache on it. */
-const built = new WeakMap<object, { official: Swim[]; typed: OwnTime[]; profile: SwimmerProfile }>();
+const built = new WeakMap<object, SwimmerProfile>();
 
-function profileOf(
-  swimmer: SwimmerProfile['swimmer'],
-  official: Swim[],
-  ownTimes: OwnTime[],
-): SwimmerProfile {
-  const typed = isSaved(swimmer) ? ownTimes.filter(({ swimmerId }) => swimmerId === swimmer.id) : [];
+function profileOf(swimmer: SwimmerProfile['swimmer'], sources: SwimSources): SwimmerProfile {
   const last = built.get(swimmer);
-  if (last?.official === official && replaceEqualDeep(last.typed, typed) === last.typed) return last.profile;
-  const { swims, birthWindow } = accountSwims(swimmer, official, typed);
-  const profile = { swimmer, swims, birth: birthWindow };
-  built.set(swimmer, { official, typed, profile });
+  if (last && replaceEqualDeep(last.sources, sources) === last.sources) return last;
+  const { swims, birthWindow } = accountSwims(swimmer, sources.official, sources.typed, sources.kept);
+  const profile = { swimmer, swims, birth: birthWindow, sources };
+  built.set(swimmer, profile);
   return profile;
+}
+
+type SwimsQuery<Row> = (
+  swimmer: SwimmerProfile['swimmer'],
+  owner: string | undefined,
+) => ReturnType<typeof revisionedQuery<Row[]>> | null;
+
+const officialQuery: SwimsQuery<Swim> = (swimmer, owner) => {
+  if (isPrivate(swimmer)) return null;
+  const input = { params: { swimmerId: swimmer.id }, query: {} };
+  return revisionedQuery(keyOf(owner, pathOf(listSwims, input)), swimmer.revision, () =>
+    requestAll(listSwims, input),
+  );
+};
+
+export const keptQuery: SwimsQuery<KeptSwim> = (swimmer, owner) => {
+  if (!owner || !isSaved(swimmer) || !swimmer.keptRevision) return null;
+  const input = { params: { swimmerId: swimmer.id } };
+  return revisionedQuery(keyOf(owner, pathOf(listKeptSwims, input)), swimmer.keptRevision, () =>
+    requestAll(listKeptSwims, input, scopeOfOwner(owner)),
+  );
+};
+
+/** Each swimmer's swims are fetched and stored apart, so that a change to one costs nothing for the others. */
+function useSwimsById<Row>(
+  swimmers: readonly SwimmerProfile['swimmer'][] | undefined,
+  queryOf: SwimsQuery<Row>,
+) {
+  const owner = useOwner();
+  const wanted = useMemo(
+    () =>
+      (swimmers ?? []).flatMap((swimmer) => {
+        const query = queryOf(swimmer, owner);
+        return query ? { id: swimmer.id, query } : [];
+      }),
+    [swimmers, owner, queryOf],
+  );
+  return useQueries({
+    queries: useMemo(() => wanted.map(({ query }) => query), [wanted]),
+    combine: useCallback(
+      (results: Loadable<{ value: Row[] }>[]) => {
+        if (!results.every((result) => result.data)) return withData(results, undefined);
+        return withData(results, new Map(wanted.map(({ id }, at) => [id, results[at]?.data?.value])));
+      },
+      [wanted],
+    ),
+  });
 }
 
 /** Pass a stable array: the list of profiles is rebuilt when it changes. */
 export function useProfiles(
   swimmers: readonly SwimmerProfile['swimmer'][] | undefined,
 ): Loadable<SwimmerProfile[]> {
-  const owner = useOwner();
   const ownTimes = useOwnTimes();
-  const imported = useMemo(() => swimmers?.filter((swimmer) => !isPrivate(swimmer)) ?? [], [swimmers]);
-  const queries = useMemo(
-    () =>
-      imported.map(({ id, revision }) => {
-        const input = { params: { swimmerId: id }, query: {} };
-        return revisionedQuery(keyOf(owner, pathOf(listSwims, input)), revision, () =>
-          requestAll(listSwims, input),
-        );
-      }),
-    [imported, owner],
-  );
-  const official = useQueries({
-    queries,
-    combine: useCallback(
-      (results: Loadable<{ value: Swim[] }>[]) => {
-        if (!results.every((result) => result.data)) return withData(results, undefined);
-        return withData(results, new Map(imported.map(({ id }, at) => [id, results[at]?.data?.value])));
-      },
-      [imported],
-    ),
-  });
-  const [swimsById, typed] = [official.data, ownTimes.data];
+  const official = useSwimsById(swimmers, officialQuery);
+  const kept = useSwimsById(swimmers, keptQuery);
+  const [officialById, keptById, typed] = [official.data, kept.data, ownTimes.data];
   const profiles = useMemo(
     () =>
-      swimsById &&
+      officialById &&
+      keptById &&
       typed &&
-      swimmers?.map((swimmer) => profileOf(swimmer, swimsById.get(swimmer.id) ?? NO_SWIMS, typed)),
-    [swimmers, swimsById, typed],
+      swimmers?.map((swimmer) =>
+        profileOf(swimmer, {
+          official: officialById.get(swimmer.id) ?? NONE,
+          typed: (isSaved(swimmer) && bySwimmer(typed).get(swimmer.id)) || NONE,
+          kept: keptById.get(swimmer.id) ?? NONE,
+        }),
+      ),
+    [swimmers, officialById, keptById, typed],
   );
-  return withData([official, ownTimes], profiles);
+  return withData([official, kept, ownTimes], profiles);
 }
 
 /** The profile of a swimmer who is already in hand, such as a row of a list. */
@@ -124,7 +169,9 @@ export function useSwimmersOffline(): SwimmerProfile[] | undefined {
     if (!owner || !isLoaded) return;
     void forgetStoredAnswers(
       (whose, path) =>
-        whose === owner && path.startsWith('/swims/') && !queryClient.getQueryState(keyOf(owner, path)),
+        whose === owner &&
+        /^\/swims\/|\/keptSwims$/.test(path) &&
+        !queryClient.getQueryState(keyOf(owner, path)),
     );
   }, [owner, isLoaded]);
   return profiles;

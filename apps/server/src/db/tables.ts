@@ -3,6 +3,7 @@ import type { AccountTables } from './tables/accounts.ts';
 import type { CoachTables } from './tables/coach.ts';
 import type { GoalTables } from './tables/goals.ts';
 import type { ImportTables } from './tables/imports.ts';
+import type { KeptSwimTables } from './tables/kept-swims.ts';
 import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
 import type { RankingTables } from './tables/rankings.ts';
@@ -26,6 +27,7 @@ export type Tables = ResultTables &
   RecordTables &
   RankingTables &
   OwnTimeTables &
+  KeptSwimTables &
   PointsRowTables;
 
 /** The database, or a transaction on it. */

@@ -5,6 +5,7 @@ import { goalRoutes } from '../space/goals/routes.ts';
 import { healthRoutes } from '../ops/health/routes.ts';
 import { memberRoutes } from '../space/members/routes.ts';
 import { relaySwimmerRoutes } from '../space/relay-swimmers/routes.ts';
+import { keptSwimRoutes } from '../space/kept-swims/routes.ts';
 import { ownTimeRoutes } from '../space/own-times/routes.ts';
 import { ownStandardRoutes } from '../space/own-standards/routes.ts';
 import { planRoutes } from '../account/subscription/routes.ts';
@@ -36,6 +37,7 @@ export const ROUTES: Route[] = [
   ...compareRoutes,
   ...savedSwimmerRoutes,
   ...ownTimeRoutes,
+  ...keptSwimRoutes,
   ...goalRoutes,
   ...memberRoutes,
   ...relaySwimmerRoutes,

@@ -1,6 +1,8 @@
 import { ageOn, OLDEST_AGE } from '../age.ts';
 import { formatDate, yearOf } from '../calendar.ts';
 import { eventName, individualEvents, type Course } from '../event.ts';
+import { timeProblem } from '../plausible-time.ts';
+import type { SwimResult } from '../swim.ts';
 
 /** Why a date cannot be a swimmer's birthday, or null. */
 export function birthdayProblem(
@@ -20,6 +22,15 @@ export function swimDateProblem(date: string, today: string, birthday: string | 
   if (birthday && date <= birthday) return `${formatDate(date)} is before the swimmer was born`;
   return null;
 }
+
+/** Why a swim cannot be kept from a file, or null. Results may hold events that no form offers. */
+export const keptSwimProblem = (
+  { event, course, timeCs, date, dq }: SwimResult,
+  today: string,
+  birthday: string | null,
+): string | null =>
+  (timeCs === null || dq ? null : timeProblem(event, course, timeCs)) ??
+  swimDateProblem(date, today, birthday);
 
 /** The events that a time can be typed for: the recognised ones, and the 25s of young swimmers. */
 export const typeableEvents = (course: Course): string[] => [

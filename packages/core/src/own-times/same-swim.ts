@@ -1,9 +1,13 @@
 import { DAY_MS } from '../calendar.ts';
 import { stands, type Round, type SwimResult } from '../swim.ts';
 
-type OfficialSwim = SwimResult & { round?: Round | null };
+type OfficialSwim = SwimResult & {
+  round?: Round | null;
+  /** Printed results give only the meet's days: the swim was between `date` and this. */
+  lastDate?: string | null;
+};
 
-/** A swim that a family typed, pasted or kept from a file. */
+/** A swim that a family typed or pasted. */
 export interface OwnSwim extends Omit<SwimResult, 'dq'> {
   dq?: boolean;
   round?: Round | null;
@@ -70,7 +74,13 @@ function likelyPairs<Own extends OwnSwim, Official extends OfficialSwim>(
     return (byRace.get(raceOf(own)) ?? []).flatMap(([official, day]) => {
       if (own.round && official.round && own.round !== official.round) return [];
       const csApart = own.timeCs && official.timeCs ? Math.abs(own.timeCs - official.timeCs) : Infinity;
-      const pair = { own, official, csApart, daysApart: Math.abs(day - ownDay) / DAY_MS };
+      const lastDay = official.lastDate ? Date.parse(official.lastDate) : day;
+      const pair = {
+        own,
+        official,
+        csApart,
+        daysApart: Math.max(day - ownDay, ownDay - lastDay, 0) / DAY_MS,
+      };
       const sign = SIGNS.findIndex(([, shows]) => shows(pair));
       const likeness = SIGNS[sign]?.[0];
       if (!likeness || (likeness !== 'same' && own.separateFrom?.includes(swimMark(official)))) return [];

@@ -16,6 +16,7 @@ import { addMeetRules } from './014-meet-rules.ts';
 import { addImportEvidence } from './015-import-evidence.ts';
 import { addSeparateSwims } from './016-separate-swims.ts';
 import { createOwnStandards } from './017-own-standards.ts';
+import { createKeptSwims } from './018-kept-swims.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -36,4 +37,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '015-import-evidence': addImportEvidence,
   '016-separate-swims': addSeparateSwims,
   '017-own-standards': createOwnStandards,
+  '018-kept-swims': createKeptSwims,
 };

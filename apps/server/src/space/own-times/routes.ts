@@ -8,13 +8,18 @@ import { readPage } from '../../http/paging.ts';
 import { DONE, route, type SpaceRequest } from '../../http/route.ts';
 import { ensureSaved, requireSavedSwimmer } from '../saved-swimmers/saved-swimmers.ts';
 import { asOwnTime, selectOwnTimes } from './account-swims.ts';
+import { storeSplits } from './stored-splits.ts';
 
 const PAGE_SIZE = 2000;
 
-function checkTime({ event, course, timeCs, date }: api.TypedTime, swimmer: SavedSwimmer, now: Date): void {
+function checkTime(
+  { event, course, timeCs, date, dq }: api.TypedTime,
+  swimmer: SavedSwimmer,
+  now: Date,
+): void {
   const problem =
     eventProblem(event, course) ??
-    timeProblem(event, course, timeCs) ??
+    (timeCs === null ? (dq ? null : 'Only a DQ can have no time') : timeProblem(event, course, timeCs)) ??
     swimDateProblem(date, latestToday(now), swimmer.enteredBirthday);
   if (problem) throw new ApiError('invalid', problem);
 }
@@ -42,7 +47,14 @@ async function requireRoomForTimes(
   }
 }
 
-const asStored = (time: api.TypedTime) => ({ ...time, separateFrom: time.separateFrom?.join(' ') || null });
+const asStored = (time: api.TypedTime) => ({
+  ...time,
+  timeCs: time.timeCs ?? 0,
+  dq: time.dq ? 1 : null,
+  leadOff: time.leadOff ? 1 : null,
+  splits: storeSplits(time.splits),
+  separateFrom: time.separateFrom?.join(' ') || null,
+});
 
 export const ownTimeRoutes = [
   route(api.listOwnTimes, ({ db, space, query }) =>

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 
@@ -13,6 +14,8 @@ export const ATTACHED_TABLES: Record<AttachedTable, { onePer?: string[] }> = {
   timeGoals: {},
   imxGoals: {},
   ownTimes: {},
+  keptSwims: {},
+  nameAnswers: {},
   linkedSwimmers: {},
   meetEntries: { onePer: ['planId'] },
   relayLegs: {},
@@ -23,13 +26,14 @@ export async function moveSavedSwimmer(db: Db, fromId: string, toId: string, use
   if (fromId === toId) return;
   const moving = sql<boolean>`"swimmerId" = ${fromId} ${userId ? sql`and "userId" = ${userId}` : sql``}`;
 
+  // A new revision, since the swims that they kept from files are now both swimmers'.
+  const keptRevision = sql`case when "keptRevision" is not null then ${randomUUID()} end`;
   await sql`
-    insert into "savedSwimmers" ("userId", "swimmerId", "addedAt", "enteredBirthday")
-    select "userId", ${toId}, "addedAt", "enteredBirthday" from "savedSwimmers" where ${moving}
+    insert into "savedSwimmers" ("userId", "swimmerId", "addedAt", "enteredBirthday", "keptRevision")
+    select "userId", ${toId}, "addedAt", "enteredBirthday", ${keptRevision} from "savedSwimmers" where ${moving}
     on conflict ("userId", "swimmerId") do update
-    set "enteredBirthday" = coalesce("savedSwimmers"."enteredBirthday", excluded."enteredBirthday")`.execute(
-    db,
-  );
+    set "enteredBirthday" = coalesce("savedSwimmers"."enteredBirthday", excluded."enteredBirthday"),
+      "keptRevision" = coalesce(excluded."keptRevision", "savedSwimmers"."keptRevision")`.execute(db);
 
   const inOneMeet = await db
     .selectFrom(db.selectFrom('meetEntries').selectAll().where(moving).as('moved'))

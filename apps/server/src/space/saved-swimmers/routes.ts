@@ -10,14 +10,12 @@ import {
   type PrivateSwimmer,
   type SavedSwimmer,
 } from '@swimtrack/api/saved-swimmers';
-import { latestToday } from '@swimtrack/core/calendar';
-import { birthdayProblem } from '@swimtrack/core/own-times/checks';
 import { DONE, onlyPage, route, type SpaceRequest } from '../../http/route.ts';
 import { requireSwimmer } from '../../browse/swimmers/swimmers.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
+import { addPrivateSwimmers, checkBirthday } from './private-swimmers.ts';
 import { moveSavedSwimmer } from './move-swimmer.ts';
 import {
-  addSavedSwimmer,
   ensureSaved,
   findSavedSwimmer,
   presentId,
@@ -25,16 +23,11 @@ import {
   requireSavedSwimmer,
 } from './saved-swimmers.ts';
 
-function checkBirthday(birthday: string, now: Date, swims: { date: string }[] = []) {
-  const problem = birthdayProblem(birthday, latestToday(now), swims);
-  if (problem) throw new ApiError('invalid', problem);
-}
-
 /** A swimmer who has since been linked keeps the name and sex of their results, and takes only the birthday. */
 async function editDetails(
   { db, space, now }: SpaceRequest,
   saved: SavedSwimmer,
-  { name, sex, birthday }: Partial<PrivateSwimmer>,
+  { name, sex, birthday, seenAge, ...details }: Partial<PrivateSwimmer>,
 ) {
   if (birthday && birthday !== saved.enteredBirthday)
     checkBirthday(birthday, now(), (await readAccountSwims(db, space, saved)).swims);
@@ -42,7 +35,9 @@ async function editDetails(
     .updateTable('savedSwimmers')
     .set({
       enteredBirthday: birthday ?? saved.enteredBirthday,
-      ...(saved.isPrivate && { privateName: name, privateSex: sex }),
+      addedByFile: null,
+      ...(saved.isPrivate && { ...details, privateName: name, privateSex: sex }),
+      ...(seenAge !== undefined && { seenOn: seenAge?.date ?? null, seenAge: seenAge?.age ?? null }),
     })
     .where(({ and }) => and({ userId: space.id, swimmerId: saved.id }))
     .execute();
@@ -67,10 +62,10 @@ export const savedSwimmerRoutes = [
     const saved = await requireSavedSwimmer(db, space, params.swimmerId);
     const { id, isPrivate } = saved;
     if (birthday) checkBirthday(birthday, now(), (await readAccountSwims(db, space, saved)).swims);
-    else if (isPrivate) throw new ApiError('invalid', 'A private swimmer needs a birthday');
+    else if (isPrivate && !saved.seenAge) throw new ApiError('invalid', 'A private swimmer needs a birthday');
     await db
       .updateTable('savedSwimmers')
-      .set({ enteredBirthday: birthday })
+      .set({ enteredBirthday: birthday, addedByFile: null })
       .where('userId', '=', space.id)
       .where('swimmerId', '=', id)
       .execute();
@@ -78,22 +73,10 @@ export const savedSwimmerRoutes = [
   }),
 
   route(putPrivateSwimmer, async (request) => {
-    const {
-      db,
-      space,
-      now,
-      params: { swimmerId },
-      body,
-    } = request;
-    if (await db.selectFrom('swimmers').select('id').where('id', '=', swimmerId).executeTakeFirst()) {
-      throw new ApiError('conflict', 'That id belongs to an imported swimmer');
-    }
-    const saved = await findSavedSwimmer(db, space, swimmerId);
-    if (saved) return editDetails(request, saved, body);
-    checkBirthday(body.birthday, now());
-    const details = { privateName: body.name, privateSex: body.sex, enteredBirthday: body.birthday };
-    await addSavedSwimmer(request, swimmerId, details);
-    return requireSavedSwimmer(db, space, swimmerId);
+    const { db, space, params, body } = request;
+    const wasSaved = await findSavedSwimmer(db, space, params.swimmerId);
+    await addPrivateSwimmers(request, [{ ...body, id: params.swimmerId }]);
+    return wasSaved ? editDetails(request, wasSaved, body) : requireSavedSwimmer(db, space, params.swimmerId);
   }),
 
   route(editPrivateSwimmer, async (request) => {

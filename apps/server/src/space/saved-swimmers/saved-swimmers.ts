@@ -1,7 +1,7 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { asSavedPrivateSwimmer, asSavedSwimmer, type SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { prepared, type Slots } from '../../db/prepared.ts';
-import type { Db, Row } from '../../db/tables.ts';
+import type { Db } from '../../db/tables.ts';
 import { requireRoom } from '../../account/subscription/plan.ts';
 import { withinLimit } from '../../http/list-limits.ts';
 import type { SpaceRequest } from '../../http/route.ts';
@@ -18,10 +18,7 @@ const selectSaved = (db: Db, { id, onlyId }: OfSpace) =>
     .where('swimmerId', '=', ({ fn }) => fn.coalesce(onlyId, 'swimmerId'));
 
 const findSaved = prepared((db, scope: OfSpace) =>
-  selectSaved(db, scope)
-    .select(['swimmerId', 'addedAt', 'enteredBirthday', 'privateName', 'privateSex'])
-    .orderBy('addedAt')
-    .orderBy('swimmerId'),
+  selectSaved(db, scope).selectAll().orderBy('addedAt').orderBy('swimmerId'),
 );
 
 const findImported = prepared((db, scope: OfSpace) =>
@@ -51,14 +48,24 @@ export async function readSavedSwimmers(db: Db, space: Space, onlyId?: string): 
   const importedById = new Map((await findImported(db, scope)).map((swimmer) => [swimmer.id, swimmer]));
   const birthDates = new Map((await findCoached(db, scope)).map(({ id, birthDate }) => [id, birthDate]));
 
-  return rows.flatMap(({ swimmerId, addedAt, enteredBirthday, privateName, privateSex }) => {
-    if (privateName && privateSex && enteredBirthday) {
-      const details = { name: privateName, sex: privateSex, birthday: enteredBirthday };
-      return asSavedPrivateSwimmer(swimmerId, details, addedAt);
+  return rows.flatMap((row) => {
+    const { swimmerId, addedAt, enteredBirthday, privateName, privateSex, seenOn, seenAge } = row;
+    const keptRevision = row.keptRevision ?? undefined;
+    if (privateName && privateSex) {
+      const details = {
+        ...row,
+        name: privateName,
+        sex: privateSex,
+        birthday: enteredBirthday,
+        seenAge: seenOn && seenAge !== null ? { date: seenOn, age: seenAge } : null,
+      };
+      return { ...asSavedPrivateSwimmer(swimmerId, details, addedAt), keptRevision };
     }
     const swimmer = importedById.get(swimmerId);
     const rosterBirthday = birthDates.get(swimmerId) ?? undefined;
-    return swimmer ? { ...asSavedSwimmer(swimmer, addedAt), enteredBirthday, rosterBirthday } : [];
+    return swimmer
+      ? { ...asSavedSwimmer(swimmer, addedAt), enteredBirthday, rosterBirthday, keptRevision }
+      : [];
   });
 }
 
@@ -86,21 +93,6 @@ export async function requireSavedSwimmer(db: Db, space: Space, swimmerId: strin
   return saved;
 }
 
-type Details = Partial<Pick<Row<'savedSwimmers'>, 'privateName' | 'privateSex' | 'enteredBirthday'>>;
-
-/** Within the plan's limit. Gives the time of adding. */
-export async function addSavedSwimmer(
-  request: SpaceRequest,
-  swimmerId: string,
-  details: Details = {},
-): Promise<string> {
-  const { db, space, now } = request;
-  await requireRoom(request, 'savedSwimmers', (await readSavedSwimmers(db, space)).length);
-  const row = { userId: space.id, swimmerId, addedAt: now().toISOString(), ...details };
-  await withinLimit(request, 'savedSwimmers', () => db.insertInto('savedSwimmers').values(row).execute());
-  return row.addedAt;
-}
-
 /** Saves a swimmer unless they are saved already. Attach rows to the id returned: a link or a merge changes it. */
 export async function ensureSaved(
   request: SpaceRequest,
@@ -113,7 +105,10 @@ export async function ensureSaved(
   if (savedOnly) throw notSaved();
 
   const swimmer = await requireSwimmer(db, swimmerId);
-  return asSavedSwimmer(swimmer, await addSavedSwimmer(request, swimmer.id));
+  await requireRoom(request, 'savedSwimmers', (await readSavedSwimmers(db, space)).length);
+  const row = { userId: space.id, swimmerId: swimmer.id, addedAt: request.now().toISOString() };
+  await withinLimit(request, 'savedSwimmers', () => db.insertInto('savedSwimmers').values(row).execute());
+  return asSavedSwimmer(swimmer, row.addedAt);
 }
 
 /** Saves those of many imported swimmers who can be shown, following merges. It checks no plan limit. */

@@ -1,10 +1,11 @@
+import { isTyped } from '@swimtrack/api/account-swims';
 import { formatDate } from '@swimtrack/core/calendar';
 import { countOf } from '@swimtrack/core/numbers';
 import { matchOwnSwims, swimMark } from '@swimtrack/core/own-times/same-swim';
-import { formatTime } from '@swimtrack/core/time';
+import { outcomeText } from '@swimtrack/core/swim';
 import { useMemo, useState } from 'react';
 import { deleteTime, editTime } from '@/resources/own-times';
-import { useOwnTimes, type SwimmerProfile } from '@/resources/swimmers';
+import { type SwimmerProfile } from '@/resources/swimmers';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
@@ -15,14 +16,12 @@ import { raceName } from '@/parts/race-name';
 import { joinFacts } from '@/ui/wording';
 
 /** Asks about a time that the family added and an official swim that may be the same one. */
-export function SameSwimQuestion({ profile: { swimmer, swims } }: { profile: SwimmerProfile }) {
-  const ownTimes = useOwnTimes().data;
+export function SameSwimQuestion({ profile: { sources, swims } }: { profile: SwimmerProfile }) {
   const [isOpen, setOpen] = useState(false);
   const [question, ...later] = useMemo(() => {
-    const own = ownTimes?.filter(({ swimmerId }) => swimmerId === swimmer.id) ?? [];
-    const official = swims.filter(({ unofficial }) => !unofficial);
-    return matchOwnSwims(own, official).matches.filter(({ likeness }) => likeness !== 'same');
-  }, [ownTimes, swimmer.id, swims]);
+    const results = swims.filter((swim) => !isTyped(swim));
+    return matchOwnSwims(sources.typed, results).matches.filter(({ likeness }) => likeness !== 'same');
+  }, [sources, swims]);
   if (!question) return null;
 
   const { own, official, likeness } = question;
@@ -45,16 +44,16 @@ export function SameSwimQuestion({ profile: { swimmer, swims } }: { profile: Swi
           <Card flush>
             <ListRow
               first
-              title={`Yours: ${formatTime(own.timeCs)}`}
+              title={`Yours: ${outcomeText(own)}`}
               subtitle={joinFacts(formatDate(own.date), own.meetName)}
             />
             <ListRow
-              title={`Official: ${official.dq || !official.timeCs ? 'DQ' : formatTime(official.timeCs)}`}
+              title={`${official.file ? 'In the file' : 'Official'}: ${outcomeText(official)}`}
               subtitle={joinFacts(formatDate(official.date), official.meetName)}
             />
           </Card>
           <Text variant="small" tone="muted">
-            Until you answer, {likeness === 'likely' ? 'only the official swim counts' : 'both count'}.
+            Until you answer, {likeness === 'likely' ? 'only the one in the results counts' : 'both count'}.
           </Text>
           <Button label="Same swim: remove mine" onPress={answerWith(() => deleteTime(own))} />
           <Button kind="secondary" label="Two swims: keep both" onPress={answerWith(keepBoth)} />

@@ -1,6 +1,6 @@
 import { COURSES, eventName } from '@swimtrack/core/event';
 import { typeableEvents } from '@swimtrack/core/own-times/checks';
-import { formatTime } from '@swimtrack/core/time';
+import { outcomeText } from '@swimtrack/core/swim';
 import { useLocalSearchParams } from 'expo-router';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import { useState } from 'react';
@@ -51,7 +51,7 @@ function EditTime({ profile }: { profile: SwimmerProfile }) {
 
   const onDone = () => goBack(profileLink(profile.swimmer.id));
   const remove = async () => {
-    const title = `Delete ${eventName(time.event)} ${formatTime(time.timeCs)}?`;
+    const title = `Delete ${eventName(time.event)} ${outcomeText(time)}?`;
     if (!(await confirm({ title, message: 'It will stop counting for cuts and goals.', action: 'Delete' })))
       return;
     await deleteTime(time);
@@ -59,7 +59,11 @@ function EditTime({ profile }: { profile: SwimmerProfile }) {
   };
   return (
     <>
-      <TimeForm profile={profile} start={time} onDone={onDone} />
+      {time.dq ? (
+        <Text>{eventName(time.event)}: DQ. It counts for nothing.</Text>
+      ) : (
+        <TimeForm profile={profile} start={time} onDone={onDone} />
+      )}
       <Button kind="danger" label="Delete time" onPress={remove} />
     </>
   );
