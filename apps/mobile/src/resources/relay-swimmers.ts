@@ -12,7 +12,7 @@ import { useUser } from '@/sync/session';
 type TypedSwimmer = ItemOf<typeof relaySwimmers.list>;
 
 /** A visitor's, which wait on the device for an account. Release 0.1 kept everyone's here. */
-const onDeviceAtom = preferenceAtom<TypedSwimmer[]>('relay-swimmers', []);
+export const relaySwimmersOnDeviceAtom = preferenceAtom<TypedSwimmer[]>('relay-swimmers', []);
 
 const writes = rowWrites(relaySwimmers, ({ name, timesByCourse }) => ({
   name: `${name} in the relay builder`,
@@ -27,7 +27,7 @@ const NONE: TypedSwimmer[] = [];
 
 /** The swimmers typed into the relay builder. */
 export function useRelaySwimmers() {
-  const [onDevice, setOnDevice] = useAtom(onDeviceAtom);
+  const [onDevice, setOnDevice] = useAtom(relaySwimmersOnDeviceAtom);
   const inSpace = useCollection(relaySwimmers.list).data ?? NONE;
   if (useUser()) return { typed: inSpace, ...writes };
   return {
@@ -41,9 +41,9 @@ export function useRelaySwimmers() {
 
 async function moveIntoSpace(): Promise<void> {
   const store = getDefaultStore();
-  for (const swimmer of store.get(onDeviceAtom)) {
+  for (const swimmer of store.get(relaySwimmersOnDeviceAtom)) {
     await writes.add(swimmer);
-    store.set(onDeviceAtom, (rest) => rest.filter(({ id }) => id !== swimmer.id));
+    store.set(relaySwimmersOnDeviceAtom, (rest) => rest.filter(({ id }) => id !== swimmer.id));
   }
 }
 

@@ -2,7 +2,9 @@ import { requestPasswordReset } from '@swimtrack/api/account';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as iap from 'expo-iap';
 import { router } from 'expo-router';
+import { getDefaultStore } from 'jotai';
 import { Linking, Platform } from 'react-native';
+import { relaySwimmersOnDeviceAtom } from '@/resources/relay-swimmers';
 import { lapseSession } from '@/sync/session';
 import { deviceItems, keychain } from '../../../test/device';
 import { mockApi, network, refusal } from '../../../test/mock-api';
@@ -193,4 +195,18 @@ test('the upgrade sheet checks the plan before it sells', async () => {
   await pressTopmost('Upgrade');
   await shown('You already have Premium.');
   expect(screen.queryByText(SUBSCRIBE)).toBeNull();
+});
+
+test('relay swimmers that were typed on this device move into the account', async () => {
+  const typed = { id: 'relay-1', name: 'Noor', sex: 'F', age: 12, timesByCourse: { SCY: { '50 FR': 3120 } } };
+  const saved = jest.fn();
+  mockApi(
+    'put',
+    '/users/me/relaySwimmers/relay-1',
+    async ({ request }) => (saved(await request.json()), typed),
+  );
+  getDefaultStore().set(relaySwimmersOnDeviceAtom, [typed]);
+  await renderApp('/account');
+  await waitFor(() => expect(saved.mock.calls).toEqual([[typed]]));
+  expect(deviceItems.get('preference/relay-swimmers')).toBe('[]');
 });
