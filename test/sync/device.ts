@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as tick } from 'node:timers/promises';
-import { QueryObserver } from '@tanstack/react-query';
-import { getDefaultStore } from 'jotai';
 import { vi } from 'vitest';
+import { getDefaultStore, QueryObserver } from '../../apps/mobile/test/state-libraries.ts';
 
 const store = getDefaultStore();
 

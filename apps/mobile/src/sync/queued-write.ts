@@ -1,7 +1,7 @@
 import type { Call } from './client';
 import type { Edit, Row } from './edit';
 
-export interface Refusal {
+interface Refusal {
   message: string;
   /** The keys of the later writes that depend on this one, and so wait with it. */
   holds: string[];

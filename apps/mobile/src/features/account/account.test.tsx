@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as iap from 'expo-iap';
 import { router } from 'expo-router';
 import { getDefaultStore } from 'jotai';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import { relaySwimmersOnDeviceAtom } from '@/resources/relay-swimmers';
 import { lapseSession } from '@/sync/session';
 import { deviceItems, keychain } from '../../../test/device';
@@ -209,4 +209,15 @@ test('relay swimmers that were typed on this device move into the account', asyn
   await renderApp('/account');
   await waitFor(() => expect(saved.mock.calls).toEqual([[typed]]));
   expect(deviceItems.get('preference/relay-swimmers')).toBe('[]');
+});
+
+test("an invitation is drawn as a QR code and goes to the phone's share sheet", async () => {
+  const url = 'https://swim.example/join?code=abc';
+  mockApi('post', '/users/me/invites', { code: 'abc', url, expires: '2027-01-13T12:00:00.000Z' });
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await renderApp('/sharing');
+  await pressTopmost('Invite someone');
+  expect(await screen.findByLabelText('QR code of the link')).toBeOnTheScreen();
+  await pressTopmost('Send link');
+  expect(share).toHaveBeenCalledWith({ message: url });
 });

@@ -2,7 +2,6 @@ import type { PlanStatus } from '@swimtrack/api/account';
 import { ApiError } from '@swimtrack/api/errors';
 import { canAdd, limitReason, type Limit } from '@swimtrack/core/plan';
 import type { ServerContext } from '../../context.ts';
-import type { Db } from '../../db/tables.ts';
 
 type PlanContext = Pick<ServerContext, 'db' | 'now' | 'settings'>;
 

@@ -40,7 +40,7 @@ export async function remainingId(db: Db, swimmerId: string): Promise<string> {
   return row?.mergedInto ? remainingId(db, row.mergedInto) : swimmerId;
 }
 
-export const noSuchSwimmer = () => new ApiError('not_found', 'There is no such swimmer');
+const noSuchSwimmer = () => new ApiError('not_found', 'There is no such swimmer');
 
 /** An imported swimmer, whose id differs from the one asked for after a merge. */
 export async function requireSwimmer(db: Db, swimmerId: string): Promise<Swimmer> {

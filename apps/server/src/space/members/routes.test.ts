@@ -72,7 +72,7 @@ test('five may join; only the owner invites and removes others, and a member may
 test("the owner's plan sets the limits, whatever the member's is", async () => {
   const free = await signUp();
   const addFour = async (client) => {
-    for (const _ of [1, 2, 3]) await client.put(`/users/me/privateSwimmers/${randomUUID()}`, ADA);
+    for (let held = 0; held < 3; held++) await client.put(`/users/me/privateSwimmers/${randomUUID()}`, ADA);
     return codeOf(client.put(`/users/me/privateSwimmers/${randomUUID()}`, ADA));
   };
   expect(await addFour(await join(free, owner))).toBe('plan_limit');
