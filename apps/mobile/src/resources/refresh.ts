@@ -50,6 +50,9 @@ export function useSync(): void {
     queryKey: ['space-poll', scope],
     queryFn: () => pollSpace().then(() => null),
     refetchInterval: POLL_MS,
+    // With no data it would count as loading, and hold up the work that waits for the first screen.
+    initialData: null,
+    initialDataUpdatedAt: 0,
     notifyOnChangeProps: [],
   });
 

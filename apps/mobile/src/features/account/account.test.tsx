@@ -92,6 +92,7 @@ test('a cancelled, failed or pending purchase grants nothing, and an approval th
   expect(receipts).not.toHaveBeenCalled();
 
   await pressTopmost('Close');
+  await pass(1);
   await act(async () => store.report(PURCHASE));
   await shown('Active until Jan 6, 2028');
   expect(receipts.mock.calls).toEqual([[{ store: STORE_NAME, token: 'signed' }]]);
