@@ -89,7 +89,7 @@ const officialQuery: SwimsQuery<Swim> = (swimmer, owner) => {
   );
 };
 
-export const keptQuery: SwimsQuery<KeptSwim> = (swimmer, owner) => {
+const keptQuery: SwimsQuery<KeptSwim> = (swimmer, owner) => {
   if (!owner || !isSaved(swimmer) || !swimmer.keptRevision) return null;
   const input = { params: { swimmerId: swimmer.id } };
   return revisionedQuery(keyOf(owner, pathOf(listKeptSwims, input)), swimmer.keptRevision, () =>

@@ -1,4 +1,4 @@
-import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { isTyped, type AccountSwim } from '@swimtrack/api/account-swims';
 import type { Race } from '@swimtrack/core/event';
 import type { Href } from 'expo-router';
 
@@ -31,6 +31,6 @@ export const newSwimmerLink = (name?: string): Href => ({
   params: name ? { name } : {},
 });
 
-/** An official swim opens its meet, and a typed one its form. */
-export const swimLink = ({ id, swimmerId, meetId, unofficial }: AccountSwim) =>
-  unofficial ? editTimeLink(swimmerId, id) : meetLink(swimmerId, meetId);
+/** A typed time opens its form, and any other swim its meet. */
+export const swimLink = (swim: AccountSwim) =>
+  isTyped(swim) ? editTimeLink(swim.swimmerId, swim.id) : meetLink(swim.swimmerId, swim.meetId);

@@ -5,8 +5,8 @@ import type { FileContents } from '@swimtrack/api/files';
  * arrive there together.
  */
 export const DESTINATIONS: Record<FileContents['kind'], string | null> = {
-  results: null,
-  entries: null,
+  results: '/swimmers/results',
+  entries: '/swimmers/results',
 
   heatSheet: null,
   psychSheet: null,

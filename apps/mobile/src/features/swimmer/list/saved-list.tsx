@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useMotivational } from '@/resources/standards';
+import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
 import { deleteSwimmer, useHasRoomForSwimmer } from '@/parts/swimmers/data';
 import { newSwimmerLink } from '@/parts/swimmers/links';
 import { usePullToRefresh } from '@/shell/scroller';
@@ -43,18 +44,23 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
       <EmptyState
         icon={Search}
         title="Search for a swimmer to save"
-        message="Or add one yourself, type a time, and see its cut straight away."
+        message="Or open the results that a meet posted, as a PDF, page or zip, and pick your swimmer from them."
       >
-        <Button label="Add a swimmer yourself" onPress={addByHand} />
+        <OpenFileButton />
+        <Button kind="secondary" label="Add a swimmer yourself" onPress={addByHand} />
       </EmptyState>
     );
   }
 
   const shortcuts = (
     <Row wrap style={styles.row}>
+      <Chip label="Open a file" onPress={() => pickAndOpen()} />
       <Chip label="Squad" onPress={() => router.push('/swimmers/squad')} />
       <Chip label="Compare" onPress={() => router.push('/swimmers/compare')} />
       <Chip label="Add your own" onPress={addByHand} />
+      {saved.some(({ keptRevision }) => keptRevision) && (
+        <Chip label="Files" onPress={() => router.push('/swimmers/files')} />
+      )}
       <Chip
         label="Edit"
         spokenLabel="Edit the list"

@@ -1,4 +1,4 @@
-import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { isTyped, type AccountSwim } from '@swimtrack/api/account-swims';
 import { formatDate } from '@swimtrack/core/calendar';
 import type { MeetVisit } from '@swimtrack/core/progression';
 import type { Cut } from '@swimtrack/core/standards/cuts';
@@ -28,7 +28,8 @@ export function summaryOf({ steps }: Meet, firstCuts: FirstCuts, today: string) 
     name: first.meetName,
     startDate: first.meetStartDate,
     when: joinFacts(formatDate(first.meetStartDate, today), ...new Set(steps.map(({ swim }) => swim.course))),
-    unofficial: first.unofficial,
+    isTyped: isTyped(first),
+    isFromFile: Boolean(first.file),
     bestTimes: drops.length,
     droppedCs: drops.reduce((total, dropCs) => total + dropCs, 0),
     newCuts: [...newCuts.values()],

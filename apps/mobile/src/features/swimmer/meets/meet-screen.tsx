@@ -1,3 +1,4 @@
+import { isTyped } from '@swimtrack/api/account-swims';
 import { eventName } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { meetHistory } from '@swimtrack/core/progression';
@@ -15,6 +16,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Grid } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
+import { FromFiles } from './from-files';
 import { summaryOf, useFirstCuts } from './history';
 import { SwimResult } from './swim-result';
 
@@ -62,9 +64,7 @@ function MeetSwims({ profile }: { profile: SwimmerProfile }) {
       <Grid>
         {meet.steps.map((step) => {
           const { swim } = step;
-          const link = swim.unofficial
-            ? editTimeLink(swimmer.id, swim.id)
-            : progressionLink(swimmer.id, swim);
+          const link = isTyped(swim) ? editTimeLink(swimmer.id, swim.id) : progressionLink(swimmer.id, swim);
           return (
             <Card key={swim.id} onPress={() => router.push(link)}>
               <SwimResult
@@ -77,7 +77,8 @@ function MeetSwims({ profile }: { profile: SwimmerProfile }) {
           );
         })}
       </Grid>
-      {summary.unofficial && (
+      {summary.isFromFile && <FromFiles swims={meet.steps.map(({ swim }) => swim)} />}
+      {summary.isTyped && (
         <Text variant="small" tone="muted">
           You typed these times. Tap one to change or delete it.
         </Text>

@@ -47,7 +47,11 @@ function MeetRow({ meet, swimmerId }: { meet: ReturnType<typeof useMeetRows>[num
           <Column gap="none" grow>
             <Text variant="heading">{meet.name}</Text>
             <Text variant="small" tone="muted">
-              {joinFacts(meet.when, countOf(meet.steps.length, 'swim'))}
+              {joinFacts(
+                meet.when,
+                countOf(meet.steps.length, 'swim'),
+                meet.isFromFile && 'from a results file',
+              )}
             </Text>
             {meet.bestTimes > 0 && (
               <Text variant="small" tone="success" bold>
@@ -55,7 +59,7 @@ function MeetRow({ meet, swimmerId }: { meet: ReturnType<typeof useMeetRows>[num
               </Text>
             )}
           </Column>
-          {meet.unofficial && <Tag label="Unofficial" />}
+          {meet.isTyped && <Tag label="Unofficial" />}
           <ChevronRight size={18} color={muted} />
         </Row>
         <NewCuts cuts={meet.newCuts} />

@@ -22,12 +22,12 @@ const ROUND_NAMES: Record<Round, string> = {
   'time-trial': 'Time trial',
 };
 
-export const raceFacts = ({ round, place, leadOff, unofficial }: AccountSwim): string =>
+export const raceFacts = ({ round, place, leadOff, unofficial, file }: AccountSwim): string =>
   joinFacts(
     leadOff && 'Relay lead-off',
     round && ROUND_NAMES[round],
     place !== null && ordinal(place),
-    unofficial && 'Unofficial',
+    file ? 'From a results file' : unofficial && 'Unofficial',
   );
 
 /** The time, and what it dropped or added against the best until then. */

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ComponentProps } from 'react';
 import { isPrivate, isSaved } from '@/resources/swimmers';
+import { OpenFileButton } from '@/parts/files/open-file-button';
 import { addTimesLink } from '@/parts/swimmers/links';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -18,9 +19,12 @@ function Results(props: ProfileBodyProps) {
     <EmptyState
       icon={Timer}
       title="No results yet"
-      message={`${isSaved(swimmer) ? 'Type' : 'Save this swimmer, then type'} or paste a few times to see which cuts they reach.`}
+      message={`${isSaved(swimmer) ? 'Open' : 'Save this swimmer, then open'} a meet’s results, or type a few times, to see which cuts they reach.`}
     >
-      {isSaved(swimmer) && <Button label="Add times" onPress={() => router.push(addTimesLink(swimmer.id))} />}
+      {isSaved(swimmer) && <OpenFileButton />}
+      {isSaved(swimmer) && (
+        <Button kind="secondary" label="Add times" onPress={() => router.push(addTimesLink(swimmer.id))} />
+      )}
     </EmptyState>
   );
 }

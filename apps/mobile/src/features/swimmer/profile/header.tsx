@@ -1,9 +1,11 @@
 import { lscName } from '@swimtrack/core/lsc';
 import { Link, router } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { isPrivate, isSaved, type SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
+import { pickAndOpen } from '@/parts/files/open-file-button';
 import { useSaveSwimmer } from '@/parts/swimmers/data';
 import { ageOf } from '@/parts/swimmers/describe';
 import { addTimesLink, editSwimmerLink } from '@/parts/swimmers/links';
@@ -16,7 +18,8 @@ export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
   const { teamId, teamName, lsc } = profile.swimmer;
   const age = ageOf(profile, useToday());
   const region = lsc && lscName(lsc);
-  if (!teamId || !teamName) return joinFacts(age, region, isPrivate(profile.swimmer) && 'Added by you');
+  if (!teamId || !teamName)
+    return joinFacts(age, teamName, region, !teamName && isPrivate(profile.swimmer) && 'Added by you');
   return (
     <>
       {age && `${age} · `}
@@ -35,6 +38,7 @@ export function ProfileActions({ profile: { swimmer } }: { profile: SwimmerProfi
   if (!isSaved(swimmer)) return <Button kind="quiet" label="Save" onPress={() => save(swimmer)} />;
   return (
     <>
+      <IconButton icon={FileUp} label="Open a file" tone="accent" onPress={() => pickAndOpen()} />
       <IconButton
         icon={Plus}
         label="Add times"

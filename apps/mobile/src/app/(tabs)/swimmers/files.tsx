@@ -1,0 +1,1 @@
+export { KeptFilesScreen as default } from '@/features/files/kept-files-screen';
