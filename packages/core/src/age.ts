@@ -1,7 +1,7 @@
 import { addDays, addYears, compareDates, yearOf } from './calendar.ts';
 
 /** A birth date that makes a swimmer older than this is a typing mistake or a placeholder. */
-export const OLDEST_AGE = 110;
+export const OLDEST_AGE = 120;
 
 /** Whole years on a date. Someone born on 29 February ages up on 1 March in other years. */
 export const ageOn = (birthDate: string, date: string): number =>
