@@ -1,0 +1,140 @@
+import { addDays } from '../calendar.ts';
+import { distanceOf } from '../event.ts';
+import type { Round } from '../swim.ts';
+import { minutesOf } from './clock.ts';
+import type { Heat, PlannedSwim, Session, SessionEvent } from './meet-day.ts';
+
+export interface SheetEntry extends Omit<PlannedSwim, 'swimmerId' | 'leg' | 'withFinals' | 'date'> {
+  eventNumber: string;
+  startsAt: string | null;
+  seedCs: number | null;
+  swimsWithFinals: boolean;
+  relay: { leg: number | null } | null;
+}
+
+interface SheetEvent {
+  number: string;
+  event: string;
+  round: Round | null;
+  day: number | null;
+  session: string | null;
+  startsAt: string | null;
+  heatCount: number | null;
+  heats?: 'slower' | 'fastest';
+}
+
+/** A heat sheet, psych sheet or timeline, as it was read. */
+export interface Sheet<Entry extends SheetEntry = SheetEntry> {
+  kind: string;
+  entries: readonly Entry[];
+  events: readonly SheetEvent[];
+  sessions: readonly {
+    number: string | null;
+    title: string | null;
+    day: number | null;
+    finishesAt: string | null;
+  }[];
+}
+
+/** From one heat's last touch to the next heat's start. */
+const CHANGEOVER_SECONDS = 30;
+/** For an event in which nobody has a seed time: 50 seconds a 50. */
+const SECONDS_PER_UNIT = 1;
+const LONGEST_HEAT_SECONDS = 3600;
+
+const dateOfDay = (firstDay: string, day: number | null | undefined) =>
+  day ? addDays(firstDay, day - 1) : null;
+
+const raceKey = (number: string, round: Round | null) => `${number} ${round}`;
+
+function grouped<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) groups.get(keyOf(item))?.push(item) ?? groups.set(keyOf(item), [item]);
+  return groups;
+}
+
+const slowestSeconds = (entries: readonly SheetEntry[]) =>
+  entries.reduce((slowest, { seedCs }) => Math.max(slowest, seedCs ?? 0), 0) / 100;
+
+const heatSeconds = (seconds: number) => Math.min(Math.max(Math.round(seconds), 0), LONGEST_HEAT_SECONDS);
+
+/** A heat lasts as long as its slowest seed. One with no seeds is taken to be as slow as the event's slowest. */
+function heatsBySeeds(event: string, entries: readonly SheetEntry[]): Heat[] {
+  const unseeded = slowestSeconds(entries) || distanceOf(event) * SECONDS_PER_UNIT;
+  return [...grouped(entries, ({ heat }) => heat)].flatMap(([heat, lanes]) =>
+    heat === null
+      ? []
+      : {
+          heat,
+          seconds: heatSeconds((slowestSeconds(lanes) || unseeded) + CHANGEOVER_SECONDS),
+          startsAt: lanes[0]?.startsAt ?? null,
+        },
+  );
+}
+
+/** A timeline gives each event's start, and its heats share the time until the next. */
+function heatsByTimeline({ event, startsAt, heatCount }: SheetEvent, endsAt: string | null): Heat[] {
+  const count = heatCount || 1;
+  const seconds =
+    startsAt && endsAt
+      ? ((minutesOf(endsAt) - minutesOf(startsAt)) * 60) / count
+      : distanceOf(event) * SECONDS_PER_UNIT;
+  return Array.from({ length: count }, (_, index) => ({
+    heat: index + 1,
+    seconds: heatSeconds(seconds),
+    startsAt: index === 0 ? startsAt : null,
+  }));
+}
+
+/** The running order of each session. A psych sheet has none. */
+export function sessionsOf(sheet: Sheet, firstDay: string): Session[] {
+  if (sheet.kind !== 'heatSheet' && sheet.kind !== 'timeline') return [];
+  const source = sheet.kind;
+  const entriesOf = grouped(
+    sheet.entries.filter(({ swimsWithFinals }) => !swimsWithFinals),
+    ({ eventNumber, round }) => raceKey(eventNumber, round),
+  );
+  return [...grouped(sheet.events, ({ day, session }) => `${day} ${session}`).values()].flatMap((listed) => {
+    const { day = null, session = null } = listed[0] ?? {};
+    const printed = sheet.sessions.find((each) => each.number === session && (each.day ?? day) === day);
+    const events = listed.flatMap((each, index): SessionEvent | [] => {
+      const { number, event, round } = each;
+      const heats =
+        source === 'timeline'
+          ? heatsByTimeline(each, listed[index + 1]?.startsAt ?? printed?.finishesAt ?? null)
+          : heatsBySeeds(event, entriesOf.get(raceKey(number, round)) ?? []);
+      return heats.length > 0 ? { number, event, round, withFinals: each.heats === 'fastest', heats } : [];
+    });
+    const title = printed?.title ?? (session ? `Session ${session}` : 'Heat sheet');
+    const date = dateOfDay(firstDay, day);
+    return events.length > 0 ? { source, title, date, events, startsAt: null, inWater: null } : [];
+  });
+}
+
+/** The swims of those entries for which `swimmerIdOf` names a swimmer. Nothing is kept of the others. */
+export function swimsOf<Entry extends SheetEntry>(
+  sheet: Sheet<Entry>,
+  firstDay: string,
+  swimmerIdOf: (entry: Entry) => string | null | undefined,
+): PlannedSwim[] {
+  const days = new Map(sheet.events.map(({ number, round, day }) => [raceKey(number, round), day]));
+  return sheet.entries.flatMap((entry) => {
+    const swimmerId = swimmerIdOf(entry);
+    if (!swimmerId) return [];
+    const { event, eventNumber, round, heat, lane, alternate, relay, swimsWithFinals } = entry;
+    const date = dateOfDay(firstDay, days.get(raceKey(eventNumber, round)));
+    const leg = relay?.leg ?? null;
+    return {
+      swimmerId,
+      event,
+      eventNumber,
+      round,
+      heat,
+      lane,
+      alternate,
+      leg,
+      withFinals: swimsWithFinals,
+      date,
+    };
+  });
+}
