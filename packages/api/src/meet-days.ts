@@ -1,5 +1,6 @@
 import { CLOCK_PATTERN } from '@swimtrack/core/meet-day/clock';
 import { z } from 'zod';
+import { done, endpoint } from './endpoint.ts';
 import * as field from './fields.ts';
 import { rowEndpoints } from './space-rows.ts';
 
@@ -66,3 +67,20 @@ export const meetSwims = rowEndpoints({
   },
 });
 export type StoredSwim = z.infer<typeof meetSwims.put.response>;
+
+export const MAX_SWIMS_PER_SAVE = 200;
+
+export const putMeetSwims = endpoint({
+  method: 'put',
+  path: meetSwims.list.path,
+  summary: 'Add several meet swims, all or none',
+  access: 'user',
+  inSpace: true,
+  body: z.object({
+    swims: z
+      .array(meetSwims.put.body.extend({ id: z.guid() }))
+      .min(1)
+      .max(MAX_SWIMS_PER_SAVE),
+  }),
+  response: done,
+});
