@@ -36,3 +36,6 @@ export function formatDate(date: string, today?: string): string {
 
 /** As a date field holds it. */
 export const toTypedDate = (date: string): string => dayjs(date).format('M/D/YYYY');
+
+/** "Saturday". */
+export const weekdayOf = (date: string): string => dayjs(date).format('dddd');

@@ -1,0 +1,1 @@
+export { MeetDayScreen as default } from '@/features/meet-day/day/day-screen';

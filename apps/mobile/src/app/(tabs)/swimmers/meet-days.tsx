@@ -1,0 +1,1 @@
+export { MeetDaysScreen as default } from '@/features/meet-day/meet-days-screen';

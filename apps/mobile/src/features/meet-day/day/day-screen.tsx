@@ -1,0 +1,113 @@
+import { isOn } from '@swimtrack/core/meet-day/meet-day';
+import { router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { resultLink } from '@/parts/meet-day/links';
+import { isSquad, meetDates } from '@/parts/meet-day/wording';
+import { SharePicture } from '@/parts/share-picture';
+import type { DaySwim, Program } from '@/resources/meet-days';
+import { Screen } from '@/shell/screen';
+import { useToday } from '@/sync/today';
+import { Button, IconButton } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { joinFacts } from '@/ui/wording';
+import { useMeaning } from '../meaning';
+import { MeetSheet } from '../meet-sheet';
+import { TimeSheet } from '../result/time-sheet';
+import { WithProgram } from '../with-program';
+import { AddSwimSheet } from './add-swim-sheet';
+import { DayActions } from './day-actions';
+import { FamilyDay } from './family-day';
+import { SquadDay } from './squad-day';
+import { SummaryCard, timedSwims } from './summary-card';
+import { LateSheet, StartSheet } from './timing-sheet';
+
+type Open = { sheet: 'time' | 'swim' | 'meet' | 'start' | 'late' | 'summary'; swimId?: string };
+
+function Day({ program }: { program: Program }) {
+  const today = useToday();
+  const meaning = useMeaning(program);
+  const [open, setOpen] = useState<Open | null>(null);
+  const close = () => setOpen(null);
+  const { meet, swims } = program;
+  const chosen = swims.find(({ swim }) => swim.id === open?.swimId);
+  const hasTimes = timedSwims(swims).length > 0;
+
+  const ahead = swims.filter(({ isOver }) => !isOver);
+  const next = ahead.find(({ session }) => session);
+  const isToday = ({ date }: { date: string | null }) => (date ? date === today : isOn(meet, today));
+  // The sessions of the swims to come are first, so that an event's number finds its prelim or final.
+  const running = [
+    ...new Set([...ahead.flatMap(({ session }) => session ?? []), ...program.sessions]),
+  ].filter(isToday);
+  const timing =
+    next &&
+    (next.minutes === null ? (
+      <Button kind="quiet" label="When does it start?" onPress={() => setOpen({ sheet: 'start' })} />
+    ) : isToday(next) ? (
+      <Button kind="quiet" label="Running late?" onPress={() => setOpen({ sheet: 'late' })} />
+    ) : (
+      <Button kind="quiet" label="Change the start" onPress={() => setOpen({ sheet: 'start' })} />
+    ));
+
+  const openSwim = ({ swim, result }: DaySwim) =>
+    result ? router.push(resultLink(swim)) : setOpen({ sheet: 'time', swimId: swim.id });
+  const share = () => setOpen({ sheet: 'summary' });
+  const View = isSquad(program) ? SquadDay : FamilyDay;
+
+  return (
+    <Screen
+      title={meet.name}
+      subtitle={joinFacts(meetDates(meet, today), meet.course, 'works with no signal')}
+      back="/swimmers"
+      narrow
+      actions={
+        hasTimes &&
+        ahead.length > 0 && <IconButton icon={Share} label="Share the meet" tone="accent" onPress={share} />
+      }
+    >
+      {swims.length === 0 ? (
+        <EmptyState
+          icon={Timer}
+          title="No swims yet"
+          message="Add them by hand, or open the heat sheet when it is out."
+        >
+          <Button label="Add the first swim" onPress={() => setOpen({ sheet: 'swim' })} />
+        </EmptyState>
+      ) : (
+        <>
+          {hasTimes && ahead.length === 0 && <Button icon={Share} label="Share the meet" onPress={share} />}
+          <View program={program} meaning={meaning} timing={timing} onOpen={openSwim} />
+        </>
+      )}
+      <DayActions
+        program={program}
+        meaning={meaning}
+        onAdd={() => setOpen({ sheet: 'swim' })}
+        onEdit={() => setOpen({ sheet: 'meet' })}
+      />
+      {open?.sheet === 'time' && chosen && (
+        <TimeSheet
+          item={chosen}
+          program={program}
+          meaning={meaning}
+          onClose={close}
+          onSaved={() => isSquad(program) || router.push(resultLink(chosen.swim))}
+          onChange={() => setOpen({ ...open, sheet: 'swim' })}
+        />
+      )}
+      {open?.sheet === 'swim' && <AddSwimSheet program={program} before={chosen?.swim} onClose={close} />}
+      {open?.sheet === 'meet' && <MeetSheet meet={meet} onClose={close} />}
+      {open?.sheet === 'start' && next?.session && <StartSheet session={next.session} onClose={close} />}
+      {open?.sheet === 'late' && <LateSheet sessions={running} onClose={close} />}
+      {open?.sheet === 'summary' && (
+        <SharePicture title="Share the meet" name={meet.name} onClose={close}>
+          <SummaryCard program={program} swims={swims} meaning={meaning} />
+        </SharePicture>
+      )}
+    </Screen>
+  );
+}
+
+export const MeetDayScreen = () => <WithProgram>{(program) => <Day program={program} />}</WithProgram>;

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { whenLine } from '@/parts/meet-day/wording';
+import { Card } from '@/ui/card';
+import { Gradually } from '@/ui/gradually';
+import { Row, Section } from '@/ui/layout';
+import { Segmented } from '@/ui/segmented';
+import { Text } from '@/ui/text';
+import { byEvent, withLeg } from './by-event';
+import type { DayProps } from './family-day';
+import { SwimRow } from './swim-row';
+
+const VIEWS = [
+  { value: 'ahead', label: 'To come' },
+  { value: 'all', label: 'Every event' },
+] as const;
+
+export function SquadDay({ program, meaning, timing, onOpen }: DayProps) {
+  const [view, setView] = useState<'ahead' | 'all'>('ahead');
+  const events = byEvent(program);
+  const ahead = events.filter(({ items }) => items.some(({ isOver }) => !isOver));
+  const isUnderWay = ahead.length > 0 && ahead.length < events.length;
+  return (
+    <>
+      {isUnderWay && <Segmented label="Events" options={VIEWS} value={view} onChange={setView} />}
+      <Row spread wrap>
+        <Text tone="muted">{`${program.swims.filter(({ isOver }) => !isOver).length} of ${program.swims.length} swims to come`}</Text>
+        {timing}
+      </Row>
+      <Gradually first={3}>
+        {(isUnderWay && view === 'ahead' ? ahead : events).map(({ key, title, items }) => (
+          <Section key={key} title={title}>
+            <Card flush>
+              {items.map((item, index) => (
+                <SwimRow
+                  key={item.swim.id}
+                  item={item}
+                  title={withLeg(item)}
+                  when={whenLine(item)}
+                  meaning={meaning}
+                  first={index === 0}
+                  onPress={() => onOpen(item)}
+                />
+              ))}
+            </Card>
+          </Section>
+        ))}
+      </Gradually>
+    </>
+  );
+}
