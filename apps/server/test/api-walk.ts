@@ -12,6 +12,8 @@ const EXAMPLES = {
   publicationId: 'walk',
   planId: ROW_ID,
   season: '2026-2027',
+  startsAt: '08:30',
+  at: '08:30',
   event: '100 FR',
   ageGroup: '11-12',
   q: 'walker',

@@ -4,6 +4,7 @@ import type { CoachTables } from './tables/coach.ts';
 import type { GoalTables } from './tables/goals.ts';
 import type { ImportTables } from './tables/imports.ts';
 import type { KeptSwimTables } from './tables/kept-swims.ts';
+import type { MeetDayTables } from './tables/meet-days.ts';
 import type { OwnTimeTables } from './tables/own-times.ts';
 import type { PointsRowTables } from './tables/points.ts';
 import type { RankingTables } from './tables/rankings.ts';
@@ -24,6 +25,7 @@ export type Tables = ResultTables &
   StandardTables &
   SeasonTables &
   CoachTables &
+  MeetDayTables &
   RecordTables &
   RankingTables &
   OwnTimeTables &

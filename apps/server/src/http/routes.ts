@@ -3,6 +3,7 @@ import { coachRoutes } from '../space/entries/routes.ts';
 import { compareRoutes } from '../browse/compare/routes.ts';
 import { goalRoutes } from '../space/goals/routes.ts';
 import { healthRoutes } from '../ops/health/routes.ts';
+import { meetDayRoutes } from '../space/meet-days/routes.ts';
 import { memberRoutes } from '../space/members/routes.ts';
 import { relaySwimmerRoutes } from '../space/relay-swimmers/routes.ts';
 import { keptSwimRoutes } from '../space/kept-swims/routes.ts';
@@ -39,6 +40,7 @@ export const ROUTES: Route[] = [
   ...ownTimeRoutes,
   ...keptSwimRoutes,
   ...goalRoutes,
+  ...meetDayRoutes,
   ...memberRoutes,
   ...relaySwimmerRoutes,
   ...pointsRoutes,

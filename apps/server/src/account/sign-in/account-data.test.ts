@@ -29,6 +29,7 @@ async function fill(account) {
       swimmerId: 'ada',
       teamId: 'walk-team',
       planId: ROW_ID,
+      meetDayId: ROW_ID,
     };
     const values = columns.map(
       ({ name, dataType }) => references[name] ?? (/int/i.test(dataType) ? 1 : '[]'),

@@ -17,6 +17,7 @@ import { addImportEvidence } from './015-import-evidence.ts';
 import { addSeparateSwims } from './016-separate-swims.ts';
 import { createOwnStandards } from './017-own-standards.ts';
 import { createKeptSwims } from './018-kept-swims.ts';
+import { createMeetDays } from './019-meet-days.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -38,4 +39,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '016-separate-swims': addSeparateSwims,
   '017-own-standards': createOwnStandards,
   '018-kept-swims': createKeptSwims,
+  '019-meet-days': createMeetDays,
 };

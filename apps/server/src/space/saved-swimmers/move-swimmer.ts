@@ -19,6 +19,7 @@ export const ATTACHED_TABLES: Record<AttachedTable, { onePer?: string[] }> = {
   linkedSwimmers: {},
   meetEntries: { onePer: ['planId'] },
   relayLegs: {},
+  meetSwims: {},
 };
 
 /** Moves a saved swimmer, with all that is attached, to another id: in one space, or in every space. */

@@ -54,7 +54,7 @@ export function NextCard({ item, program, meaning, onType }: NextCardProps) {
               <Text variant="small" tone="onAccent" center>
                 {label}
               </Text>
-              <Text variant="hero" tone="onAccent" center numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="hero" tone="onAccent" center>
                 {value}
               </Text>
             </Box>

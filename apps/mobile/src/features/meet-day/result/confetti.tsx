@@ -33,8 +33,7 @@ export function Confetti() {
     return () => fall.stop();
   }, [fallen]);
 
-  const between = <Value extends number[] | string[]>(outputRange: Value) =>
-    fallen.interpolate({ inputRange: [0, 1], outputRange });
+  const between = (outputRange: number[]) => fallen.interpolate({ inputRange: [0, 1], outputRange });
   return (
     <Box aria-hidden testID="confetti" style={styles.field}>
       {PIECES.map(({ side, across, down, turn, color }, index) => (
@@ -50,7 +49,12 @@ export function Confetti() {
               transform: [
                 { translateX: between([(side === 'left' ? 1 : -1) * (170 - across), 0]) },
                 { translateY: between([70 - down, 0]) },
-                { rotate: between([`${turn - 540}deg`, `${turn}deg`]) },
+                {
+                  rotate: fallen.interpolate({
+                    inputRange: [0, 1],
+                    outputRange: [`${turn - 540}deg`, `${turn}deg`],
+                  }),
+                },
               ],
             },
           ]}

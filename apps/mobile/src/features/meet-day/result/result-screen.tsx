@@ -29,7 +29,7 @@ import { TimeSheet } from './time-sheet';
 function cutHeadline(item: DaySwim, { cuts }: SwimEarned, meaning: Meaning) {
   const cut = cuts.at(-1);
   if (!cut) return null;
-  const marginCs = cut.timeCs - (cut.countedCs ?? cut.swim.timeCs);
+  const marginCs = cut.timeCs - (cut.countedCs ?? cut.timeCs);
   const events = cut.isMotivational ? 0 : meaning.eventsAt(item, cut);
   return {
     title: `Made ${cut.name}`,
