@@ -17,9 +17,11 @@ const savedSwimmer = swimmer.extend({
   enteredBirthday: field.date.nullable(),
   /** From the results, and only for a coach whom the operator has granted the swimmer's team. */
   rosterBirthday: field.date.optional(),
-  /** These three are a private swimmer's, from the file that they were added from. */
-  teamCode: field.optionalText.optional(),
+  /** As entered in this space, or read from one of its files. */
   memberId: field.optionalText.optional(),
+  trainingGroup: field.optionalText.optional(),
+  /** These two are a private swimmer's, from the file that they were added from. */
+  teamCode: field.optionalText.optional(),
   seenAge: seenAge.nullable().optional(),
   /** Changes whenever their swims from files do. Absent until some are kept. */
   keptRevision: z.string().optional(),

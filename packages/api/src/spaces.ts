@@ -9,6 +9,7 @@ export const INVITE_DAYS = 7;
 /** On any plan. Typed times, goals, meets and the lists of `rowEndpoints` state theirs beside their calls. */
 export const LIST_LIMITS = {
   savedSwimmers: { most: 2000, noun: 'saved swimmers' },
+  clubRecords: { most: 3000, noun: 'older club records' },
   savedStandards: { most: 500, noun: 'saved standards' },
   meetEntries: { most: 20_000, noun: 'swimmers entered, over all meets' },
   relayLegs: { most: 20_000, noun: 'relay legs, over all meets' },

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/sync/cache';
+import { useOlderRecords } from '@/resources/club-records';
 import { useStoredEntries } from '@/resources/entries';
 import { useStoredGoals } from '@/resources/goals';
 import { useRelaySwimmersOffline } from '@/resources/relay-swimmers';
@@ -27,6 +28,7 @@ function OfflineCopy() {
   usePurchaseSync();
   useStoredGoals();
   useStoredEntries();
+  useOlderRecords();
   useRelaySwimmersOffline();
   useStandardsOffline();
   useImportedPointsRows();

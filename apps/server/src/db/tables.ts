@@ -1,5 +1,6 @@
 import type { Kysely, Selectable } from 'kysely';
 import type { AccountTables } from './tables/accounts.ts';
+import type { ClubTables } from './tables/club.ts';
 import type { CoachTables } from './tables/coach.ts';
 import type { GoalTables } from './tables/goals.ts';
 import type { ImportTables } from './tables/imports.ts';
@@ -25,6 +26,7 @@ export type Tables = ResultTables &
   StandardTables &
   SeasonTables &
   CoachTables &
+  ClubTables &
   MeetDayTables &
   RecordTables &
   RankingTables &

@@ -1,5 +1,7 @@
 import { accountRoutes } from '../account/sign-in/routes.ts';
 import { coachRoutes } from '../space/entries/routes.ts';
+import { clubRecordRoutes } from '../space/club-records/routes.ts';
+import { rosterRoutes } from '../space/roster/routes.ts';
 import { compareRoutes } from '../browse/compare/routes.ts';
 import { goalRoutes } from '../space/goals/routes.ts';
 import { healthRoutes } from '../ops/health/routes.ts';
@@ -31,6 +33,8 @@ export const ROUTES: Route[] = [
   ...ownStandardRoutes,
   ...seasonRoutes,
   ...coachRoutes,
+  ...rosterRoutes,
+  ...clubRecordRoutes,
   ...recordRoutes,
   ...swimmerRoutes,
   ...rankingRoutes,

@@ -46,10 +46,10 @@ export interface PersonMatch<Person> {
 /** Names a person from one file to the next. It leaves out the age, which changes. */
 export const writtenAs = ({ name, team }: FilePerson): string => `${slugOf(name)}/${slugOf(team ?? '')}`;
 
-const isUnattached = (team: string) => /^(un|unat\w*)\b/i.test(team);
+export const isUnattached = (team: string): boolean => /^(un|unat\w*)\b/i.test(team);
 
 /** Printed results give a team's code or the start of its name: "OTTR" or "Otter Swim Cl". */
-function isSameTeam(a: string, b: string): boolean {
+export function isSameTeam(a: string, b: string): boolean {
   const [short = '', long = ''] = [a, b].map(slugOf).sort((x, y) => x.length - y.length);
   const initials = nameWords(long).map((word) => word[0]);
   return short === long || (short.length >= 8 && long.startsWith(short)) || short === initials.join('');

@@ -1,6 +1,7 @@
 import type { TeamRecord } from '@swimtrack/api/teams';
+import { AGE_GROUPS, bandName, OPEN_BAND, parseBand } from '@swimtrack/core/age-group';
+import { teamRecords } from '@swimtrack/core/club/team-records';
 import { compareEvents } from '@swimtrack/core/event';
-import { UNKNOWN_AGE } from '@swimtrack/core/ranking';
 import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 import { boardOf, inAnySeason } from '../../results/derived/rankings/board.ts';
@@ -32,21 +33,17 @@ function readLeaders(db: Db, teamId: string) {
 
 /** A record stays with the team that it was swum for, whoever the swimmer joins later. */
 export async function readTeamRecords(db: Db, teamId: string): Promise<TeamRecord[]> {
-  const records = new Map<string, TeamRecord>();
-  for (const { board, ...swim } of await readLeaders(db, teamId)) {
-    const { course, sex, event, ageGroup: swumIn } = boardOf(board);
-    for (const ageGroup of swumIn === UNKNOWN_AGE ? ['Open'] : [swumIn, 'Open']) {
-      const key = [course, sex, ageGroup, event].join();
-      const record = records.get(key);
-      if (!record || swim.timeCs < record.timeCs) {
-        records.set(key, { course, sex, ageGroup, event, timeCs: swim.timeCs, holders: [swim] });
-      } else if (
-        swim.timeCs === record.timeCs &&
-        record.holders.every(({ swimmerId }) => swimmerId !== swim.swimmerId)
-      ) {
-        record.holders.push(swim);
-      }
-    }
-  }
-  return [...records.values()].sort((a, b) => compareEvents(a.event, b.event));
+  const marks = (await readLeaders(db, teamId)).map(({ board, ...swim }) => {
+    const { ageGroup, ...race } = boardOf(board);
+    const { swimmerId: holderId, timeCs, date } = swim;
+    return { ...race, ages: parseBand(ageGroup) ?? OPEN_BAND, holderId, timeCs, date, swim };
+  });
+  return teamRecords(marks, [...AGE_GROUPS, OPEN_BAND])
+    .map(({ band, holders, ...record }) => ({
+      ...record,
+      sex: holders[0].sex,
+      ageGroup: bandName(band),
+      holders: holders.map(({ swim }) => swim),
+    }))
+    .sort((a, b) => compareEvents(a.event, b.event));
 }

@@ -18,6 +18,7 @@ import { addSeparateSwims } from './016-separate-swims.ts';
 import { createOwnStandards } from './017-own-standards.ts';
 import { createKeptSwims } from './018-kept-swims.ts';
 import { createMeetDays } from './019-meet-days.ts';
+import { createClub } from './020-club.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -40,4 +41,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '017-own-standards': createOwnStandards,
   '018-kept-swims': createKeptSwims,
   '019-meet-days': createMeetDays,
+  '020-club': createClub,
 };

@@ -6,6 +6,7 @@ export interface SavedSwimmerTables {
     swimmerId: string;
     addedAt: string;
     enteredBirthday: string | null;
+    memberId: string | null;
     /** Set for a private swimmer, who has no row in `swimmers`. */
     privateName: string | null;
     privateSex: Sex | null;
@@ -13,12 +14,12 @@ export interface SavedSwimmerTables {
     teamName: string | null;
     teamCode: string | null;
     lsc: string | null;
-    memberId: string | null;
     birthYear: number | null;
     seenOn: string | null;
     seenAge: number | null;
     /** Undoing that file removes them again. Cleared once their details are edited. */
     addedByFile: string | null;
     keptRevision: string | null;
+    trainingGroup: string | null;
   };
 }

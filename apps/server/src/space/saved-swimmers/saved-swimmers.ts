@@ -50,7 +50,11 @@ export async function readSavedSwimmers(db: Db, space: Space, onlyId?: string): 
 
   return rows.flatMap((row) => {
     const { swimmerId, addedAt, enteredBirthday, privateName, privateSex, seenOn, seenAge } = row;
-    const keptRevision = row.keptRevision ?? undefined;
+    const ofSpace = {
+      keptRevision: row.keptRevision ?? undefined,
+      memberId: row.memberId ?? undefined,
+      trainingGroup: row.trainingGroup ?? undefined,
+    };
     if (privateName && privateSex) {
       const details = {
         ...row,
@@ -59,12 +63,12 @@ export async function readSavedSwimmers(db: Db, space: Space, onlyId?: string): 
         birthday: enteredBirthday,
         seenAge: seenOn && seenAge !== null ? { date: seenOn, age: seenAge } : null,
       };
-      return { ...asSavedPrivateSwimmer(swimmerId, details, addedAt), keptRevision };
+      return { ...asSavedPrivateSwimmer(swimmerId, details, addedAt), ...ofSpace };
     }
     const swimmer = importedById.get(swimmerId);
     const rosterBirthday = birthDates.get(swimmerId) ?? undefined;
     return swimmer
-      ? { ...asSavedSwimmer(swimmer, addedAt), enteredBirthday, rosterBirthday, keptRevision }
+      ? { ...asSavedSwimmer(swimmer, addedAt), enteredBirthday, rosterBirthday, ...ofSpace }
       : [];
   });
 }
