@@ -147,13 +147,16 @@ test("one swimmer's own sheet is one swimmer, whatever her teams", async () => {
   expect(await data.swimmers()).toHaveLength(1);
 });
 
-test('a DQ in one race does not make one swimmer of two with like names', async () => {
-  const part = (name, timeCs, club) =>
-    meet([team([swimmer(name, [swim('100 IM', timeCs, { status: 'dq' })], UNBORN)], club)]);
-  await data.hy3(part('Emma Lee', 9000));
-  await data.hy3(part('Emma Lea', 9500, SEALS));
-  expect(await data.swims()).toHaveLength(2);
-});
+test.each([9000, 9500])(
+  'a tie or a DQ in one race does not make one swimmer of two with like names',
+  async (second) => {
+    const part = (name, timeCs, club) =>
+      meet([team([swimmer(name, [swim('100 IM', timeCs, { status: 'dq' })], UNBORN)], club)]);
+    await data.hy3(part('Emma Lee', 9000));
+    await data.hy3(part('Emma Lea', second, SEALS));
+    expect(await data.swims()).toHaveLength(2);
+  },
+);
 
 test('namesakes in one club, of whom nothing else is known, are told apart by their times', async () => {
   const results = meet([

@@ -1,9 +1,9 @@
 import { addDays, daysBetween } from '@swimtrack/core/calendar';
 import type { Database } from '../../db/database.ts';
 import { compareBirths } from './compare.ts';
-import type { Newcomer } from './entrant.ts';
+import type { EntrantRow, Newcomer } from './entrant.ts';
 import { indexByName } from './meet-names.ts';
-import { startAlike } from './names.ts';
+import { familyLikeness, givenLikeness, startAlike } from './names.ts';
 import { addTo, type Pool } from './pool.ts';
 
 /** One race can be dated differently: SDIF and sheets may give any day of the meet. */
@@ -77,6 +77,13 @@ export async function holdersOfTimes(
   );
 }
 
+const likenessOf = (a: EntrantRow, b: EntrantRow) => ({
+  equal: givenLikeness(a, b) === 'equal' && familyLikeness(a, b) === 'equal',
+  cut: startAlike(a, b),
+  age: ['same', 'fits'].includes(compareBirths(a, b)),
+  club: !a.teamId || !b.teamId || a.teamId === b.teamId,
+});
+
 /**
  * Which of the swimmers in doubt already have one of the newcomer's swims. A like name with the same time in
  * the same event that week is the same person: in a sheet without ids, or in a reissue that mends a detail.
@@ -94,13 +101,19 @@ export async function swimmersWithSameSwim(
   );
   const byRace = byResult(swims, ({ swimmerId, course }) => `${swimmerId} ${course} `);
   function hasSwimOf(swimmerId: string, { entrant, row }: Newcomer): boolean {
-    // Many swimmers share a DQ, so it counts only where the name and age agree as far as they go.
-    const countsDq = pool
-      .of(swimmerId)
-      .some((other) => startAlike(row, other) && ['same', 'fits'].includes(compareBirths(row, other)));
+    const likenesses = pool.of(swimmerId).map((other) => likenessOf(row, other));
+    // Ties are common, and DQs more so. The less two names agree, the more else has to.
+    const countsTime = likenesses.some(({ equal, cut, age, club }) => equal || cut || (age && club));
+    const countsDq = likenesses.some(({ equal, cut, age, club }) => age && (equal || (cut && club)));
+    if (!countsTime) return false;
     return entrant.swims.some((own) =>
       resultsOf({ ...own, dq: own.dq && countsDq }).some((result) =>
-        byRace.get(`${swimmerId} ${own.course} ${result}`)?.some((swim) => areNear(swim.date, own.date)),
+        byRace
+          .get(`${swimmerId} ${own.course} ${result}`)
+          ?.some(
+            (swim) =>
+              areNear(swim.date, own.date) && (swim.timeCs === own.timeCs || !swim.timeCs || !own.timeCs),
+          ),
       ),
     );
   }

@@ -138,6 +138,29 @@ test.runIf(hasSharedFiles)('the parts of a real meet and the whole, in any order
   ),
 );
 
+test.runIf(hasSharedFiles)('a reissue of a real meet changes a time, gives a DQ and removes a swim', () =>
+  fc.assert(
+    fc.asyncProperty(fc.constantFrom(...meets.keys()), fc.nat(), async (index, pick) => {
+      const [first] = meets[index].accounts;
+      const reissue = structuredClone(first);
+      const swims = reissue.meet.entrants.flatMap((entrant) =>
+        entrant.swims.map((swim) => ({ entrant, swim })),
+      );
+      const races = Map.groupBy(swims, ({ entrant, swim }) =>
+        [entrant.sex, swim.eventNumber, swim.round, swim.date].join(),
+      );
+      const crowded = [...races.values()].filter((race) => race.filter(({ swim }) => !swim.dq).length > 3);
+      fc.pre(crowded.length > 0);
+      const [slower, disqualified, removed] = crowded[pick % crowded.length].filter(({ swim }) => !swim.dq);
+      slower.swim.timeCs += 100;
+      disqualified.swim.dq = true;
+      removed.entrant.swims = removed.entrant.swims.filter((swim) => swim !== removed.swim);
+      expect(await importInTurn([first, reissue])).toEqual(await importInTurn([reissue]));
+    }),
+    { numRuns: EVERY_CUT ? 150 : 8, unbiased: true, endOnFailure: true },
+  ),
+);
+
 const cases = meets.flatMap((meet) =>
   Object.keys(CUTS).flatMap((cut) => KINDS.map((kind) => [meet.file, cut, kind, meet])),
 );
