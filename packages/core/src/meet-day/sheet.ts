@@ -1,5 +1,6 @@
 import { addDays } from '../calendar.ts';
 import { distanceOf } from '../event.ts';
+import { groupsOf } from '../groups.ts';
 import type { Round } from '../swim.ts';
 import { minutesOf } from './clock.ts';
 import type { Heat, PlannedSwim, Session, SessionEvent } from './meet-day.ts';
@@ -47,12 +48,6 @@ const dateOfDay = (firstDay: string, day: number | null | undefined) =>
 
 const raceKey = (number: string, round: Round | null) => `${number} ${round}`;
 
-function grouped<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) groups.get(keyOf(item))?.push(item) ?? groups.set(keyOf(item), [item]);
-  return groups;
-}
-
 const slowestSeconds = (entries: readonly SheetEntry[]) =>
   entries.reduce((slowest, { seedCs }) => Math.max(slowest, seedCs ?? 0), 0) / 100;
 
@@ -61,15 +56,11 @@ const heatSeconds = (seconds: number) => Math.min(Math.max(Math.round(seconds), 
 /** A heat lasts as long as its slowest seed. One with no seeds is taken to be as slow as the event's slowest. */
 function heatsBySeeds(event: string, entries: readonly SheetEntry[]): Heat[] {
   const unseeded = slowestSeconds(entries) || distanceOf(event) * SECONDS_PER_UNIT;
-  return [...grouped(entries, ({ heat }) => heat)].flatMap(([heat, lanes]) =>
-    heat === null
-      ? []
-      : {
-          heat,
-          seconds: heatSeconds((slowestSeconds(lanes) || unseeded) + CHANGEOVER_SECONDS),
-          startsAt: lanes[0]?.startsAt ?? null,
-        },
-  );
+  return groupsOf(entries, ({ heat }) => heat).flatMap((lanes) => {
+    const [{ heat, startsAt }] = lanes;
+    const seconds = heatSeconds((slowestSeconds(lanes) || unseeded) + CHANGEOVER_SECONDS);
+    return heat === null ? [] : { heat, seconds, startsAt };
+  });
 }
 
 /** A timeline gives each event's start, and its heats share the time until the next. */
@@ -90,12 +81,11 @@ function heatsByTimeline({ event, startsAt, heatCount }: SheetEvent, endsAt: str
 export function sessionsOf(sheet: Sheet, firstDay: string): Session[] {
   if (sheet.kind !== 'heatSheet' && sheet.kind !== 'timeline') return [];
   const source = sheet.kind;
-  const entriesOf = grouped(
-    sheet.entries.filter(({ swimsWithFinals }) => !swimsWithFinals),
-    ({ eventNumber, round }) => raceKey(eventNumber, round),
-  );
-  return [...grouped(sheet.events, ({ day, session }) => `${day} ${session}`).values()].flatMap((listed) => {
-    const { day = null, session = null } = listed[0] ?? {};
+  const keyOf = ({ eventNumber, round }: SheetEntry) => raceKey(eventNumber, round);
+  const swumNow = sheet.entries.filter(({ swimsWithFinals }) => !swimsWithFinals);
+  const entriesOf = new Map(groupsOf(swumNow, keyOf).map((entries) => [keyOf(entries[0]), entries]));
+  return groupsOf(sheet.events, ({ day, session }) => `${day} ${session}`).flatMap((listed) => {
+    const [{ day, session }] = listed;
     const printed = sheet.sessions.find((each) => each.number === session && (each.day ?? day) === day);
     const events = listed.flatMap((each, index): SessionEvent | [] => {
       const { number, event, round } = each;

@@ -1,7 +1,7 @@
 import { formatDate, weekdayOf } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
 import { aboutTime } from '@swimtrack/core/meet-day/clock';
-import type { MeetDay } from '@swimtrack/core/meet-day/meet-day';
+import type { MeetDay, PlannedSwim } from '@swimtrack/core/meet-day/meet-day';
 import type { DaySwim, Program } from '@/resources/meet-days';
 import { joinFacts } from '@/ui/wording';
 
@@ -42,7 +42,7 @@ export function swimTitle({ swim }: DaySwim, { swims }: Program): string {
 }
 
 /** "Heat 2 · Lane 7", or why there is none. */
-export const placeLine = ({ swim: { heat, lane, alternate } }: DaySwim): string =>
+export const placeLine = ({ swim: { heat, lane, alternate } }: { swim: PlannedSwim }): string =>
   alternate
     ? `Alternate ${alternate}`
     : joinFacts(heat !== null && `Heat ${heat}`, lane !== null && `Lane ${lane}`) || 'No heat yet';

@@ -8,9 +8,9 @@ export const DESTINATIONS: Record<FileContents['kind'], string | null> = {
   results: '/swimmers/results',
   entries: '/swimmers/results',
 
-  heatSheet: null,
-  psychSheet: null,
-  timeline: null,
+  heatSheet: '/swimmers/heat-sheet',
+  psychSheet: '/swimmers/heat-sheet',
+  timeline: '/swimmers/heat-sheet',
 
   standards: null,
 

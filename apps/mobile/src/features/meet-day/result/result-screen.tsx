@@ -1,4 +1,4 @@
-import type { AccountSwim } from '@swimtrack/api/account-swims';
+import { isTyped, type AccountSwim } from '@swimtrack/api/account-swims';
 import { countOf } from '@swimtrack/core/numbers';
 import { stands } from '@swimtrack/core/swim';
 import { formatTime } from '@swimtrack/core/time';
@@ -54,11 +54,15 @@ function Result({ program, item, result }: { program: Program; item: DaySwim; re
   return (
     <Screen
       title={swimTitle(item, program)}
-      subtitle={joinFacts(namesIn(program)(item), program.meet.name, result.unofficial && 'unofficial')}
+      subtitle={joinFacts(
+        namesIn(program)(item),
+        program.meet.name,
+        result.file ? 'from the results file' : result.unofficial && 'unofficial',
+      )}
       back={day}
       narrow
       actions={
-        result.unofficial && (
+        isTyped(result) && (
           <IconButton icon={Pencil} label="Change the time" tone="accent" onPress={() => setOpen('time')} />
         )
       }

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import { TimeField } from '@/parts/fields/time-field';
 import { namesIn, placeLine, swimTitle, whenLine } from '@/parts/meet-day/wording';
 import { swimWrites, type DaySwim, type Program } from '@/resources/meet-days';
+import { editTime } from '@/resources/own-times';
 import { useOwnTimes } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { Button } from '@/ui/button';
@@ -36,7 +37,8 @@ export function TimeSheet({ item, program, meaning, onClose, onSaved, onChange }
   const today = useToday();
   const { meet } = program;
   const { swim, result, profile } = item;
-  const typed = useOwnTimes().data?.find(({ id }) => id === (result?.id ?? swim.id));
+  const ownTimes = useOwnTimes().data ?? [];
+  const typed = ownTimes.find(({ id }) => id === (result?.id ?? swim.id));
   const heldCs = result?.timeCs ?? swim.relayCs;
   const [text, setText] = useState(heldCs ? formatTime(heldCs) : '');
   const [isTried, setTried] = useState(false);
@@ -53,6 +55,14 @@ export function TimeSheet({ item, program, meaning, onClose, onSaved, onChange }
           swim.lane !== null &&
           (['eventNumber', 'round', 'heat', 'lane'] as const).every((field) => other[field] === swim[field])),
     );
+    // A time that was typed before the rounds were known turns out to be the prelim.
+    const earlier = program.swims.find(
+      ({ swim: other }) =>
+        other.swimmerId === swim.swimmerId && other.event === swim.event && other.round === null,
+    );
+    const prelim =
+      swim.round === 'final' && ownTimes.find(({ id, round }) => id === earlier?.swim.id && !round);
+    if (prelim) await editTime(prelim, { ...prelim, round: 'prelim' });
     for (const each of sharing) await saveResult(each, meet, outcome, today, typed);
     onClose();
     if (isIndividual) onSaved?.();
