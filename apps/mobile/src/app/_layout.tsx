@@ -6,6 +6,7 @@ import { queryClient } from '@/sync/cache';
 import { useOlderRecords } from '@/resources/club-records';
 import { useStoredEntries } from '@/resources/entries';
 import { useStoredGoals } from '@/resources/goals';
+import { useStoredMeetDays } from '@/resources/meet-days';
 import { useRelaySwimmersOffline } from '@/resources/relay-swimmers';
 import { useHasLaunched } from '@/sync/launched';
 import { useSwimmersOffline } from '@/resources/swimmers';
@@ -28,6 +29,7 @@ function OfflineCopy() {
   usePurchaseSync();
   useStoredGoals();
   useStoredEntries();
+  useStoredMeetDays();
   useOlderRecords();
   useRelaySwimmersOffline();
   useStandardsOffline();

@@ -11,6 +11,9 @@ import { requireSavedSwimmer } from './saved-swimmers/saved-swimmers.ts';
 const PAGE_SIZE = 1000;
 const JSON_VERSION = 1;
 
+/** The text of a column that holds a list, object or flag. */
+export const jsonColumn = (value: unknown): string => JSON.stringify({ version: JSON_VERSION, value });
+
 type Fields = Record<string, unknown>;
 type AnyTables = Kysely<{ rows: Fields & { userId: string; id: string } }>;
 type RowRequest = SpaceRequest & { params: { id: string }; query: { cursor?: string }; body: Fields };
@@ -37,8 +40,7 @@ export function rowRoutes<Shape extends Record<string, z.ZodType>>(
     ...row,
     ...Object.fromEntries(json.map((field) => [field, convert(row[field])])),
   });
-  const toColumns = (row: Fields) =>
-    mapJson(row, (value) => JSON.stringify({ version: JSON_VERSION, value }));
+  const toColumns = (row: Fields) => mapJson(row, jsonColumn);
   const fromColumns = (row: Fields) => mapJson(row, (text) => JSON.parse(String(text)).value);
 
   async function store(request: RowRequest, fields: Fields) {

@@ -7,7 +7,7 @@ import { meetCutName } from '@swimtrack/core/season-planning/meet';
 import { isMet, verdictsOf } from '@swimtrack/core/season-planning/verdict';
 import { bestSwim } from '@swimtrack/core/swim';
 import { useMemo } from 'react';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { competitorOf } from '@/resources/standards';
 import { useTargetMeets } from '@/resources/target-meets';
 import { useYardsticks, yardsticksOf } from '@/resources/yardsticks';

@@ -1,7 +1,7 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import { cutNames } from '@swimtrack/core/news/wording';
 import { formatTime } from '@swimtrack/core/time';
-import type { DaySwim } from '@/resources/meet-days';
+import type { DaySwim } from '@/resources/meet-program';
 import type { SwimEarned } from './meaning';
 
 type Result = Pick<AccountSwim, 'timeCs' | 'dq'>;

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactNode } from 'react';
 import { MEET_DAYS_LINK } from '@/parts/meet-day/links';
-import { useProgram, type Program } from '@/resources/meet-days';
+import { useProgram, type Program } from '@/resources/meet-program';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';

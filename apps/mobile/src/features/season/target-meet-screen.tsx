@@ -22,6 +22,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import { MeetCalendarButton } from '@/parts/meet-day/calendar-button';
 import { seasonLink } from '@/parts/meets/links';
 import { editMeet, MeetRules } from '@/parts/meets/meet-rules';
 import { meetDoubts, meetTally, meetVerdict, meetWhen, nearestFirst } from './meet-summary';
@@ -115,6 +116,7 @@ function MeetEvents({ meet, profile }: MeetProps) {
         </>
       )}
       <MeetRules meet={meet} />
+      <MeetCalendarButton meet={meet} />
       <SourceNote publication={meet.publication} />
       <Button kind="danger" label="Stop aiming for this meet" onPress={stop} />
     </>

@@ -2,7 +2,7 @@ import { formatDate, weekdayOf } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
 import { aboutTime } from '@swimtrack/core/meet-day/clock';
 import type { MeetDay, PlannedSwim } from '@swimtrack/core/meet-day/meet-day';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { joinFacts } from '@/ui/wording';
 
 /** "Saturday, Jan 9" or "Jan 9 to Jan 10". */

@@ -1,7 +1,7 @@
 import { weekdayOf } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
 import { groupsOf } from '@swimtrack/core/groups';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { joinFacts } from '@/ui/wording';
 
 /** A squad's swims under each round of each event, by heat and lane. */

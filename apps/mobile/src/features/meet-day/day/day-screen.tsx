@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { resultLink } from '@/parts/meet-day/links';
 import { isSquad, meetDates } from '@/parts/meet-day/wording';
 import { SharePicture } from '@/parts/share-picture';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { Screen } from '@/shell/screen';
 import { useToday } from '@/sync/today';
 import { Button, IconButton } from '@/ui/button';

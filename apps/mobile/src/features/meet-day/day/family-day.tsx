@@ -3,7 +3,7 @@ import { groupsOf } from '@swimtrack/core/groups';
 import { hasResult } from '@swimtrack/core/meet-day/program';
 import type { ReactNode } from 'react';
 import { namesIn, swimTitle, whenLine } from '@/parts/meet-day/wording';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { useToday } from '@/sync/today';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/layout';

@@ -3,7 +3,7 @@ import { isRelay } from '@swimtrack/core/event';
 import { Lanes } from '@/parts/meet-day/lanes';
 import { namesIn, placeLine, swimTitle, whenLine } from '@/parts/meet-day/wording';
 import { Box } from '@/platform/elements';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { useToday } from '@/sync/today';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';

@@ -1,7 +1,7 @@
 import { formatTime } from '@swimtrack/core/time';
 import { meetDates, whenLine } from '@/parts/meet-day/wording';
 import { PAGE, type Label, type PdfPage } from '@/platform/pdf/page';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { LIGHT_COLORS as INK } from '@/ui/theme';
 import { joinFacts } from '@/ui/wording';
 import type { Meaning } from '../meaning';

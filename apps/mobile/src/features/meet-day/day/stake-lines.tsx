@@ -3,7 +3,7 @@ import { groupsOf } from '@swimtrack/core/groups';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
-import type { DaySwim } from '@/resources/meet-days';
+import type { DaySwim } from '@/resources/meet-program';
 import { Column } from '@/ui/layout';
 import { Text, type Tone } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Lanes } from '@/parts/meet-day/lanes';
 import { meetDates, namesIn, swimTitle } from '@/parts/meet-day/wording';
 import { Box } from '@/platform/elements';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { Column, Row } from '@/ui/layout';
 import { Text, type TextProps } from '@/ui/text';
 import { LIGHT_COLORS as INK, space } from '@/ui/theme';

@@ -3,7 +3,7 @@ import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { formatTime } from '@swimtrack/core/time';
 import { placeLine } from '@/parts/meet-day/wording';
 import { Box } from '@/platform/elements';
-import type { DaySwim } from '@/resources/meet-days';
+import type { DaySwim } from '@/resources/meet-program';
 import { Column, Row } from '@/ui/layout';
 import { RuledRow } from '@/ui/ruled-row';
 import { Text } from '@/ui/text';

@@ -10,7 +10,7 @@ import { CutCard } from '@/parts/cuts/cut-card';
 import { meetDayLink } from '@/parts/meet-day/links';
 import { namesIn, swimTitle } from '@/parts/meet-day/wording';
 import { SharePicture } from '@/parts/share-picture';
-import type { DaySwim, Program } from '@/resources/meet-days';
+import type { DaySwim, Program } from '@/resources/meet-program';
 import { goBack, Screen } from '@/shell/screen';
 import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';

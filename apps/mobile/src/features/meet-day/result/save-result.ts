@@ -1,7 +1,8 @@
 import type { OwnTime } from '@swimtrack/api/own-times';
 import { isRelay } from '@swimtrack/core/event';
 import { dayOfResult, type MeetDay } from '@swimtrack/core/meet-day/meet-day';
-import { swimWrites, type DaySwim } from '@/resources/meet-days';
+import { swimWrites } from '@/resources/meet-days';
+import type { DaySwim } from '@/resources/meet-program';
 import { deleteTime, editTime, saveTimes } from '@/resources/own-times';
 
 export type Outcome = { timeCs: number | null; dq: boolean };

@@ -7,7 +7,8 @@ import { sessionsOf, swimsOf } from '@swimtrack/core/meet-day/sheet';
 import { isSameSession, swimChanges, type SwimChanges } from '@swimtrack/core/meet-day/update';
 import { randomUUID } from 'expo-crypto';
 import type { OpenedFile } from '@/resources/files';
-import { addSwims, meetDayWrites, sessionWrites, swimWrites, type Program } from '@/resources/meet-days';
+import { addSwims, meetDayWrites, sessionWrites, swimWrites } from '@/resources/meet-days';
+import type { Program } from '@/resources/meet-program';
 
 const LONGEST_NAME = 200;
 

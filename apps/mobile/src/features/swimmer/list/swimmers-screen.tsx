@@ -5,11 +5,14 @@ import { lazy, Suspense } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSavedSwimmers, useSelectedSwimmer, selectSwimmer } from '@/resources/swimmers';
 import { NewsBanner } from '../news/news-banner';
+import { MEET_DAYS_LINK } from '@/parts/meet-day/links';
+import { MeetsAtHand } from '@/parts/meet-day/meets-at-hand';
 import { profileLink } from '@/parts/swimmers/links';
 import { SearchFields, useSearch } from '@/parts/swimmers/search';
 import { SignedInOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
+import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { SavedList } from './saved-list';
 import { SearchResults } from './search-results';
@@ -40,6 +43,7 @@ function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
     <Row gap="xl" grow style={styles.panes}>
       <Column grow={!beside} style={beside && styles.master}>
         <SearchFields search={search} />
+        {!search.isActive && <MeetsAtHand />}
         {!search.isActive && <NewsBanner />}
         {search.isActive ? (
           <SearchResults search={search} onOpen={openFound} />
@@ -64,6 +68,9 @@ export function SwimmersScreen() {
     <Screen
       title="Swimmers"
       subtitle={saved.data?.length ? `${saved.data.length} saved` : null}
+      actions={
+        saved.data && <Button kind="quiet" label="Meet days" onPress={() => router.push(MEET_DAYS_LINK)} />
+      }
       scroll={false}
     >
       <SignedInOnly reason="Save your swimmers to see which cuts they have and what is next.">

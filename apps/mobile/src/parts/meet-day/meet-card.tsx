@@ -1,9 +1,10 @@
-import { addDays, daysBetween, formatDate, weekdayOf } from '@swimtrack/core/calendar';
+import type { StoredMeetDay } from '@swimtrack/api/meet-days';
+import { daysBetween, weekdayOf } from '@swimtrack/core/calendar';
 import { isOn } from '@swimtrack/core/meet-day/meet-day';
 import { countOf } from '@swimtrack/core/numbers';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMeetDays, useProgram } from '@/resources/meet-days';
+import { useProgram } from '@/resources/meet-program';
 import { useToday } from '@/sync/today';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
@@ -13,15 +14,6 @@ import { joinFacts } from '@/ui/wording';
 import { Lanes } from './lanes';
 import { meetDayLink } from './links';
 import { namesIn, placeLine, swimTitle, whenLine } from './wording';
-
-const DAYS_AHEAD = 14;
-
-function useMeetsAhead() {
-  const today = useToday();
-  return (useMeetDays().data ?? [])
-    .filter(({ firstDay, lastDay }) => lastDay >= today && firstDay <= addDays(today, DAYS_AHEAD))
-    .sort((a, b) => daysBetween(b.firstDay, a.firstDay));
-}
 
 function TodayCard({ meetDayId }: { meetDayId: string }) {
   const program = useProgram(meetDayId).data;
@@ -71,13 +63,7 @@ function AheadRow({ meetDayId, swimmerId }: { meetDayId: string; swimmerId?: str
   const { name, firstDay } = program.meet;
   const days = daysBetween(today, firstDay);
   const day =
-    days <= 0
-      ? 'today'
-      : days === 1
-        ? 'tomorrow'
-        : days < 7
-          ? `this ${weekdayOf(firstDay)}`
-          : formatDate(firstDay, today);
+    days <= 0 ? 'today' : days === 1 ? 'tomorrow' : `${days < 7 ? 'this' : 'next'} ${weekdayOf(firstDay)}`;
   const next = swims.find(({ isOver }) => !isOver);
   const when = next?.minutes ? `, the ${next === swims[0] ? 'first' : 'next'} at ${whenLine(next)}` : '';
   return (
@@ -98,18 +84,10 @@ function AheadRow({ meetDayId, swimmerId }: { meetDayId: string; swimmerId?: str
   );
 }
 
-/** For the top of the Swimmers tab: today's meet with its next swim, and the meets of the next two weeks. */
-export function MeetsAtHand() {
-  const today = useToday();
-  return useMeetsAhead().map((meet) =>
-    isOn(meet, today) ? (
-      <TodayCard key={meet.id} meetDayId={meet.id} />
-    ) : (
-      <AheadRow key={meet.id} meetDayId={meet.id} />
-    ),
+export default function MeetCard({ meet, swimmerId }: { meet: StoredMeetDay; swimmerId?: string }) {
+  return isOn(meet, useToday()) && !swimmerId ? (
+    <TodayCard meetDayId={meet.id} />
+  ) : (
+    <AheadRow meetDayId={meet.id} swimmerId={swimmerId} />
   );
 }
-
-/** For a profile: a row for each meet at hand in which the swimmer is entered. */
-export const SwimmerMeetDays = ({ swimmerId }: { swimmerId: string }) =>
-  useMeetsAhead().map(({ id }) => <AheadRow key={id} meetDayId={id} swimmerId={swimmerId} />);
