@@ -16,6 +16,7 @@ import { useMemo } from 'react';
 import { patchItems, putRow, removeRow, useCollection } from '@/sync/collection';
 import { changedFields } from '@/sync/edit';
 import { withData, type Loadable } from '@/sync/loadable';
+import { useApiList } from '@/sync/query';
 import { useUser } from '@/sync/session';
 
 export const useOwnCuts = (): Loadable<OwnCuts[]> => useCollection(listOwnStandards);
@@ -26,7 +27,9 @@ const asPublication = remember((cuts: OwnCuts) => ({ ...ownPublication(cuts), re
 /** A visitor has none. Nor does a device that cannot get them, so that the shared standards still show. */
 export function useOwnPublications(): Loadable<(PublicationSummary & Publication)[]> {
   const own = useOwnCuts();
-  const isSettled = useUser() === null || own.error !== null;
+  // Unlike the error itself, the count stays while the list is tried again.
+  const hasFailed = useApiList(listOwnStandards, {}, { offline: true }).errorUpdateCount > 0;
+  const isSettled = useUser() === null || hasFailed;
   const publications = useMemo(
     () => own.data?.map(asPublication) ?? (isSettled ? [] : undefined),
     [own.data, isSettled],
@@ -82,7 +85,7 @@ export async function editOwnCuts(before: OwnCuts, after: OwnCutsInput): Promise
   );
 }
 
-/** The server removes its meets and stars too. Until then the lists leave out whatever has no publication. */
+/** The server removes its meets too. Until then the season plan leaves them out, as they have no cuts. */
 export const deleteOwnCuts = ({ id, name }: Pick<OwnCuts, 'id' | 'name'>) =>
   removeRow(listOwnStandards, id, {
     endpoint: deleteOwnStandards,

@@ -1,14 +1,18 @@
 import { motivationalOn } from '@swimtrack/core/standards/editions';
 import { sourceLine } from '@swimtrack/core/standards/names';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import Table from 'lucide-react-native/icons/table';
 import { memo } from 'react';
 import { withData } from '@/sync/loadable';
 import { useCatalogue, usePublication } from '@/resources/standards';
 import { useProfile, useSelectedSwimmer } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
+import { addCutsLink } from '@/parts/meets/links';
 import { SwimmerChip } from '@/parts/swimmers/swimmer-chip';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
+import { IconButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
 import { space, useIsWide } from '@/ui/theme';
@@ -26,7 +30,7 @@ export const StandardsScreen = memo(function StandardsScreen() {
   const profile = useProfile(swimmer?.id).data;
   const [choice, choose] = useTableChoice(profile, today);
   const catalogue = useCatalogue();
-  const editions = catalogue.data ?? [];
+  const editions = (catalogue.data ?? []).filter(({ courses }) => courses.length > 0);
   const shown =
     editions.find(({ id }) => id === choice.publicationId) ?? motivationalOn(editions, today) ?? editions[0];
   const times = usePublication(shown?.id);
@@ -40,7 +44,12 @@ export const StandardsScreen = memo(function StandardsScreen() {
       title="Standards"
       scroll={!isWide}
       subtitle={shown && sourceLine(shown)}
-      actions={table && <SaveStar {...table} />}
+      actions={
+        <>
+          <IconButton icon={Plus} label="Add your own cuts" onPress={() => router.push(addCutsLink())} />
+          {table && <SaveStar {...table} />}
+        </>
+      }
     >
       <FirstSwimmerInvite />
       {shown && (
@@ -54,11 +63,11 @@ export const StandardsScreen = memo(function StandardsScreen() {
           <SwimmerChip />
         </Row>
       )}
-      {catalogue.data?.length === 0 ? (
+      {catalogue.data && !shown ? (
         <EmptyState
           icon={Table}
           title="No standards yet"
-          message="Ask whoever runs this server to import some."
+          message="Add your own, or ask whoever runs this server to import some."
         />
       ) : (
         <Loaded from={withData([times], table)}>

@@ -6,8 +6,9 @@ import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/sug
 import type { EventSex } from '@swimtrack/core/sex';
 import { lastYearOf, motivationalOn } from '@swimtrack/core/standards/editions';
 import type { Publication, StandardSet, StandardType } from '@swimtrack/core/standards/publication';
+import { router } from 'expo-router';
 import { swimmerChoices } from '@/resources/swimmer-choices';
-import type { SwimmerProfile } from '@/resources/swimmers';
+import { useSelectedSwimmer, type SwimmerProfile } from '@/resources/swimmers';
 
 /** What the filters ask for. A publication may not have it, so the nearest table is shown. */
 export interface TableChoice {
@@ -33,6 +34,15 @@ export function useTableChoice(profile: SwimmerProfile | undefined, today: strin
   return [choice, choose] as const;
 }
 
+/** Goes back to the Standards tab's first screen, showing a publication. */
+export function useOpenTable(): (publicationId: string) => void {
+  const [, choose] = useChosen(useSelectedSwimmer()?.id);
+  return (publicationId) => {
+    choose({ publicationId });
+    router.dismissTo('/standards');
+  };
+}
+
 /** The filters that show a set. */
 export const choiceOf = (set: Omit<StandardSet, 'id' | 'times'>, age: number | undefined): TableChoice => ({
   course: set.course,
@@ -41,7 +51,8 @@ export const choiceOf = (set: Omit<StandardSet, 'id' | 'times'>, age: number | u
   age: age !== undefined && bandIncludes(set, age) ? age : (set.ageMax ?? set.ageMin ?? age),
 });
 
-const orAll = <Item>(all: Item[], wanted: (item: Item) => boolean) =>
+/** The wanted items, or all of them where none is. */
+export const orAll = <Item>(all: Item[], wanted: (item: Item) => boolean) =>
   all.some(wanted) ? all.filter(wanted) : all;
 
 const TYPICAL_AGE = 12;
@@ -59,18 +70,24 @@ export function nearestSet(
   )[0];
 }
 
-export const seriesOf = ({ series, name }: PublicationSummary): string => series ?? name;
+export const seriesOf = ({ series, name, id, isOwn }: PublicationSummary): string =>
+  isOwn ? id : (series ?? name);
+
+/** The Type chip lists a space's own cuts together, whatever their type. */
+export type ListedType = StandardType | 'own';
+
+export const listedType = ({ type, isOwn }: PublicationSummary): ListedType => (isOwn ? 'own' : type);
 
 export const newestFirst = (a: PublicationSummary, b: PublicationSummary): number =>
   (lastYearOf(b) ?? 0) - (lastYearOf(a) ?? 0);
 
 /** One edition of each series of a type, to open first: the ladder's own, then those nearest to home. */
-export function seriesOfType(catalogue: PublicationSummary[], type: StandardType, home: Home, today: string) {
+export function seriesOfType(catalogue: PublicationSummary[], type: ListedType, home: Home, today: string) {
   const ladder = motivationalOn(catalogue, today);
   const rank = (edition: PublicationSummary) =>
     edition === ladder ? -1 : (distanceFromHome(edition, home) ?? 3);
   const editions = catalogue
-    .filter((each) => each.type === type)
+    .filter((each) => listedType(each) === type)
     .sort((a, b) => rank(a) - rank(b) || newestFirst(a, b));
   return editions
     .filter((edition) => edition === editions.find((each) => seriesOf(each) === seriesOf(edition)))

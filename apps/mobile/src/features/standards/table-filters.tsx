@@ -4,18 +4,22 @@ import { COURSES } from '@swimtrack/core/event';
 import type { Home } from '@swimtrack/core/season-planning/suggestions';
 import { EVENT_SEXES } from '@swimtrack/core/sex';
 import { isLadderEdition } from '@swimtrack/core/standards/editions';
-import {
-  STANDARD_TYPES,
-  type Publication,
-  type StandardSet,
-  type StandardType,
-} from '@swimtrack/core/standards/publication';
+import { STANDARD_TYPES, type Publication, type StandardSet } from '@swimtrack/core/standards/publication';
 import { useToday } from '@/sync/today';
 import { SelectChip } from '@/ui/chip';
 import { CourseChip, SexChip } from '@/parts/race-chips';
-import { choiceOf, newestFirst, seriesOf, seriesOfType, type TableChoice } from './table-choice';
+import {
+  choiceOf,
+  listedType,
+  newestFirst,
+  seriesOf,
+  seriesOfType,
+  type ListedType,
+  type TableChoice,
+} from './table-choice';
 
-const TYPE_NAMES: Record<StandardType, string> = {
+const TYPE_NAMES: Record<ListedType, string> = {
+  own: 'Your own',
   motivational: 'Motivational',
   national: 'National',
   zone: 'Zone',
@@ -32,15 +36,17 @@ interface EditionFilterProps {
 
 export function EditionFilters({ catalogue, shown, home, onChange }: EditionFilterProps) {
   const today = useToday();
-  const series = seriesOfType(catalogue, shown.type, home, today);
+  const series = seriesOfType(catalogue, listedType(shown), home, today);
   const editions = catalogue.filter((each) => each.type === shown.type && seriesOf(each) === seriesOf(shown));
-  const types = STANDARD_TYPES.filter((type) => catalogue.some((each) => each.type === type));
+  const types = (['own', ...STANDARD_TYPES] as const).filter((type) =>
+    catalogue.some((each) => listedType(each) === type),
+  );
   const open = (publicationId: string | undefined) => onChange({ publicationId });
   return (
     <>
       <SelectChip
         label="Type"
-        value={shown.type}
+        value={listedType(shown)}
         options={types.map((value) => ({ value, label: TYPE_NAMES[value] }))}
         onChange={(type) => open(seriesOfType(catalogue, type, home, today)[0]?.id)}
       />
@@ -54,14 +60,16 @@ export function EditionFilters({ catalogue, shown, home, onChange }: EditionFilt
         }))}
         onChange={open}
       />
-      <SelectChip
-        label="Season"
-        value={shown.id}
-        options={editions
-          .sort(newestFirst)
-          .map(({ id, season, name }) => ({ value: id, label: season ?? 'Undated', detail: name }))}
-        onChange={open}
-      />
+      {!shown.isOwn && (
+        <SelectChip
+          label="Season"
+          value={shown.id}
+          options={editions
+            .sort(newestFirst)
+            .map(({ id, season, name }) => ({ value: id, label: season ?? 'Undated', detail: name }))}
+          onChange={open}
+        />
+      )}
     </>
   );
 }

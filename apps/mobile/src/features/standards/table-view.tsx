@@ -10,6 +10,7 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { EventDetail, eventCutsOf } from './event-detail';
+import { TableActions } from './own-cuts/table-actions';
 import { MultiCheckLink } from './saved-sets';
 import { StandardsTable } from './standards-table';
 
@@ -42,6 +43,7 @@ export function TableView({ publication, set, profile }: TableViewProps) {
       />
       <WindowNote publication={publication} />
       <SourceNote publication={publication} />
+      <TableActions publication={publication} />
       <MultiCheckLink />
     </>
   );

@@ -13,7 +13,7 @@ export function windowLine({ from, to, sureUntil }: QualifyingWindow): string {
 
 /** Where a table comes from, and how far to trust it. */
 export function SourceNote({
-  publication: { name, publisher, confirmed, note },
+  publication: { name, publisher, confirmed, note, isOwn },
 }: {
   publication: Publication;
 }) {
@@ -25,7 +25,10 @@ export function SourceNote({
         </Notice>
       )}
       <Text variant="small" tone="muted">
-        {[`Source: ${name}${publisher ? `, published by ${publisher}` : ''}.`, note]
+        {[
+          `${isOwn ? 'Your own cuts' : 'Source'}: ${name}${publisher ? `, published by ${publisher}` : ''}.`,
+          note,
+        ]
           .filter(Boolean)
           .join(' ')}
       </Text>

@@ -21,3 +21,9 @@ export const meetDetailsLink = (params: {
   pathname: '/swimmers/meet-details',
   params,
 });
+
+/** The ways to bring a meet's own cuts. Saving them goes on to this swimmer's events there, or the selected one's. */
+export const addCutsLink = (swimmerId?: string): Href => ({
+  pathname: '/standards/add',
+  params: swimmerId ? { swimmerId } : {},
+});

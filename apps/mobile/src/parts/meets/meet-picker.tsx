@@ -3,6 +3,8 @@ import { nameWords, startsWords } from '@swimtrack/core/names';
 import { distanceFromHome, type Home } from '@swimtrack/core/season-planning/suggestions';
 import { newestEditions } from '@swimtrack/core/standards/editions';
 import { sourceLine } from '@swimtrack/core/standards/names';
+import { router, useLocalSearchParams } from 'expo-router';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useCatalogue } from '@/resources/standards';
 import { Loaded } from '@/shell/loaded';
@@ -11,16 +13,17 @@ import { ListRow } from '@/ui/list-row';
 import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { addCutsLink } from './links';
 
 const MOST_SHOWN = 30;
 
 function matching(catalogue: PublicationSummary[], search: string, home: Home) {
   const wanted = nameWords(search);
   const rank = (each: PublicationSummary) =>
-    each.type === 'motivational' ? -1 : (distanceFromHome(each, home) ?? 3);
+    each.isOwn ? -2 : each.type === 'motivational' ? -1 : (distanceFromHome(each, home) ?? 3);
   const matches = (each: PublicationSummary) => {
     const words = nameWords([each.name, each.shortName, each.publisher].join(' '));
-    return startsWords(wanted, words);
+    return each.courses.length > 0 && startsWords(wanted, words);
   };
   return newestEditions(catalogue)
     .filter(matches)
@@ -30,20 +33,37 @@ function matching(catalogue: PublicationSummary[], search: string, home: Home) {
 
 interface MeetPickerProps {
   home: Home;
+  /** Picks a table to start own cuts from. */
+  toCopy?: boolean;
   onPick: (publication: PublicationSummary) => void;
   onClose: () => void;
 }
 
-export function MeetPicker({ home, onPick, onClose }: MeetPickerProps) {
+export function MeetPicker({ home, toCopy, onPick, onClose }: MeetPickerProps) {
   const [search, setSearch] = useState('');
+  const { swimmerId } = useLocalSearchParams<{ swimmerId?: string }>();
   return (
-    <Sheet title="Which cuts does it use?" onClose={onClose}>
+    <Sheet title={toCopy ? 'Which table?' : 'Which cuts does it use?'} onClose={onClose}>
       <SearchField
         label="Search meets"
         placeholder="Search, such as Futures or Texas"
         value={search}
         onChangeText={setSearch}
       />
+      {!toCopy && (
+        <Card flush>
+          <ListRow
+            first
+            icon={FileUp}
+            title="Bring its own cuts"
+            subtitle="From a PDF, sheet or event file, or typed in"
+            onPress={() => {
+              onClose();
+              router.push(addCutsLink(swimmerId), { withAnchor: true });
+            }}
+          />
+        </Card>
+      )}
       <Loaded from={useCatalogue()}>
         {(catalogue) => {
           const found = matching(catalogue, search, home);
@@ -57,7 +77,7 @@ export function MeetPicker({ home, onPick, onClose }: MeetPickerProps) {
                   first={index === 0}
                   title={each.name}
                   subtitle={
-                    each.type === 'motivational'
+                    each.type === 'motivational' && !toCopy && !each.isOwn
                       ? 'For a meet that asks for a level, such as A times'
                       : sourceLine(each)
                   }

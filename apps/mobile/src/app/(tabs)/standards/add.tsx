@@ -1,0 +1,1 @@
+export { AddCutsScreen as default } from '@/features/standards/own-cuts/add-cuts-screen';

@@ -1,0 +1,1 @@
+export { OwnCutsScreen as default } from '@/features/standards/own-cuts/own-cuts-screen';

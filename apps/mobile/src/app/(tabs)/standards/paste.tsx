@@ -1,0 +1,1 @@
+export { PasteCutsScreen as default } from '@/features/standards/own-cuts/paste-cuts-screen';

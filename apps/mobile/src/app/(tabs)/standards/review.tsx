@@ -1,0 +1,1 @@
+export { ReviewScreen as default } from '@/features/standards/own-cuts/review-screen';

@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { targetMeetLink } from '@/parts/meets/links';
+import { saveOwnCuts } from '@/resources/own-standards';
+import { useSelectedSwimmer } from '@/resources/swimmers';
+import { blankMeetPlan, saveMeet } from '@/resources/target-meets';
+import { toast } from '@/ui/toast';
+import { useOpenTable } from '../table-choice';
+import type { Saving } from './cuts-editor';
+import type { Facts } from './draft';
+
+/** Saves new cuts, puts their meet in the season plan, and ends on the answer: the swimmer's events there. */
+export function useFirstSave({ type }: Facts, ageDate: string | null = null): Saving {
+  const [id] = useState(randomUUID);
+  const selected = useSelectedSwimmer();
+  const { swimmerId = selected?.id } = useLocalSearchParams<{ swimmerId?: string }>();
+  const openTable = useOpenTable();
+  const isMeet = type !== 'motivational';
+  return {
+    label: isMeet ? 'Save and aim for this meet' : 'Save these cuts',
+    wantsDates: isMeet,
+    async save({ facts, rows }) {
+      await saveOwnCuts(id, { ...facts, times: rows });
+      if (isMeet) await saveMeet(facts.name, blankMeetPlan(id), { ...blankMeetPlan(id), ageDate });
+      return () => {
+        openTable(id);
+        if (isMeet && swimmerId) router.push(targetMeetLink(swimmerId, id), { withAnchor: true });
+        else toast(isMeet ? 'Saved. Add a swimmer to see which events they have.' : 'Saved');
+      };
+    },
+  };
+}
