@@ -119,42 +119,45 @@ test('pasted cuts are mended, saved, and shared as a sheet that another family o
   await expect(button(page, 'Standard: State')).toBeVisible();
 });
 
-test('cuts are typed, changed and deleted with no signal', async ({ page, context, api }) => {
-  const stored = async () => (await api('GET', '/users/me/ownStandards')).items;
-  await page.goto(`/swimmers/${MAYA}/aim?planId=none`);
-  await expect(shown(page, 'Not in the season plan')).toBeVisible();
-  await page.evaluate(() => navigator.serviceWorker.ready);
-  await page.goto('/standards/add');
-  await row(page, /^Type a few events/).click();
-  await page.getByLabel('50 Free cut').fill('2600');
-  await context.setOffline(true);
-  await page.keyboard.press('Enter');
-  await page.getByLabel('100 Free cut').fill('5500');
-  await shot(page, 'own-cuts-typing');
-  await button(page, 'Done').click();
-  await button(page, 'Save and aim for this meet').click();
-  await page.getByLabel('Meet’s name').fill('Summer League Finals');
-  await giveDates(page);
-  await button(page, 'Save').click();
-  await expect(shown(page, /(in for|qualified in) 1 event/i)).toBeVisible();
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+  test('cuts are typed, changed and deleted with no signal', async ({ page, context, api }) => {
+    const stored = async () => (await api('GET', '/users/me/ownStandards')).items;
+    await page.goto(`/swimmers/${MAYA}/aim?planId=none`);
+    await expect(shown(page, 'Not in the season plan')).toBeVisible();
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await page.goto('/standards/add');
+    await row(page, /^Type a few events/).click();
+    await page.getByLabel('50 Free cut').fill('2600');
+    await context.setOffline(true);
+    await page.keyboard.press('Enter');
+    await page.getByLabel('100 Free cut').fill('5500');
+    await shot(page, 'own-cuts-typing');
+    await button(page, 'Done').click();
+    await button(page, 'Save and aim for this meet').click();
+    await page.getByLabel('Meet’s name').fill('Summer League Finals');
+    await giveDates(page);
+    await button(page, 'Save').click();
+    await expect(shown(page, /(in for|qualified in) 1 event/i)).toBeVisible();
 
-  await page.goto('/standards');
-  await row(page, /^Change these cuts/).click();
-  await button(page, 'Girls 11-12 SCY 100 Free: 55.00').click();
-  await page.getByLabel('Cut', { exact: true }).fill('5650');
-  await page.keyboard.press('Enter');
-  await button(page, 'Save changes').click();
-  await expect(page.getByLabel('Qualifying 56.50, reached')).toBeVisible();
+    await page.goto('/standards');
+    await row(page, /^Change these cuts/).click();
+    await button(page, 'Girls 11-12 SCY 100 Free: 55.00').click();
+    await page.getByLabel('Cut', { exact: true }).fill('5650');
+    await page.keyboard.press('Enter');
+    await button(page, 'Save changes').click();
+    await expect(page.getByLabel('Qualifying 56.50, reached')).toBeVisible();
 
-  await context.setOffline(false);
-  await expect
-    .poll(stored, { timeout: 15_000 })
-    .toMatchObject([{ times: [{ timeCs: 2600 }, { timeCs: 5650 }] }]);
-  await row(page, /^Delete these cuts/).click();
-  await expect(shown(page, 'The season plan loses 1 meet')).toBeVisible();
-  await button(page, 'Delete').click();
-  await expect(button(page, 'Type: Motivational')).toBeVisible();
-  await expect.poll(async () => (await api('GET', '/users/me/meetPlans')).items).toEqual([]);
+    await context.setOffline(false);
+    await expect
+      .poll(stored, { timeout: 15_000 })
+      .toMatchObject([{ times: [{ timeCs: 2600 }, { timeCs: 5650 }] }]);
+    await row(page, /^Delete these cuts/).click();
+    await expect(shown(page, 'The season plan loses 1 meet')).toBeVisible();
+    await button(page, 'Delete').click();
+    await expect(button(page, 'Type: Motivational')).toBeVisible();
+    await expect.poll(async () => (await api('GET', '/users/me/meetPlans')).items).toEqual([]);
+  });
 });
 
 test('a bundled table is copied and changed, and the original stays', async ({ page }) => {
