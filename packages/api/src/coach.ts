@@ -27,7 +27,7 @@ export const listCoachedTeams = endpoint({
   path: '/users/me/coachedTeams',
   summary: 'The teams that the operator has granted to this account',
   access: 'user',
-  response: pageOf(z.object({ id: field.id, name: z.string() })),
+  response: pageOf(z.object({ id: field.id, name: z.string(), code: field.optionalText.optional() })),
 });
 
 const swimmerEvents = z.object({
@@ -159,6 +159,10 @@ const entriesFile = z.object({
   base64: z.string(),
   /** What to check before sending the file on. */
   notes: z.array(z.string()),
+  rejections: z
+    .array(z.string())
+    .optional()
+    .describe('Of an SDIF file: all in it that a host would turn down'),
 });
 export type EntriesFile = z.infer<typeof entriesFile>;
 
@@ -173,11 +177,17 @@ export const getEntriesSpreadsheet = endpoint({
   response: entriesFile,
 });
 
+export const getClubSdif = endpoint({
+  ...getEntriesSpreadsheet,
+  path: '/users/me/meetEntries/{planId}/sdif',
+  summary: "Everyone's entries as an SDIF file, with the space's club details, birth dates and member ids",
+});
+
 export const getEntriesSdif = endpoint({
   ...getEntriesSpreadsheet,
   path: '/users/me/meetEntries/{planId}/sdif/{teamId}',
   summary: "A granted team's entries as an SDIF file, which holds birth dates and member ids",
   params: planParams.extend({ teamId: field.id }),
-  // SDIF requires someone whom the host can call about the file.
+  // Whom the host can call, in place of the contact in the club's details.
   query: z.object({ contactName: field.text(60).optional(), contactPhone: field.text(30).optional() }),
 });

@@ -19,6 +19,10 @@ interface RowKind<Shape extends Record<string, z.ZodType>> {
   fields: Shape;
   /** How many a space may hold. */
   most: number;
+  /** For rows that go by another id than a UUID. */
+  id?: z.ZodType<string, string>;
+  /** Who may add and change rows. Any user may list and delete them. */
+  writer?: 'user' | 'premium';
 }
 
 /** The four calls for one kind of row in a space. `rowRoutes` serves them, and `rowWrites` queues them in the app. */
@@ -27,6 +31,8 @@ export function rowEndpoints<Shape extends Record<string, z.ZodType>>({
   noun,
   fields,
   most,
+  id = z.guid('Expected a UUID'),
+  writer = 'user',
 }: RowKind<Shape>) {
   const body = z.object(fields);
   const row = z.object({ id: z.string(), ...fields });
@@ -34,7 +40,7 @@ export function rowEndpoints<Shape extends Record<string, z.ZodType>>({
   const one = {
     ...access,
     path: `${path}/{id}`,
-    params: z.object({ id: z.guid('Expected a UUID') }),
+    params: z.object({ id }),
   } as const;
   return {
     noun,
@@ -47,9 +53,17 @@ export function rowEndpoints<Shape extends Record<string, z.ZodType>>({
       query: cursorQuery,
       response: pageOf(row),
     }),
-    put: endpoint({ ...one, method: 'put', summary: `Add one ${noun}, or replace it`, body, response: row }),
+    put: endpoint({
+      ...one,
+      access: writer,
+      method: 'put',
+      summary: `Add one ${noun}, or replace it`,
+      body,
+      response: row,
+    }),
     patch: endpoint({
       ...one,
+      access: writer,
       method: 'patch',
       summary: `Change some fields of one ${noun}`,
       body: someOf(body),

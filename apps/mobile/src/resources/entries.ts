@@ -15,6 +15,7 @@ import { eventName, pairedEvent } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { changeSets, currentRows, putRow, useCollection } from '@/sync/collection';
 import { allOf } from '@/sync/loadable';
+import { useAbsences, useMeetSetups } from './meet-setups';
 import { swimmerName } from './swimmers';
 
 /** What the account has entered in every meet, and the teams that it has been granted. */
@@ -23,6 +24,8 @@ export const useStoredEntries = () =>
     entries: useCollection(listMeetEntries),
     relays: useCollection(listRelayEntries),
     limits: useCollection(listEntryLimits),
+    setups: useMeetSetups(),
+    absences: useAbsences(),
     teams: useCollection(listCoachedTeams),
   });
 

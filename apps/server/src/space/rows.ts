@@ -27,6 +27,9 @@ interface Storage<Row> {
   check?: (row: Row, request: SpaceRequest) => unknown;
 }
 
+/** The value of a `json` field's column. */
+export const readJson = (column: string) => JSON.parse(column).value;
+
 /** Serves the calls of `rowEndpoints`. A `swimmerId` field must name a saved swimmer, and follows a link. */
 export function rowRoutes<Shape extends Record<string, z.ZodType>>(
   { noun, most, ...endpoints }: RowEndpoints<Shape>,
@@ -41,7 +44,7 @@ export function rowRoutes<Shape extends Record<string, z.ZodType>>(
     ...Object.fromEntries(json.map((field) => [field, convert(row[field])])),
   });
   const toColumns = (row: Fields) => mapJson(row, jsonColumn);
-  const fromColumns = (row: Fields) => mapJson(row, (text) => JSON.parse(String(text)).value);
+  const fromColumns = (row: Fields) => mapJson(row, (text) => readJson(String(text)));
 
   async function store(request: RowRequest, fields: Fields) {
     const { db, space, params } = request;

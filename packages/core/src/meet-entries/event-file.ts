@@ -1,4 +1,5 @@
 import type { AgeBand } from '../age-group.ts';
+import { daysBetween } from '../calendar.ts';
 import type { Course } from '../event.ts';
 import type { EventSex } from '../sex.ts';
 
@@ -91,4 +92,15 @@ export interface EventFile {
   guessed: GuessedFact[];
   /** Sentences on what looks wrong in the file, such as a deadline left from last year's meet. */
   warnings: string[];
+}
+
+const STALE_DEADLINE_DAYS = 180;
+
+/** Hosts copy last year's meet, and may leave its deadline in. */
+export function isDoubtfulDeadline({
+  entryDeadline,
+  startDate,
+}: Pick<EventFile, 'entryDeadline' | 'startDate'>) {
+  const lead = entryDeadline ? daysBetween(entryDeadline, startDate) : 0;
+  return lead < 0 || lead > STALE_DEADLINE_DAYS;
 }

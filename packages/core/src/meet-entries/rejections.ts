@@ -12,7 +12,8 @@ import {
   type EnteredSwimmer,
   type Entries,
 } from './entries.ts';
-import type { EntryLimits, EventFile, MeetEvent } from './event-file.ts';
+import type { EventFile, MeetEvent } from './event-file.ts';
+import { excessesOf, LIMIT_NOUNS, type Limits } from './limits.ts';
 
 export interface Rejection {
   /** `file` stops the whole file, `swimmer` one swimmer's entries, and `entry` one entry or relay. */
@@ -24,10 +25,7 @@ export interface Rejection {
 }
 
 /** What is known of the host's rules. */
-export type HostRules = Pick<
-  EventFile,
-  'events' | 'sessions' | 'limits' | 'courses' | 'entryDeadline' | 'timesSince'
->;
+export type HostRules = Limits & Pick<EventFile, 'events' | 'courses' | 'entryDeadline' | 'timesSince'>;
 
 const hasRepeat = (keys: unknown[]) => new Set(keys).size < keys.length;
 const present = (causes: (string | false | null | undefined)[]) =>
@@ -99,32 +97,30 @@ function raceFaults(race: EnteredRace, swimmers: EnteredSwimmer[], rules: HostRu
   ]);
 }
 
-function limitFaults(races: number, relays: number, limits: EntryLimits, where: string): string[] {
-  const counts = [
-    [races, limits.individual, 'individual events'],
-    [relays, limits.relay, 'relays'],
-    [races + relays, limits.total, 'events'],
-  ] as const;
-  const [count, limit, noun] = counts.find(([entered, most]) => most !== null && entered > most) ?? [];
-  return noun ? [`is in ${count} ${noun}${where}, and the limit is ${limit}`] : [];
+function limitFaults(races: EnteredRace[], relays: EnteredRace[], rules: HostRules): string[] {
+  const slotsOf = (all: EnteredRace[]) => all.map((race) => eventOf(race, rules));
+  return excessesOf(rules, { individual: slotsOf(races), relay: slotsOf(relays) }).map(
+    ({ count, kind, where, limit }) =>
+      `is in ${count} ${LIMIT_NOUNS[kind]}s${where}, and the limit is ${limit}`,
+  );
 }
 
-function swimmerFaults(swimmer: EnteredSwimmer, relays: EnteredRelay[], rules: HostRules | null): string[] {
+function swimmerFaults(
+  swimmer: EnteredSwimmer,
+  relays: EnteredRelay[],
+  rules: HostRules | null,
+  needsId: boolean,
+): string[] {
   const { races } = swimmer;
-  const countIn = (all: EnteredRace[], session: string) =>
-    all.filter((race) => rules && eventOf(race, rules)?.session === session).length;
   const keyOf = (race: EnteredRace) => race.number ?? race.event;
   return present([
     !(swimmer.givenName && swimmer.familyName) && 'needs a first and a last name',
     !swimmer.birthDate && 'has no birth date',
-    !swimmer.memberId && 'has no member id, which a USA Swimming meet needs',
+    needsId && !swimmer.memberId && 'has no member id, which a USA Swimming meet needs',
     hasRepeat(races.map(keyOf)) && 'is entered twice in one event',
     hasRepeat(relays.map((relay) => [keyOf(relay), relay.sex, bandName(relay)].join())) &&
       'is in two relays of one event',
-    ...(rules ? limitFaults(races.length, relays.length, rules.limits, '') : []),
-    ...(rules?.sessions ?? []).flatMap(({ number, limits }) =>
-      limitFaults(countIn(races, number), countIn(relays, number), limits, ` in session ${number}`),
-    ),
+    ...(rules ? limitFaults(races, relays, rules) : []),
   ]);
 }
 
@@ -147,6 +143,8 @@ function relayFaults(relay: EnteredRelay, all: EnteredRelay[], rules: HostRules 
 /** All that a host would turn down in a team's entries. Without the meet's event file, only what any host would. */
 export function hostRejections(entries: Entries, rules: HostRules | null = null): Rejection[] {
   const everyone = everyoneIn(entries);
+  // A school or summer team has neither an LSC nor member ids.
+  const needsId = entries.team.lsc !== null || everyone.some(({ memberId }) => memberId);
   const ofSwimmers = everyone.flatMap((swimmer): Rejection[] => {
     const about = fullName(swimmer);
     const key = swimmerKey(swimmer);
@@ -154,7 +152,7 @@ export function hostRejections(entries: Entries, rules: HostRules | null = null)
     const twin =
       swimmer.memberId && everyone.find((other) => other !== swimmer && other.memberId === swimmer.memberId);
     const causes = present([
-      ...swimmerFaults(swimmer, relays, rules),
+      ...swimmerFaults(swimmer, relays, rules, needsId),
       twin && `has the same member id as ${fullName(twin)}`,
     ]);
     return [

@@ -13,10 +13,12 @@ import {
 import { girl, MOTIVATIONAL, swimOf, TODAY } from '../../test/standards.ts';
 import { canBeGoal, goalCutOf } from '../goals/goal-cut.ts';
 import { timeGoalProgress } from '../goals/time-goal.ts';
+import { pickEvents } from '../meet-entries/auto-pick.ts';
+import { entryRules } from '../meet-entries/limits.ts';
+import { entryProblem, offersOf } from '../meet-entries/offers.ts';
 import { heldCuts } from '../news/held-cuts.ts';
 import { ladderOn } from '../standards/ladder.ts';
 import { chasesOf, closestCuts } from './closest-cuts.ts';
-import { entryProblem, pickEvents } from './entries.ts';
 import { meetOfTable, targetMeet } from './meet.ts';
 import { verdictsAcross } from './national-cuts.ts';
 import { reasonFor } from './reason.ts';
@@ -76,8 +78,12 @@ test('the season plan, news, goals, closest cuts and entries agree', async () =>
     const held = [...heldCuts({ ladder: [], meets: [meet] }, swimmer).values()];
     expect(held).toMatchObject(isMet(verdict) ? [{ swim: verdict.swim, doubts: verdict.doubts }] : []);
     expect(goalFrom(plan, swimmer, verdict.cut).status === 'achieved').toBe(verdict.status === 'qualified');
-    expect(pickEvents([verdict], [], 6)).toEqual(isMet(verdict) ? [EVENT] : []);
-    expect(entryProblem('Ada', EVENT, verdict) !== null).toBe(verdict.status === 'too-fast');
+    const offers = offersOf(meet, null, swimmer);
+    const candidate = { offers, entered: [], away: [], relays: [] };
+    expect(pickEvents(entryRules(undefined, 6), candidate, 'strongest')).toEqual(
+      isMet(verdict) ? [EVENT] : [],
+    );
+    expect(entryProblem('Ada', EVENT, offers[0], []) !== null).toBe(verdict.status === 'too-fast');
     const chases = chasesOf({ ladder: null, meets: [meet], saved: [] }, swimmer, TODAY);
     const isChased = ['not-yet', 'bonus', 'too-old'].includes(verdict.status) && verdict.swim;
     expect(closestCuts(chases, swimmer, TODAY).map(({ gapCs }) => gapCs)).toEqual(

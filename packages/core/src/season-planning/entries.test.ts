@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
 import { girl, publicationOf, swimOf, TODAY } from '../../test/standards.ts';
-import { enteredEvents, entryProblem, pickEvents, relayEntryOf } from './entries.ts';
+import { pickEvents } from '../meet-entries/auto-pick.ts';
+import { entryRules } from '../meet-entries/limits.ts';
+import { entryProblem, offersOf } from '../meet-entries/offers.ts';
+import { enteredEvents, relayEntryOf } from './entries.ts';
 import { targetMeet } from './meet.ts';
-import { verdictsOf } from './verdict.ts';
 
 const TIMES = {
   '50 FR': '59.00',
@@ -20,19 +22,22 @@ const publication = publicationOf(
 const swims = Object.entries(TIMES).map(([event, time]) =>
   swimOf(time, '2026-11-14', { event, unofficial: event === '50 FL' }),
 );
-const verdicts = verdictsOf(
+const offers = offersOf(
   targetMeet(publication, { firstDay: '2027-03-01' }, TODAY),
+  null,
   girl('2014-02-16', ...swims),
 );
+const pick = (entered, limit) =>
+  pickEvents(entryRules(undefined, limit), { offers, entered, away: [], relays: [] }, 'strongest');
 
 test('the pick takes the times furthest under the cut, official ones first, and no bonus or barred event', () => {
-  expect(pickEvents(verdicts, [], 2)).toEqual(['100 FR', '50 BK']);
-  expect(pickEvents(verdicts, [], 6)).toEqual(['50 FR', '100 FR', '50 BK', '50 FL']);
+  expect(pick([], 2)).toEqual(['100 FR', '50 BK']);
+  expect(pick([], 6)).toEqual(['50 FR', '100 FR', '50 BK', '50 FL']);
 });
 
 test("the pick keeps the coach's own choices, unless they are barred or over the limit", () => {
-  expect(pickEvents(verdicts, ['100 BK', '50 BR'], 2)).toEqual(['100 FR', '100 BK']);
-  expect(pickEvents(verdicts, ['50 FR', '50 BK', '100 BK'], 1)).toEqual(['50 BK']);
+  expect(pick(['100 BK', '50 BR'], 2)).toEqual(['100 FR', '100 BK']);
+  expect(pick(['50 FR', '50 BK', '100 BK'], 1)).toEqual(['50 BK']);
 });
 
 test('an event that is barred or not offered cannot be entered', () => {
@@ -40,7 +45,8 @@ test('an event that is barred or not offered cannot be entered', () => {
     entryProblem(
       'Ada',
       event,
-      verdicts.find((each) => each.event === event),
+      offers.find((each) => each.event === event),
+      [],
     );
   expect(['100 BK', '50 BR', '200 IM'].map(problemIn)).toEqual([
     null,

@@ -1,14 +1,15 @@
 import { bandName } from '../age-group.ts';
 import { formatAgeRange } from '../age.ts';
-import { compareEvents, eventName, pairedEvent } from '../event.ts';
+import { compareEvents, pairedEvent } from '../event.ts';
+import { hostRelayOf, isAway, type AwayDays } from '../meet-entries/schedule.ts';
+import type { EventFile } from '../meet-entries/event-file.ts';
 import { LEGS, legEvents, type RelayRace } from '../relays/relay.ts';
 import type { Competitor, CutSwim } from '../standards/competitor.ts';
 import { isInWindow } from '../standards/window.ts';
 import { bestSwim } from '../swim.ts';
-import { marginOf } from './finding.ts';
 import { eventAtMeet } from './meet-cuts.ts';
 import { courseOf, type TargetMeet } from './meet.ts';
-import { ageAtMeet, isMet, type Verdict } from './verdict.ts';
+import { ageAtMeet } from './verdict.ts';
 
 /** Individual events per swimmer. */
 export const EVENT_LIMIT = { usual: 6, most: 18 };
@@ -16,43 +17,6 @@ export const EVENT_LIMIT = { usual: 6, most: 18 };
 /** Stored entries as the meet's course names them: a 500 Free is the 400 once the meet is in metres. */
 export const enteredEvents = (meet: TargetMeet, events: readonly string[]): string[] =>
   [...new Set(events.map((event) => eventAtMeet(meet, event)))].sort(compareEvents);
-
-/** Why a swimmer may not be entered in an event, or null. The time to enter is the verdict's. */
-export function entryProblem(
-  name: string,
-  event: string,
-  verdict: Verdict | null | undefined,
-): string | null {
-  if (!verdict) return `This meet has no ${eventName(event)} for ${name}'s age.`;
-  return verdict.status === 'too-fast'
-    ? `${name} is too fast for the ${eventName(event)} at this meet.`
-    : null;
-}
-
-/** A time that can be proved comes before one that cannot. */
-const tierOf = (verdict: Verdict) =>
-  !isMet(verdict) ? 2 : verdict.swim?.unofficial || verdict.status !== 'qualified' ? 1 : 0;
-
-const strongestFirst = (a: Verdict, b: Verdict) => tierOf(a) - tierOf(b) || marginOf(a) - marginOf(b) || 0;
-
-/**
- * Fills a swimmer's free places with the events in which they are furthest under the cut. Events already
- * entered stay, unless they are barred, no longer offered or over the limit. Bonus rules differ from meet to
- * meet, so bonus events are left to the coach.
- */
-export function pickEvents(
-  verdicts: readonly Verdict[],
-  entered: readonly string[],
-  limit: number,
-): string[] {
-  const ranked = verdicts.filter(({ status }) => status !== 'too-fast').sort(strongestFirst);
-  const kept = ranked.filter(({ event }) => entered.includes(event));
-  const added = ranked.filter((verdict) => isMet(verdict) && !kept.includes(verdict));
-  return [...kept, ...added]
-    .slice(0, limit)
-    .map(({ event }) => event)
-    .sort(compareEvents);
-}
 
 const isSameEvent = (a: string, b: string) => pairedEvent(a, 'SCY') === pairedEvent(b, 'SCY');
 
@@ -68,10 +32,19 @@ export interface RelayMember<S extends CutSwim = CutSwim> extends Competitor<S> 
   name: string;
   /** Null when the club is not known, as for a swimmer who was typed in. */
   teamId: string | null;
+  away?: AwayDays;
 }
 
-function relayProblems(meet: TargetMeet, race: RelayRace, swimmers: readonly RelayMember[]): string[] {
+function relayProblems(
+  meet: TargetMeet,
+  file: EventFile | null,
+  race: RelayRace,
+  swimmers: readonly RelayMember[],
+): string[] {
+  const host = hostRelayOf(file, race);
+  if (file && !host) return ['the meet has no such event'];
   const problems = swimmers.flatMap((swimmer) => {
+    if (isAway(swimmer.away ?? [], host)) return `${swimmer.name} is away`;
     const age = ageAtMeet(meet, swimmer);
     if (race.sex !== 'X' && swimmer.sex !== race.sex) return `${swimmer.name} is not of this relay's sex`;
     const isWrongAge = age && (age.min > (race.ageMax ?? Infinity) || age.max < (race.ageMin ?? 0));
@@ -91,6 +64,7 @@ export function relayEntryOf<S extends CutSwim>(
   meet: TargetMeet,
   race: RelayRace,
   legs: readonly (RelayMember<S> | undefined)[],
+  file: EventFile | null = null,
 ) {
   const swimmers = legs.flatMap((leg) => leg ?? []);
   const swims = legEvents(race.event).map((event, leg) =>
@@ -98,7 +72,7 @@ export function relayEntryOf<S extends CutSwim>(
   );
   return {
     /** Any of these makes the relay illegal. */
-    problems: relayProblems(meet, race, swimmers),
+    problems: relayProblems(meet, file, race, swimmers),
     swims,
     timeCs: swims.every(Boolean) ? swims.reduce((sum, swim) => sum + (swim?.timeCs ?? 0), 0) : null,
   };

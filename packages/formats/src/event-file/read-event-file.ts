@@ -1,16 +1,19 @@
-import { daysBetween, formatDate } from '@swimtrack/core/calendar';
+import { formatDate } from '@swimtrack/core/calendar';
 import { COURSES } from '@swimtrack/core/event';
 import type { MeetDocument } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
 import { cutsOf, type Figure } from '../reference-sheet/figures.ts';
 import { checkMarks, decodeText } from '../text.ts';
-import type { EventFile, GuessedFact, MeetSession } from '@swimtrack/core/meet-entries/event-file';
+import {
+  isDoubtfulDeadline,
+  type EventFile,
+  type GuessedFact,
+  type MeetSession,
+} from '@swimtrack/core/meet-entries/event-file';
 import { readEventLine, type EventLine } from './event-line.ts';
 import { readEv3Header, readHyvHeader, type Header } from './header.ts';
 import { Line } from './line.ts';
-
-const STALE_DEADLINE_DAYS = 180;
 
 const compareSessions = (a: MeetSession, b: MeetSession) =>
   (a.day ?? 0) - (b.day ?? 0) ||
@@ -45,9 +48,11 @@ function guessedFacts(file: Omit<EventFile, 'guessed' | 'warnings'>): GuessedFac
 
 function dateWarnings({ startDate, entryDeadline, timesSince }: Header): string[] {
   const warnings: string[] = [];
-  const lead = entryDeadline ? daysBetween(entryDeadline, startDate) : 0;
-  if (entryDeadline && (lead < 0 || lead > STALE_DEADLINE_DAYS)) {
-    const when = lead < 0 ? 'after the meet starts' : 'so early that it may be left from an earlier meet';
+  if (entryDeadline && isDoubtfulDeadline({ entryDeadline, startDate })) {
+    const when =
+      entryDeadline > startDate
+        ? 'after the meet starts'
+        : 'so early that it may be left from an earlier meet';
     warnings.push(`The entry deadline, ${formatDate(entryDeadline)}, is ${when}.`);
   }
   if (timesSince && timesSince >= startDate)

@@ -1,5 +1,5 @@
 import type { Course } from '@swimtrack/core/event';
-import { relayAge } from '@swimtrack/core/relays/relay';
+import { relayAge, type RelayRace } from '@swimtrack/core/relays/relay';
 import { cutsFor } from '@swimtrack/core/standards/cuts';
 import { isLadderEdition, motivationalOn } from '@swimtrack/core/standards/editions';
 import { ladderAt } from '@swimtrack/core/standards/ladder';
@@ -9,8 +9,8 @@ import type { RelayMember } from './member';
 import { useRelayChoices } from './relay-choices';
 
 /** The standards that the relays are shown against. The builder works without them while they are absent. */
-export function useRelayStandards(available: readonly RelayMember[], course: Course) {
-  const { publicationId, race } = useRelayChoices();
+export function useRelayStandards(available: readonly RelayMember[], race: RelayRace, course: Course) {
+  const { publicationId } = useRelayChoices();
   const catalogue = useCatalogue();
   const inForce = motivationalOn(catalogue.data ?? [], useToday());
   const others = (catalogue.data ?? []).filter(

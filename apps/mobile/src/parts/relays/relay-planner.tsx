@@ -7,12 +7,13 @@ import {
   withLock,
   type Relay,
   type RelayLock,
+  type RelayRace,
 } from '@swimtrack/core/relays/relay';
 import { meetsCut } from '@swimtrack/core/standards/cuts';
 import { formatTime } from '@swimtrack/core/time';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/ui/button';
-import { Column, Grid, Section } from '@/ui/layout';
+import { Column, Grid, Row, Section } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { AimChoices, cutOfAim, FASTEST_FIRST } from './aim';
 import { useRelayStandards } from './data';
@@ -30,6 +31,8 @@ interface RelayPlannerProps {
   squad: readonly RelayMember[];
   /** A meet's course, in place of the user's choice. */
   fixedCourse?: Course;
+  /** One of a meet's events, and the control that chooses it, in place of the filters. Keep `race` stable. */
+  event?: { race: RelayRace; choice: ReactNode };
   afterRelays?: (relays: Relay[]) => ReactNode;
   actionFor?: (member: RelayMember) => ReactNode;
   /** Under the list of swimmers. */
@@ -40,8 +43,16 @@ type Place = Omit<RelayLock, 'swimmerId'>;
 
 const NO_LOCKS: RelayLock[] = [];
 
-export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, children }: RelayPlannerProps) {
-  const { race, count, course: chosenCourse } = useRelayChoices();
+export function RelayPlanner({
+  squad,
+  fixedCourse,
+  event,
+  afterRelays,
+  actionFor,
+  children,
+}: RelayPlannerProps) {
+  const { race: chosenRace, count, course: chosenCourse } = useRelayChoices();
+  const race = event?.race ?? chosenRace;
   const course = fixedCourse ?? chosenCourse;
   const [aim, setAim] = useState(FASTEST_FIRST);
   const [leftOut, setLeftOut] = useState<string[]>([]);
@@ -52,7 +63,7 @@ export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, child
   const locks = locksByRace[raceKey] ?? NO_LOCKS;
   const setLocks = (next: RelayLock[]) => setLocksByRace({ ...locksByRace, [raceKey]: next });
   const available = squad.filter((member) => fitsRelay(member, race) && !leftOut.includes(member.id));
-  const standards = useRelayStandards(available, course);
+  const standards = useRelayStandards(available, race, course);
   const cutCs = count > 1 ? cutOfAim(aim, standards.cuts, { event: race.event, course }) : undefined;
 
   const relays = useMemo(
@@ -74,17 +85,20 @@ export function RelayPlanner({ squad, fixedCourse, afterRelays, actionFor, child
     setOpenLeg(null);
   }
 
+  const aims = (
+    <AimChoices aim={aim} race={{ event: race.event, course }} onChange={setAim} standards={standards} />
+  );
   return (
     <Grid>
       <Column>
-        <RelayFilters offersCourse={!fixedCourse}>
-          <AimChoices
-            aim={aim}
-            race={{ event: race.event, course }}
-            onChange={setAim}
-            standards={standards}
-          />
-        </RelayFilters>
+        {event ? (
+          <>
+            {event.choice}
+            <Row wrap>{aims}</Row>
+          </>
+        ) : (
+          <RelayFilters offersCourse={!fixedCourse}>{aims}</RelayFilters>
+        )}
         {cutCs !== undefined && (
           <Notice tone={underCut > 0 ? 'success' : 'warning'}>
             {`${underCut} of ${count} relays at or under ${formatTime(cutCs)}`}

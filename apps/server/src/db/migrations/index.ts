@@ -19,6 +19,7 @@ import { createOwnStandards } from './017-own-standards.ts';
 import { createKeptSwims } from './018-kept-swims.ts';
 import { createMeetDays } from './019-meet-days.ts';
 import { createClub } from './020-club.ts';
+import { createMeetSetups } from './021-meet-setups.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -42,4 +43,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '018-kept-swims': createKeptSwims,
   '019-meet-days': createMeetDays,
   '020-club': createClub,
+  '021-meet-setups': createMeetSetups,
 };

@@ -172,13 +172,13 @@ test('a grant gives exact ages and an entries file for that team alone, until it
   expect(atob(body.base64)).toMatch(/van Test, Ada +ADA1234567 +A +0216201413FF {2}501 {4}1314 +29\.00Y/);
   expect(atob(body.base64)).not.toMatch(/Else|EVE/);
   expect(body.notes[0]).toBe('Left out, as they are not on Our Aquatics: Eve Else.');
-  expect([body.name, body.notes]).toEqual([
+  expect([body.name, body.rejections]).toEqual([
     expect.stringMatching(/\.sd3$/),
     expect.arrayContaining([expect.stringContaining("a contact's name and phone")]),
   ]);
   const named = (await sdif('ours?contactName=Cy+Coach&contactPhone=555-010-0100')).body;
   expect(atob(named.base64).slice(73, 105)).toBe('Cy Coach            555-010-0100');
-  expect(named.notes.join()).not.toContain('contact');
+  expect(named.rejections.join()).not.toContain('contact');
   expect((await sdif('theirs')).status).toBe(403);
   expect((await sdif('ours', await newCoach())).status).toBe(403);
 

@@ -2,6 +2,7 @@ import {
   changeEntries,
   enterRelays,
   enterSwimmers,
+  getClubSdif,
   getEntriesSdif,
   getEntriesSpreadsheet,
   listCoachedTeams,
@@ -28,7 +29,8 @@ import {
   type SpaceMeet,
 } from './entries.ts';
 import { readEntryList } from './entry-list.ts';
-import { entriesSdif } from './sdif-file.ts';
+import { clubSdif, teamSdif } from './sdif-file.ts';
+import { setupRoutes } from './setups.ts';
 import { entriesSpreadsheet } from './spreadsheet.ts';
 
 type MeetRequest = SpaceRequest & { params: { planId: string } };
@@ -105,9 +107,11 @@ export const coachRoutes = [
     entriesSpreadsheet(await readEntryList(request.db, meetOf(request), dateOf(request.now()))),
   ),
 
+  route(getClubSdif, (request) => clubSdif(request.db, meetOf(request), dateOf(request.now()))),
+
   route(getEntriesSdif, (request) => {
-    const { contactName: name = null, contactPhone: phone = null } = request.query;
-    return entriesSdif(
+    const { contactName: name, contactPhone: phone } = request.query;
+    return teamSdif(
       request.db,
       meetOf(request),
       request.params.teamId,
@@ -115,4 +119,6 @@ export const coachRoutes = [
       dateOf(request.now()),
     );
   }),
+
+  ...setupRoutes,
 ];

@@ -20,6 +20,7 @@ export const ATTACHED_TABLES: Record<AttachedTable, { onePer?: string[] }> = {
   meetEntries: { onePer: ['planId'] },
   relayLegs: {},
   meetSwims: {},
+  absences: {},
 };
 
 /** Moves a saved swimmer, with all that is attached, to another id: in one space, or in every space. */

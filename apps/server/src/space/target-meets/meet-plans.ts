@@ -25,7 +25,9 @@ async function requireInPublication(db: Db, userId: string, { publicationId, lev
     throw new ApiError('invalid', `${publication.name} has no level called ${level}`);
   }
   const missing = courses?.find((course) => !publication.courses.includes(course));
-  if (missing) throw new ApiError('invalid', `${publication.name} has no ${missing} times`);
+  // A meet from an event file may take times from a course in which it has no cut.
+  if (missing && !publication.isOwn)
+    throw new ApiError('invalid', `${publication.name} has no ${missing} times`);
 }
 
 /** Adds a meet, or replaces its details. */

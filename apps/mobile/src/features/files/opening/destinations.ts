@@ -14,7 +14,7 @@ export const DESTINATIONS: Record<FileContents['kind'], string | null> = {
 
   standards: '/standards/review',
 
-  events: null,
+  events: '/swimmers/event-file',
 
   roster: null,
 

@@ -1,72 +1,123 @@
+import { pickEvents, type Favour } from '@swimtrack/core/meet-entries/auto-pick';
+import { clubFeeCents, formatDollars, hasFees } from '@swimtrack/core/meet-entries/fees';
+import { hostRelayOf } from '@swimtrack/core/meet-entries/schedule';
 import { countOf } from '@swimtrack/core/numbers';
-import { pickEvents } from '@swimtrack/core/season-planning/entries';
+import { ladderOn, type RaceTime } from '@swimtrack/core/standards/ladder';
 import { router } from 'expo-router';
+import { useAtom } from 'jotai';
 import { memo, useState } from 'react';
+import { saveEntries } from '@/resources/entries';
+import { competitorOf, useMotivational } from '@/resources/standards';
+import { preferenceAtom } from '@/sync/preference';
 import { Button } from '@/ui/button';
+import { SelectChip } from '@/ui/chip';
 import { confirm } from '@/ui/confirm';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
+import { toast } from '@/ui/toast';
 import { joinFacts } from '@/ui/wording';
-import { NO_EVENTS, type Entered } from './data';
-import { saveEntries } from '@/resources/entries';
-import { ExportSheet } from './export-sheet';
-import type { Member } from './members';
+import { NONE, raceOf, type Entered } from './data';
+import { ExportSheet } from './export/export-sheet';
+import { loadOf, type Member } from './members';
 
-function tally({ events, relays, limit }: Entered, members: Member[]) {
+const FAVOURS = [
+  {
+    value: 'strongest',
+    label: 'Strongest',
+    detail: 'Furthest under the cut, or with no cut, nearest to AAAA',
+  },
+  { value: 'nearest', label: 'Nearest cuts', detail: 'Closest to the next motivational time' },
+] as const;
+
+const favourAtom = preferenceAtom<Favour>('auto-pick-favours', 'strongest');
+
+/** For the whole club, whatever the filters show. */
+function feesOf({ terms, events }: Entered, members: Member[]): string | false {
+  const { eventFile } = terms.rules;
+  if (!hasFees(eventFile)) return false;
+  const swimmers = members
+    .map((member) => loadOf(terms, member, events.get(member.id) ?? NONE))
+    .filter(({ individual, relay }) => individual.length + relay.length > 0)
+    .map(({ individual }) => individual);
+  const relays = terms.relays.flatMap((entry) =>
+    entry.lineups.map(() => hostRelayOf(eventFile, raceOf(entry))),
+  );
+  return swimmers.length > 0 && `club’s fees ${formatDollars(clubFeeCents(eventFile, swimmers, relays))}`;
+}
+
+function tally({ events, terms }: Entered, members: Member[]) {
   const counts = members.map(({ id }) => events.get(id)?.length ?? 0).filter(Boolean);
   const total = counts.reduce((sum, count) => sum + count, 0);
-  const over = counts.filter((count) => count > limit).length;
-  const relayCount = relays.flatMap(({ lineups }) => lineups).length;
+  const over = counts.filter((count) => count > terms.rules.limits.individual).length;
+  const relayCount = terms.relays.flatMap(({ lineups }) => lineups).length;
+  const hasCuts = members.some(({ offers }) => [...offers.values()].some(({ verdict }) => verdict));
+  const before = hasCuts
+    ? `${members.filter(({ cuts }) => cuts > 0).length} of ${members.length} with a cut`
+    : `${countOf(members.length, 'swimmer')}, none entered`;
   return joinFacts(
-    total > 0
-      ? `${countOf(counts.length, 'swimmer')} in ${countOf(total, 'swim')}`
-      : `${members.filter(({ cuts }) => cuts > 0).length} of ${members.length} with a cut`,
+    total > 0 ? `${countOf(counts.length, 'swimmer')} in ${countOf(total, 'swim')}` : before,
     relayCount > 0 && countOf(relayCount, 'relay'),
     over > 0 && `${over} over the limit`,
   );
 }
 
-/** Picking and clearing act on the swimmers whom the filters show. */
-export const EntryBar = memo(function EntryBar({ entered, shown }: { entered: Entered; shown: Member[] }) {
+interface EntryBarProps {
+  entered: Entered;
+  members: Member[];
+  /** Those whom the filters show, on whom picking and clearing act. */
+  shown: Member[];
+}
+
+export const EntryBar = memo(function EntryBar({ entered, members, shown }: EntryBarProps) {
   const [isExporting, setExporting] = useState(false);
+  const [favour, setFavour] = useAtom(favourAtom);
+  const ladders = useMotivational().data ?? NONE;
   const isWide = useIsWide();
-  const { events, limit } = entered;
+  const { events, terms } = entered;
   const withEntries = shown.filter(({ id }) => events.has(id));
-  const picks = shown.flatMap(({ id, verdicts }) => {
-    const own = events.get(id) ?? NO_EVENTS;
-    const picked = pickEvents([...verdicts.values()], own, limit);
-    return picked.join() === own.join() ? [] : { swimmerId: id, events: picked };
-  });
+
+  async function pick() {
+    const picks = shown.flatMap(({ id, offers, profile, meet }) => {
+      const own = events.get(id) ?? NONE;
+      const swimmer = competitorOf(profile);
+      const candidate = {
+        offers: [...offers.values()],
+        entered: own,
+        away: terms.awayOf(id),
+        relays: terms.relaysOf(id).map(({ host }) => host),
+        ladderOf: (time: RaceTime) => ladderOn(ladders, swimmer, time, meet.ageDays.from),
+      };
+      const picked = pickEvents(terms.rules, candidate, favour);
+      return picked.join() === own.join() ? [] : { swimmerId: id, events: picked };
+    });
+    if (picks.length > 0) await saveEntries(terms, picks);
+    else toast('Nothing to add: nobody has a free place and a time that gets in.');
+  }
 
   async function clear() {
     const title = `Withdraw ${countOf(withEntries.length, 'swimmer')}?`;
     const message = 'They are taken out of all their individual events. Relays stay.';
     if (!(await confirm({ title, message, action: 'Withdraw' }))) return;
     await saveEntries(
-      entered,
+      terms,
       withEntries.map(({ id }) => ({ swimmerId: id, events: [] })),
     );
   }
 
   const Bar = isWide ? Row : Column;
-  const isStarted = events.size > 0 || entered.relays.length > 0;
+  const isStarted = events.size > 0 || terms.relays.length > 0;
   return (
     <Bar gap="xs" style={{ paddingBottom: space.sm, marginTop: isWide ? 0 : -space.sm }}>
-      <Row grow={isWide} style={{ minHeight: 44 }}>
+      <Row grow={isWide} gap="xs" style={{ minHeight: 44 }}>
         <Text variant="small" bold grow role="status">
-          {tally(entered, shown)}
+          {joinFacts(tally(entered, shown), feesOf(entered, members))}
         </Text>
         {withEntries.length > 0 && <Button kind="quiet" label="Clear" onPress={clear} />}
+        <SelectChip label="Auto-pick favors" value={favour} options={FAVOURS} onChange={setFavour} />
       </Row>
       <Row>
-        <Button
-          grow={!isWide}
-          kind={isStarted ? 'secondary' : 'primary'}
-          label="Auto-pick"
-          disabled={picks.length === 0}
-          onPress={() => saveEntries(entered, picks)}
-        />
+        <Button grow={!isWide} kind={isStarted ? 'secondary' : 'primary'} label="Auto-pick" onPress={pick} />
         <Button kind="secondary" label="Relays" onPress={() => router.push('/swimmers/squad?view=relays')} />
         <Button
           kind={isStarted ? 'primary' : 'secondary'}
@@ -75,7 +126,7 @@ export const EntryBar = memo(function EntryBar({ entered, shown }: { entered: En
           onPress={() => setExporting(true)}
         />
       </Row>
-      {isExporting && <ExportSheet entered={entered} onClose={() => setExporting(false)} />}
+      {isExporting && <ExportSheet {...{ entered, members }} onClose={() => setExporting(false)} />}
     </Bar>
   );
 });

@@ -2,8 +2,9 @@ import { AGE_GROUPS, bandName } from '@swimtrack/core/age-group';
 import { countOf } from '@swimtrack/core/numbers';
 import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
 import { sexName, SEXES } from '@swimtrack/core/sex';
-import { plainChoices, SelectChip } from '@/ui/chip';
-import { type Entered } from './data';
+import { router } from 'expo-router';
+import { Chip, plainChoices, SelectChip } from '@/ui/chip';
+import type { Terms } from './data';
 import { saveLimit } from '@/resources/entries';
 import type { Member } from './members';
 
@@ -36,10 +37,10 @@ export const passes = ({ who, ageGroup }: Filters, member: Member): boolean =>
 interface FilterChipsProps {
   filters: Filters;
   onChange: (filters: Filters) => void;
-  entered: Entered;
+  terms: Terms;
 }
 
-export const FilterChips = ({ filters, onChange, entered }: FilterChipsProps) => (
+export const FilterChips = ({ filters, onChange, terms }: FilterChipsProps) => (
   <>
     <SelectChip
       label="Show"
@@ -55,10 +56,15 @@ export const FilterChips = ({ filters, onChange, entered }: FilterChipsProps) =>
     />
     <SelectChip
       label="Limit per swimmer"
-      short={`Limit ${entered.limit}`}
-      value={entered.limit}
+      short={`Limit ${terms.rules.limits.individual}`}
+      value={terms.rules.limits.individual}
       options={LIMITS}
-      onChange={(limit) => saveLimit(entered, limit)}
+      onChange={(limit) => saveLimit(terms, limit)}
+    />
+    <Chip
+      label="Rules"
+      spokenLabel="Entry rules"
+      onPress={() => router.push({ pathname: '/swimmers/entry-rules', params: { planId: terms.planId } })}
     />
   </>
 );

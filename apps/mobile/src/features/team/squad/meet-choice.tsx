@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { preferenceAtom } from '@/sync/preference';
 import { useSelectedSwimmer } from '@/resources/swimmers';
 import type { PlannedMeet } from '@/resources/target-meets';
+import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
 import { meetDetailsLink } from '@/parts/meets/links';
 import { MeetPicker } from '@/parts/meets/meet-picker';
 import { editMeet } from '@/parts/meets/meet-rules';
@@ -15,10 +16,12 @@ import { Button } from '@/ui/button';
 import { SelectChip } from '@/ui/chip';
 import { joinFacts } from '@/ui/wording';
 
-const [ADD, EDIT] = ['/add', '/edit'];
+const [ADD, EDIT, OPEN] = ['/add', '/edit', '/open'];
 const NO_HOME = { lsc: null, zone: null };
 
 const chosenAtom = preferenceAtom<string | null>('squad-meet', null);
+
+export const useChooseMeet = () => useSetAtom(chosenAtom);
 
 export function useChosenMeet(meets: PlannedMeet[] | undefined): PlannedMeet | undefined {
   const [chosenId] = useAtom(chosenAtom);
@@ -28,10 +31,10 @@ export function useChosenMeet(meets: PlannedMeet[] | undefined): PlannedMeet | u
 export const meetFacts = ({ firstDay, courses }: PlannedMeet): string =>
   joinFacts(firstDay && formatDate(firstDay), courses.join(', '));
 
-/** Switches between the account's meets, edits one or adds one. With no meet yet, it is a button that adds. */
+/** Switches between the account's meets, edits one or adds one. With no meet yet, it is the buttons that add one. */
 export function MeetChoice({ meets }: { meets: PlannedMeet[] }) {
   const meet = useChosenMeet(meets);
-  const choose = useSetAtom(chosenAtom);
+  const choose = useChooseMeet();
   const home = useSelectedSwimmer();
   const [isAdding, setAdding] = useState(false);
 
@@ -52,14 +55,25 @@ export function MeetChoice({ meets }: { meets: PlannedMeet[] }) {
           options={[
             ...meets.map((each) => ({ value: each.id, label: each.name, detail: meetFacts(each) })),
             { value: EDIT, label: 'Edit this meet’s dates and rules' },
-            { value: ADD, label: 'Add a meet' },
+            {
+              value: OPEN,
+              label: 'Open a meet’s event file',
+              detail: 'The host’s .ev3 or .hyv, or their zip',
+            },
+            { value: ADD, label: 'Add a meet by its cuts' },
           ]}
-          onChange={(value) =>
-            value === ADD ? setAdding(true) : value === EDIT ? editMeet(meet) : choose(value)
-          }
+          onChange={(value) => {
+            if (value === OPEN) void pickAndOpen();
+            else if (value === ADD) setAdding(true);
+            else if (value === EDIT) editMeet(meet);
+            else choose(value);
+          }}
         />
       ) : (
-        <Button icon={Plus} label="Add a meet" onPress={() => setAdding(true)} />
+        <>
+          <OpenFileButton label="Open its event file" />
+          <Button kind="secondary" icon={Plus} label="Add a meet" onPress={() => setAdding(true)} />
+        </>
       )}
       {isAdding && <MeetPicker home={home ?? NO_HOME} onPick={add} onClose={() => setAdding(false)} />}
     </>

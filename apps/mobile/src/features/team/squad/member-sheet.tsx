@@ -1,20 +1,73 @@
-import { compareEvents, eventName } from '@swimtrack/core/event';
+import { eventName } from '@swimtrack/core/event';
+import { formatDollars, hasFees, swimmerFeeCents } from '@swimtrack/core/meet-entries/fees';
+import { LIMIT_NOUNS } from '@swimtrack/core/meet-entries/limits';
+import { standingLine, type Offer } from '@swimtrack/core/meet-entries/offers';
+import { dayName, isAway, meetDays } from '@swimtrack/core/meet-entries/schedule';
+import { countOf } from '@swimtrack/core/numbers';
 import { reasonFor } from '@swimtrack/core/season-planning/reason';
 import { useState } from 'react';
+import { toggleAway } from '@/resources/meet-setups';
 import { useToday } from '@/sync/today';
 import { VerdictTag } from '@/parts/cuts/verdict-tag';
 import { Tag } from '@/ui/badge';
 import { Card } from '@/ui/card';
+import { Chip } from '@/ui/chip';
 import { Gradually } from '@/ui/gradually';
+import { Labelled } from '@/ui/labelled';
 import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { ruleAbove, space, themedStyles } from '@/ui/theme';
 import { TickBox } from '@/ui/tick-box';
 import { Touchable } from '@/ui/touchable';
-import { NO_EVENTS, type Entered } from './data';
-import type { Member } from './members';
+import { joinFacts } from '@/ui/wording';
+import { entryTime } from './cells';
+import { NONE, type Entered, type Terms } from './data';
+import { FamilyPagesButton } from './export/family-pages-button';
+import { excessOf, loadOf, type Member } from './members';
 import { toggleEntry } from './toggle-entry';
+
+function AwayChips({ member, terms }: { member: Member; terms: Terms }) {
+  const away = terms.awayOf(member.id);
+  const days = meetDays(terms.rules.eventFile);
+  return (
+    <Labelled label="Away">
+      <Row wrap>
+        {[null, ...days.filter((day) => days.length > 1 || away.includes(day))].map((day) => {
+          const label = day ? dayName(member.meet.firstDay, day) : 'Whole meet';
+          return (
+            <Chip
+              key={label}
+              label={label}
+              spokenLabel={`Away: ${label}`}
+              selected={away.includes(day)}
+              onPress={() => toggleAway(terms.planId, member.id, day)}
+            />
+          );
+        })}
+      </Row>
+    </Labelled>
+  );
+}
+
+function Standing({ offer, isGone }: { offer: Offer | undefined; isGone: boolean }) {
+  if (!offer) return <Tag label="Not offered" tone="danger" />;
+  if (isGone) return <Tag label="Away" tone="warning" />;
+  if (offer.verdict) return <VerdictTag verdict={offer.verdict} />;
+  return <Tag label={standingLine(offer)} tone={offer.isTooFast ? 'danger' : 'muted'} />;
+}
+
+function summaryOf(terms: Terms, member: Member, events: string[]): string {
+  const { eventFile, limits } = terms.rules;
+  const { individual, relay } = loadOf(terms, member, events);
+  const isCharged = hasFees(eventFile) && events.length + relay.length > 0;
+  return joinFacts(
+    `${events.length} of ${limits.individual} entered`,
+    relay.length > 0 && countOf(relay.length, 'relay'),
+    isCharged && formatDollars(swimmerFeeCents(eventFile, individual)),
+  );
+}
 
 interface MemberSheetProps {
   member: Member;
@@ -22,42 +75,55 @@ interface MemberSheetProps {
   onClose: () => void;
 }
 
-/** One swimmer's events, each with its reason. */
+/** One swimmer's days away, and their events, each with its reason. */
 export function MemberSheet({ member, entered, onClose }: MemberSheetProps) {
   const styles = useStyles();
-
   const today = useToday();
   const [refusal, setRefusal] = useState<{ event: string; reason: string | null }>();
-  const own = entered.events.get(member.id) ?? NO_EVENTS;
-  const events = [...new Set([...member.verdicts.keys(), ...own])].sort(compareEvents);
+  const { terms } = entered;
+  const own = entered.events.get(member.id) ?? NONE;
+  const events = [...new Set([...member.offers.keys(), ...own])];
+  const excess = excessOf(terms, member, own);
   return (
     <Sheet title={member.profile.swimmer.name} onClose={onClose}>
       <Text tone="muted">
         {events.length > 0
-          ? `${own.length} of ${entered.limit} entered`
-          : 'This meet has no cuts for their age.'}
+          ? summaryOf(terms, member, own)
+          : member.age
+            ? 'This meet has no events for their age.'
+            : 'Add their birthday to see which events they can swim.'}
       </Text>
+      {excess && (
+        <Notice>{`In ${countOf(excess.count, LIMIT_NOUNS[excess.kind])}${excess.where}, and the limit is ${excess.limit}.`}</Notice>
+      )}
+      <AwayChips member={member} terms={terms} />
       <Card flush>
         <Gradually first={3}>
           {events.map((event, index) => {
-            const verdict = member.verdicts.get(event);
+            const offer = member.offers.get(event);
+            const { verdict, host } = offer ?? {};
             const isEntered = own.includes(event);
+            const facts = joinFacts(
+              host && `Event ${host.number}`,
+              host?.day ? dayName(member.meet.firstDay, host.day) : null,
+              host?.session && `session ${host.session}`,
+              offer && !verdict && entryTime(member.meet, offer),
+            );
             return (
               <Touchable
                 key={event}
                 role="checkbox"
                 aria-checked={isEntered}
-                onPress={async () => setRefusal({ event, reason: await toggleEntry(entered, member, event) })}
+                onPress={async () => setRefusal({ event, reason: await toggleEntry(terms, member, event) })}
                 style={[styles.row, index > 0 && styles.ruled]}
               >
                 <TickBox isTicked={isEntered} />
                 <Column gap="xs" grow>
-                  <Row wrap>
-                    <Text bold grow>
-                      {eventName(event)}
-                    </Text>
-                    {verdict ? <VerdictTag verdict={verdict} /> : <Tag label="Not offered" tone="danger" />}
+                  <Row wrap spread>
+                    <Text bold>{eventName(event)}</Text>
+                    <Standing offer={offer} isGone={isAway(terms.awayOf(member.id), host)} />
                   </Row>
+                  {facts ? <Text variant="small">{facts}</Text> : null}
                   {verdict && verdict.status !== 'no-time' && (
                     <Text variant="small" tone="muted">
                       {reasonFor(verdict, member.profile, today)}
@@ -74,6 +140,7 @@ export function MemberSheet({ member, entered, onClose }: MemberSheetProps) {
           })}
         </Gradually>
       </Card>
+      <FamilyPagesButton label="Page for the family" members={[member]} entered={entered} />
     </Sheet>
   );
 }

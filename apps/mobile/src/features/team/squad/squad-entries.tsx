@@ -8,7 +8,7 @@ import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { toast } from '@/ui/toast';
-import { eventsOf } from './columns';
+import { columnsOf } from './columns';
 import type { Entered } from './data';
 import { EntryBar } from './entry-bar';
 import { FilterChips, NO_FILTERS, passes } from './filters';
@@ -24,24 +24,26 @@ export interface SquadProps {
 }
 
 export function SquadEntries({ meet, profiles, entered }: SquadProps) {
+  const { terms } = entered;
+  const { eventFile } = terms.rules;
   const [filters, setFilters] = useState(NO_FILTERS);
   const [openId, setOpenId] = useState<string>();
-  const members = useMemo(() => profiles.map(memberAt(meet)), [meet, profiles]);
+  const members = useMemo(() => profiles.map(memberAt(meet, eventFile)), [meet, eventFile, profiles]);
   const shown = useMemo(() => members.filter((member) => passes(filters, member)), [members, filters]);
-  const eventList = useMemo(() => eventsOf(members).join(), [members]);
-  const events = useMemo(() => eventList.split(',').filter(Boolean), [eventList]);
+  // An event file's age groups swim on different days, so its columns follow the filters.
+  const inColumns = eventFile ? shown : members;
+  const allColumns = useMemo(() => columnsOf(inColumns, eventFile), [inColumns, eventFile]);
   const doubts = doubtLine({ doubts: doubtsOfCuts(meet) });
   const open = members.find(({ id }) => id === openId);
 
   // The rows keep the same handlers, so that an entry redraws only its own row.
-  const { planId, limit } = entered;
   const onOpen = useCallback(({ id }: Member) => setOpenId(id), []);
   const onToggle = useCallback(
     async (member: Member, event: string) => {
-      const refusal = await toggleEntry({ planId, limit }, member, event);
+      const refusal = await toggleEntry(terms, member, event);
       if (refusal) toast(refusal);
     },
-    [planId, limit],
+    [terms],
   );
 
   return (
@@ -53,10 +55,10 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
       )}
       {doubts ? <Notice>{`Check before entering: ${doubts}.`}</Notice> : null}
       <Row wrap>
-        <FilterChips filters={filters} onChange={setFilters} entered={entered} />
+        <FilterChips filters={filters} onChange={setFilters} terms={terms} />
       </Row>
-      <SquadGrid members={shown} {...{ events, entered, onOpen, onToggle }} />
-      <EntryBar entered={entered} shown={shown} />
+      <SquadGrid members={shown} {...{ allColumns, entered, onOpen, onToggle }} />
+      <EntryBar {...{ entered, members, shown }} />
       {open && <MemberSheet member={open} entered={entered} onClose={() => setOpenId(undefined)} />}
     </>
   );

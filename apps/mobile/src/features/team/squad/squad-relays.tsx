@@ -1,79 +1,125 @@
-import type { RelayEntry } from '@swimtrack/api/coach';
-import { OPEN_BAND, parseBand } from '@swimtrack/core/age-group';
-import { eventName } from '@swimtrack/core/event';
+import { bandName } from '@swimtrack/core/age-group';
+import { limitInTheWay } from '@swimtrack/core/meet-entries/limits';
+import { dayName, isAway, relayEvents, type HostEvent } from '@swimtrack/core/meet-entries/schedule';
 import { countOf } from '@swimtrack/core/numbers';
-import { fitsRelay, RELAY_LETTERS, type Relay } from '@swimtrack/core/relays/relay';
-import { relayEntryOf, swimsInWindow } from '@swimtrack/core/season-planning/entries';
+import { fitsRelay, type Relay, type RelayRace } from '@swimtrack/core/relays/relay';
+import { swimsInWindow } from '@swimtrack/core/season-planning/entries';
 import { courseOf } from '@swimtrack/core/season-planning/meet';
-import Trash from 'lucide-react-native/icons/trash';
-import { useMemo } from 'react';
-import { competitorOf } from '@/resources/standards';
+import { formatTime } from '@swimtrack/core/time';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState } from 'react';
+import { saveRelays } from '@/resources/entries';
 import { memberOf } from '@/parts/relays/member';
 import { useRelayChoices } from '@/parts/relays/relay-choices';
 import { RelayPlanner } from '@/parts/relays/relay-planner';
-import { groupName } from '@/parts/swimmers/group-name';
 import { Button, IconButton } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Section } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
-import { saveRelays } from '@/resources/entries';
+import { SelectChip } from '@/ui/chip';
+import { EmptyState } from '@/ui/empty-state';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { joinFacts } from '@/ui/wording';
+import { NONE } from './data';
+import { EnteredRelays, relayName } from './entered-relays';
+import { loadOf, memberAt } from './members';
 import type { SquadProps } from './squad-entries';
 
-const relayName = ({ sex, ages, event }: RelayEntry) => `${groupName(sex, ages)} ${eventName(event)}`;
-
-function EnteredRelays({ meet, entered, profiles }: SquadProps) {
-  function lineupLine({ event, sex, ages }: RelayEntry, ids: (string | null)[], letter = '') {
-    const legs = ids.map((id) => {
-      const profile = profiles.find(({ swimmer }) => swimmer.id === id);
-      return profile && { ...profile.swimmer, ...competitorOf(profile) };
-    });
-    const { problems } = relayEntryOf(meet, { event, sex, ...(parseBand(ages) ?? OPEN_BAND) }, legs);
-    const names = `${letter}: ${legs.map((leg) => leg?.name ?? 'nobody').join(', ')}`;
-    return problems.length > 0 ? `${names}\n⚠ Cannot be entered: ${problems.join('; ')}` : names;
-  }
-  return (
-    <Section title="Entered">
-      <Card flush>
-        {entered.relays.map((entry, index) => (
-          <ListRow
-            key={entry.id}
-            testID="entered-relay"
-            first={index === 0}
-            title={relayName(entry)}
-            subtitle={entry.lineups.map((ids, at) => lineupLine(entry, ids, RELAY_LETTERS[at])).join('\n')}
-            trailing={
-              <IconButton
-                icon={Trash}
-                tone="danger"
-                label={`Withdraw ${relayName(entry)}`}
-                onPress={() => saveRelays(entered, { ...entry, lineups: [] })}
-              />
-            }
-          />
-        ))}
-      </Card>
-    </Section>
-  );
-}
-
-/** The relay builder, on the ages of the meet's first day and the times inside its window. */
-export function SquadRelays({ meet, profiles, entered }: SquadProps) {
-  const { race, ages } = useRelayChoices();
-  const course = courseOf(meet);
+/** Those of the relay's sex and age, parted by whether they can swim it. */
+function useRelaySquad(
+  { meet, profiles, entered }: SquadProps,
+  race: RelayRace,
+  host: HostEvent | undefined,
+) {
   const everyone = useMemo(
     () =>
-      profiles.map((profile) =>
-        memberOf({ ...profile, swims: swimsInWindow(meet, profile.swims) }, course, meet.ageDays.from),
-      ),
-    [profiles, meet, course],
+      profiles.map((profile) => ({
+        profile,
+        swimmer: memberOf(
+          { ...profile, swims: swimsInWindow(meet, profile.swims) },
+          courseOf(meet),
+          meet.ageDays.from,
+        ),
+      })),
+    [profiles, meet],
   );
-  const squad = useMemo(() => everyone.filter((member) => fitsRelay(member, race)), [everyone, race]);
-  const held = entered.relays.find(
-    (each) => each.event === race.event && each.sex === race.sex && each.ages === ages,
+  return useMemo(() => {
+    const { terms, events } = entered;
+    const fitting = everyone
+      .filter(({ swimmer }) => fitsRelay(swimmer, race))
+      .map(({ swimmer, profile }) => {
+        if (isAway(terms.awayOf(swimmer.id), host)) return { swimmer, reason: 'is away' };
+        if (!host) return { swimmer, reason: null };
+        const member = memberAt(meet, terms.rules.eventFile)(profile);
+        const { individual, relay } = loadOf(terms, member, events.get(swimmer.id) ?? NONE);
+        const others = { individual, relay: relay.filter((each) => each !== host) };
+        const limit = limitInTheWay(terms.rules, others, 'relay', host);
+        return { swimmer, reason: limit && `has the limit of ${limit}` };
+      });
+    return {
+      squad: fitting.flatMap(({ swimmer, reason }) => (reason ? [] : swimmer)),
+      leftOut: fitting.flatMap(({ swimmer, reason }) => (reason ? `${swimmer.name} ${reason}.` : [])),
+    };
+  }, [everyone, entered, meet, race, host]);
+}
+
+/** The relay builder, on the meet's ages and the times inside its window, and for its own relays if they are known. */
+export function SquadRelays(props: SquadProps) {
+  const { meet, entered } = props;
+  const { terms } = entered;
+  const { eventFile } = terms.rules;
+  const hosts = useMemo(() => relayEvents(eventFile), [eventFile]);
+  const [at, setAt] = useState(0);
+  const host = hosts[at];
+  const chosen = useRelayChoices().race;
+  const race = host ?? chosen;
+  const { squad, leftOut } = useRelaySquad(props, race, host);
+
+  const keyOf = (each: RelayRace) => ({ event: each.event, sex: each.sex, ages: bandName(each) });
+  const heldFor = (each: RelayRace) =>
+    terms.relays.find(
+      ({ event, sex, ages }) => event === each.event && sex === each.sex && ages === bandName(each),
+    );
+
+  function factsOf(each: HostEvent) {
+    const cutCs = each.times.find(({ course }) => course === courseOf(meet))?.cutCs;
+    return joinFacts(
+      each.day ? dayName(meet.firstDay, each.day) : null,
+      each.session && `session ${each.session}`,
+      cutCs ? `cut ${formatTime(cutCs)}` : 'no cut',
+      heldFor(each) && 'entered',
+    );
+  }
+  const choice = host && (
+    <Column gap="xs">
+      <Row gap="none">
+        <Row grow>
+          <SelectChip
+            label="Event"
+            value={at}
+            options={hosts.map((each, value) => ({
+              value,
+              label: relayName(keyOf(each), each.number),
+              detail: factsOf(each),
+            }))}
+            onChange={setAt}
+          />
+        </Row>
+        <IconButton
+          icon={ChevronRight}
+          tone="accent"
+          label="Next relay"
+          onPress={() => setAt((at + 1) % hosts.length)}
+        />
+      </Row>
+      <Text variant="small" tone="muted">
+        {joinFacts(`${at + 1} of ${hosts.length}`, factsOf(host))}
+      </Text>
+    </Column>
   );
 
   function enterButton(relays: Relay[]) {
     const lineups = relays.map(({ legs }) => legs.map(({ swimmer }) => swimmer.id));
+    const held = heldFor(race);
     const isEntered = held?.lineups.join() === lineups.join();
     return (
       <Button
@@ -81,21 +127,36 @@ export function SquadRelays({ meet, profiles, entered }: SquadProps) {
           isEntered ? 'Entered' : held ? 'Replace the entry' : `Enter ${countOf(relays.length, 'relay')}`
         }
         disabled={isEntered}
-        onPress={() => saveRelays(entered, { event: race.event, sex: race.sex, ages, lineups })}
+        onPress={() => saveRelays(terms, { ...keyOf(race), lineups })}
       />
     );
   }
 
+  const held = terms.relays.length > 0 && <EnteredRelays {...props} />;
+  if (eventFile && !host)
+    return (
+      <>
+        <EmptyState icon={Users} title="No relays at this meet" message="Its event file lists none." />
+        {held}
+      </>
+    );
   return (
     <RelayPlanner
       squad={squad}
-      fixedCourse={course}
+      fixedCourse={courseOf(meet)}
+      event={host && { race: host, choice }}
       afterRelays={(relays) => (
         <>
           {relays.length > 0 && enterButton(relays)}
-          {entered.relays.length > 0 && <EnteredRelays meet={meet} entered={entered} profiles={profiles} />}
+          {held}
         </>
       )}
-    />
+    >
+      {leftOut.length > 0 && (
+        <Text variant="small" tone="muted" testID="left-out">
+          {leftOut.join('\n')}
+        </Text>
+      )}
+    </RelayPlanner>
   );
 }

@@ -5,6 +5,7 @@ import { useDeferredValue } from 'react';
 import { withData } from '@/sync/loadable';
 import { useSavedProfiles, type SwimmerProfile } from '@/resources/swimmers';
 import { useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
+import { OpenFileButton } from '@/parts/files/open-file-button';
 import { Box } from '@/platform/elements';
 import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
@@ -41,10 +42,11 @@ function Squad(props: MeetProps) {
         ) : (
           <EmptyState
             icon={Users}
-            title="Save your squad first"
-            message="Find any of your swimmers, open their team, and save the roster in one step."
+            title="Add your swimmers first"
+            message="Open a results file or a roster sheet. Or find any of your swimmers, open their team, and save its roster."
           >
-            <Button label="Find a swimmer" onPress={() => router.navigate('/swimmers')} />
+            <OpenFileButton />
+            <Button kind="secondary" label="Find a swimmer" onPress={() => router.navigate('/swimmers')} />
           </EmptyState>
         )
       }
@@ -81,7 +83,7 @@ export function SquadScreen() {
               <EmptyState
                 icon={CalendarDays}
                 title="Which meet are you entering?"
-                message="Choose its cuts, and see who qualifies in what."
+                message="Open the event file that the host sent (.ev3, .hyv or their zip), or choose the meet’s cuts."
               >
                 <MeetChoice meets={all} />
               </EmptyState>

@@ -1,28 +1,34 @@
 import { compareEvents } from '@swimtrack/core/event';
-import { countOf } from '@swimtrack/core/numbers';
-import { enteredEvents, entryProblem, fitsLimit } from '@swimtrack/core/season-planning/entries';
+import { additionProblem } from '@swimtrack/core/meet-entries/limits';
+import { entryProblem } from '@swimtrack/core/meet-entries/offers';
+import { enteredEvents, fitsLimit } from '@swimtrack/core/season-planning/entries';
 import pLimit from 'p-limit';
-import { currentEvents, type Entered } from './data';
 import { saveEntries } from '@/resources/entries';
-import type { Member } from './members';
+import { currentEvents, type Terms } from './data';
+import { offersIn, type Member } from './members';
 
-async function toggle(
-  { planId, limit }: Pick<Entered, 'planId' | 'limit'>,
-  member: Member,
-  event: string,
-): Promise<string | null> {
+function refusalOf({ rules, awayOf, relaysOf }: Terms, member: Member, before: string[], event: string) {
   const { name } = member.profile.swimmer;
-  const before = enteredEvents(member.meet, currentEvents(planId, member.id));
-  const isEntering = !before.includes(event);
-  const after = isEntering ? [...before, event].sort(compareEvents) : before.filter((each) => each !== event);
-  const problem = isEntering && entryProblem(name, event, member.verdicts.get(event));
-  if (problem) return problem;
-  if (!fitsLimit(after, before, limit))
-    return `${name} has the limit of ${countOf(limit, 'event')}. Take one out first.`;
-  // The outbox tells the user when the device cannot keep a write.
-  await saveEntries({ planId, meetName: member.meet.name }, [{ swimmerId: member.id, events: after }]).catch(
-    () => null,
+  const offer = member.offers.get(event);
+  const problem = entryProblem(name, event, offer, awayOf(member.id));
+  if (problem || !offer) return problem;
+  const relays = relaysOf(member.id).map(({ host }) => host);
+  return (
+    additionProblem(rules, { name, entered: offersIn(member, before), relays }, offer) ??
+    (fitsLimit([...before, event], before, rules.limits.individual)
+      ? null
+      : `${name} is entered in an event that this meet does not have. Take that out first.`)
   );
+}
+
+async function toggle(terms: Terms, member: Member, event: string): Promise<string | null> {
+  const before = enteredEvents(member.meet, currentEvents(terms.planId, member.id));
+  const isEntering = !before.includes(event);
+  const refusal = isEntering && refusalOf(terms, member, before, event);
+  if (refusal) return refusal;
+  const after = isEntering ? [...before, event].sort(compareEvents) : before.filter((each) => each !== event);
+  // The outbox tells the user when the device cannot keep a write.
+  await saveEntries(terms, [{ swimmerId: member.id, events: after }]).catch(() => null);
   return null;
 }
 

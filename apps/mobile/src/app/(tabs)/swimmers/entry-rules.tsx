@@ -1,0 +1,1 @@
+export { EntryRulesScreen as default } from '@/features/team/squad/setup/entry-rules-screen';

@@ -1,0 +1,1 @@
+export { EventFileScreen as default } from '@/features/team/squad/setup/event-file-screen';

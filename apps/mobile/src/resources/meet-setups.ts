@@ -1,0 +1,42 @@
+import {
+  absences,
+  clubDetails,
+  meetSetups,
+  type ClubDetails,
+  type StoredSetup,
+} from '@swimtrack/api/meet-setup';
+import { randomUUID } from 'expo-crypto';
+import { currentRows, useCollection } from '@/sync/collection';
+import { rowWrites } from '@/sync/row-writes';
+import { swimmerName } from './swimmers';
+
+export const useMeetSetups = () => useCollection(meetSetups.list);
+export const useAbsences = () => useCollection(absences.list);
+export const useClubDetails = () => useCollection(clubDetails.list);
+
+/** Sends only what differs from `before`, the setup as the user first saw it, if there was one. */
+export function saveSetup(meetName: string, before: StoredSetup | undefined, after: StoredSetup) {
+  const writes = rowWrites(meetSetups, () => ({ name: `the entry rules of ${meetName}` }));
+  return before ? writes.edit(before, after) : writes.add(after);
+}
+
+/** `day` is null for the whole meet. */
+export async function toggleAway(planId: string, swimmerId: string, day: number | null): Promise<void> {
+  const writes = rowWrites(absences, () => ({
+    name: `${swimmerName(swimmerId)}’s absence${day === null ? '' : ` on day ${day}`}`,
+  }));
+  // Two devices may each have marked the same day.
+  const held = currentRows(absences.list).filter(
+    (row) => row.planId === planId && row.swimmerId === swimmerId && row.day === day,
+  );
+  if (held.length === 0) await writes.add({ id: randomUUID(), planId, swimmerId, day });
+  for (const row of held) await writes.remove(row);
+}
+
+const clubWrites = rowWrites(clubDetails, ({ name, code, lsc, contactName, contactPhone }) => ({
+  name: 'the club’s details',
+  detail: [name, code, lsc, contactName, contactPhone].join('\n'),
+}));
+
+export const saveClubDetails = (before: ClubDetails | undefined, after: Omit<ClubDetails, 'id'>) =>
+  before ? clubWrites.edit(before, after) : clubWrites.add({ ...after, id: 'club' });
