@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { button } from './support/page.ts';
+import { button, storedKeys } from './support/page.ts';
 import { choose, expect, shot, test } from './support/test.ts';
 import { hasSharedFiles, sharedPath } from '../test/shared-files.ts';
 
@@ -62,6 +63,18 @@ test.describe('from a published sheet', () => {
     await shot(page, 'own-cuts-in');
     await page.reload();
     await expect(shown(page, /(in for|qualified in) 3 events/i)).toBeVisible();
+  });
+
+  test("an event file gives its cuts and the meet's dates", async ({ page, api }) => {
+    await page.goto('/standards/add');
+    await openFile(page, sharedPath('documents/events/ez-2026-long-course.ev3'));
+    await button(page, 'Name and dates').click();
+    await expect(page.getByLabel('First day')).toHaveValue(/2026$/);
+    await button(page, 'Done').click();
+    await shot(page, 'own-cuts-event-file');
+    await button(page, 'Save and aim for this meet').click();
+    const plans = async () => (await api('GET', '/users/me/meetPlans')).items;
+    await expect.poll(async () => (await plans())[0]?.courses[0]).toBe('LCM');
   });
 
   test('a sheet that names no course is asked for it, and keeps its too-fast limits', async ({ page }) => {
@@ -158,6 +171,58 @@ test.describe(() => {
     await expect(button(page, 'Type: Motivational')).toBeVisible();
     await expect.poll(async () => (await api('GET', '/users/me/meetPlans')).items).toEqual([]);
   });
+});
+
+test('own cuts serve a goal, the news, the check and the squad grid', async ({ page, api, server }) => {
+  const id = randomUUID();
+  const girls = { sex: 'F', ageMin: 11, ageMax: 12, course: 'SCY' };
+  const times = [
+    { ...girls, event: '50 FR', timeCs: 2600 },
+    { ...girls, event: '200 FR', timeCs: 13000 },
+    { ...girls, event: '100 BR', timeCs: 8800 },
+  ];
+  const facts = {
+    name: 'Pine Tree State',
+    shortName: 'State',
+    meetStart: '2027-03-12',
+    validFrom: '2026-09-01',
+  };
+  await api('POST', '/users/me/plan', { store: 'local' });
+  await api('PUT', `/users/me/ownStandards/${id}`, { ...facts, times });
+  await api('PUT', `/users/me/meetPlans/${id}`, { publicationId: id });
+  for (const setId of [`${id}-scy-f-11-12`, 'usas-motivational-2024-2028-age-group-scy-f-11-12'])
+    await api('PUT', `/users/me/savedStandards/${setId}`);
+
+  await page.goto(`/swimmers/${MAYA}/aim?planId=${id}`);
+  await button(page, 'Make 100 Breast State a goal').click();
+  const goal = page.getByTestId('goal-card').filter({ visible: true });
+  await expect(goal).toContainText('2.00 to go');
+  await expect.poll(async () => (await storedKeys(page)).some((key) => key.startsWith('seen/'))).toBe(true);
+  const winter = { id: 'own-cuts-winter', name: 'Winter Invite', startDate: '2027-01-03', course: 'SCY' };
+  const faster = {
+    ...swim('100 BR', 8790),
+    id: 'own-cuts-faster',
+    meetId: winter.id,
+    date: winter.startDate,
+  };
+  await server.importFeed({ meets: [winter], swims: [faster] });
+  await page.reload();
+  await expect(goal).toContainText('Qualified');
+  expect((await api('GET', '/users/me/timeGoals')).items).toMatchObject([
+    { status: 'achieved', publicationId: id },
+  ]);
+
+  await page.goto('/swimmers/news');
+  await expect(shown(page, /Made State/)).toBeVisible();
+  await page.goto(`/standards/event?publicationId=${id}&setId=${id}-scy-f-11-12&event=50 FR`);
+  await expect(shown(page, 'Maya Penobscot')).toBeVisible();
+  await shot(page, 'own-cuts-event');
+  await page.goto('/standards/check');
+  await expect(shown(page, 'Pine Tree State')).toBeVisible();
+  await shot(page, 'own-cuts-check');
+  await page.goto('/swimmers/squad');
+  await expect(shown(page, 'Pine Tree State')).toBeVisible();
+  await shot(page, 'own-cuts-squad');
 });
 
 test('a bundled table is copied and changed, and the original stays', async ({ page }) => {

@@ -3,9 +3,9 @@ import { sexName } from '../sex.ts';
 import { isLadderEdition } from './editions.ts';
 import type { PublicationFacts, StandardSet } from './publication.ts';
 
-/** "Futures 2027". */
-export const editionName = ({ shortName, season, name }: PublicationFacts): string =>
-  shortName ? [shortName, season].filter(Boolean).join(' ') : name;
+/** "Futures 2027". Own cuts go by the name that their user gave, since several may be "State". */
+export const editionName = ({ shortName, season, name, isOwn }: PublicationFacts): string =>
+  shortName && !isOwn ? [shortName, season].filter(Boolean).join(' ') : name;
 
 /** "AA", "Futures" or "Winter Juniors Bonus": only a motivational letter stands on its own. */
 export function cutName(publication: PublicationFacts, level: string): string {

@@ -1,8 +1,8 @@
 import { meetPlanInput, type MeetPlan } from '@swimtrack/api/season';
 import { toTypedDate } from '@swimtrack/core/calendar';
 import { COURSES } from '@swimtrack/core/event';
-import { readTypedDate, type MissingYear } from '@swimtrack/core/written-date';
 import { z } from 'zod';
+import { optionalTypedDate } from '@/parts/fields/typed-date';
 
 /** A meet lies ahead, and its window opened some time ago. */
 export const MISSING_YEARS = {
@@ -13,22 +13,15 @@ export const MISSING_YEARS = {
   ageDate: 'refused',
 } as const;
 
-const typedDate = (today: string, missingYear: MissingYear) =>
-  z.string().transform((text, context) => {
-    const date = readTypedDate(text, today, missingYear);
-    if (!date && text.trim() !== '') context.addIssue('Type a date such as 3/14/2027');
-    return date;
-  });
-
 const typedPlan = (today: string) =>
   z.object({
     publicationId: z.string(),
     name: z.string().transform((text) => text.trim() || null),
-    firstDay: typedDate(today, MISSING_YEARS.firstDay),
-    entryDeadline: typedDate(today, MISSING_YEARS.entryDeadline),
-    windowFrom: typedDate(today, MISSING_YEARS.windowFrom),
-    windowTo: typedDate(today, MISSING_YEARS.windowTo),
-    ageDate: typedDate(today, MISSING_YEARS.ageDate),
+    firstDay: optionalTypedDate(today, MISSING_YEARS.firstDay),
+    entryDeadline: optionalTypedDate(today, MISSING_YEARS.entryDeadline),
+    windowFrom: optionalTypedDate(today, MISSING_YEARS.windowFrom),
+    windowTo: optionalTypedDate(today, MISSING_YEARS.windowTo),
+    ageDate: optionalTypedDate(today, MISSING_YEARS.ageDate),
     ignoresAltitude: z.boolean(),
     courses: z.array(z.enum(COURSES)),
     level: z.string().nullable(),

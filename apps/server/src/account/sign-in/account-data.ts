@@ -22,7 +22,13 @@ async function readNames(db: Db, userId: string): Promise<Record<string, [string
   const meets = db
     .selectFrom('meetPlans')
     .leftJoin('publications', 'publications.id', 'meetPlans.publicationId')
-    .select(({ fn }) => ['meetPlans.id', fn.coalesce('meetPlans.name', 'publications.name').as('name')]);
+    .leftJoin('ownStandards as own', (join) =>
+      join.onRef('own.id', '=', 'meetPlans.publicationId').on('own.userId', '=', userId),
+    )
+    .select(({ fn }) => [
+      'meetPlans.id',
+      fn.coalesce('meetPlans.name', 'own.name', 'publications.name').as('name'),
+    ]);
   const sets = db
     .selectFrom('savedStandards')
     .innerJoin('standardSets', 'standardSets.id', 'setId')

@@ -27,7 +27,9 @@ const close = () => getDefaultStore().set(openingAtom, null);
 function show(files: OpenedFile[], params: Opening['params']) {
   holdFiles(files);
   close();
-  const screenOf = ({ contents }: OpenedFile) => DESTINATIONS[contents.kind];
+  // An event file sets a meet up for a coach, unless it was opened for its cuts.
+  const screenOf = ({ contents: { kind } }: OpenedFile) =>
+    DESTINATIONS[kind === 'events' && params?.want === 'cuts' ? 'standards' : kind];
   for (const pathname of [...new Set(files.map(screenOf))].reverse()) {
     const ids = files.filter((file) => screenOf(file) === pathname).map(({ id }) => id);
     if (pathname) router.push({ pathname, params: { ...params, files: ids.join() } }, { withAnchor: true });

@@ -51,7 +51,7 @@ export function AddCutsScreen() {
           Open the PDF from your LSC or club, a spreadsheet, or the meet’s event file. You check the times
           before anything is saved.
         </Text>
-        <OpenFileButton params={params} />
+        <OpenFileButton params={{ ...params, want: 'cuts' }} />
       </Card>
       <Card flush>
         <ListRow

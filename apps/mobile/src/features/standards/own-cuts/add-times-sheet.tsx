@@ -4,13 +4,14 @@ import {
   COURSES,
   eventName,
   individualEvents,
+  isRelay,
   isSwumIn,
   pairedEvent,
   type Course,
 } from '@swimtrack/core/event';
 import type { CutsPage } from '@swimtrack/core/own-cuts/grid';
 import { cutTitle, type CutRow } from '@swimtrack/core/own-cuts/rows';
-import { EVENT_SEXES } from '@swimtrack/core/sex';
+import { EVENT_SEXES, SEXES } from '@swimtrack/core/sex';
 import { formatTime } from '@swimtrack/core/time';
 import { readTypedTime } from '@swimtrack/core/typed-time';
 import { useState } from 'react';
@@ -39,7 +40,7 @@ interface AddTimesSheetProps {
   start: CutsPage & { course: Course };
   /** The levels that the table already has. */
   levels: string[];
-  onAdd: (row: CutRow) => void;
+  onAdd: (rows: CutRow[]) => void;
   onClose: () => void;
 }
 
@@ -63,7 +64,8 @@ export function AddTimesSheet({ start, levels, onAdd, onClose }: AddTimesSheetPr
     setTried(!timeCs || !band);
     if (!timeCs || !band) return false;
     const row = { ...cut, ...band, timeCs };
-    onAdd(row);
+    // Girls and boys who race together are each held to the same cut.
+    onAdd(cut.sex === 'X' && !isRelay(cut.event) ? SEXES.map((sex) => ({ ...row, sex })) : [row]);
     setAdded(row);
     setTime('');
     setCut({ ...cut, event: events[events.indexOf(cut.event) + 1] ?? cut.event });

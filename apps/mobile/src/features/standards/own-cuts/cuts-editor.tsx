@@ -85,9 +85,9 @@ export function CutsEditor({ title, source, opened, saving, notices }: CutsEdito
   const lacksDates = saving.wantsDates && !hasSeenFacts && !(facts.meetStart && facts.validFrom);
 
   const close = () => setSheet(undefined);
-  function put(row: CutRow) {
-    setRows(withChanges(rows, { put: [row], remove: [] }));
-    choose(choiceOfPage(row));
+  function put(added: CutRow[]) {
+    setRows(withChanges(rows, { put: added, remove: [] }));
+    if (added[0]) choose(choiceOfPage(added[0]));
   }
   function open(cut: CutKey) {
     choose(choiceOfPage(cut));
@@ -175,7 +175,7 @@ export function CutsEditor({ title, source, opened, saving, notices }: CutsEdito
           onKeep={(row) => {
             const doubted = doubts.get(cutKeyOf(row))?.row;
             if (doubted && stampOf(doubted) === stampOf(row)) accept(row);
-            else put(row);
+            else put([row]);
             close();
           }}
           onRemove={() => {

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ownCutsInput } from '@swimtrack/api/own-standards';
 import { toTypedDate } from '@swimtrack/core/calendar';
-import { readTypedDate, type MissingYear } from '@swimtrack/core/written-date';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { optionalTypedDate } from '@/parts/fields/typed-date';
 import { DateField } from '@/parts/fields/date-field';
 import { useToday } from '@/sync/today';
 import { Button } from '@/ui/button';
@@ -11,6 +11,7 @@ import type { FieldProps } from '@/ui/field';
 import { FormField } from '@/ui/form-field';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
 import type { Facts } from './draft';
 
 const MISSING_YEARS = {
@@ -19,13 +20,6 @@ const MISSING_YEARS = {
   validFrom: 'latest',
   validTo: 'next',
 } as const;
-
-const typedDate = (today: string, missingYear: MissingYear) =>
-  z.string().transform((text, context) => {
-    const date = readTypedDate(text, today, missingYear);
-    if (!date && text.trim() !== '') context.addIssue('Type a date such as 3/14/2027');
-    return date;
-  });
 
 const optionalText = z.string().transform((text) => text.trim() || null);
 
@@ -36,14 +30,18 @@ const factsForm = (today: string) =>
       name: z.string().trim().min(1, 'Type the name of the meet'),
       shortName: optionalText,
       season: optionalText,
-      meetStart: typedDate(today, MISSING_YEARS.meetStart),
-      entryDeadline: typedDate(today, MISSING_YEARS.entryDeadline),
-      validFrom: typedDate(today, MISSING_YEARS.validFrom),
-      validTo: typedDate(today, MISSING_YEARS.validTo),
+      meetStart: optionalTypedDate(today, MISSING_YEARS.meetStart),
+      entryDeadline: optionalTypedDate(today, MISSING_YEARS.entryDeadline),
+      validFrom: optionalTypedDate(today, MISSING_YEARS.validFrom),
+      validTo: optionalTypedDate(today, MISSING_YEARS.validTo),
     })
     .superRefine((facts, context) => {
       for (const { path, message } of ownCutsInput.safeParse({ ...facts, times: [] }).error?.issues ?? [])
         context.addIssue({ code: 'custom', path, message });
+      for (const name of ['entryDeadline', 'validFrom', 'validTo'] as const) {
+        if (facts.meetStart && (facts[name] ?? '') > facts.meetStart)
+          context.addIssue({ code: 'custom', path: [name], message: 'This is after the first day' });
+      }
     });
 
 interface FactsSheetProps {
@@ -78,13 +76,16 @@ export function FactsSheet({ facts, action, onDone, onClose }: FactsSheetProps) 
       title="Name and dates"
       onClose={() => onClose({ ...facts, ...schema.safeParse(getValues()).data })}
     >
+      <Text variant="small" tone="muted">
+        The meet’s announcement gives the dates that decide which swims count. Leave any that you do not know.
+      </Text>
       <FormField control={control} name="name" label="Meet’s name" autoCapitalize="words" maxLength={200} />
       <Row style={PAIR}>
         <FormField {...dateField('meetStart')} label="First day" hint="Ages are taken on it" />
         <FormField {...dateField('entryDeadline')} label="Entry deadline" />
       </Row>
       <Row style={PAIR}>
-        <FormField {...dateField('validFrom')} label="Times count from" hint="See the meet’s announcement" />
+        <FormField {...dateField('validFrom')} label="Times count from" />
         <FormField {...dateField('validTo')} label="Times count until" hint="If not the deadline" />
       </Row>
       <Row style={PAIR}>

@@ -31,15 +31,21 @@ function Question({ file }: { file: OpenedFile }) {
 function Review({ files }: { files: [OpenedFile, ...OpenedFile[]] }) {
   const { draft, leftOut, secondTimes } = useMemo(() => draftOfFiles(files), [files]);
   const used = files.filter((file) => !leftOut.includes(file));
-  const ageDate = files[0].contents.eventFile?.ageUpDate;
+  const { eventFile } = files[0].contents;
   return (
     <CutsEditor
       title={TITLE}
       source={used.map(({ name }) => name).join(', ')}
       opened={draft}
-      saving={useFirstSave(draft.facts, ageDate === draft.facts.meetStart ? null : ageDate)}
+      saving={useFirstSave(draft.facts, eventFile)}
       notices={
         <>
+          {eventFile && draft.rows.length === 0 && (
+            <Notice>This event file has no cuts, so its meet may be open to all.</Notice>
+          )}
+          {eventFile?.warnings.map((warning) => (
+            <Notice key={warning}>{warning}</Notice>
+          ))}
           {leftOut.map(({ id, name }) => (
             <Notice key={id}>
               {name} has cuts for the same events, so it is left out. Open it by itself next.

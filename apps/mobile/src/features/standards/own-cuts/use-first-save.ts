@@ -1,3 +1,5 @@
+import type { EventFile } from '@swimtrack/core/meet-entries/event-file';
+import type { CutRow } from '@swimtrack/core/own-cuts/rows';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -10,8 +12,19 @@ import { useOpenTable } from '../table-choice';
 import type { Saving } from './cuts-editor';
 import type { Facts } from './draft';
 
+/** What an event file says that a table's facts cannot hold. */
+function rulesOf({ ageUpDate, startDate, course, courses }: EventFile, rows: CutRow[]) {
+  const accepted = [...new Set([course, ...courses])].filter((each) =>
+    rows.some((row) => row.course === each),
+  );
+  return {
+    ageDate: ageUpDate === startDate ? null : ageUpDate,
+    courses: accepted.length > 0 ? accepted : null,
+  };
+}
+
 /** Saves new cuts, puts their meet in the season plan, and ends on the answer: the swimmer's events there. */
-export function useFirstSave({ type }: Facts, ageDate: string | null = null): Saving {
+export function useFirstSave({ type }: Facts, eventFile?: EventFile | null): Saving {
   const [id] = useState(randomUUID);
   const selected = useSelectedSwimmer();
   const { swimmerId = selected?.id } = useLocalSearchParams<{ swimmerId?: string }>();
@@ -22,7 +35,11 @@ export function useFirstSave({ type }: Facts, ageDate: string | null = null): Sa
     wantsDates: isMeet,
     async save({ facts, rows }) {
       await saveOwnCuts(id, { ...facts, times: rows });
-      if (isMeet) await saveMeet(facts.name, blankMeetPlan(id), { ...blankMeetPlan(id), ageDate });
+      if (isMeet)
+        await saveMeet(facts.name, blankMeetPlan(id), {
+          ...blankMeetPlan(id),
+          ...(eventFile && rulesOf(eventFile, rows)),
+        });
       return () => {
         openTable(id);
         if (isMeet && swimmerId) router.push(targetMeetLink(swimmerId, id), { withAnchor: true });
