@@ -26,13 +26,13 @@ const SIGNATURES: [Content, RegExp][] = [
   ['hyv', /^[^;\r\n]*;(\d\d?\/\d\d?\/\d{4};){3}[YSL]/],
   ['hy3', /^A1\d\d/],
   ['sdif', /^A0.{9}[\d ]\d/],
-  ['web-page', /^<(?!\?xml|lenex)[^]*<(head|pre|frameset)\b/i],
+  ['web-page', /^(?=<(?!\?xml|lenex))[^]*<(head|pre|frameset)\b/i],
   ['xml', /^</],
   ['json', /^((```|\/\/|#).*\s+)?(\{|\[\s*[[{\]])/],
   // An event's heading and then its columns' headings, set apart by spaces alone.
   [
     'report',
-    /^ *(Event +|#)\d[^]*?^ *(Lane +)?(Name|Team|School) [A-Za-z ]*(Seed|Prelim|Finals)[A-Za-z ]*\r?$/m,
+    /^ *((Event +|#)\d|(Girls|Boys|Women|Men|Mixed) )[^]*?^ *(Lane +)?(Name|Team|School) [A-Za-z ]*(Seed|Prelim|Finals)[A-Za-z ]*\r?$/m,
   ],
 ];
 

@@ -47,6 +47,21 @@ export function pdfOf(pages: Drawn[][], { width = 612, height = 792, trailer = '
   return Buffer.from(body + end, 'latin1');
 }
 
+/** A PDF of one page that is drawn in fixed-width text, where two spaces part cells. */
+export const pdfOfDrawing = (drawing: string): Buffer =>
+  pdfOf([
+    drawing
+      .split('\n')
+      .flatMap((line, row) =>
+        [...line.matchAll(/\S+( \S+)*/g)].map(({ 0: text, index }) => ({
+          text,
+          x: 18 + 4 * index,
+          y: 30 + 11 * row,
+          size: 7,
+        })),
+      ),
+  ]);
+
 interface PrintedResult {
   name: string;
   age: number;
@@ -73,16 +88,18 @@ export interface Layout {
   linesInColumn: number;
   /** Meet Manager stores a page's cells in no useful order. */
   isReversed: boolean;
+  /** Results sorted by age group number no event. */
+  isUnnumbered?: boolean;
 }
 
 /** Text, where it lies as a share of the column's width, and whether it is flush right there. */
 type Piece = [text: string, share: number, right?: boolean];
 
-function linesOf({ name, rows }: PrintedEvent, number: number, hasSeeds: boolean): Piece[][] {
+function linesOf(heading: string, rows: PrintedResult[], hasSeeds: boolean): Piece[][] {
   const ifSeeds = (piece: Piece): Piece[] => (hasSeeds ? [piece] : []);
   const time = (value: number | string) => (typeof value === 'number' ? formatTime(value) : value);
   return [
-    [[`Event ${number}  ${name}`, 0]],
+    [[heading, 0]],
     [
       ['Meet Record:', 0.05],
       ['1:00.00', 0.35],
@@ -140,9 +157,9 @@ export function resultPages(events: PrintedEvent[], layout: Layout): Drawn[][] {
       if (text) page.push({ text, x: margin + pitch * ((column % columns) + share), y, size, right });
   }
   events.forEach((event, index) => {
-    linesOf(event, index + 1, columns < 3).forEach((line, lineIndex) => {
-      if (lineIndex > 0 && at % (linesInColumn * columns) === 0)
-        print([[`(Event ${index + 1}  ${event.name})`, 0]]);
+    const heading = layout.isUnnumbered ? event.name : `Event ${index + 1}  ${event.name}`;
+    linesOf(heading, event.rows, columns < 3).forEach((line, lineIndex) => {
+      if (lineIndex > 0 && at % (linesInColumn * columns) === 0) print([[`(${heading})`, 0]]);
       print(line);
     });
   });

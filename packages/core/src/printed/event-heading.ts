@@ -3,6 +3,7 @@ import type { Course, Stroke } from '../event.ts';
 import { parseCourse } from '../event-spelling.ts';
 import type { EventSex } from '../sex.ts';
 import type { Round } from '../swim.ts';
+import { holdsTime } from './outcome.ts';
 
 export interface EventName extends AgeBand {
   sex: EventSex | null;
@@ -18,7 +19,9 @@ export interface EventName extends AgeBand {
 
 export interface EventHeading extends EventName {
   /** As printed, such as "4" or "3A". */
-  number: string;
+  number: string | null;
+  /** What follows the number, as printed. */
+  name: string;
 }
 
 const SEXES: [EventSex, RegExp][] = [
@@ -49,7 +52,7 @@ function strokeIn(text: string): Stroke | null {
   const found = FIRST_STROKE.exec(text);
   const stroke = STROKES.find((_, index) => found?.[index + 1])?.[0];
   if (!stroke || NOVELTY.test(text)) return null;
-  if (!/\brel(ay)?\b/i.test(text)) return stroke;
+  if (!/\brel(ays?|a)?\b/i.test(text)) return stroke;
   return stroke === 'FR' ? 'FR-R' : stroke === 'IM' ? 'MED-R' : null;
 }
 
@@ -75,19 +78,38 @@ export function readEventName(printed: string): EventName {
   };
 }
 
-const NUMBER = '(?:Event ?#?|#) ?(\\d{1,4}[A-Z]{0,2})\\b';
-const HEADING = new RegExp(`^${NUMBER}:? ?(\\.\\.\\. ?\\()?(.*)`, 'i');
-const HEADING_IN_BRACKETS = new RegExp(`^(.{0,60}?)\\(${NUMBER} ?(.*)`, 'i');
+const NUMBERED = /^(?:Event ?#?|#) ?(\d{1,4}[A-Z]{0,2})\b:? ?(.*)/i;
+const STARTS_WITH_SEX = /^(Girls|Boys|Women|Men|Mixed)\b/i;
+const OPENS_REPEAT = /\((?=(Event|#|Girls|Boys|Women|Men|Mixed))/i;
+
+const OTHER_EVENT = /\b([13] ?m(eter|tr)? diving|platform|pentathlon|\d ?km?)\b/i;
+
+/** Results that are sorted by age group number no event. A line with a date is the meet's title. */
+const namesEventAlone = (text: string) =>
+  STARTS_WITH_SEX.test(text) &&
+  !holdsTime(text) &&
+  !/\d\/\d+\/|\b20\d\d\b/.test(text) &&
+  [DISTANCE_AND_UNIT, DISTANCE_ALONE, OTHER_EVENT].some((part) => part.test(text));
+
+function readHeading(text: string): EventHeading | null {
+  const [, number = null, name = text] = NUMBERED.exec(text) ?? [];
+  return number || namesEventAlone(text) ? { number, name, ...readEventName(name) } : null;
+}
 
 /**
- * Reads "Event 3 Girls 100 Yard Free" or "#3 ...". On a new page an event is repeated in brackets, after the
- * round or heat that is under way, which is given back as `lead`.
+ * Reads "Event 3 Girls 100 Yard Free", "#3 Girls 100 Yard Free" or "Girls 100 Yard Free". On a new page an event
+ * is repeated in brackets, after its number or else after the round or heat under way, which is given as `lead`.
  */
 export function readEventHeading(text: string) {
-  const plain = HEADING.exec(text);
-  const found = plain ?? (text.includes('(') ? HEADING_IN_BRACKETS.exec(text) : null);
-  if (!found) return null;
-  const [, first = '', second = '', name = ''] = found;
-  const heading: EventHeading = { number: plain ? first : second, ...readEventName(name) };
-  return { heading, isRepeat: !plain || second !== '', lead: plain ? '' : first.trim() };
+  const bracket = OPENS_REPEAT.exec(text)?.index;
+  const lead = text.slice(0, bracket).trim();
+  const repeated = bracket === undefined ? null : readHeading(text.slice(bracket + 1).replace(/\)$/, ''));
+  const number = NUMBERED.exec(lead)?.[1];
+  if (repeated) return { heading: { ...repeated, number: number ?? repeated.number }, isRepeat: true, lead };
+  const heading = readHeading(text);
+  return heading && { heading, isRepeat: /\.\.\.|\bcont(inued|'?d|\.)/i.test(text), lead: '' };
 }
+
+/** A repeated heading may be cut short. */
+export const repeatsHeading = (repeat: EventHeading, heading: EventHeading): boolean =>
+  repeat.number === null ? heading.name.startsWith(repeat.name) : repeat.number === heading.number;

@@ -35,7 +35,7 @@ const ROUNDS: [Round, RegExp][] = [
 const roundNamed = (text: string) => ROUNDS.find(([, spelling]) => spelling.test(text))?.[0] ?? null;
 
 const ROUND_TITLE =
-  /^[= ]*((\w+ )?(- )?(finals?|swim.?off)|prelim(inarie)?s|semi.?finals?|consolation)[=. ]*$/i;
+  /^[= ]*(([a-z]+ ){0,3}(- ?)?(finals?|swim.?off)|prelim(inarie)?s|semi.?finals?|consolation)[=. ]*$/i;
 
 /** Reads a line such as "Preliminaries" or "=== B - Final ===". */
 export const readRoundTitle = (text: string): Round | null =>

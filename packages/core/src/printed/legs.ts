@@ -1,6 +1,6 @@
 import type { Sex } from '../sex.ts';
 import type { Line } from './line.ts';
-import { SCHOOL_YEAR } from './row.ts';
+import { bareName, SCHOOL_YEAR, SEX_LETTERS } from './swimmer-cells.ts';
 
 export interface Leg {
   /** Past 4 for a relay's alternates. Null where the report leaves it to the order. */
@@ -11,8 +11,6 @@ export interface Leg {
   /** An age or a school year: no heading says which. */
   ageOrYear: string | null;
 }
-
-const SEX_LETTERS: Record<string, Sex> = { W: 'F', F: 'F', G: 'F', M: 'M', B: 'M' };
 
 function readLeg(printed: string, number: number | null): Leg[] {
   const words = printed
@@ -25,7 +23,7 @@ function readLeg(printed: string, number: number | null): Leg[] {
     words.length > 2 &&
     !words[words.length - 2]?.endsWith(',') &&
     (tail !== undefined || SCHOOL_YEAR.test(last));
-  const name = (hasTail ? words.slice(0, -1) : words).join(' ');
+  const name = bareName((hasTail ? words.slice(0, -1) : words).join(' '));
   if (!/\p{L}/u.test(name)) return [];
   return [{ number, name, sex: SEX_LETTERS[letter] ?? null, ageOrYear: hasTail ? (age ?? last) : null }];
 }

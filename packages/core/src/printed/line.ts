@@ -30,8 +30,13 @@ const LONGEST_LINE = 400;
 const RUNS_INTO_TIME = /^(?![xXJ*]{1,2}\d|r:)(.*[^\d:.(+])((?:\d{1,2}:)?\d\d\.\d\d\D*)$/;
 const SHORTEST_JOINED = 'Di38.32'.length;
 
+/** Print drivers store the f of "fl" and "fi" as a Greek letter. */
+export const restoreLigatures = (text: string): string => text.replace(/\u03D0/g, 'f');
+
 /** Adds the words of a run of text that starts at `start` and whose characters are `step` wide. */
-export function addWords(words: Word[], run: string, start: number, step: number): void {
+export function addWords(words: Word[], printed: string, start: number, step: number): void {
+  // A heat sheet rules a blank in which to write the result.
+  const run = printed.includes('_') ? printed.replace(/_/g, ' ') : printed;
   if (run.length < SHORTEST_JOINED && !run.includes(' '))
     return void words.push({ text: run, start, end: start + run.length * step, opensCell: true });
   let at = 0;

@@ -51,13 +51,13 @@ export function readPastedResults(text: string): PastedResults | null {
     const swum = isResult ? swimsOfRow(row) : [];
     if (swum.length === 0) unread.push({ text: line.text, reason: ONLY_A_SEED });
     for (const swim of swum) {
-      const key = [row.name, team, heading.number, swim.round, swim.timeCs].join('|');
+      const key = [row.name, team, heading.number, event, swim.round, swim.timeCs].join('|');
       if (swims.has(key) && swim.place === null) continue;
       swims.set(key, {
         ...swim,
         text: line.text,
         name: givenNameFirst(row.name),
-        sex: heading.sex === 'X' ? null : heading.sex,
+        sex: row.sex,
         age,
         team,
         event,

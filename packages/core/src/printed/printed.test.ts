@@ -76,6 +76,9 @@ test.for([
 test.for([
   ['July 30 - August 2, 2026', '2026-07-30', '2026-08-02'],
   ['Dec. 30 to Jan. 2, 2027', '2026-12-30', '2027-01-02'],
+  ['Frost Cup - 3/5/26 to 3/6/26', '2026-03-05', '2026-03-06'],
+  ['Frost Cup - 07-Nov-25 to 09-Nov-25', '2025-11-07', '2025-11-09'],
+  ['Frost Cup - 31/10/2026 to 1/11/2026', '2026-10-31', '2026-11-01'],
   ['Riverside, March 5th, 2026', '2026-03-05', '2026-03-05'],
 ])('dates a meet from %s', ([line, startDate, endDate]) => {
   const title = readTitle(["HY-TEK's MM 8.0 - 8:44 PM 1/5/2027", 'Frost Cup', line, 'Results']);

@@ -1,7 +1,7 @@
 import { isRelay } from '../event.ts';
 import type { Round } from '../swim.ts';
 import { readColumns, type Columns } from './columns.ts';
-import { readEventHeading, type EventHeading } from './event-heading.ts';
+import { readEventHeading, repeatsHeading, type EventHeading } from './event-heading.ts';
 import { readHeat, readRoundTitle, type Heat } from './heat.ts';
 import { readBareLegs, readNumberedLegs, type Leg } from './legs.ts';
 import type { Line, Quote } from './line.ts';
@@ -41,17 +41,21 @@ export interface Report {
   unread: Unread[];
 }
 
-const TEAM_SCORES = /^(\w+ (- )?)?(Team (Scores|Rankings)|Scores)\b/;
+/** Points, such as 45.50, look like times. */
+const SCORES = /^(\S+ ){0,3}(Team Rankings|Scores|High Point)\b/;
 /** Meet Maestro's second line of a row. */
 const SECOND_LINE = /^(?:Age (\d\d?)|Relay ([A-Z])) ?· ?(.+)/;
 /** "Pool Record: 1:03.31", or a standard, whose time comes first. */
 const RECORD = /^[^,]*: |^[\d:]+\.\d\d/;
 
-/** A number and then a time or a name, or a name and then a time. */
+const NAME_THEN_AGE = /^[\d*. -]{0,6}\p{Lu}\p{Ll}\S* \p{Lu}\D* \d\d? \p{Lu}/u;
+
+/** Any two of a number, a name and a time. */
 function looksLikeRow({ text, words }: Line): boolean {
   const isNumbered = ROW_NUMBER.test(words[0]?.text.replace(/\.$/, '') ?? '');
   const hasName = /^[\d*. -]{0,6}\p{L}[^\d,]*, \p{L}/u.test(text);
-  return (holdsOutcome(text) ? isNumbered || hasName : isNumbered && hasName) && !RECORD.test(text);
+  const signs = [isNumbered, hasName || NAME_THEN_AGE.test(text), holdsOutcome(text)];
+  return signs.filter(Boolean).length >= 2 && !RECORD.test(text);
 }
 
 /** Under a relay that was disqualified, a bare line is more likely the reason than two names. */
@@ -77,14 +81,14 @@ class ReportReader {
   private round: Round | null = null;
   private heat: Heat | null = null;
   private isAlternates = false;
-  private isTeamScores = false;
+  private isScores = false;
   /** The row that splits, legs and a second line belong to. It stays open over a page's end. */
   private row: ReportRow | null = null;
 
   read(line: Line): void {
     if (line.isTitle) return void this.titleLines.push(line.text);
     if (this.titleLines.length > 0) this.closeTitle();
-    if (this.readBelowRow(line) || this.readHeading(line) || this.isTeamScores) return;
+    if (this.readBelowRow(line) || this.readHeading(line) || this.isScores) return;
     if (this.readRow(line)) return;
     if (looksLikeRow(line)) this.leaveUnread(line);
     else if (this.row && awaitsBareLegs(this.row)) this.row.legs.push(...(readBareLegs(line) ?? []));
@@ -114,7 +118,8 @@ class ReportReader {
   private readHeading(line: Line): boolean {
     const found = readEventHeading(line.text);
     if (found) {
-      if (!found.isRepeat || found.heading.number !== this.heading?.number) this.openEvent(found.heading);
+      const goesOn = found.isRepeat && this.heading && repeatsHeading(found.heading, this.heading);
+      if (!goesOn) this.openEvent(found.heading);
       this.readSubheading(found.lead);
       return true;
     }
@@ -127,9 +132,11 @@ class ReportReader {
     this.report.hasEvents ||= heading.event !== null || heading.isDiving;
     // Headings over relays do not fit the rows of swimmers, nor the other way round.
     if (Boolean(this.columns?.name) === isRelay(heading.event ?? '')) this.columns = null;
-    this.heading = heading;
+    // The age groups of one event may be headed without its number.
+    const isAgeGroup = heading.number === null && heading.event === this.heading?.event;
+    this.heading = isAgeGroup ? { ...heading, number: this.heading?.number ?? null } : heading;
     this.round = this.heat = this.row = null;
-    this.isAlternates = this.isTeamScores = false;
+    this.isAlternates = this.isScores = false;
   }
 
   private readSubheading(text: string): boolean {
@@ -140,8 +147,8 @@ class ReportReader {
       this.round = round ?? this.round;
       this.isAlternates = false;
     } else if (/^Alternates?\b/.test(text)) this.isAlternates = true;
-    else if (TEAM_SCORES.test(text)) {
-      this.isTeamScores = true;
+    else if (SCORES.test(text) && !holdsOutcome(text)) {
+      this.isScores = true;
       this.row = null;
     } else return false;
     return true;
@@ -162,6 +169,7 @@ class ReportReader {
       title,
       kind,
       heading,
+      sex: heading.sex === 'X' ? row.sex : (heading.sex ?? row.sex),
       event,
       columns,
       round,
@@ -180,7 +188,7 @@ class ReportReader {
     if (heading?.isDiving) report.divingRows++;
     else if (!heading) report.unread.push({ line, reason: 'No event is named above this line' });
     else if (!heading.event)
-      report.unread.push({ line, reason: `Event ${heading.number} is not a standard swimming event` });
+      report.unread.push({ line, reason: `"${heading.name}" is not a standard swimming event` });
     else report.unread.push({ line, reason: 'The name, team and time could not be told apart' });
   }
 }

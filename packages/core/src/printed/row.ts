@@ -1,6 +1,8 @@
+import type { Sex } from '../sex.ts';
 import type { Columns, TimeKind } from './columns.ts';
 import { textOf, type Line, type Word } from './line.ts';
 import { isOutcome, outcomesIn, type Outcome } from './outcome.ts';
+import { AGE, bareName, SCHOOL_YEAR, SEX_LETTERS } from './swimmer-cells.ts';
 
 /** One line of a swimmer or a relay team, in results, a heat sheet or a psych sheet. */
 export interface Row {
@@ -8,6 +10,7 @@ export interface Row {
   number: number | null;
   /** As printed. Null for a relay. */
   name: string | null;
+  sex: Sex | null;
   age: number | null;
   /** A school year, such as "10" or "SO". */
   year: string | null;
@@ -17,12 +20,10 @@ export interface Row {
   times: { kind: TimeKind | null; outcome: Outcome }[];
 }
 
-type Who = Pick<Row, 'name' | 'age' | 'year' | 'team' | 'relayLetter'>;
+type Who = Pick<Row, 'name' | 'sex' | 'age' | 'year' | 'team' | 'relayLetter'>;
 
 /** A place, lane or rank. A star marks a tie, and dashes a swim with no place. */
 export const ROW_NUMBER = /^(?:\*?(\d{1,3})|[-–—]{1,3}|X)$/;
-export const SCHOOL_YEAR = /^(FR|SO|JR|SR|GR|5Y|Fr|So|Jr|Sr)$/;
-const AGE = /^\d\d?$/;
 
 /** How far a cell may start from its heading, in characters. */
 const NEAR = 1.2;
@@ -47,12 +48,14 @@ function swimmer(
   team: readonly Word[],
   columns: Columns | null,
 ): Who {
+  const [, letter = '', figures = null] = AGE.exec(middle ?? '') ?? [];
   // "09" is a grade under any heading.
-  const isAge = middle !== null && /^[1-9]\d?$/.test(middle) && (columns?.age?.text ?? 'Age') === 'Age';
+  const isAge = figures !== null && !figures.startsWith('0') && (columns?.age?.text ?? 'Age') === 'Age';
   return {
-    name: textOf(name),
-    age: isAge ? Number(middle) : null,
-    year: isAge ? null : middle,
+    name: bareName(textOf(name)),
+    sex: SEX_LETTERS[letter] ?? null,
+    age: isAge ? Number(figures) : null,
+    year: isAge ? null : (figures ?? middle),
     team: textOf(team) || null,
     relayLetter: null,
   };
@@ -64,7 +67,7 @@ function swimmerByLayout(words: readonly Word[], teamAt: number, columns: Column
   const last = name[teamAt - 1];
   if (!last || !columns.age || last.end <= columns.age.start) return swimmer(name, null, team, columns);
   // A long name reaches under the age too, and may touch it.
-  const isMiddle = AGE.test(last.text) || SCHOOL_YEAR.test(last.text) || last.opensCell;
+  const isMiddle = /^\d\d?$/.test(last.text) || SCHOOL_YEAR.test(last.text) || last.opensCell;
   if (isMiddle && teamAt > 1) return swimmer(name.slice(0, -1), last.text, team, columns);
   const [, text = last.text, age = null] = /^(\D+)(\d\d?)$/.exec(last.text) ?? [];
   return swimmer([...name.slice(0, -1), { ...last, text }], age, team, columns);
@@ -91,7 +94,7 @@ function relayTeam(words: readonly Word[]): Who {
   const letter =
     words.length > 1 ? /^'?([A-Z])'?$/.exec(words[words.length - 1]?.text ?? '')?.[1] : undefined;
   const team = textOf(letter ? words.slice(0, -1) : words);
-  return { name: null, age: null, year: null, team, relayLetter: letter ?? null };
+  return { name: null, sex: null, age: null, year: null, team, relayLetter: letter ?? null };
 }
 
 /** Points lie right of the last heading. Only a row with an empty cell needs each time matched to a heading. */
@@ -109,11 +112,14 @@ function timesByLayout(all: readonly Outcome[], { times }: Columns): Row['times'
 }
 
 /** Half points, such as 16.50, are far less than the time before them. */
-const isPoints = ({ timeCs }: Outcome, before: Outcome | undefined) =>
-  timeCs !== null && timeCs % 50 === 0 && timeCs < (before?.timeCs ?? 0) / 2;
+const withoutPoints = (outcomes: readonly Outcome[]) =>
+  outcomes.filter(
+    ({ timeCs }, index) =>
+      timeCs === null || timeCs % 50 !== 0 || timeCs >= (outcomes[index - 1]?.timeCs ?? 0) / 2,
+  );
 
 function timesByOrder(all: readonly Outcome[], columns: Columns | null): Row['times'] {
-  const outcomes = all.filter((outcome, index) => !isPoints(outcome, all[index - 1]));
+  const outcomes = withoutPoints(all);
   // Whatever the headings were, the first of two times may be a seed and the second was swum.
   if (!columns)
     return outcomes
@@ -126,6 +132,16 @@ function timesByOrder(all: readonly Outcome[], columns: Columns | null): Row['ti
   });
 }
 
+/** A team may be called NT or NS. Without a layout, that shows in one outcome more than there are headings. */
+function startOfTimes(words: readonly Word[], teamAt: number, columns: Columns | null): number {
+  const first = words.findIndex((word, index) => index > Math.max(teamAt, 0) && isOutcome(word.text));
+  const isTeam =
+    teamAt < 0 &&
+    /^N[TS]$/.test(words[first]?.text ?? '') &&
+    withoutPoints(outcomesIn(words.slice(first + 1))).length === columns?.times.length;
+  return isTeam ? first + 1 : first;
+}
+
 /** Null for a line that is not a number, a name or team, and then times. */
 export function readRow(line: Line, columns: Columns | null, isRelay: boolean): Row | null {
   const lead = ROW_NUMBER.exec(line.words[0]?.text ?? '');
@@ -135,8 +151,7 @@ export function readRow(line: Line, columns: Columns | null, isRelay: boolean): 
   const isInPlace = (line.words[0]?.start ?? 0) < ((columns?.name ?? columns?.team)?.start ?? 0);
   const layout = line.keepsLayout && columns?.keepsLayout && isInPlace ? columns : null;
   const teamAt = layout && !isRelay ? teamUnderHeading(words, layout) : -1;
-  // A team may be called NS, so the search for times starts after its first word.
-  const timesAt = words.findIndex((word, index) => index > Math.max(teamAt, 0) && isOutcome(word.text));
+  const timesAt = startOfTimes(words, teamAt, columns);
   if (timesAt < 0) return null;
   const before = words.slice(0, timesAt);
   const outcomes = outcomesIn(words.slice(timesAt));
@@ -149,6 +164,6 @@ export function readRow(line: Line, columns: Columns | null, isRelay: boolean): 
   const placed = layout ? timesByLayout(outcomes, layout) : [];
   // The first outcome of a row is always a time. Under no heading, the row has been shifted.
   const times = placed[0]?.outcome === outcomes[0] ? placed : timesByOrder(outcomes, columns);
-  const { name, age, year, team, relayLetter } = who;
-  return { number: lead[1] ? Number(lead[1]) : null, name, age, year, team, relayLetter, times };
+  const { name, sex, age, year, team, relayLetter } = who;
+  return { number: lead[1] ? Number(lead[1]) : null, name, sex, age, year, team, relayLetter, times };
 }

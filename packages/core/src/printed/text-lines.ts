@@ -1,5 +1,5 @@
 import { readEventHeading } from './event-heading.ts';
-import { addWords, textOf, type Line, type Word } from './line.ts';
+import { addWords, restoreLigatures, textOf, type Line, type Word } from './line.ts';
 import { holdsTime } from './outcome.ts';
 import { isBanner, LONGEST_TITLE, reportKindOf } from './title.ts';
 
@@ -12,7 +12,7 @@ function lineOf(raw: string): Line {
 
 /** The lines of a report in fixed-width text. Its titles are what precedes the first event, and each page's head. */
 export function linesOfText(text: string): Line[] {
-  const lines = text
+  const lines = restoreLigatures(text)
     .split(/[\r\n\f]+/)
     .filter((raw) => raw.trim() !== '')
     .map(lineOf);

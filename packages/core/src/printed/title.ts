@@ -39,7 +39,7 @@ const DATES_IN_WORDS = new RegExp(
   `\\b${MONTH} ${DAY}(?: ?(?:[-–&]|to) ?(?:${MONTH} )?${DAY})?,? (\\d{4})\\b`,
   'i',
 );
-const DATE = '\\d\\d?/\\d\\d?/\\d{4}|\\d{4}-\\d\\d-\\d\\d';
+const DATE = '\\d\\d?/\\d\\d?/\\d{2,4}|\\d\\d?-[A-Z][a-z]{2}-\\d{2,4}|\\d{4}-\\d\\d-\\d\\d';
 const DATES_IN_FIGURES = new RegExp(`\\b(${DATE})(?: (?:to|-) (${DATE}))?`);
 
 const monthOf = (name: string) => MONTHS.indexOf(name.toLowerCase()) + 1;
@@ -57,11 +57,17 @@ export function readPrintedDate(text: string): string | null {
   return isCalendarDate(text) ? text : null;
 }
 
+const withMonthFirst = (date: string) => date.replace(/^(\d+)\/(\d+)/, '$2/$1');
+
 function datesIn(text: string) {
   const figures = DATES_IN_FIGURES.exec(text);
   if (figures) {
     const [printed, first = '', last = first] = figures;
-    return { printed, startDate: readPrintedDate(first), endDate: readPrintedDate(last) };
+    const written = [first, last];
+    // Abroad the day comes first, which shows where one of them is past the 12th.
+    const dates = written.every(readPrintedDate) ? written : written.map(withMonthFirst);
+    const [startDate = null, endDate = null] = dates.map(readPrintedDate);
+    return { printed, startDate, endDate };
   }
   const words = DATES_IN_WORDS.exec(text);
   if (!words) return null;

@@ -6,7 +6,7 @@ import type { Round } from '@swimtrack/core/swim';
 import { givenNameFirst } from '@swimtrack/core/written-name';
 import type { MeetDocument } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
-import { courseOfMeet, groupsOf, sexOf } from './meet-facts.ts';
+import { courseOfMeet, groupsOf } from './meet-facts.ts';
 import { ageOfLeg, LEG_COUNT, legNumber, legsGiveAges } from './relays.ts';
 
 /** A finals program seeds by the prelims, and may name no round. */
@@ -33,12 +33,12 @@ function entriesOf(row: ReportRow, course: FileEntry['course'], givesAges: boole
   const heat = isAlternate ? null : row.heat;
   const entry: FileEntry = {
     name: row.name && givenNameFirst(row.name),
-    sex: sexOf(heading),
+    sex: row.sex,
     age: row.age,
     team: row.team,
     event: row.event,
     course: heading.course ?? course,
-    eventNumber: heading.number,
+    eventNumber: heading.number ?? '',
     round: roundOf(row),
     heat: heat?.number ?? null,
     lane: isRanked || isAlternate ? null : number,
@@ -71,7 +71,7 @@ function eventOf(rows: [ReportRow, ...ReportRow[]], course: FileEntry['course'])
   const { number, sex, ageMin, ageMax } = first.heading;
   const heatCount = rows.reduce((most, { heat }) => Math.max(most, heat?.count ?? heat?.number ?? 0), 0);
   return {
-    number,
+    number: number ?? '',
     sex,
     ageMin,
     ageMax,
@@ -98,8 +98,8 @@ export function documentOfEntries(rows: [ReportRow, ...ReportRow[]], context: Re
     kind: rows[0].kind === 'psychSheet' ? 'psychSheet' : 'heatSheet',
     meet: name ? { name, startDate: title.startDate, endDate: title.endDate, course } : null,
     entries,
-    events: groupsOf(rows, (row) => `${row.heading.number} ${roundOf(row)}`).map((group) =>
-      eventOf(group, course),
+    events: groupsOf(rows, (row) => `${row.heading.number ?? row.heading.name} ${roundOf(row)}`).map(
+      (group) => eventOf(group, course),
     ),
     sessions: groupsOf(rows, (row) => row.title.session ?? '').flatMap(([first]) =>
       first.title.session

@@ -22,6 +22,7 @@ const TEAMS = [
   ['OTTR-PC', 'OTTR', 'PC'],
   ['UN-SN', null, 'SN'],
   ['NS', 'NS', null],
+  ['NT', 'NT', null],
   ['Area 51-CA', 'Area 51', 'CA'],
 ];
 
@@ -43,6 +44,7 @@ const layout = fc.record({
   margin: fc.integer({ min: 12, max: 54 }),
   linesInColumn: fc.integer({ min: 7, max: 60 }),
   isReversed: fc.boolean(),
+  isUnnumbered: fc.boolean(),
 });
 const runs = (count) => ({ numRuns: count * Number(process.env.FUZZ_TIMES ?? 1) });
 

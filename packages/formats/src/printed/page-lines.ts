@@ -88,8 +88,10 @@ export function linesOfPages(pages: readonly Page[]): Iterable<Line[]> {
 const characterWidth = (fontSizes: number[]) =>
   CHARACTER_WIDTH * (fontSizes.sort((a, b) => a - b)[fontSizes.length >> 1] || 9);
 
+const STARTS_HEADING = /^\(?(Event|#|(Girls|Boys|Women|Men|Mixed) )/;
+
 /** Events are headed at a column's left edge. A browser's own head and foot may lie further out. */
 function leftMargin(firstCells: readonly Cell[]): number {
-  const headings = firstCells.filter(({ text }) => /^\(?(Event|#)/.test(text));
+  const headings = firstCells.filter(({ text }) => STARTS_HEADING.test(text));
   return headings.reduce((least, { x }) => Math.min(least, x), headings[0]?.x ?? 0);
 }

@@ -1,3 +1,4 @@
+import { restoreLigatures } from '@swimtrack/core/printed/line';
 import { getDocumentProxy } from 'unpdf';
 import { LIMITS, pastLimit } from '../limits.ts';
 import type { ReadContext } from '../read-context.ts';
@@ -46,8 +47,7 @@ async function readPage(pdf: Pdf, number: number): Promise<Page> {
   for (const item of (await page.getTextContent()).items) {
     if (!('str' in item) || item.str.trim() === '') continue;
     const [, , , , x = 0, y = 0] = item.transform as number[];
-    // Print drivers store the f of "fl" and "fi" as a Greek letter.
-    const text = item.str.replaceAll('\u03D0', 'f');
+    const text = restoreLigatures(item.str);
     cells.push({ text, x: a * x + c * y + e, y: b * x + d * y + f, width: item.width, height: item.height });
   }
   return { number, width: viewport.width, height: viewport.height, cells };

@@ -4,7 +4,6 @@ import type { ReportRow } from '@swimtrack/core/printed/report';
 import { swimsOfRow } from '@swimtrack/core/printed/row-swims';
 import { addLeadOff } from '../meet/lead-off.ts';
 import type { ReadContext } from '../read-context.ts';
-import { sexOf } from './meet-facts.ts';
 import type { Listed, Roll } from './roll.ts';
 
 export const LEG_COUNT = 4;
@@ -50,7 +49,7 @@ export function addLeadOffs(
   const seen = new Set<string>();
   for (const row of relays) {
     const team = teams.get(row.team) ?? null;
-    const sexes = row.legs.map((leg) => leg.sex ?? sexOf(row.heading));
+    const sexes = row.legs.map((leg) => leg.sex ?? row.sex);
     const listed = row.legs.map((leg): Listed | undefined => {
       const age = ageOfLeg(leg, givesAges);
       const fits = roll
@@ -61,11 +60,11 @@ export function addLeadOffs(
     listed.forEach((swimmer, index) => swimmer && (swimmer.sex ??= sexes[index] ?? null));
 
     const swim = swimsOfRow(row).at(-1);
-    const key = [row.heading.number, row.team, row.relayLetter, swim?.round, swim?.timeCs].join('|');
+    const key = [row.heading.name, row.team, row.relayLetter, swim?.round, swim?.timeCs].join('|');
     if (seen.has(key)) continue;
     seen.add(key);
     const [first] = row.legs;
-    const sex = sexOf(row.heading);
+    const { sex } = row;
     if (!swim?.timeCs || !swim.splits || !first || !sex || legNumber(row, first) !== 1) {
       context.skip('relay result');
       continue;

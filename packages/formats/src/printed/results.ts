@@ -8,7 +8,7 @@ import { tooFast } from '../meet/times.ts';
 import { ask } from '../question.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { courseOfMeet, groupsOf, leaveUnread, possibleCourses, sexOf } from './meet-facts.ts';
+import { courseOfMeet, groupsOf, leaveUnread, possibleCourses } from './meet-facts.ts';
 import { addLeadOffs } from './relays.ts';
 import { Roll } from './roll.ts';
 
@@ -50,7 +50,7 @@ function meetOf(rows: [ReportRow, ...ReportRow[]], context: ReadContext): MeetRe
   const printed = new Map<string, EntrantSwim>();
   for (const row of rows) {
     if (row.name === null) continue;
-    const swimmer = roll.find({ name: row.name, sex: sexOf(row.heading), age: row.age, team: row.team });
+    const swimmer = roll.find({ name: row.name, sex: row.sex, age: row.age, team: row.team });
     for (const swim of swimsOf(row, row.heading.course ?? course, date, context)) {
       // A prelim is printed beside its final, and often again in a list of its own.
       const key = `${row.name}|${row.team}|${row.age}|${swim.eventNumber} ${swim.event} ${swim.round} ${swim.timeCs}`;
@@ -82,7 +82,7 @@ function swimsOf(row: ReportRow, course: Course, date: string, context: ReadCont
   const { event, line } = row;
   const swims = swimsOfRow(row);
   if (swims.length === 0) leaveUnread(line, ONLY_A_SEED, context);
-  const eventNumber = row.heading.number;
+  const eventNumber = row.heading.number ?? undefined;
   return swims.flatMap(({ status, round, timeCs, place, splits }) => {
     context.countItem();
     const dq = status === 'DQ';
