@@ -31,10 +31,14 @@ export async function moveSavedSwimmer(db: Db, fromId: string, toId: string, use
   // A new revision, since the swims that they kept from files are now both swimmers'.
   const keptRevision = sql`case when "keptRevision" is not null then ${randomUUID()} end`;
   await sql`
-    insert into "savedSwimmers" ("userId", "swimmerId", "addedAt", "enteredBirthday", "keptRevision")
-    select "userId", ${toId}, "addedAt", "enteredBirthday", ${keptRevision} from "savedSwimmers" where ${moving}
+    insert into "savedSwimmers"
+      ("userId", "swimmerId", "addedAt", "enteredBirthday", "memberId", "trainingGroup", "keptRevision")
+    select "userId", ${toId}, "addedAt", "enteredBirthday", "memberId", "trainingGroup", ${keptRevision}
+    from "savedSwimmers" where ${moving}
     on conflict ("userId", "swimmerId") do update
     set "enteredBirthday" = coalesce("savedSwimmers"."enteredBirthday", excluded."enteredBirthday"),
+      "memberId" = coalesce("savedSwimmers"."memberId", excluded."memberId"),
+      "trainingGroup" = coalesce("savedSwimmers"."trainingGroup", excluded."trainingGroup"),
       "keptRevision" = coalesce(excluded."keptRevision", "savedSwimmers"."keptRevision")`.execute(db);
 
   const inOneMeet = await db

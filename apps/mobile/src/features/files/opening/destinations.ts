@@ -16,7 +16,7 @@ export const DESTINATIONS: Record<FileContents['kind'], string | null> = {
 
   events: '/swimmers/event-file',
 
-  roster: null,
+  roster: '/swimmers/roster-sheet',
 
-  records: null,
+  records: '/swimmers/records-sheet',
 };

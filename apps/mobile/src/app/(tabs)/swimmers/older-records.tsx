@@ -1,0 +1,1 @@
+export { OlderRecordsScreen as default } from '@/features/team/record-board/older-records-screen';

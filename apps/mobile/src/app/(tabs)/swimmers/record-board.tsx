@@ -1,0 +1,1 @@
+export { RecordBoardScreen as default } from '@/features/team/record-board/record-board-screen';

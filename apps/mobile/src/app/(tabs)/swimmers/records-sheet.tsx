@@ -1,0 +1,1 @@
+export { RecordsSheetScreen as default } from '@/features/team/record-board/records-sheet-screen';

@@ -1,0 +1,1 @@
+export { RosterSheetScreen as default } from '@/features/team/roster/roster-sheet-screen';

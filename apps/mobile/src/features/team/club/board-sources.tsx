@@ -1,0 +1,47 @@
+import type { ClubRecord } from '@swimtrack/api/club-records';
+import { clubOf } from '@swimtrack/core/club/club';
+import type { BoardSources } from '@swimtrack/core/club/record-board';
+import { useAtom, useAtomValue } from 'jotai';
+import { useMemo } from 'react';
+import { useOlderRecords } from '@/resources/club-records';
+import { withData, type Loadable } from '@/sync/loadable';
+import { preferenceAtom } from '@/sync/preference';
+import { SelectChip } from '@/ui/chip';
+import { useClubSwimmers, type RosterSwimmer } from './club-swimmers';
+
+export interface ClubSources extends BoardSources {
+  swimmers: RosterSwimmer[];
+  older: ClubRecord[];
+  clubName: string | null;
+}
+
+const swumForAtom = preferenceAtom<'club' | 'any'>('records-swum-for', 'club');
+
+/** What the record board and a meet's report are made from. */
+export function useClubSources(): Loadable<ClubSources> {
+  const [saved, olderRecords] = [useClubSwimmers(), useOlderRecords()];
+  const [swimmers, older] = [saved.data, olderRecords.data];
+  const swumFor = useAtomValue(swumForAtom);
+  const sources = useMemo(() => {
+    if (!swimmers || !older) return undefined;
+    const club = clubOf(swimmers);
+    return { swimmers, older, club: swumFor === 'club' ? club : null, clubName: club?.name ?? null };
+  }, [swimmers, older, swumFor]);
+  return withData([saved, olderRecords], sources);
+}
+
+/** For a club that has changed its name, or whose files spell it in several ways. */
+export function SwumForChip({ clubName }: { clubName: string }) {
+  const [swumFor, setSwumFor] = useAtom(swumForAtom);
+  return (
+    <SelectChip<typeof swumFor>
+      label="Count times swum for"
+      value={swumFor}
+      options={[
+        { value: 'club', label: clubName, detail: 'Leaves out times swum for another team or unattached' },
+        { value: 'any', label: 'Any team', detail: 'Every time of everyone on the roster' },
+      ]}
+      onChange={setSwumFor}
+    />
+  );
+}

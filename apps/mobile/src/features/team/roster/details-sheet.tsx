@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_MEMBER_ID_LENGTH } from '@swimtrack/api/roster';
+import { birthdayConflict } from '@swimtrack/core/own-times/checks';
+import { readTypedDate } from '@swimtrack/core/written-date';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { DateField } from '@/parts/fields/date-field';
+import { profileLink } from '@/parts/swimmers/links';
+import { saveRosterChanges } from '@/resources/roster';
+import { useToday } from '@/sync/today';
+import { Button } from '@/ui/button';
+import { FormField } from '@/ui/form-field';
+import { Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Sheet } from '@/ui/sheet';
+import { useIsWide } from '@/ui/theme';
+import type { RosterSwimmer } from '../club/club-swimmers';
+import { detailsForm, typedDetails } from './details-form';
+import { GroupField } from './group-field';
+
+type FieldName = keyof ReturnType<typeof typedDetails>;
+
+interface DetailsSheetProps {
+  first: RosterSwimmer;
+  /** Those whom Next goes through. */
+  shown: readonly RosterSwimmer[];
+  roster: readonly RosterSwimmer[];
+  onClose: () => void;
+}
+
+/** Enter saves and moves to the same field of the next swimmer, so a column can be typed straight down. */
+export function DetailsSheet({ first, shown, roster, onClose }: DetailsSheetProps) {
+  const today = useToday();
+  const isWide = useIsWide();
+  // Held as they were, since an edit can take a swimmer out of the filter.
+  const [queue] = useState(shown);
+  const [swimmer, setSwimmer] = useState(first);
+  const [field, setField] = useState<FieldName | null>(isWide ? 'birthday' : null);
+  const at = queue.findIndex(({ id }) => id === swimmer.id);
+  const next = at < 0 ? undefined : queue[at + 1];
+
+  const { control, handleSubmit, reset, setFocus } = useForm({
+    resolver: zodResolver(detailsForm(swimmer, roster, today)),
+    defaultValues: typedDetails(first),
+  });
+  useEffect(() => {
+    // A sheet takes the focus itself as it opens.
+    const timer = setTimeout(() => field && setFocus(field, { shouldSelect: true }));
+    return () => clearTimeout(timer);
+  }, [field, swimmer, setFocus]);
+
+  const saveThen = (goOn: () => void) =>
+    handleSubmit(async (change) => {
+      if (Object.keys(change).length > 0) await saveRosterChanges([{ ...change, swimmerId: swimmer.id }]);
+      goOn();
+    })();
+  const saveAndNext = (focusOn = field) =>
+    saveThen(() => {
+      if (!next) return onClose();
+      reset(typedDetails(next));
+      setSwimmer(next);
+      setField(focusOn);
+    });
+  const inForm = (name: FieldName) =>
+    ({
+      control,
+      name,
+      blurOnSubmit: false,
+      enterKeyHint: 'next',
+      onSubmitEditing: () => saveAndNext(name),
+    }) as const;
+
+  const birthday = readTypedDate(useWatch({ control, name: 'birthday' }), today, 'refused');
+  const conflict =
+    birthday && birthdayConflict(birthday, swimmer.isPrivate ? null : swimmer.birthYear, swimmer.swims);
+  const [wasRefused, setRefused] = useState(false);
+  /** Closing saves. What cannot be saved shows its error, and a second close drops it. */
+  function close() {
+    if (wasRefused) return onClose();
+    setRefused(true);
+    void saveThen(onClose);
+  }
+
+  return (
+    <Sheet title={swimmer.name} onClose={close}>
+      <FormField
+        {...inForm('birthday')}
+        label="Birthday"
+        as={(props) => <DateField {...props} missingYear="refused" />}
+      />
+      {conflict ? <Notice>{conflict}</Notice> : null}
+      <FormField
+        {...inForm('memberId')}
+        label="Member id"
+        hint="For entries. Only you and those you share with see it."
+        autoCapitalize="characters"
+        maxLength={MAX_MEMBER_ID_LENGTH}
+      />
+      <FormField
+        {...inForm('trainingGroup')}
+        label="Training group"
+        as={(props) => <GroupField {...props} />}
+      />
+      <Row>
+        <Button grow kind={next ? 'secondary' : 'primary'} label="Save" onPress={() => saveThen(onClose)} />
+        {next && <Button grow label="Save and next" onPress={() => saveAndNext()} />}
+      </Row>
+      <Button
+        kind="quiet"
+        label="Open their times"
+        onPress={() =>
+          saveThen(() => {
+            onClose();
+            router.push(profileLink(swimmer.id));
+          })
+        }
+      />
+    </Sheet>
+  );
+}
