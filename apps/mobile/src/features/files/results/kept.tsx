@@ -13,6 +13,8 @@ export interface KeptSummary {
   swimCount: number;
   swimmers: Swimmer[];
   fileIds: string[];
+  /** The meet, where the swims are a squad's. */
+  reportOn?: string;
 }
 
 export function seeCuts([only, ...more]: Swimmer[]) {
@@ -20,8 +22,13 @@ export function seeCuts([only, ...more]: Swimmer[]) {
   if (only && more.length === 0) router.push(profileLink(only.id));
 }
 
+function seeReport(meet: string) {
+  router.dismissTo('/swimmers/coach');
+  router.push({ pathname: '/swimmers/report', params: { meet } });
+}
+
 export function Kept({
-  kept: { swimCount, swimmers, fileIds },
+  kept: { swimCount, swimmers, fileIds, reportOn },
   onUndone,
 }: {
   kept: KeptSummary;
@@ -38,7 +45,12 @@ export function Kept({
       title={`Kept ${countOf(swimCount, 'swim')} for ${whose}`}
       message="They now count for cuts, goals and IMX."
     >
-      <Button label="See the cuts" onPress={() => seeCuts(swimmers)} />
+      {reportOn && <Button label="See the meet report" onPress={() => seeReport(reportOn)} />}
+      <Button
+        kind={reportOn ? 'secondary' : 'primary'}
+        label="See the cuts"
+        onPress={() => seeCuts(swimmers)}
+      />
       <Button kind="quiet" label="Undo" busy={undo.isPending} onPress={undo.mutate} />
     </EmptyState>
   );

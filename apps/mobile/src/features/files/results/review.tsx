@@ -1,3 +1,5 @@
+import { compareDates } from '@swimtrack/core/calendar';
+import { meetKey } from '@swimtrack/core/club/meets';
 import { countOf, formatCount } from '@swimtrack/core/numbers';
 import { writtenAs } from '@swimtrack/core/own-times/who-is-who';
 import { useMemo, useState } from 'react';
@@ -20,6 +22,7 @@ import { space } from '@/ui/theme';
 import { FindPeople } from './find-people';
 import { seeCuts, type KeptSummary } from './kept';
 import { someSwims } from './meaning';
+import { MissingDetails } from './missing-details';
 import { isTicked, swimsToKeep } from './offer';
 import { SwimmerSummary, SwimmerSwims } from './swimmer-offer';
 import { toggled as withToggled } from './tick-row';
@@ -100,7 +103,9 @@ export function ResultsReview({ files, review, onKept }: ReviewProps) {
       setPercent,
     );
     const swimmers = offers.filter((_, at) => counts[at]).map(({ after }) => after.swimmer);
-    onKept({ swimCount, swimmers, fileIds: files.map(({ id }) => id) });
+    const [latest] = [...swims].sort((a, b) => compareDates(b.meetStartDate, a.meetStartDate));
+    const reportOn = offers.length > MOST_IN_FULL && latest ? meetKey(latest) : undefined;
+    onKept({ swimCount, swimmers, fileIds: files.map(({ id }) => id), reportOn });
   });
 
   const Offer = offers.length > MOST_IN_FULL ? SwimmerSummary : SwimmerSwims;
@@ -117,6 +122,7 @@ export function ResultsReview({ files, review, onKept }: ReviewProps) {
       <Scroller>
         <Headline review={review} />
         <UnreadLines lines={unread} />
+        <MissingDetails offers={offers} />
         {asked}
         <Gradually first={10}>
           {offers.map((offer) => (
