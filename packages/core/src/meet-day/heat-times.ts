@@ -1,5 +1,5 @@
 import { minutesOf } from './clock.ts';
-import { isSameRound, type Session, type SessionEvent } from './meet-day.ts';
+import { isFinalsSession, isSameRound, type Session, type SessionEvent } from './meet-day.ts';
 
 export interface HeatTime {
   event: SessionEvent;
@@ -23,12 +23,6 @@ function timelineStart(
     );
   return (listed.find(({ withFinals }) => withFinals === isFinals) ?? listed[0])?.heats[0]?.startsAt ?? null;
 }
-
-/** A session of finals alone, in a meet that has prelims. */
-export const isFinalsSession = ({ events, title }: Session): boolean =>
-  events.every(({ round }) => round !== 'prelim') &&
-  /\bfinals?\b/i.test(title) &&
-  !/timed|prelim/i.test(title);
 
 /** Fills the gaps between known starts. Seeds that would overrun the next known start are squeezed to fit. */
 function fillStarts(known: readonly (number | null)[], lengths: readonly number[]): number[] {

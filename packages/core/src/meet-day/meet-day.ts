@@ -70,3 +70,15 @@ export const isOn = ({ firstDay, lastDay }: MeetDay, date: string): boolean =>
 /** The day to give a result: the swim's own, or else the day of the meet that is nearest to today. */
 export const dayOfResult = ({ firstDay, lastDay }: MeetDay, date: string | null, today: string): string =>
   date && date <= today ? date : today < firstDay ? firstDay : today > lastDay ? lastDay : today;
+
+/** A session of finals alone, in a meet that has prelims. Only its title tells it from one of timed finals. */
+export const isFinalsSession = ({
+  events,
+  title,
+}: {
+  title: string;
+  events: readonly { round: Round | null }[];
+}): boolean =>
+  events.every(({ round }) => round !== 'prelim') &&
+  /\bfinals?\b/i.test(title) &&
+  !/timed|prelim/i.test(title);

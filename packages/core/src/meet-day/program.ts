@@ -2,8 +2,9 @@ import { compareDates } from '../calendar.ts';
 import { isRelay } from '../event.ts';
 import type { NewsSwim } from '../news/changes.ts';
 import { ROUNDS } from '../swim.ts';
-import { heatTimes, isFinalsSession, type HeatTime } from './heat-times.ts';
+import { heatTimes, type HeatTime } from './heat-times.ts';
 import {
+  isFinalsSession,
   isOn,
   isSameRound,
   type MeetDay,

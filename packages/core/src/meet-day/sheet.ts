@@ -37,8 +37,8 @@ export interface Sheet<Entry extends SheetEntry = SheetEntry> {
   }[];
 }
 
-/** From one heat's last touch to the next heat's start. */
-const CHANGEOVER_SECONDS = 30;
+/** From one heat's last touch to the next heat's start. On the short side, since it is better to be early. */
+const CHANGEOVER_SECONDS = 20;
 /** For an event in which nobody has a seed time: 50 seconds a 50. */
 const SECONDS_PER_UNIT = 1;
 const LONGEST_HEAT_SECONDS = 3600;

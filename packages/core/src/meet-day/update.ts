@@ -1,4 +1,4 @@
-import { isSameRound, type PlannedSwim, type Session } from './meet-day.ts';
+import { isFinalsSession, isSameRound, type PlannedSwim, type Session } from './meet-day.ts';
 import type { Sheet } from './sheet.ts';
 
 export interface SwimChanges<Held> {
@@ -14,7 +14,7 @@ const isSameSwim = (held: PlannedSwim, swim: PlannedSwim) =>
   isSameRound(held.round, swim.round);
 
 interface Update<Held> {
-  sheet: Pick<Sheet, 'kind' | 'events'>;
+  sheet: Pick<Sheet, 'kind' | 'events' | 'sessions'>;
   /** The sheet's swims for the space's swimmers. */
   swims: readonly PlannedSwim[];
   hasResult: (held: Held) => boolean;
@@ -31,12 +31,12 @@ export function swimChanges<Held extends PlannedSwim>(
   const unmatched = new Set(held);
   const changes: SwimChanges<Held> = { added: [], changed: [], removed: [] };
   const isHeatSheet = sheet.kind === 'heatSheet';
+  const isFinals = isFinalsSession({ title: sheet.sessions[0]?.title ?? '', events: sheet.events });
   for (const swim of swims) {
     const alike = [...unmatched].filter((each) => isSameSwim(each, swim));
     // A swim that has no round and is over was the prelim, so a final is another swim.
     const same =
-      alike.find(({ round }) => round === swim.round) ??
-      alike.find((each) => !(swim.round === 'final' && hasResult(each)));
+      alike.find(({ round }) => round === swim.round) ?? alike.find((each) => !(isFinals && hasResult(each)));
     if (!same) {
       changes.added.push(swim);
       continue;

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { resultLink } from '@/parts/meet-day/links';
 import { isSquad, meetDates } from '@/parts/meet-day/wording';
 import { SharePicture } from '@/parts/share-picture';
+import { useChosenGroup } from '@/parts/swimmers/training-group';
 import type { DaySwim, Program } from '@/resources/meet-program';
 import { Screen } from '@/shell/screen';
 import { useToday } from '@/sync/today';
@@ -25,8 +26,13 @@ import { LateSheet, StartSheet } from './timing-sheet';
 
 type Open = { sheet: 'time' | 'swim' | 'meet' | 'start' | 'late' | 'summary'; swimId?: string };
 
-function Day({ program }: { program: Program }) {
+function Day({ whole }: { whole: Program }) {
   const today = useToday();
+  const group = useChosenGroup();
+  const isOfSquad = isSquad(whole);
+  const program = isOfSquad
+    ? { ...whole, swims: whole.swims.filter(({ swim }) => group.includes(swim.swimmerId)) }
+    : whole;
   const meaning = useMeaning(program);
   const [open, setOpen] = useState<Open | null>(null);
   const close = () => setOpen(null);
@@ -54,7 +60,7 @@ function Day({ program }: { program: Program }) {
   const openSwim = ({ swim, result }: DaySwim) =>
     result ? router.push(resultLink(swim)) : setOpen({ sheet: 'time', swimId: swim.id });
   const share = () => setOpen({ sheet: 'summary' });
-  const View = isSquad(program) ? SquadDay : FamilyDay;
+  const View = isOfSquad ? SquadDay : FamilyDay;
 
   return (
     <Screen
@@ -67,7 +73,7 @@ function Day({ program }: { program: Program }) {
         ahead.length > 0 && <IconButton icon={Share} label="Share the meet" tone="accent" onPress={share} />
       }
     >
-      {swims.length === 0 ? (
+      {whole.swims.length === 0 ? (
         <EmptyState
           icon={Timer}
           title="No swims yet"
@@ -90,10 +96,10 @@ function Day({ program }: { program: Program }) {
       {open?.sheet === 'time' && chosen && (
         <TimeSheet
           item={chosen}
-          program={program}
+          program={whole}
           meaning={meaning}
           onClose={close}
-          onSaved={() => isSquad(program) || router.push(resultLink(chosen.swim))}
+          onSaved={() => isOfSquad || router.push(resultLink(chosen.swim))}
           onChange={() => setOpen({ ...open, sheet: 'swim' })}
         />
       )}
@@ -110,4 +116,4 @@ function Day({ program }: { program: Program }) {
   );
 }
 
-export const MeetDayScreen = () => <WithProgram>{(program) => <Day program={program} />}</WithProgram>;
+export const MeetDayScreen = () => <WithProgram>{(program) => <Day whole={program} />}</WithProgram>;

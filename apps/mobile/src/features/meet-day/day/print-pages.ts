@@ -1,3 +1,4 @@
+import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { formatTime } from '@swimtrack/core/time';
 import { meetDates, whenLine } from '@/parts/meet-day/wording';
 import { PAGE, type Label, type PdfPage } from '@/platform/pdf/page';
@@ -7,7 +8,6 @@ import { joinFacts } from '@/ui/wording';
 import type { Meaning } from '../meaning';
 import { resultText } from '../result-wording';
 import { byEvent, withLeg } from './by-event';
-import { doubtLine } from '@swimtrack/core/season-planning/reason';
 
 const MARGIN = 40;
 const RIGHT = PAGE.width - MARGIN;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { whenLine } from '@/parts/meet-day/wording';
+import { TrainingGroupChip } from '@/parts/swimmers/training-group';
 import { Card } from '@/ui/card';
 import { Gradually } from '@/ui/gradually';
 import { Row, Section } from '@/ui/layout';
@@ -23,6 +24,7 @@ export function SquadDay({ program, meaning, timing, onOpen }: DayProps) {
     <>
       {isUnderWay && <Segmented label="Events" options={VIEWS} value={view} onChange={setView} />}
       <Row spread wrap>
+        <TrainingGroupChip />
         <Text tone="muted">{`${program.swims.filter(({ isOver }) => !isOver).length} of ${program.swims.length} swims to come`}</Text>
         {timing}
       </Row>

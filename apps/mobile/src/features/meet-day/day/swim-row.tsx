@@ -22,7 +22,7 @@ interface Facts {
 }
 
 /** What a row says of a swim: its result, or else the nearest time that would earn something. */
-export function factsOf(item: DaySwim, meaning: Meaning): Facts {
+function factsOf(item: DaySwim, meaning: Meaning): Facts {
   const { swim, result } = item;
   const figure = resultText(item);
   if (result) {
