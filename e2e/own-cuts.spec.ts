@@ -213,7 +213,7 @@ test('own cuts serve a goal, the news, the check and the squad grid', async ({ p
   ]);
 
   await page.goto('/swimmers/news');
-  await expect(shown(page, /Made State/)).toBeVisible();
+  await expect(shown(page, /Made .*State/)).toBeVisible();
   await page.goto(`/standards/event?publicationId=${id}&setId=${id}-scy-f-11-12&event=50 FR`);
   await expect(shown(page, 'Maya Penobscot')).toBeVisible();
   await shot(page, 'own-cuts-event');

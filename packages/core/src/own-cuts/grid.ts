@@ -24,19 +24,21 @@ export function gridOf(rows: readonly CutRow[], page: CutsPage): { courses: Cour
   const { sex, ageMin, ageMax, level } = page;
   const shown = rows.filter((row) => isOnPage(row, page));
   const courses = COURSES.filter((course) => shown.some((row) => row.course === course));
-  // A 400 Free in yards is a race of its own, and no twin of the 400 in metres.
-  const lineOf = ({ event, course }: CutRow) =>
-    pairedEvent(event, course) === event ? pairedEvent(event, 'SCY') : event;
-  const lines = [...new Set(shown.map(lineOf))].sort(compareEvents).map((line) => {
-    const cells = courses.map((course) => {
-      const row = shown.find((each) => each.course === course && lineOf(each) === line);
-      return {
-        row,
-        key: { sex, ageMin, ageMax, level, course, event: row?.event ?? pairedEvent(line, course) },
-      };
+  // A 400 Free in yards is no twin of the 400 in metres, so it has a line to itself.
+  const isUsual = ({ event, course }: CutRow) => pairedEvent(event, course) === event;
+  const lineOf = (row: CutRow) => (isUsual(row) ? pairedEvent(row.event, 'SCY') : `${row.event} alone`);
+  const oneOfEachLine = [...new Map(shown.map((row) => [lineOf(row), row])).values()];
+  const eventIn = (row: CutRow, course: Course) =>
+    isUsual(row) ? pairedEvent(row.event, course) : row.event;
+  const lines = oneOfEachLine
+    .sort((a, b) => compareEvents(eventIn(a, 'SCY'), eventIn(b, 'SCY')))
+    .map((first) => {
+      const cells = courses.map((course) => ({
+        key: { sex, ageMin, ageMax, level, course, event: eventIn(first, course) },
+        row: shown.find((row) => row.course === course && lineOf(row) === lineOf(first)),
+      }));
+      const distances = new Set(cells.flatMap(({ row }) => (row ? distanceOf(row.event) : [])));
+      return { title: eventName(first.event).replace(/^\d+/, [...distances].join('/')), cells };
     });
-    const distances = new Set(cells.flatMap(({ row }) => (row ? distanceOf(row.event) : [])));
-    return { title: eventName(line).replace(/^\d+/, [...distances].join('/')), cells };
-  });
   return { courses, lines };
 }

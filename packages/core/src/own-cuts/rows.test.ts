@@ -32,7 +32,11 @@ test('the changes between two tables turn one into the other', () =>
   ));
 
 test('limits given rows of their own fold back to the same cuts', () =>
-  fc.assert(fc.property(table, (rows) => expect(withoutLimitRows(withLimitRows(rows))).toEqual(rows))));
+  fc.assert(
+    fc.property(table, (rows) => {
+      expect(withoutLimitRows(withLimitRows(rows))).toEqual(rows);
+    }),
+  ));
 
 test('a publication holds every cut, and the review shows each on its page', () =>
   fc.assert(
@@ -40,8 +44,8 @@ test('a publication holds every cut, and the review shows each on its page', () 
       expect(sorted(cutRowsOf(ownPublication({ id: 'own', name: 'Own', times })))).toEqual(sorted(times));
       for (const row of times) {
         const cells = gridOf(times, row).lines.flatMap((line) => line.cells);
-        expect(cells.filter(({ key }) => cutKeyOf(key) === cutKeyOf(row)).map((cell) => cell.row)).toEqual([
-          row,
+        expect(cells.filter((cell) => cell.row === row).map(({ key }) => cutKeyOf(key))).toEqual([
+          cutKeyOf(row),
         ]);
       }
     }),
