@@ -20,9 +20,10 @@ test('a 16-year-old finds that her fastest time predates the Futures window, and
   await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await page.getByRole('button', { name: 'Season plan' }).click();
-  await expect(page.getByText('2027 TYR Futures Championships')).toBeVisible();
+  const futures = page.getByRole('button', { name: /^2027 TYR Futures Championships/ });
+  await expect(futures).toBeVisible();
   await shot(page, 'futures-suggested');
-  await page.getByText('2027 TYR Futures Championships').click();
+  await futures.click();
   const back = page.getByTestId('standing-100 Back');
   await back.getByText('Time too old').click();
   await expect(back).toContainText(/the swim that counts, 57\.31 .* is 0\.22 short/);

@@ -71,7 +71,7 @@ test('acceptance check 2: a fourth swimmer opens the upgrade sheet and the list 
   await button(page, 'Close').click();
   await button(page, 'Done').click();
   await expect(page.getByTestId(/^swimmer-/)).toHaveCount(3);
-  await expect(page.getByTestId('swimmer-sw-ines')).toContainText('0.31 from A in the 100 Free SCY');
+  await expect(page.getByTestId('swimmer-sw-ines')).toContainText('0.31 to go for A in the 100 Free SCY');
   expect((await api('GET', '/users/me/savedSwimmers')).items).toHaveLength(3);
   await shot(page, 'swimmers');
 

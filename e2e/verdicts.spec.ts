@@ -79,10 +79,10 @@ test('a cut made at altitude keeps its doubts in the news, picture, goal, plan, 
 
   await page.goto(`/swimmers/${ID}/season`);
   await expect(page.getByRole('main')).toContainText(
-    new RegExp(`Qualified in 1 event${doubts}.*Past meetsAutumn State`),
+    new RegExp(`In for 1 event${doubts}.*Past meetsAutumn State`),
   );
   await shot(page, 'verdict-meets');
-  await page.getByText('Qualified in 1 event').click();
+  await page.getByText('In for 1 event').filter({ visible: true }).click();
   await expect(page.getByTestId('standing-500 Free')).toContainText(`Qualified${doubts}`);
   await shot(page, 'verdict-meet');
 

@@ -1,40 +1,89 @@
 import { assumedAge } from '@swimtrack/core/age';
-import { chasesOf, type Chase } from '@swimtrack/core/season-planning/closest-cuts';
-import { targetMeet } from '@swimtrack/core/season-planning/meet';
-import { meetsOpenTo, suggestMeets, type Suggestion } from '@swimtrack/core/season-planning/suggestions';
+import { chasesOf, closestCuts, type CutSources } from '@swimtrack/core/season-planning/closest-cuts';
+import { firstToChase, meetsAheadOf } from '@swimtrack/core/season-planning/glance';
+import { isOver, targetMeet } from '@swimtrack/core/season-planning/meet';
+import { meetsOpenTo, suggestMeets, type MeetStanding } from '@swimtrack/core/season-planning/suggestions';
 import { motivationalOn } from '@swimtrack/core/standards/editions';
+import { ladderOn } from '@swimtrack/core/standards/ladder';
+import { remember } from '@swimtrack/core/standards/remember';
+import { personalBests } from '@swimtrack/core/swim';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { withData, type Loadable } from '@/sync/loadable';
+import { useToday } from '@/sync/today';
 import { competitorOf, useMotivational, usePublications } from './standards';
 import type { SwimmerProfile } from './swimmers';
-import { useSavedPublications, useTargetMeets } from './target-meets';
-import { useToday } from '@/sync/today';
+import { useSavedPublications, useTargetMeets, type PlannedMeet } from './target-meets';
 
-/** Every cut that a swimmer may be chasing: on the ladder, at the meets ahead and in saved tables. */
-export function useChases(profile: SwimmerProfile): Loadable<Chase[]> {
+/** What every swimmer of the space is measured against today. */
+export interface SeasonSources extends CutSources {
+  meets: PlannedMeet[];
+  today: string;
+}
+
+let lastSources: SeasonSources | undefined;
+
+/** Every screen gets one object until the data changes, so what one has worked out serves the next. */
+function shared(sources: SeasonSources): SeasonSources {
+  if (!lastSources || replaceEqualDeep(lastSources, sources) !== lastSources) lastSources = sources;
+  return lastSources;
+}
+
+/** What cannot be loaded is left out, beside its error, so that times still show. */
+export function useSeasonSources(): Loadable<SeasonSources> {
   const today = useToday();
   const editions = useMotivational();
-  const meets = useTargetMeets().data;
+  const meets = useTargetMeets();
   const { saved, publications } = useSavedPublications();
-  const chases = useMemo(() => {
+  const missing = [editions, meets].filter(({ data }) => !data);
+  const isSettled = missing.every(({ error }) => error);
+  const sources = useMemo(() => {
+    if (!isSettled) return undefined;
     const tables = (saved.data ?? []).flatMap(({ setId, publicationId }) => {
       const publication = publications.data?.find(({ id }) => id === publicationId);
       return publication?.type === 'motivational' ? { publication, setId } : [];
     });
-    const ahead = (meets ?? []).filter(({ window }) => (window.to ?? today) >= today);
-    return (
-      editions.data &&
-      chasesOf(
-        { ladder: motivationalOn(editions.data, today), meets: ahead, saved: tables },
-        competitorOf(profile),
-        today,
-      )
-    );
-  }, [editions.data, meets, saved.data, publications.data, profile, today]);
-  return withData([editions], chases);
+    const ladder = motivationalOn(editions.data ?? [], today);
+    return shared({ ladder, meets: meets.data ?? [], saved: tables, today });
+  }, [isSettled, editions.data, meets.data, saved.data, publications.data, today]);
+  return withData(editions.data ? [meets] : [editions, meets], sources);
 }
 
-export function useSuggestions(profile: SwimmerProfile): Loadable<Suggestion[]> {
+function workOutSeason(profile: SwimmerProfile, sources: SeasonSources) {
+  const { ladder, meets, today } = sources;
+  const swimmer = competitorOf(profile);
+  const ahead = meetsAheadOf(meets, swimmer, today);
+  const stillOpen = meets.filter((meet) => !isOver(meet, today) && (meet.window.to ?? today) >= today);
+  const chases = chasesOf({ ...sources, meets: stillOpen }, swimmer, today);
+  return {
+    sources,
+    /** The first is the season's headline. */
+    ahead,
+    chases,
+    closest: firstToChase(closestCuts(chases, swimmer, today), swimmer, ahead[0]?.meet),
+    bests: personalBests(profile.swims).map((best) => ({
+      best,
+      ladder: ladder && ladderOn([ladder], swimmer, best, today),
+    })),
+  };
+}
+
+export type Season = ReturnType<typeof workOutSeason>;
+
+const seasonsAgainst = remember((sources: SeasonSources) =>
+  remember((profile: SwimmerProfile) => workOutSeason(profile, sources)),
+);
+
+/** Where a swimmer stands. It is worked out once for their data, whichever screen asks first. */
+export const seasonOf = (profile: SwimmerProfile, sources: SeasonSources): Season =>
+  seasonsAgainst(sources)(profile);
+
+export function useSeason(profile: SwimmerProfile): Loadable<Season> {
+  const sources = useSeasonSources();
+  return withData([sources], sources.data && seasonOf(profile, sources.data));
+}
+
+export function useSuggestions(profile: SwimmerProfile): Loadable<MeetStanding[]> {
   const today = useToday();
   const age = assumedAge(profile.birth, today);
   const open = usePublications((catalogue) => meetsOpenTo(catalogue, profile.swimmer, age));

@@ -9,6 +9,13 @@ export const shareToDrop = (timeCs: number, cutCs: number): number => (timeCs - 
 
 export const isWithinReach = (timeCs: number, cutCs: number): boolean => shareToDrop(timeCs, cutCs) <= REACH;
 
+/** Further off than this, a cut is no use as a target yet. */
+const WORTH_CHASING = 0.08;
+
+/** From 0 for a cut that is too far off to chase, to 1 for one that is met. */
+export const nearness = (timeCs: number, cutCs: number): number =>
+  Math.max(0, Math.min(1, 1 - shareToDrop(timeCs, cutCs) / WORTH_CHASING));
+
 const LATELY_DAYS = 183;
 
 /**

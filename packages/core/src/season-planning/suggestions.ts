@@ -1,10 +1,11 @@
 import { bandIncludes, type AgeBand } from '../age-group.ts';
+import { zoneOf } from '../lsc.ts';
 import type { Competitor } from '../standards/competitor.ts';
 import { newestEditions } from '../standards/editions.ts';
 import type { PublicationFacts } from '../standards/publication.ts';
 import type { TargetMeet } from './meet.ts';
-import { isWithinReach, shareToDrop } from './reach.ts';
-import { doubtsOfAll, isMet, verdictsOf, type Doubt, type Verdict } from './verdict.ts';
+import { isWithinReach, nearness } from './reach.ts';
+import { isMet, verdictsOf, type Verdict } from './verdict.ts';
 
 export interface Home {
   lsc: string | null;
@@ -14,7 +15,7 @@ export interface Home {
 /** 0 for the swimmer's LSC, 1 for their zone, 2 for the whole country, null for somewhere else. */
 export function distanceFromHome({ lsc, zone }: Home, home: Home): number | null {
   if (lsc) return lsc === home.lsc ? 0 : null;
-  if (zone) return zone === home.zone ? 1 : null;
+  if (zone) return zone === (home.zone ?? zoneOf(home.lsc)) ? 1 : null;
   return 2;
 }
 
@@ -41,35 +42,34 @@ export const isNearMiss = ({ status, timeCs, cut }: Verdict): boolean =>
   timeCs !== null &&
   isWithinReach(timeCs, cut.timeCs);
 
-export interface Suggestion {
-  meet: TargetMeet;
-  met: number;
-  near: number;
-  doubts: Doubt[];
+const isInSight = (swim: Verdict['swim'] | undefined, cutCs = 0) =>
+  Boolean(swim && nearness(swim.timeCs, cutCs) > 0);
+
+/** The cut is met, or near enough to aim for. A swim outside the window shows the swimmer's level too. */
+export const isWorthChasing = ({ status, swim, cut, outside }: Verdict): boolean =>
+  status !== 'too-fast' && (isInSight(swim, cut.timeCs) || isInSight(outside?.swim, outside?.cut.timeCs));
+
+/** A meet with the verdict on each event that it has for a swimmer. */
+export interface MeetStanding<M extends TargetMeet = TargetMeet> {
+  meet: M;
+  events: Verdict[];
 }
 
-/** Further off than this in every event, a meet is no use as a target yet. */
-const WORTH_CHASING = 0.08;
-
-const isClose = (swim: Verdict['swim'] | undefined, cutCs = 0) =>
-  Boolean(swim && shareToDrop(swim.timeCs, cutCs) <= WORTH_CHASING);
-
-/** A swim outside the window shows the swimmer's level too. */
-const isWorthChasing = ({ swim, cut, outside }: Verdict) =>
-  isClose(swim, cut.timeCs) || isClose(outside?.swim, outside?.cut.timeCs);
-
-/** The meets at a swimmer's level: their own LSC's, then current editions, then those with cuts to chase. */
-export function suggestMeets(meets: readonly TargetMeet[], swimmer: Competitor, home: Home): Suggestion[] {
-  const rankOf = ({ meet, near }: Suggestion) => {
-    const distance = distanceFromHome(meet.publication, home) ?? 3;
-    return [distance > 0, meet.isPastEdition, near === 0, distance].map(Number).join();
-  };
+/**
+ * The meets at a swimmer's level: their own LSC's, then current editions, then those with cuts to chase.
+ * Last come their LSC's other meets, which is all that a swimmer with no times gets.
+ */
+export function suggestMeets(meets: readonly TargetMeet[], swimmer: Competitor, home: Home): MeetStanding[] {
   return meets
     .flatMap((meet) => {
-      const events = verdictsOf(meet, swimmer).filter(({ status }) => status !== 'too-fast');
-      if (!events.some(isWorthChasing)) return [];
-      const [met, near] = [events.filter(isMet), events.filter(isNearMiss)];
-      return { meet, met: met.length, near: near.length, doubts: doubtsOfAll(met.length > 0 ? met : events) };
+      const events = verdictsOf(meet, swimmer);
+      const distance = distanceFromHome(meet.publication, home) ?? 3;
+      const isAtLevel = events.some(isWorthChasing);
+      if (!isAtLevel && (distance > 0 || events.every(({ status }) => status === 'too-fast'))) return [];
+      const [met, near] = [events.filter(isMet).length, events.filter(isNearMiss).length];
+      const rank = [!isAtLevel, distance > 0, meet.isPastEdition, near === 0, distance].map(Number).join();
+      return { meet, events, met, near, rank };
     })
-    .sort((a, b) => rankOf(a).localeCompare(rankOf(b)) || b.near - a.near || b.met - a.met);
+    .sort((a, b) => a.rank.localeCompare(b.rank) || b.near - a.near || b.met - a.met)
+    .map(({ meet, events }) => ({ meet, events }));
 }

@@ -27,7 +27,7 @@ import { Time } from '@/parts/time';
 import { Text } from '@/ui/text';
 import { raceName } from '@/parts/race-name';
 import { joinFacts } from '@/ui/wording';
-import { useChases } from '@/resources/season';
+import { useSeason } from '@/resources/season';
 
 interface AimCardProps {
   aim: CloseCut | EstimatedCut;
@@ -169,7 +169,7 @@ function Nearest({ chases, profile }: { chases: Chase[]; profile: SwimmerProfile
 
 export function ClosestList({ profile }: { profile: SwimmerProfile }) {
   return (
-    <Loaded from={useChases(profile)}>{(chases) => <Nearest chases={chases} profile={profile} />}</Loaded>
+    <Loaded from={useSeason(profile)}>{({ chases }) => <Nearest chases={chases} profile={profile} />}</Loaded>
   );
 }
 

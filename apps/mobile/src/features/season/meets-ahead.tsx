@@ -1,15 +1,11 @@
-import { countOf } from '@swimtrack/core/numbers';
 import { isOver } from '@swimtrack/core/season-planning/meet';
-import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { verdictsOf, type Verdict } from '@swimtrack/core/season-planning/verdict';
-import type { PublicationFacts } from '@swimtrack/core/standards/publication';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { competitorOf } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { blankMeetPlan, saveMeet, useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
+import { useTargetMeets, type PlannedMeet } from '@/resources/target-meets';
 import { useToday } from '@/sync/today';
 import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
@@ -18,19 +14,11 @@ import { Column, Grid, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import { joinFacts } from '@/ui/wording';
 import { useSuggestions } from '@/resources/season';
-import { meetDetailsLink, targetMeetLink } from '@/parts/meets/links';
+import { targetMeetLink } from '@/parts/meets/links';
 import { MeetPicker } from '@/parts/meets/meet-picker';
-import { meetDoubts, meetTally, meetVerdict, meetWhen } from './meet-summary';
-
-async function aimFor(swimmerId: string, { id, name, type }: PublicationFacts, meets: PlannedMeet[]) {
-  // A motivational meet needs a level, and a second meet with the same cuts needs dates of its own.
-  if (type === 'motivational' || meets.some((meet) => meet.publication.id === id))
-    return router.push(meetDetailsLink({ planId: randomUUID(), publicationId: id, swimmerId }));
-  await saveMeet(name, blankMeetPlan(id), blankMeetPlan(id));
-  router.push(targetMeetLink(swimmerId, id));
-}
+import { aimFor } from '@/parts/meets/aim-for';
+import { meetDoubts, meetLine, meetTally, meetVerdict, meetWhen } from '@/parts/meets/meet-summary';
 
 const MOST_SUGGESTED = 6;
 
@@ -50,17 +38,12 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
               These fit the swimmer’s area, age and times. Tap one to aim for it.
             </Text>
             <Card flush>
-              {suggestions.map(({ meet, met, near, doubts }, index) => (
+              {suggestions.map(({ meet, events }, index) => (
                 <ListRow
                   key={meet.publication.id}
                   first={index === 0}
                   title={meet.name}
-                  subtitle={joinFacts(
-                    met > 0 && `${countOf(met, 'time')} met`,
-                    near > 0 && `${near} within reach`,
-                    met + near === 0 && 'A longer-term target',
-                    doubtLine({ doubts }),
-                  )}
+                  subtitle={meetLine(events)}
                   onPress={() => aimFor(profile.swimmer.id, meet.publication, meets)}
                 />
               ))}

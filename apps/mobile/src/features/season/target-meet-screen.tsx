@@ -25,7 +25,7 @@ import { Text } from '@/ui/text';
 import { MeetCalendarButton } from '@/parts/meet-day/calendar-button';
 import { seasonLink } from '@/parts/meets/links';
 import { editMeet, MeetRules } from '@/parts/meets/meet-rules';
-import { meetDoubts, meetTally, meetVerdict, meetWhen, nearestFirst } from './meet-summary';
+import { meetDoubts, meetTally, meetVerdict, meetWhen, nearestFirst } from '@/parts/meets/meet-summary';
 
 interface MeetProps {
   meet: PlannedMeet;

@@ -5,17 +5,41 @@ import { useLevelColors } from './level-colors';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 
+const rungsClimbed = ({ rungs, reached }: LadderFacts) =>
+  rungs.findIndex((rung) => rung.level === reached?.level) + 1;
+
 function spoken({ reached, next }: LadderFacts): string {
   const held = reached ? `${reached.level} reached` : 'No level yet';
   return next ? `${held}, ${formatTime(next.gapCs)} from ${next.level}` : held;
+}
+
+/** The ladder with no labels, for a row that names the level beside it. */
+export function SlimLadder({ ladder }: { ladder: LadderFacts }) {
+  const styles = useStyles();
+  const colorsOf = useLevelColors();
+  const climbed = rungsClimbed(ladder);
+  return (
+    <Box accessible role="img" aria-label={spoken(ladder)} style={styles.ladder}>
+      {ladder.rungs.map(({ level }, index) => {
+        const ink = { backgroundColor: colorsOf(level).ink };
+        return (
+          <Box key={level} style={[styles.rung, styles.track, index < climbed && ink]}>
+            {index === climbed && (
+              <Box style={[styles.fill, ink, { width: `${ladder.progress * 100}%`, opacity: 0.5 }]} />
+            )}
+          </Box>
+        );
+      })}
+    </Box>
+  );
 }
 
 /** A bar from the slowest level to the fastest, filled to the swimmer's place. Each segment ends at its cut. */
 export function Ladder({ ladder }: { ladder: LadderFacts }) {
   const styles = useStyles();
   const colorsOf = useLevelColors();
-  const { rungs, reached, progress } = ladder;
-  const climbed = rungs.findIndex((rung) => rung.level === reached?.level) + 1;
+  const { rungs, progress } = ladder;
+  const climbed = rungsClimbed(ladder);
   return (
     <Box accessible role="img" aria-label={spoken(ladder)} style={styles.ladder}>
       {rungs.map(({ level }, index) => {

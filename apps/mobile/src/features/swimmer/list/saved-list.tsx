@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useMotivational } from '@/resources/standards';
+import { useSeasonSources } from '@/resources/season';
 import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
 import { deleteSwimmer, useHasRoomForSwimmer } from '@/parts/swimmers/data';
 import { newSwimmerLink } from '@/parts/swimmers/links';
@@ -31,12 +31,12 @@ const inNameOrder = (saved: SavedSwimmer[]) =>
     .map(({ swimmer }) => swimmer);
 
 export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
-  const editions = useMotivational().data;
+  const sources = useSeasonSources().data;
   const pullToRefresh = usePullToRefresh();
   const hasRoom = useHasRoomForSwimmer();
   const [isEditing, setEditing] = useState(false);
   const byName = useMemo(() => inNameOrder(saved), [saved]);
-  const rowState = useMemo(() => ({ editions, selectedId, isEditing }), [editions, selectedId, isEditing]);
+  const rowState = useMemo(() => ({ sources, selectedId, isEditing }), [sources, selectedId, isEditing]);
   const addByHand = () => hasRoom() && router.push(newSwimmerLink());
 
   if (saved.length === 0) {
@@ -87,7 +87,7 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
         <Row gap="xs" style={styles.row}>
           <SwimmerCard
             swimmer={swimmer}
-            editions={editions}
+            sources={sources}
             isSelected={swimmer.id === selectedId}
             onOpen={onOpen}
           />

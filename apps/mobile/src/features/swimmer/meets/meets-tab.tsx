@@ -1,21 +1,20 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { countOf } from '@swimtrack/core/numbers';
 import { meetHistory } from '@swimtrack/core/progression';
 import { seasonOf } from '@swimtrack/core/season';
 import { formatTime } from '@swimtrack/core/time';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState } from 'react';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { meetLink } from '@/parts/swimmers/links';
-import { usePullToRefresh } from '@/shell/scroller';
 import { Tag } from '@/ui/badge';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { Gradually } from '@/ui/gradually';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space, useColors } from '@/ui/theme';
+import { useColors } from '@/ui/theme';
 import { joinFacts } from '@/ui/wording';
 import { summaryOf, useFirstCuts } from './history';
 import { NewCuts } from './new-cuts';
@@ -36,7 +35,7 @@ function useMeetRows(profile: SwimmerProfile) {
 function MeetRow({ meet, swimmerId }: { meet: ReturnType<typeof useMeetRows>[number]; swimmerId: string }) {
   const { muted } = useColors();
   return (
-    <Column gap="sm" style={styles.row}>
+    <Column gap="sm">
       {meet.opensSeason && (
         <Text variant="small" tone="muted" bold role="heading" aria-level={2}>
           {meet.season} season
@@ -68,19 +67,21 @@ function MeetRow({ meet, swimmerId }: { meet: ReturnType<typeof useMeetRows>[num
   );
 }
 
+const AT_A_TIME = 12;
+
 export function MeetsTab({ profile }: { profile: SwimmerProfile }) {
+  const meets = useMeetRows(profile);
+  const [limit, setLimit] = useState(AT_A_TIME);
   return (
-    <LegendList
-      {...usePullToRefresh()}
-      testID="meets"
-      data={useMeetRows(profile)}
-      keyExtractor={({ meetId }) => meetId}
-      estimatedItemSize={120}
-      recycleItems
-      renderItem={({ item }) => <MeetRow meet={item} swimmerId={profile.swimmer.id} />}
-      style={styles.list}
-    />
+    <Column testID="meets">
+      <Gradually first={3}>
+        {meets.slice(0, limit).map((meet) => (
+          <MeetRow key={meet.meetId} meet={meet} swimmerId={profile.swimmer.id} />
+        ))}
+      </Gradually>
+      {meets.length > limit && (
+        <Button kind="quiet" label="Show earlier meets" onPress={() => setLimit(limit + 2 * AT_A_TIME)} />
+      )}
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 }, row: { paddingBottom: space.md } });

@@ -1,20 +1,36 @@
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ComponentProps } from 'react';
-import { isPrivate, isSaved } from '@/resources/swimmers';
+import { memo, type ReactNode } from 'react';
 import { OpenFileButton } from '@/parts/files/open-file-button';
 import { addTimesLink } from '@/parts/swimmers/links';
+import { Box } from '@/platform/elements';
+import { useSeason, type Season } from '@/resources/season';
+import { isPrivate, isSaved, type SwimmerProfile } from '@/resources/swimmers';
+import { Loaded } from '@/shell/loaded';
+import { Scroller } from '@/shell/scroller';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Segmented } from '@/ui/segmented';
+import { space, themedStyles } from '@/ui/theme';
+import { BestsTab } from '../bests/bests-tab';
+import { SeasonGlance } from '../glance/season-glance';
+import { ImxTab } from '../imx/imx-tab';
+import { MeetsTab } from '../meets/meets-tab';
 import { SameSwimQuestion } from '../own-times/same-swim-question';
+import { RankingsTab } from '../rankings/rankings-tab';
+import { BirthdayNotice } from './birthday-notice';
 import { LinkNotice } from './link-notice';
-import { ProfileTabs } from './tabs';
 
-type ProfileBodyProps = ComponentProps<typeof ProfileTabs>;
+const TABS = [
+  { value: 'bests', label: 'Bests', Content: BestsTab },
+  { value: 'meets', label: 'Meets', Content: MeetsTab },
+  { value: 'rankings', label: 'Rankings', Content: RankingsTab },
+  { value: 'imx', label: 'IMX', Content: ImxTab },
+] as const;
 
-function Results(props: ProfileBodyProps) {
-  const { swimmer, swims } = props.profile;
-  if (swims.length > 0) return <ProfileTabs {...props} />;
+function NoResults({ profile: { swimmer } }: { profile: SwimmerProfile }) {
   return (
     <EmptyState
       icon={Timer}
@@ -29,13 +45,61 @@ function Results(props: ProfileBodyProps) {
   );
 }
 
-export function ProfileBody(props: ProfileBodyProps) {
-  const { swimmer } = props.profile;
+/** All that stands above the tabs, which a change of tab leaves alone. */
+const Overview = memo(function Overview({ profile, season }: { profile: SwimmerProfile; season: Season }) {
+  const { swimmer } = profile;
   return (
     <>
       {isPrivate(swimmer) && <LinkNotice key={swimmer.id} swimmer={swimmer} />}
-      <SameSwimQuestion profile={props.profile} />
-      <Results {...props} />
+      <SameSwimQuestion profile={profile} />
+      {profile.swims.length > 0 && <BirthdayNotice profile={profile} />}
+      <SeasonGlance profile={profile} season={season} />
     </>
   );
+});
+
+interface ProfileBodyProps {
+  profile: SwimmerProfile;
+  tab: string | undefined;
+  onTab: (tab: string) => void;
+  /** Shown under the season. */
+  children?: ReactNode;
 }
+
+/** The season at a glance, above four tabs that stay in view as the page scrolls. */
+export function ProfileBody({ profile, tab, onTab, children }: ProfileBodyProps) {
+  const styles = useStyles();
+  const loadable = useSeason(profile);
+  const { value, Content } = TABS.find((known) => known.value === tab) ?? TABS[0];
+  const hasSwims = profile.swims.length > 0;
+  return (
+    <Loaded from={loadable}>
+      {(season) => (
+        <Scroller stickyHeaderIndices={hasSwims ? [1] : []} contentContainerStyle={styles.page}>
+          <Column>
+            {loadable.error && (
+              <Notice action={<Button kind="quiet" label="Try again" onPress={loadable.refetch} />}>
+                Some cuts are missing: their standards are not on this device yet.
+              </Notice>
+            )}
+            <Overview profile={profile} season={season} />
+            {children}
+          </Column>
+          {hasSwims && (
+            <Box style={styles.tabs}>
+              <Segmented label="Profile" value={value} options={TABS} onChange={onTab} />
+            </Box>
+          )}
+          <Column key={value + profile.swimmer.id}>
+            {hasSwims ? <Content profile={profile} season={season} /> : <NoResults profile={profile} />}
+          </Column>
+        </Scroller>
+      )}
+    </Loaded>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { gap: 0 },
+  tabs: { marginTop: space.md, paddingBottom: space.md, backgroundColor: colors.background },
+}));

@@ -1,4 +1,6 @@
 import { lscName } from '@swimtrack/core/lsc';
+import { countOf } from '@swimtrack/core/numbers';
+import { nextAgeUp } from '@swimtrack/core/season-planning/birthday';
 import { Link, router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,13 +15,21 @@ import { Button, IconButton } from '@/ui/button';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 
-/** "12 · Demo Aquatics · Pacific", to sit inside a line of text. */
+const AGE_UP_NOTICE_DAYS = 180;
+
+function ageUpLine({ birth }: SwimmerProfile, today: string): string | null {
+  const { age, days = null } = (birth && nextAgeUp(birth, today)) ?? {};
+  return days !== null && days <= AGE_UP_NOTICE_DAYS ? `turns ${age} in ${countOf(days, 'day')}` : null;
+}
+
+/** "12 · Demo Aquatics · turns 13 in 41 days", to sit inside a line of text. With no age-up near, the LSC. */
 export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
   const { teamId, teamName, lsc } = profile.swimmer;
-  const age = ageOf(profile, useToday());
-  const region = lsc && lscName(lsc);
+  const today = useToday();
+  const age = ageOf(profile, today);
+  const more = ageUpLine(profile, today) ?? (lsc && lscName(lsc));
   if (!teamId || !teamName)
-    return joinFacts(age, teamName, region, !teamName && isPrivate(profile.swimmer) && 'Added by you');
+    return joinFacts(age, teamName, more, !teamName && isPrivate(profile.swimmer) && 'Added by you');
   return (
     <>
       {age && `${age} · `}
@@ -28,7 +38,7 @@ export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
           {teamName}
         </Text>
       </Link>
-      {region && ` · ${region}`}
+      {more && ` · ${more}`}
     </>
   );
 }

@@ -18,28 +18,33 @@ import { joinFacts } from '@/ui/wording';
 const countIn = (events: Verdict[], status: Verdict['status']) =>
   events.filter((event) => event.status === status).length;
 
-/** "Qualified in 3 events". */
-export function meetVerdict(events: Verdict[]): string {
-  const [qualified, met] = [countIn(events, 'qualified'), countIn(events, 'window-unknown')];
-  if (qualified > 0) return `Qualified in ${countOf(qualified, 'event')}`;
-  if (met > 0) return `Time met in ${countOf(met, 'event')}, window unknown`;
-  return countIn(events, 'cannot-tell') > 0 ? 'Cannot tell yet' : 'Not qualified yet';
-}
-
-/** The doubts behind `meetVerdict`: those of the events that are in, or else those that all events share. */
-export function meetDoubts(events: Verdict[]): string {
+/** The events that a meet's headline counts: those that are in, or else those whose time is met. */
+export function eventsMade(events: Verdict[]): Verdict[] {
   const qualified = events.filter(({ status }) => status === 'qualified');
-  if (qualified.length > 0) return doubtLine({ doubts: doubtsOfAll(qualified) });
-  const met = events.filter(isMet);
-  if (met.length > 0) return doubtLine({ doubts: doubtsOfAll(met), status: 'window-unknown' });
-  return doubtLine({ doubts: sharedDoubts(events) });
+  return qualified.length > 0 ? qualified : events.filter(isMet);
 }
 
-/** "2 within reach · 1 too old". */
+/** "In for 3 events". */
+export function meetVerdict(events: Verdict[]): string {
+  const made = eventsMade(events);
+  if (made[0])
+    return `${made[0].status === 'qualified' ? 'In for' : 'Time met in'} ${countOf(made.length, 'event')}`;
+  if (events.every(({ status }) => status === 'no-time')) return 'No times yet';
+  return countIn(events, 'cannot-tell') > 0 ? 'Cannot tell yet' : 'Not in yet';
+}
+
+/** The doubts behind `meetVerdict`: those of the events that it counts, or else those that all events share. */
+export function meetDoubts(events: Verdict[]): string {
+  const made = eventsMade(events);
+  return doubtLine({ doubts: made.length > 0 ? doubtsOfAll(made) : sharedDoubts(events) });
+}
+
+/** "2 close · 1 too old": the events that `meetVerdict` leaves out. */
 export function meetTally(events: Verdict[]): string {
   const counted = (count: number, words: string) => count > 0 && `${count} ${words}`;
   return joinFacts(
-    counted(events.filter(isNearMiss).length, 'within reach'),
+    counted(events.filter(isNearMiss).length, 'close'),
+    counted(events.filter(isMet).length - eventsMade(events).length, 'more if the window is open'),
     counted(countIn(events, 'bonus'), 'bonus'),
     counted(countIn(events, 'too-old'), 'too old'),
     counted(countIn(events, 'too-late'), 'swum too late'),
@@ -47,6 +52,10 @@ export function meetTally(events: Verdict[]): string {
     counted(countIn(events, 'cannot-tell'), 'undecided'),
   );
 }
+
+/** "In for 3 events · 2 close · unconfirmed cuts". */
+export const meetLine = (events: Verdict[]): string =>
+  joinFacts(meetVerdict(events), meetTally(events), meetDoubts(events));
 
 /** "Mar 2, in 55 days · age 13". */
 export function meetWhen(meet: TargetMeet, profile: SwimmerProfile, today: string): string {
@@ -64,3 +73,7 @@ const distanceOf = (event: Verdict) =>
   isMet(event) ? -Infinity : event.status === 'too-fast' ? Infinity : marginOf(event);
 
 export const nearestFirst = (a: Verdict, b: Verdict): number => distanceOf(a) - distanceOf(b) || 0;
+
+/** "State", or the name that the user gave the meet. */
+export const shortMeetName = ({ name, publication }: TargetMeet): string =>
+  name === publication.name ? (publication.shortName ?? name) : name;
