@@ -48,6 +48,6 @@ test('a laptop adds every event against every level and target meet', async ({ p
   await expect(page.getByTestId('cells-grid-100 FR')).toContainText(/^✓ In.*✓\s1:03\.992\.11\s1:01\.39/s);
   await shot(page, 'glance-laptop');
   await page.goto(`/swimmers/${CAST.outsideWindow.id}`);
-  await expect(page.getByTestId('cuts-grid')).toBeVisible();
+  await expect(page.getByRole('main').getByTestId('cuts-grid')).toBeVisible();
   await shot(page, 'glance-laptop-profile');
 });
