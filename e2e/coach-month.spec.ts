@@ -58,7 +58,11 @@ const hostLines = async (name) =>
 
 const seconds = (time) => time.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
 
-test('a new coach goes from a results zip and an event file to an entries file', async ({ page, signIn }) => {
+test('a new coach goes from a results zip and an event file to an entries file', async ({
+  page,
+  signIn,
+  api,
+}) => {
   test.slow();
   const press = (name) => button(page, name).filter({ visible: true }).click();
   const sheet = page.getByRole('dialog');
@@ -158,7 +162,7 @@ test('a new coach goes from a results zip and an event file to an entries file',
     await press('Close');
   });
 
-  await test.step('a meet with no cuts is open to all, and the contact is remembered', async () => {
+  await test.step('events with no cut are open to all, and the contact is remembered', async () => {
     await page.setViewportSize(PHONE);
     await open(
       page,
@@ -166,7 +170,7 @@ test('a new coach goes from a results zip and an event file to an entries file',
       eventFile('hs-2025-swim-dive.ev3'),
     );
     await press('Confirm and set up the meet');
-    await expect(tally).toHaveText('129 swimmers, none entered');
+    await expect(tally).toHaveText('44 of 129 with a cut');
     await press('Auto-pick');
     await expect(tally).toHaveText(/^12\d swimmers in 2\d\d swims$/);
     await shot(page, 'month-open-meet');
@@ -174,5 +178,25 @@ test('a new coach goes from a results zip and an event file to an entries file',
     await expect(sheet).toContainText('1 thing that a host would reject');
     await expect(sheet).toContainText('Entries closed on Oct 15, 2025.');
     await shot(page, 'month-rejected');
+    await press('Close');
+  });
+
+  await test.step('a meet with no cuts at all is set up, and removed again', async () => {
+    await open(
+      page,
+      () => choose(page, 'Meet', 'Open a meet’s event file'),
+      eventFile('summer-2023-template.ev3'),
+    );
+    await expect(page.getByLabel('Age-up date')).toHaveValue('6/15/2023');
+    await press('Confirm and set up the meet');
+    await expect(tally).toHaveText('129 swimmers, none entered');
+    await page.getByRole('checkbox', { disabled: false }).first().click();
+    await expect(tally).toHaveText('1 swimmer in 1 swim');
+    await expect.poll(async () => (await api('GET', '/users/me/meetSetups')).items.length).toBe(3);
+    await press('Rules and limits');
+    await press('Remove this meet');
+    await press('Remove');
+    await expect.poll(async () => (await api('GET', '/users/me/ownStandards')).items.length).toBe(2);
+    await expect(tally).toContainText('swims');
   });
 });

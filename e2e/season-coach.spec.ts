@@ -49,7 +49,9 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
   expect(await rows.count()).toBeLessThan(25);
   await shot(page, 'coach-grid');
 
-  await choose(page, 'Limit per swimmer', '3 events');
+  await press('Rules and limits');
+  await page.getByLabel('Individual', { exact: true }).fill('3');
+  await press('Save the rules');
   await context.setOffline(true);
   await press('Auto-pick');
   await expect(tally).toHaveText(/^\d+ swimmers in \d+ swims$/);

@@ -33,6 +33,8 @@ interface RelayPlannerProps {
   fixedCourse?: Course;
   /** One of a meet's events, and the control that chooses it, in place of the filters. Keep `race` stable. */
   event?: { race: RelayRace; choice: ReactNode };
+  /** More chips, beside the builder's own. */
+  filters?: ReactNode;
   afterRelays?: (relays: Relay[]) => ReactNode;
   actionFor?: (member: RelayMember) => ReactNode;
   /** Under the list of swimmers. */
@@ -47,6 +49,7 @@ export function RelayPlanner({
   squad,
   fixedCourse,
   event,
+  filters,
   afterRelays,
   actionFor,
   children,
@@ -86,7 +89,10 @@ export function RelayPlanner({
   }
 
   const aims = (
-    <AimChoices aim={aim} race={{ event: race.event, course }} onChange={setAim} standards={standards} />
+    <>
+      <AimChoices aim={aim} race={{ event: race.event, course }} onChange={setAim} standards={standards} />
+      {filters}
+    </>
   );
   return (
     <Grid>

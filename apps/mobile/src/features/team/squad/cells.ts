@@ -1,5 +1,4 @@
 import { COURSE_LETTERS, eventName } from '@swimtrack/core/event';
-import { bonusSwims } from '@swimtrack/core/meet-entries/limits';
 import { lacksCut, standingLine, type Offer } from '@swimtrack/core/meet-entries/offers';
 import { isAway } from '@swimtrack/core/meet-entries/schedule';
 import { courseOf, type TargetMeet } from '@swimtrack/core/season-planning/meet';
@@ -8,7 +7,8 @@ import { isMet, type VerdictStatus } from '@swimtrack/core/season-planning/verdi
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { offerIn, type GridColumn } from './columns';
 import type { Terms } from './data';
-import { offersIn, type Member } from './members';
+import type { Member } from './members';
+import { entriesOf } from './tally';
 
 export interface Cell {
   /** The time that would be entered, over a word on it. The key under the grid explains the marks. */
@@ -69,7 +69,7 @@ export function cellsOf(
 ) {
   const { bonus } = terms.rules;
   const away = terms.awayOf(member.id);
-  const bonuses = bonusSwims(bonus, offersIn(member, events), away);
+  const { bonuses } = entriesOf(terms, member, events);
   return columns.map((column): Cell => {
     const offer = offerIn(member, column);
     const title = `${member.profile.swimmer.name}, ${eventName(column.event)}`;

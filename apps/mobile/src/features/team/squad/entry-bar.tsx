@@ -1,6 +1,4 @@
 import { pickEvents, type Favour } from '@swimtrack/core/meet-entries/auto-pick';
-import { clubFeeCents, formatDollars, hasFees } from '@swimtrack/core/meet-entries/fees';
-import { hostRelayOf } from '@swimtrack/core/meet-entries/schedule';
 import { countOf } from '@swimtrack/core/numbers';
 import { ladderOn, type RaceTime } from '@swimtrack/core/standards/ladder';
 import { router } from 'expo-router';
@@ -17,9 +15,10 @@ import { Text } from '@/ui/text';
 import { space, useIsWide } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { joinFacts } from '@/ui/wording';
-import { NONE, raceOf, type Entered } from './data';
+import { NONE, type Entered } from './data';
 import { ExportSheet } from './export/export-sheet';
-import { loadOf, type Member } from './members';
+import type { Member } from './members';
+import { feesLine, tallyLine } from './tally';
 
 const FAVOURS = [
   {
@@ -31,36 +30,6 @@ const FAVOURS = [
 ] as const;
 
 const favourAtom = preferenceAtom<Favour>('auto-pick-favours', 'strongest');
-
-/** For the whole club, whatever the filters show. */
-function feesOf({ terms, events }: Entered, members: Member[]): string | false {
-  const { eventFile } = terms.rules;
-  if (!hasFees(eventFile)) return false;
-  const swimmers = members
-    .map((member) => loadOf(terms, member, events.get(member.id) ?? NONE))
-    .filter(({ individual, relay }) => individual.length + relay.length > 0)
-    .map(({ individual }) => individual);
-  const relays = terms.relays.flatMap((entry) =>
-    entry.lineups.map(() => hostRelayOf(eventFile, raceOf(entry))),
-  );
-  return swimmers.length > 0 && `club’s fees ${formatDollars(clubFeeCents(eventFile, swimmers, relays))}`;
-}
-
-function tally({ events, terms }: Entered, members: Member[]) {
-  const counts = members.map(({ id }) => events.get(id)?.length ?? 0).filter(Boolean);
-  const total = counts.reduce((sum, count) => sum + count, 0);
-  const over = counts.filter((count) => count > terms.rules.limits.individual).length;
-  const relayCount = terms.relays.flatMap(({ lineups }) => lineups).length;
-  const hasCuts = members.some(({ offers }) => [...offers.values()].some(({ verdict }) => verdict));
-  const before = hasCuts
-    ? `${members.filter(({ cuts }) => cuts > 0).length} of ${members.length} with a cut`
-    : `${countOf(members.length, 'swimmer')}, none entered`;
-  return joinFacts(
-    total > 0 ? `${countOf(counts.length, 'swimmer')} in ${countOf(total, 'swim')}` : before,
-    relayCount > 0 && countOf(relayCount, 'relay'),
-    over > 0 && `${over} over the limit`,
-  );
-}
 
 interface EntryBarProps {
   entered: Entered;
@@ -108,10 +77,10 @@ export const EntryBar = memo(function EntryBar({ entered, members, shown }: Entr
   const Bar = isWide ? Row : Column;
   const isStarted = events.size > 0 || terms.relays.length > 0;
   return (
-    <Bar gap="xs" style={{ paddingBottom: space.sm, marginTop: isWide ? 0 : -space.sm }}>
+    <Bar gap={isWide ? 'sm' : 'xs'} style={{ paddingBottom: space.sm, marginTop: isWide ? 0 : -space.sm }}>
       <Row grow={isWide} gap="xs" style={{ minHeight: 44 }}>
         <Text variant="small" bold grow role="status">
-          {joinFacts(tally(entered, shown), feesOf(entered, members))}
+          {joinFacts(tallyLine(entered, shown), feesLine(entered, members))}
         </Text>
         {withEntries.length > 0 && <Button kind="quiet" label="Clear" onPress={clear} />}
         <SelectChip label="Auto-pick favors" value={favour} options={FAVOURS} onChange={setFavour} />

@@ -1,46 +1,52 @@
 import { AGE_GROUPS, bandName } from '@swimtrack/core/age-group';
-import { countOf } from '@swimtrack/core/numbers';
-import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
-import { sexName, SEXES } from '@swimtrack/core/sex';
+import { sexName } from '@swimtrack/core/sex';
 import { router } from 'expo-router';
+import { TrainingGroupChip } from '@/parts/swimmers/training-group';
 import { Chip, plainChoices, SelectChip } from '@/ui/chip';
-import type { Terms } from './data';
-import { saveLimit } from '@/resources/entries';
+import type { Entered } from './data';
 import type { Member } from './members';
+import { ownEntries } from './tally';
 
 export const NO_FILTERS = { who: 'all', ageGroup: 'all' };
 type Filters = typeof NO_FILTERS;
 
-const WHO = [
-  { value: 'all', label: 'Everyone' },
-  ...SEXES.map((sex) => ({ value: sex, label: sexName(sex, 18) })),
-  { value: 'qualifiers', label: 'Qualifiers' },
-  { value: 'near', label: 'Near misses' },
+const WHO: {
+  value: string;
+  label: string;
+  detail?: string;
+  test: (member: Member, entered: Entered) => boolean;
+}[] = [
+  { value: 'all', label: 'Everyone', test: () => true },
+  { value: 'F', label: sexName('F', 18), test: ({ profile }) => profile.swimmer.sex === 'F' },
+  { value: 'M', label: sexName('M', 18), test: ({ profile }) => profile.swimmer.sex === 'M' },
+  { value: 'qualifiers', label: 'Qualifiers', test: ({ cuts }) => cuts > 0 },
+  { value: 'near', label: 'Near misses', test: ({ nearMisses }) => nearMisses > 0 },
+  { value: 'in', label: 'Entered', test: (member, entered) => ownEntries(entered, member).isRacing },
+  { value: 'out', label: 'Not entered', test: (member, entered) => !ownEntries(entered, member).isRacing },
+  {
+    value: 'check',
+    label: 'To check',
+    detail: 'Over a limit, away, too fast or without the cut',
+    test: (member, entered) => ownEntries(entered, member).needsCheck,
+  },
 ];
 
 const AGES = [{ value: 'all', label: 'All ages' }, ...plainChoices(AGE_GROUPS.map(bandName))];
 
-const LIMITS = Array.from({ length: EVENT_LIMIT.most }, (_, index) => ({
-  value: index + 1,
-  label: countOf(index + 1, 'event'),
-}));
-
-export const passes = ({ who, ageGroup }: Filters, member: Member): boolean =>
-  ['all', member.ageGroup].includes(ageGroup) &&
-  [
-    'all',
-    member.profile.swimmer.sex,
-    member.cuts > 0 && 'qualifiers',
-    member.nearMisses > 0 && 'near',
-  ].includes(who);
+export function filtered(members: Member[], { who, ageGroup }: Filters, entered: Entered): Member[] {
+  const choice = WHO.find(({ value }) => value === who);
+  return members.filter(
+    (member) => ['all', member.ageGroup].includes(ageGroup) && choice?.test(member, entered),
+  );
+}
 
 interface FilterChipsProps {
   filters: Filters;
   onChange: (filters: Filters) => void;
-  terms: Terms;
+  planId: string;
 }
 
-export const FilterChips = ({ filters, onChange, terms }: FilterChipsProps) => (
+export const FilterChips = ({ filters, onChange, planId }: FilterChipsProps) => (
   <>
     <SelectChip
       label="Show"
@@ -54,17 +60,11 @@ export const FilterChips = ({ filters, onChange, terms }: FilterChipsProps) => (
       options={AGES}
       onChange={(ageGroup) => onChange({ ...filters, ageGroup })}
     />
-    <SelectChip
-      label="Limit per swimmer"
-      short={`Limit ${terms.rules.limits.individual}`}
-      value={terms.rules.limits.individual}
-      options={LIMITS}
-      onChange={(limit) => saveLimit(terms, limit)}
-    />
+    <TrainingGroupChip />
     <Chip
       label="Rules"
-      spokenLabel="Entry rules"
-      onPress={() => router.push({ pathname: '/swimmers/entry-rules', params: { planId: terms.planId } })}
+      spokenLabel="Rules and limits"
+      onPress={() => router.push({ pathname: '/swimmers/entry-rules', params: { planId } })}
     />
   </>
 );

@@ -9,7 +9,8 @@ import { joinFacts } from '@/ui/wording';
 import { cellsOf } from './cells';
 import type { GridColumn } from './columns';
 import type { Terms } from './data';
-import { excessOf, type Member } from './members';
+import type { Member } from './members';
+import { entriesOf } from './tally';
 
 export const ROW_HEIGHT = TOUCH_TARGET + 6;
 export const NAME_WIDTH = 148;
@@ -34,7 +35,7 @@ export const GridRow = memo(function GridRow(props: GridRowProps) {
   const { member, columns, events, terms, isDense, cursor, onOpen, onToggle } = props;
   const styles = useStyles();
   const { name, sex } = member.profile.swimmer;
-  const isOver = excessOf(terms, member, events) !== undefined;
+  const isOver = entriesOf(terms, member, events).excess !== undefined;
   const count = `${events.length} of ${terms.rules.limits.individual} entered`;
   return (
     <Box testID="squad-row" style={styles.row}>

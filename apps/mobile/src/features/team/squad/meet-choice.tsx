@@ -29,7 +29,7 @@ export function useChosenMeet(meets: PlannedMeet[] | undefined): PlannedMeet | u
 }
 
 export const meetFacts = ({ firstDay, courses }: PlannedMeet): string =>
-  joinFacts(firstDay && formatDate(firstDay), courses.join(', '));
+  joinFacts(firstDay && formatDate(firstDay), courses[0]);
 
 /** Switches between the account's meets, edits one or adds one. With no meet yet, it is the buttons that add one. */
 export function MeetChoice({ meets }: { meets: PlannedMeet[] }) {

@@ -1,5 +1,5 @@
 import { eventName } from '@swimtrack/core/event';
-import { formatDollars, hasFees, swimmerFeeCents } from '@swimtrack/core/meet-entries/fees';
+import { formatDollars } from '@swimtrack/core/meet-entries/fees';
 import { LIMIT_NOUNS } from '@swimtrack/core/meet-entries/limits';
 import { standingLine, type Offer } from '@swimtrack/core/meet-entries/offers';
 import { dayName, isAway, meetDays } from '@swimtrack/core/meet-entries/schedule';
@@ -25,7 +25,8 @@ import { joinFacts } from '@/ui/wording';
 import { entryTime } from './cells';
 import { NONE, type Entered, type Terms } from './data';
 import { FamilyPagesButton } from './export/family-pages-button';
-import { excessOf, loadOf, type Member } from './members';
+import type { Member } from './members';
+import { ownEntries } from './tally';
 import { toggleEntry } from './toggle-entry';
 
 function AwayChips({ member, terms }: { member: Member; terms: Terms }) {
@@ -58,17 +59,6 @@ function Standing({ offer, isGone }: { offer: Offer | undefined; isGone: boolean
   return <Tag label={standingLine(offer)} tone={offer.isTooFast ? 'danger' : 'muted'} />;
 }
 
-function summaryOf(terms: Terms, member: Member, events: string[]): string {
-  const { eventFile, limits } = terms.rules;
-  const { individual, relay } = loadOf(terms, member, events);
-  const isCharged = hasFees(eventFile) && events.length + relay.length > 0;
-  return joinFacts(
-    `${events.length} of ${limits.individual} entered`,
-    relay.length > 0 && countOf(relay.length, 'relay'),
-    isCharged && formatDollars(swimmerFeeCents(eventFile, individual)),
-  );
-}
-
 interface MemberSheetProps {
   member: Member;
   entered: Entered;
@@ -83,12 +73,17 @@ export function MemberSheet({ member, entered, onClose }: MemberSheetProps) {
   const { terms } = entered;
   const own = entered.events.get(member.id) ?? NONE;
   const events = [...new Set([...member.offers.keys(), ...own])];
-  const excess = excessOf(terms, member, own);
+  const { excess, relays, feeCents } = ownEntries(entered, member);
+  const summary = joinFacts(
+    `${own.length} of ${terms.rules.limits.individual} entered`,
+    relays.length > 0 && countOf(relays.length, 'relay'),
+    feeCents !== null && formatDollars(feeCents),
+  );
   return (
     <Sheet title={member.profile.swimmer.name} onClose={onClose}>
       <Text tone="muted">
         {events.length > 0
-          ? summaryOf(terms, member, own)
+          ? summary
           : member.age
             ? 'This meet has no events for their age.'
             : 'Add their birthday to see which events they can swim.'}

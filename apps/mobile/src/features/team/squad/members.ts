@@ -2,7 +2,6 @@ import type { AccountSwim } from '@swimtrack/api/account-swims';
 import type { AgeRange } from '@swimtrack/core/age';
 import { ageGroupOf, bandName } from '@swimtrack/core/age-group';
 import type { EventFile } from '@swimtrack/core/meet-entries/event-file';
-import { excessesOf, type Excess } from '@swimtrack/core/meet-entries/limits';
 import { offersOf, type Offer } from '@swimtrack/core/meet-entries/offers';
 import { heatSheetKey, nameWords } from '@swimtrack/core/names';
 import { marginOf } from '@swimtrack/core/season-planning/finding';
@@ -63,9 +62,6 @@ export const loadOf = ({ relaysOf }: Terms, member: Member, events: readonly str
   individual: events.map((event) => member.offers.get(event)?.host),
   relay: relaysOf(member.id).map(({ host }) => host),
 });
-
-export const excessOf = (terms: Terms, member: Member, events: readonly string[]): Excess | undefined =>
-  excessesOf(terms.rules, loadOf(terms, member, events))[0];
 
 export const ORDERS = [
   { value: 'cuts', label: 'Most cuts' },

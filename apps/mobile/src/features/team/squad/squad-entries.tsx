@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import type { PlannedMeet } from '@/resources/target-meets';
 import { editMeet } from '@/parts/meets/meet-rules';
+import { useChosenGroup } from '@/parts/swimmers/training-group';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -11,7 +12,7 @@ import { toast } from '@/ui/toast';
 import { columnsOf } from './columns';
 import type { Entered } from './data';
 import { EntryBar } from './entry-bar';
-import { FilterChips, NO_FILTERS, passes } from './filters';
+import { FilterChips, filtered, NO_FILTERS } from './filters';
 import { MemberSheet } from './member-sheet';
 import { memberAt, type Member } from './members';
 import { SquadGrid } from './squad-grid';
@@ -29,7 +30,12 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [openId, setOpenId] = useState<string>();
   const members = useMemo(() => profiles.map(memberAt(meet, eventFile)), [meet, eventFile, profiles]);
-  const shown = useMemo(() => members.filter((member) => passes(filters, member)), [members, filters]);
+  const group = useChosenGroup();
+  const passing = filtered(members, filters, entered).filter(({ id }) => group.includes(id));
+  // The same swimmers stay the same list, so that an entry sorts nothing again.
+  const [shown, setShown] = useState(passing);
+  if (shown.length !== passing.length || shown.some((member, at) => member !== passing[at]))
+    setShown(passing);
   // An event file's age groups swim on different days, so its columns follow the filters.
   const inColumns = eventFile ? shown : members;
   const allColumns = useMemo(() => columnsOf(inColumns, eventFile), [inColumns, eventFile]);
@@ -55,7 +61,7 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
       )}
       {doubts ? <Notice>{`Check before entering: ${doubts}.`}</Notice> : null}
       <Row wrap>
-        <FilterChips filters={filters} onChange={setFilters} terms={terms} />
+        <FilterChips filters={filters} onChange={setFilters} planId={terms.planId} />
       </Row>
       <SquadGrid members={shown} {...{ allColumns, entered, onOpen, onToggle }} />
       <EntryBar {...{ entered, members, shown }} />

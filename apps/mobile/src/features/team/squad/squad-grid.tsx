@@ -19,7 +19,7 @@ import { NAME_WIDTH, type RowActions } from './grid-row';
 import { GridRows } from './grid-rows';
 import { ORDERS, type Member } from './members';
 
-const CELL_WIDTH = { least: 47, roomy: 62 };
+const CELL_WIDTH = { least: 54, roomy: 68 };
 
 interface SquadGridProps extends RowActions {
   members: Member[];

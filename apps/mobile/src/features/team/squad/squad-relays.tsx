@@ -13,15 +13,18 @@ import { saveRelays } from '@/resources/entries';
 import { memberOf } from '@/parts/relays/member';
 import { useRelayChoices } from '@/parts/relays/relay-choices';
 import { RelayPlanner } from '@/parts/relays/relay-planner';
+import { TrainingGroupChip, useChosenGroup } from '@/parts/swimmers/training-group';
 import { Button, IconButton } from '@/ui/button';
 import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
 import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { NONE } from './data';
 import { EnteredRelays, relayName } from './entered-relays';
 import { loadOf, memberAt } from './members';
+import { relayTimes, relayWarnings } from './relay-warnings';
 import type { SquadProps } from './squad-entries';
 
 /** Those of the relay's sex and age, parted by whether they can swim it. */
@@ -30,17 +33,20 @@ function useRelaySquad(
   race: RelayRace,
   host: HostEvent | undefined,
 ) {
+  const group = useChosenGroup();
   const everyone = useMemo(
     () =>
-      profiles.map((profile) => ({
-        profile,
-        swimmer: memberOf(
-          { ...profile, swims: swimsInWindow(meet, profile.swims) },
-          courseOf(meet),
-          meet.ageDays.from,
-        ),
-      })),
-    [profiles, meet],
+      profiles
+        .filter(({ swimmer }) => group.includes(swimmer.id))
+        .map((profile) => ({
+          profile,
+          swimmer: memberOf(
+            { ...profile, swims: swimsInWindow(meet, profile.swims) },
+            courseOf(meet),
+            meet.ageDays.from,
+          ),
+        })),
+    [profiles, meet, group],
   );
   return useMemo(() => {
     const { terms, events } = entered;
@@ -64,7 +70,7 @@ function useRelaySquad(
 
 /** The relay builder, on the meet's ages and the times inside its window, and for its own relays if they are known. */
 export function SquadRelays(props: SquadProps) {
-  const { meet, entered } = props;
+  const { meet, entered, profiles } = props;
   const { terms } = entered;
   const { eventFile } = terms.rules;
   const hosts = useMemo(() => relayEvents(eventFile), [eventFile]);
@@ -81,7 +87,7 @@ export function SquadRelays(props: SquadProps) {
     );
 
   function factsOf(each: HostEvent) {
-    const cutCs = each.times.find(({ course }) => course === courseOf(meet))?.cutCs;
+    const { cutCs } = relayTimes(meet, each);
     return joinFacts(
       each.day ? dayName(meet.firstDay, each.day) : null,
       each.session && `session ${each.session}`,
@@ -117,6 +123,25 @@ export function SquadRelays(props: SquadProps) {
     </Column>
   );
 
+  function warningsOf(relays: Relay[]) {
+    const tooFast = relays
+      .flatMap(({ legs }) => legs)
+      .flatMap(({ swimmer, event }) => {
+        const profile = profiles.find((each) => each.swimmer.id === swimmer.id);
+        return profile && memberAt(meet, eventFile)(profile).offers.get(event)?.isTooFast
+          ? profile.swimmer.name
+          : [];
+      });
+    return [
+      ...(host ? relayWarnings(meet, host, relays) : []),
+      ...(tooFast.length > 0
+        ? [
+            `Too fast for their leg as an individual event: ${tooFast.join(', ')}. If the meet bars them from the relay too, untick them.`,
+          ]
+        : []),
+    ];
+  }
+
   function enterButton(relays: Relay[]) {
     const lineups = relays.map(({ legs }) => legs.map(({ swimmer }) => swimmer.id));
     const held = heldFor(race);
@@ -144,9 +169,13 @@ export function SquadRelays(props: SquadProps) {
     <RelayPlanner
       squad={squad}
       fixedCourse={courseOf(meet)}
+      filters={<TrainingGroupChip />}
       event={host && { race: host, choice }}
       afterRelays={(relays) => (
         <>
+          {warningsOf(relays).map((warning) => (
+            <Notice key={warning}>{warning}</Notice>
+          ))}
           {relays.length > 0 && enterButton(relays)}
           {held}
         </>

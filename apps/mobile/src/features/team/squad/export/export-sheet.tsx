@@ -1,5 +1,6 @@
 import type { EntriesFile } from '@swimtrack/api/coach';
 import { countOf } from '@swimtrack/core/numbers';
+import { router } from 'expo-router';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -16,10 +17,10 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { fetchSdif, fetchSpreadsheet, type Entered } from '../data';
+import { Findings } from '../findings';
 import type { Member } from '../members';
 import { ClubForm } from './club-form';
 import { FamilyPagesButton } from './family-pages-button';
-import { Findings } from './findings';
 
 const NEEDS_CONNECTION = 'The file needs a connection. Your entries are safe on this device.';
 const EVERYONE = '';
@@ -60,6 +61,13 @@ function CheckedSdif({ planId, teamId }: { planId: string; teamId?: string }) {
         <Notice tone="success">Nothing found that a host would reject.</Notice>
       )}
       <Findings lines={rejections} tone="danger" />
+      {rejections.some((line) => /birth date|member id/.test(line)) && (
+        <Button
+          kind="secondary"
+          label="Add them on the roster"
+          onPress={() => router.push('/swimmers/roster')}
+        />
+      )}
       <Findings lines={notes} tone="warning" />
       <Button
         icon={FileText}

@@ -1,16 +1,16 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import { eventName } from '@swimtrack/core/event';
 import { formatClock, minutesOf } from '@swimtrack/core/meet-day/clock';
-import { formatDollars, hasFees, surchargeCents, swimmerFeeCents } from '@swimtrack/core/meet-entries/fees';
-import { bonusSwims } from '@swimtrack/core/meet-entries/limits';
-import { entryProblem, lacksCut, standingLine } from '@swimtrack/core/meet-entries/offers';
-import { dayName, isAway, type HostEvent } from '@swimtrack/core/meet-entries/schedule';
+import { formatDollars, hasFees, surchargeCents } from '@swimtrack/core/meet-entries/fees';
+import { lacksCut, standingLine } from '@swimtrack/core/meet-entries/offers';
+import { dayName, type HostEvent } from '@swimtrack/core/meet-entries/schedule';
 import { RELAY_LETTERS } from '@swimtrack/core/relays/relay';
 import { PAGE, type Label, type PdfPage } from '@/platform/pdf/page';
 import { joinFacts } from '@/ui/wording';
 import { entryTime } from '../cells';
-import { NONE, type Entered } from '../data';
-import { offersIn, type Member } from '../members';
+import type { Entered } from '../data';
+import type { Member } from '../members';
+import { ownEntries } from '../tally';
 
 const [INK, MUTED, ACCENT, RULE] = ['#0F1B2D', '#52627A', '#0369A1', '#D9E1EB'];
 const MARGIN = 54;
@@ -27,13 +27,9 @@ interface Line {
 }
 
 /** A swimmer's races in the order swum, without any that the entries file would leave out. */
-export function linesOf({ terms, events }: Entered, member: Member): Line[] {
-  const away = terms.awayOf(member.id);
-  const offers = offersIn(member, events.get(member.id) ?? NONE).filter(
-    (offer) => !entryProblem('', offer.event, offer, away),
-  );
-  const bonuses = bonusSwims(terms.rules.bonus, offers);
-  const individual = offers.map((offer) => ({
+function linesOf(entered: Entered, member: Member): Line[] {
+  const { races, relays, bonuses } = ownEntries(entered, member);
+  const individual = races.map((offer) => ({
     host: offer.host,
     title: eventName(offer.event),
     note: joinFacts(
@@ -43,18 +39,15 @@ export function linesOf({ terms, events }: Entered, member: Member): Line[] {
     time: entryTime(member.meet, offer),
     feeCents: offer.host?.feeCents ?? null,
   }));
-  const relays = terms
-    .relaysOf(member.id)
-    .filter(({ host }) => !isAway(away, host))
-    .map(({ host, entry, relay, leg }) => ({
-      host,
-      title: eventName(entry.event),
-      note: `${RELAY_LETTERS[relay]} relay, leg ${leg + 1}`,
-      time: '',
-      feeCents: null,
-    }));
-  const turnOf = ({ host }: Line) => (host && terms.rules.eventFile?.events.indexOf(host)) ?? 0;
-  return [...individual, ...relays].sort((a, b) => turnOf(a) - turnOf(b));
+  const legs = relays.map(({ host, entry, relay, leg }) => ({
+    host,
+    title: eventName(entry.event),
+    note: `${RELAY_LETTERS[relay]} relay, leg ${leg + 1}`,
+    time: '',
+    feeCents: null,
+  }));
+  const turnOf = ({ host }: Line) => (host && entered.terms.rules.eventFile?.events.indexOf(host)) ?? 0;
+  return [...individual, ...legs].sort((a, b) => turnOf(a) - turnOf(b));
 }
 
 /** Shrinks a long line to fit, going by the width of an average letter. */
@@ -125,7 +118,10 @@ export function familyPage(entered: Entered, member: Member, today: string): Pdf
     const surcharge = surchargeCents(file);
     const words = `Host’s fees${surcharge ? `, with a surcharge of ${formatDollars(surcharge)}` : ''}. Relays are not included.`;
     write(words, MARGIN, bottom + 22, 10, muted);
-    write(formatDollars(swimmerFeeCents(file, lines)), RIGHT, bottom + 22, 13, { bold: true, ...right });
+    write(formatDollars(ownEntries(entered, member).feeCents ?? 0), RIGHT, bottom + 22, 13, {
+      bold: true,
+      ...right,
+    });
   }
   write(
     `Entries as of ${formatDate(today)}. NT is no time. Tell the coach if anything is wrong.`,

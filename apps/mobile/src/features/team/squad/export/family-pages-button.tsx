@@ -6,7 +6,8 @@ import { useAction } from '@/sync/use-action';
 import { Button } from '@/ui/button';
 import type { Entered } from '../data';
 import { sortMembers, type Member } from '../members';
-import { familyPage, linesOf } from './family-page';
+import { ownEntries } from '../tally';
+import { familyPage } from './family-page';
 
 interface FamilyPagesProps {
   label: string;
@@ -17,7 +18,7 @@ interface FamilyPagesProps {
 /** A PDF with a page for each of these swimmers who is entered. It needs no connection. */
 export function FamilyPagesButton({ label, members, entered }: FamilyPagesProps) {
   const today = useToday();
-  const racing = sortMembers(members, 'name').filter((member) => linesOf(entered, member).length > 0);
+  const racing = sortMembers(members, 'name').filter((member) => ownEntries(entered, member).isRacing);
   const whose = racing.length === 1 ? racing[0]?.profile.swimmer.name : 'Entries';
   const share = useAction(() =>
     sharePdf(

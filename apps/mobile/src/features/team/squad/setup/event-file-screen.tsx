@@ -4,14 +4,17 @@ import type { MeetPlan } from '@swimtrack/api/season';
 import { isDoubtfulDeadline, type EventFile } from '@swimtrack/core/meet-entries/event-file';
 import { meetDays } from '@swimtrack/core/meet-entries/schedule';
 import { countOf } from '@swimtrack/core/numbers';
+import { cutDoubts } from '@swimtrack/core/own-cuts/doubts';
+import { CUT_OFF } from '@swimtrack/core/own-cuts/limits';
+import { cutTitle, type CutRow } from '@swimtrack/core/own-cuts/rows';
 import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
-import { useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo, useState } from 'react';
 import { UnreadLines } from '@/parts/files/unread-lines';
 import { WithOpenedFiles } from '@/parts/files/with-opened-files';
 import { saveLimit } from '@/resources/entries';
-import type { OpenedFile } from '@/resources/files';
+import { useOpenedFiles, type OpenedFile } from '@/resources/files';
 import { saveSetup, useMeetSetups } from '@/resources/meet-setups';
 import { saveOwnCuts } from '@/resources/own-standards';
 import { blankMeetPlan, saveMeet, useMeetPlans } from '@/resources/target-meets';
@@ -19,10 +22,12 @@ import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { allOf } from '@/sync/loadable';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
+import { Findings } from '../findings';
 import { useChooseMeet } from '../meet-choice';
 import { SetupForm } from './setup-form';
 import type { MeetRules } from './setup-values';
@@ -50,6 +55,15 @@ function rulesOf(file: EventFile, held: Held): MeetRules {
     eventLimit: Math.min(file.limits.individual ?? Infinity, EVENT_LIMIT.most),
   };
 }
+
+/** A too-fast limit is on its cut's row too. One with no cut stays in the event file, where the grid reads it. */
+const cutsIn = ({ standards }: FileContents): CutRow[] =>
+  standards.flatMap(({ sex, course, level, ...row }) =>
+    sex && course && level !== CUT_OFF ? { ...row, sex, course, level: 'Qualifying' } : [],
+  );
+
+const slipsIn = (rows: CutRow[]): string[] =>
+  cutDoubts(rows).flatMap(({ row, message }) => (rows[row] ? `${cutTitle(rows[row])}: ${message}` : []));
 
 function Summary({ file }: { file: EventFile }) {
   const { events, sessions } = file;
@@ -91,15 +105,15 @@ function Confirm({ file, contents, setups, meetPlans }: ConfirmProps) {
   });
   const [start] = useState(() => rulesOf(file, held));
 
+  const times = useMemo(() => cutsIn(contents), [contents]);
+  const slips = useMemo(() => slipsIn(times), [times]);
+
   async function save({ meetPlan, setup, eventLimit }: MeetRules) {
     if (!held && setups.length >= meetSetups.most)
       throw new Error(
         `There is room for ${meetSetups.most} meets with entry rules. Remove an old meet first.`,
       );
     const name = meetPlan.name ?? file.name;
-    const times = contents.standards.flatMap(({ sex, course, level, ...row }) =>
-      sex && course ? { ...row, sex, course, level: level ?? undefined } : [],
-    );
     await saveOwnCuts(meetPlan.publicationId, {
       name,
       meetStart: meetPlan.firstDay,
@@ -131,6 +145,8 @@ function Confirm({ file, contents, setups, meetPlans }: ConfirmProps) {
         </Notice>
       )}
       {warnings.length > 0 && <Notice>{warnings.join(' ')}</Notice>}
+      {slips.length > 0 && <Text bold>Cuts that the host may have mistyped</Text>}
+      <Findings lines={slips} tone="warning" />
       <UnreadLines lines={contents.unread} />
       <Text variant="small" tone="muted">
         Event files have no published layout, so the parts marked “Check this” are our best reading. Compare
@@ -139,7 +155,7 @@ function Confirm({ file, contents, setups, meetPlans }: ConfirmProps) {
       <SetupForm
         isNew
         start={start}
-        hasCuts={contents.standards.length > 0}
+        hasCuts={times.length > 0}
         onSave={save}
         onSaved={() => router.dismissTo('/swimmers/squad')}
       />
@@ -164,10 +180,21 @@ function Opened({ files }: { files: [OpenedFile, ...OpenedFile[]] }) {
   );
 }
 
-export const EventFileScreen = () => (
-  <Screen title="Set up the meet" back="/swimmers/squad" narrow>
-    <PremiumOnly reason="Premium sets up a meet from its event file, and picks and exports your squad’s entries.">
-      <WithOpenedFiles>{(files) => <Opened files={files} />}</WithOpenedFiles>
-    </PremiumOnly>
-  </Screen>
-);
+export function EventFileScreen() {
+  const { files } = useLocalSearchParams<{ files?: string }>();
+  const hasCuts = useOpenedFiles(files).some(({ contents }) => contents.standards.length > 0);
+  return (
+    <Screen title="Set up the meet" back="/swimmers/squad" narrow>
+      <PremiumOnly reason="Premium sets up a meet from its event file, and picks and exports your squad’s entries.">
+        <WithOpenedFiles>{(opened) => <Opened files={opened} />}</WithOpenedFiles>
+      </PremiumOnly>
+      {hasCuts && (
+        <Button
+          kind="quiet"
+          label="Not entering a team? Keep just the cuts"
+          onPress={() => router.push({ pathname: '/standards/review', params: { files } })}
+        />
+      )}
+    </Screen>
+  );
+}
