@@ -66,7 +66,7 @@ test('a new coach goes from a results zip and an event file to an entries file',
   test.slow();
   const press = (name) => button(page, name).filter({ visible: true }).click();
   const sheet = page.getByRole('dialog');
-  const tally = page.getByRole('status').filter({ hasText: /with a cut|swims|none entered/ });
+  const tally = page.getByRole('status').filter({ hasText: /with a cut| swim|none entered/ });
   await signIn({ premium: true });
   await addTheClub(page);
 

@@ -62,7 +62,7 @@ export function SquadScreen() {
     <Screen
       title={showsRelays ? 'Relays' : 'Squad'}
       subtitle={meet && joinFacts(meet.name, meetFacts(meet))}
-      back={showsRelays ? '/swimmers/squad' : '/swimmers'}
+      back={showsRelays ? '/swimmers/squad' : '/swimmers/coach'}
       scroll={showsRelays}
       fullWidth={!showsRelays}
       actions={
