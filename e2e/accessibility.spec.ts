@@ -26,6 +26,7 @@ const TOURS = {
       ...[`${MAYA}?tab=imx`, `${MAYA}/progression?event=100 FR&course=SCY`, `${MAYA}/times`],
       ...[`${MAYA}/season`, /Futures/, `${MAYA}/season?tab=closest`, `${MAYA}/season?tab=birthday`],
       ...['/goals', /50 Free/, '/goals/new', '/goals/imx', '/account', /^Upgrade/],
+      ...['/swimmers/meet-days', /^Demo Invitational/, /^Type her time/],
     ],
   },
   'a coach': {

@@ -20,12 +20,16 @@ async function openSheet(page, from, ...path) {
   await (await chooser).setFiles(printed(...path));
 }
 
-/** Saves the swimmer of a row of a sheet, with a best one second slower than their seed. */
+const dropFrom = (seedCs) => Math.round(seedCs / 2);
+
+/** Saves the swimmer of a row of a sheet, with a best that is far slower than their seed. */
 async function saveSwimmer(api, { startDate, course }, { name, sex, age, event, seedCs }) {
   const id = randomUUID();
   const year = Number(startDate.slice(0, 4));
   await api('PUT', `/users/me/privateSwimmers/${id}`, { name, sex, birthday: `${year - (age ?? 16)}-01-01` });
-  const times = [{ id: randomUUID(), event, course, timeCs: seedCs + 100, date: `${year - 1}-12-01` }];
+  const times = [
+    { id: randomUUID(), event, course, timeCs: seedCs + dropFrom(seedCs), date: `${year - 1}-12-01` },
+  ];
   await api('PUT', `/users/me/savedSwimmers/${id}/ownTimes`, { times });
 }
 
@@ -70,12 +74,12 @@ for (const sheet of SHEETS) {
       .filter({ hasText: new RegExp(`^${row.eventNo}\\D.*Heat ${row.heat} · Lane ${row.lane}`) });
     await asNext.getByRole('button').or(asRow).click();
     await page.getByLabel('Time', { exact: true }).fill(formatTime(row.seedCs).replace(/\D/g, ''));
-    await expect(page.getByRole('dialog')).toContainText('dropped 1.00');
+    await expect(page.getByRole('dialog')).toContainText(`dropped ${formatTime(dropFrom(row.seedCs))}`);
     await button(page, 'Save the time').click();
     await expect(page.getByTestId('answer')).toContainText(formatTime(row.seedCs));
     await page.reload();
-    await expect(page.getByTestId('answer')).toContainText(/Best time|Made /);
-    await expect(text(page, `Was ${formatTime(row.seedCs + 100)}`)).toBeVisible();
+    await expect(text(page, /^(Made|Next:) (BB?|A+)$/)).toBeVisible();
+    await expect(text(page, `Was ${formatTime(row.seedCs + dropFrom(row.seedCs))}`)).toBeVisible();
     await shot(page, `result-${sheet.file}`);
 
     await page.context().setOffline(false);

@@ -231,6 +231,11 @@ describe('what a race means', () => {
     ).toMatchObject([{ name: 'A' }]);
   });
 
+  test('a meet’s cut that is far off is not at stake', () => {
+    const slow = swimmerWith(swimOf('1:20.00', '2026-11-14'));
+    expect(stakesOf(start, slow, sources)).toMatchObject([{ name: 'B' }]);
+  });
+
   test('a prelim keeps what it earned, and the final is measured against it', () => {
     const typed = (time, round, more) => swimOf(time, TODAY, { id: round, round, unofficial: true, ...more });
     const [prelim, final] = [typed('1:03.90', 'prelim'), typed('1:03.40', 'final')];

@@ -152,6 +152,6 @@ export function programOf<Swim extends HeldSwim, S extends Session, Result exten
       item.isOver ||
       hasResult(item) ||
       (item.date ?? meet.lastDay) < today ||
-      (item.date !== null && index < (lastSwum.get(item.swim.swimmerId) ?? 0)),
+      ((item.date ?? item.session) !== null && index < (lastSwum.get(item.swim.swimmerId) ?? 0)),
   }));
 }

@@ -2,9 +2,10 @@ import { assumedAge } from '../age.ts';
 import type { Race } from '../event.ts';
 import type { CutSources } from '../news/held-cuts.ts';
 import { levelsMeet, meetCutName } from '../season-planning/meet.ts';
+import { nearness } from '../season-planning/reach.ts';
 import { reachedAndNext } from '../season-planning/table-verdicts.ts';
 import { isMet, verdictOf, verdictOnCut, type Doubt, type Verdict } from '../season-planning/verdict.ts';
-import type { Competitor } from '../standards/competitor.ts';
+import { fastestFirst, type Competitor } from '../standards/competitor.ts';
 import { cutsFor } from '../standards/cuts.ts';
 import { motivationalOn } from '../standards/editions.ts';
 import { isInWindow } from '../standards/window.ts';
@@ -49,19 +50,22 @@ function nextLevel({ event, course, firstDay }: Start, swimmer: Competitor, { la
   return next ? [stakeOf('level', next)] : [];
 }
 
-/** What a race could still earn: the next level, the cuts of meets that would count it, and goals. Slowest first. */
+/** What a race could still earn: the next level, the nearby cuts of meets that would count it, and goals. Slowest first. */
 export function stakesOf(
   start: Start,
   swimmer: Competitor,
   sources: CutSources & { goals: readonly OpenGoal[] },
 ): Stake[] {
   const { event, course, date } = start;
+  const [best] = fastestFirst(swimmer.swims, event, course);
   const cuts = sources.meets.flatMap((meet) => {
     if (!meet.courses.includes(course) || !isInWindow(date, meet.window)) return [];
     const overall = verdictOf(meet, swimmer, event);
     if (!overall || isMet(overall) || overall.status === 'too-fast') return [];
     const here = verdictOf(meet, swimmer, event, { course });
-    return here?.cut.event === event && (here.gapCs ?? 1) > 0 ? stakeOf('meet', here) : [];
+    if (here?.cut.event !== event || (here.gapCs ?? 1) <= 0) return [];
+    // Futures is no news to a B swimmer.
+    return !best || nearness(best.timeCs, here.cut.timeCs) > 0 ? stakeOf('meet', here) : [];
   });
   const goals = sources.goals
     .filter((goal) => goal.event === event && goal.course === course && goal.currentCs > goal.targetCs)

@@ -16,12 +16,14 @@ import { useToday } from '@/sync/today';
 /** Answers what a swim could earn and what it did. Until the standards are on the device, only bests are known. */
 export function useMeaning({ meet }: Program) {
   const today = useToday();
-  const all = useYardsticks().data;
+  const { data: all, error } = useYardsticks();
   const targets = useTargetMeets().data;
   return useMemo(() => {
     const yardsticks = all ?? { ladder: [], meets: [], goals: [] };
     const { course, firstDay } = meet;
     return {
+      lacksCuts: !all && error !== null,
+
       bestOf: ({ swim, profile }: DaySwim) => bestSwim(profile.swims, swim.event, course),
 
       stakesOf({ swim: { event, swimmerId }, date, profile }: DaySwim): Stake[] {
@@ -46,7 +48,7 @@ export function useMeaning({ meet }: Program) {
         return target ? verdictsOf(target, competitorOf(profile)).filter(isMet).length : 0;
       },
     };
-  }, [all, targets, meet, today]);
+  }, [all, error, targets, meet, today]);
 }
 
 export type Meaning = ReturnType<typeof useMeaning>;

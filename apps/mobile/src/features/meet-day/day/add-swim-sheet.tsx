@@ -12,6 +12,7 @@ import { useToday } from '@/sync/today';
 import { Button } from '@/ui/button';
 import { Chip, SelectChip } from '@/ui/chip';
 import { TextField } from '@/ui/field';
+import { Labelled } from '@/ui/labelled';
 import { Row } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
@@ -92,35 +93,36 @@ export function AddSwimSheet({ program: { meet }, before: shown, onClose }: AddS
           />
         )}
       </Row>
-      <Text variant="small" bold>
-        Stroke and distance
-      </Text>
-      <Row wrap>
-        {strokes.map(([first]) => (
-          <Chip
-            key={first}
-            label={strokeName(first)}
-            selected={strokeOf(first) === stroke}
-            onPress={() => {
-              setStroke(strokeOf(first));
-              setEvent(undefined);
-            }}
-          />
-        ))}
-      </Row>
-      <Row wrap>
-        {strokes
-          .find(([first]) => strokeOf(first) === stroke)
-          ?.map((each) => (
+      <Labelled label="Stroke">
+        <Row wrap>
+          {strokes.map(([first]) => (
             <Chip
-              key={each}
-              label={String(distanceOf(each))}
-              spokenLabel={eventName(each)}
-              selected={each === event}
-              onPress={() => setEvent(each)}
+              key={first}
+              label={strokeName(first)}
+              selected={strokeOf(first) === stroke}
+              onPress={() => {
+                setStroke(strokeOf(first));
+                setEvent(undefined);
+              }}
             />
           ))}
-      </Row>
+        </Row>
+      </Labelled>
+      <Labelled label="Distance">
+        <Row wrap>
+          {strokes
+            .find(([first]) => strokeOf(first) === stroke)
+            ?.map((each) => (
+              <Chip
+                key={each}
+                label={String(distanceOf(each))}
+                spokenLabel={eventName(each)}
+                selected={each === event}
+                onPress={() => setEvent(each)}
+              />
+            ))}
+        </Row>
+      </Labelled>
       <Row gap="md">
         <TextField
           label="Event"

@@ -1,8 +1,7 @@
-import { isOn } from '@swimtrack/core/meet-day/meet-day';
 import { router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { resultLink } from '@/parts/meet-day/links';
 import { isSquad, meetDates } from '@/parts/meet-day/wording';
 import { SharePicture } from '@/parts/share-picture';
@@ -15,6 +14,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { joinFacts } from '@/ui/wording';
 import { useMeaning } from '../meaning';
 import { MeetSheet } from '../meet-sheet';
+import { NoCutsNotice } from '../no-cuts-notice';
 import { TimeSheet } from '../result/time-sheet';
 import { WithProgram } from '../with-program';
 import { AddSwimSheet } from './add-swim-sheet';
@@ -22,17 +22,21 @@ import { DayActions } from './day-actions';
 import { FamilyDay } from './family-day';
 import { SquadDay } from './squad-day';
 import { SummaryCard, timedSwims } from './summary-card';
-import { LateSheet, StartSheet } from './timing-sheet';
+import { WrapUp } from './wrap-up';
 
-type Open = { sheet: 'time' | 'swim' | 'meet' | 'start' | 'late' | 'summary'; swimId?: string };
+type Open = { sheet: 'time' | 'swim' | 'meet' | 'summary'; swimId?: string };
 
 function Day({ whole }: { whole: Program }) {
   const today = useToday();
   const group = useChosenGroup();
   const isOfSquad = isSquad(whole);
-  const program = isOfSquad
-    ? { ...whole, swims: whole.swims.filter(({ swim }) => group.includes(swim.swimmerId)) }
-    : whole;
+  const program = useMemo(
+    () =>
+      isOfSquad
+        ? { ...whole, swims: whole.swims.filter(({ swim }) => group.includes(swim.swimmerId)) }
+        : whole,
+    [whole, isOfSquad, group],
+  );
   const meaning = useMeaning(program);
   const [open, setOpen] = useState<Open | null>(null);
   const close = () => setOpen(null);
@@ -41,26 +45,15 @@ function Day({ whole }: { whole: Program }) {
   const hasTimes = timedSwims(swims).length > 0;
 
   const ahead = swims.filter(({ isOver }) => !isOver);
-  const next = ahead.find(({ session }) => session);
-  const isToday = ({ date }: { date: string | null }) => (date ? date === today : isOn(meet, today));
-  // The sessions of the swims to come are first, so that an event's number finds its prelim or final.
-  const running = [
-    ...new Set([...ahead.flatMap(({ session }) => session ?? []), ...program.sessions]),
-  ].filter(isToday);
-  const timing =
-    next &&
-    (next.minutes === null ? (
-      <Button kind="quiet" label="When does it start?" onPress={() => setOpen({ sheet: 'start' })} />
-    ) : isToday(next) ? (
-      <Button kind="quiet" label="Running late?" onPress={() => setOpen({ sheet: 'late' })} />
-    ) : (
-      <Button kind="quiet" label="Change the start" onPress={() => setOpen({ sheet: 'start' })} />
-    ));
 
-  const openSwim = ({ swim, result }: DaySwim) =>
-    result ? router.push(resultLink(swim)) : setOpen({ sheet: 'time', swimId: swim.id });
   const share = () => setOpen({ sheet: 'summary' });
-  const View = isOfSquad ? SquadDay : FamilyDay;
+  // Opening a sheet must not draw a squad's hundreds of rows again.
+  const list = useMemo(() => {
+    const List = isOfSquad ? SquadDay : FamilyDay;
+    const openSwim = ({ swim, result }: DaySwim) =>
+      result ? router.push(resultLink(swim)) : setOpen({ sheet: 'time', swimId: swim.id });
+    return <List program={program} meaning={meaning} onOpen={openSwim} />;
+  }, [isOfSquad, program, meaning]);
 
   return (
     <Screen
@@ -83,8 +76,9 @@ function Day({ whole }: { whole: Program }) {
         </EmptyState>
       ) : (
         <>
-          {hasTimes && ahead.length === 0 && <Button icon={Share} label="Share the meet" onPress={share} />}
-          <View program={program} meaning={meaning} timing={timing} onOpen={openSwim} />
+          {hasTimes && ahead.length === 0 && <WrapUp swims={swims} meaning={meaning} onShare={share} />}
+          <NoCutsNotice meaning={meaning} />
+          {list}
         </>
       )}
       <DayActions
@@ -105,8 +99,7 @@ function Day({ whole }: { whole: Program }) {
       )}
       {open?.sheet === 'swim' && <AddSwimSheet program={program} before={chosen?.swim} onClose={close} />}
       {open?.sheet === 'meet' && <MeetSheet meet={meet} onClose={close} />}
-      {open?.sheet === 'start' && next?.session && <StartSheet session={next.session} onClose={close} />}
-      {open?.sheet === 'late' && <LateSheet sessions={running} onClose={close} />}
+
       {open?.sheet === 'summary' && (
         <SharePicture title="Share the meet" name={meet.name} onClose={close}>
           <SummaryCard program={program} swims={swims} meaning={meaning} />

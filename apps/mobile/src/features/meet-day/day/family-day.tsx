@@ -1,7 +1,7 @@
 import { weekdayOf } from '@swimtrack/core/calendar';
 import { groupsOf } from '@swimtrack/core/groups';
 import { hasResult } from '@swimtrack/core/meet-day/program';
-import type { ReactNode } from 'react';
+
 import { namesIn, swimTitle, whenLine } from '@/parts/meet-day/wording';
 import type { DaySwim, Program } from '@/resources/meet-program';
 import { useToday } from '@/sync/today';
@@ -12,16 +12,17 @@ import type { Meaning } from '../meaning';
 import { canBeTyped } from '../result/save-result';
 import { NextCard } from './next-card';
 import { SwimRow } from './swim-row';
+import { TimingButton } from './timing-button';
 
 export interface DayProps {
   program: Program;
   meaning: Meaning;
-  /** The way to say when the session starts, or how late it runs. */
-  timing: ReactNode;
+
   onOpen: (item: DaySwim) => void;
 }
 
-export function FamilyDay({ program, meaning, timing, onOpen }: DayProps) {
+export function FamilyDay({ program, meaning, onOpen }: DayProps) {
+  const timing = <TimingButton program={program} />;
   const today = useToday();
   const nameOf = namesIn(program);
   const { swims, meet } = program;

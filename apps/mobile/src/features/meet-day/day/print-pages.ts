@@ -1,6 +1,7 @@
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { formatTime } from '@swimtrack/core/time';
 import { meetDates, whenLine } from '@/parts/meet-day/wording';
+import { firstLinesOf } from '@/platform/pdf/lines';
 import { PAGE, type Label, type PdfPage } from '@/platform/pdf/page';
 import type { DaySwim, Program } from '@/resources/meet-program';
 import { LIGHT_COLORS as INK } from '@/ui/theme';
@@ -16,7 +17,9 @@ const ROW = 20;
 const NOTE = 9;
 const COLUMNS = { Heat: 44, Lane: 74, Swimmer: 106, When: 252, Best: 330, Needs: 380, Result: 520 };
 
-const shortened = (text: string, most: number) => (text.length > most ? `${text.slice(0, most - 1)}…` : text);
+const SIZE = 9.5;
+
+const fitted = (text: string, width: number, size = SIZE) => firstLinesOf(text, size, width, 1)[0] ?? '';
 
 function cellsOf(item: DaySwim, meaning: Meaning) {
   const { heat, lane, alternate } = item.swim;
@@ -25,10 +28,12 @@ function cellsOf(item: DaySwim, meaning: Meaning) {
   const cells: Record<keyof typeof COLUMNS, string> = {
     Heat: alternate ? `Alt ${alternate}` : String(heat ?? ''),
     Lane: String(lane ?? ''),
-    Swimmer: shortened(withLeg(item), 28),
+    Swimmer: fitted(withLeg(item), COLUMNS.When - COLUMNS.Swimmer - 8),
     When: whenLine(item),
     Best: best ? formatTime(best.timeCs) : '',
-    Needs: stake ? shortened(`${formatTime(stake.timeCs)} for ${stake.name}`, 27) : '',
+    Needs: stake
+      ? fitted(`${formatTime(stake.timeCs)} for ${stake.name}`, COLUMNS.Result - COLUMNS.Needs - 8)
+      : '',
     Result: resultText(item) ?? '',
   };
   return { cells, doubts: stake ? doubtLine(stake) : '' };
@@ -40,7 +45,7 @@ export function printPages(program: Program, meaning: Meaning): PdfPage[] {
   let page: PdfPage = { boxes: [], labels: [] };
   let y = Infinity;
   const write = (text: string, x: number, at: number, style?: Partial<Label>) =>
-    text && page.labels.push({ text, x, y: at, size: 9.5, color: INK.text, ...style });
+    text && page.labels.push({ text, x, y: at, size: SIZE, color: INK.text, ...style });
   const band = (at: number, height: number, color: string) =>
     page.boxes.push({ x: MARGIN, y: at, width: RIGHT - MARGIN, height, color });
   const hasRoom = (rows: number) => y + rows * (ROW + NOTE) <= PAGE.height - MARGIN;
@@ -49,7 +54,7 @@ export function printPages(program: Program, meaning: Meaning): PdfPage[] {
     page = { boxes: [], labels: [] };
     pages.push(page);
     y = TOP;
-    write(shortened(program.meet.name, 58), MARGIN, 54, { size: 16, bold: true });
+    write(fitted(program.meet.name, RIGHT - MARGIN, 16), MARGIN, 54, { size: 16, bold: true });
     write(joinFacts(meetDates(program.meet), program.meet.course), MARGIN, 70, { color: INK.muted });
     write(`Page ${pages.length}`, RIGHT, 70, { color: INK.muted, alignRight: true });
     for (const [name, x] of Object.entries(COLUMNS)) write(name, x, TOP - 6, { size: 8, color: INK.muted });

@@ -9,13 +9,14 @@ import { Text } from '@/ui/text';
 import { byEvent, withLeg } from './by-event';
 import type { DayProps } from './family-day';
 import { SwimRow } from './swim-row';
+import { TimingButton } from './timing-button';
 
 const VIEWS = [
   { value: 'ahead', label: 'To come' },
   { value: 'all', label: 'Every event' },
 ] as const;
 
-export function SquadDay({ program, meaning, timing, onOpen }: DayProps) {
+export function SquadDay({ program, meaning, onOpen }: DayProps) {
   const [view, setView] = useState<'ahead' | 'all'>('ahead');
   const events = byEvent(program);
   const ahead = events.filter(({ items }) => items.some(({ isOver }) => !isOver));
@@ -26,7 +27,7 @@ export function SquadDay({ program, meaning, timing, onOpen }: DayProps) {
       <Row spread wrap>
         <TrainingGroupChip />
         <Text tone="muted">{`${program.swims.filter(({ isOver }) => !isOver).length} of ${program.swims.length} swims to come`}</Text>
-        {timing}
+        <TimingButton program={program} />
       </Row>
       <Gradually first={3}>
         {(isUnderWay && view === 'ahead' ? ahead : events).map(({ key, title, items }) => (

@@ -25,7 +25,7 @@ const Line = ({ color = INK.text, style, ...props }: TextProps & { color?: strin
 export const timedSwims = (swims: readonly DaySwim[]) =>
   swims.filter((item) => (resultText(item) ?? 'DQ') !== 'DQ');
 
-function summarize(swims: readonly DaySwim[], meaning: Meaning) {
+export function summarize(swims: readonly DaySwim[], meaning: Meaning) {
   const rows = timedSwims(swims).map((item) => ({
     item,
     earned: item.result && meaning.earnedBy(item, item.result),

@@ -39,6 +39,9 @@ export function ResultFacts({
   const best = bestBefore && `${formatTime(bestBefore.timeCs)} on ${formatDate(bestBefore.date, today)}`;
   const offCs = bestBefore && result.timeCs && !result.dq ? result.timeCs - bestBefore.timeCs : 0;
 
+  // The screen's heading says that this swim is unofficial.
+  const isUnsaid = (doubt: string) => doubt !== 'unofficial' || !result.unofficial;
+
   const bestFact: Fact = dropCs
     ? {
         title: 'Best time',
@@ -46,7 +49,7 @@ export function ResultFacts({
         trailing: <Text tone="success" bold>{`dropped ${formatTime(dropCs)}`}</Text>,
       }
     : {
-        title: 'The best stands',
+        title: 'Best so far',
         subtitle: best,
         trailing: offCs > 0 && <Text bold>{`${formatTime(offCs)} off`}</Text>,
       };
@@ -67,7 +70,10 @@ export function ResultFacts({
     })),
     ...groupsOf(stakes, ({ timeCs }) => timeCs).map((same) => ({
       title: `Next: ${[...new Set(same.map(({ name }) => name))].join(' and ')}`,
-      subtitle: joinFacts(formatTime(same[0].timeCs), doubtLine({ doubts: doubtsOfAll(same) })),
+      subtitle: joinFacts(
+        formatTime(same[0].timeCs),
+        doubtLine({ doubts: doubtsOfAll(same).filter(isUnsaid) }),
+      ),
       trailing: same[0].gapCs !== null && <Text bold>{toGo(same[0].gapCs)}</Text>,
     })),
   ];

@@ -15,10 +15,11 @@ import { goBack, Screen } from '@/shell/screen';
 import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { space, useIsDark } from '@/ui/theme';
 import { joinFacts } from '@/ui/wording';
 import { SummaryCard } from '../day/summary-card';
 import { useMeaning, type Meaning, type SwimEarned } from '../meaning';
+import { NoCutsNotice } from '../no-cuts-notice';
 import { isGoodNews, plainHeadline, resultText } from '../result-wording';
 import { WithProgram } from '../with-program';
 import { Confetti } from './confetti';
@@ -47,6 +48,8 @@ function Result({ program, item, result }: { program: Program; item: DaySwim; re
   const { title, detail } = cutHeadline(item, earned, meaning) ?? plainHeadline(result, earned);
   const isCelebrated = earned.cuts.length + earned.goals.length > 0;
   const isGood = isGoodNews(earned);
+  // The light theme's gold is a brown.
+  const cheer = useIsDark() ? 'warning' : 'accent';
   const day = meetDayLink(program.meet.id);
   const { swimmer } = item.profile;
   const time = resultText(item) ?? '';
@@ -69,12 +72,18 @@ function Result({ program, item, result }: { program: Program; item: DaySwim; re
     >
       <Column gap="xs" testID="answer" style={styles.answer}>
         {isCelebrated && <Confetti key={time} />}
-        <Text center maxFontSizeMultiplier={1} style={[styles.time, time.length > 5 && styles.longTime]}>
+        <Text
+          center
+          tone={result.dq ? 'muted' : 'text'}
+          variant="hero"
+          maxFontSizeMultiplier={1}
+          style={!result.dq && [styles.time, time.length > 5 && styles.longTime]}
+        >
           {time}
         </Text>
         <Text
-          variant="title"
-          tone={isCelebrated ? 'warning' : isGood ? 'success' : 'text'}
+          variant={isGood && title.length <= 20 ? 'title' : 'figure'}
+          tone={isCelebrated ? cheer : isGood ? 'success' : 'text'}
           center
           role="heading"
           aria-level={2}
@@ -86,6 +95,7 @@ function Result({ program, item, result }: { program: Program; item: DaySwim; re
           {detail}
         </Text>
       </Column>
+      <NoCutsNotice meaning={meaning} />
       <ResultFacts result={result} earned={earned} stakes={meaning.stakesOf(item)} />
       {isGood && <Button label="Share a picture" onPress={() => setOpen('share')} />}
       <Button kind={isGood ? 'secondary' : 'primary'} label="Back to meet day" onPress={() => goBack(day)} />
@@ -123,5 +133,5 @@ const styles = StyleSheet.create({
   answer: { minHeight: 190, justifyContent: 'center', paddingVertical: space.lg },
   time: { fontSize: 76, lineHeight: 88, fontWeight: '800', letterSpacing: -2 },
   longTime: { fontSize: 60, lineHeight: 72 },
-  words: { paddingHorizontal: 48 },
+  words: { paddingHorizontal: 40 },
 });

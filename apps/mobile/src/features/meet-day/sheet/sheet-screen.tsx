@@ -28,7 +28,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { plainChoices, SelectChip } from '@/ui/chip';
 import { ChoiceField } from '@/ui/labelled';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { FindSwimmerSheet, type NamedEntry } from './find-swimmer-sheet';
@@ -95,7 +95,14 @@ function Review({ file, onKept }: { file: OpenedFile; onKept: (meetDayId: string
           <>
             <Card tone="accent">
               <Lanes />
-              <Text tone="onAccent">{joinFacts(name, meet && meetDates(meet, today), meetCourse)}</Text>
+              <Column gap="none">
+                <Text tone="onAccent" bold>
+                  {name}
+                </Text>
+                <Text variant="small" tone="onAccent">
+                  {joinFacts(meet && meetDates(meet, today), meetCourse)}
+                </Text>
+              </Column>
               <Text variant="title" tone="onAccent" role="heading" aria-level={2}>
                 {isTimeline
                   ? `Times for ${countOf(contents.sessions.length, 'session')}`
