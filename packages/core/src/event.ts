@@ -4,6 +4,9 @@ export type Course = (typeof COURSES)[number];
 /** As meet programs and heat sheets mark a time. */
 export const COURSE_LETTERS: Record<Course, string> = { SCY: 'Y', SCM: 'S', LCM: 'L' };
 
+export const courseOfLetter = (letter: string | undefined): Course | null =>
+  COURSES.find((course) => COURSE_LETTERS[course] === letter) ?? null;
+
 export const STROKES = ['FR', 'BK', 'BR', 'FL', 'IM', 'FR-R', 'MED-R'] as const;
 export type Stroke = (typeof STROKES)[number];
 

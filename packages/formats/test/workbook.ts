@@ -3,6 +3,7 @@ import { utils, write, type BookType } from '@e965/xlsx';
 interface Extras {
   merged?: string[];
   hidden?: string[];
+  hiddenRows?: number[];
   bookType?: BookType;
   date1904?: boolean;
 }
@@ -13,13 +14,14 @@ interface Extras {
  */
 export function workbook(
   sheets: Record<string, unknown[][]>,
-  { merged = [], hidden = [], bookType = 'xlsx', date1904 = false }: Extras = {},
+  { merged = [], hidden = [], hiddenRows = [], bookType = 'xlsx', date1904 = false }: Extras = {},
 ): Buffer {
   const book = utils.book_new();
   for (const [name, rows] of Object.entries(sheets))
     utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
   const [first = {}] = Object.values(book.Sheets);
   first['!merges'] = merged.map(utils.decode_range);
+  for (const row of hiddenRows) (first['!rows'] ??= [])[row] = { hidden: true };
   book.Workbook = {
     WBProps: { date1904 },
     Sheets: book.SheetNames.map((name) => ({ name, Hidden: hidden.includes(name) ? 1 : 0 })),

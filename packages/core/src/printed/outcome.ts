@@ -1,4 +1,4 @@
-import { COURSE_LETTERS, COURSES, type Course } from '../event.ts';
+import { courseOfLetter, type Course } from '../event.ts';
 import { parseTime } from '../time.ts';
 import type { Word } from './line.ts';
 
@@ -30,8 +30,7 @@ export const holdsOutcome = (text: string): boolean => ANY_TIME.test(text) || AN
 export const isOutcome = (text: string): boolean => OUTCOME.test(text);
 
 /** A B after the letter is a bonus entry. */
-const courseMarked = (text: string) =>
-  COURSES.find((course) => text.replace(/B$/, '') === COURSE_LETTERS[course]) ?? null;
+const courseMarked = (text: string) => courseOfLetter(text.replace(/B$/, ''));
 
 /** The times and statuses among some words. Records' signs, standards and whole points are passed over. */
 export function outcomesIn(words: readonly Word[]): Outcome[] {

@@ -1,4 +1,4 @@
-import { COURSE_LETTERS, COURSES } from '@swimtrack/core/event';
+import { courseOfLetter } from '@swimtrack/core/event';
 import type { EventFile } from '@swimtrack/core/meet-entries/event-file';
 import type { Line } from './line.ts';
 
@@ -10,7 +10,7 @@ function commonFacts(line: Line, dates: number, venue: number) {
   if (!startDate) throw line.unreadable(dates, "the meet's first day");
   // "YLS" is a yards meet that takes times from the other two courses, and "YO" one that takes only yards.
   const courses = [...new Set(line.text(dates + 3).toUpperCase())].flatMap(
-    (letter) => COURSES.find((each) => COURSE_LETTERS[each] === letter) ?? [],
+    (letter) => courseOfLetter(letter) ?? [],
   );
   const [course] = courses;
   if (!course) throw line.unreadable(dates + 3, 'a course (Y, S or L)');

@@ -1,11 +1,11 @@
 import { twoDigits } from '@swimtrack/core/numbers';
+import { initialOf } from '@swimtrack/core/written-name';
 import type { Entrant } from '../batch.ts';
 import { ageAt, sexAt } from '../fixed-width/fields.ts';
 import type { OpenMeet } from '../fixed-width/open-meet.ts';
 import type { Records } from '../fixed-width/records.ts';
 import { birthOf, statedAge } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
-import { initialOf } from '../meet/names.ts';
 import type { Affiliation } from '../meet/team.ts';
 
 /** From the A1 line, whose time is like " 6:15 PM". */

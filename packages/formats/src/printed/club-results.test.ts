@@ -128,3 +128,10 @@ Heat 1 of 4 Prelims
     { name: 'Sam Wren', sex: 'M', age: 12, lane: 3, seedCourse: 'LCM' },
   ]);
 });
+
+test('a web page is read in the encoding that it declares, and asks for one that it does not', async () => {
+  const pageWith = (head) => Buffer.from(`<html><head>${head}</head><pre>${oneColumn}</pre>`, 'latin1');
+  const declared = pageWith('<meta http-equiv="Content-Type" content="text/html; charset=iso-8859-1">');
+  expect(textsOf(await readMeets(declared))).toContain('Zoë Marsh F 11 OTTR 100 FR final 6600');
+  await expect(readMeets(pageWith(''))).rejects.toMatchObject({ question: { option: 'encoding' } });
+});

@@ -1,4 +1,5 @@
 import { linesOfText } from '@swimtrack/core/printed/text-lines';
+import sniffEncoding from 'html-encoding-sniffer';
 import { Parser } from 'htmlparser2';
 import type { Contents } from '../batch.ts';
 import { pastLimit } from '../limits.ts';
@@ -29,7 +30,8 @@ function preformattedText(html: string): string {
 
 /** The text of a report that is a web page or plain text. */
 export function reportText(bytes: Uint8Array, isWebPage: boolean, context: ReadContext): string {
-  const decoded = decodeText(bytes, context.options.encoding ?? 'utf-8');
+  const declared = isWebPage ? sniffEncoding(bytes, { defaultEncoding: 'utf-8' }) : 'utf-8';
+  const decoded = decodeText(bytes, context.options.encoding ?? declared);
   return isWebPage ? preformattedText(decoded) : decoded;
 }
 

@@ -1,5 +1,5 @@
 import { compareDates, daysBetween } from '@swimtrack/core/calendar';
-import { COURSE_LETTERS, COURSES, isRelay, type Course } from '@swimtrack/core/event';
+import { isRelay, type Course } from '@swimtrack/core/event';
 import type { Line } from '@swimtrack/core/printed/line';
 import type { Round } from '@swimtrack/core/swim';
 import type { MeetResults } from '../batch.ts';
@@ -25,9 +25,6 @@ export interface ReportedSwim {
 }
 
 export const NOT_TOLD_APART = 'The swimmer, event, time and date could not be told apart';
-
-export const courseOfLetter = (letter: string | undefined): Course | undefined =>
-  COURSES.find((course) => COURSE_LETTERS[course] === letter);
 
 /** A report lists a swim twice when its meet was loaded under two names. */
 function distinctSwims(swims: readonly ReportedSwim[], context: ReadContext): ReportedSwim[] {

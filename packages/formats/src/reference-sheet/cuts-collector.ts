@@ -4,7 +4,8 @@ import { OPEN_BAND } from '@swimtrack/core/age-group';
 import type { Batch, MeetDocument } from '../batch.ts';
 import type { ReadContext } from '../read-context.ts';
 import { ReadError } from '../read-error.ts';
-import { cutsOf, type Figure } from './figures.ts';
+import { byEvent, cutsOf, type Figure } from './figures.ts';
+import { SLOWER_THAN } from './levels.ts';
 import { unsaid, type Race } from './race.ts';
 
 interface FoundTime {
@@ -27,6 +28,22 @@ function settleCutOffs(figures: Figure[]): Figure[] {
   const isCeiling = figures.some(({ level }) => level !== CUT_OFF);
   return figures.map((each) =>
     each.level === CUT_OFF && !each.isOfLevel ? { ...each, level: 'Qualifying', isCeiling } : each,
+  );
+}
+
+/** "Slower Than" heads the too-fast limits where most of its times are faster than those beside them. */
+function settleSlowerThan(figures: Figure[]): Figure[] {
+  const isUnsettled = ({ level, isOfLevel }: Figure) => level === SLOWER_THAN && !isOfLevel;
+  if (!figures.some(isUnsettled)) return figures;
+  const votes = byEvent(figures).flatMap((ofEvent) => {
+    const [own, other] = [ofEvent.find(isUnsettled), ofEvent.find((each) => !isUnsettled(each))];
+    return own && other ? own.timeCs < other.timeCs : [];
+  });
+  const isCeiling = votes.filter(Boolean).length > votes.length / 2;
+  return figures.map((each) =>
+    isUnsettled(each)
+      ? { ...each, level: 'Qualifying', isCeiling }
+      : { ...each, isCeiling: each.isCeiling && !isCeiling },
   );
 }
 
@@ -72,7 +89,7 @@ export class CutsCollector {
       kind: 'document',
       document: {
         ...{ kind: 'standards', meet: null, entries: [], events: [], sessions: [] },
-        standards: cutsOf(settleCutOffs(figures), this.context),
+        standards: cutsOf(settleSlowerThan(settleCutOffs(figures)), this.context),
         publication: facts,
         questions,
       },

@@ -6,6 +6,9 @@ import type { Row } from '../sheet/grid.ts';
 import { headingKey, unreadable } from '../sheet/table.ts';
 import { titleText } from './facts.ts';
 import { optionScope, plainScope, readBanner, readHeadings, readLabel, type Scope } from './labels.ts';
+import { titleScope } from './layout/headings.ts';
+import { lineOf } from './layout/lines.ts';
+import { wordsInColumns } from './layout/words.ts';
 import { raceOf, type Race } from './race.ts';
 import { parseEventCell, rowScopeReader, type ScopedTable } from './scope-cells.ts';
 
@@ -14,7 +17,15 @@ function courseInTitle(table: ScopedTable): Course | undefined {
   return other ? undefined : course;
 }
 
+/** A title such as "Girls 11-12 State Cuts" says whom the times are for. */
+function swimmersInTitle({ titles }: ScopedTable): Scope {
+  const words = wordsInColumns([titles.flatMap(({ cells }) => (cells.length === 1 ? cells : [])).join(' ')]);
+  const { sex, band } = titleScope(lineOf({ y: 0, words, place: '', page: null }));
+  return { ...(sex && { sex }), ...(band && { band }) };
+}
+
 const sheetScope = (table: ScopedTable, { options }: ReadContext): Scope => ({
+  ...swimmersInTitle(table),
   course: courseInTitle(table),
   ...optionScope(options),
   ...plainScope(table.name ?? ''),

@@ -48,8 +48,9 @@ function cutsOfEvent(figures: Figure[], context: ReadContext): FileCut[] {
   }));
 }
 
+export const byEvent = (figures: Figure[]): Figure[][] =>
+  groups(figures, ({ sex, ageMin, ageMax, event, course }) => [sex, ageMin, ageMax, event, course]);
+
 /** Puts each too-fast limit with its cut, and drops repeats. Unlikely times stay, for the user to check. */
 export const cutsOf = (figures: Figure[], context: ReadContext): FileCut[] =>
-  groups(figures, ({ sex, ageMin, ageMax, event, course }) => [sex, ageMin, ageMax, event, course]).flatMap(
-    (ofEvent) => cutsOfEvent(ofEvent, context),
-  );
+  byEvent(figures).flatMap((ofEvent) => cutsOfEvent(ofEvent, context));

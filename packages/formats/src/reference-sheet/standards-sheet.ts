@@ -13,6 +13,7 @@ import { eventRows } from './event-rows.ts';
 import { readCellTime, readChoice, titleOf, titleText } from './facts.ts';
 import { readLabel } from './labels.ts';
 import { readCutsGrids } from './layout/read-layout.ts';
+import { isStroke } from './layout/stroke-headings.ts';
 import { readLevel } from './levels.ts';
 import { parseEventCell, SCOPE_COLUMNS } from './scope-cells.ts';
 import { gridOf } from './side-by-side.ts';
@@ -92,14 +93,21 @@ function collect(table: StandardsTable, cuts: CutsCollector, context: ReadContex
   }
 }
 
-const hasTablesAbreast = ({ rows }: StandardsTable) =>
-  rows.some(
-    ({ cells }) => cells.filter((text) => /^\d+\W*\d* ?[a-z]/i.test(text) && parseEventCell(text)).length > 1,
+/** Tables abreast, strokes that lead their distances and times with a course's letter are read as in a PDF. */
+function isLaidOutForTheEye(cells: string[]): boolean {
+  const filled = cells.filter(Boolean);
+  return (
+    filled.filter((text) => /^\d+\W*\d* ?[a-z]/i.test(text) && parseEventCell(text)).length > 1 ||
+    (filled.length === 1 && filled.some(isStroke)) ||
+    filled.some((text) => /\d\.\d\d ?[YLS]$/.test(text) || isStroke(/^(\D+) \d+$/.exec(text)?.[1] ?? ''))
   );
+}
 
 function read(tables: StandardsTable[], context: ReadContext): Batch[] {
-  const abreast = tables.some((table) => !table.has('levelName') && hasTablesAbreast(table));
-  const laidOut = abreast ? readCutsGrids(tables.map(gridOf), context) : null;
+  const isLaidOut = tables.some(
+    (table) => !table.has('levelName') && table.rows.some(({ cells }) => isLaidOutForTheEye(cells)),
+  );
+  const laidOut = isLaidOut ? readCutsGrids(tables.map(gridOf), context) : null;
   if (laidOut) return laidOut;
   const cuts = new CutsCollector(context, tables.map(titleText).join(''));
   for (const table of tables) collect(table, cuts, context);

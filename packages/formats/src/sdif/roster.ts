@@ -1,10 +1,10 @@
+import { parseFamilyFirst } from '@swimtrack/core/written-name';
 import type { Entrant } from '../batch.ts';
 import { ageAt, sexAt } from '../fixed-width/fields.ts';
 import type { OpenMeet } from '../fixed-width/open-meet.ts';
 import type { Records } from '../fixed-width/records.ts';
 import { birthOf, statedAge } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
-import { parseFamilyFirst } from '../meet/names.ts';
 import type { Affiliation } from '../meet/team.ts';
 
 /** Where a line describes its swimmer: name (28 columns) and id (12), then birth date (8), age (2) and sex. */

@@ -43,8 +43,9 @@ export function readCsv(bytes: Uint8Array, context: ReadContext): Batch[] {
   checkMarks(decoded, `\r\n${SEPARATORS.join('')}`);
   const lines = decoded.replace(/\r{1,2}\n|\r/g, '\n').replace(FORMULA_WRAP, '');
   const delimiter = separatorOf(lines);
-  // A space after the separator would keep a quoted cell from being read as one.
-  return readGrids([parseGrid(lines.replaceAll(`${delimiter} "`, `${delimiter}"`), delimiter)], context);
+  // A space after the separator would keep a quoted cell from being read as one. A doubled mark is within a cell.
+  const spaceBeforeCell = new RegExp(`(?<=[${delimiter}]) (?="(?!"[^"${delimiter}\\n]))`, 'g');
+  return readGrids([parseGrid(lines.replace(spaceBeforeCell, ''), delimiter)], context);
 }
 
 /** Parses a part at a time, so that a quotation mark that is never closed is given up on early. */

@@ -73,7 +73,7 @@ function visibleGrids({ SheetNames, Sheets, Workbook }: WorkBook, context: ReadC
 
 /** The library unzips without a limit, so it is given the parts that were measured, and not the file itself. */
 async function xlsxGrids(members: Member[], context: ReadContext): Promise<Grid[]> {
-  const measured = zipSync(await checkedParts(members), { level: 0 });
+  const measured = zipSync(await checkedParts(members, context), { level: 0 });
   return visibleGrids(open(measured), context);
 }
 

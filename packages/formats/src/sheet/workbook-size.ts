@@ -1,11 +1,15 @@
 import { utils } from '@e965/xlsx';
 import { LIMITS, pastLimit } from '../limits.ts';
+import type { ReadContext } from '../read-context.ts';
 import { decodeText } from '../text.ts';
 import { walkXml } from '../xml.ts';
 import type { Member } from '../zip/archive.ts';
 
 const EXCEL_ROWS = 1_048_576;
 const PART = /^(\[Content_Types\]|(xl|_rels|docProps)\/.*)\.(xml|rels)$/i;
+
+// A filter hides the headings and names that the rows below it depend on, so leaving them out would misread those.
+const HIDDEN_CELLS = 'The workbook has hidden rows or columns, which were read with the rest.';
 
 function columnOf(address: string): number {
   let column = 0;
@@ -20,7 +24,10 @@ function linkedCells(range = ''): number {
 }
 
 /** The parts of an XLSX that hold its cells, by name, once they are known to be sound XML within the limits. */
-export async function checkedParts(members: Member[]): Promise<Record<string, Uint8Array>> {
+export async function checkedParts(
+  members: Member[],
+  context: ReadContext,
+): Promise<Record<string, Uint8Array>> {
   const parts: Record<string, Uint8Array> = {};
   let cellsBefore = 0;
   for (const member of members) {
@@ -29,8 +36,10 @@ export async function checkedParts(members: Member[]): Promise<Record<string, Ui
     let [row, rows, columns] = [0, 0, 0];
     let address = '';
     walkXml(decodeText(bytes, 'utf-8'), {
-      open(tag, { r, ref }) {
+      open(tag, { r, ref, hidden }) {
         const name = tag.slice(tag.indexOf(':') + 1);
+        if ((name === 'row' || name === 'col') && (hidden === '1' || hidden === 'true'))
+          context.note(HIDDEN_CELLS);
         if (name === 'row') row = r ? Number(r) : row + 1;
         else if (name === 'hyperlink') cellsBefore += Math.abs(linkedCells(ref));
         else if (name === 'c') address = r ?? '';

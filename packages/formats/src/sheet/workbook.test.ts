@@ -52,3 +52,10 @@ test('a sheet of goals gives no swims, and one of times with no header is not pa
     swimsIn({ Times, More: ['1:06.20', '1:07.20', '1:08.20'].map((time) => rowWith(time)) }),
   ).rejects.toThrow(/"1:06.20" at sheet "More", row 1/);
 });
+
+test('rows that a filter hides are read, and a note says so', async () => {
+  const Times = [HEADER, rowWith('1:05.20'), [null, null, '50 Y Free', '30.10', '2026-03-04']];
+  const { meets, notes } = await readMeets(workbook({ Times }, { hiddenRows: [1] }));
+  expect(swimsOf(meets)).toMatchObject([{ timeCs: 6520 }, { swimmer: 'Zoë Marsh', timeCs: 3010 }]);
+  expect(notes).toEqual([expect.stringContaining('hidden rows')]);
+});

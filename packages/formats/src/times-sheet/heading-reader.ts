@@ -27,7 +27,7 @@ export class HeadingReader {
   section: Section;
   private readonly table: TimesTable;
   private readonly context: ReadContext;
-  /** Whether "Ada Quill" alone in a row is a swimmer, though "Pumpkin Plunge" looks the same. */
+  /** Whether "Ada Quill" alone in a row is a swimmer, though the meet "Frosty Fest" looks the same. */
   private readonly takesBareNames: boolean;
 
   /** `above` is what the headings of an earlier table on the sheet left in force. */
@@ -77,7 +77,14 @@ export class HeadingReader {
     const swimmer = namesSwimmers(table) ? null : namesSwimmer(name);
     // Where the rows have no dates, a name with a date is their meet.
     const isMeet = holdsDate(text) && !table.has('date');
-    if (swimmer === 'surely' || (swimmer && this.takesBareNames && !isMeet)) return { cells: { name } };
+    if (swimmer === 'surely') return { cells: { name } };
+    if (swimmer && this.takesBareNames && !isMeet) {
+      if (!table.has('meet'))
+        this.context.note(
+          "A heading that could be a meet's name was taken for a swimmer's. Check the names.",
+        );
+      return { cells: { name } };
+    }
     if (holdsDate(text)) return isLone || isMeet ? parseDated(filled.join(' | ')) : null;
     const named = isLone ? parseNamed(text) : null;
     return named?.cells?.meet && table.has('meet') && !named.courses ? null : named;

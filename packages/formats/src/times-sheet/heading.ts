@@ -12,7 +12,7 @@ export interface Heading extends Label {
 const DATE =
   /(?<![\d/.-])(\d{4}-\d\d-\d\d|\d\d?[-/.]\d\d?[-/.]\d{2,4})(?![\d/])|\b(?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{3,9}\.? \d\d?( ?[-–] ?\d\d?)?,? \d{4}|\b\d\d? (?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{3,9} \d{4}/i;
 const MEET_WORD =
-  /\b(meet|invit(e|ational)|classic|champ(s|ionships?)|open|dual|gala|cup|sectionals|regionals|zones|games|vs)\b/i;
+  /\b(meet|invit(e|ational)|classic|champ(s|ionships?)|open|dual|gala|cup|sectionals|regionals|zones|games|vs|nationals|futures|qualifier|splash|plunge|showdown|showcase|challenge|festival|pentathlon|intrasquad|kick-?off|sizzler)\b/i;
 const TEAM_WORD = /\b(club|aquatics?|swim team|swimming|ymca|high school)\b/i;
 const OTHER_WORD =
   /\b(times?|results?|season|course|group|squad|team|report|list|relays?|diving|free(style)?|back(stroke)?|breast(stroke)?|(butter)?fly|medley|girls|boys|women|men|day|session)\b/i;

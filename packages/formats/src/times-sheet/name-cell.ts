@@ -22,6 +22,7 @@ const NICKNAME = / [("“](\p{Lu}\p{Ll}+)[)"”](?=,| \p{Lu}\p{Ll}| \p{Lu}{3})/u
 const AFTER_NAME =
   /[([{<]| [-–|/] |(?<=[ ,])(#|\d|(\p{L}{1,2}|[a-z*]+(?=[a-z\d*]{8}))\d|(age|id|dob|yr):? ?\d|\p{L}+:)|,? (?=(girl|boy|female|male)\b)/iu;
 const BRACKETED = /[([{<][^)\]}>]*[)\]}>]?/g;
+const STRAY_FULL_STOP = /(?<=\p{L}{2})(?<! [JS]r)\.$/u;
 const SEX_LETTER = /,? ([FMW])$/;
 const SEX_AND_AGE = /^([FMWGB])(\d\d?)$|^(\d\d?)([FMWGB])$/;
 const DATE = /\b(\d\d?[-/.]\d\d?[-/.]\d{2,4}|\d{4}-\d\d-\d\d)\b/;
@@ -70,7 +71,10 @@ export function parseNameCell(
   const isNickname = nickname !== null && !sexOf(nickname);
   const text = (isNickname ? written.replace(NICKNAME, '') : written).replace(RANK, '');
   const end = AFTER_NAME.exec(text)?.index ?? text.length;
-  let name = text.slice(0, end).replace(/^[*+ ]+|[*+, ]+$/g, '');
+  let name = text
+    .slice(0, end)
+    .replace(/^[*+ ]+|[*+, ]+$/g, '')
+    .replace(STRAY_FULL_STOP, '');
   let rest = text.slice(end);
   const letter = SEX_LETTER.exec(name);
   const before = name.slice(0, letter?.index);

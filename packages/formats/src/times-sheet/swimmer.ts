@@ -1,10 +1,10 @@
 import { yearOf } from '@swimtrack/core/calendar';
 import type { EventSex, Sex } from '@swimtrack/core/sex';
+import { initialOf, parseName, type Name } from '@swimtrack/core/written-name';
 import type { Entrant } from '../batch.ts';
 import { LIMITS, pastLimit } from '../limits.ts';
 import { birthOf, isPossibleBirthYear } from '../meet/dates.ts';
 import { memberIdOf } from '../meet/member-id.ts';
-import { initialOf, parseName, type Name } from '../meet/names.ts';
 import { affiliationOf, type Affiliation } from '../meet/team.ts';
 import type { ReadOptions } from '../options.ts';
 import { ask } from '../question.ts';

@@ -9,7 +9,7 @@ import type { AwayDays } from '@swimtrack/core/meet-entries/schedule';
 import { RELAY_LETTERS, type RelayRace } from '@swimtrack/core/relays/relay';
 import { enteredEvents, type RelayMember } from '@swimtrack/core/season-planning/entries';
 import { targetMeet, type TargetMeet } from '@swimtrack/core/season-planning/meet';
-import { parseName, type Name } from '@swimtrack/formats/meet/names';
+import { parseName, type Name } from '@swimtrack/core/written-name';
 import type { Db } from '../../db/tables.ts';
 import { readAccountSwims } from '../own-times/account-swims.ts';
 import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';

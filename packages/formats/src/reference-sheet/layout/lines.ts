@@ -1,13 +1,14 @@
+import { courseOfLetter, type Course } from '@swimtrack/core/event';
 import { parseTime } from '@swimtrack/core/time';
 import { holdsNoTime } from '../facts.ts';
 import { readPhrase, type Scope } from '../labels.ts';
 import { readLevel, LEVEL_HEADING } from '../levels.ts';
 import { parseEventName, type EventName } from '../scope-cells.ts';
-import { spanOf, textOf, type Span, type Word, type WordRow } from './words.ts';
+import { spanOf, textOf, wordsAcross, type Span, type Word, type WordRow } from './words.ts';
 
 /** What a few words are. A `time` of null is a misprint, and a `blank` marks a cell with no cut. */
 type Meaning =
-  | { kind: 'time'; timeCs: number | null }
+  | { kind: 'time'; timeCs: number | null; course: Course | null }
   | { kind: 'event'; event: EventName }
   | { kind: 'label'; scope: Scope }
   | { kind: 'blank' | 'number' | 'other' };
@@ -56,7 +57,10 @@ function itemAt(words: Word[], start: number): Item {
     if (timeIn(word.text)) break;
   }
   const written = timeIn(run[0]?.text ?? '');
-  let meaning: Meaning | null = written ? { kind: 'time', timeCs: readTimeWord(written) } : meaningOf(run);
+  const course = courseOfLetter(/[YLS]/.exec(run[0]?.text ?? '')?.[0]);
+  let meaning: Meaning | null = written
+    ? { kind: 'time', timeCs: readTimeWord(written), course }
+    : meaningOf(run);
   while (!meaning && run.length > 1) {
     run.pop();
     meaning = meaningOf(run);
@@ -72,6 +76,15 @@ export function lineOf(row: WordRow): Line {
   }
   return { ...row, items };
 }
+
+/** The line with `name` in the place of the words `old`. */
+export const renamed = (line: Line, old: Word[], name: string): Line =>
+  lineOf({
+    ...line,
+    words: [...line.words.filter((word) => !old.includes(word)), ...wordsAcross(name, old)].sort(
+      (a, b) => a.from - b.from,
+    ),
+  });
 
 export const itemsOf = <Kind extends Item['kind']>({ items }: Line, ...kinds: Kind[]) =>
   items.filter((item): item is Item & { kind: Kind } => (kinds as string[]).includes(item.kind));

@@ -22,6 +22,7 @@ import {
 } from './headings.ts';
 import { itemsOf, lineOf, type Line } from './lines.ts';
 import { layOutPasted } from './pasted.ts';
+import { withStrokesNamed } from './stroke-headings.ts';
 import { readTable, type PlacedTime } from './table.ts';
 import { nearest, rowHeight, textOf, wordRowsOf, wordsInColumns, type Span, type WordRow } from './words.ts';
 import { joinWrappedEvents } from './wrapped-events.ts';
@@ -56,7 +57,7 @@ class LayoutReader {
   readonly unread = (line: Line, reason: string): void => void this.unreadLines.set(line, reason);
 
   readPage(lines: Line[], title: Scope = {}): void {
-    const blocks = blocksOf(joinWrappedEvents(lines));
+    const blocks = blocksOf(withStrokesNamed(joinWrappedEvents(lines)));
     // A level named over a page, such as "Bonus", does not carry to a page with headings of its own.
     if (blocks[0]?.above.some((line) => (headingsIn(line)?.length ?? 0) > 1)) {
       for (const said of this.tables) {

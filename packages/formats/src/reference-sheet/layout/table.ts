@@ -74,7 +74,7 @@ function twinColumns(columns: Column[], rows: Line[]): Set<Column> {
   const alike = [...Map.groupBy(columns, ({ scope }) => JSON.stringify(scope)).values()];
   const disagree = (group: Column[], line: Line) => {
     const times = itemsOf(line, 'time').filter((time) => group.some((column) => overlaps(column, time)));
-    return new Set(times.map(({ timeCs }) => timeCs)).size > 1;
+    return times.some((a) => times.some((b) => a.course === b.course && a.timeCs !== b.timeCs));
   };
   return new Set(
     alike.filter((group) => group.length > 1 && rows.some((line) => disagree(group, line))).flat(),
@@ -110,6 +110,7 @@ export function readTable(
         const { event = ownEvent, ...heading } = nearest(homes[times.indexOf(time)] ?? [], time)?.scope ?? {};
         // A line's own course outweighs one that heads the whole table.
         if (own.course && !hasCourseColumns) heading.course = heading.courses = undefined;
+        if (time.course) Object.assign(heading, { course: time.course, courses: undefined });
         if (time.timeCs && event)
           reader.found({ timeCs: time.timeCs, event: respell(event), own, heading, line });
         else reader.unread(line, `"${time.text}" is not a time, such as 28.31 or 1:05.20`);

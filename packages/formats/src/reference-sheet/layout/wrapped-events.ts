@@ -1,15 +1,6 @@
 import { parseEventName } from '../scope-cells.ts';
-import { cellsOf, itemsOf, lineOf, type Line } from './lines.ts';
-import { overlaps, spanOf, textOf, wordsAcross, type Word } from './words.ts';
-
-/** The line with `name` in the place of the words `old`. */
-const renamed = (line: Line, old: Word[], name: string): Line =>
-  lineOf({
-    ...line,
-    words: [...line.words.filter((word) => !old.includes(word)), ...wordsAcross(name, old)].sort(
-      (a, b) => a.from - b.from,
-    ),
-  });
+import { cellsOf, itemsOf, renamed, type Line } from './lines.ts';
+import { overlaps, spanOf, textOf, type Word } from './words.ts';
 
 /** An event's name can wrap, with "SCY" or "Relay" on a second line and the times on the first or between the two. */
 export function joinWrappedEvents(lines: Line[]): Line[] {

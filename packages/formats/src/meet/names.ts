@@ -1,1 +1,0 @@
-export { initialOf, parseFamilyFirst, parseName, type Name } from '@swimtrack/core/written-name';
