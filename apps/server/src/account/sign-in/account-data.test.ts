@@ -29,6 +29,7 @@ async function fill(account) {
       swimmerId: 'ada',
       teamId: 'walk-team',
       planId: ROW_ID,
+      id: ROW_ID,
       meetDayId: ROW_ID,
     };
     const values = columns.map(
