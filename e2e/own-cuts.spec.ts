@@ -59,10 +59,10 @@ test.describe('from a published sheet', () => {
     await shot(page, 'own-cuts-dates');
     await button(page, 'Save').click();
 
-    await expect(shown(page, /(in for|qualified in) 3 events/i)).toBeVisible();
+    await expect(shown(page, 'In for 3 events')).toBeVisible();
     await shot(page, 'own-cuts-in');
     await page.reload();
-    await expect(shown(page, /(in for|qualified in) 3 events/i)).toBeVisible();
+    await expect(shown(page, 'In for 3 events')).toBeVisible();
   });
 
   test("an event file gives its cuts and the meet's dates", async ({ page, api }) => {
@@ -112,7 +112,7 @@ test('pasted cuts are mended, saved, and shared as a sheet that another family o
   await button(page, 'Save and aim for this meet').click();
   await giveDates(page);
   await button(page, 'Save').click();
-  await expect(shown(page, /(in for|qualified in) 3 events/i)).toBeVisible();
+  await expect(shown(page, 'In for 3 events')).toBeVisible();
 
   await page.goto('/standards');
   await expect(button(page, 'Type: Your own')).toBeVisible();
@@ -151,7 +151,7 @@ test.describe(() => {
     await page.getByLabel('Meet’s name').fill('Summer League Finals');
     await giveDates(page);
     await button(page, 'Save').click();
-    await expect(shown(page, /(in for|qualified in) 1 event/i)).toBeVisible();
+    await expect(shown(page, 'In for 1 event')).toBeVisible();
 
     await page.goto('/standards');
     await row(page, /^Change these cuts/).click();

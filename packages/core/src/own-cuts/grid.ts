@@ -9,7 +9,7 @@ export interface CutsPage extends AgeBand {
   level: string;
 }
 
-export const isOnPage = (cut: CutKey, page: CutsPage): boolean =>
+const isOnPage = (cut: CutKey, page: CutsPage): boolean =>
   cut.sex === page.sex && cut.level === page.level && bandName(cut) === bandName(page);
 
 export interface GridLine {

@@ -12,7 +12,7 @@ export const DESTINATIONS: Record<FileContents['kind'], string | null> = {
   psychSheet: '/swimmers/heat-sheet',
   timeline: '/swimmers/heat-sheet',
 
-  standards: '/standards/review',
+  standards: '/standards/own',
 
   events: '/swimmers/event-file',
 

@@ -13,6 +13,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { CutsEditor } from './cuts-editor';
 import { CutsFrame } from './cuts-frame';
 import { BLANK_DRAFT, copyOf, type Draft } from './draft';
+import { FileReview } from './file-review';
 import { useFirstSave } from './use-first-save';
 
 const Missing = ({ from }: { from: Loadable<unknown> }) => (
@@ -47,12 +48,13 @@ function Change({ cuts }: { cuts: OwnCuts }) {
   );
 }
 
-/** Changes the own cuts with this `id`, or starts new ones: from the publication in `copy`, or from nothing. */
+/** Changes the own cuts with this `id`, or starts new ones: from `files`, from the publication in `copy`, or from nothing. */
 export function OwnCutsScreen() {
-  const { id, copy } = useLocalSearchParams<{ id?: string; copy?: string }>();
+  const { id, files, copy } = useLocalSearchParams<Partial<Record<'id' | 'files' | 'copy', string>>>();
   const own = useOwnCuts();
   const original = usePublication(copy);
   if (!useUser()) return <Missing from={own} />;
+  if (files) return <FileReview ids={files} />;
   if (id) {
     const cuts = own.data?.find((each) => each.id === id);
     return cuts ? <Change key={id} cuts={cuts} /> : <Missing from={own} />;

@@ -192,7 +192,7 @@ export function EventFileScreen() {
         <Button
           kind="quiet"
           label="Not entering a team? Keep just the cuts"
-          onPress={() => router.push({ pathname: '/standards/review', params: { files } })}
+          onPress={() => router.push({ pathname: '/standards/own', params: { files } })}
         />
       )}
     </Screen>

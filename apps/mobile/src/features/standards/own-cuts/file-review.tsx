@@ -1,6 +1,5 @@
 import type { FileAnswers } from '@swimtrack/api/files';
 import { countOf } from '@swimtrack/core/numbers';
-import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { QuestionForm } from '@/parts/files/question-form';
@@ -65,8 +64,7 @@ function Review({ files }: { files: [OpenedFile, ...OpenedFile[]] }) {
 }
 
 /** What was read from a file or pasted text, once everything that it leaves unsaid has been asked. */
-export function ReviewScreen() {
-  const ids = useLocalSearchParams<{ files?: string }>().files;
+export function FileReview({ ids }: { ids: string }) {
   const files = useOpenedFiles(ids);
   const asking = files.find(({ contents }) => contents.questions.length > 0);
   if (files.length > 0 && !asking)

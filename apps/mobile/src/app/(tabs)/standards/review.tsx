@@ -1,1 +1,0 @@
-export { ReviewScreen as default } from '@/features/standards/own-cuts/review-screen';
