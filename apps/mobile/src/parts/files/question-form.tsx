@@ -1,4 +1,5 @@
 import type { FileAnswers, FileQuestion } from '@swimtrack/api/files';
+import { slugOf } from '@swimtrack/core/names';
 import { readTypedDate } from '@swimtrack/core/written-date';
 import { useState } from 'react';
 import { DateField } from '@/parts/fields/date-field';
@@ -18,7 +19,14 @@ interface AnswerProps {
 }
 
 function Columns({ question: { fields = [], choices }, answer }: AnswerProps) {
-  const [headings, setHeadings] = useState<Record<string, string>>({});
+  const [headings, setHeadings] = useState(() =>
+    Object.fromEntries(
+      fields.map((field) => [
+        field,
+        choices.find((heading) => slugOf(heading) === slugOf(fieldLabel(field))) ?? '',
+      ]),
+    ),
+  );
   const chosen = Object.entries(headings).filter(([, heading]) => heading);
   return (
     <>
@@ -115,7 +123,9 @@ export function QuestionForm({ message, question, onAnswer }: QuestionFormProps)
           {QUESTIONS[question.option] ?? 'What is missing?'}
         </Text>
         <Text variant="small" tone="muted">
-          {capitalized(message)}
+          {question.option === 'columns'
+            ? 'Tap the heading of each one that the sheet has.'
+            : capitalized(message)}
         </Text>
       </Column>
       {question.preview && <SheetPreview preview={question.preview} />}

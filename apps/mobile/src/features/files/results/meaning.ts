@@ -5,6 +5,7 @@ import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
 import { hasSameOutcome, isWithdrawal } from '@swimtrack/core/own-times/kept-swims';
 import { outcomeText, stands } from '@swimtrack/core/swim';
 import { formatTime } from '@swimtrack/core/time';
+import { capitalized } from '@/parts/files/question-wording';
 import { competitorOf } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { yardsticksOf, type Yardsticks } from '@/resources/yardsticks';
@@ -19,13 +20,20 @@ export function someSwims(swims: readonly FileResult[]): string {
 }
 
 /** What keeping it does to the times that the swimmer has. */
-export function changeOf({ swim, problem, earlier, typed }: OfferedSwim): string | undefined {
+export function changeOf({ swim, problem, earlier, typed, wasOverruled }: OfferedSwim): string | undefined {
   if (problem) return `Can't be kept: ${problem}`;
+  if (wasOverruled)
+    return `A later file ${earlier ? `gave ${outcomeText(earlier)}` : 'left it out'}. Tick to go back to this`;
   if (typed) return `Replaces the ${outcomeText(typed)} that you typed`;
   if (!earlier) return undefined;
   const was = `the ${outcomeText(earlier)} from ${earlier.file?.name}`;
   if (isWithdrawal(swim)) return `Not in these results. Tick to remove ${was}`;
   return hasSameOutcome(swim, earlier) ? `Adds detail to ${was}` : `Corrects ${was}`;
+}
+
+function againstBest(dropCs: number): string {
+  if (dropCs === 0) return 'Equals the best';
+  return dropCs > 0 ? `Best, dropped ${formatTime(dropCs)}` : `${formatTime(-dropCs)} off the best`;
 }
 
 /** "Best, dropped 1.20 · first A · makes State". */
@@ -45,20 +53,13 @@ export function meaningOf(
   const dropCs = bestBefore ? bestBefore.timeCs - swim.timeCs : null;
   // Every swim here is unofficial, which the screen says once.
   const doubts = doubtLine({ doubts: doubtsOfAll(cuts).filter((doubt) => doubt !== 'unofficial') });
-  const time =
-    dropCs === null
-      ? 'First on record'
-      : dropCs > 0
-        ? `Best, dropped ${formatTime(dropCs)}`
-        : dropCs === 0
-          ? 'Equals the best'
-          : `${formatTime(-dropCs)} off the best`;
   const earned = joinFacts(
     ...cuts.map(({ name, isMotivational }) => (isMotivational ? `first ${name}` : `makes ${name}`)),
     goals.length > 0 && 'goal reached',
   );
+  const time = dropCs === null ? !earned && 'First on record' : againstBest(dropCs);
   return {
-    text: joinFacts(time, earned) + (doubts && ` (${doubts})`),
+    text: capitalized(joinFacts(time, earned)) + (doubts && ` (${doubts})`),
     isGood: Number(dropCs) > 0 || earned !== '',
   };
 }

@@ -19,6 +19,8 @@ export interface OfferedSwim {
   earlier?: AccountSwim;
   /** The typed time that gives way to it. */
   typed?: OwnTime;
+  /** It was kept once, and a later file corrected or withdrew it. */
+  wasOverruled?: boolean;
 }
 
 /** What the open files would change for one swimmer. */
@@ -56,12 +58,10 @@ export function offerFor(
     .map((swim) => ({ swim, problem: keptSwimProblem(swim, today, birthday) ?? undefined }));
   const sound = checked.flatMap(({ swim, problem }) => (problem ? [] : swim));
 
-  // A swim that a later file has corrected is still known, so opening the first again does not bring it back.
   const stored = new Map(groupsOf(sources.kept, raceAtMeet).map((race) => [raceAtMeet(race[0]), race]));
   const isStored = (swim: KeptSwim) =>
     stored.get(raceAtMeet(swim))?.some((other) => isSameMeet(swim, other) && !improvesOn(swim, other));
-  const changedRaces = new Set(sound.filter((swim) => !isStored(swim)).map(raceAtMeet));
-  const kept = [...sources.kept, ...sound.filter((swim) => changedRaces.has(raceAtMeet(swim)))];
+  const kept = [...sources.kept, ...sound];
   const { swims, birthWindow } = accountSwims(swimmer, sources.official, sources.typed, kept);
 
   const counted = new Set(swims.map(({ id }) => id));
@@ -85,7 +85,12 @@ export function offerFor(
   const rows = [
     ...checked
       .filter(({ swim, problem }) => problem ?? counted.has(swim.id))
-      .map((row) => ({ ...row, earlier: earlier.get(row.swim), typed: replaced.get(row.swim.id) })),
+      .map((row) => ({
+        ...row,
+        earlier: earlier.get(row.swim),
+        typed: replaced.get(row.swim.id),
+        wasOverruled: isStored(row.swim),
+      })),
     ...[...lacking].map(([swim, was]) => ({ swim, earlier: was })),
   ];
   return {
@@ -95,9 +100,11 @@ export function offerFor(
   };
 }
 
-/** A withdrawal is never ticked for the user: the file may hold only part of the race. */
-export const isTicked = ({ swim, problem }: OfferedSwim, toggled: ReadonlySet<string>): boolean =>
-  !problem && toggled.has(swim.id) === isWithdrawal(swim);
+/** The user must tick a withdrawal, since a file may hold only part of a race, and a return to an older result. */
+export const isTicked = (
+  { swim, problem, wasOverruled = false }: OfferedSwim,
+  toggled: ReadonlySet<string>,
+): boolean => !problem && toggled.has(swim.id) === (isWithdrawal(swim) || wasOverruled);
 
 /** A known swim goes along with a new one of the same race and round, which would otherwise read as its correction. */
 export function swimsToKeep({ rows, known }: Offer, toggled: ReadonlySet<string>): KeptSwim[] {
