@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 export interface PickedFile {
   name: string;
@@ -9,16 +9,15 @@ export interface PickedFile {
 }
 
 /** A file that the picker or another app handed over. */
-export const fileAt = (uri: string, name = decodeURIComponent(Paths.basename(uri))): PickedFile => ({
-  name,
-  size: new File(uri).size,
-  bytes: () => new File(uri).bytes(),
-});
+export function fileAt(uri: string): PickedFile {
+  const file = new File(uri);
+  return { name: file.name, size: null, bytes: () => file.bytes() };
+}
 
 /** Offers every type, since a phone knows none for .hy3 or .ev3. Empty if the user cancels. */
 export async function pickFiles(): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ multiple: true });
-  return assets?.map(({ uri, name }) => fileAt(uri, name)) ?? [];
+  return assets?.map(({ uri, name, size = null }) => ({ ...fileAt(uri), name, size })) ?? [];
 }
 
 /** Only a browser has drag and drop. Returns a function that stops watching. */

@@ -33,8 +33,8 @@ const isClose = (a: string, b: string) =>
  */
 export function nameLikeness(a: NameParts, b: NameParts): 'same' | 'close' | 'family' | null {
   const [ours, theirs] = [a.rest.at(-1), b.rest.at(-1)];
-  if (!ours || !theirs) return isClose(a.given, b.given) || a.given === b.given ? 'close' : null;
   if (a.given + a.rest.join('') === b.given + b.rest.join('')) return 'same';
+  if (!ours || !theirs) return isClose(a.given, b.given) || a.given === b.given ? 'close' : null;
   if (a.given === b.given && ours === theirs) {
     // Twins can share a first word: Mary Kate and Mary Ann.
     return oneStartsOther(a.rest.slice(0, -1).join(''), b.rest.slice(0, -1).join('')) ? 'same' : 'close';

@@ -2,7 +2,7 @@ import type { FileAnswers, FileQuestion } from '@swimtrack/api/files';
 import { slugOf } from '@swimtrack/core/names';
 import { readTypedDate } from '@swimtrack/core/written-date';
 import { useState } from 'react';
-import { DateField } from '@/parts/fields/date-field';
+import { DateField } from '../fields/date-field';
 import { useSavedSwimmers } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { Button } from '@/ui/button';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_KEPT_SWIMS_PER_SWIMMER } from '@swimtrack/api/kept-swims';
 import { afterAll, expect, test } from 'vitest';
 import { testServer } from '../../../test/server.ts';
+import { importFeed } from '../../results/import/import-reading.ts';
 
 const server = await testServer({ cleanUp: afterAll });
 
@@ -28,7 +29,7 @@ test('a file adds its swimmers and swims once, however often it is sent', async 
   const [ada, fileId] = [newSwimmer('Ada Quill'), randomUUID()];
   const splits = [{ distance: 50, timeCs: 3010 }];
   const swims = [swimOf(ada, 6350, { place: 3, splits }), swimOf(ada, null, { event: '50 BK', dq: true })];
-  for (const _ of [1, 2]) expect((await keep(fileId, swims, [ada])).status).toBe(200);
+  for (let sent = 0; sent < 2; sent++) expect((await keep(fileId, swims, [ada])).status).toBe(200);
 
   const { birthday, ...details } = ada;
   expect(await items('savedSwimmers')).toMatchObject([
@@ -85,7 +86,7 @@ test("nothing is kept past the plan's limit or a swimmer's room, or beside an im
   expect([await items('savedSwimmers'), await items('keptFiles')]).toEqual([[], []]);
 
   const half = () => Array.from({ length: MAX_KEPT_SWIMS_PER_SWIMMER / 2 }, () => swimOf(ada, 6350));
-  for (const _ of [1, 2]) await keep(randomUUID(), half(), [ada]);
+  for (let sent = 0; sent < 2; sent++) await keep(randomUUID(), half(), [ada]);
   expect((await keep(randomUUID(), [swimOf(ada, 6350)])).body.error.code).toBe('too_large');
 });
 
@@ -99,7 +100,7 @@ test("kept swims reach a goal, follow a link, and give way to the official swim'
   await keep(randomUUID(), [swimOf(ada, 6350)]);
   expect(await items('timeGoals')).toMatchObject([{ baselineCs: 6600, currentCs: 6350, status: 'achieved' }]);
 
-  await server.importFeed({
+  await importFeed(server, {
     swimmers: [{ id: 'ada', name: 'Ada Quill', sex: 'F' }],
     meets: [{ id: 'fall', name: 'Fall Classic', startDate: '2025-11-14', course: 'SCY' }],
     swims: [

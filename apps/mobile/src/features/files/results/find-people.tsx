@@ -2,9 +2,11 @@ import { groupsOf } from '@swimtrack/core/groups';
 import { nameWords, startsWords } from '@swimtrack/core/names';
 import { countOf } from '@swimtrack/core/numbers';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { SelectChip } from '@/ui/chip';
 import { Row, Section } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { SearchField } from '@/ui/search-field';
 import { Text } from '@/ui/text';
 import { ClubRoster } from './club-roster';
@@ -14,10 +16,17 @@ import { PersonRow } from './person-row';
 const MOST_SHOWN = 8;
 const NO_TEAM = 'No team given';
 
-const clubOf = ({ team, lsc }: Entrant) => (team ? team + (lsc ? ` (${lsc})` : '') : NO_TEAM);
+export const clubOf = ({ team, lsc }: Entrant) => (team ? team + (lsc ? ` (${lsc})` : '') : NO_TEAM);
+
+interface FindPeopleProps {
+  others: Entrant[];
+  title: string;
+  /** A squad's club, whose new swimmers must not go unnoticed. */
+  ownClub?: string;
+}
 
 /** Finds a child by name, or a whole club, among the people who are not in the space yet. */
-export function FindPeople({ others, title }: { others: Entrant[]; title: string }) {
+export function FindPeople({ others, title, ownClub }: FindPeopleProps) {
   const [search, setSearch] = useState('');
   const [club, setClub] = useState<string>();
   const text = useDeferredValue(search);
@@ -49,9 +58,25 @@ export function FindPeople({ others, title }: { others: Entrant[]; title: string
       })),
     [clubs],
   );
+  const newcomers = options.find(({ value }) => value === ownClub);
 
   return (
     <Section title={title}>
+      {newcomers && !roster && (
+        <Notice
+          tone="accent"
+          action={
+            <Button
+              kind="quiet"
+              label="Show"
+              spokenLabel="Show who is not saved"
+              onPress={() => setClub(ownClub)}
+            />
+          }
+        >
+          Not saved yet: {newcomers.detail} of {ownClub}.
+        </Notice>
+      )}
       {named.length > MOST_SHOWN && (
         <SearchField
           label="Search the file"

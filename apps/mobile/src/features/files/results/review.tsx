@@ -1,7 +1,9 @@
 import { compareDates } from '@swimtrack/core/calendar';
 import { meetKey } from '@swimtrack/core/club/meets';
+import { groupsOf } from '@swimtrack/core/groups';
 import { countOf, formatCount } from '@swimtrack/core/numbers';
 import { writtenAs } from '@swimtrack/core/own-times/who-is-who';
+import { useIsMutating } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IsThis } from '@/parts/files/is-this';
@@ -19,7 +21,7 @@ import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { FindPeople } from './find-people';
+import { clubOf, FindPeople } from './find-people';
 import { seeCuts, type KeptSummary } from './kept';
 import { someSwims } from './meaning';
 import { MissingDetails } from './missing-details';
@@ -30,6 +32,11 @@ import type { Review } from './use-review';
 
 /** A family sees every swim at once, and a squad one line a swimmer. */
 const MOST_IN_FULL = 4;
+
+function commonestClub({ offers }: Review): string | undefined {
+  const clubs = offers.flatMap(({ entrants: [first] }) => (first ? clubOf(first) : []));
+  return groupsOf(clubs, String).sort((a, b) => b.length - a.length)[0]?.[0];
+}
 
 function Headline({ review: { offers, swimCount } }: { review: Review }) {
   const swimmers = offers.filter(({ entrants }) => entrants.some(({ swims }) => swims.length > 0));
@@ -108,7 +115,17 @@ export function ResultsReview({ files, review, onKept }: ReviewProps) {
     onKept({ swimCount, swimmers, fileIds: files.map(({ id }) => id), reportOn });
   });
 
-  const Offer = offers.length > MOST_IN_FULL ? SwimmerSummary : SwimmerSwims;
+  // A club from several files arrives in steps, and keeping too soon would keep only part of it.
+  const isBusy = useIsMutating() > 0;
+  const isSquad = offers.length > MOST_IN_FULL;
+  const Offer = isSquad ? SwimmerSummary : SwimmerSwims;
+  const finder = others.length > 0 && (
+    <FindPeople
+      others={others}
+      title={offers.length > 0 ? 'Anyone else?' : 'Find your swimmer'}
+      ownClub={isSquad ? commonestClub(review) : undefined}
+    />
+  );
   const asked = questions.map(({ person, profile }) => (
     <IsThis
       key={profile.swimmer.id + writtenAs(person)}
@@ -124,14 +141,13 @@ export function ResultsReview({ files, review, onKept }: ReviewProps) {
         <UnreadLines lines={unread} />
         <MissingDetails offers={offers} />
         {asked}
+        {isSquad && finder}
         <Gradually first={10}>
           {offers.map((offer) => (
             <Offer key={offer.after.swimmer.id} offer={offer} ticks={ticks} />
           ))}
         </Gradually>
-        {others.length > 0 && (
-          <FindPeople others={others} title={offers.length > 0 ? 'Anyone else?' : 'Find your swimmer'} />
-        )}
+        {!isSquad && finder}
         <Remarks files={files} />
       </Scroller>
       {offers.length > 0 && (
@@ -142,7 +158,7 @@ export function ResultsReview({ files, review, onKept }: ReviewProps) {
             <Button
               label={`Keep ${countOf(swimCount, 'swim')}`}
               disabled={swimCount === 0}
-              busy={keep.isPending}
+              busy={isBusy}
               onPress={keep.mutate}
             />
           ) : (

@@ -44,7 +44,7 @@ function EventCard({
         <Text variant="heading" grow>
           {eventName(event)}
         </Text>
-        {swim?.unofficial && <Tag label="Unofficial" />}
+        {swim?.unofficial && <Tag label={swim.file ? 'Results file' : 'Unofficial'} />}
         {points === null ? <Tag label="Missing" tone="warning" /> : <Text variant="figure">{points}</Text>}
       </Row>
       {points !== null && (

@@ -73,9 +73,11 @@ test('a time typed with no signal survives a relaunch and is sent once', async (
   await press('Save time');
   expect(await screen.findByText('5.20 is too fast for a 100 Free')).toBeOnTheScreen();
   await fireEvent.changeText(screen.getByLabelText('Time'), '10430');
+  await fireEvent.changeText(screen.getByLabelText('Date swum'), '11/14/2026');
   await press('Save time');
   expect(await screen.findByText(/^The official swim is already here: Meet b/)).toBeOnTheScreen();
   await fireEvent.changeText(screen.getByLabelText('Time'), '10350');
+  await press('Today');
   await press('Save and add another');
   await screen.findByText('Saved 100 Free 1:03.50');
 

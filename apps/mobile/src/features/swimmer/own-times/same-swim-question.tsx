@@ -53,7 +53,11 @@ export function SameSwimQuestion({ profile: { sources, swims } }: { profile: Swi
             />
           </Card>
           <Text variant="small" tone="muted">
-            Until you answer, {likeness === 'likely' ? 'only the one in the results counts' : 'both count'}.
+            Until you answer,{' '}
+            {likeness === 'likely'
+              ? `only the ${official.file ? 'file’s' : 'official'} swim counts`
+              : 'both count'}
+            .
           </Text>
           <Button label="Same swim: remove mine" onPress={answerWith(() => deleteTime(own))} />
           <Button kind="secondary" label="Two swims: keep both" onPress={answerWith(keepBoth)} />

@@ -41,7 +41,7 @@ function Best({ best, first }: { best: Standing<AccountSwim>; first: Standing<Ac
   return (
     <Row wrap>
       <Time cs={best.timeCs} variant="hero" />
-      {best.unofficial && <Tag label="Unofficial" />}
+      {best.unofficial && <Tag label={best.file ? 'Results file' : 'Unofficial'} />}
       <Text variant="small" tone="muted" grow style={styles.since}>
         {first && droppedCs > 0
           ? `${formatTime(droppedCs)} faster since ${formatDate(first.date.slice(0, 7))}`
