@@ -25,9 +25,12 @@ async function signUp(page, email) {
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password').fill(PASSWORD);
   await press(page, 'Create account');
+  await press(page, 'Skip');
+  await expect(page.getByText('Bring their times')).toBeVisible();
+  await press(page, 'Skip');
 }
 
-test('a first visit leads to a first cut in eight taps and five short fields', async ({ page }) => {
+test('a first visit that skips the first run still leads to a first cut', async ({ page }) => {
   await signUp(page, 'newcomer@example.com');
   await press(page, 'Add a swimmer yourself');
   await page.getByLabel('Name', { exact: true }).fill('Ada Brookvale');

@@ -95,3 +95,43 @@ test('results imported while the app is closed, and a DQ while it is open, are t
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect.poll(() => seenKeys(page)).toEqual([]);
 });
+
+test("a meet's cut made on a meet day is the headline, and a time filled in is no news", async ({
+  page,
+  server,
+  signIn,
+  api,
+}) => {
+  const [swimmerId, times] = ['news-tess', '/users/me/savedSwimmers/news-tess/ownTimes'];
+  await server.importFeed({ swimmers: [{ id: swimmerId, name: 'Tess Newsome', sex: 'F', birthYear: 2014 }] });
+  await signIn({ saved: [swimmerId] });
+  const publicationId = crypto.randomUUID();
+  await api('PUT', `/users/me/ownStandards/${publicationId}`, {
+    name: 'Harbor State Championships',
+    shortName: 'State',
+    validFrom: '2026-09-01',
+    meetStart: '2027-03-12',
+    times: ['50 FR', '50 BK'].map((event) => ({ sex: 'F', course: 'SCY', event, timeCs: 3300 })),
+  });
+  await api('PUT', `/users/me/meetPlans/${publicationId}`, { publicationId });
+  await page.goto('/swimmers');
+  await expect.poll(() => seenKeys(page)).toHaveLength(1);
+
+  const swum = { course: 'SCY', date: '2027-01-05', timeCs: 3290, meetName: 'Winter Invite' };
+  await api('PUT', times, {
+    times: [
+      { ...swum, id: crypto.randomUUID(), event: '50 FR', meetStartDate: swum.date },
+      { ...swum, id: crypto.randomUUID(), event: '50 BK' },
+    ],
+  });
+  await page.reload();
+  await expect(page.getByTestId('whats-new')).toContainText('Tess made State in the 50 Freeunofficial time');
+  await shot(page, 'news-state');
+  await page.getByTestId(`swimmer-${swimmerId}`).click();
+  await expect(page.getByTestId('next-meet')).toContainText('In for 2 events');
+  await shot(page, 'news-profile');
+  await page.getByTestId('profile-news').getByText('What’s new').click();
+  await expect(page.getByTestId('news-headline')).toContainText('Tess made State in the 50 Free');
+  await expect(page.getByTestId('story')).toHaveCount(1);
+  await shot(page, 'news-headline');
+});

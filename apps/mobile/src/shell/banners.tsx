@@ -28,7 +28,7 @@ export function DemoStrip() {
       maxFontSizeMultiplier={1.1}
       style={{ backgroundColor, padding: space.xs }}
     >
-      Demo data: made-up swimmers, real cuts and records
+      Demo data: the swimmers and State meet are made up
     </Text>
   );
 }

@@ -51,8 +51,9 @@ export function newsOf<S extends NewsSwim, G extends NewsGoal>(
   { goals, seenOn, ...sources }: CutSources & { goals: readonly G[]; seenOn: string },
 ): News<S, G>[] {
   const withdrawn = gone.map(({ was }) => was);
-  // A typed time is no news, but it is a best to beat and may already hold a cut.
-  const known = [...kept, ...swimmer.swims.filter(({ unofficial }) => unofficial)];
+  // An own time that was left out of the comparison is no news, but it is a best to beat and may hold a cut.
+  const compared = new Set<NewsSwim>([...kept, ...added]);
+  const known = [...kept, ...swimmer.swims.filter((swim) => swim.unofficial && !compared.has(swim))];
   const before = [...known, ...withdrawn];
   const after = [...known, ...added];
 

@@ -12,6 +12,7 @@ import { goBack, Screen } from '@/shell/screen';
 import { Button } from '@/ui/button';
 import { FormField } from '@/ui/form-field';
 import { Text } from '@/ui/text';
+import { noteSignUp } from '@/resources/first-run';
 import { signIn, signUp } from '@/resources/sign-in';
 import { EmailField, NewPasswordField, PasswordField } from './fields';
 
@@ -94,7 +95,10 @@ const CredentialsScreen = ({ mode }: { mode: CredentialsMode }) => (
     <CredentialsForm
       mode={mode}
       onSwitch={(other) => router.replace(other === 'signIn' ? '/sign-in' : '/sign-up')}
-      onSignedIn={() => goBack('/swimmers')}
+      onSignedIn={() => {
+        if (mode === 'signUp') noteSignUp();
+        goBack('/swimmers');
+      }}
     />
     <ServerRow />
   </Screen>

@@ -19,6 +19,8 @@ export const progressionLink = (swimmerId: string, { event, course }: Race) =>
 export const addTimesLink = (swimmerId: string, race?: Race) =>
   under(swimmerId, '/times', race && { event: race.event, course: race.course });
 
+export const pasteTimesLink = (swimmerId: string) => under(swimmerId, '/times', { way: 'paste' });
+
 export const editTimeLink = (swimmerId: string, timeId: string) => under(swimmerId, '/times', { timeId });
 
 /** The birthday, and all else that an account can change about a saved swimmer. */

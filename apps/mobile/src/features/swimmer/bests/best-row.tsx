@@ -11,7 +11,7 @@ import { Time } from '@/parts/time';
 import { Box } from '@/platform/elements';
 import type { Season } from '@/resources/season';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { ruleAbove, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -45,20 +45,20 @@ export const BestRow = memo(function BestRow({
         style={styles.top}
       >
         <Row>
-          <Column gap="none" grow>
-            <Text bold>{eventName(best.event)}</Text>
-            <Text variant="small" tone="muted" numberOfLines={2}>
-              {joinFacts(
-                best.unofficial && 'Unofficial',
-                best.meetName,
-                formatDate(best.date, today),
-                best.leadOff && 'lead-off',
-              )}
-            </Text>
-          </Column>
+          <Text variant="heading" grow>
+            {eventName(best.event)}
+          </Text>
           <Time cs={best.timeCs} variant="figure" />
           {ladder?.reached && <LevelBadge level={ladder.reached.level} />}
         </Row>
+        <Text variant="small" tone="muted" style={styles.source}>
+          {joinFacts(
+            best.unofficial && 'Unofficial',
+            best.meetName,
+            formatDate(best.date, today),
+            best.leadOff && 'lead-off',
+          )}
+        </Text>
         {ladder && <SlimLadder ladder={ladder} />}
       </Touchable>
       <Row spread wrap style={styles.foot}>
@@ -80,6 +80,7 @@ export const BestRow = memo(function BestRow({
 
 const useStyles = themedStyles((colors) => ({
   ruled: ruleAbove(colors),
-  top: { gap: space.sm, paddingHorizontal: 14, paddingTop: 10 },
+  source: { marginBottom: space.sm },
+  top: { paddingHorizontal: 14, paddingTop: 10 },
   foot: { minHeight: 44, rowGap: 0, paddingHorizontal: 14 },
 }));

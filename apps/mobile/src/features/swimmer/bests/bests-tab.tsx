@@ -3,6 +3,7 @@ import { sourceLine } from '@swimtrack/core/standards/names';
 import Timer from 'lucide-react-native/icons/timer';
 import { useDeferredValue, useMemo } from 'react';
 import { CourseChips, useCourseChoice } from '@/parts/course-choice';
+import { OpenFileButton } from '@/parts/files/open-file-button';
 import type { Season } from '@/resources/season';
 import { useNationalMeets } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
@@ -11,7 +12,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Gradually } from '@/ui/gradually';
-import { Grid } from '@/ui/layout';
+import { Grid, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
@@ -52,7 +53,10 @@ export function BestsTab({ profile, season }: { profile: SwimmerProfile; season:
     ));
   return (
     <>
-      <CourseChips profile={profile} />
+      <Row spread wrap>
+        <CourseChips profile={profile} />
+        <OpenFileButton kind="quiet" />
+      </Row>
       {!national.data && national.error && (
         <Notice action={<Button kind="quiet" label="Try again" onPress={national.refetch} />}>
           The national cuts are not on this device yet.

@@ -82,7 +82,7 @@ export function MeetHeadline({ swimmerId, meet, events }: MeetStanding<PlannedMe
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexGrow: 1, justifyContent: 'space-between', overflow: 'hidden' },
+  card: { flexGrow: 1, justifyContent: 'center', gap: 10, overflow: 'hidden' },
   pills: { gap: 5 },
   pill: {
     flexShrink: 1,

@@ -63,8 +63,8 @@ export function MeetInvitation({ profile, planned }: { profile: SwimmerProfile; 
         <Button
           grow
           kind="secondary"
-          label="Bring its cuts"
-          onPress={() => router.push(addCutsLink(swimmerId))}
+          label="Bring its own cuts"
+          onPress={() => router.push(addCutsLink(swimmerId), { withAnchor: true })}
         />
       </Row>
       {isPicking && (

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { MeetsAtHand } from '@/parts/meet-day/meets-at-hand';
 import type { Season } from '@/resources/season';
 import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
 import { Column, Row } from '@/ui/layout';
@@ -18,18 +19,23 @@ export function SeasonGlance({ profile, season }: { profile: SwimmerProfile; sea
       {!next && isSaved(swimmer) && <MeetInvitation profile={profile} planned={season.sources.meets} />}
     </>
   );
+  const meetDays = <MeetsAtHand swimmerId={swimmer.id} />;
   const closest = <ClosestCuts profile={profile} closest={season.closest} />;
   if (isWide && (next || isSaved(swimmer)) && season.closest.length > 0) {
     return (
-      <Row gap="lg" style={styles.sideBySide}>
-        <Column grow>{headline}</Column>
-        <Column grow>{closest}</Column>
-      </Row>
+      <>
+        <Row gap="lg" style={styles.sideBySide}>
+          <Column grow>{headline}</Column>
+          <Column grow>{closest}</Column>
+        </Row>
+        {meetDays}
+      </>
     );
   }
   return (
     <>
       {headline}
+      {meetDays}
       {closest}
     </>
   );

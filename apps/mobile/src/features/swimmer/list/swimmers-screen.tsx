@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { lazy, Suspense } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSavedSwimmers, useSelectedSwimmer, selectSwimmer } from '@/resources/swimmers';
+import { useFirstRun } from '../first-run/use-first-run';
 import { NewsBanner } from '../news/news-banner';
 import { MEET_DAYS_LINK } from '@/parts/meet-day/links';
 import { MeetsAtHand } from '@/parts/meet-day/meets-at-hand';
@@ -27,6 +28,7 @@ const openProfile = ({ id }: Swimmer) => router.push(profileLink(id));
 const showBeside = ({ id }: Swimmer) => selectSwimmer(id);
 
 function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
+  useFirstRun(saved.length > 0);
   const search = useSearch();
   const selected = useSelectedSwimmer();
   const beside = useWindowDimensions().width >= TWO_PANE_WIDTH ? selected : undefined;

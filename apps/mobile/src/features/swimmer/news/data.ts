@@ -18,6 +18,12 @@ export function topicOf(story: Story): (typeof TOPICS)[number] {
   return story.kind === 'goal' && story.isReached ? 'goal' : 'correction';
 }
 
+/** The cuts of meets that a story made, which matter more than a level. */
+export const meetCutsOf = (story: Story) =>
+  story.kind === 'swim' ? story.cuts.filter(({ isMotivational }) => !isMotivational) : [];
+
+const rankOf = (story: Story) => TOPICS.indexOf(topicOf(story)) - (meetCutsOf(story).length > 0 ? 0.5 : 0);
+
 /** The banner has told a whole squad's news by the time that the screen opens. */
 const told = new WeakMap<Unseen, { against: Yardsticks; stories: Story[] }>();
 
@@ -38,7 +44,7 @@ function storiesOf(unseen: Unseen, against: Yardsticks): Story[] {
   return stories;
 }
 
-/** Corrections first, since they may change an entry; then cuts, goals and bests. */
+/** Corrections first, since they may change an entry; then meets' cuts, levels, goals and bests. */
 export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
   const yardsticks = useYardsticks();
   const all = yardsticks.data;
@@ -49,7 +55,7 @@ export function useStories(unseen: readonly Unseen[]): Loadable<Story[]> {
         const own = all.goals.filter(({ swimmerId }) => swimmerId === each.profile.swimmer.id);
         return storiesOf(each, { ...all, goals: own });
       })
-      .sort((a, b) => TOPICS.indexOf(topicOf(a)) - TOPICS.indexOf(topicOf(b)));
+      .sort((a, b) => rankOf(a) - rankOf(b));
   }, [unseen, all]);
   return withData([yardsticks], stories);
 }

@@ -1,13 +1,15 @@
 import { formatDate } from '@swimtrack/core/calendar';
+import { eventName } from '@swimtrack/core/event';
 import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutDoubts, cutNames } from '@swimtrack/core/news/wording';
 import { countOf } from '@swimtrack/core/numbers';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
+import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/parts/goal-wording';
 import { raceName } from '@/parts/race-name';
 import { joinFacts } from '@/ui/wording';
-import { topicOf, TOPICS, type Story } from './data';
+import { meetCutsOf, topicOf, TOPICS, type Story } from './data';
 
 const dropLine = ({ isBest, dropCs }: SwimNews): string | null =>
   dropCs ? `Dropped ${formatTime(dropCs)}` : isBest ? 'First swim' : null;
@@ -32,9 +34,26 @@ export function describe(story: Story, today: string): { title: string; detail: 
     detail: joinFacts(
       formatTime(swim.timeCs),
       dropLine(story),
-      cutDoubts(cuts),
+      cuts.length > 0 ? cutDoubts(cuts) : swim.unofficial && 'unofficial time',
       `${swim.meetName}, ${formatDate(swim.date, today)}`,
     ),
+  };
+}
+
+/** "Maya made State in the 50 Free": the first meet's cut in the news, with all that its swimmer made there. */
+export function headlineOf(stories: readonly Story[]) {
+  const story = stories.find((each) => meetCutsOf(each).length > 0);
+  const first = story && meetCutsOf(story)[0];
+  if (!first) return null;
+  const made = stories
+    .filter(({ profile }) => profile === story.profile)
+    .flatMap(meetCutsOf)
+    .filter(({ name }) => name === first.name);
+  const events = made.length > 1 ? countOf(made.length, 'event') : `the ${eventName(first.event)}`;
+  return {
+    story,
+    title: `${story.profile.swimmer.name.split(' ')[0]} made ${first.name} in ${events}`,
+    doubts: doubtLine({ doubts: doubtsOfAll(made) }),
   };
 }
 

@@ -35,15 +35,18 @@ export const useUnseen = () => useAtomValue(unseenAtom);
 // Signing out, or leaving a space, removes every key that holds its owner's name.
 const prefixOf = (owner: string) => `seen/${owner}/`;
 
-/** Whoever typed a time needs no telling. */
-const officialSwims = ({ swims }: SwimmerProfile) => swims.filter(({ unofficial }) => !unofficial);
+/** Official swims, those from a results file and those of a meet day. Other typed times fill in the past. */
+function resultsOf({ swims, sources }: SwimmerProfile) {
+  const filledIn = new Set(sources.typed.flatMap(({ id, meetStartDate }) => (meetStartDate ? [] : id)));
+  return swims.filter(({ id }) => !filledIn.has(id));
+}
 
 /** Each profile is compared once, since it keeps its identity until its swimmer's data changes. */
 const comparisonOf = remember((_: SwimmerProfile): { unseen?: Promise<Unseen | null> } => ({}));
 
 async function keepAsSeen(owner: string, profile: SwimmerProfile): Promise<null> {
   if (scopeOfOwner(owner).userId !== currentUser()?.id) return null;
-  const seen: Seen = { version: 1, on: dateOf(Date.now()), swims: asSeen(officialSwims(profile)) };
+  const seen: Seen = { version: 1, on: dateOf(Date.now()), swims: asSeen(resultsOf(profile)) };
   await deviceStorage.setItem(prefixOf(owner) + profile.swimmer.id, JSON.stringify(seen));
   return null;
 }
@@ -52,7 +55,7 @@ async function compare(owner: string, profile: SwimmerProfile): Promise<Unseen |
   const stored = await deviceStorage.getItem(prefixOf(owner) + profile.swimmer.id);
   if (!stored) return keepAsSeen(owner, profile);
   const seen = JSON.parse(stored) as Seen;
-  const changes = changesSince(seen.swims, officialSwims(profile));
+  const changes = changesSince(seen.swims, resultsOf(profile));
   return changes && { owner, profile, seenOn: seen.on, changes };
 }
 

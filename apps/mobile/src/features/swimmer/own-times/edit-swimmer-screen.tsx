@@ -56,12 +56,12 @@ function BirthdayForm({ profile, swimmer }: { profile: SwimmerProfile; swimmer: 
 
 function PrivateDetails({ profile, swimmer }: { profile: SwimmerProfile; swimmer: SavedSwimmer }) {
   const [opened] = useState(swimmer);
-  const { id, name, sex, enteredBirthday } = opened;
+  const { id, name, sex, enteredBirthday, teamName, lsc } = opened;
   return (
     <>
       <PrivateSwimmerForm
         swims={profile.swims}
-        start={{ name, sex, birthday: enteredBirthday ?? undefined }}
+        start={{ name, sex, birthday: enteredBirthday ?? undefined, teamName, lsc }}
         action="Save changes"
         onSave={(details, markSaved) =>
           editSwimmerDetails(opened, details)

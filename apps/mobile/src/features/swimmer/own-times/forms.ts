@@ -33,11 +33,15 @@ const birthday = (today: string, swims: Swims) =>
     birthdayProblem(date, today, swims),
   );
 
+const orNull = (text: string) => text || null;
+
 export const privateSwimmerForm = (today: string, swims: Swims) =>
   z.object({
     name: z.string().trim().min(1, "Type the swimmer's name").pipe(privateSwimmer.shape.name),
     sex: privateSwimmer.shape.sex.optional().pipe(z.enum(SEXES, 'Choose which standards apply')),
     birthday: birthday(today, swims),
+    teamName: z.string().trim().transform(orNull).pipe(privateSwimmer.shape.teamName.unwrap()),
+    lsc: z.string().transform(orNull),
   });
 
 export const birthdayForm = (today: string, swims: Swims) => z.object({ birthday: birthday(today, swims) });

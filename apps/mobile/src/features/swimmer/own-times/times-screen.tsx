@@ -21,8 +21,8 @@ import { TimeForm } from './time-form';
 const WAYS = ['Type a time', 'Paste several'] as const;
 
 function AddTimes({ profile }: { profile: SwimmerProfile }) {
-  const params = useLocalSearchParams<{ event?: string; course?: string }>();
-  const [way, setWay] = useState<(typeof WAYS)[number]>(WAYS[0]);
+  const params = useLocalSearchParams<{ event?: string; course?: string; way?: string }>();
+  const [way, setWay] = useState<(typeof WAYS)[number]>(WAYS[params.way === 'paste' ? 1 : 0]);
   const course = COURSES.find((known) => known === params.course) ?? profile.swims[0]?.course ?? 'SCY';
   const event = typeableEvents(course).find((known) => known === params.event) ?? '50 FR';
   const onDone = () => goBack(profileLink(profile.swimmer.id));

@@ -101,5 +101,5 @@ export function ProfileBody({ profile, tab, onTab, children }: ProfileBodyProps)
 
 const useStyles = themedStyles((colors) => ({
   page: { gap: 0 },
-  tabs: { marginTop: space.md, paddingBottom: space.md, backgroundColor: colors.background },
+  tabs: { paddingVertical: space.md, backgroundColor: colors.background },
 }));

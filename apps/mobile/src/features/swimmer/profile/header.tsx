@@ -2,12 +2,10 @@ import { lscName } from '@swimtrack/core/lsc';
 import { countOf } from '@swimtrack/core/numbers';
 import { nextAgeUp } from '@swimtrack/core/season-planning/birthday';
 import { Link, router } from 'expo-router';
-import FileUp from 'lucide-react-native/icons/file-up';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import { isPrivate, isSaved, type SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
-import { pickAndOpen } from '@/parts/files/open-file-button';
 import { useSaveSwimmer } from '@/parts/swimmers/data';
 import { ageOf } from '@/parts/swimmers/describe';
 import { addTimesLink, editSwimmerLink } from '@/parts/swimmers/links';
@@ -48,7 +46,6 @@ export function ProfileActions({ profile: { swimmer } }: { profile: SwimmerProfi
   if (!isSaved(swimmer)) return <Button kind="quiet" label="Save" onPress={() => save(swimmer)} />;
   return (
     <>
-      <IconButton icon={FileUp} label="Open a file" tone="accent" onPress={() => pickAndOpen()} />
       <IconButton
         icon={Plus}
         label="Add times"

@@ -3,6 +3,7 @@ import { startTransition, useEffect } from 'react';
 import { isSaved, selectSwimmer, type SwimmerProfile } from '@/resources/swimmers';
 import { WithProfile } from '@/parts/swimmers/with-profile';
 import { Screen } from '@/shell/screen';
+import { NewsBanner } from '../news/news-banner';
 import { ProfileBody } from './body';
 import { ProfileActions, ProfileFacts } from './header';
 
@@ -23,7 +24,9 @@ function Profile({ profile }: { profile: SwimmerProfile }) {
       back="/swimmers"
       scroll={false}
     >
-      <ProfileBody profile={profile} tab={tab} onTab={(chosen) => router.setParams({ tab: chosen })} />
+      <ProfileBody profile={profile} tab={tab} onTab={(chosen) => router.setParams({ tab: chosen })}>
+        <NewsBanner swimmerId={swimmer.id} />
+      </ProfileBody>
     </Screen>
   );
 }
