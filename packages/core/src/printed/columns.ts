@@ -15,7 +15,7 @@ export interface Columns {
   hasLanes: boolean;
   /** Missing over relays. */
   name: Word | undefined;
-  /** Headed "Age", or "Yr" for a school year. */
+  /** Headed "Age", which a narrow cell breaks after "Ag", or "Yr" for a school year. */
   age: Word | undefined;
   /** Missing where the team has a line of its own. */
   team: Word | undefined;
@@ -57,5 +57,5 @@ export function readColumns({ text, words: printed, keepsLayout }: Line): Column
   const name = find(/^(Name|Athlete)$/);
   const team = find(/^(Team|School|Club)$/);
   if (times.length === 0 || !(name ?? team)) return null;
-  return { hasLanes: /^(Lane|Ln)/.test(text), name, age: find(/^(Age|Yr|Year)$/), team, times, keepsLayout };
+  return { hasLanes: /^(Lane|Ln)/.test(text), name, age: find(/^(Age?|Yr|Year)$/), team, times, keepsLayout };
 }

@@ -50,7 +50,8 @@ function swimmer(
 ): Who {
   const [, letter = '', figures = null] = AGE.exec(middle ?? '') ?? [];
   // "09" is a grade under any heading.
-  const isAge = figures !== null && !figures.startsWith('0') && (columns?.age?.text ?? 'Age') === 'Age';
+  const isAge =
+    figures !== null && !figures.startsWith('0') && (columns?.age?.text ?? 'Age').startsWith('Ag');
   return {
     name: bareName(textOf(name)),
     sex: SEX_LETTERS[letter] ?? null,
@@ -146,7 +147,8 @@ function startOfTimes(words: readonly Word[], teamAt: number, columns: Columns |
 export function readRow(line: Line, columns: Columns | null, isRelay: boolean): Row | null {
   const lead = ROW_NUMBER.exec(line.words[0]?.text ?? '');
   const words = line.words.slice(1);
-  if (!lead || !/\p{L}/u.test(words[0]?.text ?? '')) return null;
+  // A club's name may start with a number, as in "42 Swim".
+  if (!lead || !words.slice(0, isRelay ? 2 : 1).some(({ text }) => /\p{L}/u.test(text))) return null;
   // The number lies left of the names, unless each line was trimmed when it was copied.
   const isInPlace = (line.words[0]?.start ?? 0) < ((columns?.name ?? columns?.team)?.start ?? 0);
   const layout = line.keepsLayout && columns?.keepsLayout && isInPlace ? columns : null;

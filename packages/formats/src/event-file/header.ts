@@ -43,5 +43,10 @@ export const readHyvHeader = (line: Line): Header => ({
   ...commonFacts(line, 1, 5),
   surcharges: { teamCents: null, swimmerCents: null, facilityCents: null },
   limits: { total: null, individual: null, relay: null },
-  ...{ altitudeFeet: null, timesSince: null, entryDeadline: null, city: null, state: null, lsc: null },
+  altitudeFeet: null,
+  timesSince: null,
+  entryDeadline: null,
+  city: null,
+  state: null,
+  lsc: null,
 });

@@ -108,7 +108,14 @@ export function readEventFile(
     events: eventFile.events.flatMap(({ number, sex, ageMin, ageMax, event, hasPrelims, day, session }) =>
       event
         ? {
-            ...{ number, sex, ageMin, ageMax, event, course, day, session },
+            number,
+            sex,
+            ageMin,
+            ageMax,
+            event,
+            course,
+            day,
+            session,
             round: hasPrelims ? 'prelim' : 'final',
             startsAt: starts.get(session) ?? null,
             entryCount: null,
@@ -117,8 +124,11 @@ export function readEventFile(
         : [],
     ),
     sessions: eventFile.sessions.map(({ number, day, startsAt }) => ({
-      ...{ number, day, startsAt },
-      ...{ title: null, finishesAt: null },
+      number,
+      day,
+      startsAt,
+      title: null,
+      finishesAt: null,
     })),
     standards: cutsOf(
       lines.flatMap((line) => [...figuresOf(line)]),

@@ -86,6 +86,16 @@ test.for([
     ['Ada Quill F 12 NT 50 FR final 3100', 'Bo Reed F 12 OTTR 50 FR final 3200'],
   ],
   [
+    "a relay team's name may start with a number",
+    'Girls 200 Yard Free Relay\nTeam Relay Finals Time\n1 42 Swim A 2:00.00\n1) Ada Quill 12 2) Bo Reed 12\n30.00 30.00 30.00 30.00',
+    ['Ada Quill F 12 42 Swim 50 FR final 3000 lead-off'],
+  ],
+  [
+    'the heading "Age" may be broken',
+    'Girls 50 Yard Free\n  Name       Ag e Team  Finals Time\n1 Ada Quill  12   OTTR        31.00',
+    ['Ada Quill F 12 OTTR 50 FR final 3100'],
+  ],
+  [
     'an event goes on after "continued"',
     `Event 5 Girls 50 Yard Free\n${SEEDED}\nEvent 5 (continued)\n1 Ada Quill 12 OTTR 30.00 31.00`,
     ['Ada Quill F 12 OTTR 50 FR final 3100'],

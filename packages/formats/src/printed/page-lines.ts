@@ -88,7 +88,7 @@ export function linesOfPages(pages: readonly Page[]): Iterable<Line[]> {
 const characterWidth = (fontSizes: number[]) =>
   CHARACTER_WIDTH * (fontSizes.sort((a, b) => a - b)[fontSizes.length >> 1] || 9);
 
-const STARTS_HEADING = /^\(?(Event|#|(Girls|Boys|Women|Men|Mixed) )/;
+const STARTS_HEADING = /^\(?(Event|#|(Girls|Boys|Women|Men|Mixed)\b)/;
 
 /** Events are headed at a column's left edge. A browser's own head and foot may lie further out. */
 function leftMargin(firstCells: readonly Cell[]): number {

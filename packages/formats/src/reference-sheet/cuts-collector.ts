@@ -73,14 +73,17 @@ export class CutsCollector {
     }
     const unnamed = /bonus/i.test(name) && !/qualif/i.test(name) ? 'Bonus' : 'Qualifying';
     collected.figures.push({
-      ...{
-        sex: race.sex ?? null,
-        ...OPEN_BAND,
-        ...race.band,
-        event: race.event,
-        course: race.course ?? null,
-      },
-      ...{ level: race.level ?? unnamed, isCeiling: race.isCeiling ?? false, isOfLevel, timeCs, place, page },
+      sex: race.sex ?? null,
+      ...OPEN_BAND,
+      ...race.band,
+      event: race.event,
+      course: race.course ?? null,
+      level: race.level ?? unnamed,
+      isCeiling: race.isCeiling ?? false,
+      isOfLevel,
+      timeCs,
+      place,
+      page,
     });
   }
 
@@ -88,7 +91,11 @@ export class CutsCollector {
     return [...this.publications.values()].map(({ facts, figures, questions }) => ({
       kind: 'document',
       document: {
-        ...{ kind: 'standards', meet: null, entries: [], events: [], sessions: [] },
+        kind: 'standards',
+        meet: null,
+        entries: [],
+        events: [],
+        sessions: [],
         standards: cutsOf(settleSlowerThan(settleCutOffs(figures)), this.context),
         publication: facts,
         questions,

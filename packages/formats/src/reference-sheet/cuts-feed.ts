@@ -89,7 +89,9 @@ export async function withCutsAsFeed(reading: Reading, options: ReadOptions): Pr
       (cut) => `${cut.course} ${cut.sex} ${bandName(cut)}`,
     );
     const sets = [...tables.values()].map((cuts) => ({
-      ...{ course: cuts[0]?.course, sex: cuts[0]?.sex, ageGroup: cuts[0] && bandName(cuts[0]) },
+      course: cuts[0]?.course,
+      sex: cuts[0]?.sex,
+      ageGroup: cuts[0] && bandName(cuts[0]),
       times: cuts.map(({ event, level, timeCs, ceilingCs }) => ({ event, level, timeCs, ceilingCs })),
     }));
     if (sets.length === 0) throw new ReadError('the file holds no cuts');

@@ -43,7 +43,13 @@ function cutsOfEvent(figures: Figure[], context: ReadContext): FileCut[] {
   );
   if (cuts.length === 0 && general) context.skip('too-fast limit without a cut');
   return cuts.map(({ sex, ageMin, ageMax, event, course, level, timeCs }) => ({
-    ...{ sex, ageMin, ageMax, event, course, level, timeCs },
+    sex,
+    ageMin,
+    ageMax,
+    event,
+    course,
+    level,
+    timeCs,
     ceilingCs: (ceilings.get(level) ?? general)?.timeCs ?? null,
   }));
 }

@@ -72,8 +72,10 @@ function restoreLetters(text: string): string {
 function wordsIn({ text, x, width, height }: Cell): Word[] {
   const at = (index: number) => x + (width * index) / text.length;
   return [...text.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
-    ...{ text: word, size: height },
-    ...{ from: at(index), to: at(index + word.length) },
+    text: word,
+    size: height,
+    from: at(index),
+    to: at(index + word.length),
   }));
 }
 
