@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { testDatabase } from '../../test/database.ts';
+import { onPostgres, testDatabase } from '../../test/database.ts';
 import { openDatabase } from './open-database.ts';
 
 test("reads carry on while a write waits for another connection's transaction", async () => {
@@ -35,4 +35,17 @@ test('once serving, a failed write names its cause and undoes its transaction', 
     { id: 'kept' },
     { id: 'later' },
   ]);
+});
+
+test.skipIf(onPostgres)('between its transactions, a long job lets in the write that waited', async () => {
+  const { db, location } = await testDatabase();
+  const importer = await openDatabase(location);
+  onTestFinished(() => importer.db.destroy());
+  expect(await importer.engine.letOthersWrite()).toBe(false);
+
+  const importing = await importer.db.startTransaction().execute();
+  const waiting = db.insertInto('teams').values({ id: 'waiting', name: 'Seals' }).execute();
+  await importing.commit().execute();
+  expect(await importer.engine.letOthersWrite()).toBe(true);
+  await waiting;
 });

@@ -13,6 +13,11 @@ export interface Engine {
   types: Record<'text' | 'timestamp' | 'boolean', Expression<unknown>>;
   /** Makes transactions that name the same thing take turns, across servers. */
   lock: (transaction: Db, name: string) => Promise<void>;
+  /**
+   * For between the transactions of a long job, where they hold up all other writes: waits until those have gone
+   * through. Says whether another process has written since the last call.
+   */
+  letOthersWrite: () => Promise<boolean>;
   /** Ends a `create table` whose rows are stored in primary key order, where the engine can. */
   clustered: Expression<unknown>;
   /** Like `in`, for a list of any length, empty too. */

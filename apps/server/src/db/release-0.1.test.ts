@@ -124,3 +124,19 @@ test("the writes that release 0.1's app left unsent are all accepted", async () 
   ]);
   expect(await valuesOf('relayEntries', 'event')).toEqual(['200 FR-R', '200 MED-R']);
 });
+
+test("release 0.1's rankings and search words follow today's rules once it is opened", async () => {
+  const old = await testDatabase();
+  await restore(old, fixture('ages-and-names.backup'));
+  const database = await openData({ data: old.location.dataDir }, old.location.databaseUrl ?? '');
+  onTestFinished(() => database.db.destroy());
+  const app = await appOn(database);
+  const { body } = await clientOf(app).post('/auth/signup', { email: user.email, password });
+  const itemsOf = async (address) => (await clientOf(app, body.token).get(address)).body.items;
+  expect(await itemsOf('/rankings?swimmerId=ada&season=2020-2021')).toMatchObject([
+    { ageGroup: 'Age unknown' },
+  ]);
+  expect(await itemsOf('/rankings?swimmerId=ada&season=2026-2027')).toMatchObject([{ ageGroup: '15-16' }]);
+  expect(await itemsOf('/swimmers?q=daisy')).toMatchObject([{ name: 'Margaret Quill' }]);
+  expect(await database.db.selectFrom('outdatedSwimmers').select('id').execute()).toEqual([]);
+});

@@ -20,6 +20,7 @@ import { createKeptSwims } from './018-kept-swims.ts';
 import { createMeetDays } from './019-meet-days.ts';
 import { createClub } from './020-club.ts';
 import { createMeetSetups } from './021-meet-setups.ts';
+import { listOutdatedSwimmers } from './022-outdated-swimmers.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '019-meet-days': createMeetDays,
   '020-club': createClub,
   '021-meet-setups': createMeetSetups,
+  '022-outdated-swimmers': listOutdatedSwimmers,
 };

@@ -10,6 +10,7 @@ export function postgresEngine(connectionString: string): Engine {
     lock: async (transaction, name) => {
       await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
     },
+    letOthersWrite: async () => false,
     clustered: sql``,
     isIn: (column, values) => sql`${sql.ref(column)} = any(${[...values]})`,
     hasKey: (table, key, rows) => {

@@ -1,6 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { CompiledQuery, DatabaseConnection, Driver, QueryResult, TransactionSettings } from 'kysely';
 import { Handle, onceUnlocked } from './handle.ts';
 import { openWriteConnection, openOnThread, type WriteConnection } from './write-connection.ts';
+
+/** Long enough for a server that is waiting to write to notice that it can, and to commit. */
+const QUIET_MS = 15;
+/** A long job gives way for no longer, so that it gets on however busy the server is. */
+const MOST_YIELDED_MS = 1000;
 
 interface Connection extends DatabaseConnection {
   transaction?: { on: Handle | WriteConnection; release: () => void };
@@ -19,6 +25,7 @@ export class SqliteDriver implements Driver {
   readonly #reading: Handle;
   #writing: WriteConnection;
   #lastWriteTurn: Promise<unknown> = Promise.resolve();
+  #seenVersion: unknown;
 
   constructor(file: string) {
     this.#file = file;
@@ -43,6 +50,24 @@ export class SqliteDriver implements Driver {
     const { readonly } = await onceUnlocked(() => this.#reading.prepare(query.sql));
     if (readonly) return onceUnlocked(() => this.#reading.run<Row>(query));
     return this.#inWriteTurn(() => this.#writing.run<Row>(query));
+  }
+
+  /** Whether another connection has committed since this was last asked. */
+  async #haveOthersWritten(): Promise<boolean> {
+    const query = { sql: 'select data_version as version from pragma_data_version', parameters: [] };
+    const { rows } = await this.#inWriteTurn(() => this.#writing.run<{ version: number }>(query));
+    const before = this.#seenVersion;
+    this.#seenVersion = rows[0]?.version;
+    return before !== undefined && before !== this.#seenVersion;
+  }
+
+  async letOthersWrite(): Promise<boolean> {
+    let haveWritten = await this.#haveOthersWritten();
+    for (const end = performance.now() + MOST_YIELDED_MS; performance.now() < end; haveWritten = true) {
+      await sleep(QUIET_MS);
+      if (!(await this.#haveOthersWritten())) break;
+    }
+    return haveWritten;
   }
 
   moveWritesToThread(): Promise<void> {

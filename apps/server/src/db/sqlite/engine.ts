@@ -45,6 +45,7 @@ export function sqliteEngine(file: string): Engine {
     types: { text: sql`text`, timestamp: sql`text`, boolean: sql`integer` },
     // Write transactions already take turns.
     lock: async () => {},
+    letOthersWrite: () => driver.letOthersWrite(),
     clustered: sql`without rowid`,
     isIn: (column, values) =>
       sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify([...values])}))`,

@@ -73,6 +73,8 @@ export interface ImportTables {
   importJoins: { swimmerId: string };
   /** Swimmers whom the operator has split, so that no import joins them or lists them as a pair. */
   swimmersApart: { swimmerId: string; otherId: string };
+  /** Swimmers whose rankings and search words an earlier release worked out by other rules. */
+  outdatedSwimmers: { id: string };
   /** One row, which changes whenever an import, an undo or the operator changes shared data. */
   sharedRevision: { revision: string };
 }

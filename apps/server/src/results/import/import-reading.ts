@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { feed as feedSchema } from '@swimtrack/api/feed/feed';
 import { latestToday } from '@swimtrack/core/calendar';
 import type { Batch, MeetResults, Reading } from '@swimtrack/formats/batch';
@@ -11,10 +10,11 @@ import type { Counts } from '../../db/shared-data/writer.ts';
 import { feedChecker } from './feed/check.ts';
 import { storeFeed } from './feed/store-feed.ts';
 import { commitPart, startImport, type ImportOptions, type ImportRun } from './import-run.ts';
-import type { Choice } from './meets/conflict.ts';
-import { storeMeets } from './meets/store-meets.ts';
+import { hasChoice, type Choice } from './meets/conflict.ts';
+import { misreadImports } from './meets/replace.ts';
+import { storeMeets, type MeetFile } from './meets/store-meets.ts';
 import { FEED_ROWS_PER_PART, feedParts, meetParts, MOST_SWIMS_IN_MEET, rowsIn, swimsIn } from './parts.ts';
-import type { Work } from './transaction.ts';
+import { amend, type Work } from './transaction.ts';
 import { undoImport } from './undo/undo.ts';
 
 export interface ImportResult {
@@ -32,9 +32,6 @@ export interface ImportResult {
 export interface ReadingOptions extends ImportOptions, Choice {
   onProgress?: (fraction: number) => void;
 }
-
-/** Between transactions: long enough for a server that is waiting to write to notice that it can. */
-export const PAUSE_MS = 10;
 
 export const resultOf = (run: ImportRun, meets: MeetResults[], swimsRead = swimsIn(meets)): ImportResult => ({
   importId: run.id,
@@ -75,6 +72,17 @@ function noSwimsIn({ notes, skipped }: Reading): ReadError {
   return new ReadError(['it holds no swim', ...details].join('\n  '));
 }
 
+/** Tries the later parts and rolls each back, so that a question about any meet comes before the first commit. */
+async function rehearse(database: Database, parts: MeetResults[][], file: MeetFile): Promise<void> {
+  if (parts.length < 2 || file.dryRun) return;
+  // A file that is known to replace or correct another is asked nothing.
+  if (hasChoice(file) || (await misreadImports(database, file)).length > 0) return;
+  for (const part of parts.slice(1)) {
+    await amend(database, (writer) => storeMeets(writer, part, file), true);
+    await database.engine.letOthersWrite();
+  }
+}
+
 /** Checks all that a file holds, and only then stores it, part by part. */
 export async function importReading(
   database: Database,
@@ -86,7 +94,7 @@ export async function importReading(
   const totalRows = feedRows + swimsIn(meets);
   let storedRows = 0;
   async function store(rows: number, work: Work) {
-    if (storedRows > 0) await sleep(PAUSE_MS);
+    if (storedRows > 0) await database.engine.letOthersWrite();
     await commitPart(database, run, work);
     storedRows += rows;
     options.onProgress?.(storedRows / totalRows);
@@ -94,16 +102,17 @@ export async function importReading(
 
   const seenBy = idMaker()();
   const file = { ...options, format: reading.format, isOneMeet: meets.length === 1 };
+  const parts = meetParts(meets);
+  await rehearse(database, parts, file);
   try {
-    for (const part of meetParts(meets))
-      await store(swimsIn(part), (writer) => storeMeets(writer, part, file));
+    for (const part of parts) await store(swimsIn(part), (writer) => storeMeets(writer, part, file));
     for await (const { feeds, rows } of feedParts(kept ?? reading.batches())) {
       await store(rows, async (writer) => {
         for (const feed of feeds) await storeFeed(writer, feed, seenBy);
       });
     }
   } catch (error) {
-    // A few faults show only against what is stored, by when earlier parts may have been committed.
+    // A few faults show only against the file's own earlier parts, or an import that came between.
     if (error instanceof ReadError && run.id) await undoImport(database, run.id);
     throw error;
   }

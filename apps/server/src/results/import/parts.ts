@@ -1,6 +1,7 @@
 import type { Feed } from '@swimtrack/api/feed/feed';
 import { compareDates } from '@swimtrack/core/calendar';
 import type { Batch, MeetResults } from '@swimtrack/formats/batch';
+import { meetKey } from '../identity/meet-names.ts';
 import { isSheet } from './meets/source.ts';
 
 // SQLite has one writer, so users' writes wait while a part is stored. These sizes take about half a second.
@@ -74,14 +75,18 @@ export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>
 }
 
 /** A meet and an entrant each cost about as much to store as a swim. */
-const rowsOfMeet = (meet: MeetResults) => 1 + meet.entrants.length + swimsIn([meet]);
+const rowsOfMeets = (meets: MeetResults[]) =>
+  meets.reduce((sum, { entrants }) => sum + 1 + entrants.length, swimsIn(meets));
+
+/** Shared by a zip's several files of one meet, even if a format cut the name short. */
+const likenessOf = ({ startDate, name }: MeetResults) => `${startDate} ${meetKey(name).slice(0, 20)}`;
 
 /** A file of many meets is stored a few at a time, a sheet's in order of date. A meet is never divided. */
 export function meetParts(meets: MeetResults[]): MeetResults[][] {
   if (meets.length === 0) return [];
-  const ordered = meets.every((meet) => isSheet({ meet }))
-    ? meets.toSorted((a, b) => compareDates(a.startDate, b.startDate))
-    : meets;
-  const rows = meets.reduce((sum, meet) => sum + rowsOfMeet(meet), 0);
-  return rows <= MOST_ROWS_UNDIVIDED ? [ordered] : inParts(ordered, rowsOfMeet, MEET_ROWS_PER_PART);
+  const areSheets = meets.every((meet) => isSheet({ meet }));
+  const ordered = areSheets ? meets.toSorted((a, b) => compareDates(a.startDate, b.startDate)) : meets;
+  if (rowsOfMeets(meets) <= MOST_ROWS_UNDIVIDED) return [ordered];
+  const undivided = areSheets ? ordered.map((meet) => [meet]) : [...Map.groupBy(meets, likenessOf).values()];
+  return inParts(undivided, rowsOfMeets, MEET_ROWS_PER_PART).map((part) => part.flat());
 }

@@ -22,11 +22,11 @@ export async function inSharedTransaction<T>(
     const transaction: SharedTransaction = { db: open, engine, writers: [] };
     const result = await work(transaction);
     const { writers } = transaction;
-    await refreshRankings(
-      transaction,
-      writers.map(({ touched }) => touched),
-    );
-    if (writers.some(({ hasChanges }) => hasChanges)) await reviseShared(open);
+    if (!dryRun) {
+      const touched = writers.map((writer) => writer.touched);
+      await refreshRankings(transaction, touched);
+      if (writers.some(({ hasChanges }) => hasChanges)) await reviseShared(open);
+    }
     await (dryRun ? open.rollback() : open.commit()).execute();
     return result;
   } catch (error) {

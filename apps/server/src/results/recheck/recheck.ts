@@ -1,10 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { formatTime } from '@swimtrack/core/time';
 import { chunksOf } from '../../chunks.ts';
 import type { Database } from '../../db/database.ts';
 import type { Writer } from '../../db/shared-data/writer.ts';
 import { Roster } from '../identity/roster.ts';
-import { PAUSE_MS } from '../import/import-reading.ts';
 import { rebuildFromSources } from '../import/meets/rebuild.ts';
 import { readStatements } from '../import/meets/stored-sources.ts';
 import { amend, type Work } from '../import/transaction.ts';
@@ -93,7 +91,7 @@ export async function* recheck(
     await amend(database, (writer) => ((notes = writer.notes), work(writer)), !repair);
     yield* new Set(notes).difference(told);
     for (const note of notes) told.add(note);
-    await sleep(PAUSE_MS);
+    await database.engine.letOthersWrite();
   }
 
   const groups = await meetsInGroups(database);

@@ -48,11 +48,18 @@ test.each([
   ['a birth date that moves an age group', resultsOf(5, 6900, { birthDate: '2015-05-01', age: 11 })],
 ])('files that share a transaction give what they give one by one: %s', async (_, last) => {
   const first = resultsOf(4, 6500, { birthDate: null, age: 11 });
-  const files = await filesOf(first, '', first, last);
+  // A run's first file has a transaction to itself.
+  const files = await filesOf(resultsOf(3, 9000, { sex: 'M' }), first, '', first, last);
   const outcomes = [];
   for (const file of files) outcomes.push(...(await importAll([file])));
   const expected = await held();
-  expect(outcomes.map(({ status }) => status)).toEqual(['imported', 'failed', 'unchanged', 'imported']);
+  expect(outcomes.map(({ status }) => status)).toEqual([
+    'imported',
+    'imported',
+    'failed',
+    'unchanged',
+    'imported',
+  ]);
 
   await data.clear();
   expect(await importAll(files)).toEqual(outcomes);
@@ -97,11 +104,12 @@ test('when storing one file breaks, those before it are stored and reported', as
   };
   const outcomes = importFiles(
     { ...data, engine },
-    await filesOf(resultsOf(4, 6500), resultsOf(5, 6300)),
+    await filesOf(resultsOf(3, 6600), resultsOf(4, 6500), resultsOf(5, 6300)),
     {},
   );
+  await outcomes.next();
   expect((await outcomes.next()).value.status).toBe('imported');
   await expect(outcomes.next()).rejects.toThrow('Broken');
-  expect(await data.results()).toEqual(['Ada Quill 100 FR 6500']);
-  expect(await data.meets()).toHaveLength(1);
+  expect(await data.results()).toEqual(['Ada Quill 100 FR 6500', 'Ada Quill 100 FR 6600']);
+  expect(await data.meets()).toHaveLength(2);
 });

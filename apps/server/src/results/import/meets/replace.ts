@@ -1,3 +1,4 @@
+import type { Database } from '../../../db/database.ts';
 import type { Writer } from '../../../db/shared-data/writer.ts';
 import type { ImportOptions } from '../import-run.ts';
 import { ChoiceNeeded } from './conflict.ts';
@@ -24,14 +25,25 @@ export async function meetsOfImport({ db }: Writer, importId: number): Promise<s
   return rows.map(({ meetId }) => meetId);
 }
 
-/** Earlier imports of these very bytes under other options, as when `--course LCM` was a mistake. */
-export async function misreadImports({ db }: Writer, { fingerprint }: ImportOptions): Promise<number[]> {
+/**
+ * Earlier imports of these very bytes under other options, as when `--course LCM` was a mistake: those that still
+ * stand, and those that an earlier part of import `ownId` has set aside.
+ */
+export async function misreadImports({ db }: Database, { fingerprint }: ImportOptions, ownId = 0) {
   if (!fingerprint) return [];
   const rows = await db
     .selectFrom('imports')
     .select('id')
     .where('fileDigest', '=', fingerprint.fileDigest)
     .where('optionsDigest', '!=', fingerprint.optionsDigest)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('meetSources')
+          .select('importId')
+          .whereRef('importId', '=', 'imports.id')
+          .where(({ eb }) => eb('replacedBy', 'is', null).or('replacedBy', '=', ownId)),
+      ),
+    )
     .execute();
   return rows.map(({ id }) => id);
 }

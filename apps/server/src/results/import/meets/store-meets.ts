@@ -21,7 +21,7 @@ import { meetsOfImport, misreadImports, setAside } from './replace.ts';
 import { isSheet, pack, type Source, type Statement } from './source.ts';
 import { readSources, wasReplaced, type StoredSource } from './stored-sources.ts';
 
-type MeetFile = ImportOptions & Choice & { format: Format; isOneMeet?: boolean };
+export type MeetFile = ImportOptions & Choice & { format: Format; isOneMeet?: boolean };
 
 /** Release 0.1 kept no event numbers, and its files have to be known again. */
 const textOf = (value: object) =>
@@ -50,7 +50,7 @@ const isRepeat = (source: Source, content: string | undefined, earlier: StoredSo
  */
 async function findMeets(writer: Writer, roster: Roster, sources: Source[], file: MeetFile) {
   const meetIds = (await recogniseMeets(writer, sources)).map((meet) => meet?.id);
-  const replaced = await misreadImports(writer, file);
+  const replaced = await misreadImports(writer, file, writer.importId);
   let onlyMeetId: string | undefined;
   if (file.replaces) {
     const theirs = await meetsOfImport(writer, file.replaces);
@@ -63,9 +63,8 @@ async function findMeets(writer: Writer, roster: Roster, sources: Source[], file
         throw new ChoiceNeeded(`import ${file.replaces} holds several meets, and this is none of them`);
     }
   }
-  const affected = await setAside(writer, replaced, onlyMeetId);
-  for (const id of affected) roster.meetsToRebuild.add(id);
-  return { meetIds, isReplacing: affected.length > 0 };
+  for (const id of await setAside(writer, replaced, onlyMeetId)) roster.meetsToRebuild.add(id);
+  return { meetIds, hasChosen: replaced.length > 0 || hasChoice(file) };
 }
 
 async function nextPosition({ db, importId }: Writer): Promise<number> {
@@ -87,7 +86,7 @@ async function storeStatements(writer: Writer, statements: Statement[], file: Me
     importId,
     entrants: entrants[index] ?? [],
   }));
-  const { meetIds, isReplacing } = await findMeets(writer, roster, incoming, file);
+  const { meetIds, hasChosen } = await findMeets(writer, roster, incoming, file);
   const knownIds = meetIds.filter((id) => id !== undefined);
   const stored = Map.groupBy(await readSources(writer, roster, knownIds), ({ meetId }) => meetId);
   const firstPosition = await nextPosition(writer);
@@ -101,7 +100,6 @@ async function storeStatements(writer: Writer, statements: Statement[], file: Me
     if (meetId) {
       const content = (await packing)[index];
       if (isRepeat(source, content, earlier)) continue;
-      const hasChosen = isReplacing || hasChoice(file);
       if (!hasChosen && (await wasReplaced(writer, meetId, content))) continue;
       const differences = differencesOf(source, earlier);
       if (!hasChosen && isInDoubt(differences)) throw askWhichItIs(source, differences);

@@ -88,6 +88,7 @@ export async function undoImport(database: Database, importId: number): Promise<
       for (const id of await reverse(writer, importId, next)) teamIds.add(id);
     };
     addCounts(counts, await amend(database, work));
+    if (rest.length > 0) await database.engine.letOthersWrite();
   } while (rest.length > 0);
 
   // Teams go last, once the swimmers who named them have been worked out anew.
