@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import { useAtom } from 'jotai';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo } from 'react';
+import { OpenFileButton } from '@/parts/files/open-file-button';
 import { CourseChip, SexChip } from '@/parts/race-chips';
 import { progressionLink } from '@/parts/swimmers/links';
 import { Time } from '@/parts/time';
@@ -25,9 +26,8 @@ import { RuledRow } from '@/ui/ruled-row';
 import { Text } from '@/ui/text';
 import { useIsWide } from '@/ui/theme';
 import { joinFacts } from '@/ui/wording';
-import { OpenFileButton } from '@/parts/files/open-file-button';
 import { SwumForChip, useClubSources, type ClubSources } from '../club/board-sources';
-import { PdfButton } from '../club/pdf-button';
+import { Toolbar } from '../club/toolbar';
 import { wallPages } from './wall-pages';
 import { closeLine, isTypedMark } from './wording';
 
@@ -111,9 +111,14 @@ function Board({ sources }: { sources: ClubSources }) {
       </EmptyState>
     );
   }
+  const pdf = {
+    label: `Print the ${course.value} board`,
+    title: `${club} - ${course.value} records`,
+    pages: () => wallPages(club, course.records, today),
+  };
   return (
     <>
-      <Row wrap>
+      <Toolbar pdf={pdf}>
         {!isWide && (
           <SexChip {...sex} age={ageMax} onChange={(value) => setFilters({ ...filters, sex: value })} />
         )}
@@ -126,12 +131,7 @@ function Board({ sources }: { sources: ClubSources }) {
         <CourseChip {...course} onChange={(value) => setFilters({ ...filters, course: value })} />
         {sources.clubName && <SwumForChip clubName={sources.clubName} />}
         <Chip label={sources.older.length > 0 ? 'Older records' : 'Add older records'} onPress={openOlder} />
-      </Row>
-      <PdfButton
-        label={`${course.value} board for the wall`}
-        title={`${club} - ${course.value} records`}
-        pages={() => wallPages(club, course.records, today)}
-      />
+      </Toolbar>
       <Grid>
         {sex.among
           .filter((each) => isWide || each === sex.value)

@@ -13,6 +13,7 @@ import {
   percentText,
   reportOf,
   tallyLine,
+  thinHistoryNote,
   type ReportRow,
 } from './report';
 
@@ -23,7 +24,7 @@ const BOTTOM = PAGE.height - 60;
 const LINE = 13;
 const NAME_WIDTH = 150;
 const WHAT_WIDTH = WIDTH - NAME_WIDTH - 64;
-const MOST_LINES = 8;
+const MOST_LINES = 30;
 
 interface Table {
   title: string;
@@ -58,7 +59,9 @@ function partPages(title: string, subtitle: string, reports: Reports, tables: Ta
     size: 11,
     color: ink.muted,
   });
-  y = 156;
+  const notes = linesOf(thinHistoryNote(tally), 9, WIDTH);
+  write(notes, LEFT, 164, { size: 9, color: ink.warning });
+  y = 156 + LINE * notes.length;
 
   for (const table of tables) {
     table.rows.forEach(({ name, what, figure }, index) => {

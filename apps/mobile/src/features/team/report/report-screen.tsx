@@ -5,8 +5,8 @@ import { countOf } from '@swimtrack/core/numbers';
 import { router, useLocalSearchParams } from 'expo-router';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo } from 'react';
-import { OpenFileButton } from '@/parts/files/open-file-button';
+import { useMemo, type ReactNode } from 'react';
+import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
 import { profileLink } from '@/parts/swimmers/links';
 import { TrainingGroupChip, useChosenGroup } from '@/parts/swimmers/training-group';
 import { useYardsticks, yardsticksOf, type Yardsticks } from '@/resources/yardsticks';
@@ -14,18 +14,28 @@ import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { allOf } from '@/sync/loadable';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { SelectChip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
-import { Grid, Row } from '@/ui/layout';
+import { Grid } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { useClubSources, type ClubSources } from '../club/board-sources';
 import { meetsToReport } from '../club/club-swimmers';
-import { PdfButton } from '../club/pdf-button';
 import { ShortList } from '../club/short-list';
-import { byGroup, headlineOf, HOW_IT_COUNTS, percentText, reportOf, tallyLine } from './report';
+import { Toolbar } from '../club/toolbar';
+import {
+  byGroup,
+  headlineOf,
+  HOW_IT_COUNTS,
+  percentText,
+  reportOf,
+  tallyLine,
+  thinHistoryNote,
+} from './report';
 import { reportPages } from './report-pages';
 
 const Figure = ({ text }: { text: string }) => (
@@ -39,7 +49,7 @@ interface Sources {
   yardsticks: Yardsticks;
 }
 
-function MeetReport({ meet, sources, yardsticks }: Sources & { meet: ClubMeet }) {
+function MeetReport({ meet, chips, sources, yardsticks }: Sources & { meet: ClubMeet; chips: ReactNode }) {
   const group = useChosenGroup();
   const all = useMemo(
     () =>
@@ -52,38 +62,43 @@ function MeetReport({ meet, sources, yardsticks }: Sources & { meet: ClubMeet })
   const reports = useMemo(() => all.filter(({ swimmer }) => group.includes(swimmer.id)), [all, group]);
   const { tally, sections } = useMemo(() => reportOf(reports, broken), [reports, broken]);
   const groups = byGroup(reports);
+  const thinHistory = thinHistoryNote(tally);
 
-  if (reports.length === 0)
+  if (reports.length === 0) {
     return (
-      <EmptyState
-        icon={Users}
-        title={`Nobody from ${group.name} swam here`}
-        message="Choose another group or meet."
-      />
+      <>
+        <Toolbar>{chips}</Toolbar>
+        <EmptyState
+          icon={Users}
+          title={`Nobody from ${group.name} swam here`}
+          message="Choose another group or meet."
+        />
+      </>
     );
+  }
+  const pdf = {
+    label: 'Print or share',
+    title: [meet.name, group.name, 'report'].filter(Boolean).join(' - '),
+    pages: () => reportPages(meet, joinFacts(group.name, sources.clubName), reports, broken),
+  };
   return (
     <>
+      <Toolbar pdf={pdf}>{chips}</Toolbar>
       <Card tone="accent">
+        <Text variant="small" tone="onAccent">
+          {joinFacts(formatDate(meet.startDate), countOf(tally.swimmers, 'swimmer'))}
+        </Text>
         <Text variant="figure" tone="onAccent">
           {headlineOf(tally)}
         </Text>
-        <Text tone="onAccent">{joinFacts(countOf(tally.swimmers, 'swimmer'), tallyLine(tally))}</Text>
+        <Text tone="onAccent">{tallyLine(tally)}</Text>
       </Card>
-      {tally.firstTimes > tally.compared && (
-        <Card>
-          <Text tone="muted">
-            Most of these swims are the first that the app has in their event, so a cut or record here may not
-            be new. Open earlier meets’ results to see the drops.
-          </Text>
-          <OpenFileButton kind="secondary" label="Open earlier results" />
-        </Card>
+      {thinHistory !== '' && (
+        <Notice action={<Button kind="quiet" label="Add meets" onPress={() => pickAndOpen()} />}>
+          {thinHistory}
+        </Notice>
       )}
-      <PdfButton
-        label="Print or share"
-        title={joinFacts(meet.name, group.name, 'report').replaceAll(' · ', ' - ')}
-        pages={() => reportPages(meet, joinFacts(group.name, sources.clubName), reports, broken)}
-      />
-      <Grid>
+      <Grid key={meet.key}>
         {groups.length > 0 && (
           <ShortList title="By group" items={groups}>
             {({ name, reports: own }, first) => (
@@ -133,27 +148,22 @@ function Reports(props: Sources) {
       </EmptyState>
     );
   }
-  return (
+  const chips = (
     <>
-      <Row wrap>
-        <SelectChip
-          label="Meet"
-          value={meet.key}
-          options={meets.map((each) => ({
-            value: each.key,
-            label: each.name,
-            detail: joinFacts(formatDate(each.startDate), countOf(each.swimmerCount, 'swimmer')),
-          }))}
-          onChange={(chosen) => router.setParams({ meet: chosen })}
-        />
-        <TrainingGroupChip />
-        <Text variant="small" tone="muted">
-          {formatDate(meet.startDate)}
-        </Text>
-      </Row>
-      <MeetReport key={meet.key} meet={meet} {...props} />
+      <SelectChip
+        label="Meet"
+        value={meet.key}
+        options={meets.map((each) => ({
+          value: each.key,
+          label: each.name,
+          detail: joinFacts(formatDate(each.startDate), countOf(each.swimmerCount, 'swimmer')),
+        }))}
+        onChange={(chosen) => router.setParams({ meet: chosen })}
+      />
+      <TrainingGroupChip />
     </>
   );
+  return <MeetReport meet={meet} chips={chips} {...props} />;
 }
 
 function LoadedReports() {

@@ -82,7 +82,10 @@ function records(reports: Reports, broken: BrokenRecord[]): ReportSection {
     const what = joinFacts(raceName(mark), ...beaten, typedMark(mark.swim));
     return { swimmerId: mark.holderId, name: mark.holder, what, figure: formatTime(mark.timeCs) };
   });
-  return { title: 'Team records broken', isHighlight: true, rows };
+  const note = held.every(({ was }) => was.holders[0].swim)
+    ? 'The old times are the fastest among the results in this app.'
+    : undefined;
+  return { title: 'Team records broken', isHighlight: true, note, rows };
 }
 
 function qualifiers(reports: Reports): ReportSection {
@@ -132,10 +135,15 @@ const goals = (reports: Reports): ReportSection => ({
 function newCuts(reports: Reports): ReportSection {
   const results = reports.flatMap((report) => report.results).filter(({ cuts }) => cuts.length > 0);
   const { note, ownOf } = sharingDoubts(results.flatMap(({ cuts }) => cuts));
-  const rows = results.map(({ swimmer, swim, cuts }) => ({
-    ...who(swimmer),
-    what: joinFacts(raceName(swim), `made ${cutNames(cuts)}`, ownOf(cuts)),
-    figure: formatTime(swim.timeCs),
+  const rows = groupsOf(results, ({ swimmer }) => swimmer).map((own) => ({
+    ...who(own[0].swimmer),
+    what: joinFacts(
+      ...own.map(({ swim, cuts }) => {
+        const doubts = ownOf(cuts);
+        return `${cutNames(cuts)} in ${raceName(swim)}, ${formatTime(swim.timeCs)}${doubts && ` (${doubts})`}`;
+      }),
+    ),
+    figure: '',
   }));
   return { title: 'New cuts', note, rows: rows.sort(byName) };
 }
@@ -185,6 +193,11 @@ export function byGroup(reports: Reports): { name: string; reports: Reports }[] 
       }))
     : [];
 }
+
+export const thinHistoryNote = ({ firstTimes, compared }: Tally): string =>
+  firstTimes > compared
+    ? 'Most of these swims have no earlier time in the app, so a cut or record here may not be new.'
+    : '';
 
 export const HOW_IT_COUNTS =
   'Each swimmer’s fastest swim of an event is set against their best from earlier meets in this app. Relays count only for their lead-offs.';

@@ -3,7 +3,7 @@ import { MAX_MEMBER_ID_LENGTH } from '@swimtrack/api/roster';
 import { birthdayConflict } from '@swimtrack/core/own-times/checks';
 import { readTypedDate } from '@swimtrack/core/written-date';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { DateField } from '@/parts/fields/date-field';
 import { profileLink } from '@/parts/swimmers/links';
@@ -37,23 +37,20 @@ export function DetailsSheet({ first, shown, roster, onClose }: DetailsSheetProp
   const [queue] = useState(shown);
   const [swimmer, setSwimmer] = useState(first);
   const [field, setField] = useState<FieldName | null>(isWide ? 'birthday' : null);
+  const [wasRefused, setRefused] = useState(false);
   const at = queue.findIndex(({ id }) => id === swimmer.id);
   const next = at < 0 ? undefined : queue[at + 1];
 
-  const { control, handleSubmit, reset, setFocus } = useForm({
+  const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(detailsForm(swimmer, roster, today)),
     defaultValues: typedDetails(first),
   });
-  useEffect(() => {
-    // A sheet takes the focus itself as it opens.
-    const timer = setTimeout(() => field && setFocus(field, { shouldSelect: true }));
-    return () => clearTimeout(timer);
-  }, [field, swimmer, setFocus]);
 
   const saveThen = (goOn: () => void) =>
     handleSubmit(async (change) => {
-      if (Object.keys(change).length > 0) await saveRosterChanges([{ ...change, swimmerId: swimmer.id }]);
+      // First, so that no key is lost while the device stores the change.
       goOn();
+      if (Object.keys(change).length > 0) await saveRosterChanges([{ ...change, swimmerId: swimmer.id }]);
     })();
   const saveAndNext = (focusOn = field) =>
     saveThen(() => {
@@ -61,11 +58,13 @@ export function DetailsSheet({ first, shown, roster, onClose }: DetailsSheetProp
       reset(typedDetails(next));
       setSwimmer(next);
       setField(focusOn);
+      setRefused(false);
     });
   const inForm = (name: FieldName) =>
     ({
       control,
       name,
+      autoFocus: name === field,
       blurOnSubmit: false,
       enterKeyHint: 'next',
       onSubmitEditing: () => saveAndNext(name),
@@ -74,7 +73,6 @@ export function DetailsSheet({ first, shown, roster, onClose }: DetailsSheetProp
   const birthday = readTypedDate(useWatch({ control, name: 'birthday' }), today, 'refused');
   const conflict =
     birthday && birthdayConflict(birthday, swimmer.isPrivate ? null : swimmer.birthYear, swimmer.swims);
-  const [wasRefused, setRefused] = useState(false);
   /** Closing saves. What cannot be saved shows its error, and a second close drops it. */
   function close() {
     if (wasRefused) return onClose();
@@ -84,24 +82,26 @@ export function DetailsSheet({ first, shown, roster, onClose }: DetailsSheetProp
 
   return (
     <Sheet title={swimmer.name} onClose={close}>
-      <FormField
-        {...inForm('birthday')}
-        label="Birthday"
-        as={(props) => <DateField {...props} missingYear="refused" />}
-      />
-      {conflict ? <Notice>{conflict}</Notice> : null}
-      <FormField
-        {...inForm('memberId')}
-        label="Member id"
-        hint="For entries. Only you and those you share with see it."
-        autoCapitalize="characters"
-        maxLength={MAX_MEMBER_ID_LENGTH}
-      />
-      <FormField
-        {...inForm('trainingGroup')}
-        label="Training group"
-        as={(props) => <GroupField {...props} />}
-      />
+      <Fragment key={swimmer.id}>
+        <FormField
+          {...inForm('birthday')}
+          label="Birthday"
+          as={(props) => <DateField {...props} missingYear="refused" />}
+        />
+        {conflict ? <Notice>{conflict}</Notice> : null}
+        <FormField
+          {...inForm('memberId')}
+          label="Member id"
+          hint="For entries. Only you and those you share with see it."
+          autoCapitalize="characters"
+          maxLength={MAX_MEMBER_ID_LENGTH}
+        />
+        <FormField
+          {...inForm('trainingGroup')}
+          label="Training group"
+          as={(props) => <GroupField {...props} />}
+        />
+      </Fragment>
       <Row>
         <Button grow kind={next ? 'secondary' : 'primary'} label="Save" onPress={() => saveThen(onClose)} />
         {next && <Button grow label="Save and next" onPress={() => saveAndNext()} />}

@@ -61,7 +61,7 @@ export const RosterRow = memo(function RosterRow({ swimmer, isTicked, onTick, on
   const isWide = useIsWide();
   const { id, name, sex, birth, trainingGroup, memberId } = swimmer;
   const ages = birth && ageRangeOn(birth, today);
-  const age = `${sexName(sex, ages?.max ?? null)} ${ages ? formatAgeRange(ages) : ''}`.trim();
+  const age = `${sexName(sex, ages?.max ?? 18)} ${ages ? formatAgeRange(ages) : ''}`.trim();
   const birthday = birthdayOf(swimmer);
   const cells = [age, trainingGroup, birthday && toTypedDate(birthday), memberId];
   return (
