@@ -15,7 +15,7 @@ export interface Engine {
   lock: (transaction: Db, name: string) => Promise<void>;
   /**
    * For between the transactions of a long job, where they hold up all other writes: waits until those have gone
-   * through. Says whether another process has written since the last call.
+   * through. Says whether there have been any lately, in which case the next transaction should be short.
    */
   letOthersWrite: () => Promise<boolean>;
   /** Ends a `create table` whose rows are stored in primary key order, where the engine can. */

@@ -7,6 +7,7 @@ import { openWriteConnection, openOnThread, type WriteConnection } from './write
 const QUIET_MS = 15;
 /** A long job gives way for no longer, so that it gets on however busy the server is. */
 const MOST_YIELDED_MS = 1000;
+const LATELY_MS = 5 * 60_000;
 
 interface Connection extends DatabaseConnection {
   transaction?: { on: Handle | WriteConnection; release: () => void };
@@ -25,7 +26,8 @@ export class SqliteDriver implements Driver {
   readonly #reading: Handle;
   #writing: WriteConnection;
   #lastWriteTurn: Promise<unknown> = Promise.resolve();
-  #seenVersion: unknown;
+  #seenVersion: number | undefined;
+  #othersWroteAt = -Infinity;
 
   constructor(file: string) {
     this.#file = file;
@@ -56,18 +58,19 @@ export class SqliteDriver implements Driver {
   async #haveOthersWritten(): Promise<boolean> {
     const query = { sql: 'select data_version as version from pragma_data_version', parameters: [] };
     const { rows } = await this.#inWriteTurn(() => this.#writing.run<{ version: number }>(query));
-    const before = this.#seenVersion;
-    this.#seenVersion = rows[0]?.version;
-    return before !== undefined && before !== this.#seenVersion;
+    const version = rows[0]?.version;
+    const haveWritten = (this.#seenVersion ?? version) !== version;
+    this.#seenVersion = version;
+    if (haveWritten) this.#othersWroteAt = performance.now();
+    return haveWritten;
   }
 
   async letOthersWrite(): Promise<boolean> {
-    let haveWritten = await this.#haveOthersWritten();
-    for (const end = performance.now() + MOST_YIELDED_MS; performance.now() < end; haveWritten = true) {
-      await sleep(QUIET_MS);
-      if (!(await this.#haveOthersWritten())) break;
-    }
-    return haveWritten;
+    const end = performance.now() + MOST_YIELDED_MS;
+    await this.#haveOthersWritten();
+    do await sleep(QUIET_MS);
+    while ((await this.#haveOthersWritten()) && performance.now() < end);
+    return performance.now() - this.#othersWroteAt < LATELY_MS;
   }
 
   moveWritesToThread(): Promise<void> {

@@ -13,7 +13,15 @@ import { commitPart, startImport, type ImportOptions, type ImportRun } from './i
 import { hasChoice, type Choice } from './meets/conflict.ts';
 import { misreadImports } from './meets/replace.ts';
 import { storeMeets, type MeetFile } from './meets/store-meets.ts';
-import { FEED_ROWS_PER_PART, feedParts, meetParts, MOST_SWIMS_IN_MEET, rowsIn, swimsIn } from './parts.ts';
+import {
+  FEED_ROWS_PER_PART,
+  FEED_ROWS_WHEN_QUIET,
+  feedParts,
+  meetParts,
+  MOST_SWIMS_IN_MEET,
+  rowsIn,
+  swimsIn,
+} from './parts.ts';
 import { amend, type Work } from './transaction.ts';
 import { undoImport } from './undo/undo.ts';
 
@@ -93,20 +101,22 @@ export async function importReading(
   const run = startImport(reading.format, options);
   const totalRows = feedRows + swimsIn(meets);
   let storedRows = 0;
+  let isQuiet = false;
   async function store(rows: number, work: Work) {
-    if (storedRows > 0) await database.engine.letOthersWrite();
     await commitPart(database, run, work);
     storedRows += rows;
     options.onProgress?.(storedRows / totalRows);
+    if (storedRows < totalRows) isQuiet = !(await database.engine.letOthersWrite());
   }
 
+  const feedPartSize = () => (isQuiet ? FEED_ROWS_WHEN_QUIET : FEED_ROWS_PER_PART);
   const seenBy = idMaker()();
   const file = { ...options, format: reading.format, isOneMeet: meets.length === 1 };
   const parts = meetParts(meets);
   await rehearse(database, parts, file);
   try {
     for (const part of parts) await store(swimsIn(part), (writer) => storeMeets(writer, part, file));
-    for await (const { feeds, rows } of feedParts(kept ?? reading.batches())) {
+    for await (const { feeds, rows } of feedParts(kept ?? reading.batches(), feedPartSize)) {
       await store(rows, async (writer) => {
         for (const feed of feeds) await storeFeed(writer, feed, seenBy);
       });

@@ -8,6 +8,9 @@ import { isSheet } from './meets/source.ts';
 export const FEED_ROWS_PER_PART = 3000;
 const MEET_ROWS_PER_PART = 6000;
 
+/** A commit rewrites most of the same index pages whatever its size, so parts are larger while no user writes. */
+export const FEED_ROWS_WHEN_QUIET = 20_000;
+
 /** A file up to this size is one part, however many meets it holds. */
 const MOST_ROWS_UNDIVIDED = 15_000;
 
@@ -56,8 +59,8 @@ export function divideFeed(feed: Feed): Feed[] {
   return [others, ...lines.values().map((own) => ({ swims: own }))];
 }
 
-/** Short lines of a feed share a part. */
-export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>) {
+/** Short lines of a feed share a part, which ends once it has `size()` rows. */
+export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>, size: () => number) {
   let feeds: Feed[] = [];
   let rows = 0;
   for await (const batch of batches) {
@@ -65,7 +68,7 @@ export async function* feedParts(batches: Iterable<Batch> | AsyncIterable<Batch>
     for (const feed of divideFeed(batch.feed)) {
       feeds.push(feed);
       rows += rowsIn(feed);
-      if (rows < FEED_ROWS_PER_PART) continue;
+      if (rows < size()) continue;
       yield { feeds, rows };
       feeds = [];
       rows = 0;

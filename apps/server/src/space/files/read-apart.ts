@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 import { ApiError } from '@swimtrack/api/errors';
 import type { Progress, ReaderJob, ReaderMessage, ReadyContents } from './reader-job.ts';
@@ -23,6 +24,8 @@ export function readApart(job: ReaderJob, signal: AbortSignal, onProgress: (prog
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
+  // From here and not from the reader, so that its start and its threads give way to requests too.
+  if (reader.pid) setPriority(reader.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const { promise, resolve, reject } = Promise.withResolvers<ReadyContents>();
   const timer = setTimeout(() => reject(pastLimit(`${seconds} seconds`)), seconds * 1000);
   signal.addEventListener('abort', () => reject(cancelled));

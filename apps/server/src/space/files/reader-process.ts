@@ -1,5 +1,5 @@
 // Reads one file and ends. A bad file can therefore use up this process's time or memory, and nothing else.
-import { constants, setPriority } from 'node:os';
+import { flushCompileCache } from 'node:module';
 import { Worker } from 'node:worker_threads';
 import { gzipSync } from 'node:zlib';
 import { contentsOf } from '@swimtrack/formats/contents/file-contents';
@@ -32,6 +32,10 @@ async function read({ bytes, options, limits }: ReaderJob): Promise<ReaderMessag
   }
 }
 
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
-process.once('message', (job: ReaderJob) => void read(job).then(tell));
+process.once('message', async (job: ReaderJob) => {
+  const message = await read(job);
+  // Node saves its compiled code on exit, but this process is killed as soon as it has answered.
+  flushCompileCache();
+  tell(message);
+});
 process.once('disconnect', () => process.exit());

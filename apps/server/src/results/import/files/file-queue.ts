@@ -26,13 +26,12 @@ async function outcomeOf(transaction: SharedTransaction, file: Waiting): Promise
 
 /**
  * Results files that have been read, in order. They share transactions, since a commit writes most of the same
- * pages whether it holds one meet or ten. Once users turn out to be waiting, each file has its own.
+ * pages whether it holds one meet or ten. While users are writing, each file has its own.
  */
 export class FileQueue {
   readonly #database: Database;
   readonly #files: Waiting[] = [];
   #hasStored = false;
-  #areOthersWriting = false;
 
   constructor(database: Database) {
     this.#database = database;
@@ -56,16 +55,15 @@ export class FileQueue {
 
   /** Stores the first of the files, and as many more as one transaction has time for. */
   async #store(files: Waiting[]): Promise<FileOutcome[]> {
-    if (this.#hasStored && (await this.#database.engine.letOthersWrite())) this.#areOthersWriting = true;
-    // The first transaction is short as well, since nothing is known of other writers until after it.
-    const milliseconds = this.#hasStored && !this.#areOthersWriting ? STORING_MS : 0;
+    // Nothing is known of other writers until after the first transaction.
+    const isShort = !this.#hasStored || (await this.#database.engine.letOthersWrite());
     this.#hasStored = true;
     return inSharedTransaction(this.#database, async (transaction) => {
-      const deadline = performance.now() + milliseconds;
+      const deadline = performance.now() + STORING_MS;
       const outcomes = [];
       for (const file of files) {
         outcomes.push(await outcomeOf(transaction, file));
-        if (performance.now() > deadline) break;
+        if (isShort || performance.now() > deadline) break;
       }
       return outcomes;
     });
