@@ -34,6 +34,7 @@ const TOURS = {
     stops: [
       ...[`${MAYA}?tab=rankings`, /\dth/, '/standards/check', `/swimmers/team/${DEMO_TEAM.id}`],
       ...['/swimmers/compare', '/swimmers/squad', '/records?view=compare', '/records?view=ncaa'],
+      ...['/swimmers/coach', '/swimmers/roster', '/swimmers/report', '/swimmers/record-board'],
       ...['/tools/converter', '/tools/imx', '/tools/relays'],
     ],
   },

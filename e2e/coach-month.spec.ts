@@ -39,7 +39,7 @@ async function download(page, name) {
 
 async function addTheClub(page) {
   const results = sharedPath('meets', 'zip', '2024-11-pc-folsom-classic-one-club.zip');
-  await page.goto('/swimmers');
+  await page.goto('/swimmers/coach');
   await open(page, () => button(page, 'Open a file').filter({ visible: true }).first().click(), results);
   await choose(page, 'Add a whole club', 'Santa Clara Swim Club (PC)');
   await button(page, 'Add 129 swimmers').click();
@@ -58,7 +58,7 @@ const hostLines = async (name) =>
 
 const seconds = (time) => time.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
 
-test('a new coach goes from a results zip and an event file to an entries file', async ({
+test('a new coach goes from a results zip and an event file to an entries file and a meet report', async ({
   page,
   signIn,
   api,
@@ -160,6 +160,23 @@ test('a new coach goes from a results zip and an event file to an entries file',
 
     expect((await download(page, 'Pages for families')).toString('latin1')).toMatch(/^%PDF/);
     await press('Close');
+  });
+
+  await test.step("the next meet's results give a report and move the record board", async () => {
+    await page.goto('/swimmers/coach');
+    await open(page, () => press('Open a file'), sharedPath('meets', 'zip', '2025-06-pc-scsc-blue-gold.zip'));
+    await page.getByRole('button', { name: /^Keep \d+ swims$/ }).click();
+    await press('See the meet report');
+    await expect(page.getByText(/^\d+% best times$/)).toBeVisible();
+    const broken = page.getByTestId('report-row').filter({ hasText: 'Girls 10 & under, was 38.07' });
+    await expect(broken).toContainText(/50 Breast SCY.*36\.99$/);
+    await shot(page, 'month-report');
+    expect((await download(page, 'Print or share')).toString('latin1')).toMatch(/^%PDF/);
+    await press('Back');
+    await page.getByRole('button', { name: /^Record board/ }).click();
+    await expect(page.getByRole('button', { name: /^50 Breast/ }).first()).toContainText('36.99');
+    await press('Back');
+    await page.getByRole('button', { name: /^Entries/ }).click();
   });
 
   await test.step('events with no cut are open to all, and the contact is remembered', async () => {

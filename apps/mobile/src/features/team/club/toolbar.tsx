@@ -19,7 +19,15 @@ function PdfButton({ label, title, pages }: PdfButtonProps) {
     async () => sharePdf(title, ...pages()),
     () => toast("Couldn't make the PDF. Try again."),
   );
-  return <Button icon={FileDown} label={label} busy={pdf.isPending} onPress={() => pdf.mutate()} />;
+  return (
+    <Button
+      kind="secondary"
+      icon={FileDown}
+      label={label}
+      busy={pdf.isPending}
+      onPress={() => pdf.mutate()}
+    />
+  );
 }
 
 /** A screen's chips, with its PDF button beside them on a laptop and below them on a phone. */

@@ -68,7 +68,7 @@ function Review({ files, held }: { files: OpenedFile[]; held: ClubRecord[] }) {
       <UnreadLines lines={[...files.flatMap(({ contents }) => contents.unread), ...unread]} />
       <ShortList
         title="To be replaced"
-        note="The sheet has another record for each of these."
+        note="The sheet has each of these with another time, name or date."
         items={replaced}
       >
         {(record, first) => <OlderRecordRow record={record} first={first} />}

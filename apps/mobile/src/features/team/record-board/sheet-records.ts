@@ -14,7 +14,11 @@ const scopeOf = (record: OlderRecord) => recordKey(record, record);
 const markOf = (record: OlderRecord) =>
   [scopeOf(record), record.timeCs, holderKey(record.holder), record.date].join();
 
-/** A sheet's record takes the place of the older ones held for its event and age group, so a corrected sheet corrects the board. */
+/** The same record with another time, or another spelling of its holder. */
+const isCorrectedBy = (held: OlderRecord, rivals: readonly OlderRecord[]) =>
+  rivals.some(({ timeCs, holder }) => timeCs === held.timeCs || holderKey(holder) === holderKey(held.holder));
+
+/** What a sheet adds to the older records, and which of them it corrects. The others stay, and the fastest stands. */
 export function sheetRecords(rows: readonly FileRecord[], held: readonly ClubRecord[]) {
   const unread: UnreadLine[] = [];
   const sound = rows.flatMap((row) => {
@@ -27,15 +31,15 @@ export function sheetRecords(rows: readonly FileRecord[], held: readonly ClubRec
     return data && !reason ? data : [];
   });
   const records = groupsOf(sound, markOf).map(([record]) => record);
-  const [scopes, marks, heldMarks] = [
-    new Set(records.map(scopeOf)),
-    new Set(records.map(markOf)),
-    new Set(held.map(markOf)),
-  ];
+  const [marks, heldMarks] = [new Set(records.map(markOf)), new Set(held.map(markOf))];
+  const added = records.filter((record) => !heldMarks.has(markOf(record)));
+  const addedIn = new Map(groupsOf(added, scopeOf).map((same) => [scopeOf(same[0]), same]));
   return {
     total: records.length,
-    added: records.filter((record) => !heldMarks.has(markOf(record))),
-    replaced: held.filter((record) => scopes.has(scopeOf(record)) && !marks.has(markOf(record))),
+    added,
+    replaced: held.filter(
+      (record) => !marks.has(markOf(record)) && isCorrectedBy(record, addedIn.get(scopeOf(record)) ?? []),
+    ),
     unread,
   };
 }

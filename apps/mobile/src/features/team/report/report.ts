@@ -1,6 +1,5 @@
 import { isTyped, type AccountSwim } from '@swimtrack/api/account-swims';
 import { bandName } from '@swimtrack/core/age-group';
-import { formatDate } from '@swimtrack/core/calendar';
 import type { ClubSwim, ClubSwimmer } from '@swimtrack/core/club/club';
 import {
   largestDrops,
@@ -74,10 +73,11 @@ function records(reports: Reports, broken: BrokenRecord[]): ReportSection {
   );
   const rows = groupsOf(held, ({ mark }) => mark).map((bands) => {
     const [{ mark }] = bands;
-    const beaten = bands.map(({ record, was }) => {
-      const [{ holder, date }] = was.holders;
-      const whose = date ? `${holder}, ${formatDate(date.slice(0, 4))}` : holder;
-      return `${groupName(mark.sex, bandName(record.band))}, was ${formatTime(was.timeCs)} (${whose})`;
+    const beaten = groupsOf(bands, ({ was }) => was.holders[0]).map((same) => {
+      const [{ holder, date, timeCs }] = same[0].was.holders;
+      const [youngest = '', ...wider] = same.map(({ record }) => bandName(record.band));
+      const whose = date ? `${holder}, ${date.slice(0, 4)}` : holder;
+      return `${[groupName(mark.sex, youngest), ...wider].join(' and ')}, was ${formatTime(timeCs)} (${whose})`;
     });
     const what = joinFacts(raceName(mark), ...beaten, typedMark(mark.swim));
     return { swimmerId: mark.holderId, name: mark.holder, what, figure: formatTime(mark.timeCs) };
