@@ -70,7 +70,7 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText('3 of 3 entered');
   await sheet.getByRole('checkbox', { name: /^\d/, checked: false }).first().click();
-  await expect(sheet.getByRole('alert')).toContainText('has the limit of 3 events');
+  await expect(sheet.getByRole('alert')).toContainText('has the limit of 3 individual events');
   await shot(page, 'coach-swimmer');
   await sheet.getByRole('checkbox', { checked: true }).first().click();
   await expect(sheet).toContainText('2 of 3 entered');

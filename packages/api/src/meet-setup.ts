@@ -55,7 +55,20 @@ export const absences = rowEndpoints({
     day: day.describe("1 is the meet's first day, and null the whole meet"),
   },
 });
-export type Absence = z.infer<typeof absences.put.response>;
+
+export const eventChoices = rowEndpoints({
+  path: '/users/me/eventChoices',
+  noun: 'choice of event',
+  writer: 'premium',
+  most: 10_000,
+  fields: {
+    planId: field.id,
+    swimmerId: field.id,
+    number: field
+      .text(20)
+      .describe('The event to swim, of two with one stroke and distance that fit the swimmer'),
+  },
+});
 
 const text = (most: number) => field.text(most).trim();
 

@@ -15,7 +15,7 @@ import { eventName, pairedEvent } from '@swimtrack/core/event';
 import { countOf } from '@swimtrack/core/numbers';
 import { changeSets, currentRows, putRow, useCollection } from '@/sync/collection';
 import { allOf } from '@/sync/loadable';
-import { useAbsences, useMeetSetups } from './meet-setups';
+import { useAbsences, useEventChoices, useMeetSetups } from './meet-setups';
 import { swimmerName } from './swimmers';
 
 /** What the account has entered in every meet, and the teams that it has been granted. */
@@ -26,6 +26,7 @@ export const useStoredEntries = () =>
     limits: useCollection(listEntryLimits),
     setups: useMeetSetups(),
     absences: useAbsences(),
+    choices: useEventChoices(),
     teams: useCollection(listCoachedTeams),
   });
 

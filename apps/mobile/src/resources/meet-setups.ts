@@ -1,6 +1,7 @@
 import {
   absences,
   clubDetails,
+  eventChoices,
   meetSetups,
   type ClubDetails,
   type StoredSetup,
@@ -12,6 +13,7 @@ import { swimmerName } from './swimmers';
 
 export const useMeetSetups = () => useCollection(meetSetups.list);
 export const useAbsences = () => useCollection(absences.list);
+export const useEventChoices = () => useCollection(eventChoices.list);
 export const useClubDetails = () => useCollection(clubDetails.list);
 
 /** Sends only what differs from `before`, the setup as the user first saw it, if there was one. */
@@ -31,6 +33,23 @@ export async function toggleAway(planId: string, swimmerId: string, day: number 
   );
   if (held.length === 0) await writes.add({ id: randomUUID(), planId, swimmerId, day });
   for (const row of held) await writes.remove(row);
+}
+
+/** Puts a swimmer in the event with this number, in place of the others that fit them. */
+export async function chooseEvent(
+  planId: string,
+  swimmerId: string,
+  number: string,
+  others: string[],
+): Promise<void> {
+  const writes = rowWrites(eventChoices, (row) => ({
+    name: `the choice of event ${row.number} for ${swimmerName(swimmerId)}`,
+  }));
+  const earlier = currentRows(eventChoices.list).filter(
+    (row) => row.planId === planId && row.swimmerId === swimmerId && [number, ...others].includes(row.number),
+  );
+  await writes.add({ id: randomUUID(), planId, swimmerId, number });
+  for (const row of earlier) await writes.remove(row);
 }
 
 const clubWrites = rowWrites(clubDetails, ({ name, code, lsc, contactName, contactPhone }) => ({

@@ -219,3 +219,22 @@ test('the club owes each event, each relay and the surcharges', () => {
   const [race, relay] = [{ feeCents: 850 }, { feeCents: 100_000 }];
   expect(formatDollars(clubFeeCents(eventFile, [[race, race], []], [relay]))).toBe('$1,058.00');
 });
+
+test('a swimmer whom the coach moves up to the open event is held to its cut', () => {
+  const open = hostEvent('50 FR', 1, { hasCut: true, ageMin: null, ageMax: null });
+  const file = { events: [hostEvent('50 FR', 0, { hasCut: true }), open] };
+  const tables = {
+    'SCY F 11-12': { '50 FR': { Qualifying: '32.00' } },
+    'SCY F Open': { '50 FR': { Qualifying: '28.00' } },
+  };
+  const meet = targetMeet(
+    publicationOf({ id: 'meet' }, tables),
+    { firstDay: '2027-03-01', windowFrom: '2026-06-01' },
+    TODAY,
+  );
+  const swimmer = girl('2014-04-01', swimOf('30.00', '2026-11-14', { event: '50 FR' }));
+  expect([[], ['2']].map((chosen) => offersOf(meet, file, swimmer, chosen))).toMatchObject([
+    [{ host: { number: '1' }, others: [open], verdict: { status: 'qualified' } }],
+    [{ host: open, others: [{ number: '1' }], verdict: { status: 'not-yet', gapCs: 200 } }],
+  ]);
+});

@@ -1,4 +1,4 @@
-import { bandIncludes } from '../age-group.ts';
+import { bandIncludes, bandName, type AgeBand } from '../age-group.ts';
 import { eventName, pairedEvent } from '../event.ts';
 import { eventAtMeet } from '../season-planning/meet-cuts.ts';
 import { courseOf, type TargetMeet } from '../season-planning/meet.ts';
@@ -6,6 +6,8 @@ import { verdictLine } from '../season-planning/reason.ts';
 import { ageAtMeet, isMet, verdictOf, verdictsOf, type Verdict } from '../season-planning/verdict.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
 import { meetsCut } from '../standards/cuts.ts';
+import type { Publication } from '../standards/publication.ts';
+import { remember } from '../standards/remember.ts';
 import { isInWindow } from '../standards/window.ts';
 import type { Standing } from '../swim.ts';
 import type { EventFile } from './event-file.ts';
@@ -17,6 +19,8 @@ export interface Offer<S extends CutSwim = CutSwim> {
   event: string;
   /** Null for a meet without an event file. */
   host: HostEvent | null;
+  /** The host's other events of this stroke and distance that the swimmer could be in instead. */
+  others?: HostEvent[];
   /** Null for an event with no cut. */
   verdict: Verdict<S> | null;
   swim: Standing<S> | null;
@@ -63,19 +67,41 @@ function withoutCut<S extends CutSwim>(
   };
 }
 
-/** A swimmer's events at a meet: the event file's in the order swum, or else those that have a cut. */
+const tablesByBand = remember<Publication, Map<string, Publication>>(() => new Map());
+
+/** The meet with one age group's cuts alone, since a verdict otherwise takes the narrowest group's. */
+function forBand(meet: TargetMeet, band: AgeBand): TargetMeet {
+  const [tables, name] = [tablesByBand(meet.publication), bandName(band)];
+  const publication = tables.get(name) ?? {
+    ...meet.publication,
+    sets: meet.publication.sets.filter((set) => bandName(set) === name),
+  };
+  tables.set(name, publication);
+  return { ...meet, publication };
+}
+
+/**
+ * A swimmer's events at a meet: the event file's in the order swum, or else those that have a cut. `chosen` has
+ * the numbers of those that the coach prefers, where two of one stroke and distance fit.
+ */
 export function offersOf<S extends CutSwim>(
   meet: TargetMeet,
   file: EventFile | null,
   swimmer: Competitor<S>,
+  chosen: readonly string[] = [],
 ): Offer<S>[] {
   if (!file) return verdictsOf(meet, swimmer).map((verdict) => withCut(verdict, null, true));
   const age = ageAtMeet(meet, swimmer);
-  return individualEventsFor(file, swimmer.sex, age?.min ?? null).map((host) => {
+  return individualEventsFor(file, swimmer.sex, age?.min ?? null, chosen).map(({ host, others }) => {
     const isAgeSure = !age || bandIncludes(host, age.max);
     const hasCut = host.times.some(({ cutCs }) => cutCs !== null);
-    const verdict = hasCut ? verdictOf(meet, swimmer, host.event) : null;
-    return verdict ? withCut(verdict, host, isAgeSure) : withoutCut(meet, swimmer.swims, host, isAgeSure);
+    const verdict = hasCut
+      ? verdictOf(others.length > 0 ? forBand(meet, host) : meet, swimmer, host.event)
+      : null;
+    const offer = verdict
+      ? withCut(verdict, host, isAgeSure)
+      : withoutCut(meet, swimmer.swims, host, isAgeSure);
+    return others.length > 0 ? { ...offer, others } : offer;
   });
 }
 

@@ -39,19 +39,34 @@ export const hostRelayOf = (file: EventFile | null, race: RelayRace): HostEvent 
 
 const widthOf = ({ ageMin, ageMax }: AgeBand) => (ageMax ?? 200) - (ageMin ?? 0);
 
+/** One of a swimmer's events, and the others of its stroke and distance that they could swim in its place. */
+export interface EventChoice {
+  host: HostEvent;
+  others: HostEvent[];
+}
+
 /**
  * The individual events for a sex and age, in the order swum. Of two with one stroke and distance, such as an
- * 11-12 and an open 100 Free, it gives the narrower age group's.
+ * 11-12 and an open 100 Free, it takes the one whose number is `chosen`, or else the narrower age group's.
  */
-export function individualEventsFor(file: EventFile, sex: Sex, age: number | null): HostEvent[] {
+export function individualEventsFor(
+  file: EventFile,
+  sex: Sex,
+  age: number | null,
+  chosen: readonly string[],
+): EventChoice[] {
   const fitting = racesOf(file).filter(
     (host) =>
       !isRelay(host.event) &&
       (host.sex === sex || host.sex === 'X') &&
       (age === null ? host.ageMin === null && host.ageMax === null : bandIncludes(host, age)),
   );
-  const narrowestFirst = [...fitting].sort((a, b) => widthOf(a) - widthOf(b));
-  return fitting.filter((host) => narrowestFirst.find(({ event }) => event === host.event) === host);
+  const isChosen = ({ number }: HostEvent) => Number(chosen.includes(number));
+  const preferred = [...fitting].sort((a, b) => isChosen(b) - isChosen(a) || widthOf(a) - widthOf(b));
+  return fitting.flatMap((host) => {
+    const [first, ...rest] = preferred.filter(({ event }) => event === host.event);
+    return first === host ? { host, others: rest.filter(({ number }) => number !== host.number) } : [];
+  });
 }
 
 /** Girls' and boys' events alternate, so one event in between is no rest. */

@@ -18,16 +18,20 @@ export const createMeetSetups: Migration = async (schema, { text }) => {
     )
     .execute();
 
-  await spaceTable('absences')
-    .addColumn('planId', text, required)
-    .addColumn('swimmerId', text, required)
-    .addColumn('day', 'integer')
-    .addForeignKeyConstraint('absencesPlan', ['userId', 'planId'], 'meetPlans', ['userId', 'id'], (key) =>
-      key.onDelete('cascade'),
-    )
-    .$call(attachedToSavedSwimmer('absences'))
-    .execute();
-  await schema.createIndex('absencesBySwimmer').on('absences').columns(['swimmerId', 'userId']).execute();
+  const swimmerTable = (name: string) =>
+    spaceTable(name)
+      .addColumn('planId', text, required)
+      .addColumn('swimmerId', text, required)
+      .addForeignKeyConstraint(`${name}Plan`, ['userId', 'planId'], 'meetPlans', ['userId', 'id'], (key) =>
+        key.onDelete('cascade'),
+      )
+      .$call(attachedToSavedSwimmer(name));
+
+  await swimmerTable('absences').addColumn('day', 'integer').execute();
+  await swimmerTable('eventChoices').addColumn('number', text, required).execute();
+  for (const table of ['absences', 'eventChoices']) {
+    await schema.createIndex(`${table}BySwimmer`).on(table).columns(['swimmerId', 'userId']).execute();
+  }
 
   await spaceTable('clubDetails')
     .addColumn('name', text, required)

@@ -10,6 +10,7 @@ export interface CoachTables {
   /** The id is the meet plan's. `eventFile` and `bonus` are JSON. */
   meetSetups: { userId: string; id: string; eventFile: string; dayLimit: number | null; bonus: string };
   absences: OfMeet & { id: string; swimmerId: string; day: number | null };
+  eventChoices: OfMeet & { id: string; swimmerId: string; number: string };
   clubDetails: Record<'userId' | 'id' | 'name' | 'code' | 'lsc' | 'contactName' | 'contactPhone', string>;
   entryLimits: OfMeet & { eventLimit: number };
   /** `events` is a list with commas, such as "50 FR,100 BK". */

@@ -16,12 +16,14 @@ import { readSavedSwimmers } from '../saved-swimmers/saved-swimmers.ts';
 import { readMeetPlans } from '../target-meets/meet-plans.ts';
 import { readSpacePublication } from '../own-standards/lookups.ts';
 import { readMeetEntries, readRelayEntries, type SpaceMeet } from './entries.ts';
-import { readAbsences, readEntryRules } from './setups.ts';
+import { readAbsences, readEntryRules, readEventChoices } from './setups.ts';
 
 export interface ListedSwimmer extends RelayMember<AccountSwim>, Name {
   swimmer: SavedSwimmer;
   events: string[];
   away: AwayDays;
+  /** The numbers of the events that the coach chose for them, where two fit. */
+  chosen: string[];
 }
 
 export interface ListedRelay extends RelayRace {
@@ -54,15 +56,28 @@ export async function readEntryList(db: Db, scope: SpaceMeet, today: string): Pr
   const races = await readRelayEntries(db, scope);
   const inRelays = new Set(races.flatMap(({ lineups }) => lineups.flat()));
   const absences = await readAbsences(db, scope);
+  const choices = await readEventChoices(db, scope);
 
   const swimmers: ListedSwimmer[] = [];
   for (const swimmer of await readSavedSwimmers(db, scope.space)) {
     const entered = enteredEvents(meet, events.get(swimmer.id) ?? []);
     if (entered.length === 0 && !inRelays.has(swimmer.id)) continue;
     const away = absences.filter(({ swimmerId }) => swimmerId === swimmer.id).map(({ day }) => day);
+    const chosen = choices.filter(({ swimmerId }) => swimmerId === swimmer.id).map(({ number }) => number);
     const { swims, birthWindow: birth } = await readAccountSwims(db, scope.space, swimmer);
     const { name, sex, teamId } = swimmer;
-    swimmers.push({ swimmer, ...parseName(name), name, sex, teamId, birth, swims, away, events: entered });
+    swimmers.push({
+      swimmer,
+      ...parseName(name),
+      name,
+      sex,
+      teamId,
+      birth,
+      swims,
+      away,
+      chosen,
+      events: entered,
+    });
   }
   if (swimmers.length === 0) throw nobodyEntered();
   swimmers.sort((a, b) => a.familyName.localeCompare(b.familyName) || a.givenName.localeCompare(b.givenName));
@@ -97,7 +112,9 @@ export interface Entry {
 
 export function entriesOf({ meet, rules }: EntryList, swimmer: ListedSwimmer): Entry[] {
   const { name, events, away } = swimmer;
-  const offers = offersOf(meet, rules.eventFile, swimmer).filter(({ event }) => events.includes(event));
+  const offers = offersOf(meet, rules.eventFile, swimmer, swimmer.chosen).filter(({ event }) =>
+    events.includes(event),
+  );
   const bonuses = bonusSwims(rules.bonus, offers, away);
   return events.map((event) => {
     const offer = offers.find((each) => each.event === event);

@@ -37,6 +37,7 @@ const EVENT_FILE = {
     hostEvent('3', '50 BK', 1),
     hostEvent('5', '50 FL', 2, [FLY_CUT]),
     hostEvent('7', '200 FR-R', 2),
+    { ...hostEvent('9', '50 FR', 2), ageMin: null, ageMax: null },
   ],
 };
 const CLUB = {
@@ -111,6 +112,14 @@ test('the check lists a day over its limit and a missed cut, and leaves out whoe
   ]);
   expect(notes).toContain('Left out: F 11-12 200 Free Relay A, as Dee Dale is away.');
   expect(atob(base64)).not.toMatch(/Dale|^E0/m);
+});
+
+test('of two events that fit a swimmer, the file has the one that the coach chose', async () => {
+  const { put, planId, ids, file } = await newCoach();
+  await put(`eventChoices/${randomUUID()}`, { planId, swimmerId: ids[0], number: '9' });
+  const { base64, rejections } = await file();
+  expect(atob(base64)).toMatch(/Ash, Ada.*FF {2}5019 {3}UNOV03072027/);
+  expect(rejections).toEqual([]);
 });
 
 test('a setup needs Premium and a meet, and goes with the meet', async () => {

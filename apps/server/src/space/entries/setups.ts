@@ -1,4 +1,4 @@
-import { absences, clubDetails, meetSetups } from '@swimtrack/api/meet-setup';
+import { absences, clubDetails, eventChoices, meetSetups } from '@swimtrack/api/meet-setup';
 import { entryRules, type EntryRules } from '@swimtrack/core/meet-entries/limits';
 import type { Db } from '../../db/tables.ts';
 import type { SpaceRequest } from '../../http/route.ts';
@@ -17,6 +17,10 @@ export const setupRoutes = [
     check: ({ id }, request) => requireMeet(request, id),
   }),
   ...rowRoutes(absences, { table: 'absences', check: ({ planId }, request) => requireMeet(request, planId) }),
+  ...rowRoutes(eventChoices, {
+    table: 'eventChoices',
+    check: ({ planId }, request) => requireMeet(request, planId),
+  }),
   ...rowRoutes(clubDetails, { table: 'clubDetails' }),
 ];
 
@@ -34,6 +38,13 @@ export const readAbsences = (db: Db, meet: SpaceMeet) =>
   db
     .selectFrom('absences')
     .select(['swimmerId', 'day'])
+    .where(({ and }) => and(keyOf(meet)))
+    .execute();
+
+export const readEventChoices = (db: Db, meet: SpaceMeet) =>
+  db
+    .selectFrom('eventChoices')
+    .select(['swimmerId', 'number'])
     .where(({ and }) => and(keyOf(meet)))
     .execute();
 

@@ -21,6 +21,7 @@ export const ATTACHED_TABLES: Record<AttachedTable, { onePer?: string[] }> = {
   relayLegs: {},
   meetSwims: {},
   absences: {},
+  eventChoices: {},
 };
 
 /** Moves a saved swimmer, with all that is attached, to another id: in one space, or in every space. */

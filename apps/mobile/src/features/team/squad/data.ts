@@ -39,6 +39,8 @@ export interface Terms {
   rules: EntryRules;
   relays: RelayEntry[];
   awayOf: (swimmerId: string) => AwayDays;
+  /** The numbers of the events chosen for a swimmer, where two fit them. */
+  chosenFor: (swimmerId: string) => readonly string[];
   relaysOf: (swimmerId: string) => readonly RelayPlace[];
 }
 
@@ -76,20 +78,29 @@ const namedFor = remember((meet: PlannedMeet) => remember((events: string[]) => 
 export function useEntered(meet: PlannedMeet): Loadable<Entered> {
   const { id: planId, name: meetName } = meet;
   const stored = useStoredEntries();
-  const { entries, relays, limits, setups, absences, teams } = stored.data ?? {};
+  const { entries, relays, limits, setups, absences, choices, teams } = stored.data ?? {};
   const setup = setups?.find(({ id }) => id === planId);
   const limit = limits?.find(({ id }) => id === planId)?.eventLimit ?? EVENT_LIMIT.usual;
 
+  const chosenFor = useMemo(
+    () =>
+      bySwimmer(
+        (choices ?? [])
+          .filter((row) => row.planId === planId)
+          .map(({ swimmerId, number }) => [swimmerId, number]),
+      ),
+    [choices, planId],
+  );
   const terms = useMemo((): Terms => {
     const rules = entryRules(setup, limit);
     const own = (relays ?? []).filter((relay) => relay.planId === planId && relay.lineups.length > 0);
     const away = (absences ?? []).filter((absence) => absence.planId === planId);
     return {
-      ...{ planId, meetName, setup, rules, relays: own },
+      ...{ planId, meetName, setup, rules, chosenFor, relays: own },
       awayOf: bySwimmer(away.map(({ swimmerId, day }) => [swimmerId, day])),
       relaysOf: bySwimmer(own.flatMap((entry) => placesIn(entry, rules))),
     };
-  }, [planId, meetName, setup, limit, relays, absences]);
+  }, [planId, meetName, setup, limit, relays, absences, chosenFor]);
 
   const entered = useMemo(() => {
     if (!entries || !teams) return undefined;

@@ -1,3 +1,4 @@
+import { bandName } from '@swimtrack/core/age-group';
 import { eventName } from '@swimtrack/core/event';
 import { formatDollars } from '@swimtrack/core/meet-entries/fees';
 import { LIMIT_NOUNS } from '@swimtrack/core/meet-entries/limits';
@@ -5,11 +6,12 @@ import { standingLine, type Offer } from '@swimtrack/core/meet-entries/offers';
 import { dayName, isAway, meetDays } from '@swimtrack/core/meet-entries/schedule';
 import { countOf } from '@swimtrack/core/numbers';
 import { reasonFor } from '@swimtrack/core/season-planning/reason';
-import { useState } from 'react';
-import { toggleAway } from '@/resources/meet-setups';
+import { Fragment, useState } from 'react';
+import { chooseEvent, toggleAway } from '@/resources/meet-setups';
 import { useToday } from '@/sync/today';
 import { VerdictTag } from '@/parts/cuts/verdict-tag';
 import { Tag } from '@/ui/badge';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Chip } from '@/ui/chip';
 import { Gradually } from '@/ui/gradually';
@@ -50,6 +52,31 @@ function AwayChips({ member, terms }: { member: Member; terms: Terms }) {
       </Row>
     </Labelled>
   );
+}
+
+/** Moves a swimmer to another of the host's events of the same stroke and distance. */
+function OtherEvents({
+  member,
+  terms,
+  offer: { host, others = [] },
+}: {
+  member: Member;
+  terms: Terms;
+  offer: Offer;
+}) {
+  const numbers = [host, ...others].flatMap((each) => each?.number ?? []);
+  return others.map((other) => (
+    <Button
+      key={other.number}
+      kind="quiet"
+      label={joinFacts(
+        `Swim it as event ${other.number}`,
+        bandName(other),
+        other.day ? dayName(member.meet.firstDay, other.day) : null,
+      )}
+      onPress={() => chooseEvent(terms.planId, member.id, other.number, numbers)}
+    />
+  ));
 }
 
 function Standing({ offer, isGone }: { offer: Offer | undefined; isGone: boolean }) {
@@ -100,37 +127,40 @@ export function MemberSheet({ member, entered, onClose }: MemberSheetProps) {
             const isEntered = own.includes(event);
             const facts = joinFacts(
               host && `Event ${host.number}`,
+              host && offer?.others && bandName(host),
               host?.day ? dayName(member.meet.firstDay, host.day) : null,
               host?.session && `session ${host.session}`,
               offer && !verdict && entryTime(member.meet, offer),
             );
             return (
-              <Touchable
-                key={event}
-                role="checkbox"
-                aria-checked={isEntered}
-                onPress={async () => setRefusal({ event, reason: await toggleEntry(terms, member, event) })}
-                style={[styles.row, index > 0 && styles.ruled]}
-              >
-                <TickBox isTicked={isEntered} />
-                <Column gap="xs" grow>
-                  <Row wrap spread>
-                    <Text bold>{eventName(event)}</Text>
-                    <Standing offer={offer} isGone={isAway(terms.awayOf(member.id), host)} />
-                  </Row>
-                  {facts ? <Text variant="small">{facts}</Text> : null}
-                  {verdict && verdict.status !== 'no-time' && (
-                    <Text variant="small" tone="muted">
-                      {reasonFor(verdict, member.profile, today)}
-                    </Text>
-                  )}
-                  {refusal?.event === event && refusal.reason && (
-                    <Text variant="small" tone="danger" role="alert">
-                      {refusal.reason}
-                    </Text>
-                  )}
-                </Column>
-              </Touchable>
+              <Fragment key={event}>
+                <Touchable
+                  role="checkbox"
+                  aria-checked={isEntered}
+                  onPress={async () => setRefusal({ event, reason: await toggleEntry(terms, member, event) })}
+                  style={[styles.row, index > 0 && styles.ruled]}
+                >
+                  <TickBox isTicked={isEntered} />
+                  <Column gap="xs" grow>
+                    <Row wrap spread>
+                      <Text bold>{eventName(event)}</Text>
+                      <Standing offer={offer} isGone={isAway(terms.awayOf(member.id), host)} />
+                    </Row>
+                    {facts ? <Text variant="small">{facts}</Text> : null}
+                    {verdict && verdict.status !== 'no-time' && (
+                      <Text variant="small" tone="muted">
+                        {reasonFor(verdict, member.profile, today)}
+                      </Text>
+                    )}
+                    {refusal?.event === event && refusal.reason && (
+                      <Text variant="small" tone="danger" role="alert">
+                        {refusal.reason}
+                      </Text>
+                    )}
+                  </Column>
+                </Touchable>
+                {offer && <OtherEvents {...{ member, terms, offer }} />}
+              </Fragment>
             );
           })}
         </Gradually>

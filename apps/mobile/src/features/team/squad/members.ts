@@ -26,8 +26,13 @@ export interface Member {
   nearMisses: number;
 }
 
-function memberOf(meet: TargetMeet, file: EventFile | null, profile: SwimmerProfile): Member {
-  const offers = offersOf(meet, file, competitorOf(profile));
+function memberOf(
+  meet: TargetMeet,
+  file: EventFile | null,
+  profile: SwimmerProfile,
+  chosen: readonly string[],
+): Member {
+  const offers = offersOf(meet, file, competitorOf(profile), chosen);
   const verdicts = offers.flatMap(({ verdict }) => verdict ?? []);
   const age = ageAtMeet(meet, profile);
   return {
@@ -43,16 +48,23 @@ function memberOf(meet: TargetMeet, file: EventFile | null, profile: SwimmerProf
   };
 }
 
-const withoutFile = remember((meet: TargetMeet) =>
-  remember((profile: SwimmerProfile) => memberOf(meet, null, profile)),
-);
-const withFile = remember((meet: TargetMeet) =>
-  remember((file: EventFile) => remember((profile: SwimmerProfile) => memberOf(meet, file, profile))),
+const judged = remember((meet: TargetMeet) =>
+  remember(({ eventFile }: { eventFile: EventFile | null }) =>
+    remember((profile: SwimmerProfile) =>
+      remember((chosen: readonly string[]) => memberOf(meet, eventFile, profile, chosen)),
+    ),
+  ),
 );
 
+const NO_FILE = { eventFile: null };
+const keyOf = remember((eventFile: EventFile) => ({ eventFile }));
+
 /** Judged once for each meet and profile, so that sorting and entering judge nothing again. */
-export const memberAt = (meet: TargetMeet, file: EventFile | null) =>
-  file ? withFile(meet)(file) : withoutFile(meet);
+export const memberAt = (
+  meet: TargetMeet,
+  { rules: { eventFile }, chosenFor }: Terms,
+  profile: SwimmerProfile,
+): Member => judged(meet)(eventFile ? keyOf(eventFile) : NO_FILE)(profile)(chosenFor(profile.swimmer.id));
 
 /** The offers of some events, in the order swum. */
 export const offersIn = ({ offers }: Member, events: readonly string[]): Offer<AccountSwim>[] =>

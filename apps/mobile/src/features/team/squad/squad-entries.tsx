@@ -29,7 +29,10 @@ export function SquadEntries({ meet, profiles, entered }: SquadProps) {
   const { eventFile } = terms.rules;
   const [filters, setFilters] = useState(NO_FILTERS);
   const [openId, setOpenId] = useState<string>();
-  const members = useMemo(() => profiles.map(memberAt(meet, eventFile)), [meet, eventFile, profiles]);
+  const members = useMemo(
+    () => profiles.map((profile) => memberAt(meet, terms, profile)),
+    [meet, terms, profiles],
+  );
   const group = useChosenGroup();
   const passing = filtered(members, filters, entered).filter(({ id }) => group.includes(id));
   // The same swimmers stay the same list, so that an entry sorts nothing again.

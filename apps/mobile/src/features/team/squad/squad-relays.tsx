@@ -55,7 +55,7 @@ function useRelaySquad(
       .map(({ swimmer, profile }) => {
         if (isAway(terms.awayOf(swimmer.id), host)) return { swimmer, reason: 'is away' };
         if (!host) return { swimmer, reason: null };
-        const member = memberAt(meet, terms.rules.eventFile)(profile);
+        const member = memberAt(meet, terms, profile);
         const { individual, relay } = loadOf(terms, member, events.get(swimmer.id) ?? NONE);
         const others = { individual, relay: relay.filter((each) => each !== host) };
         const limit = limitInTheWay(terms.rules, others, 'relay', host);
@@ -128,7 +128,7 @@ export function SquadRelays(props: SquadProps) {
       .flatMap(({ legs }) => legs)
       .flatMap(({ swimmer, event }) => {
         const profile = profiles.find((each) => each.swimmer.id === swimmer.id);
-        return profile && memberAt(meet, eventFile)(profile).offers.get(event)?.isTooFast
+        return profile && memberAt(meet, terms, profile).offers.get(event)?.isTooFast
           ? profile.swimmer.name
           : [];
       });

@@ -5,6 +5,7 @@ import { formatDollars, hasFees, surchargeCents } from '@swimtrack/core/meet-ent
 import { lacksCut, standingLine } from '@swimtrack/core/meet-entries/offers';
 import { dayName, type HostEvent } from '@swimtrack/core/meet-entries/schedule';
 import { RELAY_LETTERS } from '@swimtrack/core/relays/relay';
+import { widthOf } from '@/platform/pdf/lines';
 import { PAGE, type Label, type PdfPage } from '@/platform/pdf/page';
 import { joinFacts } from '@/ui/wording';
 import { entryTime } from '../cells';
@@ -50,8 +51,8 @@ function linesOf(entered: Entered, member: Member): Line[] {
   return [...individual, ...legs].sort((a, b) => turnOf(a) - turnOf(b));
 }
 
-/** Shrinks a long line to fit, going by the width of an average letter. */
-const fitted = (text: string, size: number, width: number) => Math.min(size, width / (0.56 * text.length));
+/** Shrinks a long line to fit. */
+const fitted = (text: string, size: number, width: number) => Math.min(size, width / widthOf(text, 1));
 
 /** One swimmer's entries on one page. It holds no birth date or member id. */
 export function familyPage(entered: Entered, member: Member, today: string): PdfPage {
