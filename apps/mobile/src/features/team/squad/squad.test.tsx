@@ -88,3 +88,46 @@ test('a stored relay that cannot be entered says why', async () => {
     /Cannot be entered: Ada Test is 12 at the meet, not 10 & under; it has 1 of its 4 swimmers/,
   );
 });
+
+test('with an event file and no signal, a swimmer is moved to the open event, whose day away then bars it', async () => {
+  serve(swim(6350, '2026-11-14'));
+  const limits = { total: null, individual: null, relay: null };
+  const race = {
+    sex: 'F',
+    event: '100 FR',
+    isRelay: false,
+    hasPrelims: false,
+    session: null,
+    order: null,
+    times: [],
+  };
+  const eventFile = {
+    ...Object.fromEntries(
+      'venue city state lsc endDate ageUpDate entryDeadline timesSince altitudeFeet'
+        .split(' ')
+        .map((fact) => [fact, null]),
+    ),
+    ...{ type: 'ev3', name: 'State', startDate: '2027-03-01', course: 'SCY', courses: ['SCY'], limits },
+    ...{ sessions: [], guessed: [], warnings: [] },
+    surcharges: { teamCents: null, swimmerCents: 500, facilityCents: null },
+    events: [
+      { ...race, number: '1', ageMin: 11, ageMax: 12, day: 1, feeCents: 800 },
+      { ...race, number: '9', ageMin: null, ageMax: null, day: 2, feeCents: 1200 },
+    ],
+  };
+  mockApi('get', '/users/me/meetSetups', page([{ id: 'state', eventFile }]));
+  await renderApp('/swimmers/squad', { premium: true });
+  await fireEvent(await screen.findByTestId('squad-grid'), 'layout', {
+    nativeEvent: { layout: { width: 360 } },
+  });
+  network.isUp = false;
+  await press('Auto-pick');
+  await screen.findByText('1 swimmer in 1 swim · club’s fees $13.00');
+  await fireEvent.press(screen.getByText('Ada Test'));
+  await press('Swim it as event 9 · Open · Tue 2');
+  await screen.findByText('1 of 6 entered · $17.00');
+  await fireEvent.press(screen.getByLabelText('Away: Tue 2'));
+  expect(
+    await screen.findByText('1 swimmer in 1 swim · 1 to check', { includeHiddenElements: true }),
+  ).toBeTruthy();
+});
