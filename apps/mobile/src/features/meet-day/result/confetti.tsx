@@ -24,7 +24,7 @@ export function Confetti() {
     const fall = Animated.timing(fallen, {
       toValue: 1,
       duration: FALL_MS,
-      easing: Easing.out(Easing.exp),
+      easing: Easing.out(Easing.poly(4)),
       useNativeDriver: Platform.OS !== 'web',
     });
     void AccessibilityInfo.isReduceMotionEnabled().then((isReduced) =>
