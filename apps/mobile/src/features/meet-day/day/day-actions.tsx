@@ -45,6 +45,11 @@ async function deleteMeetDay({ meet }: Program) {
   await meetDayWrites.remove(meet);
 }
 
+export const printDay = (program: Program, meaning: Meaning) =>
+  sharePdf(program.meet.name, ...printPages(program, meaning)).catch(() =>
+    toast('Couldn’t make the PDF. Try again.'),
+  );
+
 interface DayActionsProps {
   program: Program;
   meaning: Meaning;
@@ -54,10 +59,6 @@ interface DayActionsProps {
 
 export function DayActions({ program, meaning, onAdd, onEdit }: DayActionsProps) {
   const { meet, swims } = program;
-  const print = () =>
-    sharePdf(meet.name, ...printPages(program, meaning)).catch(() =>
-      toast('Couldn’t make the PDF. Try again.'),
-    );
   return (
     <Section title="This meet">
       <Card flush>
@@ -68,7 +69,13 @@ export function DayActions({ program, meaning, onAdd, onEdit }: DayActionsProps)
           subtitle="Finals, the next day or the timeline"
           onPress={() => pickAndOpen({ params: { meetDayId: meet.id } })}
         />
-        {swims.length > 0 && <ListRow icon={Printer} title="Print by event and heat" onPress={print} />}
+        {swims.length > 0 && (
+          <ListRow
+            icon={Printer}
+            title="Print by event and heat"
+            onPress={() => printDay(program, meaning)}
+          />
+        )}
         <ListRow icon={CalendarPlus} title="Add to calendar" onPress={() => addToCalendar(program)} />
         <ListRow icon={Pencil} title="Meet details" onPress={onEdit} />
       </Card>

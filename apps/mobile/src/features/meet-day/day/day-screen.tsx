@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
+import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import Timer from 'lucide-react-native/icons/timer';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { resultLink } from '@/parts/meet-day/links';
 import { isSquad, meetDates } from '@/parts/meet-day/wording';
 import { SharePicture } from '@/parts/share-picture';
 import { useChosenGroup } from '@/parts/swimmers/training-group';
-import type { DaySwim, Program } from '@/resources/meet-program';
+import type { Program } from '@/resources/meet-program';
 import { Screen } from '@/shell/screen';
 import { useToday } from '@/sync/today';
 import { Button, IconButton } from '@/ui/button';
@@ -18,7 +19,7 @@ import { NoCutsNotice } from '../no-cuts-notice';
 import { TimeSheet } from '../result/time-sheet';
 import { WithProgram } from '../with-program';
 import { AddSwimSheet } from './add-swim-sheet';
-import { DayActions } from './day-actions';
+import { DayActions, printDay } from './day-actions';
 import { FamilyDay } from './family-day';
 import { SquadDay } from './squad-day';
 import { SummaryCard, timedSwims } from './summary-card';
@@ -47,13 +48,18 @@ function Day({ whole }: { whole: Program }) {
   const ahead = swims.filter(({ isOver }) => !isOver);
 
   const share = () => setOpen({ sheet: 'summary' });
+  const meetDayId = meet.id;
+  const openSwim = useCallback(
+    (id: string, hasTime: boolean) =>
+      hasTime ? router.push(resultLink({ id, meetDayId })) : setOpen({ sheet: 'time', swimId: id }),
+    [meetDayId],
+  );
   // Opening a sheet must not draw a squad's hundreds of rows again.
   const list = useMemo(() => {
     const List = isOfSquad ? SquadDay : FamilyDay;
-    const openSwim = ({ swim, result }: DaySwim) =>
-      result ? router.push(resultLink(swim)) : setOpen({ sheet: 'time', swimId: swim.id });
+
     return <List program={program} meaning={meaning} onOpen={openSwim} />;
-  }, [isOfSquad, program, meaning]);
+  }, [isOfSquad, program, meaning, openSwim]);
 
   return (
     <Screen
@@ -62,8 +68,19 @@ function Day({ whole }: { whole: Program }) {
       back="/swimmers"
       narrow
       actions={
-        hasTimes &&
-        ahead.length > 0 && <IconButton icon={Share} label="Share the meet" tone="accent" onPress={share} />
+        <>
+          {isOfSquad && swims.length > 0 && (
+            <IconButton
+              icon={Printer}
+              label="Print"
+              tone="accent"
+              onPress={() => printDay(program, meaning)}
+            />
+          )}
+          {hasTimes && ahead.length > 0 && (
+            <IconButton icon={Share} label="Share the meet" tone="accent" onPress={share} />
+          )}
+        </>
       }
     >
       {whole.swims.length === 0 ? (

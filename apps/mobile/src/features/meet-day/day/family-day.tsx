@@ -2,7 +2,7 @@ import { weekdayOf } from '@swimtrack/core/calendar';
 import { groupsOf } from '@swimtrack/core/groups';
 import { hasResult } from '@swimtrack/core/meet-day/program';
 
-import { namesIn, swimTitle, whenLine } from '@/parts/meet-day/wording';
+import { namesIn, swimTitle } from '@/parts/meet-day/wording';
 import type { DaySwim, Program } from '@/resources/meet-program';
 import { useToday } from '@/sync/today';
 import { Card } from '@/ui/card';
@@ -11,14 +11,14 @@ import { joinFacts } from '@/ui/wording';
 import type { Meaning } from '../meaning';
 import { canBeTyped } from '../result/save-result';
 import { NextCard } from './next-card';
-import { SwimRow } from './swim-row';
+import { SwimRow, type OpenSwim } from './swim-row';
 import { TimingButton } from './timing-button';
 
 export interface DayProps {
   program: Program;
   meaning: Meaning;
 
-  onOpen: (item: DaySwim) => void;
+  onOpen: OpenSwim;
 }
 
 export function FamilyDay({ program, meaning, onOpen }: DayProps) {
@@ -42,10 +42,10 @@ export function FamilyDay({ program, meaning, onOpen }: DayProps) {
           item={item}
           title={joinFacts(nameOf(item), swimTitle(item, program))}
           badge={item.swim.eventNumber}
-          when={whenLine(item)}
+
           meaning={meaning}
           first={index === 0}
-          onPress={() => onOpen(item)}
+          onOpen={onOpen}
         />
       ))}
     </Card>
@@ -60,7 +60,7 @@ export function FamilyDay({ program, meaning, onOpen }: DayProps) {
           item={next}
           program={program}
           meaning={meaning}
-          onType={canBeTyped(next, meet, today) ? () => onOpen(next) : undefined}
+          onType={canBeTyped(next, meet, today) ? () => onOpen(next.swim.id, false) : undefined}
         />
       )}
       {later.length === 0 && timing}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { whenLine } from '@/parts/meet-day/wording';
+
 import { TrainingGroupChip } from '@/parts/swimmers/training-group';
 import { Card } from '@/ui/card';
 import { Gradually } from '@/ui/gradually';
@@ -38,10 +38,10 @@ export function SquadDay({ program, meaning, onOpen }: DayProps) {
                   key={item.swim.id}
                   item={item}
                   title={withLeg(item)}
-                  when={whenLine(item)}
+
                   meaning={meaning}
                   first={index === 0}
-                  onPress={() => onOpen(item)}
+                  onOpen={onOpen}
                 />
               ))}
             </Card>

@@ -1,7 +1,8 @@
 import { cutDoubts } from '@swimtrack/core/news/wording';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
 import { formatTime } from '@swimtrack/core/time';
-import { placeLine } from '@/parts/meet-day/wording';
+import { memo } from 'react';
+import { placeLine, whenLine } from '@/parts/meet-day/wording';
 import { Box } from '@/platform/elements';
 import type { DaySwim } from '@/resources/meet-program';
 import { Column, Row } from '@/ui/layout';
@@ -48,21 +49,24 @@ function factsOf(item: DaySwim, meaning: Meaning): Facts {
   return { outcome: null, figure: best ? formatTime(best.timeCs) : null, caption: best && 'best' };
 }
 
-interface SwimRowProps {
-  item: DaySwim;
+/** Opens a swim's result, or else asks for it. It must keep its identity. */
+export type OpenSwim = (swimId: string, hasTime: boolean) => void;
+
+interface RowProps {
   title: string;
   /** The event's number. */
   badge?: string | null;
-  when: string;
-  meaning: Meaning;
   first: boolean;
-  onPress: () => void;
+  onOpen: OpenSwim;
 }
 
-export function SwimRow({ item, title, badge, when, meaning, first, onPress }: SwimRowProps) {
+type DrawnProps = RowProps & Facts & { swimId: string; hasTime: boolean; awaitsTime: boolean; place: string };
+
+/** Takes plain values, so that one result redraws one row of a squad's hundreds. */
+const DrawnRow = memo(function DrawnRow(props: DrawnProps) {
   const styles = useStyles();
-  const { outcome, isGood, figure, caption, doubts } = factsOf(item, meaning);
-  const awaitsTime = item.isOver && !outcome;
+  const { title, badge, first, outcome, isGood, figure, caption, doubts, awaitsTime, place } = props;
+  const onPress = () => props.onOpen(props.swimId, props.hasTime);
   return (
     <RuledRow first={first} onPress={onPress}>
       <Row gap="md">
@@ -76,7 +80,7 @@ export function SwimRow({ item, title, badge, when, meaning, first, onPress }: S
         <Column gap="none" grow>
           <Text bold>{title}</Text>
           <Text variant="small" tone={isGood ? 'success' : 'muted'}>
-            {outcome ?? joinFacts(placeLine(item), !item.isOver && when)}
+            {outcome ?? place}
           </Text>
           {doubts && !awaitsTime ? (
             <Text variant="tiny" tone="muted">
@@ -102,6 +106,20 @@ export function SwimRow({ item, title, badge, when, meaning, first, onPress }: S
         )}
       </Row>
     </RuledRow>
+  );
+});
+
+export function SwimRow({ item, meaning, ...row }: RowProps & { item: DaySwim; meaning: Meaning }) {
+  const facts = factsOf(item, meaning);
+  return (
+    <DrawnRow
+      {...row}
+      {...facts}
+      swimId={item.swim.id}
+      hasTime={item.result !== null}
+      awaitsTime={item.isOver && !facts.outcome}
+      place={joinFacts(placeLine(item), !item.isOver && whenLine(item))}
+    />
   );
 }
 

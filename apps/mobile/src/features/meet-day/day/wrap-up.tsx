@@ -5,7 +5,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { joinFacts } from '@/ui/wording';
+
 import type { Meaning } from '../meaning';
 import { summarize } from './summary-card';
 
@@ -26,7 +26,7 @@ export function WrapUp({ swims, meaning, onShare }: WrapUpProps) {
         <Text variant="title" tone="onAccent" role="heading" aria-level={2}>
           {title}
         </Text>
-        <Text tone="onAccent">{joinFacts(detail, doubts)}</Text>
+        <Text tone="onAccent">{[detail, doubts].filter(Boolean).join('\n')}</Text>
       </Column>
       <Button kind="secondary" icon={Share} label="Share the meet" onPress={onShare} />
     </Card>

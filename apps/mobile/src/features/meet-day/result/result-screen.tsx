@@ -2,7 +2,7 @@ import { isTyped, type AccountSwim } from '@swimtrack/api/account-swims';
 import { countOf } from '@swimtrack/core/numbers';
 import { stands } from '@swimtrack/core/swim';
 import { formatTime } from '@swimtrack/core/time';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { meetDayLink } from '@/parts/meet-day/links';
 import { namesIn, swimTitle } from '@/parts/meet-day/wording';
 import { SharePicture } from '@/parts/share-picture';
 import type { DaySwim, Program } from '@/resources/meet-program';
-import { goBack, Screen } from '@/shell/screen';
+import { Screen } from '@/shell/screen';
 import { Button, IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -98,7 +98,11 @@ function Result({ program, item, result }: { program: Program; item: DaySwim; re
       <NoCutsNotice meaning={meaning} />
       <ResultFacts result={result} earned={earned} stakes={meaning.stakesOf(item)} />
       {isGood && <Button label="Share a picture" onPress={() => setOpen('share')} />}
-      <Button kind={isGood ? 'secondary' : 'primary'} label="Back to meet day" onPress={() => goBack(day)} />
+      <Button
+        kind={isGood ? 'secondary' : 'primary'}
+        label="Back to meet day"
+        onPress={() => router.dismissTo(day)}
+      />
       {open === 'time' && <TimeSheet item={item} program={program} meaning={meaning} onClose={close} />}
       {open === 'share' && (
         <SharePicture title="Share the swim" name={`${swimmer.name} ${result.event}`} onClose={close}>
