@@ -19,8 +19,8 @@ import { useIsWide } from '@/ui/theme';
 import { BestRow } from './best-row';
 import { CutsGrid } from './cuts-grid';
 
-/** The season leaves room for this many on a phone's first screen. */
-const ABOVE_THE_FOLD = 2;
+/** Enough to fill a phone under the tabs, wherever the page is scrolled to. */
+const FIRST_ROWS = 5;
 
 /** Each event's best with its place on the ladder. The times show even while the standards cannot. */
 export function BestsTab({ profile, season }: { profile: SwimmerProfile; season: Season }) {
@@ -75,7 +75,7 @@ export function BestsTab({ profile, season }: { profile: SwimmerProfile; season:
         )
       ) : (
         <Card flush key={course}>
-          <Gradually first={ABOVE_THE_FOLD}>{rows}</Gradually>
+          <Gradually first={FIRST_ROWS}>{rows}</Gradually>
         </Card>
       )}
       <Text variant="small" tone="muted">

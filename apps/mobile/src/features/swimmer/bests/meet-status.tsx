@@ -27,7 +27,11 @@ function shortStatus(verdict: Verdict, best: Best): string {
   const name = meetCutName(meet, cut.level);
   const course = cut.course === best.course ? '' : ` ${cut.course}`;
   const time = timeCs === null || timeCs === best.timeCs ? '' : `, with ${formatTime(timeCs)}${course}`;
-  const doubts = doubtLine(verdict);
+  // The row already says that the best is unofficial.
+  const doubts = doubtLine({
+    status,
+    doubts: verdict.doubts.filter((doubt) => doubt !== 'unofficial' || verdict.swim !== best),
+  });
   const words = status === 'qualified' ? `Made ${name}` : `${name}: ${statusLine(verdict).toLowerCase()}`;
   return words + time + (doubts && ` (${doubts})`);
 }
@@ -85,7 +89,7 @@ export function MeetStatus({ best, profile, season, nationalMeets = [] }: MeetSt
         )}
       </Touchable>
       {isOpen && (
-        <Sheet title={`${eventName(best.event)}: meet and national cuts`} onClose={close}>
+        <Sheet title={`${eventName(best.event)} cuts`} onClose={close}>
           <Card flush>
             {verdicts.map((verdict, index) => (
               <VerdictRow

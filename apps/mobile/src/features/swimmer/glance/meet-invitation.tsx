@@ -24,16 +24,17 @@ export function MeetInvitation({ profile, planned }: { profile: SwimmerProfile; 
   const { swimmer } = profile;
   const { id: swimmerId, lsc } = swimmer;
   const [isPicking, setPicking] = useState(false);
-  const lacksHomeCuts = useCatalogue().data?.every((cuts) => cuts.lsc !== lsc);
+  const catalogue = useCatalogue().data;
+  // Then the championship that matters is not among the suggestions, and they would only distract.
+  const lacksHomeCuts = lsc !== null && catalogue?.every((cuts) => cuts.lsc !== lsc);
   const suggestions = (useSuggestions(profile).data ?? [])
     .filter(({ meet }) => !planned.some(({ publication }) => publication.id === meet.publication.id))
-    .slice(0, MOST_SUGGESTED);
-  const advice =
-    lsc && lacksHomeCuts
-      ? `We don’t have ${lscName(lsc)}’s cuts. Open its PDF to see which events are in.`
-      : suggestions.length > 0
-        ? 'Tap one to see which events are in, and how far off the rest are.'
-        : 'Find your championship, or open the PDF of its cuts.';
+    .slice(0, lacksHomeCuts ? 0 : MOST_SUGGESTED);
+  const advice = lacksHomeCuts
+    ? `We don’t have ${lscName(lsc)}’s cuts. Open its PDF to see which events are in.`
+    : suggestions.length > 0
+      ? 'Tap one to see which events are in, and how far off the rest are.'
+      : 'Find your championship, or open the PDF of its cuts.';
   return (
     <Card tone="accent" testID="pick-a-meet" style={styles.card}>
       <Lanes />

@@ -3,7 +3,7 @@ import { slugOf } from '@swimtrack/core/names';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSeasonSources } from '@/resources/season';
 import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
@@ -30,7 +30,7 @@ const inNameOrder = (saved: SavedSwimmer[]) =>
     .sort((a, b) => (a.key < b.key ? -1 : 1))
     .map(({ swimmer }) => swimmer);
 
-export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
+export const SavedList = memo(function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
   const sources = useSeasonSources().data;
   const pullToRefresh = usePullToRefresh();
   const hasRoom = useHasRoomForSwimmer();
@@ -103,6 +103,6 @@ export function SavedList({ saved, selectedId, onOpen }: SavedListProps) {
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ list: { flex: 1 }, row: { paddingBottom: space.md } });

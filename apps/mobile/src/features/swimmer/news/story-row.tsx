@@ -35,7 +35,7 @@ export function StoryRow({ story, first, onShare }: { story: Story; first: boole
   const { title, detail } = describe(story, useToday());
   const { name } = story.profile.swimmer;
   const { Icon, tone } = MARKS[topicOf(story)];
-  const cut = story.kind === 'swim' ? story.cuts[0] : undefined;
+  const cut = story.kind === 'swim' ? story.cuts.at(-1) : undefined;
   return (
     <Box testID="story" style={[styles.row, !first && styles.ruled]}>
       <Touchable onPress={() => router.push(linkOf(story))} style={styles.open}>

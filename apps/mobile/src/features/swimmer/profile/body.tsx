@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Timer from 'lucide-react-native/icons/timer';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { OpenFileButton } from '@/parts/files/open-file-button';
 import { addTimesLink } from '@/parts/swimmers/links';
 import { Box } from '@/platform/elements';
@@ -71,6 +71,8 @@ export function ProfileBody({ profile, tab, onTab, children }: ProfileBodyProps)
   const styles = useStyles();
   const loadable = useSeason(profile);
   const { value, Content } = TABS.find((known) => known.value === tab) ?? TABS[0];
+  // The season fills a phone's first screen, so the tab under it follows a moment later.
+  const hasAnswered = useDeferredValue(true, false);
   const hasSwims = profile.swims.length > 0;
   return (
     <Loaded from={loadable}>
@@ -91,7 +93,8 @@ export function ProfileBody({ profile, tab, onTab, children }: ProfileBodyProps)
             </Box>
           )}
           <Column key={value + profile.swimmer.id}>
-            {hasSwims ? <Content profile={profile} season={season} /> : <NoResults profile={profile} />}
+            {!hasSwims && <NoResults profile={profile} />}
+            {hasSwims && hasAnswered && <Content profile={profile} season={season} />}
           </Column>
         </Scroller>
       )}

@@ -25,7 +25,7 @@ export function ProfileFacts({ profile }: { profile: SwimmerProfile }) {
   const { teamId, teamName, lsc } = profile.swimmer;
   const today = useToday();
   const age = ageOf(profile, today);
-  const more = ageUpLine(profile, today) ?? (lsc && lscName(lsc));
+  const more = ageUpLine(profile, today) ?? (lsc && !teamName ? lscName(lsc) : lsc);
   if (!teamId || !teamName)
     return joinFacts(age, teamName, more, !teamName && isPrivate(profile.swimmer) && 'Added by you');
   return (
