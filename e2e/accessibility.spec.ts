@@ -22,7 +22,7 @@ const TOURS = {
   'a parent': {
     email: DEMO_PARENT,
     stops: [
-      ...['/standards', /^100\sFree/, '/swimmers', MAYA, /^Futures/, `${MAYA}?tab=meets`, /best time/],
+      ...['/standards', /^100\sFree/, '/swimmers', MAYA, /^Made State/, `${MAYA}?tab=meets`, /best time/],
       ...[`${MAYA}?tab=imx`, `${MAYA}/progression?event=100 FR&course=SCY`, `${MAYA}/times`],
       ...[`${MAYA}/season`, /Futures/, `${MAYA}/season?tab=closest`, `${MAYA}/season?tab=birthday`],
       ...['/goals', /50 Free/, '/goals/new', '/goals/imx', '/account', /^Upgrade/],

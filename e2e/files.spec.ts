@@ -52,6 +52,7 @@ async function signUp(page) {
   await page.getByLabel('Email').fill(`${randomUUID()}@example.com`);
   await page.getByLabel('Password').fill(PASSWORD);
   await button(page, 'Create account').click();
+  await expect(page.getByText('Who swims?')).toBeVisible();
 }
 
 const row = (page, name) => page.getByRole('checkbox', { name });

@@ -48,8 +48,11 @@ test("a parent pastes an event's results and keeps their own child's swim", asyn
     .click();
   await button(page, 'Save 1 time').click();
   await page.getByRole('button', { name: /^Adaline Quill/ }).click();
-  await expect(page.getByRole('button', { name: /200 Free.*2:24\.07/ })).toBeVisible();
-  await page.getByRole('button', { name: /100 Free.*1:03\.20/ }).click();
+  await expect(page.getByTestId(/^best-/).getByRole('button', { name: /200 Free.*2:24\.07/ })).toBeVisible();
+  await page
+    .getByTestId(/^best-/)
+    .getByRole('button', { name: /100 Free.*1:03\.20/ })
+    .click();
   await expect(page.getByText(/^Higher is faster/)).toBeVisible();
   await shot(page, 'chart');
   await page.goto('/standards');

@@ -93,7 +93,10 @@ test('acceptance check 4: after a relaunch in airplane mode, bests and saved sta
   await page.getByTestId('swimmer-offline-ada').click();
   await expect(text(page, BANNER)).toBeVisible();
   await shot(page, 'offline-bests');
-  await page.getByRole('button', { name: /^100 Free.*1:05\.20/ }).click();
+  await page
+    .getByTestId(/^best-/)
+    .getByRole('button', { name: /^100 Free.*1:05\.20/ })
+    .click();
   await expect(page.getByRole('img', { name: /^Chart of 3 swims/ })).toBeVisible();
 
   await page.goto('/standards');
@@ -186,7 +189,7 @@ test('a squad of 120 with five seasons each is all on the device, and is not dow
   await loadThenGoOffline(page, 120);
 
   await page.goto('/swimmers/squad-120');
-  await expect(page.getByRole('button', { name: /^100 Free.*1:05\.20/ })).toBeVisible();
+  await expect(page.getByTestId(/^best-/).getByRole('button', { name: /^100 Free.*1:05\.20/ })).toBeVisible();
   await page.getByRole('tab', { name: 'Meets' }).click();
   await expect(text(page, /^Harbor Invitational 1$/)).toBeVisible();
   await expect(text(page, BANNER)).toBeVisible();

@@ -159,7 +159,9 @@ test('a family with no imported meets sees a first cut, and later links the offi
   await button(page, 'Today').click();
   await shot(page, 'type-time');
   await button(page, 'Save time').click();
-  await expect(page.getByRole('button', { name: /50 Free.*28\.31/ })).toContainText('Unofficial');
+  await expect(page.getByTestId(/^best-/).getByRole('button', { name: /50 Free.*28\.31/ })).toContainText(
+    'Unofficial',
+  );
   await shot(page, 'first-cut');
 
   await button(page, 'Add times').click();
@@ -172,7 +174,7 @@ test('a family with no imported meets sees a first cut, and later links the offi
   await button(page, 'Save 2 times').click();
   await expect(page.getByText('Saved', { exact: true })).toHaveCount(2);
   await visible(button(page, 'Back')).click();
-  await expect(page.getByRole('button', { name: /100 Back.*1:09\.90/ })).toBeVisible();
+  await expect(page.getByTestId(/^best-/).getByRole('button', { name: /100 Back.*1:09\.90/ })).toBeVisible();
 
   await server.importFeed({
     swimmers: [swimmer('sw-ada', 'Ada Brookvale')],
@@ -185,14 +187,19 @@ test('a family with no imported meets sees a first cut, and later links the offi
   await button(page, 'Link').click();
   await page.getByRole('button', { name: /Ada Brookvale F born 2014/ }).click();
   await button(page.getByRole('dialog'), 'Link').click();
-  await expect(page.getByRole('button', { name: /100 Back.*1:09\.88/ })).not.toContainText('Unofficial');
+  await expect(
+    page.getByTestId(/^best-/).getByRole('button', { name: /100 Back.*1:09\.88/ }),
+  ).not.toContainText('Unofficial');
 
   await page.getByRole('tab', { name: 'Meets' }).click();
   await page.getByRole('button', { name: /^Typed times Oct 3/ }).click();
   await expect(page.getByRole('button', { name: /200 IM.*2:39\.12/ })).toContainText(/\d+ Power Points/);
   await visible(button(page, 'Back')).click();
   await page.getByRole('tab', { name: 'Bests' }).click();
-  await page.getByRole('button', { name: /200 IM.*2:39\.12/ }).click();
+  await page
+    .getByTestId(/^best-/)
+    .getByRole('button', { name: /200 IM.*2:39\.12/ })
+    .click();
   await page.getByRole('button', { name: /^Typed times/ }).click();
   await page.getByLabel('Time', { exact: true }).fill('2:37.00');
   await button(page, 'Save time').click();

@@ -4,6 +4,7 @@ import { countOf } from '@swimtrack/core/numbers';
 import { newestEditions } from '@swimtrack/core/standards/editions';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { OpenFileButton } from '@/parts/files/open-file-button';
 import { Lanes } from '@/parts/meet-day/lanes';
 import { useCatalogue } from '@/resources/standards';
 import { useDiscardGuard } from '@/shell/discard-guard';
@@ -85,7 +86,13 @@ function Steps() {
         <>
           <WhoFields control={control} onEnter={next} />
           <Button label="Next" onPress={next} />
-          <Button kind="quiet" label="Skip" onPress={skipWho} />
+          <Row spread wrap>
+            <OpenFileButton kind="quiet" />
+            <Button kind="quiet" label="Skip" onPress={skipWho} />
+          </Row>
+          <Text variant="small" tone="muted">
+            A coach, or anyone with a meet’s results to hand, can open that file and pick swimmers from it.
+          </Text>
         </>
       )}
       {step === 'where' && (

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { mockApi, page, refusal, USER } from '../../../../test/mock-api';
-import { renderApp } from '../../../../test/render-app';
+import { mockApi, page, refusal } from '../../../../test/mock-api';
+import { renderApp, USER } from '../../../../test/render-app';
 import { press, type } from '../../../../test/user';
 
 test('a new account is asked who swims, and skipping the rest still saves them', async () => {

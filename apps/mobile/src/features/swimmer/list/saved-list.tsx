@@ -48,6 +48,7 @@ export const SavedList = memo(function SavedList({ saved, selectedId, onOpen }: 
       >
         <OpenFileButton />
         <Button kind="secondary" label="Add a swimmer yourself" onPress={addByHand} />
+        <Button kind="quiet" label="I coach a team" onPress={() => router.push('/swimmers/coach')} />
       </EmptyState>
     );
   }
@@ -56,6 +57,7 @@ export const SavedList = memo(function SavedList({ saved, selectedId, onOpen }: 
     <Row wrap style={styles.row}>
       <Chip label="Open a file" onPress={() => pickAndOpen()} />
       <Chip label="Squad" onPress={() => router.push('/swimmers/squad')} />
+      <Chip label="Coach" onPress={() => router.push('/swimmers/coach')} />
       <Chip label="Compare" onPress={() => router.push('/swimmers/compare')} />
       <Chip label="Add your own" onPress={addByHand} />
       {saved.some(({ keptRevision }) => keptRevision) && (
