@@ -1,5 +1,6 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import type { StoredMeetDay, StoredSession, StoredSwim } from '@swimtrack/api/meet-days';
+import { printedNumber } from '@swimtrack/core/meet-day/meet-day';
 import { programOf, type ProgramSwim } from '@swimtrack/core/meet-day/program';
 import { useMemo } from 'react';
 import { withData, type Loadable } from '@/sync/loadable';
@@ -37,7 +38,8 @@ export function useProgram(meetDayId: string | undefined): Loadable<Program | nu
     const held = { meet, sessions: sessions.filter(isOwn), swims: swims.filter(isOwn) };
     const listed = programOf(held, (id) => profileOf.get(id)?.swims ?? [], today).flatMap((item) => {
       const profile = profileOf.get(item.swim.swimmerId);
-      return profile ? { ...item, profile } : [];
+      const swim = { ...item.swim, eventNumber: printedNumber(item.swim.eventNumber) };
+      return profile ? { ...item, swim, profile } : [];
     });
     return { ...held, swims: listed };
   }, [meets, sessions, swims, profiles.data, meetDayId, today]);

@@ -193,6 +193,22 @@ describe('a later sheet', () => {
   });
 });
 
+test('a sheet with no event numbers keeps its order and its times', () => {
+  const sheet = sheetOf([
+    entry('x', '', 1, { event: '50 BK' }),
+    entry('ada', '', 2, { event: '50 BK' }),
+    entry('ada', '', 1),
+  ]);
+  const sessions = sessionsOf(sheet, TODAY).map((session) => ({ ...session, startsAt: '08:30' }));
+  const swims = held(sheet);
+  const program = programOf({ meet: MEET, sessions, swims }, () => [], TODAY);
+  expect(program.map(({ swim, minutes }) => `${swim.event} ${clockOf(minutes)}`)).toEqual([
+    '50 BK 08:32',
+    '100 FR 08:34',
+  ]);
+  expect(swimChanges(swims, { sheet, swims: ours(sheet), hasResult: () => false }).added).toEqual([]);
+});
+
 test('an official swim takes the place of a typed result, round by round', () => {
   const swims = held(sheetOf([entry('ada', '1', 1, { round: 'final' }), entry('ada', '1', 2)]));
   const official = [

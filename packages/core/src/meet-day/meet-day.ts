@@ -82,3 +82,9 @@ export const isFinalsSession = ({
   events.every(({ round }) => round !== 'prelim') &&
   /\bfinals?\b/i.test(title) &&
   !/timed|prelim/i.test(title);
+
+/** Starts a number that only stands for an event's place in a sheet that prints none. */
+export const UNPRINTED = '#';
+
+export const printedNumber = (eventNumber: string | null): string | null =>
+  eventNumber?.startsWith(UNPRINTED) ? null : eventNumber;

@@ -7,6 +7,8 @@ import {
   isFinalsSession,
   isOn,
   isSameRound,
+  printedNumber,
+  UNPRINTED,
   type MeetDay,
   type PlannedSwim,
   type Session,
@@ -31,7 +33,10 @@ export interface ProgramSwim<Swim = HeldSwim, S = Session, Result = NewsSwim> {
 function placeOf<S extends Session>(swim: PlannedSwim, timed: readonly { session: S; heats: HeatTime[] }[]) {
   const places = timed.flatMap(({ session, heats }) => {
     const ofEvent = heats.filter(
-      ({ event }) => event.number === swim.eventNumber && isSameRound(event.round, swim.round),
+      ({ event }) =>
+        event.number === swim.eventNumber &&
+        (printedNumber(event.number) !== null || event.event === swim.event) &&
+        isSameRound(event.round, swim.round),
     );
     const own = ofEvent.find(({ heat }) => heat === swim.heat);
     const time = own ?? ofEvent[0];
@@ -80,7 +85,8 @@ export const hasResult = ({ swim, result }: Pick<ProgramSwim, 'swim' | 'result'>
 const LAST = 9999;
 /** A swim whose day is unknown comes after those of the sheets that are out. */
 const dayOf = ({ date }: ProgramSwim) => date ?? String(LAST);
-const numberOf = ({ swim }: ProgramSwim) => parseInt(swim.eventNumber ?? '', 10) || LAST;
+const numberOf = ({ swim }: ProgramSwim) =>
+  parseInt(swim.eventNumber?.replace(UNPRINTED, '') ?? '', 10) || LAST;
 
 function inOrder<Item extends ProgramSwim>(items: readonly Item[]): Item[] {
   const prelims = new Set(

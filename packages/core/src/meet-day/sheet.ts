@@ -3,7 +3,7 @@ import { distanceOf } from '../event.ts';
 import { groupsOf } from '../groups.ts';
 import type { Round } from '../swim.ts';
 import { minutesOf } from './clock.ts';
-import type { Heat, PlannedSwim, Session, SessionEvent } from './meet-day.ts';
+import { UNPRINTED, type Heat, type PlannedSwim, type Session, type SessionEvent } from './meet-day.ts';
 
 export interface SheetEntry extends Omit<PlannedSwim, 'swimmerId' | 'leg' | 'withFinals' | 'date'> {
   eventNumber: string;
@@ -77,14 +77,42 @@ function heatsByTimeline({ event, startsAt, heatCount }: SheetEvent, endsAt: str
   }));
 }
 
+/** Where a sheet prints no event numbers, each event is known by its place, so that the order is kept. */
+function withNumbers<Entry extends SheetEntry>(sheet: Sheet<Entry>) {
+  const numbers = new Map<Entry, string>();
+  const events = sheet.events.filter(({ number }) => number !== '');
+  let last: Entry | undefined;
+  for (const entry of sheet.entries.filter(({ eventNumber }) => eventNumber === '')) {
+    const { event, round, heat } = entry;
+    // The girls' and boys' races of one event follow each other, and the heats start again.
+    if (last?.event !== event || last.round !== round || Number(heat) < Number(last.heat)) {
+      const { day = null, session = null } =
+        sheet.events.find((each) => each.event === event) ?? sheet.events[0] ?? {};
+      events.push({
+        number: UNPRINTED + (events.length + 1),
+        event,
+        round,
+        day,
+        session,
+        startsAt: null,
+        heatCount: null,
+      });
+    }
+    numbers.set(entry, UNPRINTED + events.length);
+    last = entry;
+  }
+  return { events, numberOf: (entry: Entry) => numbers.get(entry) ?? entry.eventNumber };
+}
+
 /** The running order of each session. A psych sheet has none. */
 export function sessionsOf(sheet: Sheet, firstDay: string): Session[] {
   if (sheet.kind !== 'heatSheet' && sheet.kind !== 'timeline') return [];
   const source = sheet.kind;
-  const keyOf = ({ eventNumber, round }: SheetEntry) => raceKey(eventNumber, round);
+  const numbered = withNumbers(sheet);
+  const keyOf = (entry: SheetEntry) => raceKey(numbered.numberOf(entry), entry.round);
   const swumNow = sheet.entries.filter(({ swimsWithFinals }) => !swimsWithFinals);
   const entriesOf = new Map(groupsOf(swumNow, keyOf).map((entries) => [keyOf(entries[0]), entries]));
-  return groupsOf(sheet.events, ({ day, session }) => `${day} ${session}`).flatMap((listed) => {
+  return groupsOf(numbered.events, ({ day, session }) => `${day} ${session}`).flatMap((listed) => {
     const [{ day, session }] = listed;
     const printed = sheet.sessions.find((each) => each.number === session && (each.day ?? day) === day);
     const events = listed.flatMap((each, index): SessionEvent | [] => {
@@ -107,11 +135,13 @@ export function swimsOf<Entry extends SheetEntry>(
   firstDay: string,
   swimmerIdOf: (entry: Entry) => string | null | undefined,
 ): PlannedSwim[] {
-  const days = new Map(sheet.events.map(({ number, round, day }) => [raceKey(number, round), day]));
+  const { events, numberOf } = withNumbers(sheet);
+  const days = new Map(events.map(({ number, round, day }) => [raceKey(number, round), day]));
   return sheet.entries.flatMap((entry) => {
     const swimmerId = swimmerIdOf(entry);
     if (!swimmerId) return [];
-    const { event, eventNumber, round, heat, lane, alternate, relay, swimsWithFinals } = entry;
+    const eventNumber = numberOf(entry);
+    const { event, round, heat, lane, alternate, relay, swimsWithFinals } = entry;
     const date = dateOfDay(firstDay, days.get(raceKey(eventNumber, round)));
     const leg = relay?.leg ?? null;
     return {

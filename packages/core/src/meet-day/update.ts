@@ -1,4 +1,4 @@
-import { isFinalsSession, isSameRound, type PlannedSwim, type Session } from './meet-day.ts';
+import { isFinalsSession, isSameRound, printedNumber, type PlannedSwim, type Session } from './meet-day.ts';
 import type { Sheet } from './sheet.ts';
 
 export interface SwimChanges<Held> {
@@ -10,7 +10,7 @@ export interface SwimChanges<Held> {
 const isSameSwim = (held: PlannedSwim, swim: PlannedSwim) =>
   held.swimmerId === swim.swimmerId &&
   held.event === swim.event &&
-  (held.eventNumber ?? swim.eventNumber) === swim.eventNumber &&
+  [null, printedNumber(swim.eventNumber)].includes(printedNumber(held.eventNumber)) &&
   isSameRound(held.round, swim.round);
 
 interface Update<Held> {
@@ -60,7 +60,7 @@ export function swimChanges<Held extends PlannedSwim>(
 }
 
 const eventKeys = ({ events }: Session) =>
-  events.map(({ number, round, withFinals }) => `${number} ${round} ${withFinals}`);
+  events.map(({ number, event, round, withFinals }) => `${number} ${event} ${round} ${withFinals}`);
 
 /** Whether a session is a later printing of another: they share most of their events. */
 export function isSameSession(a: Session, b: Session): boolean {

@@ -14,7 +14,7 @@ export function TimingButton({ program: { meet, sessions, swims } }: { program: 
   if (!next?.session) return null;
 
   const isToday = ({ date }: { date: string | null }) => (date ? date === today : isOn(meet, today));
-  const isRunning = next.minutes !== null && isToday(next);
+  const isRunning = next.minutes !== null && next.swim.eventNumber !== null && isToday(next);
   // The sessions of the swims to come are first, so that an event's number finds its prelim or final.
   const running = [...new Set([...ahead.flatMap(({ session }) => session ?? []), ...sessions])].filter(
     isToday,

@@ -53,6 +53,7 @@ export function TimeSheet({ item, program, meaning, onClose, onSaved, onChange }
       ({ swim: other }) =>
         other === swim ||
         (!isIndividual &&
+          swim.eventNumber !== null &&
           swim.lane !== null &&
           (['eventNumber', 'round', 'heat', 'lane'] as const).every((field) => other[field] === swim[field])),
     );

@@ -1,7 +1,7 @@
 import type { StoredSwim } from '@swimtrack/api/meet-days';
 import { eventName } from '@swimtrack/core/event';
 import { groupsOf } from '@swimtrack/core/groups';
-import type { PlannedSwim } from '@swimtrack/core/meet-day/meet-day';
+import { printedNumber, type PlannedSwim } from '@swimtrack/core/meet-day/meet-day';
 import type { SwimChanges } from '@swimtrack/core/meet-day/update';
 import { placeLine } from '@/parts/meet-day/wording';
 import { swimmerName } from '@/resources/swimmers';
@@ -42,7 +42,10 @@ export function FoundSwims({ changes: { swims, added, changed, removed }, isUpda
                 key={index}
                 first={index === 0}
                 title={eventName(swim.event) + (swim.leg ? `, leg ${swim.leg}` : '')}
-                subtitle={joinFacts(`Event ${swim.eventNumber}`, placeLine({ swim }))}
+                subtitle={joinFacts(
+                  printedNumber(swim.eventNumber) && `Event ${swim.eventNumber}`,
+                  placeLine({ swim }),
+                )}
                 trailing={tagOf(swim)}
               />
             ))}
