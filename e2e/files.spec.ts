@@ -148,6 +148,7 @@ test('a file replaces a typed time, asks once about a near name, is corrected, a
   await expect(page.getByTestId('best-50 FR')).toContainText('29.41');
 
   await page.goto('/swimmers/files');
+  await expect(button(page, 'Undo corrected.pdf')).toBeVisible();
   await shot(page, 'files-list');
   await button(page, 'Undo corrected.pdf').click();
   await expect(button(page, 'Undo corrected.pdf')).toBeHidden();

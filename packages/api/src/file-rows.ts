@@ -15,7 +15,6 @@ export const fileMeet = z.object({
   ageDate: text,
   altitudeFeet: z.number().nullable(),
 });
-export type FileMeet = z.infer<typeof fileMeet>;
 
 const person = {
   /** "First Last". */
@@ -61,7 +60,6 @@ export const fileSwim = z.object({
   place: count,
   splits: z.array(z.object({ distance: z.number(), timeCs: z.int() })).nullable(),
 });
-export type FileSwim = z.infer<typeof fileSwim>;
 
 /** A swimmer's place in a heat sheet or psych sheet. A relay gives one for each leg that it names. */
 export const fileEntry = z.object({

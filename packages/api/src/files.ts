@@ -6,7 +6,7 @@ import * as row from './file-rows.ts';
 
 export const MAX_FILE_MB = 25;
 
-export const FILE_KINDS = [
+const FILE_KINDS = [
   'results',
   'heatSheet',
   'psychSheet',
@@ -60,7 +60,7 @@ export const fileContents = z.object({
 export type FileContents = z.infer<typeof fileContents>;
 
 /** Answers to what a sheet does not say. What a row itself says wins. */
-export const fileAnswers = z
+const fileAnswers = z
   .object({
     sex: field.sex,
     course: field.course,

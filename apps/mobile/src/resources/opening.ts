@@ -1,4 +1,3 @@
-// Apart from files.ts, so that a screen with an "Open a file" button does not load the shapes of every file.
 import type { FileAnswers } from '@swimtrack/api/files';
 import { atom, getDefaultStore } from 'jotai';
 import type { PickedFile } from '@/platform/pick-file';

@@ -26,7 +26,7 @@ export interface SwimmerProfile {
   sources: SwimSources;
 }
 
-export interface SwimSources {
+interface SwimSources {
   official: Swim[];
   typed: OwnTime[];
   kept: KeptSwim[];

@@ -1,4 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+
+export const useIsAnyActionPending = (): boolean => useIsMutating() > 0;
 
 /**
  * Something a button does. It is tried at once even with no signal, says why it failed, and ignores a second

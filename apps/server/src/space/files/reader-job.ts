@@ -2,7 +2,7 @@
 import type { FileQuestion } from '@swimtrack/api/files';
 import type { ReadOptions } from '@swimtrack/formats/options';
 
-export interface ReaderLimits {
+interface ReaderLimits {
   seconds: number;
   megabytes: number;
 }

@@ -1,7 +1,7 @@
 import type { FileAnswers } from '@swimtrack/api/files';
 import { useEffect, useState } from 'react';
 import type { PickedFile } from '@/platform/pick-file';
-import { readPickedFile, type OpenedFile } from '@/resources/files';
+import { readPickedFile, type OpenedFile } from '@/resources/read-file';
 import type { Opening } from '@/resources/opening';
 
 export interface FileReading {

@@ -3,7 +3,6 @@ import { meetKey } from '@swimtrack/core/club/meets';
 import { groupsOf } from '@swimtrack/core/groups';
 import { countOf, formatCount } from '@swimtrack/core/numbers';
 import { writtenAs } from '@swimtrack/core/own-times/who-is-who';
-import { useIsMutating } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IsThis } from '@/parts/files/is-this';
@@ -12,7 +11,7 @@ import type { OpenedFile } from '@/resources/files';
 import { keepSwims } from '@/resources/kept-swims';
 import { useYardsticks } from '@/resources/yardsticks';
 import { Scroller } from '@/shell/scroller';
-import { useAction } from '@/sync/use-action';
+import { useAction, useIsAnyActionPending } from '@/sync/use-action';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Gradually } from '@/ui/gradually';
@@ -116,7 +115,7 @@ export function ResultsReview({ files, review, onKept }: ReviewProps) {
   });
 
   // A club from several files arrives in steps, and keeping too soon would keep only part of it.
-  const isBusy = useIsMutating() > 0;
+  const isBusy = useIsAnyActionPending();
   const isSquad = offers.length > MOST_IN_FULL;
   const Offer = isSquad ? SwimmerSummary : SwimmerSwims;
   const finder = others.length > 0 && (
@@ -142,6 +141,11 @@ export function ResultsReview({ files, review, onKept }: ReviewProps) {
         <MissingDetails offers={offers} />
         {asked}
         {isSquad && finder}
+        {isSquad && (
+          <Text variant="heading" role="heading" aria-level={2}>
+            Your swimmers
+          </Text>
+        )}
         <Gradually first={10}>
           {offers.map((offer) => (
             <Offer key={offer.after.swimmer.id} offer={offer} ticks={ticks} />

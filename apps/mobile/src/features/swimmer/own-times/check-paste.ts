@@ -1,7 +1,7 @@
-import { formatDate } from '@swimtrack/core/calendar';
+import { isTyped } from '@swimtrack/api/account-swims';
 import type { PastedRow, PastedTime } from '@swimtrack/core/own-times/paste';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { alreadyThere, swimKey } from './forms';
+import { alreadyHere, alreadyThere, swimKey } from './forms';
 
 export type CheckedRow = PastedRow & { skipped?: string | null };
 
@@ -12,9 +12,9 @@ export const pastedKey = ({ text, time }: { text: string; time: PastedTime }): s
 /** A list of bests is often pasted under one date, so the time alone is enough to know a swim by. */
 function officialTwin({ event, course, timeCs }: PastedTime, { swims }: SwimmerProfile) {
   const twin = swims.find(
-    (swim) => !swim.unofficial && swim.timeCs === timeCs && swim.event === event && swim.course === course,
+    (swim) => !isTyped(swim) && swim.timeCs === timeCs && swim.event === event && swim.course === course,
   );
-  return twin && `The official swim is already here: ${twin.meetName}, ${formatDate(twin.date)}`;
+  return twin && alreadyHere(twin);
 }
 
 /** Lines to mend come first. A swim that is already here is skipped, so pasting twice is harmless. */

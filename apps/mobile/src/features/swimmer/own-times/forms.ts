@@ -1,3 +1,4 @@
+import { isTyped, type AccountSwim } from '@swimtrack/api/account-swims';
 import { privateSwimmer } from '@swimtrack/api/saved-swimmers';
 import * as field from '@swimtrack/api/fields';
 import { formatDate } from '@swimtrack/core/calendar';
@@ -53,15 +54,17 @@ export const birthdayOf = ({ swimmer }: SwimmerProfile) =>
 export const swimKey = ({ event, course, timeCs, date }: Omit<SwimResult, 'dq'>) =>
   [event, course, timeCs, date].join();
 
+export const alreadyHere = ({ file, meetName, date }: AccountSwim): string =>
+  `${file ? 'This swim' : 'The official swim'} is already here: ${meetName}, ${formatDate(date)}`;
+
 /** Why saving a time would show nothing new, or null. */
 export function alreadyThere(time: PastedTime, { swims }: SwimmerProfile, editedId?: string): string | null {
   const others = swims.filter(({ id, event }) => event === time.event && id !== editedId);
   const [match] = matchOwnSwims(
     [time],
-    others.filter((swim) => !swim.unofficial),
+    others.filter((swim) => !isTyped(swim)),
   ).matches;
-  if (match?.likeness === 'same')
-    return `The official swim is already here: ${match.official.meetName}, ${formatDate(match.official.date)}`;
+  if (match?.likeness === 'same') return alreadyHere(match.official);
   return others.some((swim) => swimKey(swim) === swimKey(time)) ? 'Already saved' : null;
 }
 
