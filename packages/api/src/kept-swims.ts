@@ -7,7 +7,7 @@ import { swimmerParams } from './swimmers.ts';
 export const MAX_KEPT_SWIMS = 150_000;
 export const MAX_KEPT_SWIMS_PER_SWIMMER = 3000;
 export const MAX_KEPT_FILES = 2000;
-const MAX_SWIMS_PER_KEEP = 2000;
+export const MAX_SWIMS_PER_KEEP = 2000;
 
 export const swimToKeep = z.object({
   id: z.uuid(),

@@ -6,6 +6,9 @@ import type { OpenedFile } from './read-file';
 
 export type { OpenedFile };
 
+/** Loaded late, to keep the shapes of every kind of file out of the web's first download. */
+export const fileReader = () => import('./read-file');
+
 const store = getDefaultStore();
 const openedAtom = atom<OpenedFile[]>([]);
 store.sub(
@@ -21,8 +24,7 @@ export const holdFiles = (files: OpenedFile[]): void =>
 
 /** Reads an open file again with more answers. Screens that show it get its new contents. */
 export async function answerFile({ id, source, answers }: OpenedFile, more: FileAnswers): Promise<void> {
-  // Loaded late, to keep the shapes of every kind of file out of the web's first download.
-  const { readPickedFile } = await import('./read-file');
+  const { readPickedFile } = await fileReader();
   const read = await readPickedFile(source, { ...answers, ...more });
   store.set(openedAtom, (files) => files.map((file) => (file.id === id ? { ...read, id } : file)));
 }

@@ -9,7 +9,6 @@ import { QuestionForm } from '@/parts/files/question-form';
 import { capitalized } from '@/parts/files/question-wording';
 import { holdFiles, type OpenedFile } from '@/resources/files';
 import { openingAtom, type Opening } from '@/resources/opening';
-import { questionIn } from '@/resources/read-file';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -86,8 +85,8 @@ export default function OpeningSheet({ opening }: { opening: Opening }) {
   const { readings, current, readAgain, leaveOut } = state;
   const opened = readings.flatMap((reading) => reading.opened ?? []);
   const failed = readings.filter(({ error }) => error);
-  const asking = failed.find(({ error }) => questionIn(error));
-  const question = questionIn(asking?.error);
+  const asking = failed.find((reading) => reading.question);
+  const question = asking?.question;
 
   useEffect(() => {
     const files = readings.flatMap((reading) => reading.opened ?? []);

@@ -1,7 +1,7 @@
-import type { FileAnswers } from '@swimtrack/api/files';
+import type { FileAnswers, FileQuestion } from '@swimtrack/api/files';
 import { useEffect, useState } from 'react';
 import type { PickedFile } from '@/platform/pick-file';
-import { readPickedFile, type OpenedFile } from '@/resources/read-file';
+import { fileReader, type OpenedFile } from '@/resources/files';
 import type { Opening } from '@/resources/opening';
 
 export interface FileReading {
@@ -9,6 +9,7 @@ export interface FileReading {
   answers: FileAnswers;
   opened?: OpenedFile;
   error?: Error;
+  question?: FileQuestion;
 }
 
 /** A sheet may ask about more columns once the first are known. */
@@ -33,13 +34,17 @@ export function useReading({ files, answers = {} }: Opening) {
     const finish = (outcome: Partial<FileReading>) => {
       if (!cancel.signal.aborted) replace(current, { ...current, ...outcome });
     };
-    readPickedFile(current.source, current.answers, {
-      cancelled: cancel.signal,
-      onProgress: (pages) => pages.pages > 0 && setProgress({ of: current, ...pages }),
-    }).then(
-      (opened) => finish({ opened }),
-      (error: Error) => finish({ error }),
-    );
+    const read = async ({ readPickedFile, questionIn }: Awaited<ReturnType<typeof fileReader>>) =>
+      readPickedFile(current.source, current.answers, {
+        cancelled: cancel.signal,
+        onProgress: (pages) => pages.pages > 0 && setProgress({ of: current, ...pages }),
+      }).then(
+        (opened) => ({ opened }),
+        (error: Error) => ({ error, question: questionIn(error) }),
+      );
+    fileReader()
+      .then(read)
+      .then(finish, (error: Error) => finish({ error }));
     return () => cancel.abort();
   }, [current]);
 
@@ -49,6 +54,7 @@ export function useReading({ files, answers = {} }: Opening) {
     progress: progress?.of === current ? progress : undefined,
     readAgain: (reading: FileReading, more: FileAnswers = {}) =>
       replace(reading, { source: reading.source, answers: withAnswers(reading.answers, more) }),
-    leaveOut: (reading: FileReading) => replace(reading, { ...reading, error: new Error('Left out') }),
+    leaveOut: (reading: FileReading) =>
+      replace(reading, { ...reading, error: new Error('Left out'), question: undefined }),
   };
 }
