@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { done, endpoint, pageOf } from './endpoint.ts';
 import * as field from './fields.ts';
+import { someOf } from './space-rows.ts';
 import { LIST_LIMITS } from './spaces.ts';
 
 /** A record that the space has no swim for, such as one from the club's old board. */
@@ -42,6 +43,17 @@ export const putClubRecords = endpoint({
       .refine((all) => new Set(all.map(({ id }) => id)).size === all.length, 'An id is used twice'),
   }),
   response: done,
+});
+
+export const editClubRecord = endpoint({
+  ...inSpace,
+  method: 'patch',
+  path: `${inSpace.path}/{id}`,
+  access: 'premium',
+  summary: 'Change some fields of one older record',
+  params: clubRecord.pick({ id: true }),
+  body: someOf(clubRecord.omit({ id: true })),
+  response: clubRecord,
 });
 
 export const removeClubRecords = endpoint({

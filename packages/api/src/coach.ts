@@ -87,6 +87,11 @@ export const changeEntries = endpoint({
   body: z.object({ swimmers: z.array(entryChange).max(MAX_SQUAD, tooMany) }),
 });
 
+const savedOnly = z
+  .boolean()
+  .optional()
+  .describe('Refuse a meet that is not on the list, in place of adding it');
+
 const eventLimit = z.object({ eventLimit: z.int().min(1).max(EVENT_LIMIT.most) });
 
 export const listEntryLimits = endpoint({
@@ -105,7 +110,7 @@ export const setEntryLimit = endpoint({
   access: 'premium',
   inSpace: true,
   params: planParams,
-  body: eventLimit,
+  body: eventLimit.extend({ savedOnly }),
   response: eventLimit,
 });
 
@@ -149,7 +154,7 @@ export const enterRelays = endpoint({
   access: 'premium',
   inSpace: true,
   params: planParams,
-  body: relayLineups,
+  body: relayLineups.extend({ savedOnly }),
   response: done,
 });
 

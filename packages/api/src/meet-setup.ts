@@ -26,6 +26,9 @@ export const storedEventFile = eventFile
     'Expected events such as "100 FR"',
   );
 
+/** Every meet's setup until something is set. */
+export const NO_SETUP: MeetSetup = { eventFile: null, dayLimit: null, bonus: null };
+
 /** The id is the meet plan's. Where the plan or its entry limit holds a fact too, theirs stands. */
 export const meetSetups = rowEndpoints({
   path: '/users/me/meetSetups',

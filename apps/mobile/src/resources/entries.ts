@@ -66,7 +66,7 @@ export function saveEntries({ planId, meetName }: EnteredMeet, wanted: SwimmerEv
 export const saveRelays = ({ planId, meetName }: EnteredMeet, body: RelayLineups) =>
   putRow(listRelayEntries, asRelayEntry(planId, body), {
     endpoint: enterRelays,
-    input: { params: { planId }, body },
+    input: { params: { planId }, body: { ...body, savedOnly: true } },
     action: `${body.lineups.length > 0 ? 'enter' : 'withdraw'} the ${body.ages} ${eventName(body.event)} at ${meetName}`,
     detail: body.lineups
       .map((legs) => legs.map((id) => (id ? swimmerName(id) : 'nobody')).join(', '))
@@ -79,7 +79,7 @@ export const saveLimit = ({ planId, meetName }: EnteredMeet, eventLimit: number)
     { id: planId, eventLimit },
     {
       endpoint: setEntryLimit,
-      input: { params: { planId }, body: { eventLimit } },
+      input: { params: { planId }, body: { eventLimit, savedOnly: true } },
       action: `allow ${countOf(eventLimit, 'event')} each at ${meetName}`,
     },
   );

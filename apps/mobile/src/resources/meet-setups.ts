@@ -3,11 +3,13 @@ import {
   clubDetails,
   eventChoices,
   meetSetups,
+  NO_SETUP,
   type ClubDetails,
   type StoredSetup,
 } from '@swimtrack/api/meet-setup';
 import { randomUUID } from 'expo-crypto';
-import { currentRows, useCollection } from '@/sync/collection';
+import { currentRows, patchRow, putRow, useCollection } from '@/sync/collection';
+import { changedFields } from '@/sync/edit';
 import { rowWrites } from '@/sync/row-writes';
 import { swimmerName } from './swimmers';
 
@@ -17,9 +19,21 @@ export const useEventChoices = () => useCollection(eventChoices.list);
 export const useClubDetails = () => useCollection(clubDetails.list);
 
 /** Sends only what differs from `before`, the setup as the user first saw it, if there was one. */
-export function saveSetup(meetName: string, before: StoredSetup | undefined, after: StoredSetup) {
-  const writes = rowWrites(meetSetups, () => ({ name: `the entry rules of ${meetName}` }));
-  return before ? writes.edit(before, after) : writes.add(after);
+export async function saveSetup(
+  meetName: string,
+  before: StoredSetup | undefined,
+  { id, ...after }: StoredSetup,
+) {
+  const body = changedFields(before ?? NO_SETUP, after);
+  if (Object.keys(body).length === 0) return;
+  const change = {
+    endpoint: meetSetups.patch,
+    input: { params: { id }, body },
+    action: `save the entry rules of ${meetName}`,
+  };
+  await (currentRows(meetSetups.list).some((setup) => setup.id === id)
+    ? patchRow(meetSetups.list, id, body, change)
+    : putRow(meetSetups.list, { ...after, id }, change));
 }
 
 /** `day` is null for the whole meet. */

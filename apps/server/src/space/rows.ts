@@ -23,6 +23,8 @@ interface Storage<Row> {
   table: keyof Tables;
   /** The fields that are lists, objects or flags. Their columns are text. */
   json?: (keyof Row & string)[];
+  /** For a row that exists from the start with these values: a PATCH then stores it, if nothing has yet. */
+  blank?: Omit<Row, 'id'>;
   /** Refuses a row, as it would stand after the write, by throwing an `ApiError`. */
   check?: (row: Row, request: SpaceRequest) => unknown;
 }
@@ -33,7 +35,7 @@ export const readJson = (column: string) => JSON.parse(column).value;
 /** Serves the calls of `rowEndpoints`. A `swimmerId` field must name a saved swimmer, and follows a link. */
 export function rowRoutes<Shape extends Record<string, z.ZodType>>(
   { noun, most, ...endpoints }: RowEndpoints<Shape>,
-  { table, json = [], check }: Storage<z.output<z.ZodObject<Shape>> & { id: string }>,
+  { table, json = [], blank, check }: Storage<z.output<z.ZodObject<Shape>> & { id: string }>,
 ): Route[] {
   const name = table as 'rows';
   const select = ({ db, space }: SpaceRequest) =>
@@ -66,7 +68,7 @@ export function rowRoutes<Shape extends Record<string, z.ZodType>>(
       ),
     );
 
-  async function put(request: RowRequest) {
+  async function put(request: RowRequest, fields = request.body) {
     const { held } = await select(request)
       .select(({ fn }) => fn.countAll<number>().as('held'))
       .executeTakeFirstOrThrow();
@@ -76,11 +78,12 @@ export function rowRoutes<Shape extends Record<string, z.ZodType>>(
         `There is no room for another ${noun}: the limit is ${most}. Remove one first.`,
       );
     }
-    return store(request, request.body);
+    return store(request, fields);
   }
 
   async function patch(request: RowRequest) {
     const stored = await find(request);
+    if (!stored && blank) return put(request, { ...blank, ...request.body });
     if (!stored) throw new ApiError('not_found', `That ${noun} has been deleted`);
     return store(request, { ...fromColumns(stored), ...request.body });
   }
@@ -96,7 +99,7 @@ export function rowRoutes<Shape extends Record<string, z.ZodType>>(
 
   return [
     { endpoint: endpoints.list, handle: list },
-    { endpoint: endpoints.put, handle: put },
+    { endpoint: endpoints.put, handle: (request: RowRequest) => put(request) },
     { endpoint: endpoints.patch, handle: patch },
     { endpoint: endpoints.delete, handle: remove },
   ];

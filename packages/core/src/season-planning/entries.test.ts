@@ -62,12 +62,14 @@ test('a 500 Free is one entry in the 400 once the meet is in metres', () => {
 
 test('a relay needs four swimmers of one club who fit its sex and its ages at the meet', () => {
   const meet = targetMeet(publication, { firstDay: '2027-03-01' }, TODAY);
+  let count = 0;
   const leg = (born = '2014-03-02', more = {}) => ({
     ...girl(
       born,
       swimOf('30.00', TODAY, { event: '50 FR' }),
       swimOf('28.00', '2026-05-31', { event: '50 FR' }),
     ),
+    id: `swimmer-${count++}`,
     name: 'Ada',
     teamId: 'ours',
     ...more,
@@ -84,6 +86,11 @@ test('a relay needs four swimmers of one club who fit its sex and its ages at th
     ['it has 3 of its 4 swimmers'],
     ['its swimmers are of different clubs'],
     ["Ada is not of this relay's sex"],
+  ]);
+  const same = leg();
+  const race = { event: '200 FR-R', sex: 'F', ageMin: 11, ageMax: 12 };
+  expect(relayEntryOf(meet, race, [same, leg(), leg(), { ...same }]).problems).toEqual([
+    'Ada is on two legs',
   ]);
   expect(withLast(leg(undefined, { sex: 'M' }), 'X').problems).toEqual([
     'a mixed relay needs two of each sex',

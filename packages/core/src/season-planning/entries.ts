@@ -29,6 +29,7 @@ export const swimsInWindow = <S extends CutSwim>({ window }: TargetMeet, swims: 
   swims.filter(({ date }) => isInWindow(date, window));
 
 export interface RelayMember<S extends CutSwim = CutSwim> extends Competitor<S> {
+  id: string;
   name: string;
   /** Null when the club is not known, as for a swimmer who was typed in. */
   teamId: string | null;
@@ -52,6 +53,9 @@ function relayProblems(
   });
   if (new Set(swimmers.flatMap(({ teamId }) => teamId ?? [])).size > 1)
     problems.push('its swimmers are of different clubs');
+  // Two saved swimmers can turn out to be one, by a link or a merge.
+  const twice = swimmers.find(({ id }, leg) => swimmers.slice(0, leg).some((earlier) => earlier.id === id));
+  if (twice) problems.push(`${twice.name} is on two legs`);
   if (swimmers.length < LEGS) problems.push(`it has ${swimmers.length} of its ${LEGS} swimmers`);
   else if (race.sex === 'X' && swimmers.filter(({ sex }) => sex === 'F').length !== LEGS / 2) {
     problems.push('a mixed relay needs two of each sex');

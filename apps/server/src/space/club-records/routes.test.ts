@@ -23,3 +23,15 @@ test('older records are added, corrected and removed, up to a limit', async () =
   expect((await coach.put(PATH, { records: [record({ date: '1998-13' })] })).status).toBe(400);
   expect((await coach.get(PATH)).body.items).toEqual([{ ...first, timeCs: 2940 }]);
 });
+
+test('edits of different fields both stand, and none brings back a removed record', async () => {
+  const coach = await (await testServer()).signUp({ premium: true });
+  const first = record();
+  await coach.put(PATH, { records: [first] });
+  await coach.patch(`${PATH}/${first.id}`, { timeCs: 2940 });
+  await coach.patch(`${PATH}/${first.id}`, { holder: 'Olive Timer' });
+  expect((await coach.get(PATH)).body.items).toEqual([{ ...first, timeCs: 2940, holder: 'Olive Timer' }]);
+  await coach.patch(PATH, { remove: [first.id] });
+  expect((await coach.patch(`${PATH}/${first.id}`, { timeCs: 2930 })).status).toBe(404);
+  expect((await coach.get(PATH)).body.items).toEqual([]);
+});

@@ -138,9 +138,9 @@ export async function readRelayEntries(db: Db, scope: Scope): Promise<RelayEntry
 export async function storeRelays(
   db: Db,
   meet: SpaceMeet,
-  { lineups, ...race }: RelayLineups,
+  { event, sex, ages, lineups }: RelayLineups,
 ): Promise<void> {
-  const key = { ...keyOf(meet), ...race };
+  const key = { ...keyOf(meet), event, sex, ages };
   await db
     .deleteFrom('relayLegs')
     .where(({ and }) => and(key))

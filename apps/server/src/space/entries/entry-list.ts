@@ -65,10 +65,11 @@ export async function readEntryList(db: Db, scope: SpaceMeet, today: string): Pr
     const away = absences.filter(({ swimmerId }) => swimmerId === swimmer.id).map(({ day }) => day);
     const chosen = choices.filter(({ swimmerId }) => swimmerId === swimmer.id).map(({ number }) => number);
     const { swims, birthWindow: birth } = await readAccountSwims(db, scope.space, swimmer);
-    const { name, sex, teamId } = swimmer;
+    const { id, name, sex, teamId } = swimmer;
     swimmers.push({
       swimmer,
       ...parseName(name),
+      id,
       name,
       sex,
       teamId,

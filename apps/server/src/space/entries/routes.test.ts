@@ -186,3 +186,25 @@ test('a grant gives exact ages and an entries file for that team alone, until it
   expect(await birthdays()).toEqual(Array(5).fill(null));
   expect((await sdif('ours')).status).toBe(403);
 });
+
+test('a relay, a limit or a rule that arrives late does not bring back a removed meet', async () => {
+  const coach = await newCoach();
+  await coach.startOn('2027-02-01');
+  await coach.delete('/users/me/meetPlans/state');
+  const relay = { event: '200 FR-R', sex: 'F', ages: '11-12', lineups: [IDS.slice(0, 4)] };
+  const late = [
+    await coach.put('/users/me/relayEntries/state', { ...relay, savedOnly: true }),
+    await coach.put('/users/me/entryLimits/state', { eventLimit: 3, savedOnly: true }),
+    await coach.patch('/users/me/meetSetups/state', { dayLimit: 2 }),
+  ];
+  expect(late.map(({ status }) => status)).toEqual([404, 404, 404]);
+  expect(await coach.list('meetPlans')).toEqual([]);
+});
+
+test("two coaches who each set a meet's first rule both keep theirs", async () => {
+  const coach = await newCoach();
+  await coach.startOn('2027-02-01');
+  const bonus = { perCut: 1, most: 2, needsBonusTime: false };
+  for (const rule of [{ dayLimit: 2 }, { bonus }]) await coach.patch('/users/me/meetSetups/state', rule);
+  expect(await coach.list('meetSetups')).toEqual([{ id: 'state', eventFile: null, dayLimit: 2, bonus }]);
+});

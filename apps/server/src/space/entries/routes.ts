@@ -37,7 +37,13 @@ type MeetRequest = SpaceRequest & { params: { planId: string } };
 
 const meetOf = ({ space, params }: MeetRequest): SpaceMeet => ({ space, planId: params.planId });
 
-async function changeMeet(request: MeetRequest, change: (db: Db, meet: SpaceMeet) => Promise<unknown>) {
+/** With `savedOnly`, a change that arrives late cannot bring back a meet that was removed. */
+async function changeMeet(
+  request: MeetRequest,
+  { savedOnly }: { savedOnly?: boolean },
+  change: (db: Db, meet: SpaceMeet) => Promise<unknown>,
+) {
+  if (savedOnly) await requireOnList(request.db, meetOf(request));
   await ensureMeet(request.db, meetOf(request));
   await change(request.db, meetOf(request));
   return DONE;
@@ -61,17 +67,16 @@ export const coachRoutes = [
   route(listMeetEntries, async ({ db, space }) => onlyPage(await readMeetEntries(db, { space }))),
 
   route(enterSwimmers, (request) =>
-    changeMeet(request, (db, meet) =>
+    changeMeet(request, {}, (db, meet) =>
       withinLimit(request, 'meetEntries', () => storeEntries(db, meet, request.body.swimmers)),
     ),
   ),
 
-  route(changeEntries, async (request) => {
-    await requireOnList(request.db, meetOf(request));
-    return changeMeet(request, (db, meet) =>
+  route(changeEntries, (request) =>
+    changeMeet(request, { savedOnly: true }, (db, meet) =>
       withinLimit(request, 'meetEntries', () => storeEntries(db, meet, request.body.swimmers)),
-    );
-  }),
+    ),
+  ),
 
   route(listEntryLimits, async ({ db, space }) =>
     onlyPage(
@@ -85,20 +90,21 @@ export const coachRoutes = [
   ),
 
   route(setEntryLimit, async (request) => {
-    await changeMeet(request, (db, meet) =>
+    const { eventLimit } = request.body;
+    await changeMeet(request, request.body, (db, meet) =>
       db
         .insertInto('entryLimits')
-        .values({ ...keyOf(meet), ...request.body })
-        .onConflict((conflict) => conflict.columns(['userId', 'planId']).doUpdateSet(request.body))
+        .values({ ...keyOf(meet), eventLimit })
+        .onConflict((conflict) => conflict.columns(['userId', 'planId']).doUpdateSet({ eventLimit }))
         .execute(),
     );
-    return request.body;
+    return { eventLimit };
   }),
 
   route(listRelayEntries, async ({ db, space }) => onlyPage(await readRelayEntries(db, { space }))),
 
   route(enterRelays, (request) =>
-    changeMeet(request, (db, meet) =>
+    changeMeet(request, request.body, (db, meet) =>
       withinLimit(request, 'relayLegs', () => storeRelays(db, meet, request.body)),
     ),
   ),

@@ -1,4 +1,4 @@
-import { absences, clubDetails, eventChoices, meetSetups } from '@swimtrack/api/meet-setup';
+import { absences, clubDetails, eventChoices, meetSetups, NO_SETUP } from '@swimtrack/api/meet-setup';
 import { entryRules, type EntryRules } from '@swimtrack/core/meet-entries/limits';
 import type { Db } from '../../db/tables.ts';
 import type { SpaceRequest } from '../../http/route.ts';
@@ -14,6 +14,7 @@ export const setupRoutes = [
   ...rowRoutes(meetSetups, {
     table: 'meetSetups',
     json: ['eventFile', 'bonus'],
+    blank: NO_SETUP,
     check: ({ id }, request) => requireMeet(request, id),
   }),
   ...rowRoutes(absences, { table: 'absences', check: ({ planId }, request) => requireMeet(request, planId) }),

@@ -135,3 +135,24 @@ test('a cut with no course, and cuts past the limits, are refused with the reaso
   for (let table = 0; table < 4; table++) expect(await save(many(timesInSpace / 4))).toBeUndefined();
   expect(await save(many(1))).toContain(`${timesInSpace} times in all`);
 });
+
+test("a goal follows its cut when the time is mended, and loses the cut's name when it is taken out", async () => {
+  const { account, path, items, yards } = await familyWithCuts();
+  const mend = (timeCs) => account.patch(path, { put: [cut('100 FR', timeCs)] });
+  await mend(6400);
+  await account.put(`/users/me/timeGoals/${randomUUID()}`, {
+    ...{ swimmerId: 'ada', event: '100 FR', course: 'SCY', targetCs: 6400 },
+    ...{ source: 'standard', standardRef: yards, label: 'State' },
+  });
+  await mend(6300);
+  const times = [
+    { id: randomUUID(), event: '100 FR', course: 'SCY', timeCs: 6350, date: '2026-11-01', meetName: null },
+  ];
+  expect((await account.put('/users/me/savedSwimmers/ada/ownTimes', { times })).status).toBe(200);
+  expect(await items('timeGoals')).toMatchObject([{ label: 'State', targetCs: 6300, status: 'active' }]);
+
+  await mend(6600);
+  expect(await items('timeGoals')).toMatchObject([{ targetCs: 6600, percent: 100, status: 'achieved' }]);
+  await account.patch(path, { remove: [cut('100 FR', 6600)] });
+  expect(await items('timeGoals')).toMatchObject([{ targetCs: 6600, label: null, source: 'manual' }]);
+});

@@ -1,14 +1,16 @@
 import { ApiError } from '@swimtrack/api/errors';
 import { OWN_CUTS_LIMITS } from '@swimtrack/api/own-standards';
 import type { OwnCuts } from '@swimtrack/core/own-cuts/publication';
-import { tidyCuts } from '@swimtrack/core/own-cuts/rows';
+import { cutKeyOf, tidyCuts } from '@swimtrack/core/own-cuts/rows';
 import { levelsOf } from '@swimtrack/core/standards/levels';
+import { setIdOf } from '@swimtrack/core/standards/sets';
 import { upsertRows } from '../../db/bulk.ts';
 import type { SpaceRequest } from '../../http/route.ts';
 import { readMeetPlans, storeMeetPlan } from '../target-meets/meet-plans.ts';
-import { asPublication } from './lookups.ts';
+import { asPublication, readOwnCuts } from './lookups.ts';
 
 const JSON_VERSION = 1;
+const PLAIN_TIME = { source: 'manual', standardRef: null, meetPlanId: null, label: null } as const;
 
 async function requireRoom({ db, space }: SpaceRequest, { id, times }: OwnCuts) {
   const { tables, timesInSpace } = OWN_CUTS_LIMITS;
@@ -37,10 +39,43 @@ async function dropStars({ db, engine, space }: SpaceRequest, id: string, kept: 
     .execute();
 }
 
+/**
+ * A goal knows its cut by the time, so it has to follow a time that is mended. A goal whose cut is taken out is left
+ * as a plain time, and loses the cut's name.
+ */
+async function moveGoals({ db, space, now }: SpaceRequest, id: string, times: OwnCuts['times']) {
+  const goals = await db
+    .selectFrom('timeGoals')
+    .selectAll()
+    .where('userId', '=', space.id)
+    .where('standardRef', 'like', `${id}-%`)
+    .execute();
+  if (goals.length === 0) return;
+  const [stored] = await readOwnCuts(db, space.id, id);
+  const keys = new Map(
+    stored?.times.map((cut) => [
+      [setIdOf({ ...cut, publicationId: id }), cut.event, cut.timeCs].join(),
+      cutKeyOf(cut),
+    ]),
+  );
+  const mended = new Map(times.map((cut) => [cutKeyOf(cut), cut.timeCs]));
+  for (const goal of goals) {
+    const key = keys.get([goal.standardRef, goal.event, goal.targetCs].join());
+    const targetCs = mended.get(key ?? '');
+    if (!key || targetCs === goal.targetCs) continue;
+    await db
+      .updateTable('timeGoals')
+      .set({ ...(targetCs ? { targetCs } : PLAIN_TIME), updatedAt: now().toISOString() })
+      .where(({ and }) => and({ userId: space.id, id: goal.id }))
+      .execute();
+  }
+}
+
 export async function storeOwnCuts(request: SpaceRequest, given: OwnCuts) {
   const { db, space } = request;
   const cuts = { ...given, times: tidyCuts(given.times) };
   await requireRoom(request, cuts);
+  await moveGoals(request, cuts.id, cuts.times);
   const row = {
     ...cuts,
     userId: space.id,
@@ -71,6 +106,7 @@ export async function storeOwnCuts(request: SpaceRequest, given: OwnCuts) {
 /** Its meets go too, and their entries with them. */
 export async function deleteOwnCuts(request: SpaceRequest, id: string): Promise<void> {
   const { db, space } = request;
+  await moveGoals(request, id, []);
   const { numDeletedRows } = await db
     .deleteFrom('ownStandards')
     .where(({ and }) => and({ userId: space.id, id }))

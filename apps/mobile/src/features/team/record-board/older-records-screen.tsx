@@ -8,7 +8,12 @@ import { randomUUID } from 'expo-crypto';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useMemo, useState } from 'react';
 import { OpenFileButton } from '@/parts/files/open-file-button';
-import { removeOlderRecords, saveOlderRecords, useOlderRecords } from '@/resources/club-records';
+import {
+  editOlderRecord,
+  removeOlderRecords,
+  saveOlderRecords,
+  useOlderRecords,
+} from '@/resources/club-records';
 import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { LongList } from '@/shell/long-list';
@@ -78,8 +83,10 @@ function OlderRecords({ held }: { held: ClubRecord[] }) {
             start={edited === 'new' ? lastScope : edited}
             bands={boardBands(held)}
             onSave={async ({ timeCs, holder, date, ...scope }) => {
-              const id = edited === 'new' ? randomUUID() : edited.id;
-              await saveOlderRecords([{ ...scope, id, timeCs, holder, date }]);
+              const record = { ...scope, timeCs, holder, date };
+              await (edited === 'new'
+                ? saveOlderRecords([{ ...record, id: randomUUID() }])
+                : editOlderRecord(edited, record));
               setLastScope(scope);
               setEdited(null);
             }}

@@ -1,3 +1,4 @@
+import { NO_SETUP } from '@swimtrack/api/meet-setup';
 import { isBonusLevel } from '@swimtrack/core/standards/levels';
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -14,8 +15,6 @@ import { confirm } from '@/ui/confirm';
 import { EmptyState } from '@/ui/empty-state';
 import { useEntered } from '../data';
 import { SetupForm } from './setup-form';
-
-const NO_SETUP = { eventFile: null, dayLimit: null, bonus: null };
 
 /** An event file's cuts go with their meet, unless another meet has come to use them. */
 function RemoveMeet({ meet, meets, hasFile }: { meet: PlannedMeet; meets: PlannedMeet[]; hasFile: boolean }) {
@@ -48,7 +47,7 @@ function Rules({ meet, meets }: { meet: PlannedMeet; meets: PlannedMeet[] }) {
             hasBonusTimes={times.some(({ level }) => isBonusLevel(publication, level))}
             onSave={async (rules, start) => {
               await saveMeet(meet.name, start.meetPlan, rules.meetPlan);
-              await saveSetup(meet.name, terms.setup && start.setup, rules.setup);
+              await saveSetup(meet.name, start.setup, rules.setup);
               if (rules.eventLimit !== start.eventLimit) await saveLimit(terms, rules.eventLimit);
             }}
             onSaved={() => goBack('/swimmers/squad')}
