@@ -1,8 +1,11 @@
+import { bandIncludes } from '../age-group.ts';
 import { pairedEvent } from '../event.ts';
 import { groupsOf } from '../groups.ts';
 import { earnedBy, type Earned } from '../news/earned.ts';
 import { heldCuts, type CutSources, type HeldCut } from '../news/held-cuts.ts';
 import type { NewsGoal } from '../news/news.ts';
+import { ageAtSwim } from '../standards/competitor.ts';
+import { motivationalOn } from '../standards/editions.ts';
 import { personalBests, type Standing } from '../swim.ts';
 import type { ClubSwim, ClubSwimmer } from './club.ts';
 import { swimsByMeet, type ClubMeet } from './meets.ts';
@@ -24,6 +27,18 @@ export interface SwimmerReport<Goal> {
   goals: Goal[];
 }
 
+/** Only swims of the same course and age group can hold a level already, so earlier seasons are not judged again. */
+function levelsEarned(swim: ClubSwim, swimmer: ClubSwimmer, { ladder }: CutSources): HeldCut[] {
+  const age = ageAtSwim(swim, swimmer.birth)?.min ?? 0;
+  const table = motivationalOn(ladder, swim.date)?.sets.find((set) => bandIncludes(set, age));
+  const swims = swimmer.swims.filter(
+    (other) =>
+      other.course === swim.course &&
+      (ageAtSwim(other, swimmer.birth)?.max ?? Infinity) >= (table?.ageMin ?? 0),
+  );
+  return earnedBy(swim, { ...swimmer, swims }, { ladder, meets: [], goals: [] }).cuts;
+}
+
 /** Null for a swimmer who was not at the meet. */
 export function swimmerReport<Goal extends NewsGoal>(
   swimmer: ClubSwimmer,
@@ -38,7 +53,8 @@ export function swimmerReport<Goal extends NewsGoal>(
   const results = personalBests(swims).map((swim) => {
     const spellings = [pairedEvent(swim.event, 'SCY'), pairedEvent(swim.event, 'LCM')];
     const ofEvent = { ...swimmer, swims: before.filter(({ event }) => spellings.includes(event)) };
-    return { ...earnedBy(swim, ofEvent, { ...sources, goals: [] }), swimmer, swim };
+    const earned = earnedBy(swim, ofEvent, { ladder: [], meets: sources.meets, goals: [] });
+    return { ...earned, cuts: [...levelsEarned(swim, ofEvent, sources), ...earned.cuts], swimmer, swim };
   });
 
   const meetCuts = results.flatMap(({ cuts }) => cuts.filter((cut) => !cut.isMotivational));

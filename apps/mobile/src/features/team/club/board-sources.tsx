@@ -19,8 +19,10 @@ const swumForAtom = preferenceAtom<'club' | 'any'>('records-swum-for', 'club');
 
 /** What the record board and a meet's report are made from. */
 export function useClubSources(): Loadable<ClubSources> {
-  const [saved, olderRecords] = [useClubSwimmers(), useOlderRecords()];
-  const [swimmers, older] = [saved.data, olderRecords.data];
+  const saved = useClubSwimmers();
+  const olderRecords = useOlderRecords();
+  const swimmers = saved.data;
+  const older = olderRecords.data;
   const swumFor = useAtomValue(swumForAtom);
   const sources = useMemo(() => {
     if (!swimmers || !older) return undefined;
