@@ -92,6 +92,7 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
   expect(new Set(entries.data.slice(1).map((row) => row[12]))).toEqual(new Set(['Qualified']));
   // Only her birth date can say that she turns 13 on the first day.
   expect(entries.data.find((row) => `${row[1]} ${row[0]}` === CAST.agingUp.name)[3]).toBe('13');
+  await page.getByLabel('Club code').fill('DEMO');
   await page.getByLabel('Contact’s name').fill('Cy Coach');
   await page.getByLabel('Contact’s phone').fill('555-010-0100');
   await press('Check the entries');

@@ -167,7 +167,7 @@ export async function teamSdif(
   };
   const file = sdifFile(
     { ...list, swimmers: members.map(withoutTyped), relays },
-    { team, contact },
+    { team: { ...team, code: team.code ?? club?.code ?? null }, contact },
     memberIds,
   );
 

@@ -98,7 +98,7 @@ function likelyClub({ entered, members }: ExportProps) {
   const swimmer = swimmers.find(({ teamName }) => teamName === name);
   const granted = entered.grantedTeams.find(({ id }) => id === swimmer?.teamId);
   const code = (swimmer && 'teamCode' in swimmer ? swimmer.teamCode : null) ?? granted?.code;
-  return { name: name ?? '', code: code ?? '', lsc: swimmer?.lsc ?? '' };
+  return { name: name ?? '', code: code ?? '', lsc: swimmer?.lsc?.length === 2 ? swimmer.lsc : '' };
 }
 
 function SdifExport(props: ExportProps) {
