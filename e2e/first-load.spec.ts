@@ -1,26 +1,30 @@
 import { gzipSync } from 'node:zlib';
-import { CAST, DEMO_PARENT, DEMO_PASSWORD } from '../apps/server/src/ops/demo/cast.ts';
+import { DEMO_PARENT, DEMO_PASSWORD } from '../apps/server/src/ops/demo/cast.ts';
 import { expect, test } from './support/test.ts';
 
 test.use({ demo: true });
 
 const BUDGET_BYTES = 550_000;
 
-async function gzippedScriptFor(page, firstScreen) {
-  const scripts = [];
-  page.on('response', (response) => response.request().resourceType() === 'script' && scripts.push(response));
-  await page.goto('/');
-  await expect(firstScreen).toBeVisible();
+/** The scripts that had arrived when the first screen was drawn. More follow it. */
+async function gzippedScriptFor(page, testId) {
+  await page.goto('/', { waitUntil: 'commit' });
+  const arrived = await page.waitForFunction(
+    (id) =>
+      document.querySelector(`[data-testid="${id}"]`) &&
+      performance.getEntriesByType('resource').map(({ name }) => name),
+    testId,
+  );
+  const scripts = (await arrived.jsonValue()).filter((url) => url.endsWith('.js'));
   expect(scripts.length).toBeGreaterThan(0);
-  const bodies = await Promise.all(scripts.map((script) => script.body()));
+  const bodies = await Promise.all(scripts.map(async (url) => (await page.request.get(url)).body()));
   return bodies.reduce((sum, body) => sum + gzipSync(body, { level: 9 }).length, 0);
 }
 
 test('the first screen takes under 550 kB of script, signed out and signed in', async ({ page, signIn }) => {
-  expect(await gzippedScriptFor(page, page.getByTestId('cells-100 FR'))).toBeLessThan(BUDGET_BYTES);
+  expect(await gzippedScriptFor(page, 'cells-100 FR')).toBeLessThan(BUDGET_BYTES);
   await signIn({ email: DEMO_PARENT, password: DEMO_PASSWORD });
-  const nearestCut = page.getByTestId(`swimmer-${CAST.agingUp.id}`).getByTestId('nearest-cut');
-  expect(await gzippedScriptFor(page, nearestCut)).toBeLessThan(BUDGET_BYTES);
+  expect(await gzippedScriptFor(page, 'nearest-cut')).toBeLessThan(BUDGET_BYTES);
 });
 
 test('scripts come ready compressed and are kept for good, while pages are always asked for', async ({

@@ -1,1 +1,4 @@
-export { NotFoundScreen as default } from '@/shell/not-found-screen';
+import { memo } from 'react';
+import { NotFoundScreen } from '@/shell/not-found-screen';
+
+export default memo(NotFoundScreen);

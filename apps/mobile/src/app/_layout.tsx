@@ -1,48 +1,17 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { lazy, memo, Suspense, useEffect } from 'react';
+import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from '@/sync/cache';
-import { useOlderRecords } from '@/resources/club-records';
-import { useStoredEntries } from '@/resources/entries';
-import { useStoredGoals } from '@/resources/goals';
-import { useStoredMeetDays } from '@/resources/meet-days';
-import { useRelaySwimmersOffline } from '@/resources/relay-swimmers';
 import { useHasLaunched } from '@/sync/launched';
-import { useSwimmersOffline } from '@/resources/swimmers';
 import { useSync } from '@/resources/refresh';
-import { useStandardsOffline } from '@/resources/target-meets';
-import { usePurchaseSync } from '@/features/account/purchases';
-import { UpgradeSheet } from '@/features/account/upgrade-sheet';
 import { FileOpener } from '@/features/files/opening/file-opener';
-import { useLastSeen } from '@/features/swimmer/news/last-seen';
-import { useImportedPointsRows } from '@/resources/points';
-import { keepAppOffline, loadEveryScreen } from '@/platform/offline-shell';
+import { keepAppOffline } from '@/platform/offline-shell';
 import { ScreenStack } from '@/platform/screen-stack';
 import { ConfirmSheet } from '@/ui/confirm';
-import { Toasts } from '@/ui/toast';
 
 export { CrashScreen as ErrorBoundary } from '@/shell/crash-screen';
-
-/** Loads whatever must be on the device before the signal goes, whether or not it has been opened. */
-function OfflineCopy() {
-  usePurchaseSync();
-  useStoredGoals();
-  useStoredEntries();
-  useStoredMeetDays();
-  useOlderRecords();
-  useRelaySwimmersOffline();
-  useStandardsOffline();
-  useImportedPointsRows();
-  useEffect(() => void loadEveryScreen().catch(() => null), []);
-  return null;
-}
-
-/** Apart from the rest, since each render of it goes through every saved swimmer. */
-function SwimmersCopy() {
-  useLastSeen(useSwimmersOffline());
-  return null;
-}
 
 function Sync() {
   useSync();
@@ -50,9 +19,18 @@ function Sync() {
   return null;
 }
 
-const AfterLaunch = ({ children }: { children: ReactNode }) => useHasLaunched() && children;
+// If the signal goes before a browser has this code, the first screen must stay.
+const Background = lazy(() => import('@/background').catch(() => ({ default: () => <></> })));
 
-export default function RootLayout() {
+/** A browser downloads it after its first screen. A phone has it already. */
+function LateBackground() {
+  const hasLaunched = useHasLaunched();
+  return (
+    <Suspense>{(hasLaunched || Platform.OS !== 'web') && <Background hasLaunched={hasLaunched} />}</Suspense>
+  );
+}
+
+function RootLayout() {
   return (
     <QueryClientProvider client={queryClient}>
       {/* On the web, the router's own provider reports no notch or home bar. */}
@@ -60,15 +38,12 @@ export default function RootLayout() {
         <StatusBar style="auto" />
         <ScreenStack />
         <Sync />
-        <AfterLaunch>
-          <OfflineCopy />
-          <SwimmersCopy />
-        </AfterLaunch>
         <FileOpener />
-        <UpgradeSheet />
         <ConfirmSheet />
-        <Toasts />
+        <LateBackground />
       </SafeAreaProvider>
     </QueryClientProvider>
   );
 }
+
+export default memo(RootLayout);

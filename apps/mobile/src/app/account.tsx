@@ -1,1 +1,4 @@
-export { AccountScreen as default } from '@/features/account/account-screen';
+import { memo } from 'react';
+import { AccountScreen } from '@/features/account/account-screen';
+
+export default memo(AccountScreen);

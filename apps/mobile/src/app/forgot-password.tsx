@@ -1,1 +1,4 @@
-export { ForgotPasswordScreen as default } from '@/features/account/forgot-password-screen';
+import { memo } from 'react';
+import { ForgotPasswordScreen } from '@/features/account/forgot-password-screen';
+
+export default memo(ForgotPasswordScreen);

@@ -1,1 +1,4 @@
-export { JoinScreen as default } from '@/features/account/sharing/join-screen';
+import { memo } from 'react';
+import { JoinScreen } from '@/features/account/sharing/join-screen';
+
+export default memo(JoinScreen);

@@ -1,1 +1,4 @@
-export { ResetPasswordScreen as default } from '@/features/account/reset-password-screen';
+import { memo } from 'react';
+import { ResetPasswordScreen } from '@/features/account/reset-password-screen';
+
+export default memo(ResetPasswordScreen);

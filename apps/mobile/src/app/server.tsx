@@ -1,1 +1,4 @@
-export { ServerScreen as default } from '@/features/account/server/server-screen';
+import { memo } from 'react';
+import { ServerScreen } from '@/features/account/server/server-screen';
+
+export default memo(ServerScreen);

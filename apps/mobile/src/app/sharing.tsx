@@ -1,1 +1,4 @@
-export { SharingScreen as default } from '@/features/account/sharing/sharing-screen';
+import { memo } from 'react';
+import { SharingScreen } from '@/features/account/sharing/sharing-screen';
+
+export default memo(SharingScreen);

@@ -1,1 +1,4 @@
-export { SignInScreen as default } from '@/features/account/sign-in-screen';
+import { memo } from 'react';
+import { SignInScreen } from '@/features/account/sign-in-screen';
+
+export default memo(SignInScreen);

@@ -1,1 +1,4 @@
-export { SignUpScreen as default } from '@/features/account/sign-in-screen';
+import { memo } from 'react';
+import { SignUpScreen } from '@/features/account/sign-in-screen';
+
+export default memo(SignUpScreen);

@@ -14,7 +14,6 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
 import { askToSignIn } from './gates';
-import { SpaceSwitcher } from './space-switcher';
 
 export function DemoStrip() {
   const backgroundColor = useColors().sunken;
@@ -37,7 +36,8 @@ const refusedCountAtom = atom((get) => get(outboxAtom).filter(({ refusal }) => r
 
 const openAccount = () => router.push('/account');
 
-function SignedOutNotice({ path }: { path: string }) {
+function SignedOutNotice() {
+  const path = usePathname();
   const lapsed = useLapsedUser();
   if (!lapsed || path === '/sign-in') return null;
   if (lapsed.isDeleted) {
@@ -54,29 +54,37 @@ function SignedOutNotice({ path }: { path: string }) {
   );
 }
 
+function RefusedNotice({ count }: { count: number }) {
+  if (usePathname() === '/account') return null;
+  return (
+    <Notice action={<Button kind="quiet" label="Review" onPress={openAccount} />}>
+      {`${countOf(count, 'change')} could not be saved`}
+    </Notice>
+  );
+}
+
+function OfflineNotice() {
+  const lastContact = useAtomValue(lastContactAtom);
+  const today = useToday();
+  return (
+    <Notice>
+      {lastContact ? `Offline – showing saved data from ${formatDate(lastContact, today)}` : 'Offline'}
+    </Notice>
+  );
+}
+
+/** Every open screen has these, so only a notice that is showing follows the path or the clock. */
 export function Banners() {
   const isOffline = useAtomValue(isOfflineAtom);
-  const lastContact = useAtomValue(lastContactAtom);
   const refusedCount = useAtomValue(refusedCountAtom);
   const isLapsed = useAtomValue(lapsedUserAtom) !== null;
   const updateAdvice = useAtomValue(updateAdviceAtom);
-  const path = usePathname();
-  const today = useToday();
   return (
     <>
-      {['/swimmers', '/goals'].includes(path) && <SpaceSwitcher />}
-      {isLapsed && <SignedOutNotice path={path} />}
-      {refusedCount > 0 && path !== '/account' && (
-        <Notice action={<Button kind="quiet" label="Review" onPress={openAccount} />}>
-          {`${countOf(refusedCount, 'change')} could not be saved`}
-        </Notice>
-      )}
+      {isLapsed && <SignedOutNotice />}
+      {refusedCount > 0 && <RefusedNotice count={refusedCount} />}
       {updateAdvice && <Notice>{updateAdvice}</Notice>}
-      {isOffline && (
-        <Notice>
-          {lastContact ? `Offline – showing saved data from ${formatDate(lastContact, today)}` : 'Offline'}
-        </Notice>
-      )}
+      {isOffline && <OfflineNotice />}
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Text } from '@/ui/text';
 import { space, themedStyles, useIsWide } from '@/ui/theme';
 import { Banners, DemoStrip } from './banners';
 import { Scroller } from './scroller';
+import { SpaceSwitcher } from './space-switcher';
 import { IsInTab } from './tabs';
 
 interface ScreenProps {
@@ -27,6 +28,8 @@ interface ScreenProps {
   narrow?: boolean;
   /** Lets a grid use all of a wide window. */
   fullWidth?: boolean;
+  /** Offers a choice of whose swimmers to show. */
+  choosesSpace?: boolean;
   children: ReactNode;
 }
 
@@ -48,6 +51,7 @@ export function Screen({
   scroll = true,
   narrow,
   fullWidth,
+  choosesSpace,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -86,6 +90,7 @@ export function Screen({
             <IconButton icon={CircleUser} label="Account" onPress={() => router.push('/account')} />
           )}
         </Row>
+        {choosesSpace && <SpaceSwitcher />}
         <Banners />
       </Box>
       {scroll ? (

@@ -1,3 +1,4 @@
+import { remember } from '@swimtrack/core/standards/remember';
 import {
   API_BASE,
   API_HEADER,
@@ -111,13 +112,20 @@ export async function send(call: Call, upload?: Upload): Promise<unknown> {
   throw new ApiError(answer.refusal.code as ErrorCode, answer.refusal.message, answer.refusal.details);
 }
 
+/** An answer that has not changed is the same object, so it is checked once and compares as equal at a glance. */
+const checkerOf = remember((endpoint: Endpoint) =>
+  remember((json: object) => endpoint.response.safeParse(json)),
+);
+
 export async function request<E extends Endpoint>(
   endpoint: E,
   input: InputOf<E>,
   scope = currentScope(),
   upload?: Upload,
 ): Promise<ResponseOf<E>> {
-  const answer = endpoint.response.safeParse(await send(callOf(endpoint, input, scope), upload));
+  const json = await send(callOf(endpoint, input, scope), upload);
+  const answer =
+    json && typeof json === 'object' ? checkerOf(endpoint)(json) : endpoint.response.safeParse(json);
   if (!answer.success) throw new Error(reportMismatch());
   return answer.data as ResponseOf<E>;
 }

@@ -1,1 +1,4 @@
-export { AppTabs as default } from '@/shell/tabs';
+import { memo } from 'react';
+import { AppTabs } from '@/shell/tabs';
+
+export default memo(AppTabs);

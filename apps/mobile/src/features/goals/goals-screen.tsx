@@ -101,7 +101,7 @@ function GoalList({ goals, showSwimmers }: { goals: TrackedGoal[]; showSwimmers:
 export function GoalsScreen() {
   const saved = useSavedSwimmers().data ?? [];
   return (
-    <Screen title="Goals" subtitle={saved.length === 1 && saved[0]?.name} scroll={false}>
+    <Screen title="Goals" choosesSpace subtitle={saved.length === 1 && saved[0]?.name} scroll={false}>
       <WithGoals>{(goals) => <GoalList goals={goals} showSwimmers={saved.length > 1} />}</WithGoals>
     </Screen>
   );

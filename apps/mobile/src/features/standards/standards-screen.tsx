@@ -3,7 +3,6 @@ import { sourceLine } from '@swimtrack/core/standards/names';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Table from 'lucide-react-native/icons/table';
-import { memo } from 'react';
 import { withData } from '@/sync/loadable';
 import { useCatalogue, usePublication } from '@/resources/standards';
 import { useProfile, useSelectedSwimmer } from '@/resources/swimmers';
@@ -22,8 +21,7 @@ import { choiceOf, nearestSet, useTableChoice } from './table-choice';
 import { EditionFilters, SetFilters } from './table-filters';
 import { TableView } from './table-view';
 
-/** The router renders a tab again as it comes to the front, which is slow for a table of this size. */
-export const StandardsScreen = memo(function StandardsScreen() {
+export function StandardsScreen() {
   const today = useToday();
   const isWide = useIsWide();
   const swimmer = useSelectedSwimmer();
@@ -76,4 +74,4 @@ export const StandardsScreen = memo(function StandardsScreen() {
       )}
     </Screen>
   );
-});
+}

@@ -1,1 +1,4 @@
-export { GoalScreen as default } from '@/features/goals/goal-screen';
+import { memo } from 'react';
+import { GoalScreen } from '@/features/goals/goal-screen';
+
+export default memo(GoalScreen);

@@ -1,1 +1,4 @@
-export { ImxPlanScreen as default } from '@/features/goals/imx/imx-plan-screen';
+import { memo } from 'react';
+import { ImxPlanScreen } from '@/features/goals/imx/imx-plan-screen';
+
+export default memo(ImxPlanScreen);

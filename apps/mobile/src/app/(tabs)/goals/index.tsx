@@ -1,1 +1,4 @@
-export { GoalsScreen as default } from '@/features/goals/goals-screen';
+import { memo } from 'react';
+import { GoalsScreen } from '@/features/goals/goals-screen';
+
+export default memo(GoalsScreen);

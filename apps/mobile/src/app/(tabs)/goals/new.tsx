@@ -1,1 +1,4 @@
-export { NewTimeGoalScreen as default } from '@/features/goals/time/new-time-goal-screen';
+import { memo } from 'react';
+import { NewTimeGoalScreen } from '@/features/goals/time/new-time-goal-screen';
+
+export default memo(NewTimeGoalScreen);

@@ -1,1 +1,4 @@
-export { RecordsScreen as default } from '@/features/records/records-screen';
+import { memo } from 'react';
+import { RecordsScreen } from '@/features/records/records-screen';
+
+export default memo(RecordsScreen);

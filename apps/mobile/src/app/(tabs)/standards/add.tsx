@@ -1,1 +1,4 @@
-export { AddCutsScreen as default } from '@/features/standards/own-cuts/add-cuts-screen';
+import { memo } from 'react';
+import { AddCutsScreen } from '@/features/standards/own-cuts/add-cuts-screen';
+
+export default memo(AddCutsScreen);

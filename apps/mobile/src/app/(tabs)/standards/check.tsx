@@ -1,1 +1,4 @@
-export { StandardsCheckScreen as default } from '@/features/standards/check-screen';
+import { memo } from 'react';
+import { StandardsCheckScreen } from '@/features/standards/check-screen';
+
+export default memo(StandardsCheckScreen);

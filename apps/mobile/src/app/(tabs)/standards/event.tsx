@@ -1,1 +1,4 @@
-export { EventStandardScreen as default } from '@/features/standards/event-standard-screen';
+import { memo } from 'react';
+import { EventStandardScreen } from '@/features/standards/event-standard-screen';
+
+export default memo(EventStandardScreen);

@@ -1,1 +1,4 @@
-export { StandardsScreen as default } from '@/features/standards/standards-screen';
+import { memo } from 'react';
+import { StandardsScreen } from '@/features/standards/standards-screen';
+
+export default memo(StandardsScreen);

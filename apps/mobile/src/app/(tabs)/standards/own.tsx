@@ -1,1 +1,4 @@
-export { OwnCutsScreen as default } from '@/features/standards/own-cuts/own-cuts-screen';
+import { memo } from 'react';
+import { OwnCutsScreen } from '@/features/standards/own-cuts/own-cuts-screen';
+
+export default memo(OwnCutsScreen);

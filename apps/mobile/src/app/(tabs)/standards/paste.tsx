@@ -1,1 +1,4 @@
-export { PasteCutsScreen as default } from '@/features/standards/own-cuts/paste-cuts-screen';
+import { memo } from 'react';
+import { PasteCutsScreen } from '@/features/standards/own-cuts/paste-cuts-screen';
+
+export default memo(PasteCutsScreen);

@@ -1,1 +1,4 @@
-export { CoachScreen as default } from '@/features/team/home/coach-screen';
+import { memo } from 'react';
+import { CoachScreen } from '@/features/team/home/coach-screen';
+
+export default memo(CoachScreen);

@@ -1,1 +1,4 @@
-export { CompareScreen as default } from '@/features/swimmer/compare/compare-screen';
+import { memo } from 'react';
+import { CompareScreen } from '@/features/swimmer/compare/compare-screen';
+
+export default memo(CompareScreen);

@@ -1,1 +1,4 @@
-export { EntryRulesScreen as default } from '@/features/team/squad/setup/entry-rules-screen';
+import { memo } from 'react';
+import { EntryRulesScreen } from '@/features/team/squad/setup/entry-rules-screen';
+
+export default memo(EntryRulesScreen);

@@ -1,1 +1,4 @@
-export { EventFileScreen as default } from '@/features/team/squad/setup/event-file-screen';
+import { memo } from 'react';
+import { EventFileScreen } from '@/features/team/squad/setup/event-file-screen';
+
+export default memo(EventFileScreen);

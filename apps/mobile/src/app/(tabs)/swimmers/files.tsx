@@ -1,1 +1,4 @@
-export { KeptFilesScreen as default } from '@/features/files/kept-files-screen';
+import { memo } from 'react';
+import { KeptFilesScreen } from '@/features/files/kept-files-screen';
+
+export default memo(KeptFilesScreen);

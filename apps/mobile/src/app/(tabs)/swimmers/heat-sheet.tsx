@@ -1,1 +1,4 @@
-export { SheetScreen as default } from '@/features/meet-day/sheet/sheet-screen';
+import { memo } from 'react';
+import { SheetScreen } from '@/features/meet-day/sheet/sheet-screen';
+
+export default memo(SheetScreen);

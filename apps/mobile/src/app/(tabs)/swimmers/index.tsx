@@ -1,1 +1,4 @@
-export { SwimmersScreen as default } from '@/features/swimmer/list/swimmers-screen';
+import { memo } from 'react';
+import { SwimmersScreen } from '@/features/swimmer/list/swimmers-screen';
+
+export default memo(SwimmersScreen);

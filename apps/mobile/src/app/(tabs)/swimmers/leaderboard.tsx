@@ -1,1 +1,4 @@
-export { LeaderboardScreen as default } from '@/features/swimmer/rankings/leaderboard-screen';
+import { memo } from 'react';
+import { LeaderboardScreen } from '@/features/swimmer/rankings/leaderboard-screen';
+
+export default memo(LeaderboardScreen);

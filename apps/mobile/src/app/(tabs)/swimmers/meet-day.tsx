@@ -1,1 +1,4 @@
-export { MeetDayScreen as default } from '@/features/meet-day/day/day-screen';
+import { memo } from 'react';
+import { MeetDayScreen } from '@/features/meet-day/day/day-screen';
+
+export default memo(MeetDayScreen);

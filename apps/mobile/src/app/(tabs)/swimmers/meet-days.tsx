@@ -1,1 +1,4 @@
-export { MeetDaysScreen as default } from '@/features/meet-day/meet-days-screen';
+import { memo } from 'react';
+import { MeetDaysScreen } from '@/features/meet-day/meet-days-screen';
+
+export default memo(MeetDaysScreen);

@@ -1,1 +1,4 @@
-export { MeetDetailsScreen as default } from '@/features/season/meet-details-screen';
+import { memo } from 'react';
+import { MeetDetailsScreen } from '@/features/season/meet-details-screen';
+
+export default memo(MeetDetailsScreen);

@@ -1,1 +1,4 @@
-export { ResultScreen as default } from '@/features/meet-day/result/result-screen';
+import { memo } from 'react';
+import { ResultScreen } from '@/features/meet-day/result/result-screen';
+
+export default memo(ResultScreen);

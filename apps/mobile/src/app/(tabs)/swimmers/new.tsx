@@ -1,1 +1,4 @@
-export { NewSwimmerScreen as default } from '@/features/swimmer/own-times/new-swimmer-screen';
+import { memo } from 'react';
+import { NewSwimmerScreen } from '@/features/swimmer/own-times/new-swimmer-screen';
+
+export default memo(NewSwimmerScreen);

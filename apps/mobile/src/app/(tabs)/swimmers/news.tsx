@@ -1,1 +1,4 @@
-export { NewsScreen as default } from '@/features/swimmer/news/news-screen';
+import { memo } from 'react';
+import { NewsScreen } from '@/features/swimmer/news/news-screen';
+
+export default memo(NewsScreen);

@@ -1,1 +1,4 @@
-export { OlderRecordsScreen as default } from '@/features/team/record-board/older-records-screen';
+import { memo } from 'react';
+import { OlderRecordsScreen } from '@/features/team/record-board/older-records-screen';
+
+export default memo(OlderRecordsScreen);

@@ -1,1 +1,4 @@
-export { RecordBoardScreen as default } from '@/features/team/record-board/record-board-screen';
+import { memo } from 'react';
+import { RecordBoardScreen } from '@/features/team/record-board/record-board-screen';
+
+export default memo(RecordBoardScreen);

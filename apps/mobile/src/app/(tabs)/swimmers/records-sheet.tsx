@@ -1,1 +1,4 @@
-export { RecordsSheetScreen as default } from '@/features/team/record-board/records-sheet-screen';
+import { memo } from 'react';
+import { RecordsSheetScreen } from '@/features/team/record-board/records-sheet-screen';
+
+export default memo(RecordsSheetScreen);

@@ -1,1 +1,4 @@
-export { ReportScreen as default } from '@/features/team/report/report-screen';
+import { memo } from 'react';
+import { ReportScreen } from '@/features/team/report/report-screen';
+
+export default memo(ReportScreen);

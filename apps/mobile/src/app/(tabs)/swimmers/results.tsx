@@ -1,1 +1,4 @@
-export { ResultsScreen as default } from '@/features/files/results/results-screen';
+import { memo } from 'react';
+import { ResultsScreen } from '@/features/files/results/results-screen';
+
+export default memo(ResultsScreen);

@@ -1,1 +1,4 @@
-export { RosterSheetScreen as default } from '@/features/team/roster/roster-sheet-screen';
+import { memo } from 'react';
+import { RosterSheetScreen } from '@/features/team/roster/roster-sheet-screen';
+
+export default memo(RosterSheetScreen);

@@ -1,1 +1,4 @@
-export { RosterScreen as default } from '@/features/team/roster/roster-screen';
+import { memo } from 'react';
+import { RosterScreen } from '@/features/team/roster/roster-screen';
+
+export default memo(RosterScreen);

@@ -1,1 +1,4 @@
-export { SquadScreen as default } from '@/features/team/squad/squad-screen';
+import { memo } from 'react';
+import { SquadScreen } from '@/features/team/squad/squad-screen';
+
+export default memo(SquadScreen);

@@ -1,1 +1,4 @@
-export { FirstRunScreen as default } from '@/features/swimmer/first-run/first-run-screen';
+import { memo } from 'react';
+import { FirstRunScreen } from '@/features/swimmer/first-run/first-run-screen';
+
+export default memo(FirstRunScreen);

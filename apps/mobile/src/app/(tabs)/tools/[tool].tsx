@@ -1,1 +1,4 @@
-export { ToolScreen as default } from '@/features/tools/tool-screen';
+import { memo } from 'react';
+import { ToolScreen } from '@/features/tools/tool-screen';
+
+export default memo(ToolScreen);

@@ -1,1 +1,4 @@
-export { ToolsScreen as default } from '@/features/tools/tools-screen';
+import { memo } from 'react';
+import { ToolsScreen } from '@/features/tools/tools-screen';
+
+export default memo(ToolsScreen);

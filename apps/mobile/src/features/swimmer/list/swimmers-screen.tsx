@@ -69,6 +69,7 @@ export function SwimmersScreen() {
   return (
     <Screen
       title="Swimmers"
+      choosesSpace
       subtitle={saved.data?.length ? `${saved.data.length} saved` : null}
       actions={
         saved.data && <Button kind="quiet" label="Meet days" onPress={() => router.push(MEET_DAYS_LINK)} />

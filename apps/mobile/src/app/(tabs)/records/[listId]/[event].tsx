@@ -1,1 +1,4 @@
-export { RecordScreen as default } from '@/features/records/record-screen';
+import { memo } from 'react';
+import { RecordScreen } from '@/features/records/record-screen';
+
+export default memo(RecordScreen);

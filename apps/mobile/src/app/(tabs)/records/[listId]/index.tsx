@@ -1,1 +1,4 @@
-export { RecordListScreen as default } from '@/features/records/record-list-screen';
+import { memo } from 'react';
+import { RecordListScreen } from '@/features/records/record-list-screen';
+
+export default memo(RecordListScreen);

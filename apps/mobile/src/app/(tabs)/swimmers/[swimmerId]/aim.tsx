@@ -1,1 +1,4 @@
-export { TargetMeetScreen as default } from '@/features/season/target-meet-screen';
+import { memo } from 'react';
+import { TargetMeetScreen } from '@/features/season/target-meet-screen';
+
+export default memo(TargetMeetScreen);

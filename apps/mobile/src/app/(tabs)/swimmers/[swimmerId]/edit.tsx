@@ -1,1 +1,4 @@
-export { EditSwimmerScreen as default } from '@/features/swimmer/own-times/edit-swimmer-screen';
+import { memo } from 'react';
+import { EditSwimmerScreen } from '@/features/swimmer/own-times/edit-swimmer-screen';
+
+export default memo(EditSwimmerScreen);

@@ -1,1 +1,4 @@
-export { ProfileScreen as default } from '@/features/swimmer/profile/profile-screen';
+import { memo } from 'react';
+import { ProfileScreen } from '@/features/swimmer/profile/profile-screen';
+
+export default memo(ProfileScreen);

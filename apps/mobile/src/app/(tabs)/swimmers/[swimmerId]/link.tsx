@@ -1,1 +1,4 @@
-export { LinkScreen as default } from '@/features/swimmer/own-times/link-screen';
+import { memo } from 'react';
+import { LinkScreen } from '@/features/swimmer/own-times/link-screen';
+
+export default memo(LinkScreen);

@@ -1,1 +1,4 @@
-export { MeetScreen as default } from '@/features/swimmer/meets/meet-screen';
+import { memo } from 'react';
+import { MeetScreen } from '@/features/swimmer/meets/meet-screen';
+
+export default memo(MeetScreen);

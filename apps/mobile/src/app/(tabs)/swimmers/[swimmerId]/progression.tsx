@@ -1,1 +1,4 @@
-export { ProgressionScreen as default } from '@/features/swimmer/progression/progression-screen';
+import { memo } from 'react';
+import { ProgressionScreen } from '@/features/swimmer/progression/progression-screen';
+
+export default memo(ProgressionScreen);

@@ -1,1 +1,4 @@
-export { SeasonScreen as default } from '@/features/season/season-screen';
+import { memo } from 'react';
+import { SeasonScreen } from '@/features/season/season-screen';
+
+export default memo(SeasonScreen);

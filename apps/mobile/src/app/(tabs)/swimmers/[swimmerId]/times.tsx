@@ -1,1 +1,4 @@
-export { TimesScreen as default } from '@/features/swimmer/own-times/times-screen';
+import { memo } from 'react';
+import { TimesScreen } from '@/features/swimmer/own-times/times-screen';
+
+export default memo(TimesScreen);

@@ -1,1 +1,4 @@
-export { TeamScreen as default } from '@/features/team/club/team-screen';
+import { memo } from 'react';
+import { TeamScreen } from '@/features/team/club/team-screen';
+
+export default memo(TeamScreen);

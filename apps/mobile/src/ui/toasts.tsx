@@ -1,13 +1,13 @@
+import { getDefaultStore } from 'jotai';
+import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Box } from '@/platform/elements';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
+import { toastAtom } from './toast';
 
 const ABOVE_TAB_BAR = 76;
-
-export const toast = (message: string): void =>
-  Toast.show({ type: 'plain', text1: message, visibilityTime: 5000 });
 
 function Message({ text }: { text?: string }) {
   const styles = useStyles();
@@ -20,7 +20,20 @@ function Message({ text }: { text?: string }) {
 
 const config: ToastConfig = { plain: ({ text1, isVisible }) => isVisible && <Message text={text1} /> };
 
+const store = getDefaultStore();
+
+function showWaiting(): void {
+  const text1 = store.get(toastAtom);
+  if (text1 === null) return;
+  store.set(toastAtom, null);
+  Toast.show({ type: 'plain', text1, visibilityTime: 5000 });
+}
+
 export function Toasts() {
+  useEffect(() => {
+    showWaiting();
+    return store.sub(toastAtom, showWaiting);
+  }, []);
   const bottomOffset = ABOVE_TAB_BAR + useSafeAreaInsets().bottom;
   return <Toast type="plain" config={config} position="bottom" bottomOffset={bottomOffset} />;
 }
