@@ -15,19 +15,28 @@ import { Toasts } from '@/ui/toasts';
 
 /** Loads whatever must be on the device before the signal goes, whether or not it has been opened. */
 function OfflineCopy() {
-  usePurchaseSync();
   useStoredGoals();
   useStoredEntries();
   useStoredMeetDays();
   useOlderRecords();
   useRelaySwimmersOffline();
-  useStandardsOffline();
   useImportedPointsRows();
   useEffect(() => void loadEveryScreen().catch(() => null), []);
   return null;
 }
 
-/** Apart from the rest, since each render of it goes through every saved swimmer. */
+// Each of these is apart from the rest, since it is slow to render or renders often.
+
+function StandardsCopy() {
+  useStandardsOffline();
+  return null;
+}
+
+function PurchaseSync() {
+  usePurchaseSync();
+  return null;
+}
+
 function SwimmersCopy() {
   useLastSeen(useSwimmersOffline());
   return null;
@@ -37,8 +46,14 @@ function SwimmersCopy() {
 export default function Background({ hasLaunched }: { hasLaunched: boolean }) {
   return (
     <>
-      {hasLaunched && <OfflineCopy />}
-      {hasLaunched && <SwimmersCopy />}
+      {hasLaunched && (
+        <>
+          <PurchaseSync />
+          <OfflineCopy />
+          <StandardsCopy />
+          <SwimmersCopy />
+        </>
+      )}
       <UpgradeSheet />
       <Toasts />
     </>

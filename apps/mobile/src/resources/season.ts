@@ -7,9 +7,9 @@ import { motivationalOn } from '@swimtrack/core/standards/editions';
 import { ladderOn } from '@swimtrack/core/standards/ladder';
 import { remember } from '@swimtrack/core/standards/remember';
 import { personalBests } from '@swimtrack/core/swim';
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { withData, type Loadable } from '@/sync/loadable';
+import { oneCopy } from '@/sync/one-copy';
 import { useToday } from '@/sync/today';
 import { competitorOf, useMotivational, usePublications } from './standards';
 import type { SwimmerProfile } from './swimmers';
@@ -21,13 +21,7 @@ export interface SeasonSources extends CutSources {
   today: string;
 }
 
-let lastSources: SeasonSources | undefined;
-
-/** Every screen gets one object until the data changes, so what one has worked out serves the next. */
-function shared(sources: SeasonSources): SeasonSources {
-  if (!lastSources || replaceEqualDeep(lastSources, sources) !== lastSources) lastSources = sources;
-  return lastSources;
-}
+const shared = oneCopy<SeasonSources>();
 
 /** What cannot be loaded is left out, beside its error, so that times still show. */
 export function useSeasonSources(): Loadable<SeasonSources> {

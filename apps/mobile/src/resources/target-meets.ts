@@ -10,6 +10,7 @@ import { formatDate, isCalendarDate } from '@swimtrack/core/calendar';
 import { compareMeets, meetOfTable, targetMeet, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { isLadderEdition, nationalMeets } from '@swimtrack/core/standards/editions';
 import type { Publication } from '@swimtrack/core/standards/publication';
+import { nationalTargets } from '@swimtrack/core/season-planning/national-cuts';
 import { useMemo } from 'react';
 import { currentRows, patchRow, putRow, removeRow, useCollection } from '@/sync/collection';
 import { changedFields } from '@/sync/edit';
@@ -18,11 +19,13 @@ import { useUser } from '@/sync/session';
 import {
   unsaveSet,
   useCatalogue,
+  useNationalMeets,
   usePublications,
   usePublicationsById,
   useSavedStandards,
 } from './standards';
 import { useGoalPublications } from './goals';
+import { oneCopy } from '@/sync/one-copy';
 import { useToday } from '@/sync/today';
 
 export interface PlannedMeet extends TargetMeet {
@@ -86,17 +89,32 @@ export function useSavedPublications() {
   return { meetPlans, saved, publications };
 }
 
+const [sharedTargets, sharedNational] = [oneCopy<PlannedMeet[]>(), oneCopy<TargetMeet[]>()];
+
 /** The meets to aim for: those planned, and those with a starred set. Soonest first, then undated, then past. */
 export function useTargetMeets(): Loadable<PlannedMeet[]> {
   const today = useToday();
   const { meetPlans, saved, publications } = useSavedPublications();
   const meets = useMemo(() => {
-    return publications.data
+    const all = publications.data
       ?.flatMap((publication) => meetsOf(publication, meetPlans.data ?? [], saved.data ?? [], today))
       .sort((a, b) => compareMeets(a, b, today) || a.name.localeCompare(b.name));
+    return all && sharedTargets(all);
   }, [publications.data, meetPlans.data, saved.data, today]);
   // Beside data, an error means that some meets' cuts are not on the device.
   return withData(meets ? [publications] : [meetPlans, saved, publications], meets);
+}
+
+/** The national meets, by the rules that the user has set for any of them. */
+export function useNationalTargets(): Loadable<TargetMeet[]> {
+  const today = useToday();
+  const national = useNationalMeets();
+  const plans = useMeetPlans().data;
+  const meets = useMemo(
+    () => national.data && sharedNational(nationalTargets(national.data, today, plans)),
+    [national.data, today, plans],
+  );
+  return withData([national], meets);
 }
 
 const DETAIL_NAMES: Partial<Record<string, string>> = {

@@ -13,7 +13,7 @@ import { useMeetPlans } from './target-meets';
 import { withData, type Loadable } from '@/sync/loadable';
 import { useHasRoom } from './subscription';
 import { competitorOf } from './standards';
-import { useSavedProfiles, type SwimmerProfile } from './swimmers';
+import { useProfiles, useSavedSwimmers, type SwimmerProfile } from './swimmers';
 import { usePointsTables } from './points';
 
 export type TrackedTimeGoal = TimeGoal &
@@ -57,7 +57,7 @@ function track(
 /** Progress is worked out here from the swims on the device, so it is right with no signal. */
 export function useGoals(): Loadable<TrackedGoal[]> {
   const stored = useStoredGoals();
-  const saved = useSavedProfiles();
+  const swimmers = useSavedSwimmers();
   const points = usePointsTables();
   const today = useToday();
   const sources = useGoalPublications();
@@ -71,13 +71,20 @@ export function useGoals(): Loadable<TrackedGoal[]> {
     [timeRows, publications, meetPlans, today],
   );
   const imx = stored.data?.imx;
+  // Only those who have goals, since many screens ask and a squad is large.
+  const saved = useProfiles(
+    useMemo(() => {
+      const ids = new Set([...(timeRows ?? []), ...(imx ?? [])].map(({ swimmerId }) => swimmerId));
+      return swimmers.data?.filter(({ id }) => ids.has(id));
+    }, [swimmers.data, timeRows, imx]),
+  );
   const profiles = saved.data;
   const tables = points.data;
   const goals = useMemo(
     () => time && imx && profiles && tables && track(time, imx, profiles, tables),
     [time, imx, profiles, tables],
   );
-  return withData([stored, saved, points, sources, storedMeets], goals);
+  return withData([stored, swimmers, saved, points, sources, storedMeets], goals);
 }
 
 /** Gives a check that a goal may go from one status to another. When not, the upgrade sheet opens. */

@@ -2,13 +2,13 @@ import { imxGoalProgress } from '@swimtrack/core/goals/imx-goal';
 import { timeGoalProgress } from '@swimtrack/core/goals/time-goal';
 import type { NewsGoal } from '@swimtrack/core/news/news';
 import { isOver, type TargetMeet } from '@swimtrack/core/season-planning/meet';
-import { nationalTargets } from '@swimtrack/core/season-planning/national-cuts';
 import type { Publication } from '@swimtrack/core/standards/publication';
 import { useMemo } from 'react';
 import { withData, type Loadable } from '@/sync/loadable';
+import { oneCopy } from '@/sync/one-copy';
 import { useToday } from '@/sync/today';
-import { competitorOf, useMotivational, useNationalMeets } from './standards';
-import { useMeetPlans, useTargetMeets } from './target-meets';
+import { competitorOf, useMotivational } from './standards';
+import { useNationalTargets, useTargetMeets } from './target-meets';
 import { useGoals, type TrackedGoal } from './tracked-goals';
 
 /** What a swim is measured against. */
@@ -19,32 +19,24 @@ export interface Yardsticks {
   goals: TrackedGoal[];
 }
 
+const shared = oneCopy<Yardsticks>();
+
 export function useYardsticks(): Loadable<Yardsticks> {
   const today = useToday();
   const editions = useMotivational();
-  const nationalMeets = useNationalMeets();
+  const nationalMeets = useNationalTargets();
   const targetMeets = useTargetMeets();
   const tracked = useGoals();
-  const plans = useMeetPlans().data;
   const [ladder, national, planned, goals] = [
     editions.data,
     nationalMeets.data,
     targetMeets.data,
     tracked.data,
   ];
-  const meets = useMemo(
-    () =>
-      national &&
-      planned && [
-        ...nationalTargets(national, today, plans),
-        ...planned.filter((meet) => !isOver(meet, today)),
-      ],
-    [national, planned, plans, today],
-  );
-  const yardsticks = useMemo(
-    () => ladder && meets && goals && { ladder, meets, goals },
-    [ladder, meets, goals],
-  );
+  const yardsticks = useMemo(() => {
+    if (!ladder || !national || !planned || !goals) return undefined;
+    return shared({ ladder, meets: [...national, ...planned.filter((meet) => !isOver(meet, today))], goals });
+  }, [ladder, national, planned, goals, today]);
   return withData([editions, nationalMeets, targetMeets, tracked], yardsticks);
 }
 

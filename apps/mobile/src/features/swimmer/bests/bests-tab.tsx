@@ -1,13 +1,11 @@
-import { nationalTargets } from '@swimtrack/core/season-planning/national-cuts';
 import { sourceLine } from '@swimtrack/core/standards/names';
 import Timer from 'lucide-react-native/icons/timer';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import { CourseChips, useCourseChoice } from '@/parts/course-choice';
 import { OpenFileButton } from '@/parts/files/open-file-button';
 import type { Season } from '@/resources/season';
-import { useNationalMeets } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
-import { useMeetPlans } from '@/resources/target-meets';
+import { useNationalTargets } from '@/resources/target-meets';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -24,16 +22,11 @@ const FIRST_ROWS = 5;
 
 /** Each event's best with its place on the ladder. The times show even while the standards cannot. */
 export function BestsTab({ profile, season }: { profile: SwimmerProfile; season: Season }) {
-  const { ladder, today } = season.sources;
+  const { ladder } = season.sources;
   const isWide = useIsWide();
   const hasAnswered = useDeferredValue(true, false);
-  const national = useNationalMeets();
-  const plans = useMeetPlans().data;
+  const national = useNationalTargets();
   const { course } = useCourseChoice(profile);
-  const nationalMeets = useMemo(
-    () => national.data && nationalTargets(national.data, today, plans),
-    [national.data, today, plans],
-  );
   if (!course)
     return (
       <EmptyState icon={Timer} title="No best times yet" message="Every swim so far was disqualified." />
@@ -47,7 +40,7 @@ export function BestsTab({ profile, season }: { profile: SwimmerProfile; season:
         {...each}
         profile={profile}
         season={season}
-        nationalMeets={nationalMeets}
+        nationalMeets={national.data}
         isRuled={!isWide && index > 0}
       />
     ));

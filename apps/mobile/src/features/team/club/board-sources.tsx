@@ -1,8 +1,8 @@
 import type { ClubRecord } from '@swimtrack/api/club-records';
 import { clubOf } from '@swimtrack/core/club/club';
-import type { BoardSources } from '@swimtrack/core/club/record-board';
+import { recordBoard, type BoardSources } from '@swimtrack/core/club/record-board';
 import { useAtom, useAtomValue } from 'jotai';
-import { useMemo } from 'react';
+import { remember } from '@swimtrack/core/standards/remember';
 import { useOlderRecords } from '@/resources/club-records';
 import { withData, type Loadable } from '@/sync/loadable';
 import { preferenceAtom } from '@/sync/preference';
@@ -17,6 +17,16 @@ export interface ClubSources extends BoardSources {
 
 const swumForAtom = preferenceAtom<'club' | 'any'>('records-swum-for', 'club');
 
+const sourcesOf = remember((swimmers: RosterSwimmer[]) =>
+  remember((older: ClubRecord[]) => {
+    const club = clubOf(swimmers);
+    const any: ClubSources = { swimmers, older, club: null, clubName: club?.name ?? null };
+    return { any, club: { ...any, club } };
+  }),
+);
+
+export const boardOf = remember((sources: ClubSources) => recordBoard(sources));
+
 /** What the record board and a meet's report are made from. */
 export function useClubSources(): Loadable<ClubSources> {
   const saved = useClubSwimmers();
@@ -24,11 +34,7 @@ export function useClubSources(): Loadable<ClubSources> {
   const swimmers = saved.data;
   const older = olderRecords.data;
   const swumFor = useAtomValue(swumForAtom);
-  const sources = useMemo(() => {
-    if (!swimmers || !older) return undefined;
-    const club = clubOf(swimmers);
-    return { swimmers, older, club: swumFor === 'club' ? club : null, clubName: club?.name ?? null };
-  }, [swimmers, older, swumFor]);
+  const sources = swimmers && older && sourcesOf(swimmers)(older)[swumFor];
   return withData([saved, olderRecords], sources);
 }
 

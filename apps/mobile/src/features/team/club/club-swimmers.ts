@@ -6,6 +6,7 @@ import { remember } from '@swimtrack/core/standards/remember';
 import { useDeferredValue, useMemo } from 'react';
 import { useSavedProfiles, type SwimmerProfile } from '@/resources/swimmers';
 import { withData, type Loadable } from '@/sync/loadable';
+import { oneCopy } from '@/sync/one-copy';
 
 export type RosterSwimmer = SavedSwimmer & ClubSwimmer<AccountSwim>;
 
@@ -15,13 +16,15 @@ const asRosterSwimmer = remember(({ swimmer, birth, swims }: SwimmerProfile): Ro
   swims,
 }));
 
+const shared = oneCopy<RosterSwimmer[]>();
+
 /** The saved swimmers with their swims. They arrive a moment after the screen, so that it opens at once. */
 export function useClubSwimmers(): Loadable<RosterSwimmer[]> {
   const saved = useSavedProfiles();
   const profiles = useDeferredValue(true, false) ? saved.data : undefined;
   return withData(
     [saved],
-    useMemo(() => profiles?.map(asRosterSwimmer), [profiles]),
+    useMemo(() => profiles && shared(profiles.map(asRosterSwimmer)), [profiles]),
   );
 }
 

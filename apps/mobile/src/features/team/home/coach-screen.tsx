@@ -22,6 +22,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { birthdayOf, meetsToReport, useClubSwimmers } from '../club/club-swimmers';
+import { PrepareJobs } from './prepare-jobs';
 
 function Jobs({ saved }: { saved: SavedSwimmer[] }) {
   const today = useToday();
@@ -98,6 +99,7 @@ function Home({ saved }: { saved: SavedSwimmer[] }) {
     <>
       {isNew && opener}
       <Jobs saved={saved} />
+      <PrepareJobs />
       {!isNew && opener}
     </>
   );

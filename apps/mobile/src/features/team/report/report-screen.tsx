@@ -1,5 +1,5 @@
 import { formatDate } from '@swimtrack/core/calendar';
-import { recordsBroken, swimmerReport, tallyOf } from '@swimtrack/core/club/meet-report';
+import { tallyOf } from '@swimtrack/core/club/meet-report';
 import type { ClubMeet } from '@swimtrack/core/club/meets';
 import { countOf } from '@swimtrack/core/numbers';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -9,7 +9,7 @@ import { useMemo, type ReactNode } from 'react';
 import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
 import { profileLink } from '@/parts/swimmers/links';
 import { TrainingGroupChip, useChosenGroup } from '@/parts/swimmers/training-group';
-import { useYardsticks, yardsticksOf, type Yardsticks } from '@/resources/yardsticks';
+import { useYardsticks, type Yardsticks } from '@/resources/yardsticks';
 import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
@@ -36,6 +36,7 @@ import {
   tallyLine,
   thinHistoryNote,
 } from './report';
+import { recordsBrokenAt, swimmerReportAt } from './findings';
 import { reportPages } from './report-pages';
 
 const Figure = ({ text }: { text: string }) => (
@@ -52,13 +53,10 @@ interface Sources {
 function MeetReport({ meet, chips, sources, yardsticks }: Sources & { meet: ClubMeet; chips: ReactNode }) {
   const group = useChosenGroup();
   const all = useMemo(
-    () =>
-      sources.swimmers.flatMap(
-        (swimmer) => swimmerReport(swimmer, meet, yardsticksOf(yardsticks, swimmer.id)) ?? [],
-      ),
+    () => sources.swimmers.flatMap((swimmer) => swimmerReportAt(meet)(yardsticks)(swimmer) ?? []),
     [sources.swimmers, meet, yardsticks],
   );
-  const broken = useMemo(() => recordsBroken(sources, meet), [sources, meet]);
+  const broken = recordsBrokenAt(meet)(sources);
   const reports = useMemo(() => all.filter(({ swimmer }) => group.includes(swimmer.id)), [all, group]);
   const { tally, sections } = useMemo(() => reportOf(reports, broken), [reports, broken]);
   const groups = byGroup(reports);

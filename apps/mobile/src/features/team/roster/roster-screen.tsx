@@ -123,7 +123,7 @@ function Roster({ sources }: { sources: ClubSources }) {
         extraData={ticked}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={14}
+        initialNumToRender={10}
         windowSize={5}
         style={styles.list}
         contentContainerStyle={styles.rows}
