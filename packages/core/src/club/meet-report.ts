@@ -13,7 +13,7 @@ import { isSameSwim, recordBoard, type BoardRecord, type BoardSources } from './
 import { recordKey } from './team-records.ts';
 
 /** A swimmer's fastest swim of one event at the meet, set against their swims at earlier meets. */
-export interface EventResult extends Omit<Earned<ClubSwim, never>, 'goals'> {
+interface EventResult extends Omit<Earned<ClubSwim, never>, 'goals'> {
   swimmer: ClubSwimmer;
   swim: Standing<ClubSwim>;
 }

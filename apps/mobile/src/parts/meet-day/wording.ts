@@ -13,7 +13,7 @@ export const meetDates = ({ firstDay, lastDay }: MeetDay, today?: string): strin
 
 const MOST_IN_A_FAMILY = 4;
 
-export const swimmersAt = ({ swims }: Program) => [...new Set(swims.map(({ profile }) => profile))];
+const swimmersAt = ({ swims }: Program) => [...new Set(swims.map(({ profile }) => profile))];
 
 export const isSquad = (program: Program): boolean => swimmersAt(program).length > MOST_IN_A_FAMILY;
 

@@ -22,7 +22,7 @@ import { withData, type Loadable } from '@/sync/loadable';
 import { sendOutbox, pendingCount } from '@/sync/outbox';
 
 /** One swimmer's place in a relay. */
-export interface RelayPlace {
+interface RelayPlace {
   entry: RelayEntry;
   /** Null for a meet without an event file. */
   host: HostEvent | null;
