@@ -28,4 +28,9 @@ export const appLayers = [
   restrict('**'),
   ...LAYERS.map((layer) => restrict(`${layer}/**`, upwardFrom(layer))),
   ...['parts', 'features'].map((layer) => restrict(`${layer}/**/*.tsx`, upwardFrom(layer), NETWORK)),
+  {
+    // The router renders every open route again at each navigation, so a route exports `memo(Screen)`.
+    files: ['apps/mobile/src/app/**'],
+    rules: { 'no-restricted-exports': ['error', { restrictDefaultExports: { namedFrom: true } }] },
+  },
 ];

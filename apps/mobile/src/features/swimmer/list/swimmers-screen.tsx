@@ -27,8 +27,13 @@ const TWO_PANE_WIDTH = 1180;
 const openProfile = ({ id }: Swimmer) => router.push(profileLink(id));
 const showBeside = ({ id }: Swimmer) => selectSwimmer(id);
 
+/** Apart from the list, since following the focus renders it again at each navigation. */
+function FirstRun({ hasSwimmers }: { hasSwimmers: boolean }) {
+  useFirstRun(hasSwimmers);
+  return null;
+}
+
 function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
-  useFirstRun(saved.length > 0);
   const search = useSearch();
   const selected = useSelectedSwimmer();
   const beside = useWindowDimensions().width >= TWO_PANE_WIDTH ? selected : undefined;
@@ -43,6 +48,7 @@ function Swimmers({ saved }: { saved: SavedSwimmer[] }) {
 
   return (
     <Row gap="xl" grow style={styles.panes}>
+      <FirstRun hasSwimmers={saved.length > 0} />
       <Column grow={!beside} style={beside && styles.master}>
         <SearchFields search={search} />
         {!search.isActive && <MeetsAtHand />}
