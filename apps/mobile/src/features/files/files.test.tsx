@@ -6,10 +6,13 @@ import { press } from '../../../test/user';
 import { redirectSystemPath } from './opening/open-with';
 
 jest.mock('expo-document-picker', () => ({
-  getDocumentAsync: async () => ({ assets: [{ uri: 'file:///cache/1.pdf', name: 'winter.pdf', size: 3 }] }),
+  getDocumentAsync: async () => ({ assets: [{ uri: 'file:///cache/1.pdf', name: 'winter.pdf' }] }),
 }));
 jest.mock('expo-file-system', () => ({
   File: class {
+    constructor(uri) {
+      this.size = uri.endsWith('video') ? 2 ** 30 : 3;
+    }
     name = 'shared.pdf';
     bytes = async () => new TextEncoder().encode('PDF');
   },
@@ -78,4 +81,10 @@ test('a file handed over by another app opens its review, and other links pass t
   expect(redirectSystemPath({ path: 'swimtrack://tools' })).toBe('swimtrack://tools');
   await act(async () => redirectSystemPath({ path: 'content://downloads/7' }));
   expect(await screen.findByText('Dec 12, 2026 · SCY · shared.pdf')).toBeOnTheScreen();
+});
+
+test('a handed-over file that is too large is refused unread', async () => {
+  await renderApp('/swimmers');
+  await act(async () => redirectSystemPath({ path: 'content://downloads/video' }));
+  expect(await screen.findByText(/A file may be at most 25 MB/)).toBeOnTheScreen();
 });
