@@ -3,7 +3,7 @@ import type { EntrantRow } from './entrant.ts';
 
 export const LOOKUP_KEYS = ['nameKey', 'birthKey', 'idKey'] as const;
 
-/** The entrants that one transaction has read or made, by id, by swimmer and by lookup key. */
+/** The entrants that a roster has read or made, by id, by swimmer and by lookup key. */
 export class Pool {
   readonly #byId = new Map<string, EntrantRow>();
   readonly #bySwimmer = new Map<string, EntrantRow[]>();

@@ -27,7 +27,7 @@ const racesAlone = ({ swims }: Entrant) => swims.some(({ leadOff }) => !leadOff)
 const isListedTwice = (a: EntrantRow, b: EntrantRow) =>
   a.idKey !== null && a.idKey === b.idKey && a.name === b.name;
 
-/** Decides, for one transaction, which swimmer each entrant is. */
+/** Decides which swimmer each entrant is. It remembers what it has read, so it serves one file or one change. */
 export class Roster {
   /** Meets whose swims have to be worked out anew, as when two swimmers there turned out to be one. */
   readonly meetsToRebuild = new Set<string>();
