@@ -23,6 +23,7 @@ export function goalFigures(goal: TrackedGoal): Record<'from' | 'now' | 'target'
 
 function timeLeft(goal: TrackedTimeGoal): string {
   const { achievedBy, currentCs, targetCs, event, course, verdict, from } = goal;
+  if (achievedBy?.file) return `Achieved at ${achievedBy.meetName}, from a results file`;
   if (achievedBy)
     return achievedBy.unofficial ? 'Achieved with an unofficial time' : `Achieved at ${achievedBy.meetName}`;
   if (currentCs <= targetCs) {

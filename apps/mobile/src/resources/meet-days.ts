@@ -37,11 +37,23 @@ const describeSwim = ({ swimmerId, event }: PlannedSwim) => `${swimmerName(swimm
 
 export const swimWrites = rowWrites(meetSwims, (swim) => ({ name: `${describeSwim(swim)} on meet day` }));
 
-export async function addSwims(meet: StoredMeetDay, planned: readonly PlannedSwim[]): Promise<void> {
+export async function addSwims(
+  meet: StoredMeetDay,
+  planned: readonly PlannedSwim[],
+  idOf: (swim: PlannedSwim, at: number) => Promise<string> | string = () => randomUUID(),
+): Promise<void> {
   for (let start = 0; start < planned.length; start += MAX_SWIMS_PER_SAVE) {
-    const swims = planned
-      .slice(start, start + MAX_SWIMS_PER_SAVE)
-      .map((swim) => ({ ...swim, id: randomUUID(), meetDayId: meet.id, outcome: null, relayCs: null }));
+    const swims = await Promise.all(
+      planned
+        .slice(start, start + MAX_SWIMS_PER_SAVE)
+        .map(async (swim, at) => ({
+          ...swim,
+          id: await idOf(swim, start + at),
+          meetDayId: meet.id,
+          outcome: null,
+          relayCs: null,
+        })),
+    );
     await putRows(meetSwims.list, swims, {
       endpoint: putMeetSwims,
       input: { body: { swims } },

@@ -75,7 +75,7 @@ export const savePrivateSwimmer = (id: string, details: PrivateSwimmer) =>
 
 /** `before` is the swimmer as the form first showed them. */
 export function editSwimmerDetails(before: SavedSwimmer, after: PrivateSwimmer) {
-  const body = changedFields({ ...before, birthday: before.enteredBirthday ?? undefined }, after);
+  const body = changedFields({ ...before, birthday: before.enteredBirthday }, after);
   const { birthday, ...others } = body;
   const fields = { ...others, ...(birthday && { enteredBirthday: birthday, birthYear: yearOf(birthday) }) };
   return patchRow(listSavedSwimmers, before.id, fields, {

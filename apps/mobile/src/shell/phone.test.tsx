@@ -13,7 +13,7 @@ beforeEach(mockFamily);
 
 test('going back closes a sheet, and asks before a form loses what was typed', async () => {
   await renderApp('/swimmers');
-  await press('Add your own');
+  await press('Add a swimmer');
   await fireEvent.changeText(await screen.findByLabelText('Name'), 'Bea');
   await act(async () => router.back());
   await heading('Discard changes?');

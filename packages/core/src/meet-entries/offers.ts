@@ -2,8 +2,15 @@ import { bandIncludes, bandName, type AgeBand } from '../age-group.ts';
 import { eventName, pairedEvent } from '../event.ts';
 import { eventAtMeet } from '../season-planning/meet-cuts.ts';
 import { courseOf, type TargetMeet } from '../season-planning/meet.ts';
-import { verdictLine } from '../season-planning/reason.ts';
-import { ageAtMeet, isMet, verdictOf, verdictsOf, type Verdict } from '../season-planning/verdict.ts';
+import { doubtLine, verdictLine } from '../season-planning/reason.ts';
+import {
+  ageAtMeet,
+  isMet,
+  sourceDoubts,
+  verdictOf,
+  verdictsOf,
+  type Verdict,
+} from '../season-planning/verdict.ts';
 import { fastestFirst, type Competitor, type CutSwim } from '../standards/competitor.ts';
 import { meetsCut } from '../standards/cuts.ts';
 import type { Publication } from '../standards/publication.ts';
@@ -123,6 +130,6 @@ export function entryProblem(
 /** Where a swimmer stands in an event, in a few words. */
 export function standingLine({ verdict, isTooFast, isAgeSure, swim }: Offer): string {
   if (verdict) return verdictLine(verdict);
-  const doubts = [swim?.unofficial && 'unofficial time', !isAgeSure && 'age uncertain'].filter(Boolean);
-  return (isTooFast ? 'Too fast' : 'No cut needed') + (doubts.length > 0 ? ` (${doubts.join(', ')})` : '');
+  const doubts = doubtLine({ doubts: sourceDoubts(swim).concat(isAgeSure ? [] : 'age-unknown') });
+  return (isTooFast ? 'Too fast' : 'No cut needed') + (doubts && ` (${doubts})`);
 }

@@ -26,6 +26,7 @@ const DOUBT_WORDS: Record<Doubt, string> = {
   'age-unknown': 'age uncertain',
   'window-unknown': 'window unknown',
   unofficial: 'unofficial time',
+  'from-file': 'from a results file',
   altitude: 'adjusted for altitude',
   'past-edition': 'an earlier year’s cuts',
   unconfirmed: 'unconfirmed cuts',
@@ -49,6 +50,10 @@ export function statusLine({ status, gapCs, cut, meet }: Verdict): string {
 export const doubtLine = ({ doubts, status }: { doubts: readonly Doubt[]; status?: VerdictStatus }): string =>
   doubts.flatMap((doubt) => (doubt === status ? [] : DOUBT_WORDS[doubt])).join(', ');
 
+/** Beside a time, where it came from. Nothing for an official one. */
+export const sourceNote = ({ unofficial, file }: Pick<CutSwim, 'unofficial' | 'file'>): string =>
+  file ? DOUBT_WORDS['from-file'] : unofficial ? 'unofficial' : '';
+
 /** The status with its doubts, where there is room for one line only. */
 export function verdictLine(verdict: Verdict): string {
   const doubts = doubtLine(verdict);
@@ -61,7 +66,7 @@ function swimPhrase(meet: TargetMeet, swim: Standing<CutSwim>): string {
     timeCs !== swim.timeCs && `${formatTime(swim.timeCs)} adjusted for altitude`,
     swim.meetName,
     formatDate(swim.date),
-    swim.unofficial && 'unofficial',
+    sourceNote(swim),
   ];
   return `${formatTime(timeCs)} ${swim.course} (${facts.filter(Boolean).join(', ')})`;
 }

@@ -107,6 +107,15 @@ test('turning 19 before an undated meet matters only to a swimmer who has the ti
   expect(['51.00', '55.00'].map(statusWith)).toEqual(['cannot-tell', 'not-yet']);
 });
 
+test('a swim kept from a results file says so, and is not called unofficial', () => {
+  const kept = girl(SIXTEEN, swimOf('51.00', TODAY, { unofficial: true, file: { name: 'results.pdf' } }));
+  expect(judged(FUTURES, {}, kept)).toMatchObject({
+    status: 'qualified',
+    doubts: ['from-file'],
+    reason: expect.stringContaining('from a results file'),
+  });
+});
+
 test('a typed time counts, and the reason says that it is unofficial', () => {
   const typed = girl(SIXTEEN, swimOf('51.00', TODAY, { unofficial: true }));
   expect(judged(FUTURES, {}, typed)).toMatchObject({

@@ -17,6 +17,7 @@ export const DOUBTS = [
   'age-unknown',
   'window-unknown',
   'unofficial',
+  'from-file',
   'altitude',
   'past-edition',
   'unconfirmed',
@@ -60,6 +61,10 @@ function agesToTry({ publication }: TargetMeet, age: AgeRange | null): number[] 
   return [...new Set(edges)].sort((a, b) => a - b);
 }
 
+/** None for an official swim. */
+export const sourceDoubts = (swim: Pick<CutSwim, 'unofficial' | 'file'> | null | undefined): Doubt[] =>
+  swim?.unofficial ? [swim.file ? 'from-file' : 'unofficial'] : [];
+
 /** The doubts of a meet's cuts themselves, which every verdict at that meet carries. */
 export const doubtsOfCuts = ({ isPastEdition, publication }: TargetMeet): Doubt[] => [
   ...(isPastEdition ? (['past-edition'] as const) : []),
@@ -74,7 +79,7 @@ function doubtsOf(meet: TargetMeet, { status, swim, timeCs, cut }: Finding<CutSw
   // A miss is a miss whatever the window turns out to be.
   if (swim && !MISSES.includes(status) && !surelyCounts(swim.date, meet.window))
     doubts.push('window-unknown');
-  if (swim?.unofficial) doubts.push('unofficial');
+  doubts.push(...sourceDoubts(swim));
   if (swim && swim.timeCs !== timeCs) doubts.push('altitude');
   doubts.push(...doubtsOfCuts(meet));
   return doubts;

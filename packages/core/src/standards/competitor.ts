@@ -12,8 +12,10 @@ export interface CutSwim extends SwimResult {
   round?: Round | null;
   /** Of the pool, where the results gave it. */
   altitudeFeet?: number | null;
-  /** Typed by a user: it counts for their cuts, but cannot prove an entry. */
+  /** Typed or kept by a user: it counts for their cuts, but cannot prove an entry. */
   unofficial?: boolean;
+  /** The results file that it was kept from. */
+  file?: { name: string };
 }
 
 /** What the cut rules need to know of a swimmer. */

@@ -51,8 +51,8 @@ export function meaningOf(
     yardsticksOf(yardsticks, after.swimmer.id),
   );
   const dropCs = bestBefore ? bestBefore.timeCs - swim.timeCs : null;
-  // Every swim here is unofficial, which the screen says once.
-  const doubts = doubtLine({ doubts: doubtsOfAll(cuts).filter((doubt) => doubt !== 'unofficial') });
+  // Every swim here is from a file, which the screen says once.
+  const doubts = doubtLine({ doubts: doubtsOfAll(cuts).filter((doubt) => doubt !== 'from-file') });
   const earned = joinFacts(
     ...cuts.map(({ name, isMotivational }) => (isMotivational ? `first ${name}` : `makes ${name}`)),
     goals.length > 0 && 'goal reached',

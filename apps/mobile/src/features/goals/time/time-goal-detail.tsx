@@ -1,5 +1,6 @@
 import { formatDate } from '@swimtrack/core/calendar';
 import { targetSplits } from '@swimtrack/core/goals/target-splits';
+import { sourceNote } from '@swimtrack/core/season-planning/reason';
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import { useToday } from '@/sync/today';
 import { Splits } from '@/parts/splits';
@@ -43,7 +44,7 @@ function History({ goal }: { goal: TrackedTimeGoal }) {
               subtitle={joinFacts(
                 formatDate(swim.date, today),
                 formatGap(swim.timeCs - (steps[index]?.timeCs ?? baselineCs)),
-                swim.unofficial && 'unofficial',
+                sourceNote(swim),
               )}
               trailing={<Time cs={swim.timeCs} variant="heading" />}
             />

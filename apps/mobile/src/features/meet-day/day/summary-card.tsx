@@ -1,6 +1,6 @@
 import { countOf } from '@swimtrack/core/numbers';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
-import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
+import { doubtsOfAll, sourceDoubts } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
 import { StyleSheet } from 'react-native';
 import { Lanes } from '@/parts/meet-day/lanes';
@@ -34,7 +34,8 @@ export function summarize(swims: readonly DaySwim[], meaning: Meaning) {
   const cuts = earned.flatMap((each) => each.cuts);
   const bests = earned.filter(({ dropCs }) => dropCs).length;
   const droppedCs = earned.reduce((sum, { dropCs }) => sum + (dropCs ?? 0), 0);
-  const isUnofficial = rows.some(({ item }) => item.result?.unofficial ?? true);
+  // A relay's time has no result of its own, and was typed.
+  const sources = rows.map(({ item }) => ({ doubts: sourceDoubts(item.result ?? { unofficial: true }) }));
   return {
     rows,
     title:
@@ -48,7 +49,7 @@ export function summarize(swims: readonly DaySwim[], meaning: Meaning) {
       cuts.length > 0 && bests > 0 && countOf(bests, 'best time'),
       droppedCs > 0 && `${formatTime(droppedCs)} dropped`,
     ),
-    doubts: doubtLine({ doubts: doubtsOfAll([...cuts, { doubts: isUnofficial ? ['unofficial'] : [] }]) }),
+    doubts: doubtLine({ doubts: doubtsOfAll([...cuts, ...sources]) }),
   };
 }
 

@@ -5,7 +5,7 @@ import { groupsOf } from '@swimtrack/core/groups';
 import type { Stake } from '@swimtrack/core/meet-day/stakes';
 import { cutDoubts } from '@swimtrack/core/news/wording';
 import { doubtLine, toGo } from '@swimtrack/core/season-planning/reason';
-import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
+import { doubtsOfAll, sourceDoubts, type Doubt } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
 import Check from 'lucide-react-native/icons/check';
 import type { ComponentProps } from 'react';
@@ -39,8 +39,8 @@ export function ResultFacts({
   const best = bestBefore && `${formatTime(bestBefore.timeCs)} on ${formatDate(bestBefore.date, today)}`;
   const offCs = bestBefore && result.timeCs && !result.dq ? result.timeCs - bestBefore.timeCs : 0;
 
-  // The screen's heading says that this swim is unofficial.
-  const isUnsaid = (doubt: string) => doubt !== 'unofficial' || !result.unofficial;
+  // The screen's heading says where this swim came from.
+  const isUnsaid = (doubt: Doubt) => !sourceDoubts(result).includes(doubt);
 
   const bestFact: Fact = dropCs
     ? {

@@ -1,5 +1,6 @@
 import { isTyped, type AccountSwim } from '@swimtrack/api/account-swims';
 import { countOf } from '@swimtrack/core/numbers';
+import { sourceNote } from '@swimtrack/core/season-planning/reason';
 import { stands } from '@swimtrack/core/swim';
 import { formatTime } from '@swimtrack/core/time';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
@@ -57,11 +58,7 @@ function Result({ program, item, result }: { program: Program; item: DaySwim; re
   return (
     <Screen
       title={swimTitle(item, program)}
-      subtitle={joinFacts(
-        namesIn(program)(item),
-        program.meet.name,
-        result.file ? 'from the results file' : result.unofficial && 'unofficial',
-      )}
+      subtitle={joinFacts(namesIn(program)(item), program.meet.name, sourceNote(result))}
       back={day}
       narrow
       actions={

@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import type { OpenedFile } from '@/resources/files';
 import { addSwims, meetDayWrites, sessionWrites, swimWrites } from '@/resources/meet-days';
 import type { Program } from '@/resources/meet-program';
+import { derivedId } from '@/sync/derived-id';
 
 const LONGEST_NAME = 200;
 
@@ -37,6 +38,15 @@ export function changesFrom(
   return { swims, ...swimChanges(held, { sheet, swims, hasResult: (swim) => swum.has(swim) }) };
 }
 
+/** Two parents who open one sheet at once get one meet day. A second one, asked for beside it, has its own id. */
+export async function newMeetId(
+  { name, firstDay }: Omit<StoredMeetDay, 'id'>,
+  held: readonly StoredMeetDay[],
+) {
+  const id = await derivedId(name, firstDay);
+  return held.some((meet) => meet.id === id) ? randomUUID() : id;
+}
+
 /** Writes a sheet into its meet day, which is made if `program` is null. */
 export async function keepSheet(
   sheet: FileContents,
@@ -44,15 +54,17 @@ export async function keepSheet(
   { added, changed, removed }: SwimChanges<StoredSwim>,
   program: Program | null,
 ): Promise<void> {
+  // In a meet day that exists, a derived id could belong to a row that has been changed since.
+  const idOf = (...row: unknown[]) => (program ? randomUUID() : derivedId(meet.id, ...row));
   await (program ? meetDayWrites.edit(program.meet, meet) : meetDayWrites.add(meet));
   for (const found of sessionsOf(sheet, meet.firstDay)) {
     const session = { ...found, title: found.title.slice(0, LONGEST_NAME) };
     const held = program?.sessions.find((each) => isSameSession(each, session));
     await (held
       ? sessionWrites.edit(held, { title: session.title, events: session.events })
-      : sessionWrites.add({ ...session, id: randomUUID(), meetDayId: meet.id }));
+      : sessionWrites.add({ ...session, id: await idOf(session), meetDayId: meet.id }));
   }
-  await addSwims(meet, added);
+  await addSwims(meet, added, idOf);
   for (const { held, now } of changed) await swimWrites.edit(held, now);
   for (const swim of removed) await swimWrites.remove(swim);
 }

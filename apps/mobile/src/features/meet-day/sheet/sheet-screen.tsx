@@ -5,7 +5,6 @@ import { slugOf } from '@swimtrack/core/names';
 import { countOf, formatCount } from '@swimtrack/core/numbers';
 import { writtenAs } from '@swimtrack/core/own-times/who-is-who';
 import { readTypedDate } from '@swimtrack/core/written-date';
-import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { DateField } from '@/parts/fields/date-field';
@@ -18,7 +17,7 @@ import { meetDayLink } from '@/parts/meet-day/links';
 import { meetDates } from '@/parts/meet-day/wording';
 import type { OpenedFile } from '@/resources/files';
 import { useMeetDays } from '@/resources/meet-days';
-import { useProgram } from '@/resources/meet-program';
+import { useProgram, type Program } from '@/resources/meet-program';
 import { Loaded } from '@/shell/loaded';
 import { Screen } from '@/shell/screen';
 import { allOf } from '@/sync/loadable';
@@ -33,7 +32,7 @@ import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { FindSwimmerSheet, type NamedEntry } from './find-swimmer-sheet';
 import { FoundSwims } from './found-swims';
-import { changesFrom, keepSheet, printedMeet } from './keep-sheet';
+import { changesFrom, keepSheet, newMeetId, printedMeet } from './keep-sheet';
 
 const NEW = 'new';
 
@@ -53,6 +52,12 @@ function useMeetChoice(printed: ReturnType<typeof printedMeet>) {
   return { among, meetDayId: picked ?? likely?.id ?? NEW, pick };
 }
 
+interface Kept {
+  meet: Omit<StoredMeetDay, 'id'>;
+  changes: ReturnType<typeof changesFrom>;
+  program: Program | null;
+}
+
 function Review({ file, onKept }: { file: OpenedFile; onKept: (meetDayId: string) => void }) {
   const today = useToday();
   const { contents } = file;
@@ -67,9 +72,11 @@ function Review({ file, onKept }: { file: OpenedFile; onKept: (meetDayId: string
   const [course, setCourse] = useState<StoredMeetDay['course']>();
   const [day, setDay] = useState('');
   const [isFinding, setFinding] = useState(false);
-  const keep = useAction(async (sheet: Parameters<typeof keepSheet>) => {
-    await keepSheet(...sheet);
-    onKept(sheet[1].id);
+  const held = useMeetDays().data ?? [];
+  const keep = useAction(async ({ meet, changes, program }: Kept) => {
+    const id = program?.meet.id ?? (await newMeetId(meet, held));
+    await keepSheet(contents, { ...meet, id }, changes, program);
+    onKept(id);
   });
 
   return (
@@ -160,10 +167,7 @@ function Review({ file, onKept }: { file: OpenedFile; onKept: (meetDayId: string
                 label={program ? 'Update the meet day' : 'Make the meet day'}
                 disabled={!meet}
                 busy={keep.isPending}
-                onPress={() =>
-                  meet &&
-                  keep.mutate([contents, { ...meet, id: program?.meet.id ?? randomUUID() }, changes, program])
-                }
+                onPress={() => meet && keep.mutate({ meet, changes, program })}
               />
             )}
             <UnreadLines lines={contents.unread} />

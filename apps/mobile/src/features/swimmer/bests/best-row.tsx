@@ -53,7 +53,7 @@ export const BestRow = memo(function BestRow({
         </Row>
         <Text variant="small" tone="muted" style={styles.source}>
           {joinFacts(
-            best.unofficial && 'Unofficial',
+            best.file ? 'Results file' : best.unofficial && 'Unofficial',
             best.meetName,
             formatDate(best.date, today),
             best.leadOff && 'lead-off',

@@ -3,6 +3,7 @@ import { verdictsAtTargets } from '@swimtrack/core/season-planning/glance';
 import { meetCutName, type TargetMeet } from '@swimtrack/core/season-planning/meet';
 import { headline, verdictsAcross } from '@swimtrack/core/season-planning/national-cuts';
 import { doubtLine, statusLine } from '@swimtrack/core/season-planning/reason';
+import { sourceDoubts } from '@swimtrack/core/season-planning/verdict';
 import type { Verdict } from '@swimtrack/core/season-planning/verdict';
 import { editionName } from '@swimtrack/core/standards/names';
 import { formatTime } from '@swimtrack/core/time';
@@ -27,10 +28,11 @@ function shortStatus(verdict: Verdict, best: Best): string {
   const name = meetCutName(meet, cut.level);
   const course = cut.course === best.course ? '' : ` ${cut.course}`;
   const time = timeCs === null || timeCs === best.timeCs ? '' : `, with ${formatTime(timeCs)}${course}`;
-  // The row already says that the best is unofficial.
+  // The row already says where the best came from.
+  const said = verdict.swim === best ? sourceDoubts(best) : [];
   const doubts = doubtLine({
     status,
-    doubts: verdict.doubts.filter((doubt) => doubt !== 'unofficial' || verdict.swim !== best),
+    doubts: verdict.doubts.filter((doubt) => !said.includes(doubt)),
   });
   const words = status === 'qualified' ? `Made ${name}` : `${name}: ${statusLine(verdict).toLowerCase()}`;
   return words + time + (doubts && ` (${doubts})`);

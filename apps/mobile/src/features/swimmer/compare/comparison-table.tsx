@@ -1,6 +1,7 @@
 import type { AccountSwim } from '@swimtrack/api/account-swims';
 import type { ComparedBest, ComparisonRow } from '@swimtrack/core/comparison';
 import { eventName } from '@swimtrack/core/event';
+import { sourceNote } from '@swimtrack/core/season-planning/reason';
 import { formatGap, formatTime } from '@swimtrack/core/time';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
@@ -24,9 +25,7 @@ function BestCell({ row, best, name, compact }: CellProps) {
   const isTie = row.bests.filter((other) => other?.fastest).length > 1;
   const verdict = best?.fastest ? (isTie ? 'tied' : 'fastest') : best?.gapCs ? formatGap(best.gapCs) : '';
   const note = `${verdict}${best?.swim.unofficial ? ' *' : ''}`.trim();
-  const spoken = best
-    ? [formatTime(best.swim.timeCs), verdict, best.swim.unofficial && 'unofficial']
-    : ['no time'];
+  const spoken = best ? [formatTime(best.swim.timeCs), verdict, sourceNote(best.swim)] : ['no time'];
   return (
     <Box
       accessible
@@ -116,7 +115,7 @@ export function ComparisonTable({
       />
       {rows.some(({ bests }) => bests.some((best) => best?.swim.unofficial)) && (
         <Text variant="small" tone="muted">
-          * Unofficial: a time that you typed.
+          * Unofficial: typed, or from a results file.
         </Text>
       )}
     </>

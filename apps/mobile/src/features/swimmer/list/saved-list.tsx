@@ -56,12 +56,11 @@ export const SavedList = memo(function SavedList({ saved, selectedId, onOpen }: 
   const shortcuts = (
     <Row wrap style={styles.row}>
       <Chip label="Open a file" onPress={() => pickAndOpen()} />
-      <Chip label="Squad" onPress={() => router.push('/swimmers/squad')} />
-      <Chip label="Coach" onPress={() => router.push('/swimmers/coach')} />
+      <Chip label="Add a swimmer" onPress={addByHand} />
       <Chip label="Compare" onPress={() => router.push('/swimmers/compare')} />
-      <Chip label="Add your own" onPress={addByHand} />
+      <Chip label="Coach" onPress={() => router.push('/swimmers/coach')} />
       {saved.some(({ keptRevision }) => keptRevision) && (
-        <Chip label="Files" onPress={() => router.push('/swimmers/files')} />
+        <Chip label="Opened files" onPress={() => router.push('/swimmers/files')} />
       )}
       <Chip
         label="Edit"

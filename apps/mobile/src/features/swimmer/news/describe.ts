@@ -4,7 +4,7 @@ import type { SwimNews } from '@swimtrack/core/news/news';
 import { correctionText, cutDoubts, cutNames } from '@swimtrack/core/news/wording';
 import { countOf } from '@swimtrack/core/numbers';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
-import { doubtsOfAll } from '@swimtrack/core/season-planning/verdict';
+import { doubtsOfAll, sourceDoubts } from '@swimtrack/core/season-planning/verdict';
 import { formatTime } from '@swimtrack/core/time';
 import { goalFigures, goalTitle } from '@/parts/goal-wording';
 import { raceName } from '@/parts/race-name';
@@ -34,7 +34,7 @@ export function describe(story: Story, today: string): { title: string; detail: 
     detail: joinFacts(
       formatTime(swim.timeCs),
       dropLine(story),
-      cuts.length > 0 ? cutDoubts(cuts) : swim.unofficial && 'unofficial time',
+      cuts.length > 0 ? cutDoubts(cuts) : doubtLine({ doubts: sourceDoubts(swim) }),
       `${swim.meetName}, ${formatDate(swim.date, today)}`,
     ),
   };

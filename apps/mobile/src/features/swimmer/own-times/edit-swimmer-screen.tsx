@@ -61,7 +61,7 @@ function PrivateDetails({ profile, swimmer }: { profile: SwimmerProfile; swimmer
     <>
       <PrivateSwimmerForm
         swims={profile.swims}
-        start={{ name, sex, birthday: enteredBirthday ?? undefined, teamName, lsc }}
+        start={{ name, sex, birthday: enteredBirthday, teamName, lsc }}
         action="Save changes"
         onSave={(details, markSaved) =>
           editSwimmerDetails(opened, details)

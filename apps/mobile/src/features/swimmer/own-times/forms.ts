@@ -36,11 +36,18 @@ const birthday = (today: string, swims: Swims) =>
 
 const orNull = (text: string) => text || null;
 
-export const privateSwimmerForm = (today: string, swims: Swims) =>
+const blankOr = (checked: ReturnType<typeof birthday>) =>
+  z
+    .string()
+    .transform((text) => orNull(text.trim()))
+    .pipe(checked.nullable());
+
+/** A swimmer who came from a file without a birthday may stay without one. */
+export const privateSwimmerForm = (today: string, swims: Swims, mayLackBirthday: boolean) =>
   z.object({
     name: z.string().trim().min(1, "Type the swimmer's name").pipe(privateSwimmer.shape.name),
     sex: privateSwimmer.shape.sex.optional().pipe(z.enum(SEXES, 'Choose which standards apply')),
-    birthday: birthday(today, swims),
+    birthday: mayLackBirthday ? blankOr(birthday(today, swims)) : birthday(today, swims),
     teamName: z.string().trim().transform(orNull).pipe(privateSwimmer.shape.teamName.unwrap()),
     lsc: z.string().transform(orNull),
   });

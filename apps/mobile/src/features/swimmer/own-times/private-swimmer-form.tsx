@@ -25,10 +25,10 @@ const LSC_CHOICES = [
   ...LSCS.map(({ code, name }) => ({ value: code, label: name, detail: code })),
 ];
 
-/** The birthday must come before `swims`. */
+/** The birthday must come before `swims`. One that starts as null may stay blank. */
 export const usePrivateSwimmerForm = (start: Partial<PrivateSwimmer>, swims: SwimmerProfile['swims'] = []) =>
   useForm({
-    resolver: zodResolver(privateSwimmerForm(useToday(), swims)),
+    resolver: zodResolver(privateSwimmerForm(useToday(), swims, start.birthday === null)),
     defaultValues: {
       name: start.name ?? '',
       sex: start.sex,

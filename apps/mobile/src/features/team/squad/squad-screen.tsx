@@ -60,7 +60,7 @@ export function SquadScreen() {
   const meet = useChosenMeet(meets.data);
   return (
     <Screen
-      title={showsRelays ? 'Relays' : 'Squad'}
+      title={showsRelays ? 'Relays' : 'Entries'}
       subtitle={meet && joinFacts(meet.name, meetFacts(meet))}
       back={showsRelays ? '/swimmers/squad' : '/swimmers/coach'}
       scroll={showsRelays}
