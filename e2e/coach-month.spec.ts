@@ -79,7 +79,7 @@ test('a new coach goes from a results zip and an event file to an entries file a
     await expect(page.getByLabel('Entry deadline')).toHaveValue('');
     await expect(page.getByText('Check this', { exact: true })).toHaveCount(4);
     await shot(page, 'month-confirm');
-    await page.getByLabel('Swum since').fill('9/1/2024');
+    await page.getByLabel('Times count from').fill('9/1/2024');
     await page.getByLabel('Individual events a day').fill('2');
     await page.getByLabel('For each cut entered').fill('1');
     await page.getByLabel('At most').fill('2');

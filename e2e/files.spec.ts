@@ -72,6 +72,13 @@ test('a parent goes from sign-up through a results PDF to the cuts, without typi
   await button(page, 'See the cuts').click();
   await expect(page.getByTestId('best-100 FR').getByRole('img', { name: /^A reached/ })).toBeVisible();
   await shot(page, 'files-profile');
+  await expect(page.getByTestId('close-cut').first()).toContainText('from a results file');
+
+  // The file gave no birthday, and none is needed to change another detail.
+  await page.getByRole('button', { name: /^Edit/ }).filter({ visible: true }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Maya Quillfeather');
+  await button(page, 'Save changes').click();
+  await expect(page.getByRole('heading', { name: 'Maya Quillfeather' })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Meets' }).click();
   await page.getByRole('button', { name: /Harvest Moon Open.*from a results file/ }).click();

@@ -39,7 +39,7 @@ test('a coach enters 120 swimmers and a relay, partly with no signal, and export
   await page.getByRole('dialog').getByText('For a meet that asks for a level').first().click();
   await page.getByRole('tab', { name: 'B', exact: true }).click();
   await page.getByLabel('First day').fill(inDays(CAST.agingUp.daysToBirthday));
-  await page.getByLabel('Window opens').fill(inDays(-365));
+  await page.getByLabel('Times count from').fill(inDays(-365));
   await press('Save meet');
 
   const tally = page.getByRole('status').filter({ hasText: /with a cut|swims/ });

@@ -36,7 +36,7 @@ test('a parent learns that an A time will not hold at a meet two weeks after the
   await page.getByRole('tab', { name: 'A', exact: true }).click();
   await page.getByLabel('First day').fill(inDays(daysToBirthday + 14));
   await page.getByLabel('Entry deadline').fill(inDays(daysToBirthday + 20));
-  await page.getByLabel('Window opens').fill(inDays(-365));
+  await page.getByLabel('Times count from').fill(inDays(-365));
   await page.getByRole('checkbox', { name: 'LCM' }).click();
   await page.getByRole('button', { name: 'Save meet' }).click();
   await expect(page.getByText('Entries must close by the first day')).toBeVisible();

@@ -41,7 +41,7 @@ async function askToDelete({ id, email }: User) {
   const others = members && ` You share them with ${members}, who will lose them too.`;
   const question = {
     title: 'Delete your account?',
-    message: `This removes ${email} with its saved swimmers, typed times and goals, for good.${others}\n\nA Premium subscription keeps billing until you cancel it in the App Store or Google Play, and cannot move to a new account.`,
+    message: `This removes ${email} with its swimmers, times, goals, cuts and meets, for good.${others}\n\nA Premium subscription keeps billing until you cancel it in the App Store or Google Play, and cannot move to a new account.`,
     action: 'Delete for good',
   };
   if (!(await confirm(question))) return;

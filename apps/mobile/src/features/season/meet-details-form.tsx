@@ -99,12 +99,12 @@ export function MeetDetailsForm({
       />
       <FormField
         {...dateField('windowFrom')}
-        label="Window opens"
+        label="Times count from"
         hint={hintFor(published.window.from, 'The first day on which a swim counts')}
       />
       <FormField
         {...dateField('windowTo')}
-        label="Window closes"
+        label="Times count until"
         hint="Only if it differs from the entry deadline"
       />
       <FormField

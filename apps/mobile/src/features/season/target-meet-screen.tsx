@@ -87,7 +87,7 @@ function MeetEvents({ meet, profile }: MeetProps) {
         <>
           <Card tone="accent">
             <Column gap="none">
-              <Text variant="heading" tone="onAccent">
+              <Text variant="title" tone="onAccent">
                 {meetVerdict(events)}
               </Text>
               <Text tone="onAccent">

@@ -16,7 +16,7 @@ export function MeetRules({ meet }: { meet: PlannedMeet }) {
   const { firstDay, entryDeadline, window, courses, level, ignoresAltitude, meetPlan } = meet;
   const rules = {
     'First day': firstDay ? formatDate(firstDay) : 'Not set',
-    ...(meetPlan.ageDate && { 'Ages as of': formatDate(meetPlan.ageDate) }),
+    ...(meetPlan.ageDate && { 'Age-up date': formatDate(meetPlan.ageDate) }),
     'Entry deadline': entryDeadline ? formatDate(entryDeadline) : 'Not set',
     Window: windowLine(window),
     Courses: courses.join(', '),
@@ -25,7 +25,7 @@ export function MeetRules({ meet }: { meet: PlannedMeet }) {
   };
   return (
     <Section
-      title="The meet's rules"
+      title="The meet’s rules"
       action={<Button kind="quiet" label="Edit" onPress={() => editMeet(meet)} />}
     >
       <Card>

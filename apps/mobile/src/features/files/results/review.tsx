@@ -48,7 +48,7 @@ function Headline({ review: { offers, swimCount } }: { review: Review }) {
       : swimmers.map(({ after }) => `${after.swimmer.name.split(' ')[0]}’s`).join(' and ');
   const [headline, detail] =
     found > 0
-      ? [`${countOf(found, 'swim')} found`, `${whose}, of ${formatCount(swimCount)} in the file`]
+      ? [`${countOf(found, 'swim')} found`, `${whose}, out of ${countOf(swimCount, 'swim')} in the file`]
       : swimCount > 0
         ? [`${countOf(swimCount, 'swim')} in the file`, 'Find your swimmer to see what theirs earned.']
         : ['No results in this file', 'It lists entries only. You can still add swimmers from it.'];

@@ -7,6 +7,7 @@ import { memo, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSeasonSources } from '@/resources/season';
 import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
+import { OpenedFilesLink } from '@/parts/files/opened-files-link';
 import { deleteSwimmer, useHasRoomForSwimmer } from '@/parts/swimmers/data';
 import { newSwimmerLink } from '@/parts/swimmers/links';
 import { usePullToRefresh } from '@/shell/scroller';
@@ -54,14 +55,11 @@ export const SavedList = memo(function SavedList({ saved, selectedId, onOpen }: 
   }
 
   const shortcuts = (
-    <Row wrap style={styles.row}>
+    <Row wrap gap="xs" style={styles.row}>
       <Chip label="Open a file" onPress={() => pickAndOpen()} />
-      <Chip label="Add a swimmer" onPress={addByHand} />
+      <Chip label="Add" spokenLabel="Add a swimmer" onPress={addByHand} />
       <Chip label="Compare" onPress={() => router.push('/swimmers/compare')} />
       <Chip label="Coach" onPress={() => router.push('/swimmers/coach')} />
-      {saved.some(({ keptRevision }) => keptRevision) && (
-        <Chip label="Opened files" onPress={() => router.push('/swimmers/files')} />
-      )}
       <Chip
         label="Edit"
         spokenLabel="Edit the list"
@@ -83,6 +81,7 @@ export const SavedList = memo(function SavedList({ saved, selectedId, onOpen }: 
       maxToRenderPerBatch={4}
       windowSize={5}
       ListHeaderComponent={shortcuts}
+      ListFooterComponent={<OpenedFilesLink saved={saved} />}
       style={styles.list}
       renderItem={({ item: swimmer }) => (
         <Row gap="xs" style={styles.row}>

@@ -9,6 +9,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import { NO_GROUP } from '@swimtrack/core/club/training-groups';
 import { OpenFileButton } from '@/parts/files/open-file-button';
+import { OpenedFilesLink } from '@/parts/files/opened-files-link';
 import { useTrainingGroups } from '@/parts/swimmers/training-group';
 import { useOlderRecords } from '@/resources/club-records';
 import { useSavedSwimmers } from '@/resources/swimmers';
@@ -101,6 +102,7 @@ function Home({ saved }: { saved: SavedSwimmer[] }) {
       <Jobs saved={saved} />
       <PrepareJobs />
       {!isNew && opener}
+      <OpenedFilesLink saved={saved} />
     </>
   );
 }

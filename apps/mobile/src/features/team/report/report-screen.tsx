@@ -86,7 +86,7 @@ function MeetReport({ meet, chips, sources, yardsticks }: Sources & { meet: Club
         <Text variant="small" tone="onAccent">
           {joinFacts(formatDate(meet.startDate), countOf(tally.swimmers, 'swimmer'))}
         </Text>
-        <Text variant="figure" tone="onAccent">
+        <Text variant="title" tone="onAccent">
           {headlineOf(tally)}
         </Text>
         <Text tone="onAccent">{tallyLine(tally)}</Text>

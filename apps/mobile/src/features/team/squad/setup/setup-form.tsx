@@ -56,7 +56,7 @@ function MeetFields({ control, file, guess }: FieldsProps) {
       </Fields>
       <Section title="Entry times" action={guess('entryDeadline', 'timesSince', 'courses')}>
         <Fields>
-          {date('windowFrom', 'Swum since', 'If empty, any time is used')}
+          {date('windowFrom', 'Times count from', 'If empty, any time is used')}
           {date('entryDeadline', 'Entry deadline', 'Later swims do not count')}
         </Fields>
         <Labelled label={`Swum in ${file.course}, and also takes times in`}>
