@@ -123,32 +123,36 @@ test('a timeline gives the times, and the sheet opened again keeps a typed resul
   expect(await swims()).toEqual(before);
 });
 
-test('two devices that keep one sheet at once make one meet day', async ({ page, browser, signIn, api }) => {
-  const sheet = SHEETS.find(({ file }) => file.includes('prelims'));
-  await signIn();
-  await saveSwimmer(api, sheet, sheet.spot.find(isTimed));
-  const context = await browser.newContext({ storageState: await page.context().storageState() });
-  const devices = [page, await context.newPage()];
-  const address = new URL('/swimmers/meet-days', page.url()).href;
-  for (const device of devices) {
-    await device.goto(address);
-    await openSheet(device, 'Open a heat sheet', 'heat-sheets', sheet.file);
-    await expect(button(device, 'Make the meet day')).toBeVisible();
-    await device.context().setOffline(true);
-  }
+test.describe('two devices', () => {
+  test.use({ serviceWorkers: 'block' });
 
-  const held = [];
-  for (const device of devices) {
-    await button(device, 'Make the meet day').click();
-    await expect(device.getByRole('button', { name: /^Open another sheet/ })).toBeVisible();
-    await device.context().setOffline(false);
-    await expect
-      .poll(async () => (await storedKeys(device)).filter((key) => key.startsWith('outbox/')))
-      .toEqual([]);
-    const lists = ['meetDays', 'meetSessions', 'meetSwims'].map((list) => api('GET', `/users/me/${list}`));
-    held.push((await Promise.all(lists)).map(({ items }) => items.length));
-  }
-  expect(held[0]).not.toContain(0);
-  expect(held[1]).toEqual(held[0]);
-  await context.close();
+  test('that keep one sheet at once make one meet day', async ({ page, browser, signIn, api }) => {
+    const sheet = SHEETS.find(({ file }) => file.includes('prelims'));
+    await signIn();
+    await saveSwimmer(api, sheet, sheet.spot.find(isTimed));
+    const context = await browser.newContext({ storageState: await page.context().storageState() });
+    const devices = [page, await context.newPage()];
+    const address = new URL('/swimmers/meet-days', page.url()).href;
+    for (const device of devices) {
+      await device.goto(address);
+      await openSheet(device, 'Open a heat sheet', 'heat-sheets', sheet.file);
+      await expect(button(device, 'Make the meet day')).toBeVisible();
+      await device.route('**/api/**', (route) => route.abort());
+    }
+
+    const held = [];
+    for (const device of devices) {
+      await button(device, 'Make the meet day').click();
+      await expect(device.getByRole('button', { name: /^Open another sheet/ })).toBeVisible();
+      await device.unroute('**/api/**');
+      await expect
+        .poll(async () => (await storedKeys(device)).filter((key) => key.startsWith('outbox/')))
+        .toEqual([]);
+      const lists = ['meetDays', 'meetSessions', 'meetSwims'].map((list) => api('GET', `/users/me/${list}`));
+      held.push((await Promise.all(lists)).map(({ items }) => items.length));
+    }
+    expect(held[0]).not.toContain(0);
+    expect(held[1]).toEqual(held[0]);
+    await context.close();
+  });
 });
