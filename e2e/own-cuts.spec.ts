@@ -239,3 +239,25 @@ test('a bundled table is copied and changed, and the original stays', async ({ p
   await expect(button(page, 'Standard: Age groups')).toBeVisible();
   await expect(page.getByLabel(/^B 34.56/)).toHaveCount(0);
 });
+
+test('a coach who adds cuts from the squad comes back to the grid, on that meet', async ({ page, api }) => {
+  await api('POST', '/users/me/plan', { store: 'local' });
+  await api('PUT', '/users/me/meetPlans/first', {
+    publicationId: 'usas-futures-2027',
+    firstDay: '2027-02-01',
+  });
+  await page.goto('/swimmers/squad');
+  await choose(page, 'Meet', 'Add a meet by its cuts');
+  await row(page, /^Bring its own cuts/).click();
+  await row(page, /^Paste a table/).click();
+  await page.getByLabel('Meet’s name').fill('Pine Tree State');
+  await page.getByLabel('Table of cuts').fill('Girls 11-12 SCY\n50 Free 29.19\n100 Free 1:03.79');
+  await button(page, 'Read the table').click();
+  await button(page, 'Save and aim for this meet').click();
+  await giveDates(page);
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL(/\/swimmers\/squad/);
+  await expect(shown(page, /^Pine Tree State · Mar 12/)).toBeVisible();
+  await expect(shown(page, 'Maya Penobscot')).toBeVisible();
+  await shot(page, 'own-cuts-back-to-squad');
+});

@@ -120,7 +120,11 @@ test('a premium account checks a swimmer against several saved sets', async ({ p
   await shot(page, 'standards-check');
   await page.getByRole('main').getByTestId('cells-400 IM').scrollIntoViewIfNeeded();
   for (const heading of ['Motivational 2024-2028', 'Girls 11-12 SCY', 'Girls 11 SCY'])
-    await expect(page.getByText(heading).last()).toBeInViewport();
+    await expect(page.getByText(heading)).toBeInViewport();
+  await shot(page, 'standards-check-scrolled');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await free.getByText('13.31 to go').evaluate((cell) => cell.scrollIntoView({ inline: 'end' }));
+  await expect(page.getByText('Futures 2027')).toBeInViewport({ ratio: 0.8 });
   await page.getByText('3 of 3 saved standards').click();
   await page.getByRole('checkbox', { name: /^PC Age Group/ }).click();
   await expect(free).toHaveText('BB1.21 to A13.31 to go');

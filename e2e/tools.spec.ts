@@ -58,6 +58,8 @@ test('acceptance check 6: base 47.00 and 52.00 give 738 FINA points', async ({ p
   await shot(page, 'fina');
   await page.getByLabel('Base time').fill('47.00');
   await expect(answer(page).getByText('738', { exact: true })).toBeVisible();
+  await timeField(page).fill('7:00.00');
+  await expect(answer(page).getByText('point', { exact: true })).toBeVisible();
 
   await page.getByRole('tab', { name: 'Points to time' }).click();
   await page.getByLabel('Points', { exact: true }).fill('738');

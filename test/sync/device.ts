@@ -53,7 +53,11 @@ export async function loadDevice(name) {
     ...(await import('@/resources/account')),
     ...(await import('@/resources/entries')),
     ...(await import('@/resources/goal-writes')),
+    ...(await import('@/resources/meet-days')),
+    ...(await import('@/resources/own-standards')),
     ...(await import('@/resources/own-times')),
+    ...(await import('@/resources/standards')),
+    ...(await import('@/features/meet-day/result/save-result')),
     ...(await import('@/resources/saved-swimmers')),
     ...(await import('@/resources/target-meets')),
   };

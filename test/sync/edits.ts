@@ -4,6 +4,7 @@ import { timeGoals } from '@swimtrack/api/goals';
 import { listOwnTimes } from '@swimtrack/api/own-times';
 import { listSavedSwimmers } from '@swimtrack/api/saved-swimmers';
 import { listMeetPlans } from '@swimtrack/api/season';
+import { SEASON_EDITS, SEASON_LISTS } from './season-edits.ts';
 
 export const LISTS = {
   swimmers: listSavedSwimmers,
@@ -11,6 +12,7 @@ export const LISTS = {
   goals: timeGoals.list,
   meets: listMeetPlans,
   entries: listMeetEntries,
+  ...SEASON_LISTS,
 };
 
 export const IMPORTED = ['ada', 'bea'].map((id) => ({
@@ -29,6 +31,8 @@ const day = (month, n) => `${month}-${10 + (n % 18)}`;
  * terms, and a `run` that does it through the app; or nothing, if the screen has nothing to do it to.
  */
 export const EDITS = {
+  ...SEASON_EDITS,
+
   addPrivate({ app, n }) {
     const [id, name, birthday] = [randomUUID(), `Swimmer ${n}`, day('2014-03', n)];
     const run = () => app.savePrivateSwimmer(id, { name, sex: 'F', birthday });

@@ -5,9 +5,15 @@ export class Model {
   times = new Map();
   goals = new Map();
   meets = new Map();
+  imxGoals = new Map();
+  tables = new Map();
+  stars = new Map();
+  days = new Map();
+  swims = new Map();
   /** As "meet swimmer event". */
   entries = new Set();
   #links = new Map();
+  #ofSwimmers = [this.times, this.goals, this.imxGoals, this.swims];
 
   #idOf = (swimmerId) => this.#links.get(swimmerId) ?? swimmerId;
 
@@ -38,8 +44,9 @@ export class Model {
   #remove(list, id) {
     this[list].delete(id);
     for (const entry of this.entries) if (entry.split(' ').includes(id)) this.entries.delete(entry);
-    for (const rows of [this.times, this.goals])
-      for (const [key, row] of rows) if (row.swimmerId === id) rows.delete(key);
+    for (const rows of [...this.#ofSwimmers, this.stars])
+      for (const [key, row] of rows)
+        if ([row.swimmerId, row.meetDayId, row.publicationId].includes(id)) rows.delete(key);
     for (const [from, to] of this.#links) if (to === id) this.#links.delete(from);
   }
 
@@ -48,7 +55,7 @@ export class Model {
     this.swimmers.set(id, { name, enteredBirthday });
     this.swimmers.delete(from);
     this.#links.set(from, id);
-    for (const row of [...this.times.values(), ...this.goals.values()])
+    for (const row of this.#ofSwimmers.flatMap((rows) => [...rows.values()]))
       if (row.swimmerId === from) row.swimmerId = id;
     this.entries = new Set([...this.entries].map((entry) => entry.replace(from, id)));
   }

@@ -44,6 +44,8 @@ export interface Entrant {
   familyName: string;
   preferredName: string | null;
   middleInitial: string | null;
+  /** Where the file spells it out. It is searched, and plays no part in who is who. */
+  middleName?: string;
   sex: Sex;
   /** Null for a placeholder date. */
   birthDate: string | null;

@@ -1,3 +1,4 @@
+import { countOf } from '@swimtrack/core/numbers';
 import { Command } from 'commander';
 import type { Db } from '../db/tables.ts';
 import { listGrants, revokeTeam } from '../browse/teams/coach-grants.ts';
@@ -81,6 +82,20 @@ const revoke = dataCommand('revoke')
     }),
   );
 
+const cancel = dataCommand('cancel')
+  .argument('<team>', "the team's name, code or id")
+  .description("cancel a team's links that have not been used")
+  .action((wanted: string, options: DataOptions) =>
+    withData(options, async ({ db }) => {
+      const team = pickTeam(await readTeams(db), wanted);
+      const { cancelTeamInvites } = await import('../space/members/invites.ts');
+      const count = await cancelTeamInvites(db, team.id, new Date());
+      if (count === 0)
+        throw new OperatorError(`${team.name} has no unused link. To see who has it: coach list`);
+      console.error(`Cancelled ${countOf(count, 'link')} to ${team.name}.`);
+    }),
+  );
+
 const list = dataCommand('list')
   .description('print each coach and team')
   .option('--json', 'print JSON')
@@ -93,7 +108,8 @@ const list = dataCommand('list')
   );
 
 export const coachCommand = new Command('coach')
-  .description('grant a team to a coach, take it away or list the grants')
+  .description('grant a team to a coach, cancel a link, take a team away or list the grants')
   .addCommand(grant)
+  .addCommand(cancel)
   .addCommand(revoke)
   .addCommand(list);

@@ -57,6 +57,13 @@ test('with every swim outside the window, none is quoted as if it counted', () =
   ]);
 });
 
+test('a table of one age is named as an age', () => {
+  const single = publicationOf({ id: 'single' }, { 'SCY F 16': { '100 FR': { Qualifying: '54.00' } } });
+  const swimmer = girl(SIXTEEN, swimOf('55.00', TODAY));
+  const verdict = verdictOf(targetMeet(single, { ageDate: TODAY }, TODAY), swimmer, '100 FR');
+  expect(reasonFor(verdict, swimmer, TODAY)).toContain('1.00 short of the age 16 qualifying time of 54.00');
+});
+
 test("last year's unconfirmed cuts are no flat Qualified", () => {
   const meet = targetMeet(
     { ...OPEN, season: '2026', confirmed: false },

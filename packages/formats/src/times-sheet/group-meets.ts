@@ -36,6 +36,7 @@ function entrantOf({ swimmer, sex }: SheetSwim, age: number | null): Entrant {
     familyName,
     preferredName,
     middleInitial,
+    ...(swimmer.middleName && { middleName: swimmer.middleName }),
     sex,
     birthDate,
     birthYear,

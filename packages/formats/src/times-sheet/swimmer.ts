@@ -66,10 +66,12 @@ export class SwimmerReader {
       table.text(row, 'memberId') || (USA_SWIMMING_ID.test(localId) ? localId : cell.memberId) || '';
     const { birthDate, birthYear } = this.readBirth(row, date);
     const { team, lsc } = this.readTeam(row);
+    const middle = this.text(row, 'middleInitial');
     return {
       givenName: name.givenName,
       familyName: name.familyName,
-      middleInitial: initialOf(this.text(row, 'middleInitial')) ?? name.middleInitial,
+      middleInitial: initialOf(middle) ?? name.middleInitial,
+      ...(/\p{L}{2}/u.test(middle) && { middleName: middle }),
       preferredName: this.text(row, 'preferredName') || cell.nickname,
       sex: this.readSex(row, cell.sex ?? impliedSex),
       birthDate,

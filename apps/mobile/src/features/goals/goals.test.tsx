@@ -1,6 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { getDefaultStore } from 'jotai';
+import { outboxAtom } from '@/sync/outbox';
 import { savedSwimmer } from '../../../test/family';
 import { mockApi, network, page } from '../../../test/mock-api';
 import { renderApp } from '../../../test/render-app';
@@ -10,6 +12,11 @@ jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(async () => ({ uri: '
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const SWIMMER = savedSwimmer('zoe', 'Zoë <b>Łęcka', { revision: 0, isPrivate: true });
+
+const unsentCalls = () =>
+  getDefaultStore()
+    .get(outboxAtom)
+    .map(({ call }) => call);
 
 beforeEach(() => mockApi('get', '/users/me/savedSwimmers', page([SWIMMER])));
 
@@ -49,6 +56,25 @@ test('an IMX plan is printed with the name as text, and shared', async () => {
   for (const text of ['>2000<', '>500 Free<', `>${needed}<`, 'Zoë &#60;b&#62;Łęcka'])
     expect(html).toContain(text);
   expect(html).not.toContain('<b>');
+});
+
+test('a double tap saves one IMX goal, and archives it once', async () => {
+  async function doubleTap(name) {
+    const button = await screen.findByRole('button', { name });
+    // Both taps come before the screen is drawn again.
+    await act(async () => {
+      await fireEvent.press(button);
+      await fireEvent.press(button);
+    });
+  }
+  await renderApp('/goals/imx', { premium: true });
+  await type('Target score', '2000');
+  await screen.findByLabelText('Needed 500 Free time');
+  network.isUp = false;
+  await doubleTap('Save goal');
+  await doubleTap('Archive');
+  await waitFor(() => expect(unsentCalls()).toHaveLength(2));
+  expect(unsentCalls()).toMatchObject([{ body: { targetScore: 2000 } }, { body: { status: 'archived' } }]);
 });
 
 test('a link to edit an IMX goal that is gone says so', async () => {

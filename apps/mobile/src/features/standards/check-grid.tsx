@@ -1,6 +1,6 @@
 import type { SavedSwimmer } from '@swimtrack/api/saved-swimmers';
 import type { SavedStandard } from '@swimtrack/api/standards';
-import { eventName, strokeOf, type Stroke } from '@swimtrack/core/event';
+import { eventName } from '@swimtrack/core/event';
 import { canBeGoal } from '@swimtrack/core/goals/goal-cut';
 import { meetOfTable } from '@swimtrack/core/season-planning/meet';
 import { doubtLine } from '@swimtrack/core/season-planning/reason';
@@ -8,7 +8,8 @@ import { checkTables, type Table } from '@swimtrack/core/season-planning/table-v
 import { sharedDoubts, type Doubt, type Verdict } from '@swimtrack/core/season-planning/verdict';
 import { editionName, tableName } from '@swimtrack/core/standards/names';
 import { formatTime } from '@swimtrack/core/time';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, type ScrollViewInstance } from 'react-native';
 import { allOf } from '@/sync/loadable';
 import { useToday } from '@/sync/today';
 import { competitorOf, usePublicationsById } from '@/resources/standards';
@@ -17,9 +18,10 @@ import { useMeetPlans } from '@/resources/target-meets';
 import { openGoalFor } from '@/parts/cuts/goal-link';
 import { VerdictTag } from '@/parts/cuts/verdict-tag';
 import { Loaded } from '@/shell/loaded';
+import { Scroller } from '@/shell/scroller';
 import { LevelBadge } from '@/parts/cuts/level-badge';
 import { Column } from '@/ui/layout';
-import { PinnedTable } from '@/ui/pinned-table';
+import { PinnedHeadings, PinnedTable } from '@/ui/pinned-table';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -55,10 +57,16 @@ function CheckCell({ reached, next, profile, stated }: CheckCellProps) {
   );
 }
 
-/** Each part fits a phone's screen, so its headings stay in sight. */
-const PARTS: Stroke[][] = [['FR'], ['BK', 'BR'], ['FL', 'IM']];
+const WIDTHS = { pinnedWidth: 60, minCellWidth: 100 };
 
-function CheckTables({ profile, tables }: { profile: SwimmerProfile; tables: Table[] }) {
+interface CheckTablesProps {
+  profile: SwimmerProfile;
+  tables: Table[];
+  above: ReactNode;
+}
+
+function CheckTables({ profile, tables, above }: CheckTablesProps) {
+  const headingRow = useRef<ScrollViewInstance>(null);
   const rows = checkTables(competitorOf(profile), tables);
   const verdictsIn = (column: number) =>
     rows
@@ -84,34 +92,43 @@ function CheckTables({ profile, tables }: { profile: SwimmerProfile; tables: Tab
       </Text>
     </Column>
   ));
-  const parts = PARTS.map((strokes) => rows.filter(({ event }) => strokes.includes(strokeOf(event))));
-  return parts.map(
-    (part) =>
-      part[0] && (
-        <PinnedTable
-          key={part[0].event}
-          headings={headings}
-          headingHeight={76 + 20 * Math.max(...stated.map(({ length }) => length))}
-          rowHeight={isWordy ? 80 : 52}
-          pinnedWidth={60}
-          minCellWidth={100}
-          rows={part.map(({ event, cells }) => ({
-            key: event,
-            pinned: (
-              <Text variant="small" bold grow>
-                {eventName(event).replace(' ', '\n')}
-              </Text>
-            ),
-            cells: cells.map((cell, column) => (
-              <CheckCell key={column} {...cell} profile={profile} stated={stated[column] ?? []} />
-            )),
-          }))}
-        />
-      ),
+  return (
+    <Scroller stickyHeaderIndices={[1]} contentContainerStyle={styles.scroller}>
+      <Column style={styles.above}>{above}</Column>
+      <PinnedHeadings ref={headingRow} headings={headings} {...WIDTHS} />
+      <PinnedTable
+        {...WIDTHS}
+        rowHeight={isWordy ? 80 : 52}
+        onScroll={({ nativeEvent }) =>
+          headingRow.current?.scrollTo({ x: nativeEvent.contentOffset.x, animated: false })
+        }
+        rows={rows.map(({ event, cells }) => ({
+          key: event,
+          pinned: (
+            <Text variant="small" bold grow>
+              {eventName(event).replace(' ', '\n')}
+            </Text>
+          ),
+          cells: cells.map((cell, column) => (
+            <CheckCell key={column} {...cell} profile={profile} stated={stated[column] ?? []} />
+          )),
+        }))}
+      />
+      <Text variant="small" tone="muted" style={styles.note}>
+        A blank cell has no cut. Tap a gap to make it a goal.
+      </Text>
+    </Scroller>
   );
 }
 
-export function CheckGrid({ swimmer, sets }: { swimmer: SavedSwimmer; sets: SavedStandard[] }) {
+interface CheckGridProps {
+  swimmer: SavedSwimmer;
+  sets: SavedStandard[];
+  /** Scrolls away, while the headings stay. */
+  above: ReactNode;
+}
+
+export function CheckGrid({ swimmer, sets, above }: CheckGridProps) {
   const today = useToday();
   const needed = allOf({
     profile: useProfileOf(swimmer),
@@ -119,27 +136,26 @@ export function CheckGrid({ swimmer, sets }: { swimmer: SavedSwimmer; sets: Save
     meetPlans: useMeetPlans(),
   });
   return (
-    <Loaded from={needed}>
-      {({ profile, publications, meetPlans }) => {
-        const tables = sets.flatMap(({ id, publicationId }) => {
-          const publication = publications.find((each) => each.id === publicationId);
-          const set = publication?.sets.find((each) => each.id === id);
-          return publication && set ? { meet: meetOfTable(publication, meetPlans, today), set } : [];
-        });
-        return (
-          <>
-            <CheckTables profile={profile} tables={tables} />
-            <Text variant="small" tone="muted">
-              A blank cell has no cut. Tap a gap to make it a goal.
-            </Text>
-          </>
-        );
-      }}
-    </Loaded>
+    <>
+      {!needed.data && above}
+      <Loaded from={needed}>
+        {({ profile, publications, meetPlans }) => {
+          const tables = sets.flatMap(({ id, publicationId }) => {
+            const publication = publications.find((each) => each.id === publicationId);
+            const set = publication?.sets.find((each) => each.id === id);
+            return publication && set ? { meet: meetOfTable(publication, meetPlans, today), set } : [];
+          });
+          return <CheckTables profile={profile} tables={tables} above={above} />;
+        }}
+      </Loaded>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.xs },
+  scroller: { gap: 0 },
+  above: { paddingBottom: space.md },
+  note: { paddingTop: space.md },
+  heading: { flex: 1, paddingHorizontal: space.xs },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: 2 },
 });

@@ -16,6 +16,7 @@ import { SwimmerChip } from '@/parts/swimmers/swimmer-chip';
 import { PremiumOnly } from '@/shell/gates';
 import { Loaded } from '@/shell/loaded';
 import { goBack, Screen } from '@/shell/screen';
+import { Scroller } from '@/shell/scroller';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { EmptyState } from '@/ui/empty-state';
@@ -45,18 +46,21 @@ function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedS
     setLeftOut(saved.filter(isLeftOut).map(({ id }) => id));
   }
 
+  const choices = (
+    <Row wrap>
+      <SwimmerChip />
+      {fitting.length >= min && (
+        <Chip
+          label={`${chosen.length} of ${fitting.length} saved standards`}
+          icon={ChevronDown}
+          onPress={() => setChoosing(true)}
+        />
+      )}
+    </Row>
+  );
+
   return (
     <>
-      <Row wrap>
-        <SwimmerChip />
-        {fitting.length >= min && (
-          <Chip
-            label={`${chosen.length} of ${fitting.length} saved standards`}
-            icon={ChevronDown}
-            onPress={() => setChoosing(true)}
-          />
-        )}
-      </Row>
       {isChoosing && (
         <Sheet title={`Choose ${min} to ${max}`} onClose={() => setChoosing(false)}>
           {chosen.length === max && <Notice>That is {max}. Take one out to add another.</Notice>}
@@ -74,19 +78,24 @@ function SwimmerCheck({ swimmer, saved }: { swimmer: SavedSwimmer; saved: SavedS
         </Sheet>
       )}
       {chosen.length >= min ? (
-        <CheckGrid swimmer={swimmer} sets={chosen} />
-      ) : fitting.length >= min ? (
-        <Notice tone="accent">
-          Choose {min} to {max} standards.
-        </Notice>
+        <CheckGrid swimmer={swimmer} sets={chosen} above={choices} />
       ) : (
-        <EmptyState
-          icon={Star}
-          title={`Star at least ${min} standards`}
-          message={`Star the tables that ${swimmer.name} is chasing, and they appear here.`}
-        >
-          <Button kind="secondary" label="Browse standards" onPress={() => goBack('/standards')} />
-        </EmptyState>
+        <Scroller>
+          {choices}
+          {fitting.length >= min ? (
+            <Notice tone="accent">
+              Choose {min} to {max} standards.
+            </Notice>
+          ) : (
+            <EmptyState
+              icon={Star}
+              title={`Star at least ${min} standards`}
+              message={`Star the tables that ${swimmer.name} is chasing, and they appear here.`}
+            >
+              <Button kind="secondary" label="Browse standards" onPress={() => goBack('/standards')} />
+            </EmptyState>
+          )}
+        </Scroller>
       )}
     </>
   );
@@ -96,7 +105,7 @@ export function StandardsCheckScreen() {
   const swimmer = useSelectedSwimmer();
   const lists = allOf({ swimmers: useSavedSwimmers(), saved: useSavedStandards() });
   return (
-    <Screen title="Multi-Standards Check" subtitle={swimmer?.name} back="/standards">
+    <Screen title="Multi-Standards Check" subtitle={swimmer?.name} back="/standards" scroll={false}>
       <PremiumOnly reason={CHECK_PITCH}>
         <Loaded from={lists}>
           {({ saved }) =>

@@ -22,8 +22,8 @@ export const meetDetailsLink = (params: {
   params,
 });
 
-/** The ways to bring a meet's own cuts. Saving them goes on to this swimmer's events there, or the selected one's. */
-export const addCutsLink = (swimmerId?: string): Href => ({
-  pathname: '/standards/add',
-  params: swimmerId ? { swimmerId } : {},
-});
+/** Whom new cuts are for, as route parameters: a swimmer, or the squad. With neither, the selected swimmer. */
+export type CutsOrigin = { swimmerId?: string; for?: 'squad' };
+
+/** The ways to bring a meet's own cuts. Saving them goes on to the swimmer's events there, or to the squad's grid. */
+export const addCutsLink = (params: CutsOrigin = {}): Href => ({ pathname: '/standards/add', params });

@@ -35,11 +35,12 @@ interface MeetPickerProps {
   home: Home;
   /** Picks a table to start own cuts from. */
   toCopy?: boolean;
+  forSquad?: boolean;
   onPick: (publication: PublicationSummary) => void;
   onClose: () => void;
 }
 
-export function MeetPicker({ home, toCopy, onPick, onClose }: MeetPickerProps) {
+export function MeetPicker({ home, toCopy, forSquad, onPick, onClose }: MeetPickerProps) {
   const [search, setSearch] = useState('');
   const { swimmerId } = useLocalSearchParams<{ swimmerId?: string }>();
   return (
@@ -59,7 +60,9 @@ export function MeetPicker({ home, toCopy, onPick, onClose }: MeetPickerProps) {
             subtitle="From a PDF, sheet or event file, or typed in"
             onPress={() => {
               onClose();
-              router.push(addCutsLink(swimmerId), { withAnchor: true });
+              router.push(addCutsLink(forSquad ? { for: 'squad' } : swimmerId ? { swimmerId } : {}), {
+                withAnchor: true,
+              });
             }}
           />
         </Card>

@@ -21,6 +21,7 @@ import { createMeetDays } from './019-meet-days.ts';
 import { createClub } from './020-club.ts';
 import { createMeetSetups } from './021-meet-setups.ts';
 import { listOutdatedSwimmers } from './022-outdated-swimmers.ts';
+import { addMiddleNames } from './023-middle-names.ts';
 
 /** Append only: a released migration never changes. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -46,4 +47,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '020-club': createClub,
   '021-meet-setups': createMeetSetups,
   '022-outdated-swimmers': listOutdatedSwimmers,
+  '023-middle-names': addMiddleNames,
 };

@@ -48,6 +48,7 @@ export interface ImportTables {
     familyName: string;
     preferredName: string | null;
     middleInitial: string | null;
+    middleName: string | null;
     sex: Sex;
     birthDate: string | null;
     birthYear: number | null;

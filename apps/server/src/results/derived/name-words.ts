@@ -9,15 +9,17 @@ type Swimmer = Row<'swimmers'>;
 export const isSoughtAlike = (a: Swimmer, b: Swimmer | undefined): boolean =>
   a.name === b?.name && a.teamId === b.teamId && a.lsc === b.lsc;
 
-type Written = Pick<Row<'entrants'>, 'name' | 'preferredName'>;
+type Written = Pick<Row<'entrants'>, 'name' | 'preferredName' | 'middleName'>;
 
 /** Words that files gave a swimmer beyond the name that is shown, such as a preferred or middle name. */
 export function otherNameWords(name: string, entrants: readonly Written[]): string[] {
-  const others = entrants.filter((entrant) => entrant.name !== name || entrant.preferredName);
+  const others = entrants.filter(
+    (entrant) => entrant.name !== name || entrant.preferredName || entrant.middleName,
+  );
   if (others.length === 0) return [];
   const shown = nameWords(name);
   return others
-    .flatMap((entrant) => nameWords(`${entrant.name} ${entrant.preferredName ?? ''}`))
+    .flatMap((entrant) => nameWords([entrant.name, entrant.preferredName, entrant.middleName].join(' ')))
     .filter((word) => !shown.includes(word));
 }
 

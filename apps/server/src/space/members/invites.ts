@@ -19,6 +19,17 @@ export async function storeInvite(db: Db, offer: Offer, origin: string, now: Dat
   return { code, url: `${origin}/join?code=${code}`, expires };
 }
 
+/** Says how many links could still have been used. */
+export async function cancelTeamInvites(db: Db, teamId: string, now: Date): Promise<number> {
+  const { numDeletedRows } = await db
+    .deleteFrom('invites')
+    .where('teamId', '=', teamId)
+    .where('usedBy', 'is', null)
+    .where('expiresAt', '>', now.toISOString())
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
+
 export const deadLink = () =>
   new ApiError('not_found', 'This link has been used, cancelled or has run out. Ask for a new one.');
 

@@ -5,7 +5,7 @@ import { CHILD, seedWalk } from '../../../test/api-walk.ts';
 import { inSpaceOf, join } from '../../../test/client.ts';
 import { NOW, testServer } from '../../../test/server.ts';
 import { insertRows } from '../../db/bulk.ts';
-import { storeInvite } from './invites.ts';
+import { cancelTeamInvites, storeInvite } from './invites.ts';
 
 let now = NOW;
 const server = await testServer({ cleanUp: afterAll, now: () => now });
@@ -93,6 +93,15 @@ test('a team goes to whoever holds its link, and its birth dates to nobody else 
   expect(await codeOf(member.get('/users/me/meetEntries/walk/sdif/walk-team'))).toBe('forbidden');
   await server.db.deleteFrom('coachGrants').execute();
   expect(await codeOf(accept(coach, link))).toBe('not_found');
+});
+
+test("a team's unused links can be cancelled, with or without an email, and a family's stay", async () => {
+  const offers = [{ teamId: 'walk-team' }, { teamId: 'walk-team', forEmail: one.user.email }];
+  const links = await Promise.all(offers.map((offer) => storeInvite(server.db, offer, '', now)));
+  const family = await invite(await signUp());
+  expect(await cancelTeamInvites(server.db, 'walk-team', now)).toBe(2);
+  for (const link of links) expect(await codeOf(accept(one, link))).toBe('not_found');
+  expect((await visitor.get(`/invites/${family.code}`)).status).toBe(200);
 });
 
 test('a write that is sent again changes nothing, and an edit does not bring a row back', async () => {

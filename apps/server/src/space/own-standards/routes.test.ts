@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { OWN_CUTS_LIMITS } from '@swimtrack/api/own-standards';
+import readWorkbook from 'read-excel-file/node';
 import { afterAll, expect, test } from 'vitest';
 import { join } from '../../../test/client.ts';
 import { testServer } from '../../../test/server.ts';
@@ -57,9 +58,24 @@ test('own cuts serve a meet, a star, the check, a goal and the entries sheet', a
   });
   expect(goal.body).toMatchObject({ publicationId: id, status: 'active' });
 
-  await account.put('/users/me/meetEntries/state', { swimmers: [{ swimmerId: 'ada', events: ['100 FR'] }] });
+  const typed = (timeCs, date) => ({
+    id: randomUUID(),
+    event: '50 FR',
+    course: 'SCY',
+    timeCs,
+    date,
+    meetName: null,
+  });
+  const times = [typed(2850, '2025-12-31'), typed(2931, '2026-11-01')];
+  await account.put('/users/me/savedSwimmers/ada/ownTimes', { times });
+  const events = ['50 FR', '100 FR'];
+  await account.put('/users/me/meetEntries/state', { swimmers: [{ swimmerId: 'ada', events }] });
   const sheet = await account.get('/users/me/meetEntries/state/spreadsheet');
-  expect(sheet.status).toBe(200);
+  const [{ data }] = await readWorkbook(Buffer.from(sheet.body.base64, 'base64'));
+  expect(data.slice(1).map((row) => [5, 6, 12].map((at) => row[at]).join('|'))).toEqual([
+    '50 Free|29.31|Time too old, 0.31 to go (unofficial time)',
+    '100 Free|1:05.20|Qualified',
+  ]);
 });
 
 test('another space cannot see or use them, and a member can', async () => {

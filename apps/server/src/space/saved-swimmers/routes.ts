@@ -62,7 +62,8 @@ export const savedSwimmerRoutes = [
     const saved = await requireSavedSwimmer(db, space, params.swimmerId);
     const { id, isPrivate } = saved;
     if (birthday) checkBirthday(birthday, now(), (await readAccountSwims(db, space, saved)).swims);
-    else if (isPrivate && !saved.seenAge) throw new ApiError('invalid', 'A private swimmer needs a birthday');
+    else if (isPrivate && !saved.seenAge)
+      throw new ApiError('invalid', 'A swimmer who was added by hand needs a birthday');
     await db
       .updateTable('savedSwimmers')
       .set({ enteredBirthday: birthday, addedByFile: null })
@@ -94,7 +95,7 @@ export const savedSwimmerRoutes = [
         .values({ userId: space.id, privateId: saved.id, swimmerId: imported.id })
         .execute();
     } else if (saved.id === params.swimmerId) {
-      throw new ApiError('invalid', 'Only a private swimmer can be linked');
+      throw new ApiError('invalid', 'Only a swimmer who was added by hand can be linked');
     } else if (saved.id !== imported.id) {
       throw new ApiError('conflict', `That swimmer is already linked to ${saved.name}`);
     }

@@ -1,5 +1,5 @@
 import { countOf } from '@swimtrack/core/numbers';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -14,6 +14,7 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useOpenTable } from '../table-choice';
 import { CutsFrame } from './cuts-frame';
+import { useOrigin } from './use-origin';
 
 function SavedCuts() {
   const tables = (useOwnCuts().data ?? []).filter(({ times }) => times.length > 0);
@@ -39,8 +40,7 @@ function SavedCuts() {
 }
 
 export function AddCutsScreen() {
-  const { swimmerId } = useLocalSearchParams<{ swimmerId?: string }>();
-  const params: Record<string, string> = swimmerId ? { swimmerId } : {};
+  const params = useOrigin();
   const home = useSelectedSwimmer() ?? { lsc: null, zone: null };
   const [isCopying, setCopying] = useState(false);
   return (

@@ -1,16 +1,16 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { openText } from '@/resources/opening';
 import { Button } from '@/ui/button';
 import { TextField } from '@/ui/field';
 import { CutsFrame } from './cuts-frame';
+import { useOrigin } from './use-origin';
 
 const MOST_CHARACTERS = 500_000;
 const EXAMPLE = 'Girls 11-12 SCY\n50 Free   29.19\n100 Free  1:03.79';
 
 export function PasteCutsScreen() {
-  const { swimmerId } = useLocalSearchParams<{ swimmerId?: string }>();
+  const params = useOrigin();
   const [name, setName] = useState('');
   const [text, setText] = useState('');
   const [wasTried, setTried] = useState(false);
@@ -24,7 +24,7 @@ export function PasteCutsScreen() {
   function read() {
     setTried(true);
     if (nameProblem ?? textProblem) return;
-    openText(text, { answers: { standards: name.trim() }, params: swimmerId ? { swimmerId } : {} });
+    openText(text, { answers: { standards: name.trim() }, params });
   }
 
   return (

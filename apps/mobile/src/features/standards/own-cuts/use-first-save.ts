@@ -1,9 +1,10 @@
 import type { EventFile } from '@swimtrack/core/meet-entries/event-file';
 import type { CutRow } from '@swimtrack/core/own-cuts/rows';
 import { randomUUID } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { targetMeetLink } from '@/parts/meets/links';
+import { useChooseMeet } from '@/parts/meets/squad-meet';
 import { saveOwnCuts } from '@/resources/own-standards';
 import { useSelectedSwimmer } from '@/resources/swimmers';
 import { blankMeetPlan, saveMeet } from '@/resources/target-meets';
@@ -11,6 +12,7 @@ import { toast } from '@/ui/toast';
 import { useOpenTable } from '../table-choice';
 import type { Saving } from './cuts-editor';
 import type { Facts } from './draft';
+import { useOrigin } from './use-origin';
 
 /** What an event file says that a table's facts cannot hold. */
 function rulesOf({ ageUpDate, startDate, course, courses }: EventFile, rows: CutRow[]) {
@@ -23,11 +25,12 @@ function rulesOf({ ageUpDate, startDate, course, courses }: EventFile, rows: Cut
   };
 }
 
-/** Saves new cuts, puts their meet in the season plan, and ends on the answer: the swimmer's events there. */
+/** Saves new cuts, puts their meet in the season plan, and ends on the answer: the swimmer's events there, or the squad's. */
 export function useFirstSave({ type }: Facts, eventFile?: EventFile | null): Saving {
   const [id] = useState(randomUUID);
   const selected = useSelectedSwimmer();
-  const { swimmerId = selected?.id } = useLocalSearchParams<{ swimmerId?: string }>();
+  const { swimmerId = selected?.id, for: whom } = useOrigin();
+  const showInSquad = useChooseMeet();
   const openTable = useOpenTable();
   const isMeet = type !== 'motivational';
   return {
@@ -42,7 +45,10 @@ export function useFirstSave({ type }: Facts, eventFile?: EventFile | null): Sav
         });
       return () => {
         openTable(id);
-        if (isMeet && swimmerId) router.push(targetMeetLink(swimmerId, id), { withAnchor: true });
+        if (isMeet && whom === 'squad') {
+          showInSquad(id);
+          router.navigate('/swimmers/squad', { withAnchor: true });
+        } else if (isMeet && swimmerId) router.push(targetMeetLink(swimmerId, id), { withAnchor: true });
         else toast(isMeet ? 'Saved. Add a swimmer to see which events they have.' : 'Saved');
       };
     },

@@ -65,7 +65,7 @@ export function MeetInvitation({ profile, planned }: { profile: SwimmerProfile; 
           grow
           kind="secondary"
           label="Bring its own cuts"
-          onPress={() => router.push(addCutsLink(swimmerId), { withAnchor: true })}
+          onPress={() => router.push(addCutsLink({ swimmerId }), { withAnchor: true })}
         />
       </Row>
       {isPicking && (

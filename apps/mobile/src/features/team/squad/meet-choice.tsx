@@ -2,16 +2,16 @@ import type { PublicationSummary } from '@swimtrack/api/standards';
 import { formatDate } from '@swimtrack/core/calendar';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useAtom, useSetAtom } from 'jotai';
+import { useAtomValue } from 'jotai';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { preferenceAtom } from '@/sync/preference';
 import { useSelectedSwimmer } from '@/resources/swimmers';
 import type { PlannedMeet } from '@/resources/target-meets';
 import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
 import { meetDetailsLink } from '@/parts/meets/links';
 import { MeetPicker } from '@/parts/meets/meet-picker';
 import { editMeet } from '@/parts/meets/meet-rules';
+import { squadMeetAtom, useChooseMeet } from '@/parts/meets/squad-meet';
 import { Button } from '@/ui/button';
 import { SelectChip } from '@/ui/chip';
 import { joinFacts } from '@/ui/wording';
@@ -19,12 +19,8 @@ import { joinFacts } from '@/ui/wording';
 const [ADD, EDIT, OPEN] = ['/add', '/edit', '/open'];
 const NO_HOME = { lsc: null, zone: null };
 
-const chosenAtom = preferenceAtom<string | null>('squad-meet', null);
-
-export const useChooseMeet = () => useSetAtom(chosenAtom);
-
 export function useChosenMeet(meets: PlannedMeet[] | undefined): PlannedMeet | undefined {
-  const [chosenId] = useAtom(chosenAtom);
+  const chosenId = useAtomValue(squadMeetAtom);
   return meets?.find(({ id }) => id === chosenId) ?? meets?.[0];
 }
 
@@ -75,7 +71,9 @@ export function MeetChoice({ meets }: { meets: PlannedMeet[] }) {
           <Button kind="secondary" icon={Plus} label="Add a meet" onPress={() => setAdding(true)} />
         </>
       )}
-      {isAdding && <MeetPicker home={home ?? NO_HOME} onPick={add} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <MeetPicker forSquad home={home ?? NO_HOME} onPick={add} onClose={() => setAdding(false)} />
+      )}
     </>
   );
 }

@@ -91,7 +91,7 @@ function Landmarks({ scale }: { scale: PointsScale }) {
             <ListRow
               key={points}
               first={index === 0}
-              title={`${points} points`}
+              title={countOf(points, 'point')}
               trailing={timeCs && <Time cs={timeCs} />}
             />
           );

@@ -11,10 +11,10 @@ test('a swimmer is found by any name that a file gave', async () => {
       { source: `${date}.csv` },
     );
   await sheet('Margaret Rose', ',', '2026-10-03');
-  await sheet('Margaret', 'Daisy,Rose', '2026-11-14');
+  await sheet('Margaret', 'Daisy,Ivy', '2026-11-14');
   const parent = await server.signUp();
   const search = async (q) => (await parent.get(`/swimmers?q=${q}`)).body;
-  for (const q of ['daisy', 'daisy doe', 'rose doe', 'margaret rose doe', 'margaret ann doe'])
+  for (const q of ['daisy', 'daisy doe', 'rose doe', 'ivy doe', 'margaret rose doe', 'margaret ann doe'])
     expect((await search(q)).items, q).toMatchObject([{ name: 'Margaret Doe' }]);
   expect((await search('a b c d e f g h i')).error.message).toMatch(/^That is too long for a name/);
 });

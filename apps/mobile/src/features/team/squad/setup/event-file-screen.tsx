@@ -28,7 +28,7 @@ import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { joinFacts } from '@/ui/wording';
 import { Findings } from '../findings';
-import { useChooseMeet } from '../meet-choice';
+import { useChooseMeet } from '@/parts/meets/squad-meet';
 import { SetupForm } from './setup-form';
 import type { MeetRules } from './setup-values';
 
