@@ -12,7 +12,8 @@ test('screens out of sight stay hidden and up to date, and keep their place', as
 
   await signIn({ email: DEMO_PARENT, password: DEMO_PASSWORD });
   await page.goto(`/swimmers/${CAST.youngerBrother.id}`);
-  await expect(page.getByText('Relay builder')).toBeAttached();
+  // Tabs are drawn ahead only once the service worker has stored the whole app, one file at a time.
+  await expect(page.getByText('Relay builder')).toBeAttached({ timeout: 60_000 });
   await expect(heading).toHaveText([CAST.youngerBrother.name]);
   await expect(page).toHaveTitle(/^Leo/);
 

@@ -22,12 +22,16 @@ export async function loadLandingScreen(): Promise<void> {
   if (isOnDevice && /^\/swimmers\/[^/]+$/.test(location.pathname)) await routes(PROFILE);
 }
 
-export const hasEveryScreenAtom = atom(false);
+const TAB_START = /^\.\/\(tabs\)\/\w+\/(_layout|index)\.tsx$/;
+
+export const hasEveryTabAtom = atom(false);
 
 /** React holds back a screen whose code is not loaded yet by 300 ms, even when that code is on the device. */
 export async function loadEveryScreen(): Promise<void> {
   if (!('serviceWorker' in navigator)) return;
   await navigator.serviceWorker.ready;
-  for (const route of [PROFILE, ...routes.keys()]) await routes(route);
-  getDefaultStore().set(hasEveryScreenAtom, true);
+  const all = routes.keys();
+  for (const route of [PROFILE, ...all.filter((key) => TAB_START.test(key))]) await routes(route);
+  getDefaultStore().set(hasEveryTabAtom, true);
+  for (const route of all) await routes(route);
 }

@@ -10,7 +10,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsWide } from '@/ui/theme';
 import { Box } from './elements';
-import { hasEveryScreenAtom } from './offline-shell.web';
+import { hasEveryTabAtom } from './offline-shell.web';
 import { Panes } from './panes.web';
 import type { Tab } from './tab';
 import { TabBar } from './tab-bar.web';
@@ -21,7 +21,7 @@ const PAUSE_MS = 200;
 
 /** Draws a tab out of sight, so that opening it only has to show it. */
 function usePreparedTab(name: string | undefined): void {
-  const hasCode = useAtomValue(hasEveryScreenAtom);
+  const hasCode = useAtomValue(hasEveryTabAtom);
   const isInFront = useIsFocused();
   useEffect(() => {
     if (!hasCode || !isInFront || !name) return;
