@@ -4,6 +4,7 @@ import { editionName } from '@swimtrack/core/standards/names';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCog from 'lucide-react-native/icons/calendar-cog';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { Lanes } from '@/parts/meet-day/lanes';
 import { withData } from '@/sync/loadable';
 import { competitorOf } from '@/resources/standards';
 import { isSaved, type SwimmerProfile } from '@/resources/swimmers';
@@ -86,6 +87,7 @@ function MeetEvents({ meet, profile }: MeetProps) {
       ) : (
         <>
           <Card tone="accent">
+            <Lanes />
             <Column gap="none">
               <Text variant="title" tone="onAccent">
                 {meetVerdict(events)}

@@ -5,6 +5,7 @@ import { countOf, formatCount } from '@swimtrack/core/numbers';
 import { writtenAs } from '@swimtrack/core/own-times/who-is-who';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Lanes } from '@/parts/meet-day/lanes';
 import { IsThis } from '@/parts/files/is-this';
 import { UnreadLines } from '@/parts/files/unread-lines';
 import type { OpenedFile } from '@/resources/files';
@@ -54,6 +55,7 @@ function Headline({ review: { offers, swimCount } }: { review: Review }) {
         : ['No results in this file', 'It lists entries only. You can still add swimmers from it.'];
   return (
     <Card tone="accent">
+      <Lanes />
       <Column gap="none">
         <Text variant="title" tone="onAccent">
           {headline}

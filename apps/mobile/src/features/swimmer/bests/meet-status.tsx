@@ -116,5 +116,5 @@ export function MeetStatus({ best, profile, season, nationalMeets = [] }: MeetSt
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, flexShrink: 1, flexBasis: 80, justifyContent: 'center', paddingVertical: space.xs },
+  status: { flexGrow: 1, flexShrink: 1, flexBasis: 80, justifyContent: 'center', paddingVertical: space.sm },
 });

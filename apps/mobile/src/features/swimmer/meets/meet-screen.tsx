@@ -6,6 +6,7 @@ import { formatTime } from '@swimtrack/core/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useMemo } from 'react';
+import { Lanes } from '@/parts/meet-day/lanes';
 import type { SwimmerProfile } from '@/resources/swimmers';
 import { useToday } from '@/sync/today';
 import { editTimeLink, profileLink, progressionLink } from '@/parts/swimmers/links';
@@ -30,6 +31,7 @@ function Headline({ bestTimes, droppedCs, newCuts }: ReturnType<typeof summaryOf
   if (!headline) return null;
   return (
     <Card tone="accent">
+      <Lanes />
       <Text variant="heading" tone="onAccent">
         {headline}
       </Text>

@@ -6,6 +6,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, type ReactNode } from 'react';
+import { Lanes } from '@/parts/meet-day/lanes';
 import { OpenFileButton, pickAndOpen } from '@/parts/files/open-file-button';
 import { profileLink } from '@/parts/swimmers/links';
 import { TrainingGroupChip, useChosenGroup } from '@/parts/swimmers/training-group';
@@ -83,6 +84,7 @@ function MeetReport({ meet, chips, sources, yardsticks }: Sources & { meet: Club
     <>
       <Toolbar pdf={pdf}>{chips}</Toolbar>
       <Card tone="accent">
+        <Lanes />
         <Text variant="small" tone="onAccent">
           {joinFacts(formatDate(meet.startDate), countOf(tally.swimmers, 'swimmer'))}
         </Text>
