@@ -76,6 +76,7 @@ test('a new coach goes from a results zip and an event file to an entries file a
     await open(page, () => press('Open its event file'), ...pair);
     await expect(page.getByText('132 events · 3 days · 5 sessions · 116 with a cut')).toBeVisible();
     await expect(page.getByText(/Feb 15, 2024, is so early/)).toBeVisible();
+    await expect(page.getByText(/• Girls 11-12 SCM 50 Fly: 3:35.19 is far too slow/)).toBeVisible();
     await expect(page.getByLabel('Entry deadline')).toHaveValue('');
     await expect(page.getByText('Check this', { exact: true })).toHaveCount(4);
     await shot(page, 'month-confirm');

@@ -60,7 +60,7 @@ function Files({ files }: { files: KeptFile[] }) {
 export function KeptFilesScreen() {
   const files = useKeptFiles();
   return (
-    <Screen title="Results files" back="/swimmers" scroll={false} narrow>
+    <Screen title="Opened files" back="/swimmers" scroll={false} narrow>
       <SignedInOnly reason="Open a meet’s results to see what they earned.">
         <Loaded from={files}>{(kept) => <Files files={kept} />}</Loaded>
       </SignedInOnly>

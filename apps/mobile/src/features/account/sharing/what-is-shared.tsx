@@ -10,7 +10,7 @@ export const WhatIsShared = () => (
       first
       icon={Eye}
       title="Everyone sees"
-      subtitle="The saved swimmers with their birthdays, times and goals, your cuts, meets, meet days and entries, and each other’s email"
+      subtitle="The saved swimmers with their birthdays, times and goals, the cuts, meets, meet days and entries, and each other’s email"
     />
     <ListRow
       icon={Pencil}

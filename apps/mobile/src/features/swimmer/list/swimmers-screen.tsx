@@ -89,4 +89,4 @@ export function SwimmersScreen() {
   );
 }
 
-const styles = StyleSheet.create({ panes: { alignItems: 'stretch' }, master: { width: 336 } });
+const styles = StyleSheet.create({ panes: { alignItems: 'stretch' }, master: { width: 344 } });

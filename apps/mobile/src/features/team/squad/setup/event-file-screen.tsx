@@ -6,7 +6,7 @@ import { meetDays } from '@swimtrack/core/meet-entries/schedule';
 import { countOf } from '@swimtrack/core/numbers';
 import { cutDoubts } from '@swimtrack/core/own-cuts/doubts';
 import { CUT_OFF } from '@swimtrack/core/own-cuts/limits';
-import { cutTitle, type CutRow } from '@swimtrack/core/own-cuts/rows';
+import type { CutRow } from '@swimtrack/core/own-cuts/rows';
 import { EVENT_LIMIT } from '@swimtrack/core/season-planning/entries';
 import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -62,8 +62,7 @@ const cutsIn = ({ standards }: FileContents): CutRow[] =>
     sex && course && level !== CUT_OFF ? { ...row, sex, course, level: 'Qualifying' } : [],
   );
 
-const slipsIn = (rows: CutRow[]): string[] =>
-  cutDoubts(rows).flatMap(({ row, message }) => (rows[row] ? `${cutTitle(rows[row])}: ${message}` : []));
+const slipsIn = (rows: CutRow[]): string[] => cutDoubts(rows).map(({ message }) => message);
 
 function Summary({ file }: { file: EventFile }) {
   const { events, sessions } = file;
