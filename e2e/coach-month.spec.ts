@@ -98,6 +98,7 @@ test('a new coach goes from a results zip and an event file to an entries file a
     for (const key of ['ArrowDown', 'Enter']) await page.keyboard.press(key);
     away = await sheet.getByRole('heading').innerText();
     await sheet.getByRole('checkbox', { name: 'Away: Sat 22' }).click();
+    await expect(sheet.getByRole('checkbox', { name: 'Away: Sat 22' })).toBeChecked();
     await shot(page, 'month-swimmer');
     await page.keyboard.press('Escape');
     await page.keyboard.press('Space');
