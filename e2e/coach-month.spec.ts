@@ -101,6 +101,7 @@ test('a new coach goes from a results zip and an event file to an entries file a
     await expect(sheet.getByRole('checkbox', { name: 'Away: Sat 22' })).toBeChecked();
     await shot(page, 'month-swimmer');
     await page.keyboard.press('Escape');
+    await expect(page.getByTestId('grid-cursor')).toContainText(', away');
     await page.keyboard.press('Space');
     await expect(page.getByRole('alert')).toContainText(`${away} is`);
 
