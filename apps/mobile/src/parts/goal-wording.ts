@@ -8,8 +8,11 @@ import type { TrackedGoal, TrackedImxGoal, TrackedTimeGoal } from '@/resources/t
 
 export const goalLink = (goalId: string) => `/goals/${goalId}` as const;
 
+/** Once a table is revised or removed, the target is no longer that cut and must not pass for it. */
+const labelOf = ({ label, standardRef, from }: TrackedTimeGoal) => (standardRef && !from ? null : label);
+
 export const goalTitle = (goal: TrackedGoal): string =>
-  goal.kind === 'time' ? joinFacts(raceName(goal), goal.label) : `IMX ${goal.course} · age ${goal.age}`;
+  goal.kind === 'time' ? joinFacts(raceName(goal), labelOf(goal)) : `IMX ${goal.course} · age ${goal.age}`;
 
 export function goalFigures(goal: TrackedGoal): Record<'from' | 'now' | 'target', string> {
   return goal.kind === 'time'
