@@ -50,16 +50,14 @@ export function pdfOf(pages: Drawn[][], { width = 612, height = 792, trailer = '
 /** A PDF of one page that is drawn in fixed-width text, where two spaces part cells. */
 export const pdfOfDrawing = (drawing: string): Buffer =>
   pdfOf([
-    drawing
-      .split('\n')
-      .flatMap((line, row) =>
-        [...line.matchAll(/\S+( \S+)*/g)].map(({ 0: text, index }) => ({
-          text,
-          x: 18 + 4 * index,
-          y: 30 + 11 * row,
-          size: 7,
-        })),
-      ),
+    drawing.split('\n').flatMap((line, row) =>
+      [...line.matchAll(/\S+( \S+)*/g)].map(({ 0: text, index }) => ({
+        text,
+        x: 18 + 4 * index,
+        y: 30 + 11 * row,
+        size: 7,
+      })),
+    ),
   ]);
 
 interface PrintedResult {

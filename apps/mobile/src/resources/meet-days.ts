@@ -44,15 +44,13 @@ export async function addSwims(
 ): Promise<void> {
   for (let start = 0; start < planned.length; start += MAX_SWIMS_PER_SAVE) {
     const swims = await Promise.all(
-      planned
-        .slice(start, start + MAX_SWIMS_PER_SAVE)
-        .map(async (swim, at) => ({
-          ...swim,
-          id: await idOf(swim, start + at),
-          meetDayId: meet.id,
-          outcome: null,
-          relayCs: null,
-        })),
+      planned.slice(start, start + MAX_SWIMS_PER_SAVE).map(async (swim, at) => ({
+        ...swim,
+        id: await idOf(swim, start + at),
+        meetDayId: meet.id,
+        outcome: null,
+        relayCs: null,
+      })),
     );
     await putRows(meetSwims.list, swims, {
       endpoint: putMeetSwims,

@@ -16,11 +16,9 @@ const MOST_RESTORED = 30;
 const firstQueriesAtom = preferenceAtom<string[]>('first-queries', []);
 
 function noteFirstQueries(): void {
-  const stored = queryClient
-    .getQueryCache()
-    .findAll({
-      predicate: (query) => query.getObserversCount() > 0 && query.options.persister !== undefined,
-    });
+  const stored = queryClient.getQueryCache().findAll({
+    predicate: (query) => query.getObserversCount() > 0 && query.options.persister !== undefined,
+  });
   getDefaultStore().set(
     firstQueriesAtom,
     stored.slice(0, MOST_RESTORED).map(({ queryHash }) => queryHash),
