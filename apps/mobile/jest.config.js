@@ -6,6 +6,8 @@ const SCRIPTS = '\\.[jt]sx?$';
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  // On busy cores a worker needs more than the default half second to exit.
+  workerGracefulExitTimeout: 10_000,
   projects: ['ios', 'android'].map((os) => {
     const preset = require(`jest-expo/${os}/jest-preset`);
     const [babelJest, options] = preset.transform[SCRIPTS];
