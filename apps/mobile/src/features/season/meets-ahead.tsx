@@ -11,14 +11,14 @@ import { Loaded } from '@/shell/loaded';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Grid, Section } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { useSuggestions } from '@/resources/season';
 import { targetMeetLink } from '@/parts/meets/links';
 import { MeetPicker } from '@/parts/meets/meet-picker';
 import { aimFor } from '@/parts/meets/aim-for';
-import { meetDoubts, meetLine, meetTally, meetVerdict, meetWhen } from '@/parts/meets/meet-summary';
+import { meetDoubts, meetTally, meetVerdict, meetWhen } from '@/parts/meets/meet-summary';
+import { SuggestedMeets } from '@/parts/meets/suggested-meets';
 
 const MOST_SUGGESTED = 6;
 
@@ -37,17 +37,7 @@ function Suggested({ profile, meets }: { profile: SwimmerProfile; meets: Planned
             <Text variant="small" tone="muted">
               These fit the swimmer’s area, age and times. Tap one to aim for it.
             </Text>
-            <Card flush>
-              {suggestions.map(({ meet, events }, index) => (
-                <ListRow
-                  key={meet.publication.id}
-                  first={index === 0}
-                  title={meet.name}
-                  subtitle={meetLine(events)}
-                  onPress={() => aimFor(profile.swimmer.id, meet.publication, meets)}
-                />
-              ))}
-            </Card>
+            <SuggestedMeets suggestions={suggestions} swimmerId={profile.swimmer.id} planned={meets} />
           </Section>
         );
       }}

@@ -6,7 +6,7 @@ import { Lanes } from '@/parts/meet-day/lanes';
 import { aimFor } from '@/parts/meets/aim-for';
 import { addCutsLink } from '@/parts/meets/links';
 import { MeetPicker } from '@/parts/meets/meet-picker';
-import { meetLine } from '@/parts/meets/meet-summary';
+import { SuggestedMeets } from '@/parts/meets/suggested-meets';
 import { useSuggestions } from '@/resources/season';
 import { useCatalogue } from '@/resources/standards';
 import type { SwimmerProfile } from '@/resources/swimmers';
@@ -14,7 +14,6 @@ import type { PlannedMeet } from '@/resources/target-meets';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Column, Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
 const MOST_SUGGESTED = 2;
@@ -47,17 +46,7 @@ export function MeetInvitation({ profile, planned }: { profile: SwimmerProfile; 
         </Text>
       </Column>
       {suggestions.length > 0 && (
-        <Card flush>
-          {suggestions.map(({ meet, events }, index) => (
-            <ListRow
-              key={meet.publication.id}
-              first={index === 0}
-              title={meet.name}
-              subtitle={meetLine(events)}
-              onPress={() => aimFor(swimmerId, meet.publication, planned)}
-            />
-          ))}
-        </Card>
+        <SuggestedMeets suggestions={suggestions} swimmerId={swimmerId} planned={planned} />
       )}
       <Row>
         <Button grow kind="secondary" label="Find a meet" onPress={() => setPicking(true)} />
