@@ -138,6 +138,8 @@ test('whoever signs up to star a table stays on it, and meets the first run late
   await page.getByRole('tab', { name: 'Swimmers' }).click();
   await expect(page.getByText('Who swims?')).toBeVisible();
   await button(page, 'Back').click();
+  // The address follows a moment later, and a reload before then would open the first run by its link.
+  await expect(page).toHaveURL(/\/swimmers$/);
   await page.reload();
   await expect(page.getByText('Search for a swimmer to save')).toBeVisible();
 });
